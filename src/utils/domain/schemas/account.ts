@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { isTimeZone } from '../calendarDate';
+import { digitsField, nameField, timestamp } from './fields';
+import { accountTypeField } from './payouts';
+
+const EMAIL_MESSAGE = 'Enter an e-mail address, like name@example.com.';
+
+export const emailField = z
+  .string(EMAIL_MESSAGE)
+  .trim()
+  .toLowerCase()
+  .max(254, EMAIL_MESSAGE)
+  .check(z.email(EMAIL_MESSAGE));
+
+const CODE_MESSAGE = 'Enter the six digits from the e-mail.';
+
+export const codeRequestSchema = z.object({ email: emailField });
+
+export const verifyRequestSchema = z.object({
+  email: emailField,
+  code: digitsField(CODE_MESSAGE).regex(/^\d{6}$/, CODE_MESSAGE),
+});
+
+export const displayNameField = nameField('Enter your name.');
+
+export const profileRequestSchema = z.object({
+  displayName: displayNameField.optional(),
+  timeZone: z.string().max(64).refine(isTimeZone, 'Use a time zone name, like America/Chicago.').optional(),
+});
+
+export const deletionRequestSchema = z.object({
+  confirm: z
+    .string('Type DELETE to confirm.')
+    .trim()
+    .regex(/^DELETE$/, 'Type DELETE, in capitals, to confirm.'),
+});
+
+export const userSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  displayName: z.string().nullable(),
+  role: z.enum(['shopper', 'reviewer']),
+  country: z.string(),
+  timeZone: z.string(),
+  availableCents: z.int(),
+  pendingCents: z.int(),
+  payoutAccount: z.object({ last4: z.string(), accountType: accountTypeField }).nullable(),
+  createdAt: timestamp,
+  deletionRequestedAt: timestamp.nullable(),
+});
+
+export const signInSchema = z.object({ token: z.string(), user: userSchema });
+
+/** `closing`: a last payout is under way and only the Wallet is open. `deleted`: the token no longer works. */
+export const deletionSchema = z.object({ status: z.enum(['closing', 'deleted']) });
+
+export type CodeRequest = z.infer<typeof codeRequestSchema>;
+export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
+export type ProfileRequest = z.infer<typeof profileRequestSchema>;
+export type User = z.infer<typeof userSchema>;
+export type SignIn = z.infer<typeof signInSchema>;
+export type Deletion = z.infer<typeof deletionSchema>;

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+export const ERROR_STATUS = {
+  bad_request: 400,
+  unauthorized: 401,
+  wrong_code: 401,
+  bad_signature: 401,
+  reviewers_only: 403,
+  own_submission: 403,
+  account_closing: 403,
+  not_found: 404,
+  duplicate_receipt: 409,
+  duplicate_item: 409,
+  duplicate_shelfie: 409,
+  daily_limit: 409,
+  already_handled: 409,
+  too_large: 413,
+  invalid: 422,
+  not_eligible: 422,
+  photo_missing: 422,
+  photo_unreadable: 422,
+  below_minimum: 422,
+  payout_account_missing: 422,
+  rate_limited: 429,
+  server_error: 500,
+  unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+/** `path` is dotted, as in `items.0.priceCents`. */
+const fieldErrorSchema = z.object({ path: z.string(), message: z.string() });
+
+export const errorSchema = z.object({
+  code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
+  message: z.string(),
+  fields: z.array(fieldErrorSchema).optional(),
+});
+
+export type FieldError = z.infer<typeof fieldErrorSchema>;
+export type ErrorBody = z.infer<typeof errorSchema>;

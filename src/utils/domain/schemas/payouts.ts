@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { accepted, refused } from '../parsed';
+import { isRoutingNumber } from '../routingNumber';
+import { stateCode } from '../usStates';
+import { digitsField, idField, nameField, parsedText, timestamp } from './fields';
+
+const PO_BOX = /\b(p\.?\s*o\.?|post\s+office)\s*box\b/i;
+const STATE_MESSAGE = 'Enter a US state, like CA.';
+const ZIP_MESSAGE = 'Enter a five-digit ZIP code.';
+
+export const accountTypeField = z.enum(['checking', 'savings'], 'Choose checking or savings.');
+
+export const payoutAccountRequestSchema = z.object({
+  firstName: nameField('Enter your first name.'),
+  lastName: nameField('Enter your last name.'),
+  routingNumber: digitsField('Enter the routing number.')
+    .regex(/^\d{9}$/, { error: 'A routing number has nine digits.', abort: true })
+    .refine(isRoutingNumber, 'That is not a valid routing number. Check each digit.'),
+  accountNumber: digitsField('Enter the account number.').regex(/^\d{4,17}$/, 'An account number has 4 to 17 digits.'),
+  accountType: accountTypeField,
+  address: z.object(
+    {
+      street: nameField('Enter your street address.').refine(
+        (street) => !PO_BOX.test(street),
+        'Banks need a street address, not a PO box.',
+      ),
+      city: nameField('Enter your city.'),
+      state: parsedText((typed) => {
+        const code = stateCode(typed);
+        return code ? accepted(code) : refused(STATE_MESSAGE);
+      }, STATE_MESSAGE),
+      postcode: digitsField(ZIP_MESSAGE)
+        .regex(/^\d{5}(\d{4})?$/, ZIP_MESSAGE)
+        .overwrite((digits) => digits.slice(0, 5)),
+    },
+    'Enter your address.',
+  ),
+});
+
+export const payoutRequestSchema = z.object({ id: idField });
+
+export const payoutSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  amountCents: z.int(),
+  status: z.enum(['requested', 'processing', 'paid', 'failed']),
+  providerRef: z.string().nullable(),
+  failureReason: z.string().nullable(),
+  createdAt: timestamp,
+});
+
+export type AccountType = z.infer<typeof accountTypeField>;
+export type PayoutAccountRequest = z.infer<typeof payoutAccountRequestSchema>;
+export type Payout = z.infer<typeof payoutSchema>;
+export type PayoutStatus = Payout['status'];

@@ -1,0 +1,149 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { trustedImageUrl } from '../productImage';
+import {
+  barcodeField,
+  calendarDate,
+  dateField,
+  idField,
+  pageQuerySchema,
+  photoKeyField,
+  priceCentsField,
+  productNameField,
+  storeNameField,
+  tidyLine,
+  timestamp,
+} from './fields';
+
+export const rejectReasonField = z.enum(
+  ['unreadable_photo', 'date_mismatch', 'not_eligible', 'duplicate', 'not_food', 'other'],
+  'Choose a reason.',
+);
+
+const listedStatusField = z.enum(['pending', 'approved', 'rejected'], 'Choose pending, approved or rejected.');
+/** A deleted submission is in no list. It is seen only in the reply to its deletion or to a repeat of its id. */
+const statusField = z.enum([...listedStatusField.options, 'deleted']);
+
+const claimItemRequestSchema = z.object({
+  upc: barcodeField,
+  productName: productNameField,
+  brand: z
+    .string()
+    .overwrite(tidyLine)
+    .max(LIMITS.nameLength, `Use at most ${LIMITS.nameLength} characters.`)
+    .nullish()
+    .transform((brand) => brand || null),
+  imageUrl: z.string().nullish().transform(trustedImageUrl),
+  priceCents: priceCentsField,
+  bestByDate: dateField,
+  upcPhotoKey: photoKeyField,
+  datePhotoKey: photoKeyField,
+});
+
+export const claimRequestSchema = z.object({
+  id: idField,
+  receipt: z.object(
+    { photoKey: photoKeyField, storeName: storeNameField, purchaseDate: dateField, totalCents: priceCentsField },
+    'Add the receipt.',
+  ),
+  items: z
+    .array(claimItemRequestSchema, 'Add at least one item.')
+    .min(1, 'Add at least one item.')
+    .max(LIMITS.itemsPerClaim, `A claim can hold at most ${LIMITS.itemsPerClaim} items.`),
+});
+
+export const shelfieRequestSchema = z.object({
+  id: idField,
+  upc: barcodeField,
+  productName: productNameField,
+  storeName: storeNameField,
+  bestByDate: dateField,
+  shelfPriceCents: priceCentsField,
+  photoKey: photoKeyField,
+});
+
+const decisionFields = {
+  id: z.string(),
+  userId: z.string(),
+  status: statusField,
+  rewardCents: z.int(),
+  reviewedAt: timestamp.nullable(),
+  reviewerId: z.string().nullable(),
+  rejectReason: rejectReasonField.nullable(),
+  rejectNote: z.string().nullable(),
+};
+
+const claimItemSchema = z.object({
+  upc: z.string(),
+  productName: z.string(),
+  brand: z.string().nullable(),
+  imageUrl: z.string().nullable(),
+  priceCents: z.int(),
+  bestByDate: calendarDate,
+  upcPhotoKey: z.string(),
+  datePhotoKey: z.string(),
+  daysBefore: z.int(),
+  rewardCents: z.int(),
+});
+
+export const claimSchema = z.object({
+  kind: z.literal('claim'),
+  ...decisionFields,
+  submittedAt: timestamp,
+  receipt: z.object({
+    photoKey: z.string(),
+    storeName: z.string(),
+    purchaseDate: calendarDate,
+    totalCents: z.int(),
+    imageHash: z.string(),
+  }),
+  items: z.array(claimItemSchema),
+});
+
+export const shelfieSchema = z.object({
+  kind: z.literal('shelfie'),
+  ...decisionFields,
+  createdAt: timestamp,
+  upc: z.string(),
+  productName: z.string(),
+  storeName: z.string(),
+  bestByDate: calendarDate,
+  daysBefore: z.int(),
+  shelfPriceCents: z.int(),
+  photoKey: z.string(),
+});
+
+export const submissionSchema = z.discriminatedUnion('kind', [claimSchema, shelfieSchema]);
+
+/** One row of Home, History or the review queue. `productName` is the first item's. */
+export const submissionRowSchema = z.object({
+  kind: z.enum(['claim', 'shelfie']),
+  id: z.string(),
+  status: statusField,
+  rewardCents: z.int(),
+  storeName: z.string(),
+  productName: z.string(),
+  itemCount: z.int(),
+  submittedAt: timestamp,
+});
+
+export const historyQuerySchema = pageQuerySchema.extend({
+  status: z
+    .union([listedStatusField, z.literal('').transform(() => undefined)], 'Choose pending, approved or rejected.')
+    .optional(),
+});
+
+/** What a client sends; the server works with the checked forms below. */
+export type ClaimRequest = z.input<typeof claimRequestSchema>;
+export type ShelfieRequest = z.input<typeof shelfieRequestSchema>;
+export type CheckedClaim = z.output<typeof claimRequestSchema>;
+export type CheckedShelfie = z.output<typeof shelfieRequestSchema>;
+
+export type RejectReason = z.infer<typeof rejectReasonField>;
+export type ListedStatus = z.infer<typeof listedStatusField>;
+export type SubmissionStatus = z.infer<typeof statusField>;
+export type ClaimItem = z.infer<typeof claimItemSchema>;
+export type Claim = z.infer<typeof claimSchema>;
+export type Shelfie = z.infer<typeof shelfieSchema>;
+export type Submission = Claim | Shelfie;
+export type SubmissionRow = z.infer<typeof submissionRowSchema>;

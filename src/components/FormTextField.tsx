@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import { TextField, type TextFieldProps } from './TextField';
+
+type FormTextFieldProps<Values extends FieldValues, Output> = Omit<TextFieldProps, 'value' | 'error' | 'ref'> & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+};
+
+/** A TextField bound to a form, which can then show its error and move the focus to it. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  onChangeText,
+  onBlur,
+  ...props
+}: FormTextFieldProps<Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      {...props}
+      ref={field.ref}
+      value={field.value ?? ''}
+      error={fieldState.error?.message}
+      onChangeText={(text) => {
+        field.onChange(text);
+        onChangeText?.(text);
+      }}
+      onBlur={(event) => {
+        field.onBlur();
+        onBlur?.(event);
+      }}
+    />
+  );
+}

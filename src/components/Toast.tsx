@@ -1,0 +1,44 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from './Text';
+import { colors, radius, sizes, spacing } from './theme';
+import { useAnnouncement } from './useAnnouncement';
+
+type ToastProps = { message: string | null; onDone: () => void };
+
+const SHOWN_MS = 4_000;
+
+/** Stays mounted while empty: a browser announces only changes to a region that it already knows. */
+export function Toast({ message, onDone }: ToastProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  useAnnouncement(message);
+  useEffect(() => {
+    if (!message) return;
+    const timer = setTimeout(onDone, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [message, onDone]);
+
+  return (
+    <View role="status" style={[styles.region, { top: top + spacing.sm }]}>
+      {message ? (
+        <View style={styles.toast}>
+          <Text variant="subhead" color="surface" isBold isCentered>
+            {message}
+          </Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  region: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center', pointerEvents: 'none' },
+  toast: {
+    maxWidth: sizes.column,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.ink,
+    borderRadius: radius.sheet,
+  },
+});

@@ -1,0 +1,58 @@
+import type { TextStyle, ViewStyle } from 'react-native';
+
+export const colors = {
+  ground: '#F2F2F7',
+  surface: '#FFFFFF',
+  separator: '#D1D1D6',
+  pressed: '#E5E5EA',
+  ink: '#111114',
+  secondaryInk: '#5F5F66',
+  tint: '#0060D6',
+  tintWash: '#E3EEFC',
+  green: '#16733A',
+  greenWash: '#E2F4E7',
+  amber: '#8A5200',
+  amberWash: '#FFF1D6',
+  red: '#C4221A',
+  redWash: '#FDE9E7',
+  viewfinder: '#000000',
+} as const;
+
+export type ColorName = keyof typeof colors;
+
+/** A colour for text and icons, and the wash on which it keeps its contrast. */
+export const tones = {
+  tint: { ink: 'tint', wash: 'tintWash' },
+  green: { ink: 'green', wash: 'greenWash' },
+  amber: { ink: 'amber', wash: 'amberWash' },
+  red: { ink: 'red', wash: 'redWash' },
+  grey: { ink: 'secondaryInk', wash: 'pressed' },
+} as const satisfies Record<string, { ink: ColorName; wash: ColorName }>;
+
+export type Tone = keyof typeof tones;
+
+export const typography = {
+  balance: { fontSize: 48, lineHeight: 54, fontWeight: '700', letterSpacing: -1, fontVariant: ['tabular-nums'] },
+  largeTitle: { fontSize: 32, lineHeight: 38, fontWeight: '700', letterSpacing: -0.5 },
+  title: { fontSize: 22, lineHeight: 28, fontWeight: '700', letterSpacing: -0.2 },
+  headline: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
+  body: { fontSize: 17, lineHeight: 22, fontWeight: '400' },
+  subhead: { fontSize: 15, lineHeight: 20, fontWeight: '400' },
+  footnote: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radius = { tile: 8, group: 12, sheet: 20, round: 999 } as const;
+
+export const sizes = { touchTarget: 44, control: 52, iconTile: 32, column: 560, wideScreen: 900 } as const;
+
+export const PRESSED_OPACITY = 0.6;
+
+/** Keeps content to a readable width on a wide screen. */
+export const column: ViewStyle = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' };
+
+/** Draws the browser's focus ring inside an element whose parent would clip it. */
+export const insetFocusRing: ViewStyle = { outlineOffset: -2 };

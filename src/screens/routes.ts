@@ -1,0 +1,24 @@
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type RootStackParams = {
+  Welcome: undefined;
+  ProfileSetup: undefined;
+  Home: undefined;
+  History: undefined;
+  ClaimReceipt: { draftId: string };
+  ClaimBarcode: { draftId: string; itemId: string };
+  ClaimDate: { draftId: string; itemId: string };
+  ClaimReview: { draftId: string };
+  ClaimDetail: { id: string };
+  NewShelfie: undefined;
+  ShelfieDetail: { id: string };
+  Wallet: undefined;
+  BankDetails: undefined;
+  Settings: undefined;
+  ReviewQueue: undefined;
+  ReviewDetail: { id: string };
+};
+
+export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParams>;

@@ -1,0 +1,69 @@
+import { deviceToday } from '../../utils/deviceDate';
+import type { Claim } from '../../utils/domain/schemas/submissions';
+import { api } from '../api/api';
+import { type Failure, STORAGE_FAILED } from '../api/failure';
+import type { SessionClient } from '../api/http';
+import { type Draft, photosOf } from '../drafts/draft';
+import { draftHeld, draftPosted, draftRefused, draftRemoved, uploadsExpired } from '../drafts/draftsSlice';
+import { claimRequestOf } from '../drafts/draftValues';
+import { toastShown } from '../toastSlice';
+import type { AppThunk } from '../types';
+import { sendingProgressed } from './outboxSlice';
+
+/** Each step resolves to the failure that stopped it, or null. */
+type Step = AppThunk<Promise<Failure | null>>;
+
+export function uploadPhotos(client: SessionClient, draft: Draft, signal: AbortSignal): Step {
+  return async (dispatch, getState, { uploads }) => {
+    const photos = photosOf(draft);
+    for (const [index, { photoId }] of photos.entries()) {
+      if (signal.aborted || !getState().drafts.byId[draft.id]?.isQueued) break;
+      const onProgress = (fraction: number): void => {
+        if (!signal.aborted) dispatch(sendingProgressed((index + fraction) / photos.length));
+      };
+      const { error } = await uploads.keyFor(client, draft.id, photoId, { signal, onProgress });
+      if (error) return error;
+      onProgress(1);
+    }
+    return null;
+  };
+}
+
+/** Posting again is safe: the server answers an id that it has stored with that claim. */
+export function postClaim(client: SessionClient, draft: Draft): Step {
+  return async (dispatch, _getState, { keeper }) => {
+    dispatch(draftPosted({ draftId: draft.id }));
+    if (!(await keeper.save(draft.id))) return STORAGE_FAILED;
+
+    const { data, error } = await client.call<Claim>({ method: 'POST', url: '/claims', data: claimRequestOf(draft) });
+    if (data) dispatch(claimArrived(data));
+    if (error?.code === 'photo_missing') {
+      const missing = photosOf(draft).filter(({ path }) => error.fields.some((field) => field.path === path));
+      dispatch(uploadsExpired({ draftId: draft.id, photoIds: missing.map(({ photoId }) => photoId) }));
+    }
+    return error ?? null;
+  };
+}
+
+export function claimArrived(claim: Claim): AppThunk {
+  return (dispatch) => {
+    dispatch(api.util.upsertQueryEntries([{ endpointName: 'getClaim', arg: claim.id, value: claim }]));
+    dispatch(draftRemoved({ draftId: claim.id }));
+    dispatch(api.util.invalidateTags(['Account', 'Lists']));
+    if (claim.status !== 'deleted') dispatch(toastShown('Claim submitted'));
+  };
+}
+
+/** Records a definite answer on the draft. Gives the failure back when it is one to try again after. */
+export function settleFailure(draftId: string, failure: Failure): AppThunk<Failure | null> {
+  return (dispatch) => {
+    const { code, message, isTemporary } = failure;
+    if (isTemporary || code === 'photo_missing') return failure;
+    dispatch(
+      code === 'daily_limit'
+        ? draftHeld({ draftId, message, today: deviceToday() })
+        : draftRefused({ draftId, message }),
+    );
+    return null;
+  };
+}

@@ -1,0 +1,21 @@
+import { combineSlices, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
+import { api } from './api/api';
+import { connectionSlice } from './connectionSlice';
+import { draftsSlice } from './drafts/draftsSlice';
+import { outboxSlice } from './outbox/outboxSlice';
+import { programSlice } from './programSlice';
+import { signedIn, signedOut, tokenRefused } from './session/sessionEvents';
+import { sessionSlice } from './session/sessionSlice';
+import { toastSlice } from './toastSlice';
+
+const slices = combineSlices(api, sessionSlice, programSlice, connectionSlice, draftsSlice, outboxSlice, toastSlice);
+
+export type RootState = ReturnType<typeof slices>;
+
+export const isSessionChange = isAnyOf(signedIn, signedOut, tokenRefused);
+
+/** What belongs to an account leaves memory in the same step as the account does. */
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  const kept = isSessionChange(action) ? { ...state, drafts: undefined, outbox: undefined, toast: undefined } : state;
+  return slices(kept, action);
+}

@@ -1,0 +1,42 @@
+import { deviceTimeZone } from '../../utils/deviceDate';
+import { api } from '../api/api';
+import { callServer } from '../api/http';
+import { programRestored } from '../programSlice';
+import type { AppThunk } from '../types';
+import { signedIn, signedOut } from './sessionEvents';
+import { loadProgram, loadSession } from './sessionStorage';
+
+/** Needs no connection: the app opens on what the device last knew. */
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const [program, session] = await Promise.all([loadProgram(), loadSession()]);
+    if (program) dispatch(programRestored(program));
+    dispatch(session ? signedIn(session) : signedOut());
+  };
+}
+
+/** Takes effect on the device at once, whether or not the server can be told. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { token } = getState().session;
+    dispatch(signedOut());
+    await callServer({ method: 'POST', url: '/auth/sign-out', data: {} }, token);
+  };
+}
+
+/** The server judges "today" in the zone saved with the profile. */
+export function syncTimeZone(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { user } = getState().session;
+    if (!user || user.timeZone === deviceTimeZone()) return;
+    await dispatch(api.endpoints.saveProfile.initiate({}, { track: false }));
+  };
+}
+
+/** What is due at sign-in, at launch, on reconnecting and on return to the foreground. */
+export function resumeWork(): AppThunk {
+  return (dispatch, _getState, { outbox }) => {
+    dispatch(syncTimeZone());
+    outbox.wake();
+  };
+}

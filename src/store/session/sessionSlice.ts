@@ -1,0 +1,48 @@
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import type { User } from '../../utils/domain/schemas/account';
+import type { SubmissionRow } from '../../utils/domain/schemas/submissions';
+import { api } from '../api/api';
+import { signedIn, signedOut, tokenRefused } from './sessionEvents';
+
+export type SessionState = {
+  /** True until the device has been read for an earlier sign-in. */
+  isStarting: boolean;
+  token: string | null;
+  /** The last known profile and balances. */
+  user: User | null;
+  /** The last known rows of Home, or null before the first answer. */
+  latest: SubmissionRow[] | null;
+  /** The address whose sign-in the server ended, so that Welcome can say so. */
+  expiredEmail: string | null;
+};
+
+const SIGNED_OUT: SessionState = { isStarting: false, token: null, user: null, latest: null, expiredEmail: null };
+
+const { getHome, getMe, saveProfile, savePayoutAccount } = api.endpoints;
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: { ...SIGNED_OUT, isStarting: true },
+  reducers: {},
+  extraReducers: (builder) =>
+    builder
+      .addCase(signedIn, (_state, { payload }) => ({ ...SIGNED_OUT, ...payload }))
+      .addCase(signedOut, () => SIGNED_OUT)
+      .addCase(tokenRefused, (state) => ({ ...SIGNED_OUT, expiredEmail: state.user?.email ?? null }))
+      .addMatcher(getHome.matchFulfilled, (state, { payload: { user, latest } }) =>
+        state.user?.id === user.id ? { ...state, user, latest } : state,
+      )
+      .addMatcher(
+        isAnyOf(getMe.matchFulfilled, saveProfile.matchFulfilled, savePayoutAccount.matchFulfilled),
+        (state, { payload: user }) => (state.user?.id === user.id ? { ...state, user } : state),
+      ),
+  selectors: {
+    selectIsStarting: (state): boolean => state.isStarting,
+    selectToken: (state): string | null => state.token,
+    selectUser: (state): User | null => state.user,
+    selectLatest: (state): SubmissionRow[] | null => state.latest,
+    selectExpiredEmail: (state): string | null => state.expiredEmail,
+  },
+});
+
+export const { selectIsStarting, selectToken, selectUser, selectLatest, selectExpiredEmail } = sessionSlice.selectors;

@@ -1,0 +1,34 @@
+import { configureStore, createListenerMiddleware, type Store, type UnknownAction } from '@reduxjs/toolkit';
+import { api } from './api/api';
+import { DraftKeeper } from './drafts/DraftKeeper';
+import { listenToDrafts } from './drafts/draftListeners';
+import { DraftUploads } from './outbox/DraftUploads';
+import { Outbox } from './outbox/Outbox';
+import { type RootState, rootReducer } from './rootReducer';
+import { listenToSession } from './session/sessionListeners';
+import type { AppDispatch, Services, StoreAccess } from './types';
+
+export type AppStore = StoreAccess & Store<RootState>;
+
+/** The store does nothing until `startApp` is dispatched. */
+export function createAppStore(): AppStore {
+  const access: StoreAccess = {
+    dispatch: ((action: UnknownAction) => store.dispatch(action)) as AppDispatch,
+    getState: () => store.getState(),
+  };
+  const keeper = new DraftKeeper(access);
+  const services: Services = { keeper, uploads: new DraftUploads(access, keeper), outbox: new Outbox(access, keeper) };
+
+  const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
+  listenToSession(listeners.startListening);
+  listenToDrafts(listeners.startListening);
+
+  const store: AppStore = configureStore({
+    reducer: rootReducer,
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: services } })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
+  });
+  return store;
+}

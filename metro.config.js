@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The browser's barcode scanner is served with the app instead of from a CDN.
+config.resolver.assetExts.push('wasm');
+
+// Settings are written into the code as it is transformed, and Metro's cache would keep the old values.
+const publicSettings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+config.cacheVersion = JSON.stringify(publicSettings.sort());
+
+module.exports = config;

@@ -1,0 +1,66 @@
+import { createStore, del, get, set } from 'idb-keyval';
+import { encodeWithinAllowance, type PhotoKind, shrunkSize } from './photoShrinking';
+
+// Safari's private windows refuse to store a Blob, and take its bytes.
+type StoredPhoto = { bytes: ArrayBuffer; type: string };
+
+const HEIC_HEADER = /^.{4}ftyp(hei[cmsx]|hev[cx]|m[is]f1)/s;
+
+const photos = createStore('food-waste-rewards', 'photos');
+const objectUrls = new Map<string, string>();
+
+/** Browsers turn a photo upright as they draw it. */
+function shrink(image: HTMLImageElement, kind: PhotoKind): Promise<Blob> {
+  const { width, height } = shrunkSize({ width: image.naturalWidth, height: image.naturalHeight }, kind);
+  const canvas = new OffscreenCanvas(width, height);
+  // This keeps the canvas off the graphics card, so that one photo always gives the same bytes and the same hash.
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  if (!context) throw new Error('No canvas is available');
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(image, 0, 0, width, height);
+  return encodeWithinAllowance(kind, (quality) => canvas.convertToBlob({ type: 'image/jpeg', quality }));
+}
+
+/** Only Safari opens HEIC. From other browsers it goes to the server as it is. */
+function untouchedHeic(dataUri: string): Blob {
+  const binary = atob(dataUri.slice(dataUri.indexOf(',') + 1));
+  if (!HEIC_HEADER.test(binary)) throw new Error('The file is not an image');
+  return new Blob([Uint8Array.from(binary, (character) => character.charCodeAt(0))], { type: 'image/heic' });
+}
+
+/** In a browser both the camera and the picker give `data:` URIs. */
+export function preparePhoto(temporaryUri: string, kind: PhotoKind): Promise<Blob> {
+  const image = new Image();
+  image.src = temporaryUri;
+  return image.decode().then(
+    () => shrink(image, kind),
+    () => untouchedHeic(temporaryUri),
+  );
+}
+
+export async function storePhoto(name: string, photo: Blob): Promise<void> {
+  const stored: StoredPhoto = { bytes: await photo.arrayBuffer(), type: photo.type };
+  await set(name, stored, photos);
+}
+
+export async function storedPhotoPart(name: string): Promise<Blob> {
+  const stored = await get<StoredPhoto>(name, photos);
+  if (!stored) throw new Error(`${name} does not exist`);
+  return new Blob([stored.bytes], { type: stored.type });
+}
+
+export async function storedPhotoUri(name: string): Promise<string> {
+  const photo = await storedPhotoPart(name);
+  const url = objectUrls.get(name) ?? URL.createObjectURL(photo);
+  objectUrls.set(name, url);
+  return url;
+}
+
+export async function deletePhoto(name: string): Promise<void> {
+  await del(name, photos);
+  const url = objectUrls.get(name);
+  if (url) URL.revokeObjectURL(url);
+  objectUrls.delete(name);
+}

@@ -94,6 +94,11 @@ export function blankItem(id: string): DraftItem {
   };
 }
 
+/** An item that nothing has been entered for is not in the draft yet, and reads as blank. */
+export function itemOf(draft: Draft, itemId: string): DraftItem {
+  return draft.items.find((item) => item.id === itemId) ?? blankItem(itemId);
+}
+
 export function isBlank({ receipt, items }: Draft): boolean {
   return items.length === 0 && Object.values(receipt).every((value) => !value?.trim());
 }

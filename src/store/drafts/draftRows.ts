@@ -36,7 +36,7 @@ export const selectDraftRows = createSelector(
         kind: 'draft',
         id: draft.id,
         status: draftStatus(draft, sendingId),
-        rewardCents: program ? estimatedRewardCents(draft.items, program) : 0,
+        rewardCents: program ? estimatedRewardCents(draft, program) : 0,
         storeName: receiptValues(draft).storeName.trim(),
         productName: draft.items[0] ? productNameOf(draft.items[0]).trim() : '',
         itemCount: draft.items.length,

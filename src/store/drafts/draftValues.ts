@@ -1,5 +1,6 @@
-import { parseBarcode } from '../../utils/domain/barcode';
+import { type Gtin, parseBarcode } from '../../utils/domain/barcode';
 import type { CalendarDate } from '../../utils/domain/calendarDate';
+import { checkEligibility, type Eligibility } from '../../utils/domain/eligibility';
 import { centsToDecimal, parsePrice } from '../../utils/domain/money';
 import { claimRewardCents } from '../../utils/domain/rewards';
 import type { ProgramTerms } from '../../utils/domain/schemas/program';
@@ -19,18 +20,24 @@ export function receiptValues({ receipt, reading }: Draft): ReceiptValues {
   return {
     photoId: receipt.photoId,
     storeName: receipt.storeName ?? reading?.storeName ?? '',
-    purchaseDate: receipt.purchaseDate ?? reading?.purchaseDate ?? null,
+    purchaseDate: (receipt.purchaseDate ?? reading?.purchaseDate) || null,
     total: receipt.total ?? (reading?.totalCents ? centsToDecimal(reading.totalCents) : ''),
   };
 }
 
-/** The look-up's answer, as long as the barcode is still the one that was looked up. */
-export function productOf({ barcode, product }: DraftItem): DraftItem['product'] {
-  const upc = parseBarcode(barcode);
-  return upc.ok && upc.value === product?.upc ? product : null;
+export function gtinOf(typed: string): Gtin | null {
+  const upc = parseBarcode(typed);
+  return upc.ok ? upc.value : null;
 }
 
-export function productNameOf(item: DraftItem): string {
+export type ProductEntry = Pick<DraftItem, 'barcode' | 'upcPhotoId' | 'productName' | 'product'>;
+
+/** The look-up's answer, as long as the barcode is still the one that was looked up. */
+export function productOf({ barcode, product }: ProductEntry): DraftItem['product'] {
+  return product?.upc === gtinOf(barcode) ? product : null;
+}
+
+export function productNameOf(item: ProductEntry): string {
   return item.productName ?? productOf(item)?.name ?? '';
 }
 
@@ -40,9 +47,17 @@ export function centsOf(typed: string): number {
   return price.ok ? price.value : 0;
 }
 
-export function estimatedRewardCents(items: DraftItem[], program: ProgramTerms): number {
+/** Null until both dates are known. */
+export function eligibilityOf(draft: Draft, { bestByDate }: DraftItem, program: ProgramTerms): Eligibility | null {
+  const { purchaseDate } = receiptValues(draft);
+  return purchaseDate && bestByDate ? checkEligibility(purchaseDate, bestByDate, program) : null;
+}
+
+/** Of the whole draft, or of the given items. One that is known to be ineligible earns nothing. */
+export function estimatedRewardCents(draft: Draft, program: ProgramTerms, items = draft.items): number {
+  const earning = items.filter((item) => eligibilityOf(draft, item, program)?.isEligible !== false);
   return claimRewardCents(
-    items.map((item) => ({ priceCents: centsOf(item.price) })),
+    earning.map((item) => ({ priceCents: centsOf(item.price) })),
     program,
   );
 }

@@ -3,7 +3,7 @@ import type { CalendarDate } from '../../utils/domain/calendarDate';
 import { centsToDecimal } from '../../utils/domain/money';
 import type { ReceiptReading } from '../../utils/domain/schemas/photos';
 import type { PhotoId } from '../../utils/photoFiles';
-import { blankDraft, blankItem, type Draft, type DraftItem, photosOf } from './draft';
+import { blankDraft, type Draft, type DraftItem, itemOf, photosOf } from './draft';
 
 export type DraftsState = {
   byId: Record<string, Draft>;
@@ -26,10 +26,8 @@ function editable(state: DraftsState, draftId: string): Draft | undefined {
 
 /** An item joins the draft with its first entry, so backing out of "Add another item" leaves nothing behind. */
 function itemIn(draft: Draft, itemId: string): DraftItem {
-  const known = draft.items.find((item) => item.id === itemId);
-  if (known) return known;
-  const item = blankItem(itemId);
-  draft.items.push(item);
+  const item = itemOf(draft, itemId);
+  if (!draft.items.includes(item)) draft.items.push(item);
   return item;
 }
 

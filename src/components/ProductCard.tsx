@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Product } from '../utils/productLookup';
+import { IconButton } from './Button';
+import { Group } from './Group';
+import { ProductCredit } from './ProductCredit';
+import { Row } from './Row';
+import { Thumbnail } from './Thumbnail';
+
+type ProductCardProps = { product: Product; onEditName?: () => void };
+
+/** What the product look-up found. */
+export function ProductCard({ product: { name, brand, imageUrl }, onEditName }: ProductCardProps): ReactElement {
+  return (
+    <View>
+      <Group>
+        <Row
+          leading={<Thumbnail source={imageUrl ? { url: imageUrl } : null} label="Product picture" icon="package" />}
+          title={name ?? brand ?? 'Product with no name'}
+          subtitle={(name && brand) ?? undefined}
+          trailing={onEditName && <IconButton icon="edit-2" label="Edit the name" onPress={onEditName} />}
+        />
+      </Group>
+      <ProductCredit />
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { FieldError } from '../../components/Field';
+import { ProgressBar } from '../../components/ProgressBar';
+import { selectIsOnline } from '../../store/connectionSlice';
+import type { Draft } from '../../store/drafts/draft';
+import { recallDraft } from '../../store/drafts/draftActions';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { RootNavigation } from '../routes';
+import { OUTCOME_UNKNOWN } from './DraftGate';
+import { replaceFlow } from './flowNavigation';
+
+function OutboxStatus({ draft }: { draft: Draft }): ReactElement {
+  const isOnline = useAppSelector(selectIsOnline);
+  const { sendingId, progress, setbacks } = useAppSelector((state) => state.outbox);
+  if (sendingId === draft.id) {
+    return <ProgressBar label="Sending your claim" detail={`${Math.round(progress * 100)}%`} segments={[progress]} />;
+  }
+
+  function reason(): string {
+    const failure = setbacks[draft.id]?.failure;
+    if (draft.heldOn) return `${draft.refusal} It will be sent for you tomorrow.`;
+    if (!isOnline) return 'Saved as a draft. It will be sent when you are back online.';
+    if (!failure) return 'It is next in line.';
+    return `${failure.code === 'unreachable' ? 'We could not reach the server.' : failure.message} We will keep trying.`;
+  }
+
+  return <Banner tone="amber" icon={isOnline ? 'clock' : 'wifi-off'} title="Waiting to send" message={reason()} />;
+}
+
+/** Where a submitted draft stands. The outbox carries on whether or not the shopper stays to watch. */
+export function OutboxFooter({ draft }: { draft: Draft }): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const dispatch = useAppDispatch();
+  const isSending = useAppSelector((state) => state.outbox.sendingId === draft.id);
+  const [recall, setRecall] = useState<'running' | 'blocked' | null>(null);
+
+  async function edit(): Promise<void> {
+    setRecall('running');
+    setRecall((await dispatch(recallDraft(draft.id))) === 'unknown' ? 'blocked' : null);
+  }
+
+  return (
+    <>
+      <OutboxStatus draft={draft} />
+      <FieldError message={recall === 'blocked' ? OUTCOME_UNKNOWN : undefined} />
+      <ButtonRow
+        secondary={<Button label="Edit" variant="tinted" isBusy={recall === 'running'} onPress={edit} />}
+        main={
+          // A second tap on Submit lands here, and must not take the shopper away from the upload.
+          <Button label="Done" disabled={isSending} onPress={() => replaceFlow(navigation)} />
+        }
+      />
+    </>
+  );
+}

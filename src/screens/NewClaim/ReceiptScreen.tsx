@@ -1,0 +1,100 @@
+import { type ReactElement, useEffect } from 'react';
+import { Banner } from '../../components/Banner';
+import { DayPicker } from '../../components/DayPicker';
+import { PhotoCapture } from '../../components/PhotoCapture';
+import { TextField } from '../../components/TextField';
+import { selectIsOnline } from '../../store/connectionSlice';
+import type { Draft } from '../../store/drafts/draft';
+import { readReceipt } from '../../store/drafts/draftActions';
+import { receiptEdited, selectIsBeingRead } from '../../store/drafts/draftsSlice';
+import { receiptValues } from '../../store/drafts/draftValues';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { deviceToday } from '../../utils/deviceDate';
+import { addDays } from '../../utils/domain/calendarDate';
+import { newId } from '../../utils/newId';
+import type { ScreenProps } from '../routes';
+import { DraftGate, type OpenDraft } from './DraftGate';
+import { receiptErrors } from './entryErrors';
+import { isRevising } from './flowNavigation';
+import { StepScreen } from './StepScreen';
+import { useEntryForm } from './useEntryForm';
+
+type Props = ScreenProps<'ClaimReceipt'>;
+
+/** Has the photo read, and says how that is going. The fields can be typed in meanwhile. */
+function ReadingNote({ draft: { id, receipt, reading } }: { draft: Draft }): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const isOnline = useAppSelector(selectIsOnline);
+  const isBeingRead = useAppSelector((state) => selectIsBeingRead(state, receipt.photoId));
+  const unreadPhotoId = reading ? null : receipt.photoId;
+  useEffect(() => {
+    if (unreadPhotoId && isOnline) dispatch(readReceipt(id, unreadPhotoId));
+  }, [dispatch, id, unreadPhotoId, isOnline]);
+
+  if (!receipt.photoId) return null;
+  if (reading?.storeName || reading?.purchaseDate || reading?.totalCents) {
+    return <Banner icon="check-circle" message="Receipt read. Check the details." />;
+  }
+  if (!isOnline) return <Banner tone="grey" icon="wifi-off" message="Offline. Enter the details yourself." />;
+  if (isBeingRead) return <Banner tone="grey" icon="loader" message="Reading your receipt…" />;
+  return <Banner tone="grey" icon="edit-2" message="Enter the details from the receipt." />;
+}
+
+function ReceiptStep({ navigation, open }: Props & { open: OpenDraft }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { draft, program } = open;
+  const draftId = draft.id;
+  const values = receiptValues(draft);
+  const errors = receiptErrors(draft, program);
+  const form = useEntryForm(errors);
+  const today = deviceToday();
+
+  function edit(changes: Partial<Draft['receipt']>): void {
+    dispatch(receiptEdited({ draftId, changes }));
+  }
+
+  function next(): void {
+    if (isRevising(navigation)) navigation.goBack();
+    else navigation.navigate('ClaimBarcode', { draftId, itemId: draft.items[0]?.id ?? newId() });
+  }
+
+  return (
+    <StepScreen open={open} step={1} task="Add your receipt" form={form} onNext={next}>
+      <PhotoCapture
+        kind="receipt"
+        label="Receipt photo"
+        hint="Fit the whole receipt in, from the store's name to the total."
+        photoId={values.photoId}
+        onPhoto={(photoId) => edit({ photoId })}
+        error={form.errorOf('photo')}
+      />
+      <ReadingNote draft={draft} />
+      <TextField
+        label="Store"
+        autoCapitalize="words"
+        autoCorrect={false}
+        onChangeText={(storeName) => edit({ storeName })}
+        {...form.textField('storeName', values.storeName)}
+      />
+      <DayPicker
+        label="Purchase date"
+        days={[addDays(today, -2), addDays(today, -1), today]}
+        maximumDate={today}
+        value={values.purchaseDate}
+        onChange={(date) => edit({ purchaseDate: date ?? '' })}
+        error={values.purchaseDate ? errors.purchaseDate : form.errorOf('purchaseDate')}
+      />
+      <TextField
+        label="Receipt total"
+        prefix="$"
+        inputMode="decimal"
+        onChangeText={(total) => edit({ total })}
+        {...form.textField('total', values.total)}
+      />
+    </StepScreen>
+  );
+}
+
+export function ReceiptScreen(props: Props): ReactElement {
+  return <DraftGate draftId={props.route.params.draftId}>{(open) => <ReceiptStep {...props} open={open} />}</DraftGate>;
+}

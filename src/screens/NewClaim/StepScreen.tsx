@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { FieldError } from '../../components/Field';
+import { ProgressBar } from '../../components/ProgressBar';
+import { RewardLine } from '../../components/RewardLine';
+import type { DraftItem } from '../../store/drafts/draft';
+import { centsOf, estimatedRewardCents } from '../../store/drafts/draftValues';
+import type { OpenDraft } from './DraftGate';
+import { DraftScreen } from './DraftScreen';
+import type { EntryForm } from './useEntryForm';
+
+const STEPS = [1, 2, 3] as const;
+
+type StepScreenProps = {
+  open: OpenDraft;
+  step: (typeof STEPS)[number];
+  /** What the step asks for. */
+  task: string;
+  form: EntryForm;
+  /** The item whose reward shows above the button. */
+  item?: DraftItem;
+  onNext: () => void;
+  children: ReactNode;
+};
+
+export function StepScreen({ open, step, task, form, item, onNext, children }: StepScreenProps): ReactElement {
+  return (
+    <DraftScreen
+      open={open}
+      footer={
+        <>
+          <FieldError message={form.summary} />
+          {item && centsOf(item.price) > 0 && !form.summary && (
+            <RewardLine label="Estimated reward" cents={estimatedRewardCents(open.draft, open.program, [item])} />
+          )}
+          <Button label="Next" onPress={() => form.attempt(onNext)} />
+        </>
+      }
+    >
+      <ProgressBar
+        label={task}
+        detail={`Step ${step} of ${STEPS.length}`}
+        segments={STEPS.map((place) => (place <= step ? 1 : 0))}
+      />
+      {children}
+    </DraftScreen>
+  );
+}

@@ -1,0 +1,183 @@
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Banner } from '../components/Banner';
+import { BarcodeCapture } from '../components/BarcodeCapture';
+import { BestByField } from '../components/BestByField';
+import { Button } from '../components/Button';
+import { Dialog } from '../components/Dialog';
+import { FieldError } from '../components/Field';
+import { PhotoCapture } from '../components/PhotoCapture';
+import { RewardLine } from '../components/RewardLine';
+import { Screen } from '../components/Screen';
+import { Text } from '../components/Text';
+import { TextField } from '../components/TextField';
+import { useSubmitShelfieMutation } from '../store/api/api';
+import { toFailure } from '../store/api/failure';
+import { selectIsOnline } from '../store/connectionSlice';
+import { centsOf, type ProductEntry, productNameOf } from '../store/drafts/draftValues';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectProgram } from '../store/programSlice';
+import { toastShown } from '../store/toastSlice';
+import { deviceToday } from '../utils/deviceDate';
+import type { CalendarDate } from '../utils/domain/calendarDate';
+import { checkEligibility } from '../utils/domain/eligibility';
+import { storeNameField, typedPriceField } from '../utils/domain/schemas/fields';
+import type { ProgramTerms } from '../utils/domain/schemas/program';
+import { countOf } from '../utils/domain/wording';
+import { newId } from '../utils/newId';
+import { type PhotoId, removePhotos } from '../utils/photoFiles';
+import { BEST_BY_MISSING, type EntryErrors, messageFor, productErrors } from './NewClaim/entryErrors';
+import { ProductFields, scannedEntry } from './NewClaim/ProductFields';
+import { useEntryForm } from './NewClaim/useEntryForm';
+import type { ScreenProps } from './routes';
+
+type Props = ScreenProps<'NewShelfie'>;
+
+type ShelfieEntry = ProductEntry & {
+  photoId: PhotoId | null;
+  bestByDate: CalendarDate | null;
+  storeName: string;
+  price: string;
+};
+
+const BLANK: ShelfieEntry = {
+  photoId: null,
+  barcode: '',
+  upcPhotoId: null,
+  productName: null,
+  product: null,
+  bestByDate: null,
+  storeName: '',
+  price: '',
+};
+
+function shelfieErrors(entry: ShelfieEntry, program: ProgramTerms): EntryErrors {
+  const eligibility = entry.bestByDate ? checkEligibility(deviceToday(), entry.bestByDate, program) : null;
+  return {
+    photo: entry.photoId ? undefined : 'Add a photo of the item on the shelf.',
+    ...productErrors(entry),
+    bestByDate: eligibility?.isEligible ? undefined : (eligibility?.message ?? BEST_BY_MISSING),
+    storeName: messageFor(storeNameField, entry.storeName),
+    price: messageFor(typedPriceField, entry.price),
+  };
+}
+
+/** A Shelfie is no draft, so its photos go when they are replaced or the screen closes. */
+function usePassingPhoto(photoId: PhotoId | null): void {
+  useEffect(
+    () => () => {
+      if (photoId) removePhotos([photoId]);
+    },
+    [photoId],
+  );
+}
+
+function ShelfieForm({ navigation, program }: Props & { program: ProgramTerms }): ReactElement {
+  const dispatch = useAppDispatch();
+  const isOnline = useAppSelector(selectIsOnline);
+  const [id] = useState(newId);
+  const [entry, setEntry] = useState(BLANK);
+  const [exit, setExit] = useState<NavigationAction | null>(null);
+  const [submitShelfie, { isLoading, isSuccess, error }] = useSubmitShelfieMutation();
+  const form = useEntryForm(shelfieErrors(entry, program));
+  usePassingPhoto(entry.photoId);
+  usePassingPhoto(entry.upcPhotoId);
+  usePreventRemove(entry !== BLANK && !isSuccess, ({ data }) => setExit(data.action));
+
+  useEffect(() => {
+    if (!isSuccess) return;
+    dispatch(toastShown('Shelfie submitted'));
+    navigation.replace('ShelfieDetail', { id });
+  }, [isSuccess, id, dispatch, navigation]);
+
+  function edit(changes: Partial<ShelfieEntry>): void {
+    setEntry((entered) => ({ ...entered, ...changes }));
+  }
+
+  function submit(): void {
+    const { photoId, barcode: upc, storeName, bestByDate, price } = entry;
+    if (!photoId || !bestByDate) return;
+    const productName = productNameOf(entry);
+    submitShelfie({ id, upc, productName, storeName, bestByDate, shelfPriceCents: centsOf(price), photoId });
+  }
+
+  function notice(): ReactElement {
+    if (form.summary) return <FieldError message={form.summary} />;
+    if (!isOnline) {
+      return <Banner tone="amber" icon="wifi-off" message="A Shelfie needs a connection. What you enter stays here." />;
+    }
+    if (error) return <Banner tone="red" message={toFailure(error).message} />;
+    return <RewardLine label="Shelfie reward" cents={program.shelfieRewardCents} />;
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          {notice()}
+          <Button label="Submit" disabled={!isOnline} isBusy={isLoading} onPress={() => form.attempt(submit)} />
+        </>
+      }
+    >
+      <Text variant="subhead" color="secondaryInk">
+        Report an item on the shelf that is within {countOf(program.eligibilityDays, 'day')} of its best-by date. You
+        need not buy it.
+      </Text>
+      <PhotoCapture
+        kind="detail"
+        label="Shelf photo"
+        hint="Show the item on the shelf, with its date and price."
+        photoId={entry.photoId}
+        onPhoto={(photoId) => edit({ photoId })}
+        error={form.errorOf('photo')}
+      />
+      {/* There is one camera, so the scanner waits for the shelf photo. */}
+      {entry.photoId && (
+        <BarcodeCapture
+          label="Barcode photo"
+          hint="Point the camera at the barcode. It scans by itself."
+          photoId={entry.upcPhotoId}
+          onScan={(scan) => edit(scannedEntry(scan))}
+          onPhoto={(upcPhotoId) => edit({ upcPhotoId })}
+        />
+      )}
+      <ProductFields entry={entry} onChange={edit} form={form} />
+      <BestByField
+        seenOn={deviceToday()}
+        program={program}
+        value={entry.bestByDate}
+        onChange={(bestByDate) => edit({ bestByDate })}
+        error={entry.bestByDate ? undefined : form.errorOf('bestByDate')}
+      />
+      <TextField
+        label="Store"
+        autoCapitalize="words"
+        autoCorrect={false}
+        onChangeText={(storeName) => edit({ storeName })}
+        {...form.textField('storeName', entry.storeName)}
+      />
+      <TextField
+        label="Shelf price"
+        prefix="$"
+        inputMode="decimal"
+        onChangeText={(price) => edit({ price })}
+        {...form.textField('price', entry.price)}
+      />
+      <Dialog
+        isVisible={exit !== null}
+        title="Discard this Shelfie?"
+        message="Its photo and details will not be kept."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={() => exit && navigation.dispatch(exit)}
+        onCancel={() => setExit(null)}
+      />
+    </Screen>
+  );
+}
+
+export function NewShelfieScreen(props: Props): ReactElement | null {
+  const program = useAppSelector(selectProgram);
+  return program && <ShelfieForm {...props} program={program} />;
+}

@@ -1,0 +1,73 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { deviceDateAt, deviceNoonOn, deviceToday } from '../utils/deviceDate';
+import { DateField } from './DateField';
+import { settle } from './testing/renderOnScreen';
+
+const mockOpenDialog = jest.fn();
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
+  open: (options) => mockOpenDialog(options),
+}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
+
+const onChange = jest.fn();
+const press = (name) => settle(() => fireEvent.press(screen.getByRole('button', { name })));
+
+// Each opens the field, answers the system's picker, and gives the timestamps that the picker was shown.
+async function answerOnAndroid({ day, isCancelled }) {
+  mockOpenDialog.mockImplementation(async ({ value }) => ({
+    action: isCancelled ? 'dismissedAction' : 'dateSetAction',
+    timestamp: day ? deviceNoonOn(day).getTime() : value,
+  }));
+  await press('Best-by date');
+  const [{ value, minimumDate, maximumDate }] = mockOpenDialog.mock.lastCall;
+  return [value, minimumDate, maximumDate];
+}
+
+async function answerOnIos({ day, isCancelled }) {
+  await press('Best-by date');
+  const calendar = screen.UNSAFE_getByType('RNDateTimePicker');
+  const { date, minimumDate, maximumDate } = calendar.props;
+  if (day) fireEvent(calendar, 'change', { nativeEvent: { timestamp: deviceNoonOn(day).getTime(), utcOffset: 0 } });
+  await press(isCancelled ? 'Cancel' : 'Done');
+  return [date, minimumDate, maximumDate];
+}
+
+async function pick(props, answer) {
+  render(<DateField label="Best-by date" value={null} onChange={onChange} {...props} />);
+  const timestamps = await (Platform.OS === 'ios' ? answerOnIos : answerOnAndroid)(answer);
+  return timestamps.map((timestamp) => timestamp && deviceDateAt(new Date(timestamp)));
+}
+
+// The sheet's fade would otherwise run on after each test.
+jest.useFakeTimers();
+beforeEach(() => onChange.mockClear());
+
+it('opens on its value, within its limits, and gives the chosen day', async () => {
+  const props = { value: '2027-03-13', minimumDate: '2027-03-01', maximumDate: '2027-03-31' };
+  expect(await pick(props, { day: '2027-03-16' })).toEqual(Object.values(props));
+  expect(onChange.mock.calls).toEqual([['2027-03-16']]);
+});
+
+it('lets today be chosen when it is empty', async () => {
+  await pick({}, {});
+  expect(onChange.mock.calls).toEqual([[deviceToday()]]);
+});
+
+it('opens on the nearest allowed day when today is not one', async () => {
+  await pick({ maximumDate: '2020-05-01' }, {});
+  expect(onChange.mock.calls).toEqual([['2020-05-01']]);
+});
+
+it('changes nothing when cancelled', async () => {
+  await pick({ value: '2027-03-13' }, { day: '2027-03-16', isCancelled: true });
+  expect(onChange).not.toHaveBeenCalled();
+});
+
+it('shows its value and its error', () => {
+  render(<DateField label="Best-by date" value="2027-03-13" onChange={onChange} error="Too early." />);
+  expect(screen.getByRole('button', { name: 'Best-by date' })).toHaveAccessibilityValue({ text: 'Mar 13, 2027' });
+  expect(screen.getByText('Too early.')).toBeOnTheScreen();
+});

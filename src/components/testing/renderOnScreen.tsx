@@ -1,0 +1,23 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, render } from '@testing-library/react-native';
+
+const Stack = createNativeStackNavigator();
+
+/** Lets promises that the native side has already answered run to their end. */
+export const settle = (action = () => {}) => act(async () => void (await action()));
+
+/** Renders on the first screen of a stack. `navigation.navigate('Other')` covers it. */
+export async function renderOnScreen(element) {
+  const navigation = createNavigationContainerRef();
+  render(
+    <NavigationContainer ref={navigation}>
+      <Stack.Navigator>
+        <Stack.Screen name="First">{() => element}</Stack.Screen>
+        <Stack.Screen name="Other">{() => null}</Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+  await settle();
+  return navigation;
+}

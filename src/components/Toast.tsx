@@ -5,26 +5,30 @@ import { Text } from './Text';
 import { colors, radius, sizes, spacing } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
-type ToastProps = { message: string | null; onDone: () => void };
+type ToastProps = {
+  /** A new object restarts the time, even with the same words. */
+  toast: { message: string } | null;
+  onDone: () => void;
+};
 
 const SHOWN_MS = 4_000;
 
 /** Stays mounted while empty: a browser announces only changes to a region that it already knows. */
-export function Toast({ message, onDone }: ToastProps): ReactElement {
+export function Toast({ toast, onDone }: ToastProps): ReactElement {
   const { top } = useSafeAreaInsets();
-  useAnnouncement(message);
+  useAnnouncement(toast?.message);
   useEffect(() => {
-    if (!message) return;
+    if (!toast) return;
     const timer = setTimeout(onDone, SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [message, onDone]);
+  }, [toast, onDone]);
 
   return (
     <View role="status" style={[styles.region, { top: top + spacing.sm }]}>
-      {message ? (
+      {toast ? (
         <View style={styles.toast}>
           <Text variant="subhead" color="surface" isBold isCentered>
-            {message}
+            {toast.message}
           </Text>
         </View>
       ) : null}

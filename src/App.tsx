@@ -1,0 +1,34 @@
+import { useFonts } from 'expo-font';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { StatusBar } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { Toast } from './components/Toast';
+import { Navigator } from './screens/Navigator';
+import { useAppDispatch, useAppSelector } from './store/hooks';
+import { startApp } from './store/startApp';
+import { createAppStore } from './store/store';
+import { selectToast, toastDismissed } from './store/toastSlice';
+
+const FONTS = { Feather: require('@react-native-vector-icons/feather/fonts/Feather.ttf') };
+
+function AppToast(): ReactElement {
+  const dispatch = useAppDispatch();
+  const dismiss = useCallback(() => dispatch(toastDismissed()), [dispatch]);
+  return <Toast toast={useAppSelector(selectToast)} onDone={dismiss} />;
+}
+
+export function App(): ReactElement {
+  const [store] = useState(createAppStore);
+  useEffect(() => store.dispatch(startApp()), [store]);
+  const [hasIcons, iconError] = useFonts(FONTS);
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar barStyle="dark-content" />
+        {hasIcons || iconError ? <Navigator /> : null}
+        <AppToast />
+      </SafeAreaProvider>
+    </Provider>
+  );
+}

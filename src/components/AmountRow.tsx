@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCents } from '../utils/domain/money';
+import type { IconName } from './Icon';
+import { Row } from './Row';
+import { STATUSES, type Status, StatusBadge } from './StatusBadge';
+import { Text } from './Text';
+import { spacing, type Tone } from './theme';
+
+type AmountProps = { cents: number; status: Status; variant?: 'headline' | 'balance' };
+
+/** Green once earned, struck out when it came to nothing. */
+export function Amount({ cents, status, variant = 'headline' }: AmountProps): ReactElement {
+  const isVoid = status === 'rejected' || status === 'failed' || status === 'deleted';
+  const earnedOrOpen = status === 'approved' ? 'green' : 'ink';
+  return (
+    <Text variant={variant} color={isVoid ? 'secondaryInk' : earnedOrOpen} isTabular style={isVoid && styles.struckOut}>
+      {formatCents(cents)}
+    </Text>
+  );
+}
+
+type AmountRowProps = {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  subtitle: string;
+  /** Left out for a draft with no priced item. */
+  cents?: number;
+  status: Status;
+  /** What went wrong, in full. */
+  problem?: string | null;
+  onPress?: () => void;
+};
+
+/** A draft, a submission or a payout in a list. */
+export function AmountRow({ cents, status, problem, ...row }: AmountRowProps): ReactElement {
+  const amount = cents === undefined ? undefined : formatCents(cents);
+  return (
+    <Row
+      {...row}
+      numberOfLines={1}
+      accessibilityLabel={[row.title, row.subtitle, amount, STATUSES[status].label, problem].filter(Boolean).join(', ')}
+      trailing={
+        <View style={styles.trailing}>
+          {cents === undefined ? null : <Amount cents={cents} status={status} />}
+          <StatusBadge status={status} />
+        </View>
+      }
+    >
+      {problem ? (
+        <Text variant="footnote" color="red">
+          {problem}
+        </Text>
+      ) : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  struckOut: { textDecorationLine: 'line-through' },
+  trailing: { alignItems: 'flex-end', gap: spacing.xs / 2 },
+});

@@ -1,0 +1,116 @@
+import { DefaultTheme, type LinkingOptions, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { IconButton } from '../components/Button';
+import { colors, spacing, typography } from '../components/theme';
+import { useAppSelector } from '../store/hooks';
+import { selectIsStarting, selectUser } from '../store/session/sessionSlice';
+import type { User } from '../utils/domain/schemas/account';
+import { BankDetailsScreen } from './BankDetailsScreen';
+import { ClaimDetailScreen } from './ClaimDetailScreen';
+import { HistoryScreen } from './HistoryScreen';
+import { HomeScreen } from './Home/HomeScreen';
+import { BarcodeScreen } from './NewClaim/BarcodeScreen';
+import { DateScreen } from './NewClaim/DateScreen';
+import { ReceiptScreen } from './NewClaim/ReceiptScreen';
+import { ReviewScreen } from './NewClaim/ReviewScreen';
+import { NewShelfieScreen } from './NewShelfieScreen';
+import { ProfileSetupScreen } from './ProfileSetupScreen';
+import { ReviewDetailScreen } from './ReviewDetail/ReviewDetailScreen';
+import { ReviewQueueScreen } from './ReviewQueueScreen';
+import type { RootStackParams } from './routes';
+import { SettingsScreen } from './Settings/SettingsScreen';
+import { ShelfieDetailScreen } from './ShelfieDetailScreen';
+import { WalletScreen } from './Wallet/WalletScreen';
+import { WelcomeScreen } from './Welcome/WelcomeScreen';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+const THEME: Theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.tint,
+    background: colors.ground,
+    card: colors.ground,
+    text: colors.ink,
+  },
+};
+
+// The API owns every other path. Each screen still gets a history entry, so the browser's Back button works.
+const ONE_ADDRESS: LinkingOptions<RootStackParams> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: () => '/',
+  getStateFromPath: () => undefined,
+};
+
+function headerOptions({ navigation }: { navigation: { goBack: () => void } }): NativeStackNavigationOptions {
+  return {
+    headerShadowVisible: false,
+    headerTitleAlign: 'center',
+    headerTintColor: colors.tint,
+    headerTitleStyle: { ...typography.headline, color: colors.ink },
+    headerBackButtonDisplayMode: 'minimal',
+    // The library's button for the browser is too small for a thumb.
+    ...(Platform.OS === 'web' && {
+      headerLeftContainerStyle: { paddingLeft: spacing.xs },
+      headerLeft: ({ canGoBack }) =>
+        canGoBack && <IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} />,
+    }),
+  };
+}
+
+const WALLET_SCREENS = (
+  <>
+    <Stack.Screen name="Wallet" component={WalletScreen} />
+    <Stack.Screen name="BankDetails" component={BankDetailsScreen} options={{ title: 'Bank details' }} />
+  </>
+);
+
+/** The first screen of each set is its root, and a change of set discards the stack. */
+function screensFor(user: User | null): ReactElement {
+  if (!user) return <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ headerShown: false }} />;
+  if (user.deletionRequestedAt) return <Stack.Group navigationKey="closing">{WALLET_SCREENS}</Stack.Group>;
+  if (!user.displayName) {
+    const options = { title: 'Your profile', headerShown: false };
+    return <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} options={options} />;
+  }
+  return (
+    <>
+      <Stack.Screen name="Home" component={HomeScreen} options={{ headerShown: false }} />
+      <Stack.Screen name="ClaimReceipt" component={ReceiptScreen} options={{ title: 'Receipt' }} />
+      <Stack.Screen name="ClaimBarcode" component={BarcodeScreen} options={{ title: 'Barcode' }} />
+      <Stack.Screen name="ClaimDate" component={DateScreen} options={{ title: 'Best-by date' }} />
+      <Stack.Screen name="ClaimReview" component={ReviewScreen} options={{ title: 'Review & submit' }} />
+      <Stack.Screen name="ClaimDetail" component={ClaimDetailScreen} options={{ title: 'Claim' }} />
+      <Stack.Screen name="NewShelfie" component={NewShelfieScreen} options={{ title: 'New Shelfie' }} />
+      <Stack.Screen name="ShelfieDetail" component={ShelfieDetailScreen} options={{ title: 'Shelfie' }} />
+      <Stack.Screen name="History" component={HistoryScreen} />
+      {WALLET_SCREENS}
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      {user.role === 'reviewer' ? (
+        <>
+          <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} options={{ title: 'Reviewer queue' }} />
+          <Stack.Screen name="ReviewDetail" component={ReviewDetailScreen} options={{ title: 'Review' }} />
+        </>
+      ) : null}
+    </>
+  );
+}
+
+export function Navigator(): ReactElement | null {
+  const isStarting = useAppSelector(selectIsStarting);
+  const user = useAppSelector(selectUser);
+  if (isStarting) return null;
+  return (
+    <NavigationContainer
+      theme={THEME}
+      linking={ONE_ADDRESS}
+      documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · Food Waste Rewards` }}
+    >
+      <Stack.Navigator screenOptions={headerOptions}>{screensFor(user)}</Stack.Navigator>
+    </NavigationContainer>
+  );
+}

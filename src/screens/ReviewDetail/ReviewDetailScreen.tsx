@@ -1,0 +1,162 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { FormTextField } from '../../components/FormTextField';
+import { SubmissionFacts } from '../../components/SubmissionFacts';
+import { Text } from '../../components/Text';
+import { spacing } from '../../components/theme';
+import { useApproveMutation, useGetReviewQuery, useRejectMutation } from '../../store/api/api';
+import { useAppDispatch } from '../../store/hooks';
+import { toastShown } from '../../store/toastSlice';
+import { formatMoment } from '../../utils/deviceDate';
+import { centsToDecimal, formatCents, parseAmount } from '../../utils/domain/money';
+import { typedAmountField } from '../../utils/domain/schemas/fields';
+import type { Review, Warning } from '../../utils/domain/schemas/review';
+import { KIND_NAMES, sentAt } from '../../utils/submissions';
+import type { ScreenProps } from '../routes';
+import { hasCode, messageOf, showFailure } from '../shared/failures';
+import { recordOf, UnloadedRecord } from '../shared/UnloadedRecord';
+import { ReaderFindings } from './ReaderFindings';
+import { RejectDialog } from './RejectDialog';
+import { ReviewLayout } from './ReviewLayout';
+import { ReviewPhotos } from './ReviewPhotos';
+
+const WARNING_TITLES: Record<Warning['code'], string> = {
+  similar_receipt: 'Similar receipt',
+  reused_photo: 'Reused photo',
+  differs_from_receipt: 'Differs from the receipt',
+  items_exceed_total: 'Items exceed the total',
+};
+
+// The server holds the upper limit, and its refusal lands on this field.
+const rewardSchema = z.object({ rewardCents: typedAmountField });
+
+function Summary({ review: { submission, shopperName, warnings } }: { review: Review }): ReactElement {
+  return (
+    <View style={styles.summary}>
+      <View>
+        <Text role="heading" aria-level={2} variant="title" numberOfLines={2}>
+          {KIND_NAMES[submission.kind]} from {shopperName ?? 'a shopper'}
+        </Text>
+        <Text variant="subhead" color="secondaryInk">
+          Submitted {formatMoment(sentAt(submission))}
+        </Text>
+      </View>
+      {warnings.map(({ code, message, submissionId }) => (
+        <Banner key={`${message} ${submissionId}`} tone="amber" title={WARNING_TITLES[code]} message={message} />
+      ))}
+    </View>
+  );
+}
+
+function Decision({ review, onDone }: { review: Review; onDone: () => void }): ReactElement {
+  const { submission, maxRewardCents, reading } = review;
+  const { id, status } = submission;
+  const dispatch = useAppDispatch();
+  const [approve] = useApproveMutation();
+  const [reject] = useRejectMutation();
+  const [isRejecting, setIsRejecting] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(rewardSchema),
+    defaultValues: { rewardCents: centsToDecimal(submission.rewardCents) },
+  });
+  const { errors, isSubmitting } = form.formState;
+  const reward = parseAmount(form.watch('rewardCents'));
+  const kind = KIND_NAMES[submission.kind];
+
+  /** Returns to the queue once the submission is settled, by this decision or an earlier one. Gives any other failure. */
+  function settle(error: unknown, success: string): unknown {
+    if (error && !hasCode(error, 'already_handled')) return error;
+    setIsRejecting(false);
+    dispatch(toastShown(messageOf(error) ?? success));
+    onDone();
+    return undefined;
+  }
+
+  const confirmApproval = form.handleSubmit(async ({ rewardCents }) => {
+    const { error } = await approve({ id, rewardCents });
+    const failure = settle(error, `${kind} approved for ${formatCents(rewardCents)}`);
+    if (failure) showFailure(form, failure);
+  });
+
+  const footer =
+    status === 'pending' ? (
+      <>
+        {errors.root?.message ? <Banner tone="red" message={errors.root.message} /> : null}
+        <ButtonRow
+          secondary={
+            <Button
+              label="Reject"
+              variant="tinted"
+              isDestructive
+              disabled={isSubmitting}
+              onPress={() => setIsRejecting(true)}
+            />
+          }
+          main={
+            <Button
+              label={reward.ok ? `Approve ${formatCents(reward.value)}` : 'Approve'}
+              isBusy={isSubmitting}
+              onPress={confirmApproval}
+            />
+          }
+        />
+      </>
+    ) : (
+      <>
+        <Banner tone="grey" message={`This has already been ${status}. There is nothing left to decide.`} />
+        <Button label="Back to the queue" onPress={onDone} />
+      </>
+    );
+
+  const details = (
+    <>
+      <SubmissionFacts submission={submission} />
+      {submission.kind === 'claim' ? <ReaderFindings reading={reading} /> : null}
+      {status === 'pending' ? (
+        <FormTextField
+          control={form.control}
+          name="rewardCents"
+          label="Reward"
+          hint={`From $0.00 to ${formatCents(maxRewardCents)}.`}
+          prefix="$"
+          inputMode="decimal"
+          selectTextOnFocus
+        />
+      ) : null}
+    </>
+  );
+
+  return (
+    <>
+      <ReviewLayout
+        summary={<Summary review={review} />}
+        photos={(height) => <ReviewPhotos review={review} height={height} />}
+        details={details}
+        footer={footer}
+      />
+      <RejectDialog
+        isVisible={isRejecting}
+        title={submission.kind === 'claim' ? 'Reject this claim?' : 'Reject this Shelfie?'}
+        onReject={async (rejection) => settle((await reject({ id, ...rejection })).error, `${kind} rejected`)}
+        onCancel={() => setIsRejecting(false)}
+      />
+    </>
+  );
+}
+
+export function ReviewDetailScreen({ navigation, route }: ScreenProps<'ReviewDetail'>): ReactElement {
+  const query = useGetReviewQuery(route.params.id);
+  const review = recordOf(query);
+  if (!review) return <UnloadedRecord query={query} />;
+  return <Decision review={review} onDone={() => navigation.popTo('ReviewQueue')} />;
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md },
+});

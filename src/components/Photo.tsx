@@ -11,9 +11,9 @@ import { colors, spacing } from './theme';
 /** A draft's own copy, or an address. The server's photos need the session's token. */
 export type PhotoSource = { photoId: PhotoId } | { url: string; token?: string };
 
-type PhotoProps = {
-  source: PhotoSource;
-  label: string;
+export type LabelledPhoto = { source: PhotoSource; label: string };
+
+type PhotoProps = LabelledPhoto & {
   style?: StyleProp<ViewStyle>;
   fit?: 'cover' | 'contain';
   /** Keeps every pixel in memory, for a photo that will be enlarged. */

@@ -6,11 +6,10 @@ import { barcodeReads, type ScanListener, SYMBOLOGIES } from './scanAgreement';
 const SCAN_SIDES = [1280, 2560, 1920, 800];
 const PAUSE_MS = 80;
 const PAUSE_AFTER_ERROR_MS = 2_000;
-const PRELOAD_DELAY_MS = 200;
 
 const OWN_COPY = { locateFile: (): string => wasmUrl };
 
-async function loadDetector(): Promise<BarcodeDetector> {
+export async function loadDetector(): Promise<BarcodeDetector> {
   try {
     await prepareZXingModule({ overrides: OWN_COPY, fireImmediately: true });
     return new BarcodeDetector({ formats: SYMBOLOGIES });
@@ -20,9 +19,6 @@ async function loadDetector(): Promise<BarcodeDetector> {
     throw error;
   }
 }
-
-// The scanner is fetched once the first screen is up, so that it is there when the signal is not.
-window.addEventListener('load', () => setTimeout(() => loadDetector().catch(() => {}), PRELOAD_DELAY_MS));
 
 /** The browser camera's present frame, at its own size unless a long side is given. */
 export function copyFrame(video: HTMLVideoElement, longSide?: number): HTMLCanvasElement {

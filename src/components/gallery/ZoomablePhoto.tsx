@@ -1,0 +1,51 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
+import type { Size } from '../../utils/photoShrinking';
+import { IconButton } from '../Button';
+import { type LabelledPhoto, Photo } from '../Photo';
+import { spacing } from '../theme';
+import { overPhoto } from './overPhoto';
+
+// Enough to read a long receipt, which starts as a narrow strip.
+const MAX_SCALE = 8;
+const ZOOM_STEP = 2;
+
+/** Fills its parent. It zooms by pinch, double tap or buttons, and is moved by dragging. */
+export function ZoomablePhoto(photo: LabelledPhoto): ReactElement {
+  const zoom = useRef<ResumableZoomRefType>(null);
+  const [stage, setStage] = useState<Size>();
+  const [aspectRatio, setAspectRatio] = useState(1);
+
+  function zoomBy(factor: number): void {
+    zoom.current?.zoom(zoom.current.getState().scale * factor);
+  }
+
+  return (
+    <GestureHandlerRootView style={styles.stage}>
+      <View style={styles.stage} onLayout={({ nativeEvent: { layout } }) => setStage(layout)}>
+        {stage ? (
+          <ResumableZoom ref={zoom} maxScale={MAX_SCALE} extendGestures>
+            <Photo
+              {...photo}
+              fit="contain"
+              isZoomable
+              onSize={({ width, height }) => setAspectRatio(width / height)}
+              style={fitContainer(aspectRatio, stage)}
+            />
+          </ResumableZoom>
+        ) : null}
+      </View>
+      <View style={[overPhoto, styles.buttons]}>
+        <IconButton icon="zoom-out" label="Zoom out" color="surface" onPress={() => zoomBy(1 / ZOOM_STEP)} />
+        <IconButton icon="zoom-in" label="Zoom in" color="surface" onPress={() => zoomBy(ZOOM_STEP)} />
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden' },
+  buttons: { bottom: spacing.lg, alignSelf: 'center', flexDirection: 'row', gap: spacing.sm, padding: spacing.xs },
+});

@@ -6,7 +6,7 @@ type PayoutTerms = Pick<ProgramTerms, 'minPayoutCents'>;
 export type WithdrawalProblem = { code: 'below_minimum' | 'payout_account_missing'; message: string };
 
 export function reachesMinimum(availableCents: number, { minPayoutCents }: PayoutTerms): boolean {
-  return availableCents >= minPayoutCents;
+  return availableCents > 0 && availableCents >= minPayoutCents;
 }
 
 export function withdrawalProblem(

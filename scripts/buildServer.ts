@@ -1,0 +1,18 @@
+import { rmSync } from 'node:fs';
+import { buildSync } from 'esbuild';
+
+const outdir = process.argv[2] ?? 'dist/server';
+
+rmSync(outdir, { recursive: true, force: true });
+buildSync({
+  entryPoints: ['server/cli.ts'],
+  outdir,
+  outExtension: { '.js': '.mjs' },
+  bundle: true,
+  splitting: true,
+  packages: 'external',
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  logLevel: 'warning',
+});

@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import type { Deletion } from '../../src/utils/domain/schemas/account';
+import { reachesMinimum } from '../../src/utils/domain/withdrawal';
+import type { Caller } from '../auth/sessions';
+import type { Context } from '../context';
+import type { Trx } from '../database/tables';
+import { ledger } from '../ledger/ledger';
+import { retireBeneficiary } from '../payouts/payoutAccounts';
+import { OPEN_STATUSES } from '../payouts/payoutStatus';
+import { debitForPayout } from '../payouts/withdraw';
+import { condemnPhotosOf } from '../photos/photoRecords';
+import { settleSubmission } from '../submissions/settle';
+import { DAY_MS, shifted } from '../time';
+import { withUserLocked } from './users';
+
+/** A bank can return a payment days after it was reported paid, and the shopper must be there to get it. */
+const LAST_PAYOUT_STANDS_MS = 7 * DAY_MS;
+
+async function isOwedNothing(trx: Trx, userId: string, now: Date): Promise<boolean> {
+  const { availableCents } = await trx
+    .selectFrom('users')
+    .select('availableCents')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const unsettledPayout = await trx
+    .selectFrom('payouts')
+    .select('id')
+    .where('userId', '=', userId)
+    .where((payout) =>
+      payout.or([
+        payout('status', 'in', OPEN_STATUSES),
+        payout('status', '=', 'paid').and('paidAt', '>', shifted(now, -LAST_PAYOUT_STANDS_MS)),
+      ]),
+    )
+    .executeTakeFirst();
+  return availableCents === 0 && !unsettledPayout;
+}
+
+/** The ledger, the hashes and the facts of each purchase stay, tied to an id that no longer names anyone. */
+async function erase(trx: Trx, userId: string, now: Date): Promise<void> {
+  const user = await trx.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+  await retireBeneficiary(trx, user);
+  await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await trx.deleteFrom('passcodes').where('email', '=', user.email).execute();
+  await trx
+    .updateTable('payouts')
+    .set({ beneficiaryId: null, failureReason: null })
+    .where('userId', '=', userId)
+    .execute();
+  await trx
+    .updateTable('submissions')
+    .set({ rejectNote: null })
+    .where('userId', '=', userId)
+    .where('status', '=', 'rejected')
+    .execute();
+  await trx
+    .updateTable('users')
+    .set({
+      email: null,
+      displayName: null,
+      role: 'shopper',
+      timeZone: 'UTC',
+      payoutAccountId: null,
+      payoutLast4: null,
+      payoutAccountType: null,
+      deletedAt: now.toISOString(),
+    })
+    .where('id', '=', userId)
+    .execute();
+}
+
+async function eraseIfOwedNothing(trx: Trx, userId: string, now: Date): Promise<boolean> {
+  const isDone = await isOwedNothing(trx, userId, now);
+  if (isDone) await erase(trx, userId, now);
+  return isDone;
+}
+
+export async function requestDeletion({ db, now }: Context, { user: { id }, program }: Caller): Promise<Deletion> {
+  return withUserLocked(db, id, async (trx, user) => {
+    if (user.deletionRequestedAt) return { status: user.deletedAt ? 'deleted' : 'closing' };
+
+    if (reachesMinimum(user.availableCents, program)) {
+      await debitForPayout(trx, randomUUID(), user, program, now());
+    } else if (user.availableCents > 0) {
+      await ledger.forfeit(trx, { id, userId: id, amountCents: user.availableCents }, now());
+    }
+    const pending = await trx
+      .selectFrom('submissions')
+      .select('id')
+      .where('userId', '=', id)
+      .where('status', '=', 'pending')
+      .execute();
+    for (const submission of pending) await settleSubmission(trx, submission.id, { status: 'deleted' }, now());
+    await condemnPhotosOf(trx, id);
+    await trx.updateTable('users').set({ deletionRequestedAt: now().toISOString() }).where('id', '=', id).execute();
+
+    return { status: (await eraseIfOwedNothing(trx, id, now())) ? 'deleted' : 'closing' };
+  });
+}
+
+export async function eraseClosedAccounts({ db, now }: Context): Promise<void> {
+  const closing = await db
+    .selectFrom('users')
+    .select('id')
+    .where('deletionRequestedAt', 'is not', null)
+    .where('deletedAt', 'is', null)
+    .execute();
+  for (const { id } of closing) {
+    await withUserLocked(db, id, async (trx, user) => user.deletedAt || eraseIfOwedNothing(trx, id, now()));
+  }
+}

@@ -1,0 +1,62 @@
+import {
+  deletionRequestSchema,
+  deletionSchema,
+  profileRequestSchema,
+  userSchema,
+} from '../../src/utils/domain/schemas/account';
+import { homeSchema } from '../../src/utils/domain/schemas/home';
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+import { signedOut } from '../http/apiError';
+import { latestSubmissions } from '../submissions/lists';
+import { requestDeletion } from './deletion';
+import { toUser } from './users';
+
+export function accountRoutes(api: Api, context: Context): void {
+  const { db } = context;
+  const config = { access: 'any account' } as const;
+
+  api.get(
+    '/home',
+    { schema: { summary: 'Balances, the program and the latest submissions', response: { 200: homeSchema } } },
+    async ({ caller: { user, program } }) => ({
+      user,
+      program,
+      latest: await latestSubmissions(db, { userId: user.id }),
+    }),
+  );
+
+  api.get(
+    '/me',
+    { config, schema: { summary: 'The signed-in user', response: { 200: userSchema } } },
+    ({ caller }) => caller.user,
+  );
+
+  api.patch(
+    '/me',
+    {
+      config,
+      schema: { summary: 'Change the name or time zone', body: profileRequestSchema, response: { 200: userSchema } },
+    },
+    async ({ caller: { user }, body }) => {
+      if (!body.displayName && !body.timeZone) return user;
+      const row = await db
+        .updateTable('users')
+        .set(body)
+        .where('id', '=', user.id)
+        .where('deletedAt', 'is', null)
+        .returningAll()
+        .executeTakeFirstOrThrow(signedOut);
+      return toUser(row);
+    },
+  );
+
+  api.delete(
+    '/me',
+    {
+      config,
+      schema: { summary: 'Delete the account', body: deletionRequestSchema, response: { 200: deletionSchema } },
+    },
+    ({ caller }) => requestDeletion(context, caller),
+  );
+}

@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import type { User } from '../../src/utils/domain/schemas/account';
+import { prepared } from '../database/prepared';
+import type { Db, Row, Trx } from '../database/tables';
+import { accountClosing, signedOut } from '../http/apiError';
+
+export const USER_COLUMNS = [
+  'users.id',
+  'email',
+  'displayName',
+  'role',
+  'timeZone',
+  'availableCents',
+  'pendingCents',
+  'payoutLast4',
+  'payoutAccountType',
+  'createdAt',
+  'deletionRequestedAt',
+] as const;
+
+export function toUser(row: Omit<Row<'users'>, 'payoutAccountId' | 'deletedAt'>): User {
+  if (row.email === null) throw signedOut();
+  const { payoutLast4: last4, payoutAccountType: accountType } = row;
+  return {
+    id: row.id,
+    email: row.email,
+    displayName: row.displayName,
+    role: row.role,
+    country: 'US',
+    timeZone: row.timeZone,
+    availableCents: row.availableCents,
+    pendingCents: row.pendingCents,
+    payoutAccount: last4 && accountType ? { last4, accountType } : null,
+    createdAt: row.createdAt,
+    deletionRequestedAt: row.deletionRequestedAt,
+  };
+}
+
+/** Makes the account if the address has none, and applies `changes` either way. */
+export function upsertUser(
+  db: Db,
+  email: string,
+  now: Date,
+  changes: { role?: User['role'] } = {},
+): Promise<Row<'users'>> {
+  return db
+    .insertInto('users')
+    .values({ id: randomUUID(), email, createdAt: now.toISOString(), ...changes })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email, ...changes }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function addReviewer(db: Db, email: string, now: Date): Promise<void> {
+  await upsertUser(db, email, now, { role: 'reviewer' });
+}
+
+/** Says whether the address was a reviewer's. */
+export async function removeReviewer(db: Db, email: string): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('users')
+    .set({ role: 'shopper' })
+    .where('email', '=', email)
+    .where('role', '=', 'reviewer')
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+export type LockedUser = Pick<
+  Row<'users'>,
+  'id' | 'availableCents' | 'payoutAccountId' | 'deletionRequestedAt' | 'deletedAt'
+>;
+
+const lockRow = prepared((db, { userId }: { userId: string }) =>
+  db
+    .updateTable('users')
+    .set((row) => ({ pendingCents: row.ref('pendingCents') }))
+    .where('id', '=', userId)
+    .returning(['id', 'availableCents', 'payoutAccountId', 'deletionRequestedAt', 'deletedAt']),
+);
+
+/**
+ * Runs `work` in a transaction that no other change to this user's money can overlap, in any process.
+ * It opens with an UPDATE of the user's row, which locks on both databases.
+ */
+export function withUserLocked<Result>(
+  db: Db,
+  userId: string,
+  work: (trx: Trx, user: LockedUser) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (trx) => {
+    const [user] = await lockRow(trx, { userId });
+    if (!user) throw new Error(`There is no user ${userId}`);
+    return work(trx, user);
+  });
+}
+
+/** The guard has checked this already, but a deletion may have won the lock since. */
+export function requireOpenAccount(user: LockedUser): void {
+  if (user.deletionRequestedAt) throw accountClosing();
+}

@@ -1,0 +1,31 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { createLog } from '../log';
+import { TRIAL_REVIEWER } from '../program/trial';
+import { readSettings, type Settings } from '../settings';
+import { startServer } from '../startServer';
+
+function welcome(url: string, { mode, mail }: Settings): string[] {
+  if (mode === 'live') return [`Food Waste Rewards is live at ${url}`];
+  return [
+    `Food Waste Rewards is running at ${url}`,
+    'This is a trial: no real money moves.',
+    `Sign in with any e-mail address to shop, and as ${TRIAL_REVIEWER} to review.`,
+    mail ? 'Sign-in codes are sent by e-mail.' : 'Sign-in codes appear here.',
+  ];
+}
+
+export async function serve(webDir: string): Promise<void> {
+  const settings = readSettings(process.env);
+  // A trial's terminal is where codes are read, so it is kept free of routine lines.
+  const log = createLog(settings.mode === 'live' ? 'info' : 'warn');
+  const hasWebApp = existsSync(join(webDir, 'index.html'));
+  if (!hasWebApp) log.warn('The web app is not built, so only the API is served. Run: npm run build');
+
+  const server = await startServer(settings, { log, webDir: hasWebApp ? webDir : undefined });
+  // `on`, not `once`: a terminal and npm each pass on the same Ctrl-C, and the second must not cut the stop short.
+  const signalled = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  console.log(welcome(server.url, settings).join('\n'));
+  await signalled;
+  await server.stop();
+}

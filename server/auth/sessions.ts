@@ -1,0 +1,48 @@
+import { randomBytes } from 'node:crypto';
+import type { User } from '../../src/utils/domain/schemas/account';
+import type { Program } from '../../src/utils/domain/schemas/program';
+import { toUser, USER_COLUMNS } from '../accounts/users';
+import type { Context } from '../context';
+import { prepared } from '../database/prepared';
+import type { Db } from '../database/tables';
+import { sha256 } from '../hash';
+import { TERM_COLUMNS, toProgram } from '../program/program';
+import { DAY_MS, shifted } from '../time';
+
+const SESSION_LASTS_MS = 180 * DAY_MS;
+
+/** Who is asking, and the program as it stands now. */
+export type Caller = { user: User; program: Program; tokenHash: string };
+
+export async function startSession(db: Db, userId: string, now: Date): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insertInto('sessions')
+    .values({ tokenHash: sha256(token), userId, expiresAt: shifted(now, SESSION_LASTS_MS) })
+    .execute();
+  return token;
+}
+
+// The program rides along, so that an admin command takes effect at once with no cache and no second query.
+const selectCaller = prepared((db, { tokenHash }: { tokenHash: string }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .crossJoin('program')
+    .select([...USER_COLUMNS, ...TERM_COLUMNS])
+    .where('tokenHash', '=', tokenHash),
+);
+
+export async function findCaller({ db, settings }: Context, token: string): Promise<Caller | undefined> {
+  const tokenHash = sha256(token);
+  const [row] = await selectCaller(db, { tokenHash });
+  return row && { user: toUser(row), program: toProgram(row, settings.mode), tokenHash };
+}
+
+export async function endSession(db: Db, { tokenHash }: Caller): Promise<void> {
+  await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+}
+
+export async function removeExpiredSessions({ db, now }: Context): Promise<void> {
+  await db.deleteFrom('sessions').where('expiresAt', '<=', now().toISOString()).execute();
+}

@@ -1,0 +1,19 @@
+import type { Logger } from 'pino';
+import type { Db } from './database/tables';
+import type { PhotoFiles } from './photos/photoFiles';
+import type { AirwallexClient } from './services/airwallex/client';
+import type { ReceiptReader } from './services/bedrock';
+import type { SendPasscode } from './services/mail';
+import type { Settings } from './settings';
+
+/** Everything outside the process's own memory that a feature can reach. */
+export type Context = {
+  settings: Settings;
+  db: Db;
+  log: Logger;
+  now: () => Date;
+  photoFiles: PhotoFiles;
+  sendPasscode: SendPasscode;
+  readReceipt: ReceiptReader | null;
+  airwallex: AirwallexClient;
+};

@@ -1,0 +1,31 @@
+import type { ErrorCode, FieldError } from '../../src/utils/domain/schemas/errors';
+
+type Details = { fields?: FieldError[]; retryAfterSeconds?: number };
+
+/** A refusal whose message is written for the person using the app. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly details: Details = {},
+  ) {
+    super(message);
+  }
+}
+
+export function fieldError(code: ErrorCode, path: string, message: string): ApiError {
+  return new ApiError(code, message, { fields: [{ path, message }] });
+}
+
+/** Also the answer for what belongs to someone else, so that its existence stays private. */
+export function notFound(): ApiError {
+  return new ApiError('not_found', 'We could not find that.');
+}
+
+export function accountClosing(): ApiError {
+  return new ApiError('account_closing', 'This account is being deleted. Only its Wallet is still open.');
+}
+
+export function signedOut(): ApiError {
+  return new ApiError('unauthorized', 'Sign in to continue.');
+}

@@ -1,0 +1,103 @@
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifySchema, LogController } from 'fastify';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import { LIMITS } from '../../src/utils/domain/limits';
+import { accountRoutes } from '../accounts/routes';
+import { guardRoutes } from '../auth/guard';
+import { authRoutes } from '../auth/routes';
+import type { Context } from '../context';
+import { payoutRoutes } from '../payouts/routes';
+import { webhookRoutes } from '../payouts/webhook';
+import { photoRoutes } from '../photos/routes';
+import { programRoutes } from '../program/routes';
+import { receiptRoutes } from '../receipts/routes';
+import { reviewRoutes } from '../review/routes';
+import { submissionRoutes } from '../submissions/routes';
+import { MINUTE_MS } from '../time';
+import type { Api } from './api';
+import { notFound } from './apiError';
+import { replyWithError } from './errorReply';
+import { describeApi } from './openApi';
+import { apiHeaders } from './securityHeaders';
+import { serveWebApp } from './webApp';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** What OpenAPI says of a body that is not JSON, and that the route therefore checks itself. */
+    documented?: FastifySchema;
+  }
+}
+
+const FEATURES = [
+  programRoutes,
+  authRoutes,
+  accountRoutes,
+  photoRoutes,
+  receiptRoutes,
+  submissionRoutes,
+  reviewRoutes,
+  payoutRoutes,
+  webhookRoutes,
+];
+
+/** Writes only the fields that a reply's schema names, so that a column cannot leak by accident. */
+function serializerFor(schema: z.ZodType): (reply: unknown) => string {
+  return (reply) => JSON.stringify(schema.parse(reply));
+}
+
+/** Clients often name JSON as the type of a request that has no body. */
+function acceptEmptyJson(api: Api): void {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+}
+
+/** One line for each change and each failure. It names the route, never the address asked for or the body. */
+function logRequests(api: Api): void {
+  api.addHook('onResponse', ({ method, routeOptions, caller, log }, { statusCode, elapsedTime }, done) => {
+    if (method !== 'GET' || statusCode >= 400) {
+      log.info({ method, route: routeOptions.url, statusCode, userId: caller?.user.id, ms: Math.round(elapsedTime) });
+    }
+    done();
+  });
+}
+
+async function serveApi(api: Api, context: Context): Promise<void> {
+  const headers = apiHeaders(context.settings);
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
+  });
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler<z.ZodType>(({ schema }) => serializerFor(schema));
+  acceptEmptyJson(api);
+  guardRoutes(api, context);
+  logRequests(api);
+  await describeApi(api);
+  // Each feature has a scope of its own, since two of them parse bodies differently.
+  for (const routes of FEATURES) await api.register(async (scope: Api) => routes(scope, context));
+}
+
+export async function buildApp(context: Context, webDir?: string): Promise<FastifyInstance> {
+  const { settings } = context;
+  const app = Fastify({
+    loggerInstance: context.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (log) => log,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    bodyLimit: LIMITS.jsonBodyBytes,
+    // Long enough for the largest photo over a weak signal.
+    requestTimeout: 5 * MINUTE_MS,
+    frameworkErrors: replyWithError,
+    // While stopping, a request on an open connection is still served, and the connection is then closed.
+    return503OnClosing: false,
+  });
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => {
+    throw notFound();
+  });
+  await app.register((scope) => serveApi(scope.withTypeProvider<ZodTypeProvider>(), context));
+  if (webDir) await app.register((scope) => serveWebApp(scope, settings, webDir));
+  return app;
+}

@@ -1,0 +1,85 @@
+import { LIMITS } from '../../src/utils/domain/limits';
+import { tidyLine } from '../../src/utils/domain/schemas/fields';
+import type { PayoutStatus } from '../../src/utils/domain/schemas/payouts';
+import { withUserLocked } from '../accounts/users';
+import type { Context } from '../context';
+import type { Db, Row, Trx } from '../database/tables';
+import { ledger } from '../ledger/ledger';
+import type { Transfer } from '../services/airwallex/client';
+import { DAY_MS, MINUTE_MS, SECOND_MS, shifted, type Timestamp } from '../time';
+
+export type PayoutRow = Row<'payouts'>;
+
+export const OPEN_STATUSES: PayoutStatus[] = ['requested', 'processing'];
+
+const FIRST_WAIT_MS = 4 * SECOND_MS;
+const LONGEST_WAIT_MS = 15 * MINUTE_MS;
+/** A bank can still return a payment that was reported paid. */
+const PAID_WATCHED_FOR_MS = 30 * DAY_MS;
+
+export function nextCheckAfter(checkCount: number, now: Date): Timestamp {
+  return shifted(now, Math.min(FIRST_WAIT_MS * 2 ** checkCount, LONGEST_WAIT_MS));
+}
+
+export function findPayout(db: Db, id: string): Promise<PayoutRow | undefined> {
+  return db.selectFrom('payouts').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+/** Runs `work` on the payout as it stands once its owner is locked. */
+export function withPayoutLocked<Result>(
+  db: Db,
+  { id, userId }: PayoutRow,
+  work: (trx: Trx, current: PayoutRow) => Promise<Result>,
+): Promise<Result> {
+  return withUserLocked(db, userId, async (trx) => work(trx, (await findPayout(trx, id)) as PayoutRow));
+}
+
+/** The only way that money goes back. Failed is final, so it goes back once. */
+export async function failPayout(trx: Trx, payout: PayoutRow, failureReason: string, now: Date): Promise<void> {
+  if (payout.status === 'failed') return;
+  await trx
+    .updateTable('payouts')
+    .set({ status: 'failed', failureReason, nextCheckAt: null })
+    .where('id', '=', payout.id)
+    .execute();
+  await ledger.refund(trx, payout, now);
+}
+
+function shopperSafeReason({ failureReason, status }: Transfer): string {
+  // A bank's wording may quote the account's number, which is never stored.
+  const reason = tidyLine(failureReason ?? '')
+    .replace(/\d(?:[ -]?\d){3,}/g, '…')
+    .slice(0, LIMITS.nameLength);
+  return reason || (status === 'FAILED' ? 'The bank did not accept the payment.' : 'The payment was cancelled.');
+}
+
+function progressOf(payout: PayoutRow, transfer: Transfer, now: Date): Partial<PayoutRow> {
+  // Reads can finish out of order, so nothing but a failure takes a payout back from paid.
+  if (transfer.status === 'PAID' || payout.status === 'paid') {
+    const paidAt = payout.paidAt ?? now.toISOString();
+    const isWatched = now.toISOString() < shifted(paidAt, PAID_WATCHED_FOR_MS);
+    return { status: 'paid', paidAt, checkCount: 0, nextCheckAt: isWatched ? shifted(now, DAY_MS) : null };
+  }
+  if (payout.status === 'processing' || transfer.status.startsWith('CANCEL')) return {};
+  return { status: 'processing', checkCount: 1, nextCheckAt: nextCheckAfter(0, now) };
+}
+
+/** Brings a payout into line with its transfer, as just read from Airwallex. */
+export async function applyTransfer({ db, now, log }: Context, payout: PayoutRow, transfer: Transfer): Promise<void> {
+  if (transfer.requestId !== payout.id)
+    throw new Error(`Transfer ${transfer.id} does not belong to payout ${payout.id}`);
+  const hasFailed = transfer.status === 'FAILED' || transfer.status === 'CANCELLED';
+
+  await withPayoutLocked(db, payout, async (trx, current) => {
+    const progress = hasFailed || current.status === 'failed' ? {} : progressOf(current, transfer, now());
+    await trx
+      .updateTable('payouts')
+      .set({ ...progress, providerRef: transfer.id })
+      .where('id', '=', current.id)
+      .execute();
+    if (hasFailed) await failPayout(trx, current, shopperSafeReason(transfer), now());
+    if (transfer.status === 'PAID' && current.status === 'failed') {
+      log.error({ payoutId: current.id, transferId: transfer.id }, 'Airwallex reports a refunded payout as paid');
+    }
+  });
+}

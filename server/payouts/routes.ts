@@ -1,0 +1,66 @@
+import { sql } from 'kysely';
+import { userSchema } from '../../src/utils/domain/schemas/account';
+import { pageOf, pageQuerySchema } from '../../src/utils/domain/schemas/fields';
+import { payoutAccountRequestSchema, payoutRequestSchema, payoutSchema } from '../../src/utils/domain/schemas/payouts';
+import type { Context } from '../context';
+import { prepared } from '../database/prepared';
+import type { Api } from '../http/api';
+import { PAGE_SIZE, type Position, past, positionOf, toPage } from '../http/paging';
+import { savePayoutAccount } from './payoutAccounts';
+import { withdraw } from './withdraw';
+
+const selectPayouts = prepared((db, { userId, from }: { userId: string; from: Position }) =>
+  db
+    .selectFrom('payouts')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where(past('createdAt', '<', from))
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(sql.lit(PAGE_SIZE + 1)),
+);
+
+export function payoutRoutes(api: Api, context: Context): void {
+  const config = { access: 'any account' } as const;
+
+  api.put(
+    '/payout-account',
+    {
+      config,
+      schema: { summary: 'Set the bank account', body: payoutAccountRequestSchema, response: { 200: userSchema } },
+    },
+    ({ caller, body }) => savePayoutAccount(context, caller.user.id, body),
+  );
+
+  api.post(
+    '/payouts',
+    {
+      config,
+      schema: {
+        summary: 'Withdraw the whole available balance',
+        body: payoutRequestSchema,
+        response: { 200: payoutSchema },
+      },
+    },
+    ({ caller, body }) => withdraw(context, caller, body.id),
+  );
+
+  api.get(
+    '/payouts',
+    {
+      config,
+      schema: {
+        summary: 'Your payouts, newest first',
+        querystring: pageQuerySchema,
+        response: { 200: pageOf(payoutSchema) },
+      },
+    },
+    async ({ caller, query }) => {
+      const rows = await selectPayouts(context.db, {
+        userId: caller.user.id,
+        from: positionOf(query.cursor, 'newest first'),
+      });
+      return toPage(rows, (payout) => payout.createdAt);
+    },
+  );
+}

@@ -1,0 +1,98 @@
+import { randomBytes, subtle } from 'node:crypto';
+import { sql } from 'kysely';
+import type { UploadedPhoto } from '../../src/utils/domain/schemas/photos';
+import type { Context } from '../context';
+import { prepared } from '../database/prepared';
+import type { Trx } from '../database/tables';
+import { ApiError } from '../http/apiError';
+import { DAY_MS, shifted } from '../time';
+import { toStoredJpeg } from './convert';
+
+const UNUSED_PHOTO_LASTS_MS = 7 * DAY_MS;
+const REMOVED_PER_BATCH = 500;
+
+export const PHOTO_MISSING_MESSAGE = 'That photo is no longer on the server. Send it again.';
+
+/** Starts with the time, so that the photos of one claim sit together in the index. */
+export function newPhotoKey(now: Date): string {
+  return now.getTime().toString(16) + randomBytes(10).toString('hex');
+}
+
+export async function storePhoto(
+  { db, now, photoFiles }: Context,
+  userId: string,
+  bytes: Buffer,
+): Promise<UploadedPhoto> {
+  const [jpeg, digest] = await Promise.all([toStoredJpeg(bytes), subtle.digest('SHA-256', bytes)]);
+  const key = newPhotoKey(now());
+  const imageHash = Buffer.from(digest).toString('hex');
+  // The row comes first, so that a crash leaves no file that the sweep cannot find. No one has the key until both exist.
+  await db.insertInto('photos').values({ key, userId, imageHash, createdAt: now().toISOString() }).execute();
+  await photoFiles.write(key, jpeg).catch(async (error: unknown) => {
+    await photoFiles.remove(key);
+    throw error;
+  });
+  return { photoKey: key, imageHash };
+}
+
+const changeUseCounts = prepared((db, { userId, keys, by }: { userId: string; keys: string[]; by: number }) =>
+  db
+    .updateTable('photos')
+    .set((photo) => ({ useCount: photo('useCount', '+', by) }))
+    .where('key', 'in', keys)
+    // As an expression, so that the search goes by key and never through all of this user's photos.
+    .where(sql`"userId" || ''`, '=', userId)
+    .returning(['key', 'imageHash']),
+);
+
+/**
+ * Keeps the photos for a submission, and gives a look-up of their hashes.
+ * `keysByPath` maps each field of the request to the key in it.
+ */
+export async function retainPhotos(
+  trx: Trx,
+  userId: string,
+  keysByPath: [path: string, key: string][],
+): Promise<(key: string) => string> {
+  const found = await changeUseCounts(trx, { userId, keys: keysByPath.map(([, key]) => key), by: 1 });
+  const hashes = new Map(found.map(({ key, imageHash }) => [key, imageHash]));
+  const fields = keysByPath
+    .filter(([, key]) => !hashes.has(key))
+    .map(([path]) => ({ path, message: PHOTO_MISSING_MESSAGE }));
+  if (fields.length > 0) throw new ApiError('photo_missing', PHOTO_MISSING_MESSAGE, { fields });
+  return (key) => hashes.get(key) as string;
+}
+
+export async function releasePhotos(trx: Trx, userId: string, keys: string[]): Promise<void> {
+  await changeUseCounts(trx, { userId, keys, by: -1 });
+}
+
+const CONDEMNED = { userId: null, ocrRaw: null, reading: null };
+
+export async function condemnPhotosOf(trx: Trx, userId: string): Promise<void> {
+  await trx.updateTable('photos').set(CONDEMNED).where('userId', '=', userId).execute();
+}
+
+/** Condemning first means that no submission can take up a photo whose file is about to go. */
+export async function removeUnneededPhotos({ db, now, photoFiles }: Context): Promise<void> {
+  await db
+    .updateTable('photos')
+    .set(CONDEMNED)
+    .where('useCount', '=', sql.lit(0))
+    .where('createdAt', '<', shifted(now(), -UNUSED_PHOTO_LASTS_MS))
+    .execute();
+
+  for (;;) {
+    const batch = await db
+      .selectFrom('photos')
+      .select('key')
+      .where('userId', 'is', null)
+      .limit(REMOVED_PER_BATCH)
+      .execute();
+    if (batch.length === 0) return;
+    for (const { key } of batch) await photoFiles.remove(key);
+    await db.transaction().execute(async (trx) => {
+      for (const { key } of batch) await trx.deleteFrom('photos').where('key', '=', key).execute();
+    });
+  }
+}

@@ -1,0 +1,111 @@
+import { sql } from 'kysely';
+import { formatDate } from '../../src/utils/domain/calendarDate';
+import { formatCents } from '../../src/utils/domain/money';
+import type { ReceiptReading } from '../../src/utils/domain/schemas/photos';
+import type { Warning } from '../../src/utils/domain/schemas/review';
+import type { Db } from '../database/tables';
+import type { SubmissionRecord } from '../submissions/records';
+
+const MOST_OF_EACH_KIND = 5;
+
+// Spelled as in the partial index on receipt hashes, which is used only when the two match.
+const isStanding = sql<boolean>`status in ('pending', 'approved')`;
+
+async function similarReceipts(db: Db, { submission, items }: SubmissionRecord): Promise<Warning[]> {
+  if (submission.kind !== 'claim') return [];
+  const others = await db
+    .selectFrom('submissions')
+    .select(['id', 'status', 'userId'])
+    .where('purchaseDate', '=', submission.purchaseDate)
+    .where('totalCents', '=', submission.totalCents)
+    .where('id', '<>', submission.id)
+    .where(isStanding)
+    .where((other) =>
+      other.or([
+        other('storeKey', '=', submission.storeKey),
+        other.exists(
+          other
+            .selectFrom('items')
+            .select('upc')
+            .whereRef('submissionId', '=', 'submissions.id')
+            .where(
+              'upc',
+              'in',
+              items.map((item) => item.upc),
+            ),
+        ),
+      ]),
+    )
+    // Approved ones first: those have been paid for already.
+    .orderBy('status')
+    .limit(sql.lit(MOST_OF_EACH_KIND))
+    .execute();
+
+  return others.map(({ id, status, userId }) => ({
+    code: 'similar_receipt',
+    message: `${userId === submission.userId ? 'This shopper has another' : 'Another shopper has a'} claim, ${status}, with this date and total, and the same store or an item in common.`,
+    submissionId: id,
+  }));
+}
+
+async function reusedPhotos(db: Db, { submission, items }: SubmissionRecord): Promise<Warning[]> {
+  const hashes = items.flatMap((item) => [item.photoHash, item.datePhotoHash]).filter((hash) => hash !== null);
+  const others = db
+    .selectFrom('submissions')
+    .select(['id', 'status'])
+    .where('id', '<>', submission.id)
+    .where(isStanding);
+  const withItemPhoto = (column: 'photoHash' | 'datePhotoHash'): typeof others =>
+    others.where('id', 'in', db.selectFrom('items').select('submissionId').where(column, 'in', hashes));
+
+  const found = await others
+    .where('receiptHash', 'in', hashes)
+    .union(withItemPhoto('photoHash'))
+    .union(withItemPhoto('datePhotoHash'))
+    .limit(sql.lit(MOST_OF_EACH_KIND))
+    .execute();
+  return found.map(({ id, status }) => ({
+    code: 'reused_photo',
+    message: `A photo here is also in another ${status} submission.`,
+    submissionId: id,
+  }));
+}
+
+function differencesFromReading({ submission }: SubmissionRecord, reading: ReceiptReading | null): Warning[] {
+  const differences = [
+    reading?.purchaseDate &&
+      reading.purchaseDate !== submission.purchaseDate &&
+      `the date as ${formatDate(reading.purchaseDate)}`,
+    reading?.totalCents &&
+      reading.totalCents !== submission.totalCents &&
+      `the total as ${formatCents(reading.totalCents)}`,
+  ].filter(Boolean);
+  if (differences.length === 0) return [];
+  return [
+    {
+      code: 'differs_from_receipt',
+      message: `The reader found ${differences.join(' and ')}, which is not what was entered.`,
+    },
+  ];
+}
+
+function excessOverTotal({ submission: { totalCents }, items }: SubmissionRecord): Warning[] {
+  const sumCents = items.reduce((sum, item) => sum + item.priceCents, 0);
+  if (totalCents === null || sumCents <= totalCents) return [];
+  const message = `The prices add up to ${formatCents(sumCents)}, more than the total of ${formatCents(totalCents)}.`;
+  return [{ code: 'items_exceed_total', message }];
+}
+
+/** Worked out at review, not at submission, so that the earlier of two look-alikes is flagged too. */
+export async function warningsFor(
+  db: Db,
+  record: SubmissionRecord,
+  reading: ReceiptReading | null,
+): Promise<Warning[]> {
+  return [
+    ...(await similarReceipts(db, record)),
+    ...(await reusedPhotos(db, record)),
+    ...differencesFromReading(record, reading),
+    ...excessOverTotal(record),
+  ];
+}

@@ -1,0 +1,66 @@
+import { sql } from 'kysely';
+import type { Page } from '../../src/utils/domain/schemas/fields';
+import type { ListedStatus, SubmissionRow } from '../../src/utils/domain/schemas/submissions';
+import { prepared } from '../database/prepared';
+import type { Db } from '../database/tables';
+import { PAGE_SIZE, type Position, past, positionOf, toPage } from '../http/paging';
+
+const LATEST_COUNT = 5;
+const ROW_COLUMNS = [
+  'kind',
+  'id',
+  'status',
+  'rewardCents',
+  'storeName',
+  'productName',
+  'itemCount',
+  'submittedAt',
+] as const;
+
+function newestFirst(db: Db, userId: string) {
+  return db
+    .selectFrom('submissions')
+    .select(ROW_COLUMNS)
+    .where('userId', '=', userId)
+    .orderBy('submittedAt', 'desc')
+    .orderBy('id', 'desc');
+}
+
+// Limits are literals: PostgreSQL plans a query anew on every run when its limit is a parameter.
+export const latestSubmissions = prepared((db, { userId }: { userId: string }) =>
+  newestFirst(db, userId).where('status', '<>', sql.lit('deleted')).limit(sql.lit(LATEST_COUNT)),
+);
+
+const selectHistory = prepared((db, given: { userId: string; statuses: ListedStatus[]; from: Position }) =>
+  newestFirst(db, given.userId)
+    .where('status', 'in', given.statuses)
+    .where(past('submittedAt', '<', given.from))
+    .limit(sql.lit(PAGE_SIZE + 1)),
+);
+
+const selectQueue = prepared((db, given: { reviewerId: string; from: Position }) =>
+  db
+    .selectFrom('submissions')
+    .select(ROW_COLUMNS)
+    .where('status', '=', sql.lit('pending'))
+    .where('userId', '<>', given.reviewerId)
+    .where(past('submittedAt', '>', given.from))
+    .orderBy('submittedAt')
+    .orderBy('id')
+    .limit(sql.lit(PAGE_SIZE + 1)),
+);
+
+export async function historyPage(
+  db: Db,
+  userId: string,
+  query: { status?: ListedStatus; cursor?: string },
+): Promise<Page<SubmissionRow>> {
+  const statuses: ListedStatus[] = query.status ? [query.status] : ['pending', 'approved', 'rejected'];
+  const rows = await selectHistory(db, { userId, statuses, from: positionOf(query.cursor, 'newest first') });
+  return toPage(rows, (row) => row.submittedAt);
+}
+
+export async function queuePage(db: Db, reviewerId: string, cursor?: string): Promise<Page<SubmissionRow>> {
+  const rows = await selectQueue(db, { reviewerId, from: positionOf(cursor, 'oldest first') });
+  return toPage(rows, (row) => row.submittedAt);
+}

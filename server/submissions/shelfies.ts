@@ -1,0 +1,63 @@
+import { productKey } from '../../src/utils/domain/barcode';
+import { type CalendarDate, daysBetween } from '../../src/utils/domain/calendarDate';
+import { LIMITS } from '../../src/utils/domain/limits';
+import type { CheckedShelfie, Submission } from '../../src/utils/domain/schemas/submissions';
+import { storeKey } from '../../src/utils/domain/storeName';
+import { shelfieProblems } from '../../src/utils/domain/submissionRules';
+import type { Caller } from '../auth/sessions';
+import type { Context } from '../context';
+import type { Trx } from '../database/tables';
+import { ApiError } from '../http/apiError';
+import { retainPhotos } from '../photos/photoRecords';
+import { earliestInstantOf, submit } from './submit';
+
+async function refuseRepeat(trx: Trx, userId: string, shelfie: CheckedShelfie, today: CalendarDate): Promise<void> {
+  const reported = await trx
+    .selectFrom('submissions')
+    .innerJoin('items', 'items.submissionId', 'submissions.id')
+    .select('upc')
+    .where('userId', '=', userId)
+    .where('submittedAt', '>=', earliestInstantOf(today))
+    .where('localDate', '=', today)
+    .where('kind', '=', 'shelfie')
+    .where('storeKey', '=', storeKey(shelfie.storeName))
+    .execute();
+  if (reported.some(({ upc }) => productKey(upc) === productKey(shelfie.upc))) {
+    throw new ApiError('duplicate_shelfie', 'You have already reported this item at this store today.');
+  }
+}
+
+export function submitShelfie(context: Context, caller: Caller, shelfie: CheckedShelfie): Promise<Submission> {
+  const { user, program } = caller;
+
+  return submit(context, caller, {
+    id: shelfie.id,
+    kind: 'shelfie',
+    storeName: shelfie.storeName,
+    dailyLimit: { most: LIMITS.shelfiesPerDay, noun: 'Shelfie' },
+    problems: (today) => shelfieProblems(shelfie.bestByDate, program, today),
+    async assemble(trx, today) {
+      await refuseRepeat(trx, user.id, shelfie, today);
+      const hashOf = await retainPhotos(trx, user.id, [['photoKey', shelfie.photoKey]]);
+      return {
+        receipt: { receiptPhotoKey: null, receiptHash: null, purchaseDate: null, totalCents: null },
+        items: [
+          {
+            upc: shelfie.upc,
+            productName: shelfie.productName,
+            brand: null,
+            imageUrl: null,
+            priceCents: shelfie.shelfPriceCents,
+            bestByDate: shelfie.bestByDate,
+            daysBefore: daysBetween(today, shelfie.bestByDate),
+            rewardCents: program.shelfieRewardCents,
+            photoKey: shelfie.photoKey,
+            photoHash: hashOf(shelfie.photoKey),
+            datePhotoKey: null,
+            datePhotoHash: null,
+          },
+        ],
+      };
+    },
+  });
+}

@@ -1,0 +1,40 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { eraseClosedAccounts } from './accounts/deletion';
+import { removeExpiredPasscodes } from './auth/passcodes';
+import { removeExpiredSessions } from './auth/sessions';
+import type { Context } from './context';
+import { deleteRetiredBeneficiaries } from './payouts/payoutAccounts';
+import { sweepPayouts } from './payouts/sweep';
+import { removeUnneededPhotos } from './photos/photoRecords';
+import { MINUTE_MS, SECOND_MS } from './time';
+import { removeExpiredCounts } from './usage/allowances';
+
+/** Work that is safe to repeat, to interrupt, and to run in several processes at once. */
+type Sweep = (context: Context, stopping?: AbortSignal) => Promise<void>;
+
+export const SWEEPS: [sweep: Sweep, everyMs: number][] = [
+  [sweepPayouts, SECOND_MS / 2],
+  [eraseClosedAccounts, MINUTE_MS],
+  [deleteRetiredBeneficiaries, MINUTE_MS],
+  [removeUnneededPhotos, MINUTE_MS],
+  [removeExpiredPasscodes, MINUTE_MS],
+  [removeExpiredSessions, MINUTE_MS],
+  [removeExpiredCounts, MINUTE_MS],
+];
+
+/** Gives a function that stops the sweeps and waits for the work in hand. */
+export function startSweeps(context: Context): () => Promise<void> {
+  const stop = new AbortController();
+  const running = SWEEPS.map(async ([sweep, everyMs]) => {
+    while (!stop.signal.aborted) {
+      await sweep(context, stop.signal).catch((error: unknown) =>
+        context.log.error({ err: error }, `${sweep.name} failed`),
+      );
+      await sleep(everyMs, undefined, { signal: stop.signal }).catch(() => {});
+    }
+  });
+  return async () => {
+    stop.abort();
+    await Promise.all(running);
+  };
+}

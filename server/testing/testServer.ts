@@ -1,0 +1,141 @@
+import { randomUUID } from 'node:crypto';
+import type { User } from '../../src/utils/domain/schemas/account';
+import type { ProgramTerms } from '../../src/utils/domain/schemas/program';
+import { toUser, upsertUser } from '../accounts/users';
+import { startSession } from '../auth/sessions';
+import type { Context } from '../context';
+import { createLog } from '../log';
+import { setTerms } from '../program/program';
+import { TRIAL_REVIEWER } from '../program/trial';
+import { type AirwallexStandIn, startAirwallexStandIn } from '../services/airwallex/standIn/standIn';
+import { type AirwallexSettings, readSettings } from '../settings';
+import { startServer } from '../startServer';
+import { SWEEPS } from '../sweeps';
+import { Account } from './account';
+import { type BedrockStandIn, clientConfigFor, startBedrockStandIn } from './bedrockStandIn';
+import { Client } from './client';
+import { type Mailbox, startMailbox } from './mailbox';
+import { createStorage } from './storage';
+
+export type TestServerOptions = {
+  /** Settings, by their environment names. */
+  environment?: Record<string, string>;
+  webDir?: string;
+  /** Where the clock starts. It runs on from there. */
+  startAt?: string;
+  /** Runs the sweeps on their timers and has the stand-in pay by itself, as in a trial. Otherwise call `sweep`. */
+  paysByItself?: boolean;
+};
+
+export type TestServer = {
+  url: string;
+  environment: Record<string, string>;
+  readonly context: Context;
+  mailbox: Mailbox;
+  bedrock: BedrockStandIn;
+  airwallex: AirwallexStandIn;
+  logLines: string[];
+  /** A client with no token. */
+  stranger: Client;
+  clock: { now(): Date; set(instant: string): void; advance(ms: number): void };
+  /** Signs in without the mail, as a new shopper unless `email` is given. */
+  signIn(email?: string, profile?: Partial<Pick<User, 'displayName' | 'timeZone'>>): Promise<Account>;
+  reviewer(): Promise<Account>;
+  setProgram(changes: Partial<ProgramTerms>): Promise<void>;
+  /** Runs each sweep once. */
+  sweep(): Promise<void>;
+  /** Stops the server, and keeps its data and its address for `resume`. */
+  pause(): Promise<void>;
+  resume(): Promise<void>;
+  stop(): Promise<void>;
+};
+
+export function serviceEnvironment({ smtpUrl }: Mailbox, airwallex: AirwallexSettings): Record<string, string> {
+  return {
+    SMTP_URL: smtpUrl,
+    MAIL_FROM: 'rewards@example.com',
+    AIRWALLEX_BASE_URL: airwallex.baseUrl,
+    AIRWALLEX_CLIENT_ID: airwallex.clientId,
+    AIRWALLEX_API_KEY: airwallex.apiKey,
+    AIRWALLEX_WEBHOOK_SECRET: airwallex.webhookSecret,
+  };
+}
+
+function movableClock(startAt?: string): TestServer['clock'] {
+  let offsetMs = startAt ? Date.parse(startAt) - Date.now() : 0;
+  return {
+    now: () => new Date(Date.now() + offsetMs),
+    set(instant) {
+      offsetMs = Date.parse(instant) - Date.now();
+    },
+    advance(ms) {
+      offsetMs += ms;
+    },
+  };
+}
+
+/** The real server, in this process, with storage of its own and a loopback stand-in for each outside service. */
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const clock = movableClock(options.startAt);
+  const [storage, mailbox, bedrock, airwallex] = await Promise.all([
+    createStorage(),
+    startMailbox(),
+    startBedrockStandIn(),
+    startAirwallexStandIn({ now: clock.now, paysAfterMs: options.paysByItself ? 1000 : undefined }),
+  ]);
+  const environment = {
+    ...storage.environment,
+    ...serviceEnvironment(mailbox, airwallex.settings),
+    ...options.environment,
+  };
+  const logLines: string[] = [];
+  const start = (port: string) =>
+    startServer(readSettings({ BEDROCK_MODEL_ID: 'test-model', ...environment, PORT: port }), {
+      log: createLog('info', { write: (line) => logLines.push(line) }),
+      webDir: options.webDir,
+      now: clock.now,
+      bedrockConfig: clientConfigFor(bedrock),
+      manualSweeps: !options.paysByItself,
+    });
+
+  let server = await start('0');
+  const { url } = server;
+
+  const signIn: TestServer['signIn'] = async (email = `shopper-${randomUUID()}@example.com`, profile = {}) => {
+    const { db } = server.context;
+    const row = await upsertUser(db, email, clock.now());
+    const details = { displayName: row.displayName ?? 'Test Shopper', ...profile };
+    await db.updateTable('users').set(details).where('id', '=', row.id).execute();
+    return new Account(url, await startSession(db, row.id, clock.now()), toUser({ ...row, ...details }), clock.now);
+  };
+
+  return {
+    url,
+    environment,
+    get context() {
+      return server.context;
+    },
+    mailbox,
+    bedrock,
+    airwallex,
+    logLines,
+    stranger: new Client(url),
+    clock,
+    signIn,
+    reviewer: () => signIn(TRIAL_REVIEWER, { displayName: 'Test Reviewer' }),
+    async setProgram(changes) {
+      await setTerms(server.context.db, changes);
+    },
+    async sweep() {
+      for (const [sweep] of SWEEPS) await sweep(server.context);
+    },
+    pause: () => server.stop(),
+    async resume() {
+      server = await start(new URL(url).port);
+    },
+    async stop() {
+      await Promise.all([bedrock.stop(), server.stop()]);
+      await Promise.all([mailbox.stop(), airwallex.stop(), storage.remove()]);
+    },
+  };
+}

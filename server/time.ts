@@ -1,0 +1,11 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** An instant as ISO text in UTC, the form in which both databases store and compare it. */
+export type Timestamp = string;
+
+export function shifted(instant: Date | Timestamp, byMs: number): Timestamp {
+  return new Date(new Date(instant).getTime() + byMs).toISOString();
+}

@@ -1,28 +1,21 @@
+import androidDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { deviceDateAt, deviceNoonOn, deviceToday } from '../utils/deviceDate';
 import { DateField } from './DateField';
 import { settle } from './testing/renderOnScreen';
 
-const mockOpenDialog = jest.fn();
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
-  open: (options) => mockOpenDialog(options),
-}));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
-
 const onChange = jest.fn();
 const press = (name) => settle(() => fireEvent.press(screen.getByRole('button', { name })));
 
 // Each opens the field, answers the system's picker, and gives the timestamps that the picker was shown.
 async function answerOnAndroid({ day, isCancelled }) {
-  mockOpenDialog.mockImplementation(async ({ value }) => ({
+  androidDialog.open.mockImplementation(async ({ value }) => ({
     action: isCancelled ? 'dismissedAction' : 'dateSetAction',
     timestamp: day ? deviceNoonOn(day).getTime() : value,
   }));
   await press('Best-by date');
-  const [{ value, minimumDate, maximumDate }] = mockOpenDialog.mock.lastCall;
+  const [{ value, minimumDate, maximumDate }] = androidDialog.open.mock.lastCall;
   return [value, minimumDate, maximumDate];
 }
 

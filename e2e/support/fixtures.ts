@@ -1,0 +1,97 @@
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import { type BrowserContext, test as base, expect, type Page } from '@playwright/test';
+import type { Account } from '../../server/testing/account';
+import { startTestServer, type TestServer, type TestServerOptions } from '../../server/testing/testServer';
+import { trustedImageUrl } from '../../src/utils/domain/productImage';
+import { type ProductStandIn, startProductStandIn } from '../../src/utils/testing/productStandIn';
+import { type CameraMode, createFakeCamera, type FakeCamera } from './camera';
+import { findChromium } from './chromium';
+import { watchForProblems } from './pageProblems';
+import { labelPicture } from './pictures';
+import { openAs } from './signIn';
+import { PRODUCT_API_URL, PRODUCT_HOST } from './webBuild';
+
+type Options = { cameraMode: CameraMode; serverOptions: TestServerOptions };
+
+type Fixtures = {
+  server: TestServer;
+  products: ProductStandIn;
+  camera: FakeCamera;
+  /** Must be empty when the test ends. */
+  pageProblems: string[];
+  /** A page with storage of its own, as on another phone or a reviewer's desk. */
+  newDevice: () => Promise<Page>;
+  /** shopper@example.com, signed in and on Home in `page`. */
+  shopper: Account;
+};
+
+/** Open Food Facts' photos are on fixed HTTPS hosts, so they are answered inside the browser. */
+async function standInForProductPhotos(context: BrowserContext): Promise<void> {
+  await context.route(/^https:\/\/[\w.]*openfoodfacts\./, async (route) =>
+    route.fulfill({ contentType: 'image/jpeg', body: await labelPicture('PRODUCT') }),
+  );
+}
+
+export const test = base.extend<Options & Fixtures>({
+  cameraMode: ['working', { option: true }],
+  serverOptions: [{}, { option: true }],
+
+  server: async ({ serverOptions }, use) => {
+    const server = await startTestServer({
+      ...serverOptions,
+      webDir: path.resolve(process.env.E2E_WEB_DIR ?? ''),
+      environment: { EXPO_PUBLIC_PRODUCT_API_URL: PRODUCT_API_URL, ...serverOptions.environment },
+    });
+    await use(server);
+    await server.stop();
+  },
+
+  // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern.
+  products: async ({}, use) => {
+    const products = await startProductStandIn();
+    await use(products);
+    await products.close();
+  },
+
+  camera: async ({ cameraMode }, use, { outputDir }) => {
+    await mkdir(outputDir, { recursive: true });
+    await use(await createFakeCamera(cameraMode, path.join(outputDir, 'camera.y4m')));
+  },
+
+  // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern.
+  pageProblems: async ({}, use) => {
+    const problems: string[] = [];
+    await use(problems);
+    expect(problems, 'uncaught errors, policy violations and requests beyond loopback').toEqual([]);
+  },
+
+  // The camera and the stand-in's port are Chromium's arguments, so each test starts a browser of its own.
+  newDevice: async ({ playwright, server, products, camera, pageProblems }, use) => {
+    const hosts = `MAP ${PRODUCT_HOST} 127.0.0.1:${products.port}, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1`;
+    const browser = await playwright.chromium.launch({
+      executablePath: findChromium(),
+      args: [...camera.chromiumArgs, `--host-resolver-rules=${hosts}`, '--no-proxy-server'],
+    });
+    await use(async () => {
+      const context = await browser.newContext({ baseURL: server.url });
+      await standInForProductPhotos(context);
+      await watchForProblems(context, pageProblems, (url) => trustedImageUrl(url) !== null);
+      return context.newPage();
+    });
+    await Promise.all(browser.contexts().map((context) => context.close()));
+    await browser.close();
+  },
+
+  page: async ({ newDevice }, use) => use(await newDevice()),
+
+  context: async ({ page }, use) => use(page.context()),
+
+  shopper: async ({ page, server, timezoneId }, use) => {
+    const shopper = await server.signIn('shopper@example.com', { timeZone: timezoneId });
+    await openAs(page, server, shopper);
+    await use(shopper);
+  },
+});
+
+export { expect };

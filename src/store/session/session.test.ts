@@ -1,0 +1,147 @@
+import { describe, expect, test } from 'vitest';
+import { api, device, eventually, OTHER, SHOPPER, signOut, submissionsOf, useApp } from '../testing/testApp';
+
+const { getMe, getPayouts, withdraw, submitShelfie, getSubmissions, deleteAccount } = api.endpoints;
+
+describe('the session', () => {
+  test('opens offline, signed in, with the last known program and balances', async () => {
+    const { app, openApp, shopper } = await useApp();
+    const { id } = await shopper.claim();
+    await app.showHome();
+    await app.close();
+
+    device.setOnline(false);
+    const reopened = await openApp();
+    await reopened.showHome();
+    expect(reopened.getState()).toMatchObject({
+      session: { user: { email: SHOPPER, pendingCents: 80 }, latest: [{ id }] },
+      program: { rewardPercent: 20 },
+    });
+  });
+
+  test('signing out works offline, erases the cached account and keeps the drafts', async () => {
+    const { app, openApp } = await useApp();
+    const draftId = await app.fillDraft();
+    device.setOnline(false);
+    await app.dispatch(signOut());
+
+    expect(app.rows()).toEqual([]);
+    expect(app.getState().api.queries).toEqual({});
+    expect((await openApp()).getState().session.user).toBeNull();
+    expect([...device.records.values()].join()).not.toContain(SHOPPER);
+    expect(device.storedDrafts()).toMatchObject([{ id: draftId }]);
+  });
+
+  test('signing out revokes the token', async () => {
+    const { app, server } = await useApp();
+    const authorization = `Bearer ${app.getState().session.token}`;
+    await app.dispatch(signOut());
+    expect((await server.stranger.send('GET', '/me', undefined, { authorization })).status).toBe(401);
+  });
+
+  test("a 401 in an old tab returns it to sign-in and spares the other tab's newer sign-in", async () => {
+    const { app, openApp } = await useApp();
+    const oldTab = await openApp();
+    await app.dispatch(signOut());
+    await app.signIn(OTHER);
+
+    await oldTab.showHome();
+    expect(oldTab.getState().session).toMatchObject({ user: null, expiredEmail: SHOPPER });
+    expect((await openApp()).getState().session.user.email).toBe(OTHER);
+  });
+
+  test("a late 401 for one account does not end the next one's session", async () => {
+    const { app, server, network } = await useApp();
+    const authorization = `Bearer ${app.getState().session.token}`;
+    await server.stranger.send('POST', '/auth/sign-out', undefined, { authorization });
+    const reply = network.holdReply('GET /me');
+    const late = app.dispatch(getMe.initiate());
+    await reply.isHeld;
+    await app.dispatch(signOut());
+    await app.signIn(OTHER);
+    reply.release();
+    await late;
+    await app.showHome();
+    expect(app.getState().session.user.email).toBe(OTHER);
+  });
+
+  test("the device's time zone is saved at sign-in and follows the device", async () => {
+    const { shopper } = await useApp();
+    expect(await shopper.ok('GET', '/me')).toMatchObject({ timeZone: 'America/Chicago' });
+    device.timeZone = 'Pacific/Honolulu';
+    device.comeToForeground();
+    await eventually(async () => expect(await shopper.ok('GET', '/me')).toMatchObject({ timeZone: device.timeZone }));
+  });
+
+  test.each([
+    ['reconnecting', () => [false, true].forEach(device.setOnline)],
+    ['return to the foreground', () => device.comeToForeground()],
+  ])('balances and lists refresh on %s', async (_moment, happen) => {
+    const { app, shopper } = await useApp();
+    await app.dispatch(getSubmissions.initiate({}));
+    const { id } = await shopper.claim();
+    happen();
+    await eventually(() => {
+      expect(app.getState().session.user.pendingCents).toBe(80);
+      expect(getSubmissions.select({})(app.getState()).data.pages[0].items).toMatchObject([{ id }]);
+    });
+  });
+});
+
+describe('what needs a connection', () => {
+  async function useAppWithMoney() {
+    const setup = await useApp();
+    const earn = async () => setup.shopper.earn(1200, await setup.server.reviewer());
+    await earn();
+    await setup.shopper.addBankDetails();
+    return { ...setup, earn };
+  }
+
+  test('a withdrawal whose reply was lost is repeated under its id, even after a restart', async () => {
+    const { app, openApp, network, shopper, earn } = await useAppWithMoney();
+    network.lose('reply', 'POST /payouts');
+    expect((await app.dispatch(withdraw.initiate())).error).toMatchObject({ code: 'unreachable' });
+    await app.close();
+
+    const reopened = await openApp();
+    const payout = await reopened.dispatch(withdraw.initiate()).unwrap();
+    expect(await shopper.payouts()).toMatchObject([{ id: payout.id, amountCents: 1200 }]);
+
+    await earn();
+    await reopened.dispatch(withdraw.initiate()).unwrap();
+    expect(await shopper.payouts()).toHaveLength(2);
+  });
+
+  test('once the Wallet has listed that withdrawal, the next press is a new one', async () => {
+    const { app, network, shopper, earn } = await useAppWithMoney();
+    network.lose('reply', 'POST /payouts');
+    await app.dispatch(withdraw.initiate());
+    await app.dispatch(getPayouts.initiate());
+    await earn();
+    await app.dispatch(withdraw.initiate()).unwrap();
+    expect(await shopper.payouts()).toHaveLength(2);
+  });
+
+  test('an account that is closing on another device is recognised as closing', async () => {
+    const { app, shopper } = await useAppWithMoney();
+    await shopper.ok('DELETE', '/me', { confirm: 'DELETE' });
+    await app.showHome();
+    await eventually(() => expect(app.getState().session.user.deletionRequestedAt).not.toBeNull());
+  });
+
+  test('closing the account here keeps it signed in for its last payout', async () => {
+    const { app } = await useAppWithMoney();
+    await app.dispatch(deleteAccount.initiate({ confirm: 'DELETE' })).unwrap();
+    await eventually(() => expect(app.getState().session.user.deletionRequestedAt).not.toBeNull());
+  });
+
+  test('a Shelfie whose reply was lost is one Shelfie when sent again', async () => {
+    const { app, network, shopper } = await useApp();
+    const { photoKey: _unused, ...fields } = await shopper.shelfieRequest();
+    const shelfie = { ...fields, photoId: await device.takePhoto() };
+    network.lose('reply', 'POST /shelfies');
+    expect((await app.dispatch(submitShelfie.initiate(shelfie))).error).toMatchObject({ isTemporary: true });
+    await app.dispatch(submitShelfie.initiate(shelfie)).unwrap();
+    expect(await submissionsOf(shopper)).toMatchObject([{ id: shelfie.id, rewardCents: 25 }]);
+  });
+});

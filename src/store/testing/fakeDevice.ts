@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { vi } from 'vitest';
+import { photoForm, uniquePhoto } from '../../../server/testing/fixtures';
+import { dateInZone } from '../../utils/domain/calendarDate';
+
+const blank = () => ({
+  records: new Map<string, string>(),
+  photos: new Map<string, Buffer>(),
+  token: null as string | null,
+  isFull: false,
+  isOnline: true,
+  timeZone: 'America/Chicago',
+  now: () => new Date(),
+  apiUrl: '',
+  onConnection: new Set<(isOnline: boolean) => void>(),
+  onForeground: new Set<() => void>(),
+});
+
+/** What outlives a store: the phone, or the browser that several tabs share. Import it before the store. */
+export const device = {
+  ...blank(),
+  reset: () => Object.assign(device, blank()),
+  async takePhoto(bytes?: Buffer) {
+    const id = `${randomUUID()}.jpg`;
+    device.photos.set(id, bytes ?? (await uniquePhoto()));
+    return id;
+  },
+  setOnline(isOnline: boolean) {
+    device.isOnline = isOnline;
+    for (const listener of device.onConnection) listener(isOnline);
+  },
+  comeToForeground() {
+    for (const listener of device.onForeground) listener();
+  },
+  storedDrafts: () =>
+    [...device.records].filter(([key]) => key.startsWith('draft:')).map(([, text]) => JSON.parse(text).draft),
+};
+
+function subscribe(listeners, listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+vi.mock('@react-native-async-storage/async-storage', () => ({
+  default: {
+    getAllKeys: async () => [...device.records.keys()],
+    getItem: async (key) => device.records.get(key) ?? null,
+    removeItem: async (key) => void device.records.delete(key),
+    async setItem(key, value) {
+      if (device.isFull) throw new Error('The disk is full');
+      device.records.set(key, value);
+    },
+  },
+}));
+
+vi.mock('../../utils/photoFiles', () => ({
+  async photoFormData(id) {
+    const bytes = device.photos.get(id);
+    if (!bytes) throw new Error('No such photo');
+    return photoForm(bytes);
+  },
+  async removePhotos(ids) {
+    for (const id of ids) device.photos.delete(id);
+  },
+}));
+
+vi.mock('../../utils/sessionToken', () => ({
+  loadToken: async () => device.token,
+  saveToken: async (token) => void Object.assign(device, { token }),
+  clearToken: async () => void Object.assign(device, { token: null }),
+}));
+
+vi.mock('../../utils/connectivity', () => ({
+  watchConnection(listener) {
+    listener(device.isOnline);
+    return subscribe(device.onConnection, listener);
+  },
+  watchForeground: (listener) => subscribe(device.onForeground, listener),
+}));
+
+vi.mock('../../utils/deviceDate', () => ({
+  deviceTimeZone: () => device.timeZone,
+  deviceToday: () => dateInZone(device.now(), device.timeZone),
+}));
+
+vi.mock('../../utils/newId', () => ({ newId: () => randomUUID() }));
+
+vi.mock('../../utils/settings', () => ({
+  get API_URL() {
+    return device.apiUrl;
+  },
+  get PRODUCT_API_URL() {
+    return device.apiUrl;
+  },
+}));

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatCents } from '../utils/domain/money';
 import type { IconName } from './Icon';
 import { Row } from './Row';
 import { STATUSES, type Status, StatusBadge } from './StatusBadge';
 import { Text } from './Text';
 import { spacing, type Tone } from './theme';
+
+const LARGE_FONT_SCALE = 1.3;
 
 type AmountProps = { cents: number; status: Status; variant?: 'headline' | 'balance' };
 
@@ -36,18 +38,22 @@ type AmountRowProps = {
 /** A draft, a submission or a payout in a list. */
 export function AmountRow({ cents, status, problem, ...row }: AmountRowProps): ReactElement {
   const amount = cents === undefined ? undefined : formatCents(cents);
+  // Large text leaves no room for the name beside the amount.
+  const isTextLarge = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  const outcome = (
+    <View style={isTextLarge ? styles.below : styles.trailing}>
+      {cents === undefined ? null : <Amount cents={cents} status={status} />}
+      <StatusBadge status={status} />
+    </View>
+  );
   return (
     <Row
       {...row}
-      numberOfLines={1}
+      numberOfLines={isTextLarge ? 3 : 1}
       accessibilityLabel={[row.title, row.subtitle, amount, STATUSES[status].label, problem].filter(Boolean).join(', ')}
-      trailing={
-        <View style={styles.trailing}>
-          {cents === undefined ? null : <Amount cents={cents} status={status} />}
-          <StatusBadge status={status} />
-        </View>
-      }
+      trailing={isTextLarge ? null : outcome}
     >
+      {isTextLarge ? outcome : null}
       {problem ? (
         <Text variant="footnote" color="red">
           {problem}
@@ -59,5 +65,6 @@ export function AmountRow({ cents, status, problem, ...row }: AmountRowProps): R
 
 const styles = StyleSheet.create({
   struckOut: { textDecorationLine: 'line-through' },
+  below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   trailing: { alignItems: 'flex-end', gap: spacing.xs / 2 },
 });

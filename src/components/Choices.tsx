@@ -37,7 +37,7 @@ export function Choices<Value>({
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [styles.choice, choice, isChosen && chosen, pressed && styles.pressed]}
           >
-            <Text variant="subhead" isBold color={isChosen ? chosenInk : 'secondaryInk'}>
+            <Text variant="subhead" isBold isCentered color={isChosen ? chosenInk : 'secondaryInk'}>
               {option.label}
             </Text>
           </Pressable>
@@ -68,7 +68,7 @@ const LOOKS = {
   }),
   chips: StyleSheet.create({
     set: { gap: spacing.sm },
-    choice: { minWidth: '40%', paddingHorizontal: spacing.sm, backgroundColor: colors.ground, outlineOffset: 2 },
+    choice: { flexBasis: '40%', paddingHorizontal: spacing.sm, backgroundColor: colors.ground, outlineOffset: 2 },
     chosen: { backgroundColor: colors.ink },
   }),
 };

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { spacing } from './theme';
+import { radius, spacing } from './theme';
+
+const APP_ICON = require('../../assets/icon.png');
 
 /** Opens a screen that has no header. */
 export function Intro({ title, message }: { title: string; message: string }): ReactElement {
   return (
     <View style={styles.intro}>
+      <Image aria-hidden source={APP_ICON} style={styles.icon} />
       <Text role="heading" aria-level={1} variant="largeTitle">
         {title}
       </Text>
@@ -16,5 +19,6 @@ export function Intro({ title, message }: { title: string; message: string }): R
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: spacing.sm, paddingTop: spacing.xl },
+  intro: { gap: spacing.sm, paddingTop: spacing.lg },
+  icon: { width: 56, height: 56, borderRadius: radius.group, marginBottom: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /**
  * Fills the window down to its bottom edge and shrinks its content for the keyboard. An edge-to-edge Android window
@@ -10,10 +10,12 @@ export function KeyboardSafeView({ children }: { children: ReactNode }): ReactEl
   const windowHeight = useSafeAreaFrame().height;
   const [height, setHeight] = useState(windowHeight);
   const headerHeight = windowHeight - height;
+  // The content clears the home bar by itself, and the keyboard covers that strip.
+  const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={headerHeight}
+      keyboardVerticalOffset={headerHeight - bottom}
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
       style={styles.fill}
     >

@@ -73,8 +73,10 @@ export function FactRow({ label, value, valueColor }: FactRowProps): ReactElemen
   return (
     <View accessible style={styles.row}>
       <View style={[styles.body, styles.fact]}>
-        <Text color="secondaryInk">{label}</Text>
-        <Text color={valueColor} isTabular selectable style={styles.value}>
+        <Text color="secondaryInk" style={styles.wrapping}>
+          {label}
+        </Text>
+        <Text color={valueColor} isTabular selectable style={styles.wrapping}>
           {value}
         </Text>
       </View>
@@ -98,6 +100,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.separator,
   },
   text: { flex: 1, gap: 2 },
-  fact: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'space-between' },
-  value: { maxWidth: '100%' },
+  fact: { minHeight: sizes.touchTarget, flexWrap: 'wrap', alignContent: 'center', justifyContent: 'space-between' },
+  wrapping: { maxWidth: '100%' },
 });

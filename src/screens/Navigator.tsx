@@ -3,6 +3,7 @@ import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { IconButton } from '../components/Button';
+import { preloadParts } from '../components/preloadParts';
 import { colors, spacing, typography } from '../components/theme';
 import { useAppSelector } from '../store/hooks';
 import { selectIsStarting, selectUser } from '../store/session/sessionSlice';
@@ -51,7 +52,7 @@ function headerOptions({ navigation }: { navigation: { goBack: () => void } }): 
     headerShadowVisible: false,
     headerTitleAlign: 'center',
     headerTintColor: colors.tint,
-    headerTitleStyle: { ...typography.headline, color: colors.ink },
+    headerTitleStyle: { ...typography.headline, fontFamily: 'System', color: colors.ink },
     headerBackButtonDisplayMode: 'minimal',
     // The library's button for the browser is too small for a thumb.
     ...(Platform.OS === 'web' && {
@@ -107,6 +108,7 @@ export function Navigator(): ReactElement | null {
   return (
     <NavigationContainer
       theme={THEME}
+      onReady={preloadParts}
       linking={ONE_ADDRESS}
       documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · Food Waste Rewards` }}
     >

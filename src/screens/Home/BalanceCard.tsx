@@ -34,7 +34,7 @@ function timeLeft(program: Program, today: CalendarDate): string {
 function distanceToWithdrawal(availableCents: number, program: Program): string {
   return reachesMinimum(availableCents, program)
     ? 'Ready to withdraw'
-    : `${formatCents(program.minPayoutCents - availableCents)} more to withdraw`;
+    : `Earn ${formatCents(program.minPayoutCents - availableCents)} more to withdraw`;
 }
 
 type BalanceCardProps = { user: User; program: Program | null; today: CalendarDate; onOpenWallet: () => void };

@@ -12,7 +12,6 @@ import { countOf } from '../../utils/domain/wording';
 import { type Activity, ActivityRow, useOpenActivity } from '../shared/ActivityRow';
 
 function HowItWorks({ program, action }: { program: Program; action: ReactElement }): ReactElement {
-  const window = `${countOf(program.eligibilityDays, 'day')} or less`;
   return (
     <Group
       title="Three steps to earn"
@@ -21,7 +20,11 @@ function HowItWorks({ program, action }: { program: Program; action: ReactElemen
     >
       <Row icon="file-text" title="1. Photograph the receipt" subtitle="From any grocery store" />
       <Row icon="maximize" title="2. Scan the barcode" subtitle="On the item that you bought" />
-      <Row icon="calendar" title="3. Photograph the date" subtitle={`Best-by ${window} away`} />
+      <Row
+        icon="calendar"
+        title="3. Photograph the date"
+        subtitle={`Within ${countOf(program.eligibilityDays, 'day')} of best-by`}
+      />
     </Group>
   );
 }

@@ -117,7 +117,6 @@ function Decision({ review, onDone }: { review: Review; onDone: () => void }): R
   const details = (
     <>
       <SubmissionFacts submission={submission} />
-      {submission.kind === 'claim' ? <ReaderFindings reading={reading} /> : null}
       {status === 'pending' ? (
         <FormTextField
           control={form.control}
@@ -129,6 +128,7 @@ function Decision({ review, onDone }: { review: Review; onDone: () => void }): R
           selectTextOnFocus
         />
       ) : null}
+      {submission.kind === 'claim' ? <ReaderFindings reading={reading} /> : null}
     </>
   );
 

@@ -16,7 +16,7 @@ import { messageOf } from '../shared/failures';
 import { SubmissionPhotos } from '../shared/SubmissionPhotos';
 
 /** What the heading and the lines of a comparison take from the height of its photos. */
-const COMPARISON_TEXT_HEIGHT = 88;
+const COMPARISON_TEXT_HEIGHT = 98;
 
 function Side({ title, action, children }: { title: string; action?: ReactNode; children: ReactNode }): ReactElement {
   return (
@@ -35,10 +35,13 @@ function ComparedClaim({ claim, height }: { claim: Claim; height: number }): Rea
     <>
       <SubmissionPhotos photos={photosOf(claim)} height={height} />
       <View>
-        <Text variant="subhead" numberOfLines={2}>
-          {storeName} · {formatDate(purchaseDate)} · {formatCents(totalCents)}
+        <Text variant="subhead" isBold numberOfLines={1}>
+          {storeName}
         </Text>
-        <Text variant="subhead" color="secondaryInk" numberOfLines={2}>
+        <Text variant="subhead">
+          {formatDate(purchaseDate)} · {formatCents(totalCents)}
+        </Text>
+        <Text variant="subhead" color="secondaryInk" numberOfLines={1}>
           {STATUSES[claim.status].label} · {products}
         </Text>
       </View>

@@ -61,6 +61,13 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactElemen
     <View style={styles.header}>
       <View style={styles.cards}>
         {isClosing ? <ClosingNote hasBalance={hasBalance} /> : null}
+        {hasBalance && payouts.items?.[0]?.status === 'failed' && !isClosing ? (
+          <Banner
+            tone="amber"
+            title="Your last withdrawal failed"
+            message="The money is back in your balance. Check your bank details, then try again."
+          />
+        ) : null}
         <Group>
           <Balance cents={user.availableCents}>
             {program && !isClosing ? (

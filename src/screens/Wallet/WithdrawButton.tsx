@@ -21,7 +21,10 @@ export function WithdrawButton({ user, program, onAddBankDetails }: WithdrawButt
   // The balance drops to zero behind the dialog, which goes on naming the amount that it asked about.
   const [askedCents, setAskedCents] = useState(0);
   const { availableCents, payoutAccount } = user;
-  const problem = withdrawalProblem(availableCents, payoutAccount !== null, program);
+  const terms = user.deletionRequestedAt ? { minPayoutCents: 1 } : program;
+  const problem = withdrawalProblem(availableCents, payoutAccount !== null, terms);
+  // The reply was lost but the money has left, so there is nothing to try again.
+  if (step === 'asking' && withdrawal.isError && availableCents === 0) setStep('idle');
 
   function ask(): void {
     withdrawal.reset();

@@ -11,7 +11,7 @@ import { useRequestCodeMutation, useVerifyCodeMutation } from '../../store/api/a
 import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 import { verifyRequestSchema } from '../../utils/domain/schemas/account';
-import { hasCode, messageOf, showFailure } from '../shared/failures';
+import { messageOf, showFailure } from '../shared/failures';
 import { SubmitButton } from '../shared/SubmitButton';
 
 type CodeStepProps = { email: string; isTrial: boolean; onChangeAddress: () => void };
@@ -24,8 +24,7 @@ export function CodeStep({ email, isTrial, onChangeAddress }: CodeStepProps): Re
 
   const signIn = form.handleSubmit(async (request) => {
     const { error } = await verifyCode(request);
-    if (hasCode(error, 'wrong_code')) form.setError('code', { message: messageOf(error) }, { shouldFocus: true });
-    else if (error) showFailure(form, error);
+    if (error) showFailure(form, error);
   });
 
   async function resend(): Promise<void> {

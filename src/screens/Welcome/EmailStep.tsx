@@ -63,7 +63,7 @@ export function EmailStep({ program, initialEmail, hasExpired, onCodeSent }: Ema
         control={form.control}
         name="email"
         label="E-mail address"
-        hint="We send you a code to sign in or sign up. No password needed."
+        hint="We send you a code to sign in or sign up."
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -1,10 +1,8 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Banner } from '../components/Banner';
 import { BarcodeCapture } from '../components/BarcodeCapture';
 import { BestByField } from '../components/BestByField';
 import { Button } from '../components/Button';
-import { Dialog } from '../components/Dialog';
 import { FieldError } from '../components/Field';
 import { PhotoCapture } from '../components/PhotoCapture';
 import { RewardLine } from '../components/RewardLine';
@@ -30,6 +28,7 @@ import { BEST_BY_MISSING, type EntryErrors, messageFor, productErrors } from './
 import { ProductFields, scannedEntry } from './NewClaim/ProductFields';
 import { useEntryForm } from './NewClaim/useEntryForm';
 import type { ScreenProps } from './routes';
+import { DiscardGuard } from './shared/DiscardGuard';
 
 type Props = ScreenProps<'NewShelfie'>;
 
@@ -77,12 +76,10 @@ function ShelfieForm({ navigation, program }: Props & { program: ProgramTerms })
   const isOnline = useAppSelector(selectIsOnline);
   const [id] = useState(newId);
   const [entry, setEntry] = useState(BLANK);
-  const [exit, setExit] = useState<NavigationAction | null>(null);
   const [submitShelfie, { isLoading, isSuccess, error }] = useSubmitShelfieMutation();
   const form = useEntryForm(shelfieErrors(entry, program));
   usePassingPhoto(entry.photoId);
   usePassingPhoto(entry.upcPhotoId);
-  usePreventRemove(entry !== BLANK && !isSuccess, ({ data }) => setExit(data.action));
 
   useEffect(() => {
     if (!isSuccess) return;
@@ -163,16 +160,7 @@ function ShelfieForm({ navigation, program }: Props & { program: ProgramTerms })
         onChangeText={(price) => edit({ price })}
         {...form.textField('price', entry.price)}
       />
-      <Dialog
-        isVisible={exit !== null}
-        title="Discard this Shelfie?"
-        message="Its photo and details will not be kept."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={() => exit && navigation.dispatch(exit)}
-        onCancel={() => setExit(null)}
-      />
+      <DiscardGuard hasChanges={entry !== BLANK && !isSuccess} />
     </Screen>
   );
 }

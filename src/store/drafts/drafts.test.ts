@@ -145,8 +145,7 @@ describe('two browser tabs', () => {
     await app.dispatch(deleteDraft(ids[0]));
     await app.saved();
     device.comeToForeground();
-    await eventually(() => expect(app.rows()).toMatchObject([{ id: ids[1] }]));
-    expect(otherTab.rows()).toMatchObject([{ id: ids[1] }]);
+    for (const tab of [app, otherTab]) await eventually(() => expect(tab.rows()).toMatchObject([{ id: ids[1] }]));
   });
 
   test('that both hold a waiting draft make one claim and leave nothing behind', async () => {

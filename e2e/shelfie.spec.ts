@@ -1,0 +1,88 @@
+import type { Page } from '@playwright/test';
+import { expectAccessible } from './support/accessibility';
+import {
+  button,
+  expectPending,
+  field,
+  reward,
+  shown,
+  submissionsOf,
+  YOGURT,
+  YOGURT_PRODUCT,
+} from './support/claimSteps';
+import { expect, test } from './support/fixtures';
+import { chooseFromLibrary, takePhoto } from './support/photoSteps';
+import { labelPicture } from './support/pictures';
+
+function shelfPhoto(page: Page) {
+  return page.getByRole('group', { name: 'Shelf photo' });
+}
+
+async function enterDetails(page: Page, storeName: string) {
+  await page.getByRole('radio', { name: /^Today/ }).click();
+  await field(page, 'Store').fill(storeName);
+  await field(page, 'Shelf price').fill('3.49');
+}
+
+test('a Shelfie is pending at $0.25, and the same item at that store that day is refused', async ({
+  page,
+  shopper,
+  products,
+  camera,
+}) => {
+  products.add(YOGURT, YOGURT_PRODUCT);
+  await camera.showBarcode(YOGURT);
+  async function report(storeName: string) {
+    await button(page, 'New Shelfie').click();
+    await expect(reward(page)).toContainText('$0.25');
+    await takePhoto(shelfPhoto(page));
+    await expect(shown(page, /^Meadow Dairy$/)).toBeVisible();
+    await enterDetails(page, storeName);
+    await expectAccessible(page);
+    await button(page, 'Submit').click();
+  }
+
+  await report("Trader Joe's");
+  await expect(page.getByRole('status')).toHaveText('Shelfie submitted');
+  await expectPending(page, '$0.25');
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('pending-balance')).toContainText('$0.25');
+
+  await report('TRADER JOES ');
+  await expect(shown(page, 'already reported this item at this store today')).toBeVisible();
+  await expect(field(page, 'Store')).toHaveValue('TRADER JOES ');
+  expect(await submissionsOf(shopper)).toHaveLength(1);
+});
+
+test('a Shelfie keeps its entries through no connection, a slip of the thumb and a lost reply', async ({
+  page,
+  context,
+  shopper,
+}) => {
+  await context.setOffline(true);
+  await button(page, 'New Shelfie').click();
+  await chooseFromLibrary(shelfPhoto(page), labelPicture());
+  await field(page, 'Barcode number').fill(YOGURT);
+  await field(page, 'Product name').fill('Greek yogurt');
+  await enterDetails(page, 'Corner Market');
+  await expect(shown(page, 'A Shelfie needs a connection')).toBeVisible();
+  await expect(button(page, 'Submit')).toBeDisabled();
+  await expectAccessible(page);
+
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+
+  await context.setOffline(false);
+  await field(page, 'Best-by date').fill(shopper.today(4));
+  await button(page, 'Submit').click();
+  await expect(shown(page, 'Not eligible: 4 days before best-by')).toBeVisible();
+  await expect(shown(page, 'Check the best-by date.')).toBeVisible();
+  await field(page, 'Best-by date').fill(shopper.today(3));
+
+  await page.route('/shelfies', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Submit').click();
+  await expect(shown(page, 'We could not reach the server')).toBeVisible();
+  await button(page, 'Submit').click();
+  await expectPending(page, '$0.25');
+  expect(await submissionsOf(shopper)).toHaveLength(1);
+});

@@ -1,0 +1,90 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { Account } from '../../server/testing/account';
+import type { CalendarDate } from '../../src/utils/domain/calendarDate';
+import type { Page as ListPage } from '../../src/utils/domain/schemas/fields';
+import type { SubmissionRow } from '../../src/utils/domain/schemas/submissions';
+import { chooseFromLibrary } from './photoSteps';
+import { barcodePicture, labelPicture, receiptPicture } from './pictures';
+
+export const YOGURT = '036000291452';
+export const SPINACH = '050000463916';
+
+export const YOGURT_PRODUCT = {
+  product_name: 'Greek yogurt',
+  brands: 'Meadow Dairy, Meadow Foods',
+  image_front_url: 'https://images.openfoodfacts.org/images/products/front_en.jpg',
+};
+
+/** What the receipt reader makes of `receiptPicture()`. */
+export function readingOf(purchaseDate: CalendarDate): object {
+  const lines = [
+    { name: 'GREEK YOGURT', priceCents: 400 },
+    { name: 'BABY SPINACH', priceCents: 349 },
+    { name: 'WHEAT BREAD', priceCents: 299 },
+  ];
+  return { storeName: 'Corner Market', purchaseDate, totalCents: 1048, lines };
+}
+
+export function button(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+// Screens lower in the stack stay in the page, hidden.
+export function field(page: Page, label: string): Locator {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true });
+}
+
+export function shown(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text).filter({ visible: true });
+}
+
+export function reward(page: Page): Locator {
+  return page.getByTestId('reward').filter({ visible: true });
+}
+
+export async function submissionsOf(account: Account): Promise<SubmissionRow[]> {
+  return (await account.ok<ListPage<SubmissionRow>>('GET', '/submissions')).items;
+}
+
+type ReceiptEntry = { picture?: Buffer; total?: string };
+type ItemEntry = { barcode?: string; name?: string; price?: string };
+
+/** These steps use the library and the keyboard, so they need no camera, reader or look-up. Each ends on Next. */
+export async function enterReceipt(page: Page, { picture, total = '45.00' }: ReceiptEntry = {}): Promise<void> {
+  await chooseFromLibrary(page, picture ?? receiptPicture());
+  await field(page, 'Store').fill('Corner Market');
+  await page.getByRole('radio', { name: /^Today/ }).click();
+  await field(page, 'Receipt total').fill(total);
+  await button(page, 'Next').click();
+}
+
+export async function enterItem(page: Page, entry: ItemEntry = {}): Promise<void> {
+  const { barcode = YOGURT, name = 'Greek yogurt', price = '4' } = entry;
+  await expect(shown(page, 'Step 2 of 3')).toBeVisible();
+  await chooseFromLibrary(page, barcodePicture(barcode));
+  await field(page, 'Barcode number').fill(barcode);
+  await field(page, 'Product name').fill(name);
+  await field(page, 'Price paid').fill(price);
+  await button(page, 'Next').click();
+}
+
+export async function enterBestBy(page: Page, date: CalendarDate): Promise<void> {
+  await expect(shown(page, 'Step 3 of 3')).toBeVisible();
+  await chooseFromLibrary(page, labelPicture());
+  await field(page, 'Best-by date').fill(date);
+  await button(page, 'Next').click();
+}
+
+/** From Home to Review & submit. */
+export async function fillClaim(page: Page, bestBy: CalendarDate, entry: ReceiptEntry & ItemEntry = {}): Promise<void> {
+  await button(page, 'New claim').click();
+  await enterReceipt(page, entry);
+  await enterItem(page, entry);
+  await enterBestBy(page, bestBy);
+}
+
+/** Waits for a pending submission's detail. */
+export async function expectPending(page: Page, amount: string): Promise<void> {
+  await expect(reward(page)).toContainText('Pending');
+  await expect(reward(page)).toContainText(amount);
+}

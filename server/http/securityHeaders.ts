@@ -16,7 +16,7 @@ export function webAppHeaders(settings: Settings): onRequestHookHandler {
     // react-native-web writes its styles into the page.
     styleSrc: ["'self'", "'unsafe-inline'"],
     imgSrc: ["'self'", 'blob:', 'data:', ...PRODUCT_IMAGE_HOSTS],
-    connectSrc: ["'self'", 'blob:', 'data:', productApi],
+    connectSrc: ["'self'", productApi],
     objectSrc: ["'none'"],
     baseUri: ["'none'"],
     formAction: ["'none'"],

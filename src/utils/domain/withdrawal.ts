@@ -24,3 +24,8 @@ export function withdrawalProblem(
   }
   return null;
 }
+
+/** An account that is closing cannot earn its way back to the minimum, so it may withdraw whatever it has. */
+export function payoutTermsFor(user: { deletionRequestedAt: string | null }, program: PayoutTerms): PayoutTerms {
+  return user.deletionRequestedAt ? { minPayoutCents: 1 } : program;
+}

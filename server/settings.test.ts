@@ -1,0 +1,56 @@
+import { resolve } from 'node:path';
+import { expect, test } from 'vitest';
+import { readSettings } from './settings';
+
+const AIRWALLEX = {
+  AIRWALLEX_BASE_URL: 'https://api.airwallex.com',
+  AIRWALLEX_CLIENT_ID: 'id',
+  AIRWALLEX_API_KEY: 'key',
+  AIRWALLEX_WEBHOOK_SECRET: 'secret',
+};
+const LIVE = {
+  MODE: 'live',
+  SMTP_URL: 'smtps://mail.example.com',
+  MAIL_FROM: 'Rewards <rewards@example.com>',
+  ...AIRWALLEX,
+};
+
+test('with nothing set, or blanks, it is a trial on loopback with no outside service', () => {
+  expect(readSettings({ PORT: '', SMTP_URL: ' ' })).toEqual({
+    mode: 'trial',
+    host: '127.0.0.1',
+    port: 3000,
+    dataDir: resolve('data'),
+    trustedProxies: [],
+    productApiUrl: 'https://world.openfoodfacts.org',
+  });
+});
+
+test('complete live settings are accepted', () => {
+  expect(readSettings({ ...LIVE, TRUST_PROXY: '127.0.0.1, 10.0.0.0/8' })).toMatchObject({
+    mode: 'live',
+    airwallex: { baseUrl: 'https://api.airwallex.com', apiKey: 'key' },
+    trustedProxies: ['127.0.0.1', '10.0.0.0/8'],
+  });
+});
+
+test.each(Object.keys(LIVE).slice(1))('live mode refuses to go without %s', (name) => {
+  expect(() => readSettings({ ...LIVE, [name]: '' })).toThrow(`${name} is needed in live mode`);
+});
+
+test.each([
+  [{ MODE: 'production' }, 'MODE must be trial or live'],
+  [{ PORT: 'eighty' }, 'PORT must be a whole number'],
+  [{ DATABASE_URL: 'mysql://host/db' }, 'DATABASE_URL must be'],
+  [{ TRUST_PROXY: 'true' }, 'TRUST_PROXY must list'],
+  [{ SMTP_URL: 'mail.example.com' }, 'SMTP_URL must be'],
+  [{ SMTP_URL: 'smtp://mail.example.com' }, 'MAIL_FROM is needed'],
+  [{ AIRWALLEX_API_KEY: 'key' }, 'AIRWALLEX_CLIENT_ID is needed'],
+  [{ ...LIVE, AIRWALLEX_BASE_URL: 'airwallex' }, 'AIRWALLEX_BASE_URL must be an address'],
+  [{ ...LIVE, AIRWALLEX_BASE_URL: 'https://api.airwallex.com/api/v1' }, 'leave out /api/v1'],
+  [{ ...LIVE, AIRWALLEX_BASE_URL: 'http://api.airwallex.com' }, 'must use https'],
+  [AIRWALLEX, 'trial mode refuses'],
+  [{ ...AIRWALLEX, AIRWALLEX_BASE_URL: 'https://API.Airwallex.com.:443/' }, 'trial mode refuses'],
+])('%j is refused: %s', (environment, message) => {
+  expect(() => readSettings(environment)).toThrow(message);
+});

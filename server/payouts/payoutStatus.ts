@@ -35,7 +35,7 @@ export function withPayoutLocked<Result>(
 }
 
 /** The only way that money goes back. Failed is final, so it goes back once. */
-export async function failPayout(trx: Trx, payout: PayoutRow, failureReason: string, now: Date): Promise<void> {
+export async function failPayout(trx: Trx, payout: PayoutRow, failureReason: string | null, now: Date): Promise<void> {
   if (payout.status === 'failed') return;
   await trx
     .updateTable('payouts')
@@ -71,13 +71,19 @@ export async function applyTransfer({ db, now, log }: Context, payout: PayoutRow
   const hasFailed = transfer.status === 'FAILED' || transfer.status === 'CANCELLED';
 
   await withPayoutLocked(db, payout, async (trx, current) => {
+    if (current.providerRef && current.providerRef !== transfer.id) {
+      // Its failure would refund a payout that its own transfer is paying.
+      log.error({ payoutId: current.id, transferId: transfer.id }, 'Airwallex has a second transfer for one payout');
+      return;
+    }
     const progress = hasFailed || current.status === 'failed' ? {} : progressOf(current, transfer, now());
     await trx
       .updateTable('payouts')
       .set({ ...progress, providerRef: transfer.id })
       .where('id', '=', current.id)
       .execute();
-    if (hasFailed) await failPayout(trx, current, shopperSafeReason(transfer), now());
+    // A bank's wording may name the shopper, and erasing an account takes the beneficiary off its payouts.
+    if (hasFailed) await failPayout(trx, current, current.beneficiaryId && shopperSafeReason(transfer), now());
     if (transfer.status === 'PAID' && current.status === 'failed') {
       log.error({ payoutId: current.id, transferId: transfer.id }, 'Airwallex reports a refunded payout as paid');
     }

@@ -9,16 +9,17 @@ type Attempt = Row<'payoutAttempts'>;
 
 /** A call whose reply never came may still be running at Airwallex, unseen by a look-up, for this long. */
 const UNKNOWN_OUTCOME_MATTERS_MS = HOUR_MS;
+/** An older payout may have been sent after a backup was taken, with no attempt on record once that is restored. */
+const SENT_WITHOUT_LOOKING_MS = HOUR_MS;
 const REFUSED_REASON = 'Our payment provider refused the transfer. Check your bank details and try again.';
 
 function attemptsAt(db: Db, payoutId: string): Promise<Attempt[]> {
   return db.selectFrom('payoutAttempts').selectAll().where('payoutId', '=', payoutId).orderBy('number').execute();
 }
 
-async function lookUp({ airwallex }: Context, attempts: Attempt[]): Promise<Transfer | undefined> {
-  const times = attempts.map((attempt) => attempt.startedAt).sort();
-  const [first] = attempts;
-  return first && airwallex.findTransfer(first.payoutId, times[0] as string, times.at(-1) as string);
+/** Searches the payout's whole life, since a database restored from a backup does not know of every attempt. */
+function lookUp({ airwallex, now }: Context, { id, createdAt }: PayoutRow): Promise<Transfer | undefined> {
+  return airwallex.findTransfer(id, createdAt, now().toISOString());
 }
 
 /** Undefined when the payout has moved on, or when another process has made an attempt that our look-up predates. */
@@ -71,13 +72,15 @@ async function handleRefusal(
   refusal: AirwallexRefusal,
 ): Promise<void> {
   const mentions = (word: string): boolean => refusal.codes.some((code) => code.toLowerCase().includes(word));
+  // An earlier call with this id is still running, and may yet make the transfer.
+  if (mentions('pending')) throw refusal;
   const isRepeat = mentions('duplicate');
   await recordOutcome(context.db, attempts.at(-1) as Attempt, isRepeat ? 'duplicate' : 'not_made');
   // An empty program wallet is the operator's to fill. The shopper's payout waits for that.
   if (mentions('insufficient')) throw refusal;
 
   const searchedAt = context.now();
-  const transfer = await lookUp(context, attempts);
+  const transfer = await lookUp(context, payout);
   if (transfer) return applyTransfer(context, payout, transfer);
   context.log.warn({ err: refusal, payoutId: payout.id }, 'Airwallex refused a transfer');
   await refundIfNothingCanArrive(context, payout, attempts, searchedAt);
@@ -89,7 +92,8 @@ async function handleRefusal(
  */
 export async function sendPayout(context: Context, payout: PayoutRow): Promise<void> {
   const earlier = await attemptsAt(context.db, payout.id);
-  const existing = await lookUp(context, earlier);
+  const isNew = earlier.length === 0 && payout.createdAt > shifted(context.now(), -SENT_WITHOUT_LOOKING_MS);
+  const existing = isNew ? undefined : await lookUp(context, payout);
   if (existing) return applyTransfer(context, payout, existing);
   if (earlier.some(({ outcome }) => outcome === 'duplicate')) {
     throw new Error('Airwallex has said that a transfer exists, but does not list it');
@@ -101,6 +105,7 @@ export async function sendPayout(context: Context, payout: PayoutRow): Promise<v
   try {
     const order = {
       requestId: payout.id,
+      userId: payout.userId,
       beneficiaryId: payout.beneficiaryId as string,
       amountCents: payout.amountCents,
     };

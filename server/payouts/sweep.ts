@@ -1,11 +1,21 @@
-import pLimit from 'p-limit';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context';
+import { SECOND_MS } from '../time';
 import { applyTransfer, nextCheckAfter, type PayoutRow } from './payoutStatus';
 import { sendPayout } from './sendPayout';
 
-/** Well under what Airwallex allows at once, with room for a second process. */
-const CALLS_AT_ONCE = 4;
-const PAYOUTS_PER_SWEEP = 100;
+/**
+ * Sending and polling each have calls of their own, so that a shopper who is waiting for money never queues behind
+ * routine looks at old payouts. Together they stay within the 10 at once that Airwallex's sandbox allows.
+ */
+const LANES = [
+  { statuses: ['requested'], callsAtOnce: 6 },
+  { statuses: ['processing', 'paid'], callsAtOnce: 4 },
+] as const;
+const LOOK_AGAIN_MS = SECOND_MS / 2;
+
+/** `inHand` holds the checks under way, by payout id. */
+type Lane = (typeof LANES)[number] & { inHand: Map<string, Promise<unknown>> };
 
 /**
  * Books the next check before making this one, so that a failure or a crash needs no clean-up to be retried.
@@ -21,28 +31,51 @@ function takeTurn({ db, now }: Context, { id, checkCount, nextCheckAt }: PayoutR
     .executeTakeFirst();
 }
 
-async function check(context: Context, due: PayoutRow): Promise<void> {
+async function check(context: Context, payout: PayoutRow): Promise<void> {
   try {
-    const payout = await takeTurn(context, due);
-    if (!payout) return;
-    if (payout.providerRef)
-      await applyTransfer(context, payout, await context.airwallex.getTransfer(payout.providerRef));
-    else await sendPayout(context, payout);
+    if (!payout.providerRef) return await sendPayout(context, payout);
+    await applyTransfer(context, payout, await context.airwallex.getTransfer(payout.providerRef));
   } catch (error) {
-    context.log.warn({ err: error, payoutId: due.id }, 'A payout could not be advanced and will be tried again');
+    context.log.warn({ err: error, payoutId: payout.id }, 'A payout could not be advanced and will be tried again');
   }
 }
 
-/** Sends requested payouts, retries them, and polls the ones that are under way or lately paid. */
-export async function sweepPayouts(context: Context, stopping?: AbortSignal): Promise<void> {
+/** Starts as many due checks as the lane has room for, and says whether it has or had anything to do. */
+async function fill(context: Context, { statuses, callsAtOnce, inHand }: Lane): Promise<boolean> {
+  const busyIds = [...inHand.keys()];
   const due = await context.db
     .selectFrom('payouts')
     .selectAll()
     .where('nextCheckAt', '<=', context.now().toISOString())
-    // A shopper who is waiting for money goes before a routine look at an old payout.
-    .orderBy((payout) => payout.case().when('status', '=', 'requested').then(0).else(1).end())
+    .where('status', 'in', statuses)
     .orderBy('nextCheckAt')
-    .limit(PAYOUTS_PER_SWEEP)
+    .limit(callsAtOnce)
     .execute();
-  await pLimit(CALLS_AT_ONCE).map(due, (payout) => (stopping?.aborted ? undefined : check(context, payout)));
+
+  for (const waiting of due.filter(({ id }) => !busyIds.includes(id)).slice(0, callsAtOnce - busyIds.length)) {
+    const payout = await takeTurn(context, waiting);
+    if (!payout) continue;
+    const done = check(context, payout).finally(() => inHand.delete(payout.id));
+    inHand.set(payout.id, done);
+  }
+  return busyIds.length + due.length > 0;
+}
+
+/**
+ * Sends requested payouts, retries them, and polls the ones that are under way or lately paid, until none is due.
+ * It keeps taking up payouts while calls are under way, so that one that hangs holds up no other.
+ */
+export async function sweepPayouts(context: Context, stopping?: AbortSignal): Promise<void> {
+  const lanes = LANES.map((lane): Lane => ({ ...lane, inHand: new Map() }));
+  const underWay = (): Promise<unknown>[] => lanes.flatMap(({ inHand }) => [...inHand.values()]);
+  try {
+    while (!stopping?.aborted) {
+      let isBusy = false;
+      for (const lane of lanes) if (await fill(context, lane)) isBusy = true;
+      if (!isBusy) return;
+      if (underWay().length > 0) await Promise.race([...underWay(), sleep(LOOK_AGAIN_MS)]);
+    }
+  } finally {
+    await Promise.all(underWay());
+  }
 }

@@ -34,13 +34,15 @@ const transferListSchema = z.object({
 
 export type Transfer = z.infer<typeof transferSchema>;
 
+type TransferOrder = { requestId: string; userId: string; beneficiaryId: string; amountCents: number };
+
 export type AirwallexClient = {
   createBeneficiary(account: PayoutAccountRequest): Promise<string>;
   deleteBeneficiary(id: string): Promise<void>;
-  createTransfer(order: { requestId: string; beneficiaryId: string; amountCents: number }): Promise<Transfer>;
+  createTransfer(order: TransferOrder): Promise<Transfer>;
   getTransfer(id: string): Promise<Transfer>;
   /** Undefined only when there is certainly no such transfer. Any doubt rejects. */
-  findTransfer(requestId: string, firstAttemptAt: Timestamp, lastAttemptAt: Timestamp): Promise<Transfer | undefined>;
+  findTransfer(requestId: string, from: Timestamp, to: Timestamp): Promise<Transfer | undefined>;
   isGenuineWebhook(timestamp: string, body: Buffer, signature: string): boolean;
 };
 
@@ -94,7 +96,7 @@ export function createAirwallexClient(settings: AirwallexSettings, now: () => Da
       });
     },
 
-    async createTransfer({ requestId, beneficiaryId, amountCents }) {
+    async createTransfer({ requestId, userId, beneficiaryId, amountCents }) {
       const reply = await call('POST', '/transfers/create', {
         request_id: requestId,
         beneficiary_id: beneficiaryId,
@@ -105,6 +107,8 @@ export function createAirwallexClient(settings: AirwallexSettings, now: () => Da
         fee_paid_by: 'PAYER',
         reason: 'other_services',
         reference: 'Rewards',
+        // After a restore, this is all that ties a transfer that the backup never saw to its shopper.
+        metadata: { user_id: userId },
       });
       return transferSchema.parse(reply);
     },
@@ -113,11 +117,11 @@ export function createAirwallexClient(settings: AirwallexSettings, now: () => Da
       return transferSchema.parse(await call('GET', `/transfers/${encodeURIComponent(id)}`));
     },
 
-    async findTransfer(requestId, firstAttemptAt, lastAttemptAt) {
-      const endMs = Date.parse(lastAttemptAt) + SEARCH_MARGIN_MS;
+    async findTransfer(requestId, from, to) {
+      const endMs = Date.parse(to) + SEARCH_MARGIN_MS;
       // Spans overlap, in case their ends are exclusive.
       for (
-        let fromMs = Date.parse(firstAttemptAt) - SEARCH_MARGIN_MS;
+        let fromMs = Date.parse(from) - SEARCH_MARGIN_MS;
         fromMs < endMs;
         fromMs += SEARCH_SPAN_MS - SEARCH_MARGIN_MS
       ) {

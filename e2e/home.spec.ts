@@ -1,0 +1,64 @@
+import { formatDate } from '../src/utils/domain/calendarDate';
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import { button, figure, shown } from './support/screenParts';
+
+const DAY_MS = 86_400_000;
+
+for (const { name, days, banner } of [
+  { name: 'check 11: after the end date', days: 1, banner: 'The program ended on' },
+  { name: 'before the start date', days: -1, banner: 'The program starts on' },
+]) {
+  test(`${name} on the device, the New buttons are off and a banner says why`, async ({ page, server, shopper }) => {
+    await server.setProgram({ startDate: shopper.today(), endDate: shopper.today() });
+    await page.reload();
+    await expect(shown(page, '1 day left')).toBeVisible();
+    await expect(button(page, 'New claim')).toBeEnabled();
+
+    await page.clock.setFixedTime(Date.now() + days * DAY_MS);
+    await page.reload();
+    await expect(shown(page, `${banner} ${formatDate(shopper.today())}`)).toBeVisible();
+    await expect(button(page, 'New claim')).toBeDisabled();
+    await expect(button(page, 'New Shelfie')).toBeDisabled();
+    await expectAccessible(page);
+
+    await button(page, 'History').click();
+    await expect(shown(page, 'No submissions yet')).toBeVisible();
+    await expect(button(page, 'Start a claim')).toBeDisabled();
+  });
+}
+
+test('Home keeps its balances while the server is away, and catches up by itself', async ({
+  page,
+  server,
+  shopper,
+}) => {
+  await shopper.claim();
+  await page.reload();
+  await expect(figure(page, 'pending-balance')).toContainText('$0.80');
+
+  await server.pause();
+  await button(page, 'Settings').click();
+  await button(page, 'Back').click();
+  await expect(shown(page, 'We cannot reach the server')).toBeVisible();
+  await expect(figure(page, 'pending-balance')).toContainText('$0.80');
+  await expectAccessible(page);
+
+  await server.resume();
+  await shopper.claim();
+  await expect(figure(page, 'pending-balance')).toContainText('$1.60', { timeout: 30_000 });
+  await expect(shown(page, 'We cannot reach the server')).toBeHidden();
+});
+
+test("the browser's Back button closes one screen and keeps the address", async ({ page, server, shopper }) => {
+  await shopper.claim();
+  await button(page, 'History').click();
+  await button(page, /^Whole milk/).click();
+  await expect(figure(page, 'reward')).toContainText('$0.80');
+  await expect(page).toHaveURL(`${server.url}/`);
+
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
+  await page.goBack();
+  await expect(button(page, 'New claim')).toBeVisible();
+});

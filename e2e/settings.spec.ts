@@ -1,0 +1,85 @@
+import { expectAccessible } from './support/accessibility';
+import { endTransfer, saveBankDetails } from './support/accountSteps';
+import { expect, test } from './support/fixtures';
+import { button, expectErrorBeside, field, figure, openedDialog, shown } from './support/screenParts';
+import { signInByMail } from './support/signIn';
+
+const CONFIRMATION = 'Type DELETE to confirm';
+
+test('a new name is saved, an unsaved one is dropped only on request, and sign-out lasts', async ({
+  page,
+  shopper,
+}) => {
+  await button(page, 'Settings').click();
+  await field(page, 'Your name').fill('Renamed Shopper');
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('status')).toHaveText('Profile saved');
+
+  await field(page, 'Your name').fill('Unsaved');
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await expect(page.getByRole('heading', { name: 'Hi, Renamed Shopper' })).toBeVisible();
+  expect(await shopper.ok('GET', '/me')).toMatchObject({ displayName: 'Renamed Shopper' });
+
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Send code')).toBeVisible();
+  await page.reload();
+  await expect(button(page, 'Send code')).toBeVisible();
+});
+
+test('deleting with less than the minimum says exactly what will be lost', async ({ page, server, shopper }) => {
+  await shopper.earn(700, await server.reviewer());
+  await shopper.claim();
+  await button(page, 'Settings').click();
+  await button(page, 'Delete account').click();
+  const dialog = await openedDialog(page, 'Delete your account?');
+  await expect(dialog).toContainText('You will lose $7.00');
+  await expect(dialog).toContainText('Submissions worth $0.80');
+
+  await field(dialog, CONFIRMATION).fill('delete');
+  await button(dialog, 'Delete my account').click();
+  await expectErrorBeside(dialog, CONFIRMATION, /in capitals/);
+  await expectAccessible(page);
+  await field(dialog, CONFIRMATION).fill('DELETE');
+  await button(dialog, 'Delete my account').click();
+  await expect(page.getByRole('status')).toHaveText('Your account has been deleted.');
+  expect((await shopper.send('GET', '/me')).status).toBe(401);
+
+  await signInByMail(page, server, shopper.user.email);
+  await expect(field(page, 'Your name')).toHaveValue('');
+});
+
+test('deleting with enough pays it out first, and leaves only the Wallet open', async ({ page, server, shopper }) => {
+  await shopper.earn(1200, await server.reviewer());
+  await button(page, 'Settings').click();
+  await button(page, 'Delete account').click();
+  const request = await openedDialog(page, 'We pay you before you go');
+  await expectAccessible(page);
+  await button(request, 'Add bank details').click();
+  await saveBankDetails(page);
+
+  await button(page, 'Delete account').click();
+  await expect(shown(page, 'We will pay out $12.00 first')).toBeVisible();
+  await field(page, CONFIRMATION).fill('DELETE');
+  await button(page, 'Delete my account').click();
+  await expect(shown(page, 'Your account is closing')).toBeVisible();
+  await expect(page.getByRole('button')).toHaveText([/Bank account/, 'Sign out']);
+  await expectAccessible(page);
+
+  await server.setProgram({ minPayoutCents: 2000 });
+  await endTransfer(server, 'FAILED');
+  await button(page, 'Sign out').click();
+  await signInByMail(page, server, shopper.user.email);
+  await button(page, 'Withdraw $12.00').click();
+  await button(page, 'Confirm withdrawal').click();
+  await expect(figure(page, 'available-balance')).toContainText('$0.00');
+  await endTransfer(server, 'PAID');
+  await expect(shown(page, /^Paid$/)).toBeVisible();
+
+  server.clock.advance(8 * 86_400_000);
+  await server.sweep();
+  await page.reload();
+  await expect(button(page, 'Send code')).toBeVisible();
+});

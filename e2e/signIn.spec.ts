@@ -1,0 +1,62 @@
+import { formatDate } from '../src/utils/domain/calendarDate';
+import type { Program } from '../src/utils/domain/schemas/program';
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import { button, expectErrorBeside, field, shown } from './support/screenParts';
+import { openApp, signInByMail } from './support/signIn';
+
+const EMAIL = 'shopper@example.com';
+
+test('a newcomer reads the offer, signs up and lands on an empty Home', async ({ page, server }) => {
+  const { endDate } = await server.stranger.ok<Program>('GET', '/program');
+  await openApp(page);
+  await expect(shown(page, `Runs until ${formatDate(endDate)}`)).toBeVisible();
+  await expect(shown(page, 'No real money moves.')).toBeVisible();
+  await expectAccessible(page);
+
+  await signInByMail(page, server, ' Shopper@Example.com ');
+  await button(page, 'Continue').click();
+  await expectErrorBeside(page, 'Your name', 'Enter your name.');
+  await expect(shown(page, EMAIL)).toBeVisible();
+  await expectAccessible(page);
+
+  await field(page, 'Your name').fill('Test Shopper');
+  await field(page, 'Your name').press('Enter');
+  await expect(page.getByRole('heading', { name: 'Hi, Test Shopper' })).toBeVisible();
+  await expect(shown(page, /^[123]\. /)).toHaveCount(3);
+  await expect(button(page, /^Reviewer queue/)).toBeHidden();
+  await expectAccessible(page);
+});
+
+test('a wrong code is refused beside its field, and a new code signs in', async ({ page, server }) => {
+  await server.signIn(EMAIL);
+  await openApp(page);
+  await field(page, 'E-mail address').fill(EMAIL);
+  await button(page, 'Send code').click();
+  await expect(shown(page, /printed in the terminal/)).toBeVisible();
+
+  await field(page, 'Code').fill(server.mailbox.codeFor(EMAIL) === '000000' ? '111111' : '000000');
+  await button(page, 'Sign in').click();
+  await expectErrorBeside(page, 'Code', /wrong or has expired/);
+  await expect(field(page, 'Code')).toBeFocused();
+  await expectAccessible(page);
+
+  await button(page, 'Send a new code').click();
+  await expect(page.getByRole('status')).toHaveText('We sent a new code');
+  expect(server.mailbox.messages).toHaveLength(2);
+  await field(page, 'Code').fill(server.mailbox.codeFor(EMAIL).replace(/^.../, '$& '));
+  await button(page, 'Sign in').click();
+  await expect(button(page, 'New claim')).toBeEnabled();
+});
+
+test('a mistyped address can be corrected, before and after the code is sent', async ({ page }) => {
+  await openApp(page);
+  await field(page, 'E-mail address').fill('shopper.example.com');
+  await button(page, 'Send code').click();
+  await expectErrorBeside(page, 'E-mail address', /Enter an e-mail address/);
+
+  await field(page, 'E-mail address').fill('shoper@example.com');
+  await button(page, 'Send code').click();
+  await button(page, 'Use a different address').click();
+  await expect(field(page, 'E-mail address')).toHaveValue('shoper@example.com');
+});

@@ -5,7 +5,7 @@ import type { IconName } from './Icon';
 import { Row } from './Row';
 import { STATUSES, type Status, StatusBadge } from './StatusBadge';
 import { Text } from './Text';
-import { spacing, type Tone } from './theme';
+import { spacing, type Tone, tones } from './theme';
 
 const LARGE_FONT_SCALE = 1.3;
 
@@ -55,7 +55,7 @@ export function AmountRow({ cents, status, problem, ...row }: AmountRowProps): R
     >
       {isTextLarge ? outcome : null}
       {problem ? (
-        <Text variant="footnote" color="red">
+        <Text variant="footnote" color={tones[STATUSES[status].tone].ink}>
           {problem}
         </Text>
       ) : null}

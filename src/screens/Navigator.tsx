@@ -39,11 +39,11 @@ const THEME: Theme = {
   },
 };
 
-// The API owns every other path. Each screen still gets a history entry, so the browser's Back button works.
-const ONE_ADDRESS: LinkingOptions<RootStackParams> = {
+// The API owns every other path. A query per depth of the stack keeps the browser's history in step with it.
+const BROWSER_HISTORY: LinkingOptions<RootStackParams> = {
   enabled: Platform.OS === 'web',
   prefixes: [],
-  getPathFromState: () => '/',
+  getPathFromState: ({ routes }) => (routes.length > 1 ? `/?screen=${routes.length}` : '/'),
   getStateFromPath: () => undefined,
 };
 
@@ -57,6 +57,7 @@ function headerOptions({ navigation }: { navigation: { goBack: () => void } }): 
     // The library's button for the browser is too small for a thumb.
     ...(Platform.OS === 'web' && {
       headerLeftContainerStyle: { paddingLeft: spacing.xs },
+      headerRightContainerStyle: { paddingRight: spacing.xs },
       headerLeft: ({ canGoBack }) =>
         canGoBack && <IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} />,
     }),
@@ -109,7 +110,7 @@ export function Navigator(): ReactElement | null {
     <NavigationContainer
       theme={THEME}
       onReady={preloadParts}
-      linking={ONE_ADDRESS}
+      linking={BROWSER_HISTORY}
       documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · Food Waste Rewards` }}
     >
       <Stack.Navigator screenOptions={headerOptions}>{screensFor(user)}</Stack.Navigator>

@@ -154,7 +154,8 @@ export function ReviewDetailScreen({ navigation, route }: ScreenProps<'ReviewDet
   const query = useGetReviewQuery(route.params.id);
   const review = recordOf(query);
   if (!review) return <UnloadedRecord query={query} />;
-  return <Decision review={review} onDone={() => navigation.popTo('ReviewQueue')} />;
+  // A slow answer must not close whatever the reviewer has opened since.
+  return <Decision review={review} onDone={() => navigation.isFocused() && navigation.goBack()} />;
 }
 
 const styles = StyleSheet.create({

@@ -8,7 +8,7 @@ import { toastShown } from '../../store/toastSlice';
 import { formatCents } from '../../utils/domain/money';
 import type { User } from '../../utils/domain/schemas/account';
 import type { Program } from '../../utils/domain/schemas/program';
-import { withdrawalProblem } from '../../utils/domain/withdrawal';
+import { payoutTermsFor, withdrawalProblem } from '../../utils/domain/withdrawal';
 import { describeAccount } from '../../utils/payoutAccount';
 import { messageOf } from '../shared/failures';
 
@@ -21,8 +21,7 @@ export function WithdrawButton({ user, program, onAddBankDetails }: WithdrawButt
   // The balance drops to zero behind the dialog, which goes on naming the amount that it asked about.
   const [askedCents, setAskedCents] = useState(0);
   const { availableCents, payoutAccount } = user;
-  const terms = user.deletionRequestedAt ? { minPayoutCents: 1 } : program;
-  const problem = withdrawalProblem(availableCents, payoutAccount !== null, terms);
+  const problem = withdrawalProblem(availableCents, payoutAccount !== null, payoutTermsFor(user, program));
   // The reply was lost but the money has left, so there is nothing to try again.
   if (step === 'asking' && withdrawal.isError && availableCents === 0) setStep('idle');
 

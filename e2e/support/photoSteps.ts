@@ -1,13 +1,10 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { button } from './screenParts';
 
 export type LibraryFile = { name: string; mimeType: string; buffer: Buffer };
 
 // Each step takes the page or, where a screen has two captures, `page.getByRole('group', { name: label })`.
 type Scope = Page | Locator;
-
-function button(scope: Scope, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
 
 /** Presses the shutter and waits until the photo is kept. */
 export async function takePhoto(scope: Scope): Promise<void> {

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { Icon } from '../Icon';
 import { colors, PRESSED_OPACITY, radius, spacing } from '../theme';
 
 const SHUTTER_SIDE = 68;
 const CORNER_SIDE = 28;
-const STROKE = 3;
+const STROKE = 4;
 
 type ShutterProps = { isReady: boolean; isBusy: boolean; onPress: () => void };
 
@@ -16,9 +17,13 @@ export function Shutter({ isReady, isBusy, onPress }: ShutterProps): ReactElemen
       aria-busy={isBusy}
       disabled={!isReady || isBusy}
       onPress={onPress}
-      style={({ pressed }) => [styles.ring, (pressed || !isReady) && styles.dimmed]}
+      style={({ pressed }) => [styles.shutter, (pressed || !isReady) && styles.dimmed]}
     >
-      <View style={styles.disc}>{isBusy ? <ActivityIndicator aria-hidden color={colors.ink} /> : null}</View>
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors.surface} />
+      ) : (
+        <Icon name="camera" size={26} color="surface" />
+      )}
     </Pressable>
   );
 }
@@ -36,29 +41,27 @@ export function ScanTarget(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  ring: {
+  shutter: {
     position: 'absolute',
     bottom: spacing.md,
     alignSelf: 'center',
     width: SHUTTER_SIDE,
     height: SHUTTER_SIDE,
-    padding: STROKE,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderWidth: STROKE,
     borderRadius: radius.round,
     borderColor: colors.surface,
-    // Keeps the white shutter visible over a white receipt.
-    backgroundColor: colors.viewfinder,
-    boxShadow: `0 0 0 1.5px ${colors.viewfinder}66`,
+    backgroundColor: colors.tint,
   },
-  disc: { flex: 1, justifyContent: 'center', borderRadius: radius.round, backgroundColor: colors.surface },
   dimmed: { opacity: PRESSED_OPACITY },
   target: { position: 'absolute', top: '20%', bottom: '30%', left: '14%', right: '14%', pointerEvents: 'none' },
   corner: {
     position: 'absolute',
     width: CORNER_SIDE,
     height: CORNER_SIDE,
-    borderTopWidth: STROKE + 1,
-    borderLeftWidth: STROKE + 1,
+    borderTopWidth: STROKE,
+    borderLeftWidth: STROKE,
     borderTopLeftRadius: radius.group,
     borderColor: colors.surface,
   },

@@ -1,0 +1,60 @@
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import { barcodePicture, labelPicture, receiptPicture } from './support/pictures';
+import { button } from './support/screenParts';
+
+async function openClaim(page) {
+  await page.reload();
+  await page.getByRole('button', { name: /Corner Market/ }).click();
+  await expect(page.getByText('1 of 3')).toBeVisible();
+}
+
+test.beforeEach(async ({ shopper }) => {
+  const pictures = [receiptPicture(), barcodePicture('050000463916'), labelPicture()];
+  const [photoKey, upcPhotoKey, datePhotoKey] = await Promise.all(
+    pictures.map(async (picture) => shopper.upload(await picture)),
+  );
+  await shopper.claim({ receipt: { photoKey }, items: [{ upcPhotoKey, datePhotoKey }] });
+});
+
+test('photos change by swipe and by keyboard, and a swipe opens nothing', async ({ page }) => {
+  await openClaim(page);
+  await page.getByRole('img', { name: /^Receipt/ }).hover({ position: { x: 300, y: 150 } });
+  const { x, y } = await page.getByRole('img', { name: /^Receipt/ }).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + 30, y + 150, { steps: 12 });
+  await page.mouse.up();
+  await expect(page.getByText('2 of 3')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await button(page, 'Next photo').press('Enter');
+  await expect(page.getByText('3 of 3')).toBeVisible();
+  await expect(page.getByRole('img', { name: /date/i })).toBeInViewport({ ratio: 0.9 });
+  await expectAccessible(page);
+});
+
+test('a press opens the photo, which zooms in and out and closes with Escape', async ({ page }) => {
+  await openClaim(page);
+  await expect(async () => {
+    await page.getByRole('img', { name: /^Receipt/ }).click();
+    await expect(button(page, 'Zoom in')).toBeVisible({ timeout: 1_000 });
+  }).toPass();
+  const shownWidth = async () => Math.round((await page.getByRole('dialog').getByRole('img').boundingBox()).width);
+  await expect.poll(shownWidth).toBe(390);
+  await expectAccessible(page);
+
+  await button(page, 'Zoom in').click();
+  await expect.poll(shownWidth).toBe(780);
+  await button(page, 'Zoom out').click();
+  await expect.poll(shownWidth).toBe(390);
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('photos still show and change when the code for gestures could not be downloaded', async ({ page }) => {
+  await page.route('**/gestureParts*', (route) => route.abort());
+  await openClaim(page);
+  await button(page, 'Previous photo').click();
+  await button(page, 'Enlarge photo').click();
+  await expect(page.getByRole('dialog').getByRole('img', { name: /date/i })).toBeVisible();
+});

@@ -1,0 +1,102 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import decodeHeic from 'heic-decode';
+import sharp from 'sharp';
+import { asPhonePhoto, openScanner, submitClaimFrom, uploadAsReceipt } from './support/deviceSteps';
+import { expect, test } from './support/fixtures';
+import { button, field, shown } from './support/screenParts';
+
+const { SAMPLES_DIR } = process.env;
+// Long enough for the scanner to try a picture at every size several times.
+const SCAN_PATIENCE_MS = 8_000;
+
+const sample = (file) => readFileSync(path.join(SAMPLES_DIR, file));
+
+function expectations(folder) {
+  const [names, ...rows] = String(sample(`${folder}/expected.tsv`))
+    .trim()
+    .split('\n')
+    .map((line) => line.split('\t'));
+  expect(rows.length).toBeGreaterThan(0);
+  return rows.map((row) => Object.fromEntries(names.map((name, column) => [name, row[column]])));
+}
+
+if (!SAMPLES_DIR && !process.env.TEST_WORKER_INDEX) console.log('SAMPLES_DIR is not set: skipping the real samples.');
+test.skip(!SAMPLES_DIR, 'SAMPLES_DIR is not set');
+test.beforeEach(({ shopper: _signedIn }) => {});
+
+test('the scanner reads at least 12 of the 16 barcode photos, and misreads none', async ({ page, camera }) => {
+  test.slow();
+  const capture = await openScanner(page);
+  const retake = button(capture, 'Retake');
+  const photos = expectations('barcodes');
+  const unread = [];
+  for (const { file, gtin13 } of photos) {
+    await camera.show(sample(`barcodes/${file}`));
+    if (await retake.isVisible()) await retake.click();
+    const isRead = await retake.waitFor({ timeout: SCAN_PATIENCE_MS }).then(
+      () => true,
+      () => false,
+    );
+    if (isRead) expect.soft((await field(page, 'Barcode number').inputValue()).padStart(13, '0'), file).toBe(gtin13);
+    else unread.push(file);
+  }
+  console.log(`Read ${photos.length - unread.length} of ${photos.length} barcodes. Unread: ${unread.join(', ')}`);
+  expect(photos.length - unread.length).toBeGreaterThanOrEqual(12);
+});
+
+async function openUpright(bytes, format) {
+  if (format !== 'HEIC') return sharp(bytes).autoOrient();
+  const { data, width, height } = await decodeHeic({ buffer: bytes });
+  return sharp(data, { raw: { width, height, channels: 4 } });
+}
+
+test('every library photo is stored upright', async ({ page, shopper }) => {
+  const thumbnail = (image) => image.resize(24, 24, { fit: 'fill' }).removeAlpha().greyscale().raw().toBuffer();
+  for (const { file, format } of expectations('photos')) {
+    await page.reload();
+    const { photoKey } = await uploadAsReceipt(page, path.join(SAMPLES_DIR, 'photos', file));
+    const stored = sharp(await shopper.ok('GET', `/photos/${photoKey}`));
+    const { format: storedFormat, orientation } = await stored.metadata();
+    expect([storedFormat, orientation], file).toEqual(['jpeg', undefined]);
+
+    const [actual, upright] = [
+      await thumbnail(stored),
+      await thumbnail(await openUpright(sample(`photos/${file}`), format)),
+    ];
+    const meanDifference = actual.reduce((sum, grey, at) => sum + Math.abs(grey - upright[at]), 0) / actual.length;
+    expect(meanDifference, file).toBeLessThan(5);
+  }
+});
+
+test('every product reply shows a name or asks for one', async ({ page, products }) => {
+  await button(page, 'New Shelfie').click();
+  for (const { file, product_name: name, brands } of expectations('off')) {
+    const [code] = /\d{13}/.exec(file);
+    products.replyTo(code, { body: JSON.parse(sample(`off/${file}`)) });
+    await field(page, 'Barcode number').fill(code);
+    if (name === '(absent)') {
+      await expect(page.getByText('This product has no name yet')).toBeVisible();
+      await expect(field(page, 'Product name')).toHaveValue('');
+    } else {
+      await expect(shown(page, name)).toBeVisible();
+      if (brands) await expect(page.getByText(brands.split(',')[0], { exact: true })).toBeVisible();
+    }
+    await expect(page.getByText(/undefined|null/)).toHaveCount(0);
+  }
+});
+
+test('a claim with a long, real receipt at 12 megapixels sends under 1.5 MB', async ({ page }) => {
+  const receipt = await sharp(sample('receipts/de_real_21042020_04_01207.jpg')).resize({ height: 3800 }).toBuffer();
+  const onBusyGround = sharp(sample('photos/Landscape_6.jpg'))
+    .resize(3024, 4032)
+    .composite([{ input: receipt }]);
+  const pictures = [onBusyGround.png().toBuffer(), sample('barcodes/ean13-1_13.png'), sample('dates/expdate_02.jpg')];
+  const photos = await Promise.all(pictures.map(asPhonePhoto));
+
+  const bytes = await submitClaimFrom(page, photos);
+  console.log(
+    `Sent ${Math.round(bytes / 1000)} KB for ${Math.round(Buffer.concat(photos).length / 1000)} KB of photos`,
+  );
+  expect(bytes).toBeLessThan(1_500_000);
+});

@@ -1,5 +1,4 @@
 #!/usr/bin/env node
-import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { Command, InvalidArgumentError } from 'commander';
 import { version } from '../package.json';
@@ -10,7 +9,7 @@ import { setProgram, withTermFlags } from './admin/programCommand';
 import { openDatabase } from './database/openDatabase';
 import type { Db } from './database/tables';
 import { OperatorError } from './operatorError';
-import { readStorageSettings } from './settings';
+import { loadDotEnv, readStorageSettings } from './settings';
 
 async function withDatabase(work: (db: Db) => Promise<void>): Promise<void> {
   const db = await openDatabase(readStorageSettings(process.env), new Date());
@@ -62,7 +61,7 @@ cli
   .description('check every balance against the ledger; exits with 1 on a mismatch')
   .action(() => withDatabase(runAudit));
 
-if (existsSync('.env')) process.loadEnvFile();
+loadDotEnv();
 cli.parseAsync().catch((error: unknown) => {
   console.error(error instanceof OperatorError ? error.message : error);
   process.exitCode = 1;

@@ -1,4 +1,6 @@
+import { existsSync, readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { parseEnv } from 'node:util';
 import { z } from 'zod';
 import type { Mode } from '../src/utils/domain/schemas/program';
 import { OperatorError } from './operatorError';
@@ -104,6 +106,14 @@ function combinationProblems(variables: Variables): string[] {
 
 function toStorageSettings(variables: z.infer<typeof storageSchema>): StorageSettings {
   return { mode: variables.MODE, dataDir: resolve(variables.DATA_DIR), databaseUrl: variables.DATABASE_URL };
+}
+
+/** Fills in what the environment leaves unset. The AWS SDK reads its variables from there too. */
+export function loadDotEnv(): void {
+  if (!existsSync('.env')) return;
+  // TextDecoder drops a byte order mark, which would otherwise hide the first setting.
+  const variables = parseEnv(new TextDecoder().decode(readFileSync('.env')));
+  for (const [name, value] of Object.entries(variables)) process.env[name] ??= value;
 }
 
 /** All that the admin commands need, so that they work before mail and payouts are set up. */

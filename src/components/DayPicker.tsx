@@ -40,10 +40,10 @@ export function DayPicker({ days, ...field }: DayPickerProps): ReactElement {
               onPress={() => field.onChange(day)}
               style={({ pressed }) => [styles.day, isChosen && styles.chosen, pressed && styles.pressed]}
             >
-              <Text variant="footnote" color={isChosen ? 'tint' : 'secondaryInk'}>
+              <Text variant="footnote" color={isChosen ? 'tint' : 'secondaryInk'} maxFontSizeMultiplier={1.3}>
                 {dayName(day)}
               </Text>
-              <Text variant="subhead" isBold isTabular color="tint">
+              <Text variant="subhead" isBold isTabular isCentered color="tint">
                 {monthAndDay}
               </Text>
             </Pressable>
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   picker: { gap: spacing.sm },
   days: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   day: {
-    flexGrow: 1,
+    flex: 1,
     minWidth: 64,
     minHeight: sizes.control,
     alignItems: 'center',

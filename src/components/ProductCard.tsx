@@ -18,6 +18,7 @@ export function ProductCard({ product: { name, brand, imageUrl }, onEditName }: 
           leading={<Thumbnail source={imageUrl ? { url: imageUrl } : null} label="Product picture" icon="package" />}
           title={name ?? brand ?? 'Product with no name'}
           subtitle={(name && brand) ?? undefined}
+          numberOfLines={3}
           trailing={onEditName && <IconButton icon="edit-2" label="Edit the name" onPress={onEditName} />}
         />
       </Group>

@@ -23,7 +23,7 @@ export function ProductCredit(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  credit: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.lg },
+  credit: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   link: { textDecorationLine: 'underline' },
   pressed: { opacity: PRESSED_OPACITY },
 });

@@ -44,7 +44,7 @@ export function ProgressBar({ label, detail, segments }: ProgressBarProps): Reac
 }
 
 const styles = StyleSheet.create({
-  progress: { gap: spacing.sm },
+  progress: { gap: spacing.sm, marginBottom: spacing.xs },
   caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
   bar: { flexDirection: 'row', gap: spacing.xs },
   track: { flex: 1, height: 4, borderRadius: radius.round, backgroundColor: colors.separator, overflow: 'hidden' },

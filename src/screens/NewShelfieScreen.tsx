@@ -7,7 +7,6 @@ import { FieldError } from '../components/Field';
 import { PhotoCapture } from '../components/PhotoCapture';
 import { RewardLine } from '../components/RewardLine';
 import { Screen } from '../components/Screen';
-import { Text } from '../components/Text';
 import { TextField } from '../components/TextField';
 import { useSubmitShelfieMutation } from '../store/api/api';
 import { toFailure } from '../store/api/failure';
@@ -116,14 +115,10 @@ function ShelfieForm({ navigation, program }: Props & { program: ProgramTerms })
         </>
       }
     >
-      <Text variant="subhead" color="secondaryInk">
-        Report an item on the shelf that is within {countOf(program.eligibilityDays, 'day')} of its best-by date. You
-        need not buy it.
-      </Text>
       <PhotoCapture
         kind="detail"
         label="Shelf photo"
-        hint="Show the item on the shelf, with its date and price."
+        hint={`Show an item on the shelf within ${countOf(program.eligibilityDays, 'day')} of its best-by date. No need to buy it.`}
         photoId={entry.photoId}
         onPhoto={(photoId) => edit({ photoId })}
         error={form.errorOf('photo')}
@@ -132,7 +127,7 @@ function ShelfieForm({ navigation, program }: Props & { program: ProgramTerms })
       {entry.photoId && (
         <BarcodeCapture
           label="Barcode photo"
-          hint="Point the camera at the barcode. It scans by itself."
+          hint="Aim at the barcode. It scans by itself."
           photoId={entry.upcPhotoId}
           onScan={(scan) => edit(scannedEntry(scan))}
           onPhoto={(upcPhotoId) => edit({ upcPhotoId })}

@@ -32,10 +32,10 @@ function BarcodeStep({ navigation, route: { params }, open }: Props & { open: Op
   }
 
   return (
-    <StepScreen open={open} step={2} task="Scan the item" form={form} item={item} onNext={next}>
+    <StepScreen open={open} step={2} form={form} item={item} onNext={next}>
       <BarcodeCapture
         label="Barcode photo"
-        hint="Point the camera at the barcode. It scans by itself."
+        hint="Aim at the barcode. It scans by itself."
         photoId={item.upcPhotoId}
         onScan={(scan) => edit(scannedEntry(scan))}
         onPhoto={(upcPhotoId) => edit({ upcPhotoId })}

@@ -23,7 +23,6 @@ function DateStep({ navigation, route: { params }, open }: Props & { open: OpenD
     <StepScreen
       open={open}
       step={3}
-      task="Add the printed date"
       form={form}
       item={item}
       onNext={() => navigation.navigate('ClaimReview', { draftId: draft.id }, { pop: true })}
@@ -31,7 +30,7 @@ function DateStep({ navigation, route: { params }, open }: Props & { open: OpenD
       <PhotoCapture
         kind="detail"
         label="Date photo"
-        hint="Get close enough for the printed date to be read."
+        hint="Get close to the date on the package."
         photoId={item.datePhotoId}
         onPhoto={(datePhotoId) => dispatch(itemEdited({ ...params, changes: { datePhotoId } }))}
         error={form.errorOf('photo')}

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -28,7 +29,13 @@ export function DraftScreen({ open: { draft, askToDelete }, footer, children }: 
       }
     >
       {children}
-      {!isBlank(draft) && <Button label="Delete draft" variant="plain" isDestructive onPress={askToDelete} />}
+      {!isBlank(draft) && (
+        <Button label="Delete draft" variant="plain" isDestructive onPress={askToDelete} style={styles.last} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  last: { marginTop: 'auto' },
+});

@@ -8,6 +8,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { selectIsOnline } from '../../store/connectionSlice';
 import type { Draft } from '../../store/drafts/draft';
 import { recallDraft } from '../../store/drafts/draftActions';
+import { selectIsUnsaved } from '../../store/drafts/draftsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { RootNavigation } from '../routes';
 import { OUTCOME_UNKNOWN } from './DraftGate';
@@ -15,15 +16,18 @@ import { replaceFlow } from './flowNavigation';
 
 function OutboxStatus({ draft }: { draft: Draft }): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
+  const isUnsaved = useAppSelector((state) => selectIsUnsaved(state, draft.id));
   const { sendingId, progress, setbacks } = useAppSelector((state) => state.outbox);
   if (sendingId === draft.id) {
     return <ProgressBar label="Sending your claim" detail={`${Math.round(progress * 100)}%`} segments={[progress]} />;
   }
+  if (draft.heldOn && draft.refusal) {
+    return <Banner tone="amber" icon="clock" title="We will send this for you tomorrow" message={draft.refusal} />;
+  }
 
   function reason(): string {
     const failure = setbacks[draft.id]?.failure;
-    if (draft.heldOn) return `${draft.refusal} It will be sent for you tomorrow.`;
-    if (!isOnline) return 'Saved as a draft. It will be sent when you are back online.';
+    if (!isOnline) return `${isUnsaved ? '' : 'Saved as a draft. '}It will be sent when you are back online.`;
     if (!failure) return 'It is next in line.';
     return `${failure.code === 'unreachable' ? 'We could not reach the server.' : failure.message} We will keep trying.`;
   }

@@ -1,14 +1,11 @@
-import { type ReactElement, useEffect } from 'react';
-import { Banner } from '../../components/Banner';
+import type { ReactElement } from 'react';
 import { DayPicker } from '../../components/DayPicker';
 import { PhotoCapture } from '../../components/PhotoCapture';
 import { TextField } from '../../components/TextField';
-import { selectIsOnline } from '../../store/connectionSlice';
 import type { Draft } from '../../store/drafts/draft';
-import { readReceipt } from '../../store/drafts/draftActions';
-import { receiptEdited, selectIsBeingRead } from '../../store/drafts/draftsSlice';
+import { receiptEdited } from '../../store/drafts/draftsSlice';
 import { receiptValues } from '../../store/drafts/draftValues';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { deviceToday } from '../../utils/deviceDate';
 import { addDays } from '../../utils/domain/calendarDate';
 import { newId } from '../../utils/newId';
@@ -16,29 +13,11 @@ import type { ScreenProps } from '../routes';
 import { DraftGate, type OpenDraft } from './DraftGate';
 import { receiptErrors } from './entryErrors';
 import { isRevising } from './flowNavigation';
+import { ReadingNote } from './ReadingNote';
 import { StepScreen } from './StepScreen';
 import { useEntryForm } from './useEntryForm';
 
 type Props = ScreenProps<'ClaimReceipt'>;
-
-/** Has the photo read, and says how that is going. The fields can be typed in meanwhile. */
-function ReadingNote({ draft: { id, receipt, reading } }: { draft: Draft }): ReactElement | null {
-  const dispatch = useAppDispatch();
-  const isOnline = useAppSelector(selectIsOnline);
-  const isBeingRead = useAppSelector((state) => selectIsBeingRead(state, receipt.photoId));
-  const unreadPhotoId = reading ? null : receipt.photoId;
-  useEffect(() => {
-    if (unreadPhotoId && isOnline) dispatch(readReceipt(id, unreadPhotoId));
-  }, [dispatch, id, unreadPhotoId, isOnline]);
-
-  if (!receipt.photoId) return null;
-  if (reading?.storeName || reading?.purchaseDate || reading?.totalCents) {
-    return <Banner icon="check-circle" message="Receipt read. Check the details." />;
-  }
-  if (!isOnline) return <Banner tone="grey" icon="wifi-off" message="Offline. Enter the details yourself." />;
-  if (isBeingRead) return <Banner tone="grey" icon="loader" message="Reading your receipt…" />;
-  return <Banner tone="grey" icon="edit-2" message="Enter the details from the receipt." />;
-}
 
 function ReceiptStep({ navigation, open }: Props & { open: OpenDraft }): ReactElement {
   const dispatch = useAppDispatch();
@@ -59,11 +38,11 @@ function ReceiptStep({ navigation, open }: Props & { open: OpenDraft }): ReactEl
   }
 
   return (
-    <StepScreen open={open} step={1} task="Add your receipt" form={form} onNext={next}>
+    <StepScreen open={open} step={1} form={form} onNext={next}>
       <PhotoCapture
         kind="receipt"
         label="Receipt photo"
-        hint="Fit the whole receipt in, from the store's name to the total."
+        hint="Fit in the store, the date and the total."
         photoId={values.photoId}
         onPhoto={(photoId) => edit({ photoId })}
         error={form.errorOf('photo')}

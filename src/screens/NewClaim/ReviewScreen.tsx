@@ -27,14 +27,14 @@ type Props = ScreenProps<'ClaimReview'>;
 function obstacleIn({ draft, program }: OpenDraft): string | undefined {
   if (firstError(receiptErrors(draft, program))) return 'Fix the receipt to submit.';
   if (draft.items.length === 0) return 'Add an item to submit.';
-  const place = draft.items.findIndex(
-    (item) =>
-      firstError(barcodeErrors(draft, item)) ||
-      firstError(dateErrors(item)) ||
-      !eligibilityOf(draft, item, program)?.isEligible,
-  );
-  if (place < 0) return undefined;
-  return `Fix or remove ${draft.items.length === 1 ? 'the item' : `item ${place + 1}`} to submit.`;
+  for (const [index, item] of draft.items.entries()) {
+    const name = draft.items.length === 1 ? 'The item' : `Item ${index + 1}`;
+    if (firstError(barcodeErrors(draft, item)) || firstError(dateErrors(item))) {
+      return `${name} needs attention. Fix or remove it.`;
+    }
+    if (!eligibilityOf(draft, item, program)?.isEligible) return `${name} does not qualify. Fix or remove it.`;
+  }
+  return undefined;
 }
 
 function RewardEstimate({ open: { draft, program } }: { open: OpenDraft }): ReactElement {

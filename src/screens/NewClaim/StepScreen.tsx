@@ -10,12 +10,11 @@ import { DraftScreen } from './DraftScreen';
 import type { EntryForm } from './useEntryForm';
 
 const STEPS = [1, 2, 3] as const;
+const WHAT_FOLLOWS = { 1: 'Then the barcode', 2: 'Then the date', 3: 'Then review' };
 
 type StepScreenProps = {
   open: OpenDraft;
   step: (typeof STEPS)[number];
-  /** What the step asks for. */
-  task: string;
   form: EntryForm;
   /** The item whose reward shows above the button. */
   item?: DraftItem;
@@ -23,7 +22,7 @@ type StepScreenProps = {
   children: ReactNode;
 };
 
-export function StepScreen({ open, step, task, form, item, onNext, children }: StepScreenProps): ReactElement {
+export function StepScreen({ open, step, form, item, onNext, children }: StepScreenProps): ReactElement {
   return (
     <DraftScreen
       open={open}
@@ -38,8 +37,8 @@ export function StepScreen({ open, step, task, form, item, onNext, children }: S
       }
     >
       <ProgressBar
-        label={task}
-        detail={`Step ${step} of ${STEPS.length}`}
+        label={`Step ${step} of ${STEPS.length}`}
+        detail={WHAT_FOLLOWS[step]}
         segments={STEPS.map((place) => (place <= step ? 1 : 0))}
       />
       {children}

@@ -1,6 +1,5 @@
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
-import { deviceTimeZone } from '../../utils/deviceDate';
 import type { Gtin } from '../../utils/domain/barcode';
 import type {
   CodeRequest,
@@ -57,8 +56,8 @@ export const api = createApi({
 
     getHome: build.query<Home, void>({ query: () => ({ url: '/home' }), providesTags: ['Account', 'Lists'] }),
     getMe: build.query<User, void>({ query: () => ({ url: '/me' }), providesTags: ['Account'] }),
-    saveProfile: build.mutation<User, Pick<ProfileRequest, 'displayName'>>({
-      query: (profile) => ({ method: 'PATCH', url: '/me', data: { ...profile, timeZone: deviceTimeZone() } }),
+    saveProfile: build.mutation<User, ProfileRequest>({
+      query: (data) => ({ method: 'PATCH', url: '/me', data }),
       invalidatesTags: (user) => (user ? ['Account'] : []),
     }),
     deleteAccount: build.mutation<Deletion, { confirm: string }>({

@@ -80,7 +80,7 @@ export function blankDraft(id: string, createdAt: string): Draft {
   };
 }
 
-export function blankItem(id: string): DraftItem {
+function blankItem(id: string): DraftItem {
   return {
     id,
     barcode: '',

@@ -30,7 +30,7 @@ export function saveDraftAgain(draftId: string): AppThunk<Promise<boolean>> {
   return (_dispatch, _getState, { keeper }) => keeper.save(draftId);
 }
 
-/** Hands the draft to the outbox. On one that is already waiting, it tries again at once. */
+/** Hands the draft to the outbox. */
 export function submitDraft(draftId: string): AppThunk {
   return (dispatch, _getState, { outbox }) => {
     dispatch(draftQueued({ draftId }));

@@ -165,30 +165,29 @@ describe('two browser tabs', () => {
 });
 
 describe('answers that come by themselves', () => {
-  test('a late reading fills only untouched fields: typed 14.07 stays', async () => {
+  async function receiptAfterLateReading(changeMeanwhile) {
     const { app, server, network } = await useApp();
     server.bedrock.answerWith({ input: READING });
     const reply = network.holdReply('POST /receipts/read');
     const { draftId, photoId } = await draftWithReceipt(app);
     const reading = app.dispatch(readReceipt(draftId, photoId));
     await reply.isHeld;
-    app.dispatch(receiptEdited({ draftId, changes: { total: '14.07' } }));
+    app.dispatch(receiptEdited({ draftId, changes: await changeMeanwhile() }));
     reply.release();
     await reading;
-    expect(receiptValues(app.draft(draftId))).toMatchObject({ storeName: 'Corner Market', total: '14.07' });
+    return receiptValues(app.draft(draftId));
+  }
+
+  test('a late reading fills only untouched fields: typed 14.07 stays', async () => {
+    expect(await receiptAfterLateReading(async () => ({ total: '14.07' }))).toMatchObject({
+      storeName: 'Corner Market',
+      total: '14.07',
+    });
   });
 
   test('the reading of a photo that has since been replaced is dropped', async () => {
-    const { app, server, network } = await useApp();
-    server.bedrock.answerWith({ input: READING });
-    const reply = network.holdReply('POST /receipts/read');
-    const { draftId, photoId } = await draftWithReceipt(app);
-    const reading = app.dispatch(readReceipt(draftId, photoId));
-    await reply.isHeld;
-    app.dispatch(receiptEdited({ draftId, changes: { photoId: await device.takePhoto() } }));
-    reply.release();
-    await reading;
-    expect(receiptValues(app.draft(draftId))).toMatchObject({ storeName: '', total: '' });
+    const retake = async () => ({ photoId: await device.takePhoto() });
+    expect(await receiptAfterLateReading(retake)).toMatchObject({ storeName: '', total: '' });
   });
 
   test('a looked-up name shows only for its own barcode, and never over a typed one', async () => {

@@ -64,6 +64,8 @@ export function settleFailure(draftId: string, failure: Failure): AppThunk<Failu
         ? draftHeld({ draftId, message, today: deviceToday() })
         : draftRefused({ draftId, message }),
     );
+    // The refusal may come from terms that changed since the app last saw them.
+    dispatch(api.util.invalidateTags(['Account']));
     return null;
   };
 }

@@ -24,12 +24,13 @@ export function signOut(): AppThunk<Promise<void>> {
   };
 }
 
-/** The server judges "today" in the zone saved with the profile. */
+/** The server judges "today" in the profile's zone. It is sent alone, so that an unknown zone blocks nothing else. */
 export function syncTimeZone(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { user } = getState().session;
-    if (!user || user.timeZone === deviceTimeZone()) return;
-    await dispatch(api.endpoints.saveProfile.initiate({}, { track: false }));
+    const timeZone = deviceTimeZone();
+    if (!user || user.timeZone === timeZone) return;
+    await dispatch(api.endpoints.saveProfile.initiate({ timeZone }, { track: false }));
   };
 }
 

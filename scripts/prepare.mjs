@@ -1,0 +1,17 @@
+// npm runs this for `npm pack`, for an install from a git URL, and for every install in a checkout.
+// Only the first two need a build.
+import { execSync } from 'node:child_process';
+
+const { npm_command: command, INIT_CWD: startedIn = '' } = process.env;
+const isInstallInCheckout = command !== 'pack' && startedIn.startsWith(process.cwd());
+
+if (!isInstallInCheckout) {
+  // The outer command's --global, --prefix or --omit must not apply to the tools for this build.
+  const env = Object.fromEntries(
+    Object.entries(process.env).filter(
+      ([name]) => !/^npm_config_(global|location|(\w+_)?prefix|omit|dry_run)$/i.test(name),
+    ),
+  );
+  // Standard output is where `npm pack` names its tarball.
+  execSync('node scripts/install.mjs && npm run build', { env, stdio: ['ignore', process.stderr, process.stderr] });
+}

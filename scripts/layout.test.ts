@@ -16,11 +16,11 @@ function isRefused(file, imported) {
   copyFileSync('biome.json', join(project, 'biome.json'));
   mkdirSync(dirname(join(project, file)), { recursive: true });
   writeFileSync(join(project, file), `import { thing } from '${imported}';\n\nexport const same = thing;\n`);
-  const { stdout, stderr } = spawnSync(resolve('node_modules/.bin/biome'), ['lint', '--vcs-enabled=false'], {
+  const { stderr } = spawnSync(resolve('node_modules/.bin/biome'), ['lint', '--vcs-enabled=false'], {
     cwd: project,
     encoding: 'utf8',
   });
-  expect(stdout).toContain('Checked');
+  expect(stderr).toContain('Checked');
   return stderr.includes('noRestrictedImports');
 }
 

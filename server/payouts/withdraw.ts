@@ -1,6 +1,6 @@
 import type { Payout } from '../../src/utils/domain/schemas/payouts';
 import type { ProgramTerms } from '../../src/utils/domain/schemas/program';
-import { withdrawalProblem } from '../../src/utils/domain/withdrawal';
+import { payoutTermsFor, withdrawalProblem } from '../../src/utils/domain/withdrawal';
 import { type LockedUser, withUserLocked } from '../accounts/users';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
@@ -17,9 +17,7 @@ export async function debitForPayout(
   terms: ProgramTerms,
   now: Date,
 ): Promise<Payout> {
-  // An account that is closing cannot earn its way back to the minimum.
-  const minPayoutCents = user.deletionRequestedAt ? 1 : terms.minPayoutCents;
-  const problem = withdrawalProblem(user.availableCents, user.payoutAccountId !== null, { minPayoutCents });
+  const problem = withdrawalProblem(user.availableCents, user.payoutAccountId !== null, payoutTermsFor(user, terms));
   if (problem) throw new ApiError(problem.code, problem.message);
 
   const createdAt = now.toISOString();

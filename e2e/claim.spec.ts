@@ -1,17 +1,13 @@
 import type { Claim } from '../src/utils/domain/schemas/submissions';
 import { expectAccessible } from './support/accessibility';
 import {
-  button,
   enterBestBy,
   enterItem,
   enterReceipt,
   expectPending,
-  field,
   fillClaim,
   readingOf,
-  reward,
   SPINACH,
-  shown,
   submissionsOf,
   YOGURT,
   YOGURT_PRODUCT,
@@ -19,6 +15,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { chooseFromLibrary, takePhoto } from './support/photoSteps';
 import { barcodePicture, labelPicture, receiptPicture } from './support/pictures';
+import { button, field, figure, shown } from './support/screenParts';
 
 function heldAnswer() {
   let release = () => {};
@@ -58,7 +55,7 @@ test('a $4.00 item two days from best-by is scanned from the camera and pending 
   await expect(page.getByRole('link', { name: /Open Food Facts.*ODbL.*CC BY-SA/ })).toBeVisible();
   await expect(shown(page, 'One unit per barcode')).toBeVisible();
   await page.getByRole('checkbox', { name: /GREEK YOGURT/ }).click();
-  await expect(reward(page)).toContainText('$0.80');
+  await expect(figure(page, 'reward')).toContainText('$0.80');
   await expectAccessible(page);
   await camera.show(labelPicture());
   await button(page, 'Next').click();
@@ -82,7 +79,7 @@ test('a $4.00 item two days from best-by is scanned from the camera and pending 
   expect(inputs.length).toBeLessThanOrEqual(12);
 
   await button(page, 'Back').click();
-  await expect(page.getByTestId('pending-balance')).toContainText('$0.80');
+  await expect(figure(page, 'pending-balance')).toContainText('$0.80');
   const [{ id }] = await submissionsOf(shopper);
   expect((await shopper.ok<Claim>('GET', `/claims/${id}`)).items).toMatchObject([
     { upc: `00${YOGURT}`, productName: 'Greek yogurt', brand: 'Meadow Dairy', priceCents: 400, daysBefore: 2 },
@@ -96,7 +93,7 @@ for (const [days, reason] of [
   test(`"${reason}" disables Submit until the date is fixed`, async ({ page, shopper }) => {
     await fillClaim(page, shopper.today(days));
     await expect(button(page, 'Submit')).toBeDisabled();
-    await expect(reward(page)).toContainText('$0.00');
+    await expect(figure(page, 'reward')).toContainText('$0.00');
     await expectAccessible(page);
 
     await button(page, new RegExp(reason)).click();
@@ -110,7 +107,7 @@ for (const [days, reason] of [
 
 test('a $30.00 item earns the cap of $3.00', async ({ page, shopper }) => {
   await fillClaim(page, shopper.today(1), { price: '$30.00' });
-  await expect(reward(page)).toContainText('$3.00');
+  await expect(figure(page, 'reward')).toContainText('$3.00');
   await button(page, 'Submit').click();
   await expectPending(page, '$3.00');
 });

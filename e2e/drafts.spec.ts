@@ -1,19 +1,9 @@
 import { expectAccessible } from './support/accessibility';
-import {
-  button,
-  enterItem,
-  enterReceipt,
-  expectPending,
-  field,
-  fillClaim,
-  reward,
-  shown,
-  submissionsOf,
-  YOGURT,
-} from './support/claimSteps';
+import { enterItem, enterReceipt, expectPending, fillClaim, submissionsOf, YOGURT } from './support/claimSteps';
 import { expect, test } from './support/fixtures';
 import { chooseFromLibrary, takePhoto } from './support/photoSteps';
 import { receiptPicture } from './support/pictures';
+import { button, field, figure, shown } from './support/screenParts';
 import { openApp } from './support/signIn';
 
 test('a claim made in airplane mode waits as a draft and is sent when the connection returns', async ({
@@ -43,7 +33,7 @@ test('a claim made in airplane mode waits as a draft and is sent when the connec
 
   await context.setOffline(false);
   await expect(button(page, /^Greek yogurt/)).toHaveAccessibleName(/\$0\.80, Pending/);
-  await expect(page.getByTestId('pending-balance')).toContainText('$0.80');
+  await expect(figure(page, 'pending-balance')).toContainText('$0.80');
   expect(await submissionsOf(shopper)).toHaveLength(1);
 });
 
@@ -149,7 +139,7 @@ test('a draft that the browser has no room for says so until it is saved', async
   await button(page, /Greek yogurt.*\$4\.00/).click();
   await field(page, 'Price paid').fill('12.50');
   await expect(page.getByRole('alert')).toContainText('Not saved');
-  await expect(reward(page)).toContainText('$2.50');
+  await expect(figure(page, 'reward')).toContainText('$2.50');
 
   await page.evaluate(() => localStorage.removeItem('filler'));
   await button(page, 'Save again').click();

@@ -1,18 +1,10 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
-import {
-  button,
-  expectPending,
-  field,
-  reward,
-  shown,
-  submissionsOf,
-  YOGURT,
-  YOGURT_PRODUCT,
-} from './support/claimSteps';
+import { expectPending, submissionsOf, YOGURT, YOGURT_PRODUCT } from './support/claimSteps';
 import { expect, test } from './support/fixtures';
 import { chooseFromLibrary, takePhoto } from './support/photoSteps';
 import { labelPicture } from './support/pictures';
+import { button, field, figure, shown } from './support/screenParts';
 
 function shelfPhoto(page: Page) {
   return page.getByRole('group', { name: 'Shelf photo' });
@@ -34,7 +26,7 @@ test('a Shelfie is pending at $0.25, and the same item at that store that day is
   await camera.showBarcode(YOGURT);
   async function report(storeName: string) {
     await button(page, 'New Shelfie').click();
-    await expect(reward(page)).toContainText('$0.25');
+    await expect(figure(page, 'reward')).toContainText('$0.25');
     await takePhoto(shelfPhoto(page));
     await expect(shown(page, /^Meadow Dairy$/)).toBeVisible();
     await enterDetails(page, storeName);
@@ -46,7 +38,7 @@ test('a Shelfie is pending at $0.25, and the same item at that store that day is
   await expect(page.getByRole('status')).toHaveText('Shelfie submitted');
   await expectPending(page, '$0.25');
   await button(page, 'Back').click();
-  await expect(page.getByTestId('pending-balance')).toContainText('$0.25');
+  await expect(figure(page, 'pending-balance')).toContainText('$0.25');
 
   await report('TRADER JOES ');
   await expect(shown(page, 'already reported this item at this store today')).toBeVisible();

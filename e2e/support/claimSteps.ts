@@ -1,10 +1,11 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { Account } from '../../server/testing/account';
 import type { CalendarDate } from '../../src/utils/domain/calendarDate';
 import type { Page as ListPage } from '../../src/utils/domain/schemas/fields';
 import type { SubmissionRow } from '../../src/utils/domain/schemas/submissions';
 import { chooseFromLibrary } from './photoSteps';
 import { barcodePicture, labelPicture, receiptPicture } from './pictures';
+import { button, field, figure, shown } from './screenParts';
 
 export const YOGURT = '036000291452';
 export const SPINACH = '050000463916';
@@ -23,23 +24,6 @@ export function readingOf(purchaseDate: CalendarDate): object {
     { name: 'WHEAT BREAD', priceCents: 299 },
   ];
   return { storeName: 'Corner Market', purchaseDate, totalCents: 1048, lines };
-}
-
-export function button(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-// Screens lower in the stack stay in the page, hidden.
-export function field(page: Page, label: string): Locator {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true });
-}
-
-export function shown(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true });
-}
-
-export function reward(page: Page): Locator {
-  return page.getByTestId('reward').filter({ visible: true });
 }
 
 export async function submissionsOf(account: Account): Promise<SubmissionRow[]> {
@@ -85,6 +69,6 @@ export async function fillClaim(page: Page, bestBy: CalendarDate, entry: Receipt
 
 /** Waits for a pending submission's detail. */
 export async function expectPending(page: Page, amount: string): Promise<void> {
-  await expect(reward(page)).toContainText('Pending');
-  await expect(reward(page)).toContainText(amount);
+  await expect(figure(page, 'reward')).toContainText('Pending');
+  await expect(figure(page, 'reward')).toContainText(amount);
 }

@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { Banner } from '../components/Banner';
-import { BarcodeCapture } from '../components/BarcodeCapture';
 import { BestByField } from '../components/BestByField';
 import { Button } from '../components/Button';
 import { FieldError } from '../components/Field';
@@ -24,7 +23,7 @@ import { countOf } from '../utils/domain/wording';
 import { newId } from '../utils/newId';
 import { type PhotoId, removePhotos } from '../utils/photoFiles';
 import { BEST_BY_MISSING, type EntryErrors, messageFor, productErrors } from './NewClaim/entryErrors';
-import { ProductFields, scannedEntry } from './NewClaim/ProductFields';
+import { ProductFields, ProductScanner } from './NewClaim/ProductFields';
 import { useEntryForm } from './NewClaim/useEntryForm';
 import type { ScreenProps } from './routes';
 import { DiscardGuard } from './shared/DiscardGuard';
@@ -124,15 +123,7 @@ function ShelfieForm({ navigation, program }: Props & { program: ProgramTerms })
         error={form.errorOf('photo')}
       />
       {/* There is one camera, so the scanner waits for the shelf photo. */}
-      {entry.photoId && (
-        <BarcodeCapture
-          label="Barcode photo"
-          hint="Aim at the barcode. It scans by itself."
-          photoId={entry.upcPhotoId}
-          onScan={(scan) => edit(scannedEntry(scan))}
-          onPhoto={(upcPhotoId) => edit({ upcPhotoId })}
-        />
-      )}
+      {entry.photoId && <ProductScanner entry={entry} onChange={edit} />}
       <ProductFields entry={entry} onChange={edit} form={form} />
       <BestByField
         seenOn={deviceToday()}

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { BarcodeCapture } from '../../components/BarcodeCapture';
 import { TextField } from '../../components/TextField';
 import { itemOf } from '../../store/drafts/draft';
 import { type ItemChanges, itemEdited } from '../../store/drafts/draftsSlice';
@@ -8,7 +7,7 @@ import type { ScreenProps } from '../routes';
 import { DraftGate, type OpenDraft } from './DraftGate';
 import { barcodeErrors, dateErrors, firstError, isRepeated } from './entryErrors';
 import { isRevising } from './flowNavigation';
-import { ProductFields, scannedEntry } from './ProductFields';
+import { ProductFields, ProductScanner } from './ProductFields';
 import { ReceiptLines } from './ReceiptLines';
 import { StepScreen } from './StepScreen';
 import { useEntryForm } from './useEntryForm';
@@ -33,14 +32,7 @@ function BarcodeStep({ navigation, route: { params }, open }: Props & { open: Op
 
   return (
     <StepScreen open={open} step={2} form={form} item={item} onNext={next}>
-      <BarcodeCapture
-        label="Barcode photo"
-        hint="Aim at the barcode. It scans by itself."
-        photoId={item.upcPhotoId}
-        onScan={(scan) => edit(scannedEntry(scan))}
-        onPhoto={(upcPhotoId) => edit({ upcPhotoId })}
-        error={form.errorOf('photo')}
-      />
+      <ProductScanner entry={item} onChange={edit} error={form.errorOf('photo')} />
       <ProductFields
         entry={item}
         onChange={edit}

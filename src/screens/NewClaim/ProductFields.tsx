@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import type { Scan } from '../../components/PhotoCapture';
+import { BarcodeCapture } from '../../components/BarcodeCapture';
 import { ProductCard } from '../../components/ProductCard';
 import { TextField } from '../../components/TextField';
 import { useLookUpProductQuery } from '../../store/api/api';
@@ -18,8 +18,19 @@ type ProductFieldsProps = {
   barcodeError?: string;
 };
 
-export function scannedEntry({ upc, photoId }: Scan): Partial<ProductEntry> {
-  return { barcode: formatBarcode(upc), upcPhotoId: photoId };
+type ProductScannerProps = Pick<ProductFieldsProps, 'entry' | 'onChange'> & { error?: string };
+
+export function ProductScanner({ entry, onChange, error }: ProductScannerProps): ReactElement {
+  return (
+    <BarcodeCapture
+      label="Barcode photo"
+      hint="Aim at the barcode. It scans by itself."
+      photoId={entry.upcPhotoId}
+      onScan={({ upc, photoId }) => onChange({ barcode: formatBarcode(upc), upcPhotoId: photoId })}
+      onPhoto={(upcPhotoId) => onChange({ upcPhotoId })}
+      error={error}
+    />
+  );
 }
 
 /** Looks the barcode up and stores what is found. Gives the hint for the name's field. */

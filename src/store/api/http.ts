@@ -10,7 +10,7 @@ import { type Result, UNREACHABLE } from './failure';
 const TIMEOUT_MS = 30_000;
 
 function resultOf<Data>({ status, data, headers }: AxiosResponse): Result<Data> {
-  // A Wi-Fi sign-in page also answers 200, and must not pass for a stored claim.
+  // A Wi-Fi sign-in page also answers 200, and must not pass for the server's reply.
   if (status === 204 || (status === 200 && typeof data === 'object')) return { data: data || null };
   const body = errorSchema.safeParse(data);
   if (!body.success) return { error: UNREACHABLE };

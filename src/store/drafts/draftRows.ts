@@ -4,7 +4,7 @@ import type { RootState } from '../rootReducer';
 import { type Draft, isBlank } from './draft';
 import { estimatedRewardCents, productNameOf, receiptValues } from './draftValues';
 
-export type DraftStatus = 'draft' | 'waiting' | 'sending' | 'refused';
+type DraftStatus = 'draft' | 'waiting' | 'sending' | 'refused';
 
 /** A draft as Home and History list it. The names are empty until they are entered. */
 export type DraftRow = {
@@ -20,7 +20,7 @@ export type DraftRow = {
   message: string | null;
 };
 
-export function draftStatus(draft: Draft, sendingId: string | null): DraftStatus {
+function draftStatus(draft: Draft, sendingId: string | null): DraftStatus {
   if (draft.isQueued) return draft.id === sendingId ? 'sending' : 'waiting';
   return draft.refusal ? 'refused' : 'draft';
 }

@@ -1,7 +1,7 @@
 import { deviceToday } from '../../utils/deviceDate';
 import type { Claim } from '../../utils/domain/schemas/submissions';
 import { api } from '../api/api';
-import { type Failure, STORAGE_FAILED } from '../api/failure';
+import { type Failure, STORAGE_FAILED, UNREACHABLE } from '../api/failure';
 import type { SessionClient } from '../api/http';
 import { type Draft, photosOf } from '../drafts/draft';
 import { draftHeld, draftPosted, draftRefused, draftRemoved, uploadsExpired } from '../drafts/draftsSlice';
@@ -36,12 +36,15 @@ export function postClaim(client: SessionClient, draft: Draft): Step {
     if (!(await keeper.save(draft.id))) return STORAGE_FAILED;
 
     const { data, error } = await client.call<Claim>({ method: 'POST', url: '/claims', data: claimRequestOf(draft) });
-    if (data) dispatch(claimArrived(data));
+    if (data?.id === draft.id) {
+      dispatch(claimArrived(data));
+      return null;
+    }
     if (error?.code === 'photo_missing') {
       const missing = photosOf(draft).filter(({ path }) => error.fields.some((field) => field.path === path));
       dispatch(uploadsExpired({ draftId: draft.id, photoIds: missing.map(({ photoId }) => photoId) }));
     }
-    return error ?? null;
+    return error ?? UNREACHABLE;
   };
 }
 

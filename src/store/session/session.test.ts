@@ -32,6 +32,13 @@ describe('the session', () => {
     expect(device.storedDrafts()).toMatchObject([{ id: draftId }]);
   });
 
+  test("a Wi-Fi sign-in page is not taken for the server's reply", async () => {
+    const { app, network } = await useApp();
+    network.lose('portal', 'GET /program');
+    expect((await app.dispatch(api.endpoints.getProgram.initiate())).error).toMatchObject({ code: 'unreachable' });
+    expect(app.getState().program).toMatchObject({ rewardPercent: 20 });
+  });
+
   test('signing out revokes the token', async () => {
     const { app, server } = await useApp();
     const authorization = `Bearer ${app.getState().session.token}`;

@@ -61,6 +61,7 @@ test('a payout that fails shows its reason and returns the money, with no reload
   await button(page, 'Withdraw $12.00').click();
   const dialog = await openedDialog(page, 'Withdraw $12.00?');
   await expect(dialog).toContainText('checking account ending in 0123');
+  await expect(dialog.locator(':focus')).toContainText('Withdraw $12.00?');
   await expectAccessible(page);
   await button(dialog, 'Confirm withdrawal').click();
   await expect(shown(page, /^Requested$/)).toBeVisible();

@@ -77,7 +77,8 @@ export function Dialog({
         >
           <View style={styles.card} onAccessibilityEscape={dismiss}>
             <FormScrollView contentContainerStyle={styles.content}>
-              <View style={styles.question}>
+              {/* A browser's focus starts here, so that a second Enter cannot confirm by accident. */}
+              <View tabIndex={-1} style={styles.question}>
                 <Text role="heading" aria-level={2} variant="title">
                   {title}
                 </Text>
@@ -111,6 +112,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.md },
-  question: { gap: spacing.sm },
+  question: { gap: spacing.sm, outlineStyle: 'solid', outlineWidth: 0 },
   actions: { gap: spacing.sm, padding: spacing.lg, paddingVertical: spacing.sm },
 });

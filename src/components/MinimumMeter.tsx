@@ -15,7 +15,7 @@ export function MinimumMeter({ cents, minimumCents }: { cents: number; minimumCe
       </View>
       <View accessible style={styles.legend}>
         <Text variant="subhead" isBold isTabular>
-          {missingCents > 0 ? `${formatCents(missingCents)} to go` : 'Minimum reached'}
+          {missingCents > 0 ? `${formatCents(missingCents)} to go` : 'Enough to withdraw'}
         </Text>
         <Text variant="subhead" color="secondaryInk" isTabular>
           Minimum {formatCents(minimumCents)}

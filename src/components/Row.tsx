@@ -4,7 +4,7 @@ import { Icon, type IconName, IconTile } from './Icon';
 import { Text } from './Text';
 import { type ColorName, colors, insetFocusRing, sizes, spacing, type Tone } from './theme';
 
-type RowProps = Pick<PressableProps, 'role' | 'aria-checked' | 'accessibilityLabel' | 'disabled'> & {
+type RowProps = Pick<PressableProps, 'role' | 'aria-checked' | 'accessibilityLabel'> & {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
@@ -66,17 +66,17 @@ export function Row({
   );
 }
 
-type FactRowProps = { label: string; value: string; valueColor?: ColorName };
+type FactRowProps = { label: string; value: string };
 
 /** A label and its value. A value too long for the line moves under the label. */
-export function FactRow({ label, value, valueColor }: FactRowProps): ReactElement {
+export function FactRow({ label, value }: FactRowProps): ReactElement {
   return (
     <View accessible style={styles.row}>
       <View style={[styles.body, styles.fact]}>
         <Text color="secondaryInk" style={styles.wrapping}>
           {label}
         </Text>
-        <Text color={valueColor} isTabular selectable style={styles.wrapping}>
+        <Text isTabular selectable style={styles.wrapping}>
           {value}
         </Text>
       </View>

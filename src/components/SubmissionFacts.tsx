@@ -12,9 +12,9 @@ function distanceToBestBy(daysBefore: number): string {
   return daysBefore === 0 ? 'On the best-by date' : `${countOf(daysBefore, 'day')} before`;
 }
 
-export function ReceiptFacts({ title, receipt }: { title: string; receipt: Claim['receipt'] }): ReactElement {
+function ReceiptFacts({ receipt }: { receipt: Claim['receipt'] }): ReactElement {
   return (
-    <Group title={title}>
+    <Group title="Receipt">
       <FactRow label="Store" value={receipt.storeName} />
       <FactRow label="Purchase date" value={formatDate(receipt.purchaseDate)} />
       <FactRow label="Total" value={formatCents(receipt.totalCents)} />
@@ -48,7 +48,7 @@ export function SubmissionFacts({ submission }: { submission: Submission }): Rea
   const { receipt, items } = submission;
   return (
     <>
-      <ReceiptFacts title="Receipt" receipt={receipt} />
+      <ReceiptFacts receipt={receipt} />
       {items.map((item, index) => (
         <Group key={item.upc} title={items.length === 1 ? 'Item' : `Item ${index + 1} of ${items.length}`}>
           <ProductRows product={item} />

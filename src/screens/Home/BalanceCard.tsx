@@ -60,5 +60,5 @@ export function BalanceCard({ user, program, today, onOpenWallet }: BalanceCardP
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
-  figure: { flexGrow: 1, gap: 2 },
+  figure: { flexGrow: 1, minWidth: '40%', gap: 2 },
 });

@@ -73,7 +73,7 @@ async function handleRefusal(
 ): Promise<void> {
   const mentions = (word: string): boolean => refusal.codes.some((code) => code.toLowerCase().includes(word));
   // An earlier call with this id is still running, and may yet make the transfer.
-  if (mentions('pending')) throw refusal;
+  if (mentions('request_pending')) throw refusal;
   const isRepeat = mentions('duplicate');
   await recordOutcome(context.db, attempts.at(-1) as Attempt, isRepeat ? 'duplicate' : 'not_made');
   // An empty program wallet is the operator's to fill. The shopper's payout waits for that.

@@ -11,6 +11,8 @@ import { DAY_MS, HOUR_MS, shifted } from '../../time';
 import { type ModelPayout, ModelShopper, total } from './moneyModel';
 import { SHOPPER_COUNT } from './steps';
 
+const ERROR_LEVEL = 50;
+
 export type Shopper = { account: Account; model: ModelShopper };
 
 type Stored = { pendingCents: number; availableCents: number; ledgerPending: number; ledgerAvailable: number };
@@ -69,6 +71,16 @@ export class World {
     for (const shopper of this.shoppers) {
       await this.checkPayouts(shopper);
       await this.checkBalances(shopper);
+    }
+    this.checkLog();
+  }
+
+  /** A table's constraint is the last defence. If one has stopped a write, the guard in front of it is broken. */
+  private checkLog(): void {
+    for (const line of this.server.logLines.splice(0)) {
+      const { level, msg, err } = JSON.parse(line);
+      const isExpected = level < ERROR_LEVEL && !/constraint/i.test(err?.message ?? '');
+      assert.ok(isExpected, `The server logged: ${msg}: ${err?.message}`);
     }
   }
 

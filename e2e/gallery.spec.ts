@@ -33,7 +33,7 @@ test('photos change by swipe and by keyboard, and a swipe opens nothing', async 
   await expectAccessible(page);
 });
 
-test('a press opens the photo, which zooms in and out and closes with Escape', async ({ page }) => {
+test('a press opens the photo, which zooms, moves by key and wheel, and closes with Escape', async ({ page }) => {
   await openClaim(page);
   await expect(async () => {
     await page.getByRole('img', { name: /^Receipt/ }).click();
@@ -45,6 +45,12 @@ test('a press opens the photo, which zooms in and out and closes with Escape', a
 
   await button(page, 'Zoom in').click();
   await expect.poll(shownWidth).toBe(780);
+  const left = async () => Math.round((await page.getByRole('dialog').getByRole('img').boundingBox()).x);
+  await expect.poll(left).toBe(-195);
+  await page.keyboard.press('ArrowRight');
+  await expect.poll(left).toBe(-275);
+  await page.mouse.wheel(-1_000, 0);
+  await expect.poll(left).toBe(0);
   await button(page, 'Zoom out').click();
   await expect.poll(shownWidth).toBe(390);
   await page.keyboard.press('Escape');

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { PROJECT_ROOT } from './expoCli';
 
 const SIDE = 1024;
@@ -17,7 +17,7 @@ const TAG = `
   <path d="M0-320L170-160V280H-170V-160Z" fill="#fff" stroke="#fff" stroke-width="72" stroke-linejoin="round"
     mask="url(#cutouts)"/>`;
 
-function tagAtScale(scale: number): sharp.Sharp {
+function tagAtScale(scale: number): Sharp {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${SIDE}" height="${SIDE}" viewBox="-512 -512 1024 1024">
     <g transform="scale(${scale}) rotate(40)">${TAG}</g></svg>`;
   return sharp(Buffer.from(svg));

@@ -1,4 +1,5 @@
-import { mkdir } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { type BrowserContext, test as base, expect, type Page } from '@playwright/test';
 import type { Account } from '../../server/testing/account';
@@ -54,9 +55,10 @@ export const test = base.extend<Options & Fixtures>({
     await products.close();
   },
 
-  camera: async ({ cameraMode }, use, { outputDir }) => {
-    await mkdir(outputDir, { recursive: true });
-    await use(await createFakeCamera(cameraMode, path.join(outputDir, 'camera.y4m')));
+  camera: async ({ cameraMode }, use) => {
+    const folder = await mkdtemp(path.join(tmpdir(), 'journey-camera-'));
+    await use(await createFakeCamera(cameraMode, path.join(folder, 'camera.y4m')));
+    await rm(folder, { recursive: true });
   },
 
   // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern.

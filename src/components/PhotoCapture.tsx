@@ -33,6 +33,13 @@ export function PhotoCapture({ kind, label, hint, photoId, onPhoto, onScan, erro
     else onPhoto(id);
   });
 
+  // An older browser never reports a picker closed without a choice, so nothing may wait on it.
+  function openLibrary(): void {
+    const choice = choosePhoto();
+    const keepChoice = (): Promise<void> => keeper.keep(() => choice);
+    choice.then(keepChoice, keepChoice);
+  }
+
   if (photoId && !isRetaking) {
     return (
       <View role="group" aria-label={label} style={styles.capture}>
@@ -65,7 +72,7 @@ export function PhotoCapture({ kind, label, hint, photoId, onPhoto, onScan, erro
           icon="image"
           variant="tinted"
           disabled={keeper.isBusy}
-          onPress={() => keeper.keep(choosePhoto)}
+          onPress={openLibrary}
           style={styles.library}
         />
         {photoId ? (

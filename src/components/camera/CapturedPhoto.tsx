@@ -29,7 +29,7 @@ export function CapturedPhoto({ photoId, label, onRetake }: CapturedPhotoProps):
         <View style={styles.status}>
           <Icon name="check" size={16} color="green" />
           <Text variant="subhead" color="secondaryInk" style={styles.text}>
-            {canPreviewPhoto(photoId) ? 'Photo added' : 'Photo added, no preview'}
+            {canPreviewPhoto(photoId) ? 'Photo added' : 'Added, no preview'}
           </Text>
         </View>
       </View>

@@ -7,12 +7,13 @@ import { IconButton } from '../Button';
 import { type LabelledPhoto, Photo } from '../Photo';
 import { spacing } from '../theme';
 import { overPhoto } from './overPhoto';
+import { useWheelAndArrows } from './useWheelAndArrows';
 
 // Enough to read a long receipt, which starts as a narrow strip.
 const MAX_SCALE = 8;
 const ZOOM_STEP = 2;
 
-/** Fills its parent. It zooms by pinch, double tap or buttons, and is moved by dragging. */
+/** Fills its parent. It zooms by pinch, double tap or buttons, and is moved by dragging, the wheel or arrow keys. */
 export function ZoomablePhoto(photo: LabelledPhoto): ReactElement {
   const zoom = useRef<ResumableZoomRefType>(null);
   const [stage, setStage] = useState<Size>();
@@ -21,6 +22,12 @@ export function ZoomablePhoto(photo: LabelledPhoto): ReactElement {
   function zoomBy(factor: number): void {
     zoom.current?.zoom(zoom.current.getState().scale * factor);
   }
+
+  useWheelAndArrows((right, down) => {
+    if (!zoom.current) return;
+    const { scale, translateX, translateY } = zoom.current.getState();
+    zoom.current.setTransformState({ scale, translateX: translateX - right, translateY: translateY - down }, false);
+  });
 
   return (
     <GestureHandlerRootView style={styles.stage}>

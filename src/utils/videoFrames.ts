@@ -2,7 +2,7 @@ import { BarcodeDetector, prepareZXingModule, purgeZXingModule } from 'barcode-d
 import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm';
 import { barcodeReads, type ScanListener, SYMBOLOGIES } from './scanAgreement';
 
-// Frames are tried at these widths in turn: enlarging separates thin bars, and shrinking sharpens blurred ones.
+// Frames are tried with these long sides in turn, since thin bars that fail at one size often read at another.
 const SCAN_SIDES = [1280, 2560, 1920, 800];
 const PAUSE_MS = 80;
 const PAUSE_AFTER_ERROR_MS = 2_000;

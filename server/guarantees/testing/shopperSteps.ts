@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { newPhotoKey } from '../../photos/photoRecords';
 import type { Client } from '../../testing/client';
 import { BANK_DETAILS, upcNumber } from '../../testing/fixtures';
+import { SECOND_MS } from '../../time';
 import { type ModelSubmission, rewardFor, TERMS, type Verdict } from './moneyModel';
 import { spoilSending } from './providerSteps';
 import { pick, type Steps } from './steps';
@@ -169,7 +170,7 @@ export async function setBankDetails(world: World, { who }: Steps['setBankDetail
   model.hasBankDetails ||= status === 200;
 }
 
-export async function withdraw(world: World, { who, twice, fault, sentAtOnce }: Steps['withdraw']): Promise<void> {
+export async function withdraw(world: World, { who, twice, faults, triesAtOnce }: Steps['withdraw']): Promise<void> {
   const { account, model } = world.shopper(who);
   const id = randomUUID();
   const expected = { id, amountCents: model.availableCents, status: 'requested' };
@@ -177,8 +178,8 @@ export async function withdraw(world: World, { who, twice, fault, sentAtOnce }: 
     return;
   if (model.payouts.at(-1)?.status === 'failed') world.reached.add('withdrawn again after a failure');
   model.withdraw(id);
-  if (fault) spoilSending(world, { fault, times: 1 });
-  if (sentAtOnce) await world.pass(0);
+  for (const fault of faults) spoilSending(world, { fault, times: 1 });
+  for (let tries = 0; tries < triesAtOnce; tries++) await world.pass(5 * SECOND_MS);
 }
 
 export async function deleteAccount(world: World, { who }: Steps['deleteAccount']): Promise<void> {

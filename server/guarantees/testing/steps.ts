@@ -17,6 +17,11 @@ const createFault = fc.constantFrom(
   ...(['lost reply', 'lost reply', 'late', 'late', 'unreachable', 'refusal', 'refusal', 'emptyWallet'] as const),
   ...(['expiredToken', 'stillRunning', 'rateLimit', 'outage', 'gatewayRefusal', 'nonsense'] as const),
 );
+const attemptFaults = fc.oneof(
+  { weight: 8, arbitrary: fc.array(createFault, { maxLength: 2 }) },
+  // The pair that tempts a refund while a transfer is still to come, and that chance seldom finds.
+  { weight: 1, arbitrary: fc.constant(['late', 'refusal'] as const) },
+);
 const readFault = fc.constantFrom('unreachable', 'refusal', 'expiredToken', 'outage', 'nonsense');
 const times = fc.constantFrom(1, 1, 2, 4);
 
@@ -38,10 +43,7 @@ const KINDS = {
   approve: [3, fc.record({ who, back, rewardCents: fc.option(fc.nat(700), { nil: undefined, freq: 3 }) })],
   reject: [1, fc.record({ who, back })],
   setBankDetails: [1, fc.record({ who })],
-  withdraw: [
-    7,
-    fc.record({ who, twice, fault: fc.option(createFault, { nil: undefined, freq: 3 }), sentAtOnce: fc.boolean() }),
-  ],
+  withdraw: [7, fc.record({ who, twice, faults: attemptFaults, triesAtOnce: fc.nat(2) })],
   resendWithdrawal: [2, fc.record({ who, back, byOther: rarely })],
   deleteAccount: [1, fc.record({ who: fc.nat(SHOPPER_COUNT - 1) })],
   spoilSending: [1, fc.record({ fault: createFault, times })],

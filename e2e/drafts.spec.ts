@@ -3,7 +3,7 @@ import { enterItem, enterReceipt, expectPending, fillClaim, submissionsOf, YOGUR
 import { expect, test } from './support/fixtures';
 import { chooseFromLibrary, takePhoto } from './support/photoSteps';
 import { receiptPicture } from './support/pictures';
-import { button, field, figure, shown } from './support/screenParts';
+import { button, field, figure, openedDialog, shown } from './support/screenParts';
 import { openApp } from './support/signIn';
 
 test('a claim made in airplane mode waits as a draft and is sent when the connection returns', async ({
@@ -159,4 +159,47 @@ test("the browser's Back button goes one step back, and never into a claim that 
   await expectPending(page, '$0.80');
   await page.goBack();
   await expect(button(page, 'New claim')).toBeVisible();
+});
+
+test("a draft already begun can be sent when the device's date is past the program's end", async ({
+  page,
+  shopper,
+}) => {
+  await fillClaim(page, shopper.today(2));
+  await expect(button(page, 'Submit')).toBeEnabled();
+  await page.clock.setSystemTime(`${shopper.today(120)}T20:00:00Z`);
+  await openApp(page);
+  await expect(button(page, 'New claim')).toBeDisabled();
+  await button(page, /^Greek yogurt.*Draft/).click();
+  await button(page, 'Submit').click();
+  await expectPending(page, '$0.80');
+});
+
+test('a claim sent with no answer cannot be edited or deleted until it has been looked up', async ({
+  page,
+  context,
+  shopper,
+}) => {
+  await fillClaim(page, shopper.today(2));
+  await page.route('/claims', async (route) => {
+    await route.fetch();
+    await context.setOffline(true);
+    await route.abort();
+  });
+  await button(page, 'Submit').click();
+  await expect(shown(page, 'Saved as a draft')).toBeVisible();
+  await page.unroute('/claims');
+
+  await button(page, 'Edit').click();
+  await expect(page.getByRole('alert')).toContainText('may already have arrived');
+  await button(page, 'Delete draft').click();
+  const dialog = await openedDialog(page, 'Delete this draft?');
+  await button(dialog, 'Delete').click();
+  await expect(dialog.getByRole('alert')).toContainText('may already have arrived');
+  await expectAccessible(page);
+
+  await context.setOffline(false);
+  await expectPending(page, '$0.80');
+  await expect(button(page, 'Delete claim')).toBeVisible();
+  expect(await submissionsOf(shopper)).toHaveLength(1);
 });

@@ -43,6 +43,12 @@ export function ReadingNote({ draft: { id, receipt, reading } }: { draft: Draft 
 }
 
 const styles = StyleSheet.create({
-  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginVertical: -spacing.xs },
+  note: {
+    minHeight: spacing.xl,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
   message: { flex: 1 },
 });

@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 import type { Draft, DraftItem } from '../../store/drafts/draft';
 import { centsOf, gtinOf, type ProductEntry, productNameOf, receiptValues } from '../../store/drafts/draftValues';
-import { deviceToday } from '../../utils/deviceDate';
+import { deviceDateAt, deviceToday } from '../../utils/deviceDate';
+import type { CalendarDate } from '../../utils/domain/calendarDate';
 import { barcodeField, productNameField, storeNameField, typedPriceField } from '../../utils/domain/schemas/fields';
 import type { ProgramTerms } from '../../utils/domain/schemas/program';
 import { DUPLICATE_ITEM_MESSAGE, priceProblem, purchaseDateProblem } from '../../utils/domain/submissionRules';
@@ -31,14 +32,18 @@ export function firstError(errors: EntryErrors): string | undefined {
   return Object.values(errors).find(Boolean);
 }
 
+/** A date that passed when the draft was begun is left to the server, whose clock decides. */
+function purchaseDateError(draft: Draft, purchaseDate: CalendarDate, program: ProgramTerms): string | undefined {
+  if (!purchaseDateProblem(purchaseDate, program, deviceDateAt(new Date(draft.createdAt)))) return undefined;
+  return purchaseDateProblem(purchaseDate, program, deviceToday()) ?? undefined;
+}
+
 export function receiptErrors(draft: Draft, program: ProgramTerms): EntryErrors {
   const { photoId, storeName, purchaseDate, total } = receiptValues(draft);
   return {
     photo: photoId ? undefined : 'Add a photo of the receipt.',
     storeName: messageFor(storeNameField, storeName),
-    purchaseDate: purchaseDate
-      ? (purchaseDateProblem(purchaseDate, program, deviceToday()) ?? undefined)
-      : 'Choose the purchase date.',
+    purchaseDate: purchaseDate ? purchaseDateError(draft, purchaseDate, program) : 'Choose the purchase date.',
     total: messageFor(typedPriceField, total),
   };
 }

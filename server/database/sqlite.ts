@@ -1,24 +1,24 @@
 import Sqlite from 'better-sqlite3';
-import {
-  CompiledQuery,
-  type DatabaseConnection,
-  type Dialect,
-  SqliteAdapter,
-  type SqliteDatabase,
-  SqliteDriver,
-  SqliteIntrospector,
-  SqliteQueryCompiler,
-} from 'kysely';
+import { type Dialect, SqliteAdapter, type SqliteDatabase, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import { GroupCommitDriver } from './groupCommit';
 
 const WAIT_FOR_OTHER_WRITER_MS = 15_000;
 
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  // Erased names and addresses must not linger in free pages.
+  'secure_delete = ON',
+  // Savepoints would otherwise spill to temporary files.
+  'temp_store = MEMORY',
+  // In pages of 4 KB. A longer log copies each busy page back less often.
+  'wal_autocheckpoint = 10000',
+];
+
 function open(file: string): SqliteDatabase {
   const database = new Sqlite(file, { timeout: WAIT_FOR_OTHER_WRITER_MS });
-  database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  // Erased names and addresses must not linger in free pages.
-  database.pragma('secure_delete = ON');
+  for (const pragma of PRAGMAS) database.pragma(pragma);
 
   const statements = new Map<string, Sqlite.Statement>();
   return {
@@ -34,13 +34,6 @@ function open(file: string): SqliteDatabase {
   };
 }
 
-/** Takes the write lock at once. A transaction that read first would fail, not wait, if another process wrote. */
-class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
-
 /** Runs migrations in a transaction, so that a crash or a second process never sees half of one. */
 class AtomicMigrationAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {
@@ -50,7 +43,7 @@ class AtomicMigrationAdapter extends SqliteAdapter {
 
 export function sqliteDialect(file: string): Dialect {
   return {
-    createDriver: () => new ImmediateDriver({ database: async () => open(file) }),
+    createDriver: () => new GroupCommitDriver(open(file)),
     createAdapter: () => new AtomicMigrationAdapter(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: (db) => new SqliteIntrospector(db),

@@ -1,6 +1,7 @@
 import { watchConnection, watchForeground } from '../utils/connectivity';
 import { api } from './api/api';
 import { connectionChanged } from './connectionSlice';
+import { removeStrayPhotos } from './drafts/strayPhotos';
 import { restoreSession, resumeWork } from './session/sessionActions';
 import type { AppThunk } from './types';
 
@@ -18,6 +19,7 @@ export function startApp(): AppThunk<() => void> {
       dispatch(resumeWork());
     });
     dispatch(restoreSession());
+    removeStrayPhotos();
 
     return () => {
       stopWatchingConnection();

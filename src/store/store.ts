@@ -8,7 +8,7 @@ import { type RootState, rootReducer } from './rootReducer';
 import { listenToSession } from './session/sessionListeners';
 import type { AppDispatch, Services, StoreAccess } from './types';
 
-export type AppStore = StoreAccess & Store<RootState>;
+type AppStore = StoreAccess & Store<RootState>;
 
 /** The store does nothing until `startApp` is dispatched. */
 export function createAppStore(): AppStore {

@@ -10,10 +10,19 @@ export async function readRecord<Value>(key: string, schema: z.ZodType<Value>): 
   }
 }
 
+async function keysFrom(keyPrefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+}
+
+/** The records as they are stored, whatever their format. Rejects unless every one was read. */
+export async function readRecordTexts(keyPrefix: string): Promise<string[]> {
+  const texts = await Promise.all((await keysFrom(keyPrefix)).map((key) => AsyncStorage.getItem(key)));
+  return texts.filter((text) => text !== null);
+}
+
 /** Reads each record alone, so that a damaged one hides no other. */
 export async function readRecords<Value>(keyPrefix: string, schema: z.ZodType<Value>): Promise<Value[]> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-  const records = await Promise.all(keys.map((key) => readRecord(key, schema)));
+  const records = await Promise.all((await keysFrom(keyPrefix)).map((key) => readRecord(key, schema)));
   return records.filter((record) => record !== null);
 }
 

@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
-import { keepPhoto, localPhotoUri, photoFormData, removePhotos } from './photoFiles';
+import { keepPhoto, localPhotoUri, photoFormData, photosKeptBefore, removePhotos } from './photoFiles';
 import { describePhoto, temporaryPhoto } from './testing/fakePhotoEditor';
 
 afterEach(() => jest.restoreAllMocks());
@@ -10,7 +10,7 @@ it('keeps a shrunk JPEG in the documents folder, under a name that holds no path
   const id = await keepPhoto(temporary.uri, 'receipt');
   temporary.delete();
 
-  expect(id).toMatch(/^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}\.jpg$/);
+  expect(id).toMatch(/^\d+-[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}\.jpg$/);
   const uri = await localPhotoUri(id);
   expect(uri).toBe(`${Paths.document.uri}photos/${id}`);
   expect(describePhoto(uri)).toMatchObject({ width: 1732, height: 2309, format: 'jpeg' });
@@ -33,6 +33,14 @@ it('removes the named photos and no others, even when one is already gone', asyn
   await expect(localPhotoUri(removed)).rejects.toThrow('no longer on this device');
   await expect(photoFormData(removed)).rejects.toThrow('no longer on this device');
   expect(new File(await localPhotoUri(kept)).exists).toBe(true);
+});
+
+it('lists the photos kept before a given time', async () => {
+  const now = jest.spyOn(Date, 'now').mockReturnValue(1_000);
+  const old = await keepPhoto(temporaryPhoto().uri, 'detail');
+  now.mockReturnValue(3_000);
+  await keepPhoto(temporaryPhoto().uri, 'detail');
+  expect(await photosKeptBefore(2_000)).toEqual([old]);
 });
 
 it('says when a file is not a photo', async () => {

@@ -1,11 +1,18 @@
 import { LIMITS } from './domain/limits';
 import { newId } from './newId';
 import type { PhotoKind } from './photoShrinking';
-import { deletePhoto, preparePhoto, storedPhotoPart, storedPhotoUri, storePhoto } from './photoStorage';
+import {
+  deletePhoto,
+  preparePhoto,
+  storedPhotoNames,
+  storedPhotoPart,
+  storedPhotoUri,
+  storePhoto,
+} from './photoStorage';
 
 export type { PhotoKind };
 
-/** A file's name and never its path, because iOS moves the app's folder at each update. */
+/** A file's name, which begins with the time it was kept. Never a path: iOS moves the app's folder at each update. */
 export type PhotoId = string;
 
 const HEIC_SUFFIX = '.heic';
@@ -24,7 +31,7 @@ export async function keepPhoto(temporaryUri: string, kind: PhotoKind): Promise<
   if (photo.size > LIMITS.photoBytes) {
     throw new Error(`That photo is over ${LIMITS.photoBytes / 1024 / 1024} MB. Choose a smaller one.`);
   }
-  const id = newId() + (photo.type === 'image/heic' ? HEIC_SUFFIX : '.jpg');
+  const id = `${Date.now()}-${newId()}${photo.type === 'image/heic' ? HEIC_SUFFIX : '.jpg'}`;
   await storePhoto(id, photo).catch(failWith('The photo could not be saved. Free some space and try again.'));
   return id;
 }
@@ -50,4 +57,8 @@ export async function photoFormData(id: PhotoId): Promise<FormData> {
 /** Never rejects: a file left behind costs a little space and is no reason to stop the shopper. */
 export async function removePhotos(ids: PhotoId[]): Promise<void> {
   await Promise.allSettled(ids.map(deletePhoto));
+}
+
+export async function photosKeptBefore(timeMs: number): Promise<PhotoId[]> {
+  return (await storedPhotoNames()).filter((id) => Number(id.split('-')[0]) < timeMs);
 }

@@ -36,6 +36,11 @@ export async function storePhoto(name: string, photo: File): Promise<void> {
   await photo.move(new File(folder, name));
 }
 
+export async function storedPhotoNames(): Promise<string[]> {
+  const folder = photoFolder();
+  return folder.exists ? folder.list().map(({ name }) => name) : [];
+}
+
 export async function storedPhotoUri(name: string): Promise<string> {
   return existingPhoto(name).uri;
 }

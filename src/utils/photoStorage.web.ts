@@ -1,4 +1,4 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 import { encodeWithinAllowance, type PhotoKind, shrunkSize } from './photoShrinking';
 
 // Safari's private windows refuse to store a Blob, and take its bytes.
@@ -43,6 +43,10 @@ export function preparePhoto(temporaryUri: string, kind: PhotoKind): Promise<Blo
 export async function storePhoto(name: string, photo: Blob): Promise<void> {
   const stored: StoredPhoto = { bytes: await photo.arrayBuffer(), type: photo.type };
   await set(name, stored, photos);
+}
+
+export function storedPhotoNames(): Promise<string[]> {
+  return keys<string>(photos);
 }
 
 export async function storedPhotoPart(name: string): Promise<Blob> {

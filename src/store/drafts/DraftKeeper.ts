@@ -4,9 +4,11 @@ import type { StoreAccess } from '../types';
 import { DRAFT_FORMAT_VERSION, type Draft, isBlank, photosOf, storedDraftSchema } from './draft';
 import { draftsLoaded, saveEnded } from './draftsSlice';
 
+export const DRAFT_KEY_PREFIX = 'draft:';
+
 // One record per draft, so that two browser tabs never write over each other's.
 function keyOf(userId: string, draftId = ''): string {
-  return `draft:${userId}:${draftId}`;
+  return `${DRAFT_KEY_PREFIX}${userId}:${draftId}`;
 }
 
 function photoIdsOf(draft: Draft | undefined): PhotoId[] {

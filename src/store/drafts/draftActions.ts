@@ -1,7 +1,7 @@
-import type { ReceiptReading } from '../../utils/domain/schemas/photos';
 import { newId } from '../../utils/newId';
 import type { PhotoId } from '../../utils/photoFiles';
 import { sessionClient } from '../api/http';
+import { readReceiptPhoto } from '../api/readReceiptPhoto';
 import type { Recall } from '../outbox/Outbox';
 import type { AppThunk } from '../types';
 import { draftQueued, draftRemoved, draftStarted, readingEnded, readingStarted } from './draftsSlice';
@@ -19,9 +19,7 @@ export function readReceipt(draftId: string, photoId: PhotoId): AppThunk<Promise
     const client = sessionClient({ dispatch, getState });
     dispatch(readingStarted(photoId));
     const { data: photoKey } = await uploads.keyFor(client, draftId, photoId);
-    const reply = photoKey
-      ? await client.call<ReceiptReading>({ method: 'POST', url: '/receipts/read', data: { photoKey } })
-      : null;
+    const reply = photoKey ? await readReceiptPhoto(client, photoKey) : null;
     if (client.isCurrent()) dispatch(readingEnded({ draftId, photoId, reading: reply?.data ?? null }));
   };
 }

@@ -8,7 +8,7 @@ import type { ClaimRequest } from '../../utils/domain/schemas/submissions';
 import type { PhotoId } from '../../utils/photoFiles';
 import type { Draft, DraftItem } from './draft';
 
-export type ReceiptValues = {
+type ReceiptValues = {
   photoId: PhotoId | null;
   storeName: string;
   purchaseDate: CalendarDate | null;

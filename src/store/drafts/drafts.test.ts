@@ -29,6 +29,21 @@ const READING = {
   ],
 };
 
+// As release 0.1.0 stores it. Such drafts are on people's phones, so this text must never be edited.
+const FORMAT_1 = `{"version":1,"draft":{"id":"old","createdAt":"2027-01-04T10:00:00.000Z",
+  "receipt":{"photoId":"r.jpg","storeName":null,"purchaseDate":"2027-01-03","total":"14.07"},
+  "reading":{"storeName":"Corner Market","purchaseDate":"2027-01-04","totalCents":4107,
+    "lines":[{"name":"GREEK YOGURT","priceCents":400}]},
+  "items":[
+    {"id":"first","barcode":"036000291452","upcPhotoId":"u.jpg","productName":null,"price":"4.00",
+      "product":{"upc":"00036000291452","name":"Yogurt","brand":"Meadow Dairy",
+        "imageUrl":"https://images.openfoodfacts.org/front.jpg"},
+      "lineIndex":0,"datePhotoId":"d.jpg","bestByDate":"2027-01-05"},
+    {"id":"second","barcode":"0500","upcPhotoId":null,"productName":"Spin","price":"","product":null,
+      "lineIndex":null,"datePhotoId":null,"bestByDate":null}],
+  "photoKeys":{"r.jpg":"key"},"isQueued":true,"isUnanswered":true,
+  "refusal":"You have reached today's limit.","heldOn":"2027-01-04"}}`;
+
 async function draftWithReceipt(app) {
   const draftId = app.dispatch(startDraft());
   const photoId = await device.takePhoto();
@@ -50,26 +65,19 @@ describe('saving', () => {
     expect(device.photos.size).toBe(3);
   });
 
-  test('a draft stored in format 1 opens, beside damaged and newer records that are left alone', async () => {
+  test('a draft stored in format 1 opens whole, beside damaged and newer records that are left alone', async () => {
     const { app, shopper, openApp } = await useApp();
     await app.close();
     const key = (id) => `draft:${shopper.user.id}:${id}`;
     const newer = '{"version":2,"draft":{"id":"newer"}}';
     device.records.set(key('damaged'), '{"version":1,"dra');
     device.records.set(key('newer'), newer);
-    device.records.set(
-      key('old'),
-      `{"version":1,"draft":{"id":"old","createdAt":"2027-01-04T10:00:00.000Z",
-        "receipt":{"photoId":"r.jpg","storeName":null,"purchaseDate":null,"total":"14.07"},
-        "reading":${JSON.stringify(READING)},
-        "items":[{"id":"i","barcode":"036000291452","upcPhotoId":"u.jpg","productName":null,"price":"4.00",
-          "product":{"upc":"00036000291452","name":"Yogurt","brand":null,"imageUrl":null},
-          "lineIndex":0,"datePhotoId":null,"bestByDate":null}],
-        "photoKeys":{"r.jpg":"key"},"isQueued":false,"isUnanswered":false,"refusal":null,"heldOn":null}}`,
-    );
+    device.records.set(key('old'), FORMAT_1);
+    device.setOnline(false);
 
     const reopened = await openApp();
-    expect(reopened.rows()).toMatchObject([{ id: 'old', productName: 'Yogurt', rewardCents: 80 }]);
+    expect(reopened.draft('old')).toMatchObject(JSON.parse(FORMAT_1).draft);
+    expect(reopened.rows()).toMatchObject([{ id: 'old', status: 'waiting', productName: 'Yogurt', rewardCents: 80 }]);
     await reopened.fillDraft();
     expect(device.records.get(key('damaged'))).toBe('{"version":1,"dra');
     expect(device.records.get(key('newer'))).toBe(newer);
@@ -104,6 +112,19 @@ describe('saving', () => {
     await app.saved();
     expect(device.storedDrafts()).toEqual([]);
     expect(app.rows()).toEqual([]);
+  });
+
+  test("a launch removes the photos that no draft names, and keeps those of any account's, in any format", async () => {
+    const { app, openApp } = await useApp();
+    await app.fillDraft();
+    await app.dispatch(signOut());
+    await app.close();
+    device.records.set('draft:other:newer', `{"version":2,"pictures":["${await device.takePhoto()}"]}`);
+    const named = [...device.photos.keys()];
+    await device.takePhoto();
+
+    await openApp();
+    await eventually(() => expect([...device.photos.keys()]).toEqual(named));
   });
 
   test('photos leave the device with their item or their draft', async () => {

@@ -5,7 +5,7 @@ import type { ReceiptReading } from '../../utils/domain/schemas/photos';
 import type { PhotoId } from '../../utils/photoFiles';
 import { blankDraft, type Draft, type DraftItem, itemOf, photosOf } from './draft';
 
-export type DraftsState = {
+type DraftsState = {
   byId: Record<string, Draft>;
   /** Drafts whose last change the device failed to store. */
   unsavedIds: string[];

@@ -1,10 +1,19 @@
 import { deviceToday } from '../../utils/deviceDate';
 import type { Claim } from '../../utils/domain/schemas/submissions';
+import type { PhotoId } from '../../utils/photoFiles';
 import { api } from '../api/api';
 import { type Failure, STORAGE_FAILED, UNREACHABLE } from '../api/failure';
 import type { SessionClient } from '../api/http';
+import { readReceiptPhoto } from '../api/readReceiptPhoto';
 import { type Draft, photosOf } from '../drafts/draft';
-import { draftHeld, draftPosted, draftRefused, draftRemoved, uploadsExpired } from '../drafts/draftsSlice';
+import {
+  draftHeld,
+  draftPosted,
+  draftRefused,
+  draftRemoved,
+  selectIsBeingRead,
+  uploadsExpired,
+} from '../drafts/draftsSlice';
 import { claimRequestOf } from '../drafts/draftValues';
 import { toastShown } from '../toastSlice';
 import type { AppThunk } from '../types';
@@ -13,16 +22,30 @@ import { sendingProgressed } from './outboxSlice';
 /** Each step resolves to the failure that stopped it, or null. */
 type Step = AppThunk<Promise<Failure | null>>;
 
+/**
+ * For a claim that was made offline, or whose first upload has expired with its reading. This reading is for the
+ * reviewer alone, so it never enters the draft, and the claim does not wait for it.
+ */
+function haveReadForReviewer(client: SessionClient, photoId: PhotoId, photoKey: string): AppThunk {
+  return (_dispatch, getState) => {
+    if (!selectIsBeingRead(getState(), photoId)) readReceiptPhoto(client, photoKey);
+  };
+}
+
 export function uploadPhotos(client: SessionClient, draft: Draft, signal: AbortSignal): Step {
   return async (dispatch, getState, { uploads }) => {
     const photos = photosOf(draft);
+    // Each asking counts toward a daily limit, which retries through an outage must not use up.
+    const hasBeenTried = draft.id in getState().outbox.setbacks;
     for (const [index, { photoId }] of photos.entries()) {
       if (signal.aborted || !getState().drafts.byId[draft.id]?.isQueued) break;
       const onProgress = (fraction: number): void => {
         if (!signal.aborted) dispatch(sendingProgressed((index + fraction) / photos.length));
       };
-      const { error } = await uploads.keyFor(client, draft.id, photoId, { signal, onProgress });
+      const { data: photoKey, error } = await uploads.keyFor(client, draft.id, photoId, { signal, onProgress });
       if (error) return error;
+      const isUnread = !draft.photoKeys[photoId] || !(draft.reading || hasBeenTried);
+      if (photoId === draft.receipt.photoId && isUnread) dispatch(haveReadForReviewer(client, photoId, photoKey));
       onProgress(1);
     }
     return null;

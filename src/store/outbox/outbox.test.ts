@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { uniquePhoto } from '../../../server/testing/fixtures';
+import type { Review } from '../../utils/domain/schemas/review';
 import type { Claim } from '../../utils/domain/schemas/submissions';
 import { photosOf } from '../../utils/submissions';
 import {
@@ -52,6 +53,50 @@ test('an offline claim survives closing the app, a 401, another account and a lo
   const keys = photosOf(await shopper.ok<Claim>('GET', `/claims/${draftId}`)).map(({ photoKey }) => photoKey);
   expect(new Set(keys).size).toBe(3);
   for (const key of keys) expect((await shopper.send('GET', `/photos/${key}`)).status).toBe(200);
+});
+
+describe('a receipt that was photographed offline', () => {
+  async function submitOffline() {
+    const world = await useApp();
+    device.setOnline(false);
+    const draftId = await world.app.fillDraft();
+    world.app.dispatch(submitDraft(draftId));
+    return { ...world, draftId };
+  }
+
+  test('is read for the reviewer, and the claim neither waits for that nor changes', async () => {
+    const { app, server, draftId } = await submitOffline();
+    let answer = () => {};
+    const after = new Promise<void>((resolve) => {
+      answer = resolve;
+    });
+    server.bedrock.answerWith({
+      after,
+      input: { storeName: 'Other', purchaseDate: null, totalCents: 4107, lines: [] },
+    });
+    device.setOnline(true);
+    await app.hasNoDrafts();
+    answer();
+
+    const reviewer = await server.reviewer();
+    await eventually(async () =>
+      expect(await reviewer.ok<Review>('GET', `/review/${draftId}`)).toMatchObject({
+        submission: { receipt: { storeName: 'Corner Market', totalCents: 1048 } },
+        reading: { totalCents: 4107 },
+        warnings: [{ code: 'differs_from_receipt' }],
+      }),
+    );
+  });
+
+  test('is sent although the reading fails, and retries do not ask for it again', async () => {
+    const { app, network, shopper, draftId } = await submitOffline();
+    network.lose('request', 'POST /receipts/read');
+    network.lose('request', 'POST /claims');
+    device.setOnline(true);
+    await app.hasNoDrafts();
+    expect(await submissionsOf(shopper)).toMatchObject([{ id: draftId }]);
+    expect([network.count('POST /claims'), network.count('POST /receipts/read')]).toEqual([2, 1]);
+  });
 });
 
 describe('sending', () => {

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Failure } from '../api/failure';
 
-export type OutboxState = {
+type OutboxState = {
   sendingId: string | null;
   /** How much of that draft's photos has been uploaded, from 0 to 1. */
   progress: number;

@@ -59,6 +59,8 @@ vi.mock('../../utils/photoFiles', () => ({
     if (!bytes) throw new Error('No such photo');
     return photoForm(bytes);
   },
+  // These photos have no age, so all of them count as old.
+  photosKeptBefore: async () => [...device.photos.keys()],
   async removePhotos(ids) {
     for (const id of ids) device.photos.delete(id);
   },

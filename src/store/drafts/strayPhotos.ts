@@ -1,0 +1,20 @@
+import { readRecordTexts } from '../../utils/deviceStorage';
+import { photosKeptBefore, removePhotos } from '../../utils/photoFiles';
+import { DRAFT_KEY_PREFIX } from './DraftKeeper';
+
+// A newer photo may belong to a Shelfie that is open in another browser tab.
+const STRAY_AFTER_MS = 24 * 60 * 60_000;
+
+/**
+ * Removes what a killed app left behind, such as a Shelfie's photos. The stored drafts of every account are searched
+ * as text, so that one in a damaged or newer format keeps its photos too.
+ */
+export async function removeStrayPhotos(): Promise<void> {
+  try {
+    const oldPhotos = await photosKeptBefore(Date.now() - STRAY_AFTER_MS);
+    const drafts = await readRecordTexts(DRAFT_KEY_PREFIX);
+    await removePhotos(oldPhotos.filter((photoId) => !drafts.some((draft) => draft.includes(photoId))));
+  } catch {
+    // Nothing is removed on a doubt. The next launch tries again.
+  }
+}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { pressOnSpace } from './pressOnSpace';
 import { Text } from './Text';
 import { colors, PRESSED_OPACITY, radius, sizes, spacing } from './theme';
 
@@ -15,6 +16,11 @@ type ChoicesProps<Value> = {
   look?: 'segments' | 'chips';
 };
 
+const INKS = {
+  segments: { chosen: 'ink', other: 'secondaryInk' },
+  chips: { chosen: 'surface', other: 'ink' },
+} as const;
+
 /** One out of a few. */
 export function Choices<Value>({
   label,
@@ -24,20 +30,22 @@ export function Choices<Value>({
   look = 'segments',
 }: ChoicesProps<Value>): ReactElement {
   const { set, choice, chosen } = LOOKS[look];
-  const chosenInk = look === 'chips' ? 'surface' : 'ink';
+  const inks = INKS[look];
   return (
     <View role="radiogroup" aria-label={label} style={[styles.set, set]}>
       {choices.map((option) => {
         const isChosen = option.value === value;
+        const choose = (): void => onChange(option.value);
         return (
           <Pressable
             key={option.label}
             role="radio"
             aria-checked={isChosen}
-            onPress={() => onChange(option.value)}
+            onPress={choose}
+            {...pressOnSpace(choose)}
             style={({ pressed }) => [styles.choice, choice, isChosen && chosen, pressed && styles.pressed]}
           >
-            <Text variant="subhead" isBold isCentered color={isChosen ? chosenInk : 'secondaryInk'}>
+            <Text variant="subhead" isBold isCentered color={isChosen ? inks.chosen : inks.other}>
               {option.label}
             </Text>
           </Pressable>

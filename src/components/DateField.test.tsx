@@ -3,7 +3,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { deviceDateAt, deviceNoonOn, deviceToday } from '../utils/deviceDate';
 import { DateField } from './DateField';
-import { settle } from './testing/renderOnScreen';
+import { settle, waitOutDoubleTap } from './testing/renderOnScreen';
 
 const onChange = jest.fn();
 const press = (name) => settle(() => fireEvent.press(screen.getByRole('button', { name })));
@@ -15,17 +15,18 @@ async function answerOnAndroid({ day, isCancelled }) {
     timestamp: day ? deviceNoonOn(day).getTime() : value,
   }));
   await press('Best-by date');
-  const [{ value, minimumDate, maximumDate }] = androidDialog.open.mock.lastCall;
-  return [value, minimumDate, maximumDate];
+  const [{ value, maximumDate }] = androidDialog.open.mock.lastCall;
+  return [value, maximumDate];
 }
 
 async function answerOnIos({ day, isCancelled }) {
   await press('Best-by date');
   const calendar = screen.UNSAFE_getByType('RNDateTimePicker');
-  const { date, minimumDate, maximumDate } = calendar.props;
+  const { date, maximumDate } = calendar.props;
   if (day) fireEvent(calendar, 'change', { nativeEvent: { timestamp: deviceNoonOn(day).getTime(), utcOffset: 0 } });
+  await waitOutDoubleTap();
   await press(isCancelled ? 'Cancel' : 'Done');
-  return [date, minimumDate, maximumDate];
+  return [date, maximumDate];
 }
 
 async function pick(props, answer) {
@@ -38,8 +39,8 @@ async function pick(props, answer) {
 jest.useFakeTimers();
 beforeEach(() => onChange.mockClear());
 
-it('opens on its value, within its limits, and gives the chosen day', async () => {
-  const props = { value: '2027-03-13', minimumDate: '2027-03-01', maximumDate: '2027-03-31' };
+it('opens on its value, within its limit, and gives the chosen day', async () => {
+  const props = { value: '2027-03-13', maximumDate: '2027-03-31' };
   expect(await pick(props, { day: '2027-03-16' })).toEqual(Object.values(props));
   expect(onChange.mock.calls).toEqual([['2027-03-16']]);
 });

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { type ReactElement, useState } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
 import { deviceDateAt, deviceNoonOn, deviceToday } from '../utils/deviceDate';
-import { type CalendarDate, formatDate } from '../utils/domain/calendarDate';
+import { formatDate } from '../utils/domain/calendarDate';
 import { Dialog } from './Dialog';
 import type { DateFieldProps } from './dateFieldProps';
 import { Field, fieldBox } from './Field';
@@ -10,26 +10,22 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { colors, PRESSED_OPACITY, spacing } from './theme';
 
-function withinLimits(date: CalendarDate, minimumDate = date, maximumDate?: CalendarDate): CalendarDate {
-  if (maximumDate && date > maximumDate) return maximumDate;
-  return date < minimumDate ? minimumDate : date;
-}
-
-export function DateField(props: DateFieldProps): ReactElement {
-  const { label, value, onChange, minimumDate, maximumDate, hint, error } = props;
+export function DateField({ label, value, onChange, maximumDate, error }: DateFieldProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [marked, setMarked] = useState(() => new Date());
   const text = value ? formatDate(value) : 'Choose a date';
-  const limits = {
-    minimumDate: minimumDate ? deviceNoonOn(minimumDate) : undefined,
-    maximumDate: maximumDate ? deviceNoonOn(maximumDate) : undefined,
-  };
+  const latest = maximumDate ? deviceNoonOn(maximumDate) : undefined;
 
   function open(): void {
     Keyboard.dismiss();
-    const start = deviceNoonOn(withinLimits(value ?? deviceToday(), minimumDate, maximumDate));
+    const day = value ?? deviceToday();
+    const start = deviceNoonOn(maximumDate && day > maximumDate ? maximumDate : day);
     if (Platform.OS === 'android') {
-      DateTimePickerAndroid.open({ ...limits, value: start, onValueChange: (_, date) => onChange(deviceDateAt(date)) });
+      DateTimePickerAndroid.open({
+        value: start,
+        maximumDate: latest,
+        onValueChange: (_, date) => onChange(deviceDateAt(date)),
+      });
     } else {
       setMarked(start);
       setIsSheetOpen(true);
@@ -37,12 +33,12 @@ export function DateField(props: DateFieldProps): ReactElement {
   }
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} error={error}>
       <Pressable
         role="button"
         aria-label={label}
         aria-valuetext={text}
-        accessibilityHint={error ?? hint}
+        accessibilityHint={error}
         onPress={open}
         style={({ pressed }) => [fieldBox({ hasError: Boolean(error) }), pressed && styles.pressed]}
       >
@@ -64,7 +60,7 @@ export function DateField(props: DateFieldProps): ReactElement {
           onCancel={() => setIsSheetOpen(false)}
         >
           <DateTimePicker
-            {...limits}
+            maximumDate={latest}
             value={marked}
             display="inline"
             accentColor={colors.tint}

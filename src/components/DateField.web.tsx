@@ -13,21 +13,19 @@ function completeDate(typed: string): CalendarDate | null {
   return /^[1-9]\d{3}-/.test(typed) ? typed : null;
 }
 
-export function DateField(props: DateFieldProps): ReactElement {
-  const { label, value, onChange, minimumDate, maximumDate = LAST_DATE, hint, error } = props;
+export function DateField({ label, value, onChange, maximumDate = LAST_DATE, error }: DateFieldProps): ReactElement {
   const [typed, setTyped] = useState('');
   const [isFocused, setIsFocused] = useState(false);
   const messageId = useId();
   return (
-    <Field label={label} hint={hint} error={error} messageId={messageId}>
+    <Field label={label} error={error} messageId={messageId}>
       <View style={fieldBox({ hasError: Boolean(error), isFocused })}>
         <input
           type="date"
           aria-label={label}
           aria-invalid={Boolean(error)}
-          aria-describedby={(error ?? hint) ? messageId : undefined}
+          aria-describedby={error ? messageId : undefined}
           value={value ?? (completeDate(typed) ? '' : typed)}
-          min={minimumDate}
           max={maximumDate}
           onChange={({ target }) => {
             setTyped(target.value);

@@ -3,17 +3,14 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { deviceToday } from '../utils/deviceDate';
 import { type CalendarDate, daysBetween, formatDate } from '../utils/domain/calendarDate';
 import { DateField } from './DateField';
+import type { DateFieldProps } from './dateFieldProps';
+import { pressOnSpace } from './pressOnSpace';
 import { Text } from './Text';
 import { colors, PRESSED_OPACITY, radius, sizes, spacing } from './theme';
 
-type DayPickerProps = {
-  label: string;
+type DayPickerProps = DateFieldProps & {
   /** The likely answers, each one tap away. Any other day comes from the date picker. */
   days: CalendarDate[];
-  value: CalendarDate | null;
-  onChange: (date: CalendarDate | null) => void;
-  maximumDate?: CalendarDate;
-  error?: string;
 };
 
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today' };
@@ -31,13 +28,15 @@ export function DayPicker({ days, ...field }: DayPickerProps): ReactElement {
         {days.map((day) => {
           const isChosen = day === field.value;
           const [monthAndDay] = formatDate(day).split(',');
+          const choose = (): void => field.onChange(day);
           return (
             <Pressable
               key={day}
               role="radio"
               aria-checked={isChosen}
               aria-label={`${dayName(day)} ${monthAndDay}`}
-              onPress={() => field.onChange(day)}
+              onPress={choose}
+              {...pressOnSpace(choose)}
               style={({ pressed }) => [styles.day, isChosen && styles.chosen, pressed && styles.pressed]}
             >
               <Text variant="footnote" color={isChosen ? 'tint' : 'secondaryInk'} maxFontSizeMultiplier={1.3}>

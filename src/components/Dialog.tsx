@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from './Banner';
@@ -8,6 +8,7 @@ import { FormScrollView } from './FormScrollView';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { Text } from './Text';
 import { colors, radius, sizes, spacing } from './theme';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 type DialogProps = {
   isVisible: boolean;
@@ -27,6 +28,9 @@ type DialogProps = {
 
 const FADE_MS = 150;
 
+// react-native-modal listens for Android's Back button everywhere, which react-native-web logs as an error.
+if (Platform.OS === 'web') BackHandler.addEventListener = () => ({ remove() {} });
+
 /** A question with one action and a way out: at the thumb on a phone, in the middle of a wide screen. */
 export function Dialog({
   isVisible,
@@ -43,6 +47,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const guard = useDoubleTapGuard(isVisible);
   const dismiss = (): void => {
     if (!isBusy) onCancel();
   };
@@ -59,7 +64,7 @@ export function Dialog({
       backdropOpacity={0.4}
       // The library's own backdrop would be a keyboard stop with no name.
       customBackdrop={
-        <View style={styles.backdrop} onStartShouldSetResponder={() => true} onResponderRelease={dismiss} />
+        <View style={styles.backdrop} onStartShouldSetResponder={() => !guard} onResponderRelease={dismiss} />
       }
       deviceWidth={width}
       deviceHeight={height}
@@ -86,7 +91,7 @@ export function Dialog({
               </View>
               {children}
             </FormScrollView>
-            <View style={styles.actions}>
+            <View style={[styles.actions, guard]}>
               {error ? <Banner tone="red" message={error} /> : null}
               <Button label={confirmLabel} onPress={onConfirm} isDestructive={isDestructive} isBusy={isBusy} />
               <Button label={cancelLabel} onPress={onCancel} variant="plain" disabled={isBusy} />

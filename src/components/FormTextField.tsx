@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
 
-type FormTextFieldProps<Values extends FieldValues, Output> = Omit<TextFieldProps, 'value' | 'error' | 'ref'> & {
+type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
+  TextFieldProps,
+  'value' | 'error' | 'ref' | 'onChangeText' | 'onBlur'
+> & {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 };
@@ -11,8 +14,6 @@ type FormTextFieldProps<Values extends FieldValues, Output> = Omit<TextFieldProp
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
-  onChangeText,
-  onBlur,
   ...props
 }: FormTextFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
@@ -22,14 +23,8 @@ export function FormTextField<Values extends FieldValues, Output>({
       ref={field.ref}
       value={field.value ?? ''}
       error={fieldState.error?.message}
-      onChangeText={(text) => {
-        field.onChange(text);
-        onChangeText?.(text);
-      }}
-      onBlur={(event) => {
-        field.onBlur();
-        onBlur?.(event);
-      }}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
     />
   );
 }

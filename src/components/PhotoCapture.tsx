@@ -11,15 +11,15 @@ import { FieldError } from './Field';
 import { Text } from './Text';
 import { spacing } from './theme';
 
-export type Scan = { upc: Gtin; photoId: PhotoId };
+type Scan = { upc: Gtin; photoId: PhotoId };
 
-export type PhotoCaptureProps = {
+type PhotoCaptureProps = {
   kind: PhotoKind;
   label: string;
   hint: string;
   photoId: PhotoId | null;
   onPhoto: (id: PhotoId) => void;
-  /** Makes the viewfinder read barcodes, and take the photo itself when it finds one. */
+  /** Makes the viewfinder read barcodes, and take the photo itself when it finds one. The shutter still works. */
   onScan?: (scan: Scan) => void;
   error?: string;
 };

@@ -5,6 +5,9 @@ import { Photo } from './Photo';
 import { PhotoGallery } from './PhotoGallery';
 import { settle } from './testing/renderOnScreen';
 
+// The carousel's frames would otherwise run on after each test.
+jest.useFakeTimers();
+
 const remote = (key) => ({ url: `http://localhost/photos/${key}`, token: 'secret' });
 const press = (name) => settle(() => fireEvent.press(screen.getByRole('button', { name })));
 

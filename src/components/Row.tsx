@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 import { Icon, type IconName, IconTile } from './Icon';
+import { pressOnSpace } from './pressOnSpace';
 import { Text } from './Text';
 import { type ColorName, colors, insetFocusRing, sizes, spacing, type Tone } from './theme';
 
@@ -59,6 +60,7 @@ export function Row({
       role="button"
       {...pressable}
       onPress={() => onPress()}
+      {...(pressable.role === 'checkbox' && pressOnSpace(onPress))}
       style={({ pressed }) => [styles.row, insetFocusRing, pressed && styles.pressed]}
     >
       {content}

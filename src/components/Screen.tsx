@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { FormScrollView } from './FormScrollView';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { colors, column, spacing } from './theme';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { usePullToRefresh } from './usePullToRefresh';
 
 type FrameProps = {
@@ -16,13 +17,14 @@ type FrameProps = {
 
 /** Safe areas, the keyboard and the footer, around content that does its own scrolling. */
 export function ScreenFrame({ children, footer, hasHeader = true }: FrameProps): ReactElement {
+  const guard = useDoubleTapGuard();
   return (
     <KeyboardSafeView>
       <SafeAreaView edges={hasHeader ? ['left', 'right', 'bottom'] : undefined} style={styles.frame}>
         {children}
         {footer ? (
           <View style={styles.footer}>
-            <View style={styles.actions}>{footer}</View>
+            <View style={[styles.actions, guard]}>{footer}</View>
           </View>
         ) : null}
       </SafeAreaView>

@@ -57,7 +57,7 @@ export function SubmissionFacts({ submission }: { submission: Submission }): Rea
           <FactRow label="Reward claimed" value={formatCents(item.rewardCents)} />
         </Group>
       ))}
-      {items.some((item) => item.brand) ? <ProductCredit /> : null}
+      {items.some((item) => item.brand || item.imageUrl) ? <ProductCredit /> : null}
     </>
   );
 }

@@ -43,7 +43,7 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radius = { tile: 8, group: 12, sheet: 20, round: 999 } as const;
 

@@ -123,7 +123,9 @@ function ShelfieForm({ navigation, program }: Props & { program: ProgramTerms })
         error={form.errorOf('photo')}
       />
       {/* There is one camera, so the scanner waits for the shelf photo. */}
-      {entry.photoId && <ProductScanner entry={entry} onChange={edit} />}
+      {entry.photoId && (
+        <ProductScanner entry={entry} onChange={edit} hint="Aim at the barcode, or just type its digits below." />
+      )}
       <ProductFields entry={entry} onChange={edit} form={form} />
       <BestByField
         seenOn={deviceToday()}

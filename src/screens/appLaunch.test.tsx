@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { App } from '../App';
+import { waitOutDoubleTap } from '../components/testing/renderOnScreen';
 
 jest.useFakeTimers({ now: new Date('2027-03-13T12:00:00') });
 
@@ -22,6 +23,7 @@ it('opens on Welcome with no signal, and its form works', async () => {
   render(<App />);
 
   fireEvent.changeText(await screen.findByLabelText('E-mail address'), 'shopper.example.com');
+  await waitOutDoubleTap();
   fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
   expect(await screen.findByText(/Enter .*e-mail address/)).toBeOnTheScreen();
 });

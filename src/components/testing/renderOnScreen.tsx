@@ -7,6 +7,9 @@ const Stack = createNativeStackNavigator();
 /** Lets promises that the native side has already answered run to their end. */
 export const settle = (action = () => {}) => act(async () => void (await action()));
 
+/** New buttons take no taps at first. Needs Jest's fake timers. */
+export const waitOutDoubleTap = () => settle(() => jest.advanceTimersByTime(500));
+
 /** Renders on the first screen of a stack. `navigation.navigate('Other')` covers it. */
 export async function renderOnScreen(element) {
   const navigation = createNavigationContainerRef();

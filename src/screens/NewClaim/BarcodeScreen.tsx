@@ -32,7 +32,12 @@ function BarcodeStep({ navigation, route: { params }, open }: Props & { open: Op
 
   return (
     <StepScreen open={open} step={2} form={form} item={item} onNext={next}>
-      <ProductScanner entry={item} onChange={edit} error={form.errorOf('photo')} />
+      <ProductScanner
+        entry={item}
+        onChange={edit}
+        hint="Aim at the barcode. It scans by itself."
+        error={form.errorOf('photo')}
+      />
       <ProductFields
         entry={item}
         onChange={edit}

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { FieldError } from '../../components/Field';
 import { ProgressBar } from '../../components/ProgressBar';
+import { useDoubleTapGuard } from '../../components/useDoubleTapGuard';
 import { selectIsOnline } from '../../store/connectionSlice';
 import type { Draft } from '../../store/drafts/draft';
 import { recallDraft } from '../../store/drafts/draftActions';
@@ -39,7 +41,7 @@ function OutboxStatus({ draft }: { draft: Draft }): ReactElement {
 export function OutboxFooter({ draft }: { draft: Draft }): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const dispatch = useAppDispatch();
-  const isSending = useAppSelector((state) => state.outbox.sendingId === draft.id);
+  const guard = useDoubleTapGuard();
   const [recall, setRecall] = useState<'running' | 'blocked' | null>(null);
 
   async function edit(): Promise<void> {
@@ -51,13 +53,12 @@ export function OutboxFooter({ draft }: { draft: Draft }): ReactElement {
     <>
       <OutboxStatus draft={draft} />
       <FieldError message={recall === 'blocked' ? OUTCOME_UNKNOWN : undefined} />
-      <ButtonRow
-        secondary={<Button label="Edit" variant="tinted" isBusy={recall === 'running'} onPress={edit} />}
-        main={
-          // A second tap on Submit lands here, and must not take the shopper away from the upload.
-          <Button label="Done" disabled={isSending} onPress={() => replaceFlow(navigation)} />
-        }
-      />
+      <View style={guard}>
+        <ButtonRow
+          secondary={<Button label="Edit" variant="tinted" isBusy={recall === 'running'} onPress={edit} />}
+          main={<Button label="Done" onPress={() => replaceFlow(navigation)} />}
+        />
+      </View>
     </>
   );
 }

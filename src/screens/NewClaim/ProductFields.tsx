@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { BarcodeCapture } from '../../components/BarcodeCapture';
+import { PhotoCapture } from '../../components/PhotoCapture';
 import { ProductCard } from '../../components/ProductCard';
 import { TextField } from '../../components/TextField';
 import { useLookUpProductQuery } from '../../store/api/api';
@@ -18,13 +18,14 @@ type ProductFieldsProps = {
   barcodeError?: string;
 };
 
-type ProductScannerProps = Pick<ProductFieldsProps, 'entry' | 'onChange'> & { error?: string };
+type ProductScannerProps = Pick<ProductFieldsProps, 'entry' | 'onChange'> & { hint: string; error?: string };
 
-export function ProductScanner({ entry, onChange, error }: ProductScannerProps): ReactElement {
+export function ProductScanner({ entry, onChange, hint, error }: ProductScannerProps): ReactElement {
   return (
-    <BarcodeCapture
+    <PhotoCapture
+      kind="detail"
       label="Barcode photo"
-      hint="Aim at the barcode. It scans by itself."
+      hint={hint}
       photoId={entry.upcPhotoId}
       onScan={({ upc, photoId }) => onChange({ barcode: formatBarcode(upc), upcPhotoId: photoId })}
       onPhoto={(upcPhotoId) => onChange({ upcPhotoId })}

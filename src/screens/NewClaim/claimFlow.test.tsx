@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { App } from '../../App';
-import { settle } from '../../components/testing/renderOnScreen';
+import { settle, waitOutDoubleTap } from '../../components/testing/renderOnScreen';
 import { saveAccount, saveCredential, saveProgram } from '../../store/session/sessionStorage';
 import { deviceTimeZone, deviceToday } from '../../utils/deviceDate';
 import { addDays } from '../../utils/domain/calendarDate';
@@ -14,6 +14,7 @@ jest.useFakeTimers({ advanceTimers: true });
 
 async function press(name, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
+  await waitOutDoubleTap();
   await settle(() => void fireEvent.press(control));
 }
 

@@ -37,6 +37,12 @@ const WARNING_TITLES: Record<Warning['code'], string> = {
 const rewardSchema = z.object({ rewardCents: typedAmountField });
 
 function Summary({ review: { submission, shopperName, warnings } }: { review: Review }): ReactElement {
+  // A warning comes once for each submission that it points to, often in the same words.
+  const distinct = new Map(warnings.map(({ code, message }) => [message, code]));
+  function titleOf(message: string, code: Warning['code']): string {
+    const count = warnings.filter((warning) => warning.message === message).length;
+    return count > 1 ? `${WARNING_TITLES[code]} (${count} times)` : WARNING_TITLES[code];
+  }
   return (
     <View style={styles.summary}>
       <View>
@@ -47,8 +53,8 @@ function Summary({ review: { submission, shopperName, warnings } }: { review: Re
           Submitted {formatMoment(sentAt(submission))}
         </Text>
       </View>
-      {warnings.map(({ code, message, submissionId }) => (
-        <Banner key={`${message} ${submissionId}`} tone="amber" title={WARNING_TITLES[code]} message={message} />
+      {[...distinct].map(([message, code]) => (
+        <Banner key={message} tone="amber" title={titleOf(message, code)} message={message} />
       ))}
     </View>
   );

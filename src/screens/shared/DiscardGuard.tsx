@@ -11,7 +11,7 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElem
     <Dialog
       isVisible={leaving !== null}
       title="Discard your changes?"
-      message="What you typed has not been saved."
+      message="What you entered has not been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive

@@ -14,3 +14,7 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+
+// react-native-modal uses InteractionManager, which warns that it is deprecated.
+const { warn } = console;
+console.warn = (message, ...rest) => String(message).startsWith('InteractionManager') || warn(message, ...rest);

@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 export type ProductFields = { product_name?: unknown; brands?: unknown; image_front_url?: unknown };
 
 /** A text body goes out as HTML, and anything else as JSON. With `after`, the reply waits for that promise. */
-export type ProductReply = { status?: number; body: unknown; after?: Promise<unknown> };
+type ProductReply = { status?: number; body: unknown; after?: Promise<unknown> };
 
 export type ProductStandIn = {
   port: number;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { localPhotoUri } from '../utils/photoFiles';
 import { hardware } from '../utils/testing/fakeCameraHardware';
 import { describePhoto } from '../utils/testing/fakePhotoEditor';
-import { BarcodeCapture } from './BarcodeCapture';
+import { PhotoCapture } from './PhotoCapture';
 import { renderOnScreen, settle } from './testing/renderOnScreen';
 
 const MILK = ['upc-a', '050000463916'];
@@ -13,7 +13,16 @@ const onPhoto = jest.fn();
 function Capture() {
   const [photoId, setPhotoId] = useState(null);
   onScan.mockImplementation((scan) => setPhotoId(scan.photoId));
-  return <BarcodeCapture label="Barcode" hint="Hold it still." photoId={photoId} onPhoto={onPhoto} onScan={onScan} />;
+  return (
+    <PhotoCapture
+      kind="detail"
+      label="Barcode"
+      hint="Hold it still."
+      photoId={photoId}
+      onPhoto={onPhoto}
+      onScan={onScan}
+    />
+  );
 }
 
 function showFrames(...codes) {

@@ -1,7 +1,7 @@
 import { type Gtin, parseBarcode, type Symbology } from './domain/barcode';
 import type { Parsed } from './domain/parsed';
 
-export type BarcodeRead = { text: string; symbology: Symbology };
+type BarcodeRead = { text: string; symbology: Symbology };
 
 export type ScanListener = {
   /** Called with the codes of one camera frame. */
@@ -20,7 +20,7 @@ export function barcodeReads(found: { format: string; rawValue?: string }[]): Ba
 }
 
 /** Takes what was read in one camera frame. Null until two frames agree. */
-export type ScanJudge = (reads: BarcodeRead[]) => Parsed<Gtin> | null;
+type ScanJudge = (reads: BarcodeRead[]) => Parsed<Gtin> | null;
 
 // Two, so that one stray frame between two good ones does not start the count again.
 const FRAMES_REMEMBERED = 2;

@@ -2,8 +2,18 @@ import { BarcodeDetector, prepareZXingModule, purgeZXingModule } from 'barcode-d
 import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm';
 import { barcodeReads, type ScanListener, SYMBOLOGIES } from './scanAgreement';
 
-// Frames are tried with these long sides in turn, since thin bars that fail at one size often read at another.
-const SCAN_SIDES = [1280, 2560, 1920, 800];
+/** A copy of a frame with this long side, showing its middle enlarged `zoom` times. */
+type Framing = { longSide?: number; zoom?: number };
+
+// Tried in turn. Thin bars that fail at one size often read at another, and the middle alone leaves out a
+// background that would skew what counts as black.
+const FRAMINGS: Framing[] = [
+  { longSide: 1280 },
+  { longSide: 1280, zoom: 2 },
+  { longSide: 1920 },
+  { longSide: 1280, zoom: 3 },
+  { longSide: 800 },
+];
 const PAUSE_MS = 80;
 const PAUSE_AFTER_ERROR_MS = 2_000;
 
@@ -20,15 +30,16 @@ export async function loadDetector(): Promise<BarcodeDetector> {
   }
 }
 
-/** The browser camera's present frame, at its own size unless a long side is given. */
-export function copyFrame(video: HTMLVideoElement, longSide?: number): HTMLCanvasElement {
+/** The browser camera's present frame, whole and at its own size unless told otherwise. */
+export function copyFrame(video: HTMLVideoElement, { longSide, zoom = 1 }: Framing = {}): HTMLCanvasElement {
   const scale = longSide ? longSide / Math.max(video.videoWidth, video.videoHeight) : 1;
   const canvas = document.createElement('canvas');
   canvas.width = video.videoWidth * scale;
   canvas.height = video.videoHeight * scale;
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error('No canvas is available');
-  context.drawImage(video, 0, 0, canvas.width, canvas.height);
+  const [width, height] = [canvas.width * zoom, canvas.height * zoom];
+  context.drawImage(video, (canvas.width - width) / 2, (canvas.height - height) / 2, width, height);
   return canvas;
 }
 
@@ -38,7 +49,7 @@ export async function scanVideo(video: HTMLVideoElement, signal: AbortSignal, li
     let pauseMs = PAUSE_MS;
     try {
       const detector = await loadDetector();
-      const found = await detector.detect(copyFrame(video, SCAN_SIDES[frame % SCAN_SIDES.length]));
+      const found = await detector.detect(copyFrame(video, FRAMINGS[frame % FRAMINGS.length]));
       if (!signal.aborted) listener.onReads(barcodeReads(found));
     } catch {
       if (!signal.aborted) listener.onError();

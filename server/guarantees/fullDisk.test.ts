@@ -68,6 +68,27 @@ test("when SQLite's disk is full, nothing is half written, and the server works 
   await expectAuditToAgree(server.environment);
 });
 
+test('of claims that arrive together on a nearly full disk, exactly the acknowledged ones are stored', async (context) => {
+  const disk = useSmallDisk(context);
+  const server = await useServer({ environment: { DATA_DIR: disk.folder, DATABASE_URL: '' } });
+  const shopper = (await server.signIn()).at((await serve(server.environment)).url);
+  const requests = await Promise.all(Array.from({ length: 8 }, () => shopper.claimRequest()));
+
+  disk.fill();
+  const acknowledged = new Set();
+  while (acknowledged.size < requests.length) {
+    const replies = await Promise.all(requests.map((request) => shopper.send('POST', '/claims', request)));
+    for (const reply of replies) {
+      if (reply.status === 200) acknowledged.add(reply.body.id);
+      else expect(reply).toMatchObject(SERVER_ERROR);
+    }
+    const stored = await server.context.db.selectFrom('submissions').select('id').execute();
+    expect(new Set(stored.map(({ id }) => id))).toEqual(acknowledged);
+    disk.freeOnePage();
+  }
+  expect(await shopper.balances()).toEqual({ pendingCents: 640, availableCents: 0 });
+});
+
 test("when the photos' disk is full, an upload fails and leaves no file", async (context) => {
   const disk = useSmallDisk(context);
   const server = await useServer();

@@ -12,17 +12,14 @@ import type { Db, Tables } from './tables';
 
 const MIGRATIONS = { '0001-first-release': firstRelease };
 
-export function sqliteFile(dataDir: string): string {
-  return join(dataDir, 'database.sqlite');
-}
-
-async function migrate(db: Db): Promise<void> {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
-  const { error } = await migrator.migrateToLatest();
-  if (error) {
-    const { message, code } = error as NodeJS.ErrnoException;
-    throw new OperatorError(`The database could not be opened: ${message || code}`);
-  }
+async function connectAndMigrate({ dataDir, databaseUrl }: StorageSettings): Promise<Db> {
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  const dialect = databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(join(dataDir, 'database.sqlite'));
+  const db = new Kysely<Tables>({ dialect });
+  const { error } = await new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } }).migrateToLatest();
+  if (!error) return db;
+  await db.destroy();
+  throw error;
 }
 
 /** Trial balances must never become real money, so a database keeps the mode it was made in. */
@@ -46,13 +43,12 @@ async function adoptMode(db: Db, mode: Mode, now: Date): Promise<void> {
 }
 
 /** Opens the database, making or migrating it as needed. Several processes may do so at once. */
-export async function openDatabase({ mode, dataDir, databaseUrl }: StorageSettings, now: Date): Promise<Db> {
-  await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  const dialect = databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(sqliteFile(dataDir));
-  const db = new Kysely<Tables>({ dialect });
+export async function openDatabase(settings: StorageSettings, now: Date): Promise<Db> {
+  const db = await connectAndMigrate(settings).catch(({ message, code }: NodeJS.ErrnoException) => {
+    throw new OperatorError(`The database could not be opened. Check DATA_DIR and DATABASE_URL: ${message || code}`);
+  });
   try {
-    await migrate(db);
-    await adoptMode(db, mode, now);
+    await adoptMode(db, settings.mode, now);
     return db;
   } catch (error) {
     await db.destroy();

@@ -5,7 +5,6 @@ import { GroupCommitDriver } from './groupCommit';
 const WAIT_FOR_OTHER_WRITER_MS = 15_000;
 
 const PRAGMAS = [
-  'journal_mode = WAL',
   'synchronous = FULL',
   'foreign_keys = ON',
   // Erased names and addresses must not linger in free pages.
@@ -16,8 +15,21 @@ const PRAGMAS = [
   'wal_autocheckpoint = 10000',
 ];
 
+/** When two processes switch a new database at once, SQLite refuses one of them and does not wait. */
+function switchToWal(database: Sqlite.Database): void {
+  for (const giveUpAtMs = Date.now() + WAIT_FOR_OTHER_WRITER_MS; ; ) {
+    try {
+      database.pragma('journal_mode = WAL');
+      return;
+    } catch (error) {
+      if ((error as { code?: string }).code !== 'SQLITE_BUSY' || Date.now() > giveUpAtMs) throw error;
+    }
+  }
+}
+
 function open(file: string): SqliteDatabase {
   const database = new Sqlite(file, { timeout: WAIT_FOR_OTHER_WRITER_MS });
+  switchToWal(database);
   for (const pragma of PRAGMAS) database.pragma(pragma);
 
   const statements = new Map<string, Sqlite.Statement>();

@@ -15,8 +15,9 @@ async function syncFolder(path: string): Promise<void> {
   await folder.sync().finally(() => folder.close());
 }
 
-export function createPhotoFiles(dataDir: string): PhotoFiles {
+export async function openPhotoFiles(dataDir: string): Promise<PhotoFiles> {
   const root = join(dataDir, 'photos');
+  await mkdir(root, { recursive: true, mode: 0o700 });
   // A key ends in random hex digits, which spreads the files over 256 folders.
   const pathOf = (key: string): string => join(root, key.slice(-2), `${key}.jpg`);
 

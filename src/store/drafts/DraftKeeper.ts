@@ -1,7 +1,7 @@
 import { readRecords, removeRecord, writeRecord } from '../../utils/deviceStorage';
 import { type PhotoId, removePhotos } from '../../utils/photoFiles';
 import type { StoreAccess } from '../types';
-import { DRAFT_FORMAT_VERSION, type Draft, isBlank, photosOf, storedDraftSchema } from './draft';
+import { DRAFT_FORMAT_VERSION, type Draft, draftPhotos, isBlank, storedDraftSchema } from './draft';
 import { draftsLoaded, saveEnded } from './draftsSlice';
 
 export const DRAFT_KEY_PREFIX = 'draft:';
@@ -12,7 +12,7 @@ function keyOf(userId: string, draftId = ''): string {
 }
 
 function photoIdsOf(draft: Draft | undefined): PhotoId[] {
-  return draft ? photosOf(draft).map(({ photoId }) => photoId) : [];
+  return draft ? draftPhotos(draft).map(({ photoId }) => photoId) : [];
 }
 
 /** Keeps the device's copy of the signed-in account's drafts. Reads and writes happen in the order they were asked. */

@@ -104,7 +104,7 @@ export function isBlank({ receipt, items }: Draft): boolean {
 }
 
 /** Each photo of the draft, with the field of the claim request that carries its key. */
-export function photosOf({ receipt, items }: Draft): { photoId: PhotoId; path: string }[] {
+export function draftPhotos({ receipt, items }: Draft): { photoId: PhotoId; path: string }[] {
   return [
     { photoId: receipt.photoId, path: 'receipt.photoKey' },
     ...items.flatMap((item, index) => [

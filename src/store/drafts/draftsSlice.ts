@@ -3,7 +3,7 @@ import type { CalendarDate } from '../../utils/domain/calendarDate';
 import { centsToDecimal } from '../../utils/domain/money';
 import type { ReceiptReading } from '../../utils/domain/schemas/photos';
 import type { PhotoId } from '../../utils/photoFiles';
-import { blankDraft, type Draft, type DraftItem, itemOf, photosOf } from './draft';
+import { blankDraft, type Draft, type DraftItem, draftPhotos, itemOf } from './draft';
 
 type DraftsState = {
   byId: Record<string, Draft>;
@@ -84,7 +84,7 @@ export const draftsSlice = createSlice({
       update(state, payload.draftId, { isQueued: true, refusal: null, heldOn: null }),
     photoUploaded(state, { payload: { draftId, photoId, photoKey } }: About<{ photoId: PhotoId; photoKey: string }>) {
       const draft = state.byId[draftId];
-      if (draft && photosOf(draft).some((photo) => photo.photoId === photoId)) draft.photoKeys[photoId] = photoKey;
+      if (draft && draftPhotos(draft).some((photo) => photo.photoId === photoId)) draft.photoKeys[photoId] = photoKey;
     },
     uploadsExpired(state, { payload }: About<{ photoIds: PhotoId[] }>) {
       const draft = state.byId[payload.draftId];

@@ -5,7 +5,7 @@ import { api } from '../api/api';
 import { type Failure, STORAGE_FAILED, UNREACHABLE } from '../api/failure';
 import type { SessionClient } from '../api/http';
 import { readReceiptPhoto } from '../api/readReceiptPhoto';
-import { type Draft, photosOf } from '../drafts/draft';
+import { type Draft, draftPhotos } from '../drafts/draft';
 import {
   draftHeld,
   draftPosted,
@@ -34,7 +34,7 @@ function haveReadForReviewer(client: SessionClient, photoId: PhotoId, photoKey: 
 
 export function uploadPhotos(client: SessionClient, draft: Draft, signal: AbortSignal): Step {
   return async (dispatch, getState, { uploads }) => {
-    const photos = photosOf(draft);
+    const photos = draftPhotos(draft);
     // Each asking counts toward a daily limit, which retries through an outage must not use up.
     const hasBeenTried = draft.id in getState().outbox.setbacks;
     for (const [index, { photoId }] of photos.entries()) {
@@ -64,7 +64,7 @@ export function postClaim(client: SessionClient, draft: Draft): Step {
       return null;
     }
     if (error?.code === 'photo_missing') {
-      const missing = photosOf(draft).filter(({ path }) => error.fields.some((field) => field.path === path));
+      const missing = draftPhotos(draft).filter(({ path }) => error.fields.some((field) => field.path === path));
       dispatch(uploadsExpired({ draftId: draft.id, photoIds: missing.map(({ photoId }) => photoId) }));
     }
     return error ?? UNREACHABLE;

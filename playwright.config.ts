@@ -1,5 +1,8 @@
 import { defineConfig } from '@playwright/test';
 
+// The AWS SDK otherwise warns about Node 20 in each worker.
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/webBuild.ts',

@@ -36,7 +36,7 @@ test('the first scan and the first zoom work with no signal', async ({ page, cam
   await expect(button(page, 'Zoom in')).toBeVisible();
 });
 
-test('a scanner that could not be downloaded says so, and recovers', async ({ page, camera }) => {
+test('a scanner that could not be downloaded says so, and recovers', async ({ page, camera, pageProblems }) => {
   await page.route('**/*.wasm', (route) => route.abort());
   await page.reload();
   const capture = await openScanner(page);
@@ -45,6 +45,8 @@ test('a scanner that could not be downloaded says so, and recovers', async ({ pa
   await page.unrouteAll();
   await camera.showBarcode('050000463916');
   await expect(field(page, 'Barcode number')).toHaveValue('050000463916');
+  // The scanner's library logs each failed download.
+  expect(pageProblems.splice(0).filter((problem) => !/wasm|ArrayBuffer/.test(problem))).toEqual([]);
 });
 
 test('the camera is let go after a photo, and on leaving the screen', async ({ page }) => {

@@ -13,8 +13,9 @@ import {
   YOGURT_PRODUCT,
 } from './support/claimSteps';
 import { expect, test } from './support/fixtures';
+import { BUDGETS, claimTaps } from './support/measurements';
 import { chooseFromLibrary, takePhoto } from './support/photoSteps';
-import { barcodePicture, labelPicture, receiptPicture } from './support/pictures';
+import { barcodePicture } from './support/pictures';
 import { button, field, figure, shown } from './support/screenParts';
 
 function heldAnswer() {
@@ -31,52 +32,37 @@ test('a $4.00 item two days from best-by is scanned from the camera and pending 
   shopper,
   products,
   camera,
-}, testInfo) => {
-  server.bedrock.answerWith({ input: readingOf(shopper.today()) });
-  products.add(YOGURT, YOGURT_PRODUCT);
-  const inputs: string[] = [];
-  await page.exposeFunction('noteInput', (type: string) => inputs.push(type));
-  await page.evaluate(() => {
-    for (const type of ['pointerdown', 'input']) document.addEventListener(type, () => window.noteInput(type), true);
-  });
-
-  await camera.show(receiptPicture());
-  await button(page, 'New claim').click();
-  await expectAccessible(page);
-  await takePhoto(page);
-  await expect(field(page, 'Store')).toHaveValue('Corner Market');
-  await expect(field(page, 'Receipt total')).toHaveValue('10.48');
-  await expectAccessible(page);
-  await button(page, 'Next').click();
-
-  await camera.showBarcode(YOGURT);
-  await expect(field(page, 'Barcode number')).toHaveValue(YOGURT);
-  await expect(shown(page, /^Meadow Dairy$/)).toBeVisible();
-  await expect(page.getByRole('link', { name: /Open Food Facts.*ODbL.*CC BY-SA/ })).toBeVisible();
-  await expect(shown(page, 'One unit per barcode')).toBeVisible();
-  await page.getByRole('checkbox', { name: /GREEK YOGURT/ }).click();
-  await expect(figure(page, 'reward')).toContainText('$0.80');
-  await expectAccessible(page);
-  await camera.show(labelPicture());
-  await button(page, 'Next').click();
-
-  await takePhoto(page);
-  await expect(shown(page, 'Sell-by and use-by dates count')).toBeVisible();
-  await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
-  await page.getByRole('radio').nth(2).click();
-  await expect(shown(page, 'Eligible: 2 days before best-by')).toBeVisible();
-  await expectAccessible(page);
-  await button(page, 'Next').click();
-
-  await expect(page.getByRole('img', { name: /^(Receipt|Barcode|Date) photo$/ })).toHaveCount(3);
-  await expectAccessible(page);
-  await button(page, 'Submit').click();
-  await expect(page.getByRole('status')).toHaveText('Claim submitted');
-  await expectPending(page, '$0.80');
-
-  testInfo.annotations.push({ type: 'taps', description: String(inputs.length) });
-  expect(new Set(inputs)).toEqual(new Set(['pointerdown']));
-  expect(inputs.length).toBeLessThanOrEqual(12);
+}) => {
+  const taps = await claimTaps(
+    { page, server, shopper, products, camera },
+    {
+      camera: () => expectAccessible(page),
+      async receipt() {
+        await expect(field(page, 'Receipt total')).toHaveValue('10.48');
+        await expectAccessible(page);
+      },
+      async barcode() {
+        await expect(field(page, 'Barcode number')).toHaveValue(YOGURT);
+        await expect(page.getByRole('link', { name: /Open Food Facts.*ODbL.*CC BY-SA/ })).toBeVisible();
+        await expect(shown(page, 'One unit per barcode')).toBeVisible();
+        await expect(figure(page, 'reward')).toContainText('$0.80');
+        await expectAccessible(page);
+      },
+      async noDate() {
+        await expect(shown(page, 'Sell-by and use-by dates count')).toBeVisible();
+        await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
+      },
+      async date() {
+        await expect(shown(page, 'Eligible: 2 days before best-by')).toBeVisible();
+        await expectAccessible(page);
+      },
+      async review() {
+        await expect(page.getByRole('img', { name: /^(Receipt|Barcode|Date) photo$/ })).toHaveCount(3);
+        await expectAccessible(page);
+      },
+    },
+  );
+  expect(taps).toBeLessThanOrEqual(BUDGETS.claimTaps);
 
   await button(page, 'Back').click();
   await expect(figure(page, 'pending-balance')).toContainText('$0.80');

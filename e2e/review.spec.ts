@@ -151,6 +151,13 @@ async function expectShownSideBySide(desk: Page, server: TestServer, receipts: B
   await expectAccessible(desk);
 }
 
+test('warnings in the same words are shown once, with their number', async ({ page, server }) => {
+  const shopper = await server.signIn();
+  for (let copy = 0; copy < 3; copy++) await shopper.claim();
+  await openOldest(page, server);
+  await expect(shown(page, /^Similar receipt/)).toHaveText(['Similar receipt (2 times)']);
+});
+
 test('two photos of one receipt are shown side by side, with a warning', async ({ page, server }) => {
   await expectShownSideBySide(page, server, [await receiptPicture('LIDL'), await receiptPicture('LIDL')]);
 });

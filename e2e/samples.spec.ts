@@ -2,13 +2,15 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import decodeHeic from 'heic-decode';
 import sharp from 'sharp';
-import { asPhonePhoto, openScanner, submitClaimFrom, uploadAsReceipt } from './support/deviceSteps';
+import { openScanner, uploadAsReceipt } from './support/deviceSteps';
 import { expect, test } from './support/fixtures';
+import { BUDGETS, claimBytes } from './support/measurements';
+import { asPhonePhoto } from './support/pictures';
 import { button, field, shown } from './support/screenParts';
 
 const { SAMPLES_DIR } = process.env;
-// Long enough for the scanner to try a picture at every size several times.
-const SCAN_PATIENCE_MS = 8_000;
+// Enough for the scanner to try every framing three times. Frames are counted, since time depends on the machine.
+const FRAMES_ALLOWED = 20;
 
 const sample = (file) => readFileSync(path.join(SAMPLES_DIR, file));
 
@@ -26,7 +28,15 @@ test.skip(!SAMPLES_DIR, 'SAMPLES_DIR is not set');
 test.beforeEach(({ shopper: _signedIn }) => {});
 
 test('the scanner reads at least 12 of the 16 barcode photos, and misreads none', async ({ page, camera }) => {
-  test.slow();
+  test.setTimeout(600_000);
+  await page.evaluate(() => {
+    const { drawImage } = CanvasRenderingContext2D.prototype;
+    window.framesTaken = 0;
+    CanvasRenderingContext2D.prototype.drawImage = function (source, ...place) {
+      if (source instanceof HTMLVideoElement) window.framesTaken += 1;
+      drawImage.call(this, source, ...place);
+    };
+  });
   const capture = await openScanner(page);
   const retake = button(capture, 'Retake');
   const photos = expectations('barcodes');
@@ -34,10 +44,15 @@ test('the scanner reads at least 12 of the 16 barcode photos, and misreads none'
   for (const { file, gtin13 } of photos) {
     await camera.show(sample(`barcodes/${file}`));
     if (await retake.isVisible()) await retake.click();
-    const isRead = await retake.waitFor({ timeout: SCAN_PATIENCE_MS }).then(
-      () => true,
-      () => false,
+    await page.waitForFunction(
+      (lastFrame) => {
+        const shutter = document.querySelector('[aria-label="Take photo"]');
+        return !shutter || (window.framesTaken > lastFrame && shutter.ariaBusy !== 'true');
+      },
+      (await page.evaluate(() => window.framesTaken)) + FRAMES_ALLOWED,
+      { timeout: 0 },
     );
+    const isRead = await retake.isVisible();
     if (isRead) expect.soft((await field(page, 'Barcode number').inputValue()).padStart(13, '0'), file).toBe(gtin13);
     else unread.push(file);
   }
@@ -86,7 +101,7 @@ test('every product reply shows a name or asks for one', async ({ page, products
   }
 });
 
-test('a claim with a long, real receipt at 12 megapixels sends under 1.5 MB', async ({ page }) => {
+test('a claim with a long, real receipt at 12 megapixels sends under 1.5 MB', async ({ page, shopper }) => {
   const receipt = await sharp(sample('receipts/de_real_21042020_04_01207.jpg')).resize({ height: 3800 }).toBuffer();
   const onBusyGround = sharp(sample('photos/Landscape_6.jpg'))
     .resize(3024, 4032)
@@ -94,9 +109,9 @@ test('a claim with a long, real receipt at 12 megapixels sends under 1.5 MB', as
   const pictures = [onBusyGround.png().toBuffer(), sample('barcodes/ean13-1_13.png'), sample('dates/expdate_02.jpg')];
   const photos = await Promise.all(pictures.map(asPhonePhoto));
 
-  const bytes = await submitClaimFrom(page, photos);
+  const bytes = await claimBytes(page, shopper, photos);
   console.log(
     `Sent ${Math.round(bytes / 1000)} KB for ${Math.round(Buffer.concat(photos).length / 1000)} KB of photos`,
   );
-  expect(bytes).toBeLessThan(1_500_000);
+  expect(bytes).toBeLessThan(BUDGETS.claimBytes);
 });

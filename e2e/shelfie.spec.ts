@@ -5,6 +5,7 @@ import { expect, test } from './support/fixtures';
 import { chooseFromLibrary, takePhoto } from './support/photoSteps';
 import { labelPicture } from './support/pictures';
 import { button, field, figure, shown } from './support/screenParts';
+import { openApp } from './support/signIn';
 
 function shelfPhoto(page: Page) {
   return page.getByRole('group', { name: 'Shelf photo' });
@@ -77,4 +78,30 @@ test('a Shelfie keeps its entries through no connection, a slip of the thumb and
   await button(page, 'Submit').click();
   await expectPending(page, '$0.25');
   expect(await submissionsOf(shopper)).toHaveLength(1);
+});
+
+test("a Shelfie's photo that a closed tab left behind is gone a day later, and a draft's stays", async ({
+  page,
+  shopper: _signedIn,
+}) => {
+  const storedPhotoCount = () =>
+    page.evaluate(async () => {
+      const resultOf = (request) =>
+        new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
+      const database = await resultOf(indexedDB.open('food-waste-rewards'));
+      return resultOf(database.transaction('photos').objectStore('photos').count());
+    });
+  await button(page, 'New claim').click();
+  await takePhoto(page);
+  await button(page, 'Save and close').click();
+  await button(page, 'New Shelfie').click();
+  await takePhoto(shelfPhoto(page));
+  await openApp(page);
+  expect(await storedPhotoCount()).toBe(2);
+
+  await page.clock.setFixedTime(Date.now() + 25 * 60 * 60_000);
+  await openApp(page);
+  await expect.poll(storedPhotoCount).toBe(1);
+  await button(page, /^Unfinished claim/).click();
+  await expect(page.getByRole('img', { name: 'Receipt photo', exact: true })).toHaveAttribute('src', /^blob:/);
 });

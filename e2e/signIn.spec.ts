@@ -60,3 +60,19 @@ test('a mistyped address can be corrected, before and after the code is sent', a
   await button(page, 'Use a different address').click();
   await expect(field(page, 'E-mail address')).toHaveValue('shoper@example.com');
 });
+
+test('a sign-in that the server has ended returns to Welcome, and the draft is there afterwards', async ({
+  page,
+  server,
+  shopper: _signedIn,
+}) => {
+  await button(page, 'New claim').click();
+  await field(page, 'Store').fill('Hillside Foods');
+  await server.context.db.deleteFrom('sessions').execute();
+  await button(page, 'Save and close').click();
+  await expect(shown(page, 'Please sign in again')).toBeVisible();
+  await expect(field(page, 'E-mail address')).toHaveValue(EMAIL);
+
+  await signInByMail(page, server, EMAIL);
+  await expect(button(page, /^Unfinished claim.*Hillside Foods/)).toBeVisible();
+});

@@ -89,3 +89,19 @@ test('a withdrawal whose reply is lost shows as the one payout that it is', asyn
   await expect(shown(page, /^Requested$/)).toBeVisible();
   expect(await shopper.payouts()).toMatchObject([{ amountCents: 1200 }]);
 });
+
+test('a withdrawal needs a connection, and its question waits for one', async ({ page, context, server, shopper }) => {
+  await shopper.earn(1200, await server.reviewer());
+  await shopper.addBankDetails();
+  await button(page, /^Wallet/).click();
+  await button(page, 'Withdraw $12.00').click();
+  await context.setOffline(true);
+  await button(page, 'Confirm withdrawal').click();
+  await expect(shown(page.getByRole('dialog'), 'Check your connection')).toBeVisible();
+  await context.setOffline(false);
+  expect(await shopper.payouts()).toEqual([]);
+
+  await button(page, 'Confirm withdrawal').click();
+  await expect(shown(page, /^Requested$/)).toBeVisible();
+  expect(await shopper.payouts()).toMatchObject([{ amountCents: 1200 }]);
+});

@@ -27,7 +27,7 @@ async function toY4m(picture: Buffer): Promise<Buffer> {
   const area = WIDTH * HEIGHT;
   const planes = Buffer.alloc(area * 1.5);
   for (let pixel = 0; pixel < area; pixel++) {
-    const [red, green, blue] = [rgb[pixel * 3], rgb[pixel * 3 + 1], rgb[pixel * 3 + 2]];
+    const [red = 0, green = 0, blue = 0] = [rgb[pixel * 3], rgb[pixel * 3 + 1], rgb[pixel * 3 + 2]];
     const block = (Math.floor(pixel / WIDTH) >> 1) * (WIDTH / 2) + ((pixel % WIDTH) >> 1);
     planes[pixel] = 16.5 + 0.257 * red + 0.504 * green + 0.098 * blue;
     planes[area + block] = 128.5 - 0.148 * red - 0.291 * green + 0.439 * blue;

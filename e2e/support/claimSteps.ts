@@ -31,7 +31,7 @@ export async function submissionsOf(account: Account): Promise<SubmissionRow[]> 
 }
 
 type ReceiptEntry = { picture?: Buffer; total?: string };
-type ItemEntry = { barcode?: string; name?: string; price?: string };
+type ItemEntry = { barcode?: string; name?: string; price?: string; barcodePhoto?: Buffer };
 
 /** These steps use the library and the keyboard, so they need no camera, reader or look-up. Each ends on Next. */
 export async function enterReceipt(page: Page, { picture, total = '45.00' }: ReceiptEntry = {}): Promise<void> {
@@ -45,16 +45,16 @@ export async function enterReceipt(page: Page, { picture, total = '45.00' }: Rec
 export async function enterItem(page: Page, entry: ItemEntry = {}): Promise<void> {
   const { barcode = YOGURT, name = 'Greek yogurt', price = '4' } = entry;
   await expect(shown(page, 'Step 2 of 3')).toBeVisible();
-  await chooseFromLibrary(page, barcodePicture(barcode));
+  await chooseFromLibrary(page, entry.barcodePhoto ?? barcodePicture(barcode));
   await field(page, 'Barcode number').fill(barcode);
   await field(page, 'Product name').fill(name);
   await field(page, 'Price paid').fill(price);
   await button(page, 'Next').click();
 }
 
-export async function enterBestBy(page: Page, date: CalendarDate): Promise<void> {
+export async function enterBestBy(page: Page, date: CalendarDate, photo?: Buffer): Promise<void> {
   await expect(shown(page, 'Step 3 of 3')).toBeVisible();
-  await chooseFromLibrary(page, labelPicture());
+  await chooseFromLibrary(page, photo ?? labelPicture());
   await field(page, 'Best-by date').fill(date);
   await button(page, 'Next').click();
 }

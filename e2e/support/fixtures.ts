@@ -16,13 +16,15 @@ import { PRODUCT_API_URL, PRODUCT_HOST } from './webBuild';
 type Options = { cameraMode: CameraMode; serverOptions: TestServerOptions };
 
 type Fixtures = {
+  /** A server with a database of its own. */
+  newServer: () => Promise<TestServer>;
   server: TestServer;
   products: ProductStandIn;
   camera: FakeCamera;
   /** Must be empty when the test ends. */
   pageProblems: string[];
   /** A page with storage of its own, as on another phone or a reviewer's desk. */
-  newDevice: () => Promise<Page>;
+  newDevice: (server?: TestServer) => Promise<Page>;
   /** shopper@example.com, signed in and on Home in `page`. */
   shopper: Account;
 };
@@ -38,15 +40,21 @@ export const test = base.extend<Options & Fixtures>({
   cameraMode: ['working', { option: true }],
   serverOptions: [{}, { option: true }],
 
-  server: async ({ serverOptions }, use) => {
-    const server = await startTestServer({
-      ...serverOptions,
-      webDir: path.resolve(process.env.E2E_WEB_DIR ?? ''),
-      environment: { EXPO_PUBLIC_PRODUCT_API_URL: PRODUCT_API_URL, ...serverOptions.environment },
+  newServer: async ({ serverOptions }, use) => {
+    const servers: TestServer[] = [];
+    await use(async () => {
+      const server = await startTestServer({
+        ...serverOptions,
+        webDir: path.resolve(process.env.E2E_WEB_DIR ?? ''),
+        environment: { EXPO_PUBLIC_PRODUCT_API_URL: PRODUCT_API_URL, ...serverOptions.environment },
+      });
+      servers.push(server);
+      return server;
     });
-    await use(server);
-    await server.stop();
+    await Promise.all(servers.map((server) => server.stop()));
   },
+
+  server: async ({ newServer }, use) => use(await newServer()),
 
   // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern.
   products: async ({}, use) => {
@@ -65,7 +73,7 @@ export const test = base.extend<Options & Fixtures>({
   pageProblems: async ({}, use) => {
     const problems: string[] = [];
     await use(problems);
-    expect(problems, 'uncaught errors, policy violations and requests beyond loopback').toEqual([]);
+    expect(problems, 'errors, policy violations and requests beyond loopback').toEqual([]);
   },
 
   // The camera and the stand-in's port are Chromium's arguments, so each test starts a browser of its own.
@@ -75,8 +83,8 @@ export const test = base.extend<Options & Fixtures>({
       executablePath: findChromium(),
       args: [...camera.chromiumArgs, `--host-resolver-rules=${hosts}`, '--no-proxy-server'],
     });
-    await use(async () => {
-      const context = await browser.newContext({ baseURL: server.url });
+    await use(async ({ url: baseURL } = server) => {
+      const context = await browser.newContext({ baseURL });
       await standInForProductPhotos(context);
       await watchForProblems(context, pageProblems, (url) => trustedImageUrl(url) !== null);
       return context.newPage();

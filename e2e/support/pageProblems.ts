@@ -3,8 +3,10 @@ import { PRODUCT_HOST } from './webBuild';
 
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', PRODUCT_HOST];
 const CSP_MARK = 'Content security policy refused';
+// Chromium's own reports: of a request that failed, as many are meant to, and of what CSP_MARK already covers.
+const BROWSER_NOISE = /^Failed to load resource|Content Security Policy directive/;
 
-/** Adds to `problems` every uncaught error, refusal by the content security policy, and request beyond loopback. */
+/** Adds to `problems` every uncaught or logged error, refusal by the content security policy, and request beyond loopback. */
 export async function watchForProblems(
   context: BrowserContext,
   problems: string[],
@@ -17,11 +19,8 @@ export async function watchForProblems(
     problems.push(`Request beyond loopback: ${href}`);
   });
   context.on('console', (message) => {
-    if (message.text().startsWith(CSP_MARK)) problems.push(message.text());
+    if (message.type() === 'error' && !BROWSER_NOISE.test(message.text())) problems.push(message.text());
   });
-  await context.addInitScript((mark) => {
-    document.addEventListener('securitypolicyviolation', (event) => {
-      console.error(`${mark} ${event.blockedURI} (${event.effectiveDirective})`);
-    });
-  }, CSP_MARK);
+  await context.addInitScript(`document.addEventListener('securitypolicyviolation', (event) =>
+    console.error('${CSP_MARK} ' + event.blockedURI + ' (' + event.effectiveDirective + ')'))`);
 }

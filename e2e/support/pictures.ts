@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
 
-export type BarcodeFormat = 'UPCA' | 'UPCE' | 'EAN13' | 'EAN8';
+type BarcodeFormat = 'UPCA' | 'UPCE' | 'EAN13' | 'EAN8';
 
 const WIDTH = 1200;
 const HEIGHT = 1600;
@@ -62,4 +62,15 @@ export async function barcodePicture(digits: string, format = usualFormat(digits
   const label = '<rect x="220" y="490" width="760" height="470" rx="24" fill="#fff"/>';
   const bars = `<image x="250" y="530" width="700" height="330" href="data:image/png;base64,${png}"/>`;
   return drawJpeg('#b5482f', label + bars + centred(digits, 920, 52));
+}
+
+/** A picture as a phone would give it: 12 megapixels, with the sensor's grain, in a JPEG of several megabytes. */
+export async function asPhonePhoto(picture: Buffer | Promise<Buffer>): Promise<Buffer> {
+  const size = { width: 3024, height: 4032 };
+  const grain = { type: 'gaussian', mean: 128, sigma: 8 } as const;
+  return sharp(await picture)
+    .resize(size)
+    .composite([{ input: { create: { ...size, channels: 3, background: 'grey', noise: grain } }, blend: 'hard-light' }])
+    .jpeg({ quality: 92 })
+    .toBuffer();
 }

@@ -1,9 +1,10 @@
 // npm runs this for `npm pack`, for an install from a git URL, and for every install in a checkout.
 // Only the first two need a build.
 import { execSync } from 'node:child_process';
+import { sep } from 'node:path';
 
-const { npm_command: command, INIT_CWD: startedIn = '' } = process.env;
-const isInstallInCheckout = command !== 'pack' && startedIn.startsWith(process.cwd());
+const { npm_command: command, npm_config_global: isGlobal, INIT_CWD: startedIn = '' } = process.env;
+const isInstallInCheckout = command !== 'pack' && !isGlobal && (startedIn + sep).startsWith(process.cwd() + sep);
 
 if (!isInstallInCheckout) {
   // The outer command's --global, --prefix or --omit must not apply to the tools for this build.

@@ -6,13 +6,17 @@ import { emailField } from '../src/utils/domain/schemas/account';
 import { addReviewer, removeReviewer } from './accounts/users';
 import { runAudit } from './admin/auditCommand';
 import { setProgram, withTermFlags } from './admin/programCommand';
-import { openDatabase } from './database/openDatabase';
+import { describeDatabase, openDatabase } from './database/openDatabase';
 import type { Db } from './database/tables';
+import { loadDotEnv } from './dotEnv';
 import { OperatorError } from './operatorError';
-import { loadDotEnv, readStorageSettings } from './settings';
+import { readStorageSettings } from './settings';
 
-async function withDatabase(work: (db: Db) => Promise<void>): Promise<void> {
-  const db = await openDatabase(readStorageSettings(process.env), new Date());
+async function withDatabase(work: (db: Db) => Promise<void>, options?: { mustExist: boolean }): Promise<void> {
+  const settings = readStorageSettings(process.env);
+  const db = await openDatabase(settings, new Date(), options);
+  // Run from the wrong folder, a command finds no .env and so another database.
+  console.log(`Database: ${describeDatabase(settings)} (${settings.mode})`);
   await work(db).finally(() => db.destroy());
 }
 
@@ -59,9 +63,9 @@ withTermFlags(cli.command('program').description("set the program's dates and te
 cli
   .command('audit')
   .description('check every balance against the ledger; exits with 1 on a mismatch')
-  .action(() => withDatabase(runAudit));
+  .action(() => withDatabase(runAudit, { mustExist: true }));
 
-loadDotEnv();
+cli.hook('preAction', loadDotEnv);
 cli.parseAsync().catch((error: unknown) => {
   console.error(error instanceof OperatorError ? error.message : error);
   process.exitCode = 1;

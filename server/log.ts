@@ -2,7 +2,9 @@ import { type DestinationStream, type Logger, pino } from 'pino';
 
 /** Errors from drivers and SDKs carry the request that caused them, so only these fields are kept. */
 function describeError(error: Error & { code?: string }): object {
-  return { type: error.name, code: error.code, message: error.message, stack: error.stack };
+  // `fetch` says only that it failed, and keeps the reason in its cause.
+  const code = error.code ?? (error.cause as { code?: string } | undefined)?.code;
+  return { type: error.name, code, message: error.message, stack: error.stack };
 }
 
 export function createLog(level: 'info' | 'warn', destination: DestinationStream = process.stdout): Logger {

@@ -49,6 +49,9 @@ test.each([
   [{ ...LIVE, AIRWALLEX_BASE_URL: 'airwallex' }, 'AIRWALLEX_BASE_URL must be an address'],
   [{ ...LIVE, AIRWALLEX_BASE_URL: 'https://api.airwallex.com/api/v1' }, 'leave out /api/v1'],
   [{ ...LIVE, AIRWALLEX_BASE_URL: 'http://api.airwallex.com' }, 'must use https'],
+  [{ ...LIVE, AIRWALLEX_BASE_URL: 'https://api-demo.airwallex.com' }, 'live mode refuses'],
+  [{ ...LIVE, AIRWALLEX_BASE_URL: 'https://api.sandbox.airwallex.com' }, 'live mode refuses'],
+  [{ DATA_DIR: '~/rewards' }, 'DATA_DIR must be written out'],
   [AIRWALLEX, 'trial mode refuses'],
   [{ ...AIRWALLEX, AIRWALLEX_BASE_URL: 'https://API.Airwallex.com.:443/' }, 'trial mode refuses'],
 ])('%j is refused: %s', (environment, message) => {

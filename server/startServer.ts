@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import type { BedrockRuntimeClientConfig } from '@aws-sdk/client-bedrock-runtime';
+import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import type { Context } from './context';
 import { openDatabase } from './database/openDatabase';
@@ -64,20 +65,26 @@ async function createContext(settings: Settings, options: ServerOptions, onStop:
   };
 }
 
-async function listen(context: Context, webDir: string | undefined, onStop: OnStop): Promise<string> {
+async function drain(app: FastifyInstance): Promise<void> {
+  // Closing ends only the connections that are idle at that moment.
+  const endIdle = setInterval(() => app.server.closeIdleConnections(), 100);
+  const endAll = setTimeout(() => app.server.closeAllConnections(), REQUESTS_DRAIN_MS);
+  await app.close();
+  clearInterval(endIdle);
+  clearTimeout(endAll);
+}
+
+async function listen(context: Context, options: ServerOptions, onStop: OnStop): Promise<string> {
   const { host, port } = context.settings;
-  const app = await buildApp(context, webDir);
-  onStop(async () => {
-    // Closing ends only the connections that are idle at that moment.
-    const endIdle = setInterval(() => app.server.closeIdleConnections(), 100);
-    const endAll = setTimeout(() => app.server.closeAllConnections(), REQUESTS_DRAIN_MS);
-    await app.close();
-    clearInterval(endIdle);
-    clearTimeout(endAll);
-  });
-  return app.listen({ host, port }).catch((error: Error) => {
+  const app = await buildApp(context, options.webDir);
+  const url = await app.listen({ host, port }).catch((error: Error) => {
     throw new OperatorError(`Cannot listen on HOST ${host}, PORT ${port}: ${error.message}`);
   });
+  const stopSweeps = options.manualSweeps ? undefined : startSweeps(context);
+  onStop(async () => {
+    await Promise.all([drain(app), stopSweeps?.()]);
+  });
+  return url;
 }
 
 export async function startServer(settings: Settings, options: ServerOptions): Promise<RunningServer> {
@@ -89,8 +96,7 @@ export async function startServer(settings: Settings, options: ServerOptions): P
 
   try {
     const context = await createContext(settings, options, onStop);
-    const url = await listen(context, options.webDir, onStop);
-    if (!options.manualSweeps) onStop(startSweeps(context));
+    const url = await listen(context, options, onStop);
     return { url, context, stop };
   } catch (error) {
     await stop();

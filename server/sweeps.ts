@@ -5,6 +5,7 @@ import { removeExpiredSessions } from './auth/sessions';
 import type { Context } from './context';
 import { deleteRetiredBeneficiaries } from './payouts/payoutAccounts';
 import { sweepPayouts } from './payouts/sweep';
+import { removeAbandonedUploads } from './photos/incoming';
 import { removeUnneededPhotos } from './photos/photoRecords';
 import { MINUTE_MS, SECOND_MS } from './time';
 import { removeExpiredCounts } from './usage/allowances';
@@ -17,6 +18,7 @@ export const SWEEPS: [sweep: Sweep, everyMs: number][] = [
   [eraseClosedAccounts, MINUTE_MS],
   [deleteRetiredBeneficiaries, MINUTE_MS],
   [removeUnneededPhotos, MINUTE_MS],
+  [removeAbandonedUploads, MINUTE_MS],
   [removeExpiredPasscodes, MINUTE_MS],
   [removeExpiredSessions, MINUTE_MS],
   [removeExpiredCounts, MINUTE_MS],

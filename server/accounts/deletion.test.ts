@@ -103,6 +103,18 @@ describe('with at least the minimum', () => {
     ]);
   });
 
+  test('a payout that Airwallex cannot be asked about has not stood paid, however old it is', async () => {
+    const scene = await closingScene();
+    await scene.pay();
+    scene.moveTransfer('FAILED');
+    scene.airwallex.injectFault('getTransfer', 'unreachable', Infinity);
+    await scene.pass(8 * DAY_MS);
+    expect(await isSignedIn(scene.shopper)).toBe(true);
+    scene.airwallex.clearFaults();
+    await scene.expectEnding('back in the balance');
+    expect(scene.server.logLines.join()).toMatch(/A payout is now paid.*A payout is now failed/s);
+  });
+
   test("audit lists a return after the erasure as owed, and the bank's wording is not kept", async () => {
     const scene = await closingScene();
     await scene.pay();
@@ -111,7 +123,9 @@ describe('with at least the minimum', () => {
     await scene.pass(DAY_MS);
     expect(await scene.audit()).toMatchObject({
       mismatches: [],
-      owedToErased: [{ id: scene.shopper.user.id, availableCents: 1200 }],
+      owedToErased: [
+        { id: scene.shopper.user.id, availableCents: 1200, transferId: scene.airwallex.books.transfers()[0].id },
+      ],
     });
     expect((await everythingKeptBy(scene.server)).includes('Test Shopper')).toBe(false);
   });

@@ -10,13 +10,9 @@ import { OPEN_STATUSES } from '../payouts/payoutStatus';
 import { debitForPayout } from '../payouts/withdraw';
 import { condemnPhotosOf } from '../photos/photoRecords';
 import { settleSubmission } from '../submissions/settle';
-import { DAY_MS, shifted } from '../time';
 import { withUserLocked } from './users';
 
-/** A bank can return a payment days after it was reported paid, and the shopper must be there to get it. */
-const LAST_PAYOUT_STANDS_MS = 7 * DAY_MS;
-
-async function isOwedNothing(trx: Trx, userId: string, now: Date): Promise<boolean> {
+async function isOwedNothing(trx: Trx, userId: string): Promise<boolean> {
   const { availableCents } = await trx
     .selectFrom('users')
     .select('availableCents')
@@ -29,7 +25,8 @@ async function isOwedNothing(trx: Trx, userId: string, now: Date): Promise<boole
     .where((payout) =>
       payout.or([
         payout('status', 'in', OPEN_STATUSES),
-        payout('status', '=', 'paid').and('paidAt', '>', shifted(now, -LAST_PAYOUT_STANDS_MS)),
+        // A bank can return a payment days after it was reported paid, and the shopper must be there to get it.
+        payout('status', '=', 'paid').and('stoodPaidAt', 'is', null),
       ]),
     )
     .executeTakeFirst();
@@ -70,7 +67,7 @@ async function erase(trx: Trx, userId: string, now: Date): Promise<void> {
 }
 
 async function eraseIfOwedNothing(trx: Trx, userId: string, now: Date): Promise<boolean> {
-  const isDone = await isOwedNothing(trx, userId, now);
+  const isDone = await isOwedNothing(trx, userId);
   if (isDone) await erase(trx, userId, now);
   return isDone;
 }

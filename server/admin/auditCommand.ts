@@ -18,7 +18,10 @@ function report({ totals, mismatches, stuckPayouts, owedToErased }: Audit): stri
     `Pending: ${formatCents(totals.pendingCents)}`,
     `Owed:    ${formatCents(totals.availableCents + totals.onItsWayCents)} (${formatCents(totals.availableCents)} available, ${formatCents(totals.onItsWayCents)} on its way)`,
     `Paid:    ${formatCents(totals.paidCents)}`,
-    ...owedToErased.map((user) => `Owed to deleted account ${user.id}: ${formatCents(user.availableCents)}`),
+    ...owedToErased.map(
+      (user) =>
+        `Owed to deleted account ${user.id}: ${formatCents(user.availableCents)}, from transfer ${user.transferId}`,
+    ),
     ...stuckPayouts.map(
       (payout) =>
         `Stuck payout ${payout.id}: ${formatCents(payout.amountCents)}, ${payout.status}, made ${payout.createdAt}`,

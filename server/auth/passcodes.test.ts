@@ -107,14 +107,27 @@ test.each(['', 'shopper', 'a@example.com, b@example.com', 'a@example.com\r\nBcc:
   },
 );
 
-test('a mail server that is down gives a plain error', async () => {
+test('a mail server that is down gives a plain error, and costs neither the allowance nor the last code', async () => {
   const server = await useServer();
+  const code = await mailedCode(server);
   await server.mailbox.stop();
-  expect(await askForCode(server)).toMatchObject({
-    status: 503,
-    body: { message: expect.stringContaining('could not send') },
-  });
+  for (let tried = 0; tried < 6; tried++) {
+    expect(await askForCode(server)).toMatchObject({
+      status: 503,
+      body: { message: expect.stringContaining('could not send') },
+    });
+  }
+  expect((await verify(server, code)).status).toBe(200);
 });
+
+test.each(["o'neil+food@example.com", 'a&b@example.co.uk', 'shopper@example.xn--p1ai'])(
+  '%s gets its code, even when pasted with an invisible mark',
+  async (address) => {
+    const server = await useServer();
+    expect((await askForCode(server, `${address}\u200b`)).status).toBe(204);
+    expect(server.mailbox.messages).toHaveLength(1);
+  },
+);
 
 test('an address gets 5 codes in 15 minutes and 20 in a day, and a refusal leaves its last code good', async () => {
   const server = await useServer();

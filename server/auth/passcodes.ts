@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import { sha256 } from '../hash';
 import { ApiError, fieldError } from '../http/apiError';
 import { DAY_MS, MINUTE_MS, shifted } from '../time';
-import { spendAllowance } from '../usage/allowances';
+import { returnAllowance, spendAllowance } from '../usage/allowances';
 import { startSession } from './sessions';
 
 const CODE_LASTS_MINUTES = 10;
@@ -19,8 +19,7 @@ function networkOf(ip: string): string {
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
-export async function sendCode({ db, now, log, sendPasscode }: Context, email: string, ip: string): Promise<void> {
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+async function storeCode({ db, now }: Context, email: string, code: string): Promise<void> {
   const salt = randomBytes(16).toString('hex');
   const passcode = {
     salt,
@@ -28,31 +27,38 @@ export async function sendCode({ db, now, log, sendPasscode }: Context, email: s
     triesLeft: TRIES_PER_CODE,
     expiresAt: shifted(now(), CODE_LASTS_MINUTES * MINUTE_MS),
   };
-  const allowances = [
+  await db
+    .insertInto('passcodes')
+    .values({ email, ...passcode })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet(passcode))
+    .execute();
+}
+
+/** A code that cannot be mailed costs the address nothing: its allowance and its last code both stay. */
+export async function sendCode(context: Context, email: string, ip: string): Promise<void> {
+  const { db, now, log, sendPasscode } = context;
+  const forAddress = [
     { key: `codes a day ${email}`, most: 20, windowMs: DAY_MS },
     { key: `codes ${email}`, most: 5, windowMs: 15 * MINUTE_MS },
-    { key: `codes from ${networkOf(ip)}`, most: 100, windowMs: 15 * MINUTE_MS },
   ];
-
+  const forNetwork = { key: `codes from ${networkOf(ip)}`, most: 100, windowMs: 15 * MINUTE_MS };
   await db.transaction().execute(async (trx) => {
-    for (const allowance of allowances) {
+    for (const allowance of [...forAddress, forNetwork]) {
       await spendAllowance(trx, { ...allowance, refusal: 'Too many codes have been requested.' }, now());
     }
-    await trx
-      .insertInto('passcodes')
-      .values({ email, ...passcode })
-      .onConflict((conflict) => conflict.column('email').doUpdateSet(passcode))
-      .execute();
   });
 
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
   try {
     await sendPasscode(email, code, CODE_LASTS_MINUTES);
   } catch (error) {
     // A mail server's refusal can quote the message, and so the code.
     const { code: cause, responseCode } = error as { code?: string; responseCode?: number };
     log.error({ cause, responseCode }, 'A passcode could not be mailed');
+    for (const { key } of forAddress) await returnAllowance(db, key);
     throw new ApiError('unavailable', 'We could not send the e-mail. Check the address, or try again in a moment.');
   }
+  await storeCode(context, email, code);
 }
 
 export async function signIn({ db, now }: Context, { email, code }: VerifyRequest): Promise<SignIn> {

@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { sql } from 'kysely';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { readStorageSettings } from '../settings';
 import { createStorage, POSTGRES_URL } from '../testing/storage';
 import { openDatabase } from './openDatabase';
@@ -12,7 +13,7 @@ async function useDatabase() {
     onTestFinished(() => db.destroy());
     return db;
   };
-  return { db: await open(), open };
+  return { db: await open(), open, dataDir: storage.environment.DATA_DIR };
 }
 
 const add = (db, key) => db.insertInto('usageCounts').values({ key, used: 1, resetsAt: '' }).execute();
@@ -77,6 +78,19 @@ test.skipIf(POSTGRES_URL)(
     expect(await keys(db)).toEqual(['c']);
   },
 );
+
+test.skipIf(POSTGRES_URL)("within a minute, what was deleted is in none of SQLite's files", async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => vi.useRealTimers());
+  const { db, dataDir } = await useDatabase();
+  const isOnDisk = () =>
+    ['', '-wal'].some((ending) => readFileSync(`${dataDir}/database.sqlite${ending}`).includes('Test Shopper'));
+  await add(db, 'Test Shopper');
+  await db.deleteFrom('usageCounts').execute();
+  expect(isOnDisk()).toBe(true);
+  vi.advanceTimersByTime(60_000);
+  expect(isOnDisk()).toBe(false);
+});
 
 test.runIf(POSTGRES_URL)('connections that PostgreSQL drops are replaced', async () => {
   const { db, open } = await useDatabase();

@@ -1,5 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import { type Dialect, SqliteAdapter, type SqliteDatabase, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import { MINUTE_MS } from '../time';
 import { GroupCommitDriver } from './groupCommit';
 
 const WAIT_FOR_OTHER_WRITER_MS = 15_000;
@@ -27,17 +28,32 @@ function switchToWal(database: Sqlite.Database): void {
   }
 }
 
+/** The log keeps old copies of pages, erased text included. If anything is using it, the next try will do. */
+function emptyLog(database: Sqlite.Database): void {
+  database.pragma('busy_timeout = 0');
+  try {
+    database.pragma('wal_checkpoint(TRUNCATE)');
+  } catch {
+    // A transaction is open, or the disk is full, which the next write reports.
+  }
+  database.pragma(`busy_timeout = ${WAIT_FOR_OTHER_WRITER_MS}`);
+}
+
 function open(file: string): SqliteDatabase {
   const database = new Sqlite(file, { timeout: WAIT_FOR_OTHER_WRITER_MS });
   switchToWal(database);
   for (const pragma of PRAGMAS) database.pragma(pragma);
+  const emptying = setInterval(emptyLog, MINUTE_MS, database).unref();
 
   const statements = new Map<string, Sqlite.Statement>();
   return {
     get inTransaction() {
       return database.inTransaction;
     },
-    close: () => database.close(),
+    close() {
+      clearInterval(emptying);
+      database.close();
+    },
     prepare(sql) {
       const statement = statements.get(sql) ?? database.prepare(sql);
       statements.set(sql, statement);

@@ -103,6 +103,8 @@ type PayoutsTable = {
   failureReason: string | null;
   createdAt: Timestamp;
   paidAt: Timestamp | null;
+  /** When Airwallex was first seen to call it still paid, 7 days or more after `paidAt`. */
+  stoodPaidAt: Timestamp | null;
   /** When the sweep next turns to this payout; null when nothing more can happen to it. */
   nextCheckAt: Timestamp | null;
   /** Checks since the last change of status, which sets the back-off. */

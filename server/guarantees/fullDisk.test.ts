@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmdirSync, rmSync, statSync, symlinkSync, truncateSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmdirSync, rmSync, statSync, rmdirSync, symlinkSync, truncateSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, type TestContext, test } from 'vitest';
@@ -92,7 +92,9 @@ test('of claims that arrive together on a nearly full disk, exactly the acknowle
 test("when the photos' disk is full, an upload fails and leaves no file", async (context) => {
   const disk = useSmallDisk(context);
   const server = await useServer();
-  symlinkSync(disk.folder, join(server.environment.DATA_DIR, 'photos'));
+  const photos = join(server.environment.DATA_DIR, 'photos');
+  rmdirSync(photos);
+  symlinkSync(disk.folder, photos);
   const shopper = (await server.signIn()).at((await serve(server.environment)).url);
 
   disk.fill();

@@ -10,9 +10,9 @@ function toApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
   if (error.validationContext === 'params') return notFound();
   if (hasZodFastifySchemaValidationErrors(error)) {
-    const fields = error.validation.slice(0, MOST_FIELDS_LISTED).map(({ instancePath, message = '' }) => {
+    const fields = error.validation.slice(0, MOST_FIELDS_LISTED).map(({ instancePath, keyword, message = '' }) => {
       const path = instancePath.slice(1).replaceAll('/', '.');
-      return { path, message: path ? message : 'The request must be a JSON object.' };
+      return { path, message: !path && keyword === 'invalid_type' ? 'The request must be a JSON object.' : message };
     });
     return new ApiError('invalid', fields[0]?.message ?? error.message, { fields });
   }

@@ -29,8 +29,8 @@ export type Audit = {
   totals: Totals;
   mismatches: Mismatch[];
   stuckPayouts: Row<'payouts'>[];
-  /** Payments that a bank returned after their account was erased. */
-  owedToErased: Pick<Row<'users'>, 'id' | 'availableCents'>[];
+  /** Payments that a bank returned after their account was erased. Only the transfer still says whose they are. */
+  owedToErased: { id: string; availableCents: number; transferId: string | null }[];
 };
 
 // Each check is one statement, so it sees one moment of the database while the server keeps writing.
@@ -82,6 +82,16 @@ export async function audit(db: Db, now: Date): Promise<Audit> {
   const owedToErased = await db
     .selectFrom('users')
     .select(['id', 'availableCents'])
+    .select((user) =>
+      user
+        .selectFrom('payouts')
+        .select('providerRef')
+        .whereRef('userId', '=', 'users.id')
+        .where('status', '=', 'failed')
+        .orderBy('payouts.createdAt', 'desc')
+        .limit(1)
+        .as('transferId'),
+    )
     .where('deletedAt', 'is not', null)
     .where('availableCents', '>', 0)
     .execute();

@@ -16,6 +16,7 @@ const FIRST_WAIT_MS = 4 * SECOND_MS;
 const LONGEST_WAIT_MS = 15 * MINUTE_MS;
 /** A bank can still return a payment that was reported paid. */
 const PAID_WATCHED_FOR_MS = 30 * DAY_MS;
+const STANDS_PAID_AFTER_MS = 7 * DAY_MS;
 
 export function nextCheckAfter(checkCount: number, now: Date): Timestamp {
   return shifted(now, Math.min(FIRST_WAIT_MS * 2 ** checkCount, LONGEST_WAIT_MS));
@@ -25,13 +26,23 @@ export function findPayout(db: Db, id: string): Promise<PayoutRow | undefined> {
   return db.selectFrom('payouts').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-/** Runs `work` on the payout as it stands once its owner is locked. */
-export function withPayoutLocked<Result>(
-  db: Db,
+/** Runs `work` on the payout as it stands once its owner is locked, and logs any change of status that it commits. */
+export async function withPayoutLocked<Result>(
+  { db, log }: Context,
   { id, userId }: PayoutRow,
   work: (trx: Trx, current: PayoutRow) => Promise<Result>,
 ): Promise<Result> {
-  return withUserLocked(db, userId, async (trx) => work(trx, (await findPayout(trx, id)) as PayoutRow));
+  const { before, result, after } = await withUserLocked(db, userId, async (trx) => {
+    const before = (await findPayout(trx, id)) as PayoutRow;
+    return { before, result: await work(trx, before), after: (await findPayout(trx, id)) as PayoutRow };
+  });
+  if (after.status !== before.status) {
+    log.info(
+      { payoutId: id, userId, transferId: after.providerRef, amountCents: after.amountCents },
+      `A payout is now ${after.status}`,
+    );
+  }
+  return result;
 }
 
 /** The only way that money goes back. Failed is final, so it goes back once. */
@@ -53,24 +64,32 @@ function shopperSafeReason({ failureReason, status }: Transfer): string {
   return reason || (status === 'FAILED' ? 'The bank did not accept the payment.' : 'The payment was cancelled.');
 }
 
+function stillPaid(payout: PayoutRow, now: Date): Partial<PayoutRow> {
+  const checkedAt = now.toISOString();
+  const paidAt = payout.paidAt ?? checkedAt;
+  const standsAt = shifted(paidAt, STANDS_PAID_AFTER_MS);
+  const stoodPaidAt = payout.stoodPaidAt ?? (checkedAt >= standsAt ? checkedAt : null);
+  const tomorrow = shifted(now, DAY_MS);
+  const dueAt = !stoodPaidAt && standsAt < tomorrow ? standsAt : tomorrow;
+  const isWatched = checkedAt < shifted(paidAt, PAID_WATCHED_FOR_MS);
+  return { status: 'paid', paidAt, stoodPaidAt, checkCount: 0, nextCheckAt: isWatched ? dueAt : null };
+}
+
 function progressOf(payout: PayoutRow, transfer: Transfer, now: Date): Partial<PayoutRow> {
   // Reads can finish out of order, so nothing but a failure takes a payout back from paid.
-  if (transfer.status === 'PAID' || payout.status === 'paid') {
-    const paidAt = payout.paidAt ?? now.toISOString();
-    const isWatched = now.toISOString() < shifted(paidAt, PAID_WATCHED_FOR_MS);
-    return { status: 'paid', paidAt, checkCount: 0, nextCheckAt: isWatched ? shifted(now, DAY_MS) : null };
-  }
+  if (transfer.status === 'PAID' || payout.status === 'paid') return stillPaid(payout, now);
   if (payout.status === 'processing' || transfer.status.startsWith('CANCEL')) return {};
   return { status: 'processing', checkCount: 1, nextCheckAt: nextCheckAfter(0, now) };
 }
 
 /** Brings a payout into line with its transfer, as just read from Airwallex. */
-export async function applyTransfer({ db, now, log }: Context, payout: PayoutRow, transfer: Transfer): Promise<void> {
+export async function applyTransfer(context: Context, payout: PayoutRow, transfer: Transfer): Promise<void> {
+  const { now, log } = context;
   if (transfer.requestId !== payout.id)
     throw new Error(`Transfer ${transfer.id} does not belong to payout ${payout.id}`);
   const hasFailed = transfer.status === 'FAILED' || transfer.status === 'CANCELLED';
 
-  await withPayoutLocked(db, payout, async (trx, current) => {
+  await withPayoutLocked(context, payout, async (trx, current) => {
     if (current.providerRef && current.providerRef !== transfer.id) {
       // Its failure would refund a payout that its own transfer is paying.
       log.error({ payoutId: current.id, transferId: transfer.id }, 'Airwallex has a second transfer for one payout');

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { LIMITS } from '../../src/utils/domain/limits';
 import { userSchema } from '../../src/utils/domain/schemas/account';
 import { pageOf, pageQuerySchema } from '../../src/utils/domain/schemas/fields';
 import { payoutAccountRequestSchema, payoutRequestSchema, payoutSchema } from '../../src/utils/domain/schemas/payouts';
@@ -6,6 +7,7 @@ import type { Context } from '../context';
 import { prepared } from '../database/prepared';
 import type { Api } from '../http/api';
 import { PAGE_SIZE, type Position, past, positionOf, toPage } from '../http/paging';
+import { spendDailyAllowance } from '../usage/allowances';
 import { savePayoutAccount } from './payoutAccounts';
 import { withdraw } from './withdraw';
 
@@ -29,7 +31,11 @@ export function payoutRoutes(api: Api, context: Context): void {
       config,
       schema: { summary: 'Set the bank account', body: payoutAccountRequestSchema, response: { 200: userSchema } },
     },
-    ({ caller, body }) => savePayoutAccount(context, caller.user.id, body),
+    async ({ caller, body }) => {
+      // Each is a call to Airwallex, whose rate limit the payouts share.
+      await spendDailyAllowance(context, caller.user, 'bank account change', LIMITS.bankChangesPerDay);
+      return savePayoutAccount(context, caller.user.id, body);
+    },
   );
 
   api.post(

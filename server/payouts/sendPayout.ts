@@ -23,12 +23,12 @@ function lookUp({ airwallex, now }: Context, { id, createdAt }: PayoutRow): Prom
 }
 
 /** Undefined when the payout has moved on, or when another process has made an attempt that our look-up predates. */
-function recordAttempt({ db, now }: Context, payout: PayoutRow, number: number): Promise<Attempt | undefined> {
-  return withPayoutLocked(db, payout, async (trx, current) => {
+function recordAttempt(context: Context, payout: PayoutRow, number: number): Promise<Attempt | undefined> {
+  return withPayoutLocked(context, payout, async (trx, current) => {
     if (current.status !== 'requested' || current.providerRef) return undefined;
     return trx
       .insertInto('payoutAttempts')
-      .values({ payoutId: payout.id, number, startedAt: now().toISOString(), outcome: 'unknown' })
+      .values({ payoutId: payout.id, number, startedAt: context.now().toISOString(), outcome: 'unknown' })
       .onConflict((conflict) => conflict.doNothing())
       .returningAll()
       .executeTakeFirst();
@@ -46,13 +46,13 @@ async function recordOutcome(db: Db, { payoutId, number }: Attempt, outcome: Att
 
 /** Called after a refusal and a look-up over `searched` that found nothing. */
 function refundIfNothingCanArrive(
-  { db, now }: Context,
+  context: Context,
   payout: PayoutRow,
   searched: Attempt[],
   searchedAt: Date,
 ): Promise<void> {
   const recently = shifted(searchedAt, -UNKNOWN_OUTCOME_MATTERS_MS);
-  return withPayoutLocked(db, payout, async (trx, current) => {
+  return withPayoutLocked(context, payout, async (trx, current) => {
     const attempts = await attemptsAt(trx, payout.id);
     const mayHaveTransfer =
       attempts.length > searched.length ||
@@ -60,7 +60,7 @@ function refundIfNothingCanArrive(
         ({ outcome, startedAt }) => outcome === 'duplicate' || (outcome === 'unknown' && startedAt > recently),
       );
     if (current.status === 'requested' && !current.providerRef && !mayHaveTransfer) {
-      await failPayout(trx, current, REFUSED_REASON, now());
+      await failPayout(trx, current, REFUSED_REASON, context.now());
     }
   });
 }

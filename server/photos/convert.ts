@@ -1,8 +1,10 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 import pLimit from 'p-limit';
-import { Piscina } from 'piscina';
 import sharp, { type Sharp } from 'sharp';
 import { LIMITS } from '../../src/utils/domain/limits';
 import { type ApiError, fieldError } from '../http/apiError';
+import { decodeHeic } from './heic';
 
 const STORED_PIXELS = 4_000_000;
 /** The most that the receipt reader takes. */
@@ -13,31 +15,18 @@ const JPEG_QUALITY = 80;
 const ACCEPTED_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 const HEIC_SIGNATURE = /^.{4}ftyp(hei[cx]|hev[cx]|m[is]f1)/s;
 
-// Decoded photos are what takes memory. Two at a time also leaves threads free for reading and writing files.
+// Two at a time leaves threads free for reading and writing files.
 const inTurn = pLimit(2);
+// Most photos are decoded a few rows at a time. A progressive one or a HEIC is held whole, at up to 8 bytes a pixel.
+const oneWholeAtATime = pLimit(1);
 sharp.cache(false);
 
-type Pixels = { width: number; height: number; data: Uint8ClampedArray };
-
-// sharp cannot decode HEIC, and heic-decode would hold the event loop for a second.
-const heicDecoder = new Piscina<{ buffer: Uint8Array }, Pixels>({
-  filename: 'heic-decode',
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: 2000,
-});
-
-function unreadable(): ApiError {
-  return fieldError(
-    'photo_unreadable',
-    'photo',
-    'That file is not a photo we can read. Use a JPEG, PNG, WebP or HEIC.',
-  );
+function unreadable(message: string): ApiError {
+  return fieldError('photo_unreadable', 'photo', message);
 }
 
-async function decodeHeic(bytes: Buffer): Promise<Sharp> {
-  const { width, height, data } = await heicDecoder.run({ buffer: bytes });
-  return sharp(data, { raw: { width, height, channels: 4 } });
+function damaged(): never {
+  throw unreadable('That photo is damaged or incomplete. Take it again, or choose another.');
 }
 
 /** Shrinks by area, not by the long side, so that a long receipt stays legible. */
@@ -54,18 +43,20 @@ export function encodeForStorage(image: Sharp, size: { width: number; height: nu
 }
 
 /** An upright JPEG with no metadata. */
-export async function toStoredJpeg(bytes: Buffer): Promise<Buffer> {
-  const signature = bytes.toString('latin1', 0, 12);
+export async function toStoredJpeg(path: string): Promise<Buffer> {
+  const signature = (await buffer(createReadStream(path, { end: 11 }))).toString('latin1');
   const isHeic = HEIC_SIGNATURE.test(signature);
-  if (!isHeic && !ACCEPTED_SIGNATURE.test(signature)) throw unreadable();
+  if (!isHeic && !ACCEPTED_SIGNATURE.test(signature)) {
+    throw unreadable('That file is not a photo we can read. Use a JPEG, PNG, WebP or HEIC.');
+  }
 
   // Some cameras write JPEGs that decode well but raise warnings. The size is checked below, with a better message.
-  const image = sharp(bytes, { failOn: 'error', limitInputPixels: false });
-  const size = await image.metadata().catch(() => Promise.reject(unreadable()));
-  if (size.width * size.height > LIMITS.photoPixels) {
+  const image = sharp(path, { failOn: 'error', limitInputPixels: false });
+  const header = await image.metadata().catch(damaged);
+  if (header.width * header.height > LIMITS.photoPixels) {
     throw fieldError('too_large', 'photo', `A photo can be at most ${LIMITS.photoPixels / 1e6} megapixels.`);
   }
-  return inTurn(async () => encodeForStorage(isHeic ? await decodeHeic(bytes) : image, size)).catch(() =>
-    Promise.reject(unreadable()),
-  );
+  const convert = (): Promise<Buffer> =>
+    inTurn(async () => encodeForStorage(isHeic ? await decodeHeic(path) : image, header));
+  return (isHeic || header.isProgressive ? oneWholeAtATime(convert) : convert()).catch(damaged);
 }

@@ -4,7 +4,8 @@ import { dirname, join } from 'node:path';
 export type PhotoFiles = {
   /** Resolves once the photo would survive a power cut. */
   write(key: string, jpeg: Buffer): Promise<void>;
-  read(key: string): Promise<Buffer>;
+  /** Undefined when the file is gone, as after a restore that missed it. */
+  read(key: string): Promise<Buffer | undefined>;
   remove(key: string): Promise<void>;
 };
 
@@ -29,7 +30,10 @@ export async function openPhotoFiles(dataDir: string): Promise<PhotoFiles> {
       await syncFolder(dirname(path));
       if (isNewFolder) await syncFolder(root);
     },
-    read: (key) => readFile(pathOf(key)),
+    read: (key) =>
+      readFile(pathOf(key)).catch((error: NodeJS.ErrnoException) =>
+        error.code === 'ENOENT' ? undefined : Promise.reject(error),
+      ),
     remove: (key) => rm(pathOf(key), { force: true }),
   };
 }

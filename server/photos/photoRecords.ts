@@ -1,4 +1,4 @@
-import { randomBytes, subtle } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import type { UploadedPhoto } from '../../src/utils/domain/schemas/photos';
 import type { Context } from '../context';
@@ -7,6 +7,7 @@ import type { Trx } from '../database/tables';
 import { ApiError } from '../http/apiError';
 import { DAY_MS, shifted } from '../time';
 import { toStoredJpeg } from './convert';
+import type { IncomingPhoto } from './incoming';
 
 const UNUSED_PHOTO_LASTS_MS = 7 * DAY_MS;
 const REMOVED_PER_BATCH = 500;
@@ -21,11 +22,10 @@ export function newPhotoKey(now: Date): string {
 export async function storePhoto(
   { db, now, photoFiles }: Context,
   userId: string,
-  bytes: Buffer,
+  { path, imageHash }: IncomingPhoto,
 ): Promise<UploadedPhoto> {
-  const [jpeg, digest] = await Promise.all([toStoredJpeg(bytes), subtle.digest('SHA-256', bytes)]);
+  const jpeg = await toStoredJpeg(path);
   const key = newPhotoKey(now());
-  const imageHash = Buffer.from(digest).toString('hex');
   // The row comes first, so that a crash leaves no file that the sweep cannot find. No one has the key until both exist.
   await db.insertInto('photos').values({ key, userId, imageHash, createdAt: now().toISOString() }).execute();
   await photoFiles.write(key, jpeg).catch(async (error: unknown) => {
@@ -74,7 +74,7 @@ export async function condemnPhotosOf(trx: Trx, userId: string): Promise<void> {
 }
 
 /** Condemning first means that no submission can take up a photo whose file is about to go. */
-export async function removeUnneededPhotos({ db, now, photoFiles }: Context): Promise<void> {
+export async function removeUnneededPhotos({ db, now, photoFiles }: Context, stopping?: AbortSignal): Promise<void> {
   await db
     .updateTable('photos')
     .set(CONDEMNED)
@@ -82,7 +82,7 @@ export async function removeUnneededPhotos({ db, now, photoFiles }: Context): Pr
     .where('createdAt', '<', shifted(now(), -UNUSED_PHOTO_LASTS_MS))
     .execute();
 
-  for (;;) {
+  while (!stopping?.aborted) {
     const batch = await db
       .selectFrom('photos')
       .select('key')

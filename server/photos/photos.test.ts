@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { readdir, writeFile } from 'node:fs/promises';
+import { request } from 'node:http';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
@@ -131,4 +132,40 @@ test('real rotated JPEGs, a HEIC and a WebP are stored upright', async (context)
   // The two landscapes are one scene stored two ways, so they match only when both are turned correctly.
   const [first, second] = [await thumbnail(stored[0], 8), await thumbnail(stored[1], 8)];
   expect(Math.max(...first.map((brightness, cell) => Math.abs(brightness - second[cell])))).toBeLessThan(30);
+});
+
+test('half a real HEIC is refused as incomplete', async (context) => {
+  needsSamples(context);
+  const shopper = await (await useServer()).signIn();
+  const half = readSample('photos/IMG_5195.HEIC').subarray(0, 400_000);
+  expect((await shopper.send('POST', '/photos', photoForm(half))).body.message).toContain('incomplete');
+});
+
+test('an upload that is abandoned, or cut off by a crash, leaves no file', async () => {
+  const server = await useServer();
+  const { token } = await server.signIn();
+  const folder = join(server.environment.DATA_DIR, 'incoming');
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'multipart/form-data; boundary=x' };
+  const sending = request(`${server.url}/photos`, { method: 'POST', headers }).on('error', () => {});
+  sending.write(`--x\r\ncontent-disposition: form-data; name="photo"; filename="a"\r\n\r\n${'a'.repeat(999)}`);
+  await expect.poll(() => readdir(folder), { timeout: 20_000 }).toHaveLength(1);
+  sending.destroy();
+  await expect.poll(() => readdir(folder), { timeout: 20_000 }).toEqual([]);
+  expect(server.logLines.join()).not.toContain('Request failed');
+
+  await writeFile(join(folder, 'left'), '');
+  await server.sweep();
+  expect(await readdir(folder)).toEqual(['left']);
+  server.clock.advance(2 * HOUR_MS);
+  await server.sweep();
+  expect(await readdir(folder)).toEqual([]);
+});
+
+test('a photo whose file is gone is not found, and reads as nothing', async () => {
+  const server = await useServer();
+  const shopper = await server.signIn();
+  const photoKey = await shopper.upload();
+  await server.context.photoFiles.remove(photoKey);
+  expect((await shopper.send('GET', `/photos/${photoKey}`)).status).toBe(404);
+  expect((await shopper.ok('POST', '/receipts/read', { photoKey })).totalCents).toBeNull();
 });

@@ -2,12 +2,13 @@ import fastifyMultipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { LIMITS } from '../../src/utils/domain/limits';
-import { photoKeySchema, uploadedPhotoSchema } from '../../src/utils/domain/schemas/photos';
+import { photoKeySchema, type UploadedPhoto, uploadedPhotoSchema } from '../../src/utils/domain/schemas/photos';
 import { canSee } from '../auth/visibility';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { type ApiError, fieldError, notFound } from '../http/apiError';
 import { spendDailyAllowance } from '../usage/allowances';
+import { withIncomingPhoto } from './incoming';
 import { storePhoto } from './photoRecords';
 
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
@@ -16,15 +17,16 @@ function tooLarge(): ApiError {
   return fieldError('too_large', 'photo', `A photo can be at most ${LIMITS.photoBytes / 1024 / 1024} MB.`);
 }
 
-async function receivePhoto(request: FastifyRequest): Promise<Buffer> {
+async function receivePhoto(context: Context, request: FastifyRequest): Promise<UploadedPhoto> {
   if (Number(request.headers['content-length']) > LIMITS.photoBytes + MULTIPART_OVERHEAD_BYTES) throw tooLarge();
-  try {
-    const part = await request.file();
-    if (part?.fieldname === 'photo') return await part.toBuffer();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
+  const part = await request.file().catch(() => undefined);
+  if (part?.fieldname !== 'photo') {
+    throw fieldError('invalid', 'photo', 'Send the photo as a file, in a multipart field named "photo".');
   }
-  throw fieldError('invalid', 'photo', 'Send the photo as a file, in a multipart field named "photo".');
+  return withIncomingPhoto(context, part.file, (photo) => {
+    if (part.file.truncated) throw tooLarge();
+    return storePhoto(context, request.caller.user.id, photo);
+  });
 }
 
 export async function photoRoutes(api: Api, context: Context): Promise<void> {
@@ -39,9 +41,8 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
       schema: { summary: 'Upload a photo', response: { 200: uploadedPhotoSchema } },
     },
     async (request) => {
-      const { user } = request.caller;
-      await spendDailyAllowance(context, user, 'photo', LIMITS.uploadsPerDay);
-      return storePhoto(context, user.id, await receivePhoto(request));
+      await spendDailyAllowance(context, request.caller.user, 'photo', LIMITS.uploadsPerDay);
+      return receivePhoto(context, request);
     },
   );
 
@@ -54,8 +55,10 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
         .select('userId')
         .where('key', '=', params.photoKey)
         .executeTakeFirst();
-      if (!photo?.userId || !canSee(caller.user, photo.userId)) throw notFound();
-      return reply.type('image/jpeg').send(await context.photoFiles.read(params.photoKey));
+      const jpeg =
+        photo?.userId && canSee(caller.user, photo.userId) && (await context.photoFiles.read(params.photoKey));
+      if (!jpeg) throw notFound();
+      return reply.type('image/jpeg').send(jpeg);
     },
   );
 }

@@ -3,7 +3,7 @@ import type { Db } from '../database/tables';
 import { OperatorError } from '../operatorError';
 
 /** There is one program, and this is the id of its row. */
-export const PROGRAM_ID = 'program';
+const PROGRAM_ID = 'program';
 
 const DEFAULT_TERMS = {
   rewardPercent: 20,

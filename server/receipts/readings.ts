@@ -29,9 +29,10 @@ export async function readReceiptPhoto(context: Context, user: User, photoKey: s
   await spendDailyAllowance(context, user, 'receipt reading', LIMITS.readingsPerDay);
   if (photo.reading || !readReceipt) return photo.reading ?? NOTHING_READ;
 
-  const result = await readReceipt(await photoFiles.read(photoKey)).catch((error: unknown) => {
-    log.warn({ err: error }, 'A receipt could not be read');
-  });
+  const jpeg = await photoFiles.read(photoKey);
+  const result =
+    jpeg &&
+    (await readReceipt(jpeg).catch((error: unknown) => log.warn({ err: error }, 'A receipt could not be read')));
   if (!result) return NOTHING_READ;
 
   await db

@@ -42,6 +42,14 @@ test.each([-1, 601, 80.5, '80'])(
   },
 );
 
+test('a misspelt reward approves nothing', async () => {
+  const { actions } = await usePendingClaim();
+  expect(await actions.approve({ reward_cents: 1 })).toMatchObject({
+    status: 422,
+    body: { message: expect.stringContaining('rewardCents') },
+  });
+});
+
 test('a Shelfie counts as one item', async () => {
   const { shopper, reviewer } = await usePendingClaim();
   const approval = `/review/${(await shopper.shelfie()).id}/approve`;

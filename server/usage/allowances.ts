@@ -50,6 +50,14 @@ export async function spendAllowance(db: Db, { key, most, windowMs, refusal }: A
   if (used > most) throw tooMany(refusal, Date.parse(resetsAt) - now.getTime());
 }
 
+export async function returnAllowance(db: Db, key: string): Promise<void> {
+  await db
+    .updateTable('usageCounts')
+    .set((row) => ({ used: row('used', '-', 1) }))
+    .where('key', '=', sha256(key))
+    .execute();
+}
+
 function msUntilTomorrow(now: Date, timeZone: string): number {
   // Every zone's midnight falls on a quarter hour.
   const step = 15 * MINUTE_MS;

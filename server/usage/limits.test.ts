@@ -1,7 +1,7 @@
 import { request } from 'node:http';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { photoForm, uniquePhoto, upcNumber } from '../testing/fixtures';
+import { BANK_DETAILS, photoForm, uniquePhoto, upcNumber } from '../testing/fixtures';
 import { useServer } from '../testing/useServer';
 import { HOUR_MS } from '../time';
 
@@ -115,4 +115,12 @@ test('a user may send 100 Shelfies a day, and they use up no claims', async () =
   await shopper.claim();
   server.clock.advance(12 * HOUR_MS);
   await shopper.ok('POST', '/shelfies', oneMore);
+});
+
+test('a user may change their bank account 50 times a day', async () => {
+  const server = await useServer(NOON);
+  const shopper = await server.signIn();
+  await repeat(50, () => shopper.addBankDetails());
+  expect((await shopper.send('PUT', '/payout-account', BANK_DETAILS)).status).toBe(429);
+  expect(server.airwallex.callCount('createBeneficiary')).toBe(50);
 });

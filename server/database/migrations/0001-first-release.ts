@@ -127,6 +127,7 @@ function tablesAndIndexes(text: string, clustered: string): string[] {
       "failureReason" ${text},
       "createdAt" ${text} not null,
       "paidAt" ${text},
+      "stoodPaidAt" ${text},
       "nextCheckAt" ${text},
       "checkCount" integer not null
     )`,

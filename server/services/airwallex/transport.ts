@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { AirwallexSettings } from '../../settings';
 import { MINUTE_MS, SECOND_MS } from '../../time';
 
-export const API_VERSION = '2025-06-30';
+const API_VERSION = '2025-06-30';
 const TIMEOUT_MS = 8 * SECOND_MS;
 /** Tokens last 30 minutes. */
 const TOKEN_REUSED_FOR_MS = 25 * MINUTE_MS;
@@ -13,7 +13,7 @@ const errorSchema = causeSchema
   .extend({ details: z.object({ errors: z.array(causeSchema).catch([]) }).catch({ errors: [] }) })
   .catch({ details: { errors: [] } });
 
-/** Airwallex answered a call with an error. Its own wording can quote bank details, so only codes are kept. */
+/** Airwallex answered a call with an error. Its own wording can quote bank details, so only codes and field names are kept. */
 export class AirwallexRefusal extends Error {
   readonly codes: string[];
   /** The request's fields that it names, such as `beneficiary.address.postcode`. */
@@ -26,9 +26,10 @@ export class AirwallexRefusal extends Error {
     const { details, ...top } = errorSchema.parse(body);
     const causes = [top, ...details.errors];
     const codes = causes.flatMap((cause) => cause.code ?? []);
-    super(`Airwallex answered ${status} ${codes.join(' ')}`);
+    const sources = causes.flatMap((cause) => cause.source ?? []);
+    super(['Airwallex answered', status, ...codes, ...sources].join(' '));
     this.codes = codes;
-    this.sources = causes.flatMap((cause) => cause.source ?? []);
+    this.sources = sources;
   }
 }
 
@@ -61,7 +62,7 @@ export function createTransport(settings: AirwallexSettings, now: () => Date): C
     } catch (error) {
       login = undefined;
       // A plain error, so that a refused login is never taken for a refusal of the call that needed it.
-      throw new Error(`Could not log in to Airwallex: ${(error as Error).message}`);
+      throw new Error(`Could not log in to Airwallex: ${(error as Error).message}`, { cause: (error as Error).cause });
     }
   }
 

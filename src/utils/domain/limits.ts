@@ -11,4 +11,5 @@ export const LIMITS = {
   uploadsPerDay: 1_000,
   readingsPerDay: 100,
   shelfiesPerDay: 100,
+  bankChangesPerDay: 50,
 } as const;

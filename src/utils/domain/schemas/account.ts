@@ -1,17 +1,19 @@
 import { z } from 'zod';
 import { isTimeZone } from '../calendarDate';
-import { digitsField, nameField, timestamp } from './fields';
+import { digitsField, nameField, tidyLine, timestamp } from './fields';
 import { accountTypeField } from './payouts';
 
 const EMAIL_MESSAGE = 'Enter an e-mail address, like name@example.com.';
 
 export const emailField = z
   .string(EMAIL_MESSAGE)
-  .trim()
+  .overwrite(tidyLine)
   .toLowerCase()
   .max(254, EMAIL_MESSAGE)
-  .check(z.email(EMAIL_MESSAGE));
+  .check(z.email({ pattern: z.regexes.html5Email, error: EMAIL_MESSAGE, abort: true }))
+  .regex(/@.+\../, EMAIL_MESSAGE);
 
+const ZONE_MESSAGE = 'Use a time zone name, like America/Chicago.';
 const CODE_MESSAGE = 'Enter the six digits from the e-mail.';
 
 export const codeRequestSchema = z.object({ email: emailField });
@@ -25,7 +27,7 @@ export const displayNameField = nameField('Enter your name.');
 
 export const profileRequestSchema = z.object({
   displayName: displayNameField.optional(),
-  timeZone: z.string().max(64).refine(isTimeZone, 'Use a time zone name, like America/Chicago.').optional(),
+  timeZone: z.string(ZONE_MESSAGE).refine(isTimeZone, ZONE_MESSAGE).optional(),
 });
 
 export const deletionRequestSchema = z.object({

@@ -65,7 +65,7 @@ export const typedAmountField = parsedText(parseAmount, 'Enter an amount, like 4
 export const timestamp = z.string().meta({ format: 'date-time' });
 export const calendarDate = z.string().meta({ format: 'date' });
 
-export const pageQuerySchema = z.object({ cursor: z.string().optional() });
+export const pageQuerySchema = z.object({ cursor: z.string('Pass one cursor.').optional() });
 
 export function pageOf<Item extends z.ZodType>(item: Item) {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });

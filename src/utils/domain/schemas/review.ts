@@ -3,9 +3,16 @@ import { noteField } from './fields';
 import { receiptReadingSchema } from './photos';
 import { rejectReasonField, submissionSchema } from './submissions';
 
-export const approvalSchema = z.object({
-  rewardCents: z.int('The reward must be a whole number of cents.').min(0, 'The reward cannot be negative.').optional(),
-});
+// Strict, because a misspelt reward would otherwise approve the full one, which cannot be undone.
+export const approvalSchema = z.strictObject(
+  {
+    rewardCents: z
+      .int('The reward must be a whole number of cents.')
+      .min(0, 'The reward cannot be negative.')
+      .optional(),
+  },
+  'An approval takes rewardCents and nothing else.',
+);
 
 export const rejectionSchema = z.object({
   reason: rejectReasonField,

@@ -24,21 +24,24 @@ const listedStatusField = z.enum(['pending', 'approved', 'rejected'], 'Choose pe
 /** A deleted submission is in no list. It is seen only in the reply to its deletion or to a repeat of its id. */
 const statusField = z.enum([...listedStatusField.options, 'deleted']);
 
-const claimItemRequestSchema = z.object({
-  upc: barcodeField,
-  productName: productNameField,
-  brand: z
-    .string()
-    .overwrite(tidyLine)
-    .max(LIMITS.nameLength, `Use at most ${LIMITS.nameLength} characters.`)
-    .nullish()
-    .transform((brand) => brand || null),
-  imageUrl: z.string().nullish().transform(trustedImageUrl),
-  priceCents: priceCentsField,
-  bestByDate: dateField,
-  upcPhotoKey: photoKeyField,
-  datePhotoKey: photoKeyField,
-});
+const claimItemRequestSchema = z.object(
+  {
+    upc: barcodeField,
+    productName: productNameField,
+    brand: z
+      .string('The brand must be text.')
+      .overwrite(tidyLine)
+      .max(LIMITS.nameLength, `Use at most ${LIMITS.nameLength} characters.`)
+      .nullish()
+      .transform((brand) => brand || null),
+    imageUrl: z.string("The image's address must be text.").nullish().transform(trustedImageUrl),
+    priceCents: priceCentsField,
+    bestByDate: dateField,
+    upcPhotoKey: photoKeyField,
+    datePhotoKey: photoKeyField,
+  },
+  "Add the item's details.",
+);
 
 export const claimRequestSchema = z.object({
   id: idField,

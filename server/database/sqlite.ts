@@ -13,7 +13,7 @@ const PRAGMAS = [
   // Savepoints would otherwise spill to temporary files.
   'temp_store = MEMORY',
   // In pages of 4 KB. A longer log copies each busy page back less often.
-  'wal_autocheckpoint = 10000',
+  'wal_autocheckpoint = 20000',
 ];
 
 /** When two processes switch a new database at once, SQLite refuses one of them and does not wait. */

@@ -26,12 +26,14 @@ type UsersTable = {
 
 type PhotosTable = {
   key: string;
-  /** Null once the photo is condemned: no one can reach it, and the sweep removes its file and row. */
+  /** Null once the photo is condemned: no one can reach it, and the sweep removes its file. */
   userId: string | null;
   imageHash: string;
   /** How many submissions that are not deleted show this photo. */
   useCount: Generated<number>;
   createdAt: Timestamp;
+  /** Set when the file is gone but the row stays, because a submission's hash must. */
+  removedAt: Timestamp | null;
   /** The receipt reader's reply as it came, and the checked fields from it, both as JSON. */
   ocrRaw: string | null;
   reading: string | null;
@@ -75,9 +77,7 @@ type ItemsTable = {
   rewardCents: number;
   /** A claim's barcode photo, or a Shelfie's only photo. */
   photoKey: string;
-  photoHash: string;
   datePhotoKey: string | null;
-  datePhotoHash: string | null;
 };
 
 export type LedgerEvent = 'submitted' | 'approved' | 'rejected' | 'deleted' | 'withdrawn' | 'returned' | 'forfeited';

@@ -14,7 +14,7 @@ const REMOVED_PER_BATCH = 500;
 
 export const PHOTO_MISSING_MESSAGE = 'That photo is no longer on the server. Send it again.';
 
-/** Starts with the time, so that the photos of one claim sit together in the index. */
+/** Starts with the time, so that new keys go at the end of every index that holds them. */
 export function newPhotoKey(now: Date): string {
   return now.getTime().toString(16) + randomBytes(10).toString('hex');
 }
@@ -40,8 +40,7 @@ const changeUseCounts = prepared((db, { userId, keys, by }: { userId: string; ke
     .updateTable('photos')
     .set((photo) => ({ useCount: photo('useCount', '+', by) }))
     .where('key', 'in', keys)
-    // As an expression, so that the search goes by key and never through all of this user's photos.
-    .where(sql`"userId" || ''`, '=', userId)
+    .where('userId', '=', userId)
     .returning(['key', 'imageHash']),
 );
 
@@ -70,7 +69,7 @@ export async function releasePhotos(trx: Trx, userId: string, keys: string[]): P
 const CONDEMNED = { userId: null, ocrRaw: null, reading: null };
 
 export async function condemnPhotosOf(trx: Trx, userId: string): Promise<void> {
-  await trx.updateTable('photos').set(CONDEMNED).where('userId', '=', userId).execute();
+  await trx.updateTable('photos').set(CONDEMNED).where('userId', '=', userId).where('removedAt', 'is', null).execute();
 }
 
 /** Condemning first means that no submission can take up a photo whose file is about to go. */
@@ -87,12 +86,16 @@ export async function removeUnneededPhotos({ db, now, photoFiles }: Context, sto
       .selectFrom('photos')
       .select('key')
       .where('userId', 'is', null)
+      .where('removedAt', 'is', null)
       .limit(REMOVED_PER_BATCH)
       .execute();
     if (batch.length === 0) return;
     for (const { key } of batch) await photoFiles.remove(key);
     await db.transaction().execute(async (trx) => {
-      for (const { key } of batch) await trx.deleteFrom('photos').where('key', '=', key).execute();
+      for (const { key } of batch) {
+        await trx.deleteFrom('photos').where('key', '=', key).where('useCount', '=', 0).execute();
+        await trx.updateTable('photos').set({ removedAt: now().toISOString() }).where('key', '=', key).execute();
+      }
     });
   }
 }

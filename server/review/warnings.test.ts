@@ -66,6 +66,17 @@ test.each([
   expect(await warningsOn(shelfie)).toEqual([]);
 });
 
+test('a photo from an erased account is still known by its hash', async () => {
+  const { server, first, second, reviewer, warningsOn } = await useReview();
+  const bytes = await uniquePhoto();
+  const paid = await first.shelfie({ photoKey: await first.upload(bytes) });
+  await reviewer.ok('POST', `/review/${paid.id}/approve`);
+  await first.ok('DELETE', '/me', { confirm: 'DELETE' });
+  await server.sweep();
+  const again = await second.shelfie({ photoKey: await second.upload(bytes) });
+  expect(await warningsOn(again)).toMatchObject([{ code: 'reused_photo', submissionId: paid.id }]);
+});
+
 test('one photo of both the barcode and the date is not a reuse', async () => {
   const { first, warningsOn } = await useReview();
   const key = await first.upload();

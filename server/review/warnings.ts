@@ -49,19 +49,27 @@ async function similarReceipts(db: Db, { submission, items }: SubmissionRecord):
 }
 
 async function reusedPhotos(db: Db, { submission, items }: SubmissionRecord): Promise<Warning[]> {
-  const hashes = items.flatMap((item) => [item.photoHash, item.datePhotoHash]).filter((hash) => hash !== null);
+  const keys = items.flatMap((item) => [item.photoKey, item.datePhotoKey]).filter((key) => key !== null);
+  const copies = db
+    .selectFrom('photos')
+    .innerJoin('photos as own', 'own.imageHash', 'photos.imageHash')
+    .where('own.key', 'in', keys);
   const others = db
     .selectFrom('submissions')
     .select(['id', 'status'])
     .where('id', '<>', submission.id)
     .where(isStanding);
-  const withItemPhoto = (column: 'photoHash' | 'datePhotoHash'): typeof others =>
-    others.where('id', 'in', db.selectFrom('items').select('submissionId').where(column, 'in', hashes));
+  const withItemPhoto = (column: 'photoKey' | 'datePhotoKey'): typeof others =>
+    others.where(
+      'id',
+      'in',
+      db.selectFrom('items').select('submissionId').where(column, 'in', copies.select('photos.key')),
+    );
 
   const found = await others
-    .where('receiptHash', 'in', hashes)
-    .union(withItemPhoto('photoHash'))
-    .union(withItemPhoto('datePhotoHash'))
+    .where('receiptHash', 'in', copies.select('photos.imageHash'))
+    .union(withItemPhoto('photoKey'))
+    .union(withItemPhoto('datePhotoKey'))
     .limit(sql.lit(MOST_OF_EACH_KIND))
     .execute();
   return found.map(({ id, status }) => ({

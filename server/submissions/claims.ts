@@ -46,9 +46,7 @@ export function submitClaim(context: Context, caller: Caller, claim: CheckedClai
           daysBefore: daysBetween(receipt.purchaseDate, item.bestByDate),
           rewardCents: itemRewardCents(item.priceCents, program),
           photoKey: item.upcPhotoKey,
-          photoHash: hashOf(item.upcPhotoKey),
           datePhotoKey: item.datePhotoKey,
-          datePhotoHash: hashOf(item.datePhotoKey),
         })),
       };
     },

@@ -38,7 +38,7 @@ export function submitShelfie(context: Context, caller: Caller, shelfie: Checked
     problems: (today) => shelfieProblems(shelfie.bestByDate, program, today),
     async assemble(trx, today) {
       await refuseRepeat(trx, user.id, shelfie, today);
-      const hashOf = await retainPhotos(trx, user.id, [['photoKey', shelfie.photoKey]]);
+      await retainPhotos(trx, user.id, [['photoKey', shelfie.photoKey]]);
       return {
         receipt: { receiptPhotoKey: null, receiptHash: null, purchaseDate: null, totalCents: null },
         items: [
@@ -52,9 +52,7 @@ export function submitShelfie(context: Context, caller: Caller, shelfie: Checked
             daysBefore: daysBetween(today, shelfie.bestByDate),
             rewardCents: program.shelfieRewardCents,
             photoKey: shelfie.photoKey,
-            photoHash: hashOf(shelfie.photoKey),
             datePhotoKey: null,
-            datePhotoHash: null,
           },
         ],
       };

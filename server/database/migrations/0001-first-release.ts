@@ -55,10 +55,12 @@ function tablesAndIndexes(text: string, clustered: string): string[] {
       "imageHash" ${text} not null,
       "useCount" integer not null default 0 check ("useCount" >= 0),
       "createdAt" ${text} not null,
+      "removedAt" ${text},
       "ocrRaw" ${text},
       reading ${text}
     ) ${clustered}`,
-    `create index photos_by_user on photos ("userId")`,
+    `create index photos_by_user on photos ("userId") where "removedAt" is null`,
+    `create index photos_by_hash on photos ("imageHash")`,
     `create index photos_unused on photos ("createdAt") where "useCount" = 0`,
 
     `create table submissions (
@@ -99,13 +101,11 @@ function tablesAndIndexes(text: string, clustered: string): string[] {
       "daysBefore" integer not null,
       "rewardCents" integer not null,
       "photoKey" ${text} not null,
-      "photoHash" ${text} not null,
       "datePhotoKey" ${text},
-      "datePhotoHash" ${text},
       primary key ("submissionId", position)
     )`,
-    `create index items_by_photo on items ("photoHash")`,
-    `create index items_by_date_photo on items ("datePhotoHash")`,
+    `create index items_by_photo on items ("photoKey")`,
+    `create index items_by_date_photo on items ("datePhotoKey")`,
 
     `create table ledger (
       "subjectId" ${text} not null,

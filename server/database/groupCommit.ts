@@ -5,40 +5,43 @@ type Group = { hasEnded: Promise<void>; isLost: boolean };
 
 /**
  * Lets the transactions of one turn of the event loop share a commit, and so one sync of the disk.
- * Each is a savepoint that can fail alone. No query made while a group is open gets its answer, a read included,
+ * Each can still fail alone. No query made while a group is open gets its answer, a read included,
  * until that group is on disk, so nothing is ever reported that a crash could take back.
  */
 export class GroupCommitDriver extends SqliteDriver {
   private group: Group | undefined;
+  /** The first member has no savepoint: it needs none, and one makes a very large transaction slow. */
+  private isFirstMember = false;
 
   constructor(private readonly database: SqliteDatabase) {
     super({ database });
   }
 
   override async beginTransaction(): Promise<void> {
-    if (!this.group) {
-      // Takes the write lock at once. A transaction that read first would fail, not wait, if another process wrote.
-      this.run('begin immediate');
-      const group: Group = { isLost: false, hasEnded: nextTurn().then(() => this.commit(group)) };
-      // Its members hear of a failure when they release the connection.
-      group.hasEnded.catch(() => {});
-      this.group = group;
-    }
-    this.run('savepoint member');
+    this.isFirstMember = !this.group;
+    if (this.group) return this.run('savepoint member');
+
+    // Takes the write lock at once. A transaction that read first would fail, not wait, if another process wrote.
+    this.run('begin immediate');
+    const group: Group = { isLost: false, hasEnded: nextTurn().then(() => this.commit(group)) };
+    // Its members hear of a failure when they release the connection.
+    group.hasEnded.catch(() => {});
+    this.group = group;
   }
 
   override async commitTransaction(): Promise<void> {
-    this.run('release member');
+    if (!this.isFirstMember) this.run('release member');
   }
 
   override async rollbackTransaction(): Promise<void> {
+    if (this.isFirstMember) return this.run('rollback');
     this.run('rollback to member');
     this.run('release member');
   }
 
   override async releaseConnection(): Promise<void> {
     const { group } = this;
-    // SQLite rolls back the whole group on a full disk or an I/O error. This member already has that error.
+    // Its first member failed, or SQLite rolled it all back on a full disk. Either way this member has its error.
     const hasLostGroup = group && !this.database.inTransaction;
     if (hasLostGroup) {
       group.isLost = true;

@@ -29,9 +29,9 @@ test('of transactions made at once, one that fails takes back its own writes and
     throw new Error('Refused');
   };
   const results = await statuses(
-    [(trx) => add(trx, 'a'), failing, (trx) => add(trx, 'c')].map((work) => inTransaction(db, work)),
+    [failing, (trx) => add(trx, 'a'), failing, (trx) => add(trx, 'c')].map((work) => inTransaction(db, work)),
   );
-  expect(results).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+  expect(results).toEqual(['rejected', 'fulfilled', 'rejected', 'fulfilled']);
   expect(await keys(db)).toEqual(['a', 'c']);
 });
 

@@ -9,7 +9,8 @@ import { decodeHeic } from './heic';
 const STORED_PIXELS = 4_000_000;
 /** The most that the receipt reader takes. */
 const LONGEST_SIDE = 8000;
-const JPEG_QUALITY = 80;
+/** Optimised coding would hold each whole photo in memory, to save a few percent of its size. */
+const JPEG_OPTIONS = { quality: 80, optimiseCoding: false };
 
 // Judged here, because sharp would also parse SVG, TIFF and GIF just to name their type.
 const ACCEPTED_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
@@ -38,7 +39,7 @@ export function encodeForStorage(image: Sharp, size: { width: number; height: nu
     .autoOrient()
     .resize(bound, bound, { fit: 'inside' })
     .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
+    .jpeg(JPEG_OPTIONS)
     .toBuffer();
 }
 

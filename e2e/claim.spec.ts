@@ -204,3 +204,15 @@ test.describe('with the camera denied', () => {
     await expectPending(page, '$0.20');
   });
 });
+
+test('a refused field at the foot of the screen scrolls into view with its message', async ({
+  page,
+  server,
+  shopper,
+}) => {
+  server.bedrock.answerWith({ input: readingOf(shopper.today()) });
+  await button(page, 'New claim').click();
+  await enterReceipt(page);
+  await enterItem(page, { price: '4,505' });
+  await expect(shown(page, 'That comma could mark')).toBeInViewport({ ratio: 1 });
+});

@@ -23,6 +23,10 @@
       #root {
         display: flex;
       }
+      /* A field that takes the focus scrolls into view with its label and its error. */
+      input {
+        scroll-margin-block: 48px 96px;
+      }
     </style>
   </head>
   <body>

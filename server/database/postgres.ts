@@ -58,9 +58,9 @@ function sharedReads(pool: pg.Pool): Send {
   };
 }
 
-/** Such a statement says nothing but whether it failed, and then its transaction cannot commit. */
+/** Its failure stops the transaction anyway. To learn what a write did there, use `returning`, not the row count. */
 function needsNoAnswer(text: string): boolean {
-  return text === 'begin' || (text.startsWith('insert') && !/ returning | on conflict /.test(text));
+  return text === 'begin' || (/^(insert|update) /.test(text) && !text.includes(' returning '));
 }
 
 /** What Kysely holds for one statement or one transaction. It takes a connection of its own only to write. */

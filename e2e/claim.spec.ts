@@ -216,3 +216,28 @@ test('a refused field at the foot of the screen scrolls into view with its messa
   await enterItem(page, { price: '4,505' });
   await expect(shown(page, 'That comma could mark')).toBeInViewport({ ratio: 1 });
 });
+
+test('a late answer stays out of the empty field that the shopper is in, until they leave it', async ({
+  page,
+  server,
+  shopper,
+}) => {
+  const held = heldAnswer();
+  server.bedrock.answerWith({ input: readingOf(shopper.today()), after: held.after });
+  await button(page, 'New claim').click();
+  await chooseFromLibrary(page, barcodePicture(YOGURT));
+  await field(page, 'Receipt total').focus();
+  held.release();
+  await expect(field(page, 'Store')).toHaveValue('Corner Market');
+  await expect(field(page, 'Receipt total')).toHaveValue('');
+  await field(page, 'Store').focus();
+  await expect(field(page, 'Receipt total')).toHaveValue('10.48');
+});
+
+test('a name field that was only visited adds no item to the claim', async ({ page, shopper }) => {
+  await fillClaim(page, shopper.today(2));
+  await button(page, 'Add another item').click();
+  await field(page, 'Product name').focus();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Submit')).toBeEnabled();
+});

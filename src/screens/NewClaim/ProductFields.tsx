@@ -57,9 +57,9 @@ function useProductLookup({ entry, onChange }: Pick<ProductFieldsProps, 'entry' 
 /** The barcode's digits, what they were found to be, and the name. A claim's item and a Shelfie both ask for these. */
 export function ProductFields({ entry, onChange, form, barcodeError }: ProductFieldsProps): ReactElement {
   const nameHint = useProductLookup({ entry, onChange });
-  const [nameUse, setNameUse] = useState<'asked' | 'visited' | null>(null);
+  const [isNameAsked, setIsNameAsked] = useState(false);
   const product = productOf(entry);
-  const showsName = nameUse !== null || entry.productName !== null || !product?.name;
+  const showsName = isNameAsked || entry.productName !== null || !product?.name;
   const barcode = form.textField('barcode', entry.barcode);
   return (
     <>
@@ -72,16 +72,13 @@ export function ProductFields({ entry, onChange, form, barcodeError }: ProductFi
         {...barcode}
         error={barcodeError ?? barcode.error}
       />
-      {product && <ProductCard product={product} onEditName={showsName ? undefined : () => setNameUse('asked')} />}
+      {product && <ProductCard product={product} onEditName={showsName ? undefined : () => setIsNameAsked(true)} />}
       {showsName && (
         <TextField
           label="Product name"
           hint={nameHint}
-          autoFocus={nameUse === 'asked'}
-          // A late answer must not take the field from under the shopper's thumb.
-          onFocus={() => setNameUse('visited')}
-          onChangeText={(productName) => onChange({ productName })}
-          {...form.textField('productName', productNameOf(entry))}
+          autoFocus={isNameAsked}
+          {...form.fillableField('productName', productNameOf(entry), (productName) => onChange({ productName }))}
         />
       )}
     </>

@@ -52,8 +52,7 @@ function ReceiptStep({ navigation, open }: Props & { open: OpenDraft }): ReactEl
         label="Store"
         autoCapitalize="words"
         autoCorrect={false}
-        onChangeText={(storeName) => edit({ storeName })}
-        {...form.textField('storeName', values.storeName)}
+        {...form.fillableField('storeName', values.storeName, (storeName) => edit({ storeName }))}
       />
       <DayPicker
         label="Purchase date"
@@ -67,8 +66,7 @@ function ReceiptStep({ navigation, open }: Props & { open: OpenDraft }): ReactEl
         label="Receipt total"
         prefix="$"
         inputMode="decimal"
-        onChangeText={(total) => edit({ total })}
-        {...form.textField('total', values.total)}
+        {...form.fillableField('total', values.total, (total) => edit({ total }))}
       />
     </StepScreen>
   );

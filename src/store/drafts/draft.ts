@@ -99,6 +99,10 @@ export function itemOf(draft: Draft, itemId: string): DraftItem {
   return draft.items.find((item) => item.id === itemId) ?? blankItem(itemId);
 }
 
+export function isUntouched(item: DraftItem): boolean {
+  return Object.entries(blankItem(item.id)).every(([name, blank]) => item[name as keyof DraftItem] === blank);
+}
+
 export function isBlank({ receipt, items }: Draft): boolean {
   return items.length === 0 && Object.values(receipt).every((value) => !value?.trim());
 }

@@ -3,7 +3,7 @@ import type { CalendarDate } from '../../utils/domain/calendarDate';
 import { centsToDecimal } from '../../utils/domain/money';
 import type { ReceiptReading } from '../../utils/domain/schemas/photos';
 import type { PhotoId } from '../../utils/photoFiles';
-import { blankDraft, type Draft, type DraftItem, draftPhotos, itemOf } from './draft';
+import { blankDraft, type Draft, type DraftItem, draftPhotos, isUntouched, itemOf } from './draft';
 
 type DraftsState = {
   byId: Record<string, Draft>;
@@ -62,7 +62,9 @@ export const draftsSlice = createSlice({
     },
     itemEdited(state, { payload }: About<{ itemId: string; changes: ItemChanges }>) {
       const draft = editable(state, payload.draftId);
-      if (draft) Object.assign(itemIn(draft, payload.itemId), payload.changes);
+      if (!draft) return;
+      Object.assign(itemIn(draft, payload.itemId), payload.changes);
+      draft.items = draft.items.filter((item) => !isUntouched(item));
     },
     lineChosen(
       state,

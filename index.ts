@@ -1,4 +1,4 @@
-import './src/utils/zodWithoutEval';
+import './src/utils/device/zodWithoutEval';
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
 

@@ -3,7 +3,7 @@ import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { Toast } from './components/Toast';
+import { Toast } from './components/ui/Toast';
 import { Navigator } from './screens/Navigator';
 import { useAppDispatch, useAppSelector } from './store/hooks';
 import { startApp } from './store/startApp';

@@ -2,29 +2,29 @@ import { DefaultTheme, type LinkingOptions, NavigationContainer, type Theme } fr
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { IconButton } from '../components/Button';
-import { preloadParts } from '../components/preloadParts';
-import { colors, spacing, typography } from '../components/theme';
+import { preloadParts } from '../components/photos/preloadParts';
+import { colors, spacing, typography } from '../components/theme/theme';
+import { IconButton } from '../components/ui/Button';
 import { useAppSelector } from '../store/hooks';
 import { selectIsStarting, selectUser } from '../store/session/sessionSlice';
 import type { User } from '../utils/domain/schemas/account';
-import { BankDetailsScreen } from './BankDetailsScreen';
-import { ClaimDetailScreen } from './ClaimDetailScreen';
-import { HistoryScreen } from './HistoryScreen';
-import { HomeScreen } from './Home/HomeScreen';
-import { BarcodeScreen } from './NewClaim/BarcodeScreen';
-import { DateScreen } from './NewClaim/DateScreen';
-import { ReceiptScreen } from './NewClaim/ReceiptScreen';
-import { ReviewScreen } from './NewClaim/ReviewScreen';
-import { NewShelfieScreen } from './NewShelfieScreen';
-import { ProfileSetupScreen } from './ProfileSetupScreen';
-import { ReviewDetailScreen } from './ReviewDetail/ReviewDetailScreen';
-import { ReviewQueueScreen } from './ReviewQueueScreen';
+import { ProfileSetupScreen } from './account/ProfileSetupScreen';
+import { SettingsScreen } from './account/SettingsScreen';
+import { WelcomeScreen } from './account/WelcomeScreen';
+import { BarcodeScreen } from './entry/BarcodeScreen';
+import { DateScreen } from './entry/DateScreen';
+import { NewShelfieScreen } from './entry/NewShelfieScreen';
+import { ReceiptScreen } from './entry/ReceiptScreen';
+import { SubmitScreen } from './entry/SubmitScreen';
+import { HomeScreen } from './home/HomeScreen';
 import type { RootStackParams } from './routes';
-import { SettingsScreen } from './Settings/SettingsScreen';
-import { ShelfieDetailScreen } from './ShelfieDetailScreen';
-import { WalletScreen } from './Wallet/WalletScreen';
-import { WelcomeScreen } from './Welcome/WelcomeScreen';
+import { ReviewDetailScreen } from './staff/ReviewDetailScreen';
+import { ReviewQueueScreen } from './staff/ReviewQueueScreen';
+import { ClaimDetailScreen } from './submissions/ClaimDetailScreen';
+import { HistoryScreen } from './submissions/HistoryScreen';
+import { ShelfieDetailScreen } from './submissions/ShelfieDetailScreen';
+import { BankDetailsScreen } from './wallet/BankDetailsScreen';
+import { WalletScreen } from './wallet/WalletScreen';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -85,7 +85,7 @@ function screensFor(user: User | null): ReactElement {
       <Stack.Screen name="ClaimReceipt" component={ReceiptScreen} options={{ title: 'Receipt' }} />
       <Stack.Screen name="ClaimBarcode" component={BarcodeScreen} options={{ title: 'Barcode' }} />
       <Stack.Screen name="ClaimDate" component={DateScreen} options={{ title: 'Best-by date' }} />
-      <Stack.Screen name="ClaimReview" component={ReviewScreen} options={{ title: 'Review & submit' }} />
+      <Stack.Screen name="ClaimReview" component={SubmitScreen} options={{ title: 'Review & submit' }} />
       <Stack.Screen name="ClaimDetail" component={ClaimDetailScreen} options={{ title: 'Claim' }} />
       <Stack.Screen name="NewShelfie" component={NewShelfieScreen} options={{ title: 'New Shelfie' }} />
       <Stack.Screen name="ShelfieDetail" component={ShelfieDetailScreen} options={{ title: 'Shelfie' }} />

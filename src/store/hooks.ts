@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { API_URL } from '../utils/settings';
+import { API_URL } from '../utils/device/settings';
 import type { RootState } from './rootReducer';
 import { selectToken } from './session/sessionSlice';
 import type { AppDispatch } from './types';

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Program } from '../utils/domain/schemas/program';
-import { api } from './api/api';
+import { programApi } from './api/programApi';
+import { submissionsApi } from './api/submissionsApi';
 
 /** The last known program. It is the same for every account. */
 export const programSlice = createSlice({
@@ -11,8 +12,8 @@ export const programSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addMatcher(api.endpoints.getProgram.matchFulfilled, (_known, { payload }) => payload)
-      .addMatcher(api.endpoints.getHome.matchFulfilled, (_known, { payload }) => payload.program),
+      .addMatcher(programApi.endpoints.getProgram.matchFulfilled, (_known, { payload }) => payload)
+      .addMatcher(submissionsApi.endpoints.getHome.matchFulfilled, (_known, { payload }) => payload.program),
 });
 
 export const { programRestored } = programSlice.actions;

@@ -1,4 +1,4 @@
-import { watchConnection, watchForeground } from '../utils/connectivity';
+import { watchConnection, watchForeground } from '../utils/device/connectivity';
 import { api } from './api/api';
 import { connectionChanged } from './connectionSlice';
 import { removeStrayPhotos } from './drafts/strayPhotos';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { AmountRow } from '../../components/AmountRow';
+import { AmountRow } from '../../components/ui/AmountRow';
 import type { DraftRow } from '../../store/drafts/draftRows';
-import { deviceToday, formatDay } from '../../utils/deviceDate';
+import { deviceToday, formatDay } from '../../utils/device/deviceDate';
 import type { SubmissionRow } from '../../utils/domain/schemas/submissions';
-import { useClaimFlow } from '../NewClaim/useClaimFlow';
+import { useClaimFlow } from '../entry/useClaimFlow';
 import type { RootNavigation } from '../routes';
 
 export type Activity = DraftRow | SubmissionRow;

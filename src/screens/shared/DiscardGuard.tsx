@@ -1,6 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { Dialog } from '../../components/Dialog';
+import { Dialog } from '../../components/ui/Dialog';
 
 /** Asks before the screen closes on something typed and not saved. */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement {

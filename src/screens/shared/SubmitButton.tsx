@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
 
 type SubmitButtonProps<Values extends FieldValues, Output> = {
   control: Control<Values, unknown, Output>;

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { watchForeground } from '../../utils/connectivity';
-import { deviceToday } from '../../utils/deviceDate';
+import { watchForeground } from '../../utils/device/connectivity';
+import { deviceToday } from '../../utils/device/deviceDate';
 import type { CalendarDate } from '../../utils/domain/calendarDate';
 
 const CHECK_MS = 60_000;

@@ -1,9 +1,8 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { API_URL } from '../../utils/device/settings';
 import { errorSchema } from '../../utils/domain/schemas/errors';
-import { API_URL } from '../../utils/settings';
 import { tokenRefused } from '../session/sessionEvents';
-import type { SessionState } from '../session/sessionSlice';
 import { type Result, UNREACHABLE } from './failure';
 
 // Longer than the 15 seconds that the server allows the receipt reader.
@@ -34,7 +33,7 @@ export type SessionClient = {
 };
 
 export function sessionClient(store: { dispatch: Dispatch; getState: () => unknown }): SessionClient {
-  const currentToken = (): string | null => (store.getState() as { session: SessionState }).session.token;
+  const currentToken = (): string | null => (store.getState() as { session: { token: string | null } }).session.token;
   const token = currentToken();
   const isCurrent = (): boolean => token !== null && token === currentToken();
 

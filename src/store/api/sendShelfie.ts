@@ -1,5 +1,5 @@
 import type { Shelfie, ShelfieRequest } from '../../utils/domain/schemas/submissions';
-import type { PhotoId } from '../../utils/photoFiles';
+import type { PhotoId } from '../../utils/photos/photoFiles';
 import type { Result } from './failure';
 import type { SessionClient } from './http';
 import { uploadPhoto } from './uploadPhoto';

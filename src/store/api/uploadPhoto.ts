@@ -1,5 +1,5 @@
 import type { UploadedPhoto } from '../../utils/domain/schemas/photos';
-import { type PhotoId, photoFormData } from '../../utils/photoFiles';
+import { type PhotoId, photoFormData } from '../../utils/photos/photoFiles';
 import type { Failure, Result } from './failure';
 import type { SessionClient } from './http';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { readRecord, removeRecord, writeRecord } from '../../utils/deviceStorage';
+import { readRecord, removeRecord, writeRecord } from '../../utils/device/deviceStorage';
+import { newId } from '../../utils/device/newId';
 import type { Payout } from '../../utils/domain/schemas/payouts';
-import { newId } from '../../utils/newId';
 import { type Result, STORAGE_FAILED } from './failure';
 import type { SessionClient } from './http';
 

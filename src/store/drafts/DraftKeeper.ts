@@ -1,5 +1,5 @@
-import { readRecords, removeRecord, writeRecord } from '../../utils/deviceStorage';
-import { type PhotoId, removePhotos } from '../../utils/photoFiles';
+import { readRecords, removeRecord, writeRecord } from '../../utils/device/deviceStorage';
+import { type PhotoId, removePhotos } from '../../utils/photos/photoFiles';
 import type { StoreAccess } from '../types';
 import { DRAFT_FORMAT_VERSION, type Draft, draftPhotos, isBlank, storedDraftSchema } from './draft';
 import { draftsLoaded, saveEnded } from './draftsSlice';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { PhotoId } from '../../utils/photoFiles';
+import type { PhotoId } from '../../utils/photos/photoFiles';
 
 // This is the stored format, and drafts outlive releases. It therefore borrows nothing from the API's schemas.
 // A field added later needs a default; any other change needs a new version and a conversion from this one.

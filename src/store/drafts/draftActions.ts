@@ -1,5 +1,5 @@
-import { newId } from '../../utils/newId';
-import type { PhotoId } from '../../utils/photoFiles';
+import { newId } from '../../utils/device/newId';
+import type { PhotoId } from '../../utils/photos/photoFiles';
 import { sessionClient } from '../api/http';
 import { readReceiptPhoto } from '../api/readReceiptPhoto';
 import type { Recall } from '../outbox/Outbox';

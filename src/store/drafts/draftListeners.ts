@@ -1,4 +1,5 @@
 import { api } from '../api/api';
+import { submissionsApi } from '../api/submissionsApi';
 import { isSessionChange } from '../rootReducer';
 import { resumeWork } from '../session/sessionActions';
 import type { StartListening } from '../types';
@@ -36,7 +37,7 @@ export function listenToDrafts(startListening: StartListening): void {
 
   // A claim whose reply was lost must not be listed twice, once as sent and once as waiting.
   startListening({
-    matcher: api.endpoints.getHome.matchFulfilled,
+    matcher: submissionsApi.endpoints.getHome.matchFulfilled,
     effect: ({ payload }, { dispatch, getState }) => {
       const { drafts, outbox } = getState();
       for (const { id } of payload.latest) {

@@ -5,7 +5,7 @@ import { centsToDecimal, parsePrice } from '../../utils/domain/money';
 import { claimRewardCents } from '../../utils/domain/rewards';
 import type { ProgramTerms } from '../../utils/domain/schemas/program';
 import type { ClaimRequest } from '../../utils/domain/schemas/submissions';
-import type { PhotoId } from '../../utils/photoFiles';
+import type { PhotoId } from '../../utils/photos/photoFiles';
 import type { Draft, DraftItem } from './draft';
 
 type ReceiptValues = {

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CalendarDate } from '../../utils/domain/calendarDate';
 import { centsToDecimal } from '../../utils/domain/money';
 import type { ReceiptReading } from '../../utils/domain/schemas/photos';
-import type { PhotoId } from '../../utils/photoFiles';
+import type { PhotoId } from '../../utils/photos/photoFiles';
 import { blankDraft, type Draft, type DraftItem, draftPhotos, isUntouched, itemOf } from './draft';
 
 type DraftsState = {

@@ -1,5 +1,5 @@
-import { readRecordTexts } from '../../utils/deviceStorage';
-import { photosKeptBefore, removePhotos } from '../../utils/photoFiles';
+import { readRecordTexts } from '../../utils/device/deviceStorage';
+import { photosKeptBefore, removePhotos } from '../../utils/photos/photoFiles';
 import { DRAFT_KEY_PREFIX } from './DraftKeeper';
 
 // A newer photo may belong to a Shelfie that is open in another browser tab.

@@ -1,4 +1,4 @@
-import type { PhotoId } from '../../utils/photoFiles';
+import type { PhotoId } from '../../utils/photos/photoFiles';
 import type { Result } from '../api/failure';
 import type { SessionClient } from '../api/http';
 import { type UploadOptions, uploadPhoto } from '../api/uploadPhoto';

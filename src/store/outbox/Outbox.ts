@@ -1,4 +1,4 @@
-import { deviceToday } from '../../utils/deviceDate';
+import { deviceToday } from '../../utils/device/deviceDate';
 import type { Claim } from '../../utils/domain/schemas/submissions';
 import type { Failure } from '../api/failure';
 import { type SessionClient, sessionClient } from '../api/http';

@@ -1,10 +1,11 @@
-import { deviceToday } from '../../utils/deviceDate';
+import { deviceToday } from '../../utils/device/deviceDate';
 import type { Claim } from '../../utils/domain/schemas/submissions';
-import type { PhotoId } from '../../utils/photoFiles';
+import type { PhotoId } from '../../utils/photos/photoFiles';
 import { api } from '../api/api';
 import { type Failure, STORAGE_FAILED, UNREACHABLE } from '../api/failure';
 import type { SessionClient } from '../api/http';
 import { readReceiptPhoto } from '../api/readReceiptPhoto';
+import { submissionsApi } from '../api/submissionsApi';
 import { type Draft, draftPhotos } from '../drafts/draft';
 import {
   draftHeld,
@@ -73,7 +74,7 @@ export function postClaim(client: SessionClient, draft: Draft): Step {
 
 export function claimArrived(claim: Claim): AppThunk {
   return (dispatch) => {
-    dispatch(api.util.upsertQueryEntries([{ endpointName: 'getClaim', arg: claim.id, value: claim }]));
+    dispatch(submissionsApi.util.upsertQueryEntries([{ endpointName: 'getClaim', arg: claim.id, value: claim }]));
     dispatch(draftRemoved({ draftId: claim.id }));
     dispatch(api.util.invalidateTags(['Account', 'Lists']));
     if (claim.status !== 'deleted') dispatch(toastShown('Claim submitted'));

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { uniquePhoto } from '../../../server/testing/fixtures';
 import type { Review } from '../../utils/domain/schemas/review';
 import type { Claim } from '../../utils/domain/schemas/submissions';
-import { photosOf } from '../../utils/submissions';
+import { photosOf } from '../../utils/format/submissions';
 import {
   api,
   DAY_MS,

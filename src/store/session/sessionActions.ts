@@ -1,5 +1,5 @@
-import { deviceTimeZone } from '../../utils/deviceDate';
-import { api } from '../api/api';
+import { deviceTimeZone } from '../../utils/device/deviceDate';
+import { accountApi } from '../api/accountApi';
 import { callServer } from '../api/http';
 import { programRestored } from '../programSlice';
 import type { AppThunk } from '../types';
@@ -30,7 +30,7 @@ export function syncTimeZone(): AppThunk<Promise<void>> {
     const { user } = getState().session;
     const timeZone = deviceTimeZone();
     if (!user || user.timeZone === timeZone) return;
-    await dispatch(api.endpoints.saveProfile.initiate({ timeZone }, { track: false }));
+    await dispatch(accountApi.endpoints.saveProfile.initiate({ timeZone }, { track: false }));
   };
 }
 

@@ -1,6 +1,9 @@
 import { isAnyOf, isRejectedWithValue } from '@reduxjs/toolkit';
+import { accountApi } from '../api/accountApi';
 import { api } from '../api/api';
 import { toFailure } from '../api/failure';
+import { payoutsApi } from '../api/payoutsApi';
+import { signInApi } from '../api/signInApi';
 import { forgetWithdrawalAmong } from '../api/withdrawalId';
 import { draftRemoved } from '../drafts/draftsSlice';
 import { toastShown } from '../toastSlice';
@@ -8,7 +11,9 @@ import type { StartListening } from '../types';
 import { signedIn, signedOut, tokenRefused } from './sessionEvents';
 import { forgetSession, saveAccount, saveCredential, saveProgram } from './sessionStorage';
 
-const { verifyCode, deleteAccount, getMe, getPayouts } = api.endpoints;
+const { verifyCode } = signInApi.endpoints;
+const { deleteAccount, getMe } = accountApi.endpoints;
+const { getPayouts } = payoutsApi.endpoints;
 
 export function listenToSession(startListening: StartListening): void {
   startListening({

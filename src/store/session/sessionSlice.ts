@@ -1,7 +1,9 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import type { User } from '../../utils/domain/schemas/account';
 import type { SubmissionRow } from '../../utils/domain/schemas/submissions';
-import { api } from '../api/api';
+import { accountApi } from '../api/accountApi';
+import { payoutsApi } from '../api/payoutsApi';
+import { submissionsApi } from '../api/submissionsApi';
 import { signedIn, signedOut, tokenRefused } from './sessionEvents';
 
 export type SessionState = {
@@ -18,7 +20,9 @@ export type SessionState = {
 
 const SIGNED_OUT: SessionState = { isStarting: false, token: null, user: null, latest: null, expiredEmail: null };
 
-const { getHome, getMe, saveProfile, savePayoutAccount } = api.endpoints;
+const { getHome } = submissionsApi.endpoints;
+const { getMe, saveProfile } = accountApi.endpoints;
+const { savePayoutAccount } = payoutsApi.endpoints;
 
 export const sessionSlice = createSlice({
   name: 'session',

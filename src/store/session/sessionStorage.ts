@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { readRecord, removeRecord, writeRecord } from '../../utils/deviceStorage';
+import { readRecord, removeRecord, writeRecord } from '../../utils/device/deviceStorage';
+import { clearToken, loadToken, saveToken } from '../../utils/device/sessionToken';
 import { userSchema } from '../../utils/domain/schemas/account';
 import { type Program, programSchema } from '../../utils/domain/schemas/program';
 import { submissionRowSchema } from '../../utils/domain/schemas/submissions';
-import { clearToken, loadToken, saveToken } from '../../utils/sessionToken';
 
 const PROGRAM_KEY = 'program';
 

@@ -53,7 +53,7 @@ vi.mock('@react-native-async-storage/async-storage', () => ({
   },
 }));
 
-vi.mock('../../utils/photoFiles', () => ({
+vi.mock('../../utils/photos/photoFiles', () => ({
   async photoFormData(id) {
     const bytes = device.photos.get(id);
     if (!bytes) throw new Error('No such photo');
@@ -66,13 +66,13 @@ vi.mock('../../utils/photoFiles', () => ({
   },
 }));
 
-vi.mock('../../utils/sessionToken', () => ({
+vi.mock('../../utils/device/sessionToken', () => ({
   loadToken: async () => device.token,
   saveToken: async (token) => void Object.assign(device, { token }),
   clearToken: async () => void Object.assign(device, { token: null }),
 }));
 
-vi.mock('../../utils/connectivity', () => ({
+vi.mock('../../utils/device/connectivity', () => ({
   watchConnection(listener) {
     listener(device.isOnline);
     return subscribe(device.onConnection, listener);
@@ -80,14 +80,14 @@ vi.mock('../../utils/connectivity', () => ({
   watchForeground: (listener) => subscribe(device.onForeground, listener),
 }));
 
-vi.mock('../../utils/deviceDate', () => ({
+vi.mock('../../utils/device/deviceDate', () => ({
   deviceTimeZone: () => device.timeZone,
   deviceToday: () => dateInZone(device.now(), device.timeZone),
 }));
 
-vi.mock('../../utils/newId', () => ({ newId: () => randomUUID() }));
+vi.mock('../../utils/device/newId', () => ({ newId: () => randomUUID() }));
 
-vi.mock('../../utils/settings', () => ({
+vi.mock('../../utils/device/settings', () => ({
   get API_URL() {
     return device.apiUrl;
   },

@@ -6,9 +6,11 @@ import type { Account } from '../../../server/testing/account';
 import { upcNumber } from '../../../server/testing/fixtures';
 import type { TestServer, TestServerOptions } from '../../../server/testing/testServer';
 import { useServer } from '../../../server/testing/useServer';
-import { deviceToday } from '../../utils/deviceDate';
+import { deviceToday } from '../../utils/device/deviceDate';
 import { addDays } from '../../utils/domain/calendarDate';
 import { api } from '../api/api';
+import { signInApi } from '../api/signInApi';
+import { submissionsApi } from '../api/submissionsApi';
 import { startDraft } from '../drafts/draftActions';
 import { selectDraftRows } from '../drafts/draftRows';
 import { itemEdited, receiptEdited } from '../drafts/draftsSlice';
@@ -58,13 +60,13 @@ async function openApp(server: TestServer) {
       await saved();
     },
     async signIn(email = SHOPPER) {
-      await dispatch(api.endpoints.requestCode.initiate({ email })).unwrap();
-      await dispatch(api.endpoints.verifyCode.initiate({ email, code: server.mailbox.codeFor(email) })).unwrap();
+      await dispatch(signInApi.endpoints.requestCode.initiate({ email })).unwrap();
+      await dispatch(signInApi.endpoints.verifyCode.initiate({ email, code: server.mailbox.codeFor(email) })).unwrap();
       await eventually(() => expect(getState().session.user?.timeZone).toBe(device.timeZone));
       await saved();
     },
     /** Subscribes as the Home screen does. */
-    showHome: () => dispatch(api.endpoints.getHome.initiate()),
+    showHome: () => dispatch(submissionsApi.endpoints.getHome.initiate()),
     /** A finished draft for one $4.00 item, two days before its best-by date. */
     async fillDraft({ receiptBytes }: { receiptBytes?: Buffer } = {}) {
       const draftId = dispatch(startDraft());

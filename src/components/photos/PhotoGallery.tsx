@@ -1,0 +1,64 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, spacing } from '../theme/theme';
+import { IconButton } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { overPhoto } from './gallery/overPhoto';
+import { useGestureParts } from './gallery/useGestureParts';
+import { type LabelledPhoto, Photo } from './Photo';
+import { PhotoViewer } from './PhotoViewer';
+
+type PhotoGalleryProps = { photos: LabelledPhoto[]; height?: number };
+
+/** Photos to swipe or step through, each of which opens on the whole screen. */
+export function PhotoGallery({ photos, height = 300 }: PhotoGalleryProps): ReactElement | null {
+  const parts = useGestureParts();
+  const [position, setPosition] = useState(0);
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  const index = Math.min(position, photos.length - 1);
+  const current = photos[index];
+  if (!current) return null;
+
+  const hasSeveral = photos.length > 1;
+  const step = (by: number): void => setPosition((index + by + photos.length) % photos.length);
+  const enlarge = (): void => setIsEnlarged(true);
+
+  return (
+    <View style={styles.gallery}>
+      <View style={[styles.stage, { height }]}>
+        {parts ? (
+          <parts.Slides photos={photos} index={index} onSwipe={setPosition} onTap={enlarge} />
+        ) : (
+          <Photo {...current} fit="contain" style={styles.photo} />
+        )}
+        <View style={[overPhoto, styles.enlarge]}>
+          <IconButton icon="maximize-2" label="Enlarge photo" color="surface" onPress={enlarge} />
+        </View>
+      </View>
+      <View style={styles.bar}>
+        {hasSeveral ? <IconButton icon="chevron-left" label="Previous photo" onPress={() => step(-1)} /> : null}
+        <View aria-live="polite" style={styles.caption}>
+          <Text variant="subhead" isBold isCentered numberOfLines={2}>
+            {current.label}
+          </Text>
+          {hasSeveral ? (
+            <Text variant="footnote" color="secondaryInk" isCentered isTabular>
+              {index + 1} of {photos.length}
+            </Text>
+          ) : null}
+        </View>
+        {hasSeveral ? <IconButton icon="chevron-right" label="Next photo" onPress={() => step(1)} /> : null}
+      </View>
+      {isEnlarged ? <PhotoViewer {...current} onClose={() => setIsEnlarged(false)} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  gallery: { overflow: 'hidden', borderRadius: radius.group, backgroundColor: colors.surface },
+  stage: { backgroundColor: colors.viewfinder },
+  photo: { flex: 1 },
+  enlarge: { top: spacing.sm, right: spacing.sm },
+  bar: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
+  caption: { flex: 1, padding: spacing.xs },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, sizes, spacing } from '../theme/theme';
+import { IconButton } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { useGestureParts } from './gallery/useGestureParts';
+import { type LabelledPhoto, Photo } from './Photo';
+
+type PhotoViewerProps = LabelledPhoto & { onClose: () => void };
+
+/** One photo on the whole screen. */
+export function PhotoViewer({ onClose, ...photo }: PhotoViewerProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const parts = useGestureParts();
+  return (
+    <Modal aria-label={photo.label} animationType="fade" statusBarTranslucent onRequestClose={onClose}>
+      <StatusBar barStyle="light-content" />
+      <View
+        onAccessibilityEscape={onClose}
+        style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      >
+        <View style={styles.bar}>
+          <IconButton icon="x" label="Close" color="surface" onPress={onClose} />
+          <Text variant="headline" color="surface" isCentered numberOfLines={1} style={styles.title}>
+            {photo.label}
+          </Text>
+        </View>
+        {parts ? <parts.ZoomablePhoto {...photo} /> : <Photo {...photo} fit="contain" style={styles.viewer} />}
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: colors.viewfinder },
+  bar: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
+  title: { flex: 1, marginRight: sizes.touchTarget },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { Linking, Platform, StyleSheet, View } from 'react-native';
+import { colors, radius, spacing } from '../../theme/theme';
+import { Button } from '../../ui/Button';
+import { IconTile } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import type { CameraProblem } from './cameraViewProps';
+
+type CameraNoticeProps = { problem: CameraProblem; isScanning: boolean; onRetry: () => void };
+
+// A page cannot open the browser's settings.
+const CAN_OPEN_SETTINGS = Platform.OS !== 'web';
+
+const WORDING: Record<CameraProblem, { title: string; advice: string }> = {
+  denied: {
+    title: 'Camera access is off',
+    advice: `Allow the camera in ${CAN_OPEN_SETTINGS ? 'Settings' : "your browser's settings for this site"}, or choose`,
+  },
+  absent: { title: 'No camera available', advice: 'You can choose' },
+  failed: { title: 'The camera stopped', advice: 'Close any other app that is using it and try again, or choose' },
+};
+
+/** Why there is no viewfinder, and what to do instead. */
+export function CameraNotice({ problem, isScanning, onRetry }: CameraNoticeProps): ReactElement {
+  const { title, advice } = WORDING[problem];
+  return (
+    <View aria-live="polite" style={styles.notice}>
+      <IconTile name="camera-off" tone="grey" size={48} />
+      <Text variant="headline" isCentered>
+        {title}
+      </Text>
+      <Text variant="subhead" color="secondaryInk" isCentered>
+        {advice} a photo from your library{isScanning ? ' and type the digits under the barcode' : ''}.
+      </Text>
+      {problem === 'denied' && CAN_OPEN_SETTINGS ? (
+        <Button label="Open settings" variant="plain" onPress={() => Linking.openSettings()} />
+      ) : (
+        <Button label="Try the camera again" variant="plain" onPress={onRetry} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.xl,
+    paddingBottom: spacing.md,
+    borderRadius: radius.group,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,65 @@
+import { type CSSProperties, type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
+import { copyFrame, scanVideo } from '../../../utils/photos/videoFrames';
+import type { CameraProblem, CameraViewProps } from './cameraViewProps';
+
+// A browser gives 640 by 480 unless asked for more, which is too little for a receipt.
+const BACK_CAMERA: MediaStreamConstraints = {
+  video: { facingMode: 'environment', width: { ideal: 2560 }, height: { ideal: 1920 } },
+};
+
+const PROBLEMS: Record<string, CameraProblem> = {
+  NotAllowedError: 'denied',
+  SecurityError: 'denied',
+  NotFoundError: 'absent',
+  // `navigator.mediaDevices` is missing from a page that was not served over HTTPS.
+  TypeError: 'absent',
+};
+
+export function CameraView({ ref, isActive, onStatus, scanListener }: CameraViewProps): ReactElement {
+  const videoRef = useRef<HTMLVideoElement>(null);
+  const listener = useRef(scanListener);
+  listener.current = scanListener;
+
+  useEffect(() => {
+    const video = videoRef.current;
+    if (!video || !isActive) return;
+    const closing = new AbortController();
+    const { signal } = closing;
+
+    async function start(video: HTMLVideoElement): Promise<void> {
+      const stream = await navigator.mediaDevices.getUserMedia(BACK_CAMERA);
+      for (const track of stream.getTracks()) {
+        if (signal.aborted) track.stop();
+        signal.addEventListener('abort', () => track.stop());
+        track.addEventListener('ended', () => onStatus('failed'), { signal });
+      }
+      signal.throwIfAborted();
+      video.srcObject = stream;
+      await video.play();
+      signal.throwIfAborted();
+      onStatus('ready');
+      if (!listener.current) return;
+      scanVideo(video, signal, {
+        onReads: (reads) => listener.current?.onReads(reads),
+        onError: () => listener.current?.onError(),
+      });
+    }
+
+    onStatus('starting');
+    start(video).catch((error: Error) => {
+      if (!signal.aborted) onStatus(PROBLEMS[error.name] ?? 'failed');
+    });
+    return () => closing.abort();
+  }, [isActive, onStatus]);
+
+  useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      if (!videoRef.current) throw new Error('The camera is closed');
+      return copyFrame(videoRef.current).toDataURL('image/jpeg', 0.95);
+    },
+  }));
+
+  return <video ref={videoRef} aria-label="Camera view" muted playsInline disablePictureInPicture style={fill} />;
+}
+
+const fill: CSSProperties = { position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: 'cover' };

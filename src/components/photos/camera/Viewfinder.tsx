@@ -1,0 +1,122 @@
+import { type ReactElement, useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { ActivityIndicator, AppState, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { createScanJudge, type ScanListener } from '../../../utils/photos/scanAgreement';
+import { colors, radius, spacing } from '../../theme/theme';
+import { Button } from '../../ui/Button';
+import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+import { CameraNotice } from './CameraNotice';
+import { CameraView } from './CameraView';
+import type { CameraHandle, CameraStatus } from './cameraViewProps';
+import { useCameraTurn } from './useCameraTurn';
+import type { KeepPhoto } from './usePhotoKeeper';
+import { ScanTarget, Shutter } from './ViewfinderControls';
+
+type ViewfinderProps = {
+  isTall: boolean;
+  isScanning: boolean;
+  /** Takes the camera from any other viewfinder on the screen. */
+  isUrgent: boolean;
+  isBusy: boolean;
+  onCapture: KeepPhoto;
+};
+
+const SHARE_OF_WINDOW = { tall: 0.52, short: 0.38 };
+const MIN_HEIGHT = 240;
+const NOTICE_MS = 4_000;
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** A message that goes away by itself once nothing repeats it. */
+function usePassingNotice(): [string | undefined, (message: string) => void] {
+  const [notice, setNotice] = useState<{ message: string }>();
+  useEffect(() => {
+    if (!notice) return;
+    const timer = setTimeout(() => setNotice(undefined), NOTICE_MS);
+    return () => clearTimeout(timer);
+  }, [notice]);
+  useAnnouncement(notice?.message);
+  return [notice?.message, (message) => setNotice({ message })];
+}
+
+export function Viewfinder({ isTall, isScanning, isUrgent, isBusy, onCapture }: ViewfinderProps): ReactElement {
+  const window = useWindowDimensions();
+  const { hasCamera, isWaiting, takeTurn } = useCameraTurn(isUrgent);
+  const isInFront = useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+  const camera = useRef<CameraHandle>(null);
+  const [status, setStatus] = useState<CameraStatus>('starting');
+  const [attempt, setAttempt] = useState(0);
+  const [judge] = useState(createScanJudge);
+  const [notice, showNotice] = usePassingNotice();
+
+  async function takePhoto(): Promise<string | null> {
+    try {
+      return (await camera.current?.takePhoto()) ?? null;
+    } catch (cause) {
+      throw new Error('The camera could not take the photo. Try again.', { cause });
+    }
+  }
+
+  const scanListener: ScanListener = {
+    onReads(reads) {
+      const verdict = judge(reads);
+      if (verdict?.ok) onCapture(takePhoto, verdict.value);
+      else if (verdict) showNotice(verdict.message);
+    },
+    onError: () => showNotice('Scanning is not working. Take a photo and type the digits.'),
+  };
+
+  if (isWaiting) return <Button label="Open camera" icon="camera" variant="tinted" onPress={takeTurn} />;
+
+  const hasProblem = status !== 'starting' && status !== 'ready';
+  const height = Math.max(MIN_HEIGHT, window.height * SHARE_OF_WINDOW[isTall ? 'tall' : 'short']);
+  return (
+    <View>
+      {/* The camera stays mounted behind a notice, to learn when permission has been given. */}
+      <View style={hasProblem ? styles.hidden : [styles.frame, { height }]}>
+        {hasCamera ? (
+          <CameraView
+            key={attempt}
+            ref={camera}
+            isActive={isInFront}
+            onStatus={setStatus}
+            scanListener={isScanning ? scanListener : undefined}
+          />
+        ) : null}
+        {status === 'starting' ? <ActivityIndicator aria-label="Starting the camera" color={colors.surface} /> : null}
+        {status === 'ready' && isScanning ? <ScanTarget /> : null}
+        {notice ? (
+          <Text role="alert" variant="subhead" color="surface" isCentered style={styles.notice}>
+            {notice}
+          </Text>
+        ) : null}
+        <Shutter isReady={status === 'ready'} isBusy={isBusy} onPress={() => onCapture(takePhoto)} />
+      </View>
+      {hasProblem ? (
+        <CameraNotice problem={status} isScanning={isScanning} onRetry={() => setAttempt(attempt + 1)} />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.group,
+    backgroundColor: colors.viewfinder,
+  },
+  hidden: { display: 'none' },
+  notice: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.red,
+  },
+});

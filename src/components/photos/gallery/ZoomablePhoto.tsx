@@ -1,0 +1,58 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
+import type { Size } from '../../../utils/photos/photoShrinking';
+import { spacing } from '../../theme/theme';
+import { IconButton } from '../../ui/Button';
+import { type LabelledPhoto, Photo } from '../Photo';
+import { overPhoto } from './overPhoto';
+import { useWheelAndArrows } from './useWheelAndArrows';
+
+// Enough to read a long receipt, which starts as a narrow strip.
+const MAX_SCALE = 8;
+const ZOOM_STEP = 2;
+
+/** Fills its parent. It zooms by pinch, double tap or buttons, and is moved by dragging, the wheel or arrow keys. */
+export function ZoomablePhoto(photo: LabelledPhoto): ReactElement {
+  const zoom = useRef<ResumableZoomRefType>(null);
+  const [stage, setStage] = useState<Size>();
+  const [aspectRatio, setAspectRatio] = useState(1);
+
+  function zoomBy(factor: number): void {
+    zoom.current?.zoom(zoom.current.getState().scale * factor);
+  }
+
+  useWheelAndArrows((right, down) => {
+    if (!zoom.current) return;
+    const { scale, translateX, translateY } = zoom.current.getState();
+    zoom.current.setTransformState({ scale, translateX: translateX - right, translateY: translateY - down }, false);
+  });
+
+  return (
+    <GestureHandlerRootView style={styles.stage}>
+      <View style={styles.stage} onLayout={({ nativeEvent: { layout } }) => setStage(layout)}>
+        {stage ? (
+          <ResumableZoom ref={zoom} maxScale={MAX_SCALE} extendGestures>
+            <Photo
+              {...photo}
+              fit="contain"
+              isZoomable
+              onSize={({ width, height }) => setAspectRatio(width / height)}
+              style={fitContainer(aspectRatio, stage)}
+            />
+          </ResumableZoom>
+        ) : null}
+      </View>
+      <View style={[overPhoto, styles.buttons]}>
+        <IconButton icon="zoom-out" label="Zoom out" color="surface" onPress={() => zoomBy(1 / ZOOM_STEP)} />
+        <IconButton icon="zoom-in" label="Zoom in" color="surface" onPress={() => zoomBy(ZOOM_STEP)} />
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden' },
+  buttons: { bottom: spacing.lg, alignSelf: 'center', flexDirection: 'row', gap: spacing.sm, padding: spacing.xs },
+});

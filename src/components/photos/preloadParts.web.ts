@@ -1,0 +1,10 @@
+import { watchConnection } from '../../utils/device/watchConnection';
+import { loadDetector } from '../../utils/photos/videoFrames';
+import { loadGestureParts } from './gallery/useGestureParts.web';
+
+/** Downloads what the first screen did without, so that it is there when the signal is not. */
+export function preloadParts(): void {
+  watchConnection((isOnline) => {
+    if (isOnline) Promise.allSettled([loadDetector(), loadGestureParts()]);
+  });
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatCents } from '../../utils/domain/money';
+import { spacing, type Tone, tones } from '../theme/theme';
+import type { IconName } from './Icon';
+import { Row } from './Row';
+import { STATUSES, type Status, StatusBadge } from './StatusBadge';
+import { Text } from './Text';
+
+const LARGE_FONT_SCALE = 1.3;
+
+type AmountProps = { cents: number; status: Status; variant?: 'headline' | 'balance' };
+
+/** Green once earned, struck out when it came to nothing. */
+export function Amount({ cents, status, variant = 'headline' }: AmountProps): ReactElement {
+  const isVoid = status === 'rejected' || status === 'failed' || status === 'deleted';
+  const earnedOrOpen = status === 'approved' ? 'green' : 'ink';
+  return (
+    <Text variant={variant} color={isVoid ? 'secondaryInk' : earnedOrOpen} isTabular style={isVoid && styles.struckOut}>
+      {formatCents(cents)}
+    </Text>
+  );
+}
+
+type AmountRowProps = {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  subtitle: string;
+  /** Left out for a draft with no priced item. */
+  cents?: number;
+  status: Status;
+  /** What went wrong, in full. */
+  problem?: string | null;
+  onPress?: () => void;
+};
+
+/** A draft, a submission or a payout in a list. */
+export function AmountRow({ cents, status, problem, ...row }: AmountRowProps): ReactElement {
+  const amount = cents === undefined ? undefined : formatCents(cents);
+  // Large text leaves no room for the name beside the amount.
+  const isTextLarge = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  const outcome = (
+    <View style={isTextLarge ? styles.below : styles.trailing}>
+      {cents === undefined ? null : <Amount cents={cents} status={status} />}
+      <StatusBadge status={status} />
+    </View>
+  );
+  return (
+    <Row
+      {...row}
+      numberOfLines={isTextLarge ? 3 : 1}
+      accessibilityLabel={[row.title, row.subtitle, amount, STATUSES[status].label, problem].filter(Boolean).join(', ')}
+      trailing={isTextLarge ? null : outcome}
+    >
+      {isTextLarge ? outcome : null}
+      {problem ? (
+        <Text variant="footnote" color={tones[STATUSES[status].tone].ink}>
+          {problem}
+        </Text>
+      ) : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  struckOut: { textDecorationLine: 'line-through' },
+  below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  trailing: { alignItems: 'flex-end', gap: spacing.xs / 2 },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, spacing, type Tone, tones } from '../theme/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+type BannerProps = {
+  message: string;
+  title?: string;
+  /** A red banner is an error, and screen readers announce it. */
+  tone?: Tone;
+  icon?: IconName;
+  /** Under the message, such as a button. */
+  children?: ReactNode;
+};
+
+const ICONS: Record<Tone, IconName> = {
+  tint: 'info',
+  grey: 'info',
+  green: 'check-circle',
+  amber: 'alert-triangle',
+  red: 'alert-circle',
+};
+
+export function Banner({ message, title, tone = 'tint', icon = ICONS[tone], children }: BannerProps): ReactElement {
+  const { ink, wash } = tones[tone];
+  const isError = tone === 'red';
+  useAnnouncement(isError ? message : null);
+  return (
+    <View role={isError ? 'alert' : undefined} style={[styles.banner, { backgroundColor: colors[wash] }]}>
+      <Icon name={icon} color={ink} />
+      <View style={styles.text}>
+        {title ? (
+          <Text variant="subhead" color={ink} isBold>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="subhead">{message}</Text>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.group,
+  },
+  text: { flex: 1, gap: 2 },
+});

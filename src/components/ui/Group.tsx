@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, spacing } from '../theme/theme';
+import { Text } from './Text';
+
+type SectionProps = {
+  title?: string;
+  /** A plain button beside the title. */
+  action?: ReactNode;
+  /** Small print under the content. */
+  footnote?: string;
+  children?: ReactNode;
+};
+
+export function Section({ title, action, footnote, children }: SectionProps): ReactElement {
+  return (
+    <View style={styles.section}>
+      {title ? (
+        <View style={styles.heading}>
+          <Text role="heading" aria-level={2} variant="headline" style={styles.title}>
+            {title}
+          </Text>
+          {action ? <View style={styles.action}>{action}</View> : null}
+        </View>
+      ) : null}
+      {children}
+      {footnote ? (
+        <Text variant="footnote" color="secondaryInk" style={styles.footnote}>
+          {footnote}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+type GroupProps = SectionProps & {
+  /** For content other than rows, which bring their own padding. */
+  isPadded?: boolean;
+};
+
+/** A white card of rows. */
+export function Group({ isPadded = false, children, ...section }: GroupProps): ReactElement {
+  return (
+    <Section {...section}>
+      <View style={styles.card}>
+        <View style={isPadded ? styles.padded : styles.rows}>{children}</View>
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  heading: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  // The button keeps its full target without making the heading taller.
+  action: { marginVertical: -spacing.md, marginRight: -spacing.md },
+  footnote: { paddingHorizontal: spacing.lg },
+  card: { backgroundColor: colors.surface, borderRadius: radius.group, overflow: 'hidden' },
+  // Every row draws a separator above itself; the first one's is pushed out of the card.
+  rows: { marginTop: -1 },
+  padded: { padding: spacing.lg, gap: spacing.md },
+});

@@ -1,0 +1,86 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { colors, column, radius, spacing } from '../theme/theme';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { ErrorState, LoadingState } from './States';
+import { usePullToRefresh } from './usePullToRefresh';
+
+export type Pages<Item> = {
+  /** Undefined until the first page has come. */
+  items: readonly Item[] | undefined;
+  /** Why the last request failed. */
+  error: string | undefined;
+  isLoadingMore: boolean;
+  /** Undefined while there is no more to ask for, or another request is under way. */
+  loadMore: (() => void) | undefined;
+  refresh: () => Promise<unknown>;
+};
+
+type PagedListProps<Item> = Pages<Item> & {
+  keyOf: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+  header?: ReactElement;
+  empty: ReactElement;
+};
+
+/** A Group of any length: it draws only the rows near the screen and asks for more at its end. */
+export function PagedList<Item>({
+  items,
+  error,
+  isLoadingMore,
+  loadMore,
+  refresh,
+  keyOf,
+  renderRow,
+  header,
+  empty,
+}: PagedListProps<Item>): ReactElement {
+  const pull = usePullToRefresh(refresh);
+  // A list reports its end once, and the next page may have to wait for a refresh to finish.
+  const [countAtEnd, setCountAtEnd] = useState<number | null>(null);
+  const count = items?.length ?? 0;
+  useEffect(() => {
+    if (countAtEnd === count) loadMore?.();
+  }, [countAtEnd, count, loadMore]);
+
+  const placeholder = items ? empty : <LoadingState />;
+  return (
+    <FlatList
+      {...pull}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => (
+        <View style={[styles.cell, index === 0 && styles.first, index === count - 1 && styles.last]}>
+          <View style={index === 0 && styles.withoutSeparator}>{renderRow(item)}</View>
+        </View>
+      )}
+      initialNumToRender={12}
+      onEndReached={() => setCountAtEnd(count)}
+      onEndReachedThreshold={1}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
+      ListEmptyComponent={error && !items ? <ErrorState message={error} onRetry={refresh} /> : placeholder}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {isLoadingMore ? <ActivityIndicator aria-label="Loading more" color={colors.secondaryInk} /> : null}
+          {error && items ? (
+            <>
+              <Banner tone="grey" icon="cloud-off" title="This list may be out of date" message={error} />
+              <Button label="Try again" variant="plain" onPress={refresh} />
+            </>
+          ) : null}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...column, flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  cell: { backgroundColor: colors.surface },
+  first: { borderTopLeftRadius: radius.group, borderTopRightRadius: radius.group, overflow: 'hidden' },
+  last: { borderBottomLeftRadius: radius.group, borderBottomRightRadius: radius.group, overflow: 'hidden' },
+  withoutSeparator: { marginTop: -1 },
+  footer: { gap: spacing.sm, paddingVertical: spacing.lg },
+});

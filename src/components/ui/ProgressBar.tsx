@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, spacing } from '../theme/theme';
+import { Text } from './Text';
+
+type ProgressBarProps = {
+  label: string;
+  /** Beside the label, such as "40%". */
+  detail: string;
+  /** How full each part of the bar is, from 0 to 1. */
+  segments: number[];
+};
+
+export function ProgressBar({ label, detail, segments }: ProgressBarProps): ReactElement {
+  const percent = Math.round((100 * segments.reduce((sum, fraction) => sum + fraction, 0)) / segments.length);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      aria-valuetext={detail}
+      style={styles.progress}
+    >
+      <View style={styles.caption}>
+        <Text variant="subhead" isBold>
+          {label}
+        </Text>
+        <Text variant="subhead" color="secondaryInk" isTabular>
+          {detail}
+        </Text>
+      </View>
+      <View style={styles.bar}>
+        {segments.map((fraction, place) => (
+          <View key={place} style={styles.track}>
+            <View style={[styles.fill, { width: `${fraction * 100}%` }]} />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: spacing.sm, marginBottom: spacing.xs },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+  bar: { flexDirection: 'row', gap: spacing.xs },
+  track: { flex: 1, height: 4, borderRadius: radius.round, backgroundColor: colors.separator, overflow: 'hidden' },
+  fill: { height: '100%', backgroundColor: colors.tint },
+});

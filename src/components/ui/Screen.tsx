@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { FormScrollView } from '../forms/FormScrollView';
+import { colors, column, spacing } from '../theme/theme';
+import { KeyboardSafeView } from './KeyboardSafeView';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
+import { usePullToRefresh } from './usePullToRefresh';
+
+type FrameProps = {
+  children: ReactNode;
+  /** The main action, pinned to the bottom and kept above the keyboard. */
+  footer?: ReactNode;
+  /** False where the navigator draws no header, so that the screen itself clears the status bar. */
+  hasHeader?: boolean;
+};
+
+/** Safe areas, the keyboard and the footer, around content that does its own scrolling. */
+export function ScreenFrame({ children, footer, hasHeader = true }: FrameProps): ReactElement {
+  const guard = useDoubleTapGuard();
+  return (
+    <KeyboardSafeView>
+      <SafeAreaView edges={hasHeader ? ['left', 'right', 'bottom'] : undefined} style={styles.frame}>
+        {children}
+        {footer ? (
+          <View style={styles.footer}>
+            <View style={[styles.actions, guard]}>{footer}</View>
+          </View>
+        ) : null}
+      </SafeAreaView>
+    </KeyboardSafeView>
+  );
+}
+
+type ScreenProps = FrameProps & { onRefresh?: () => Promise<unknown> };
+
+/** A scrolling column whose children are its sections. */
+export function Screen({ children, onRefresh, ...frame }: ScreenProps): ReactElement {
+  const refresh = usePullToRefresh(onRefresh);
+  return (
+    <ScreenFrame {...frame}>
+      <FormScrollView
+        contentContainerStyle={styles.content}
+        refreshControl={onRefresh && <RefreshControl {...refresh} />}
+      >
+        {children}
+      </FormScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colors.ground },
+  content: { ...column, flexGrow: 1, gap: spacing.xl, padding: spacing.lg, paddingBottom: spacing.xl },
+  footer: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.separator },
+  actions: { ...column, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

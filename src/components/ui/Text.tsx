@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { type ColorName, colors, type TextVariant, typography } from '../theme/theme';
+
+type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  isBold?: boolean;
+  isCentered?: boolean;
+  /** Figures of equal width, so that amounts line up. */
+  isTabular?: boolean;
+};
+
+// Display sizes grow less with the system's text size, as the platforms' own do.
+const MAX_SCALE: Partial<Record<TextVariant, number>> = { balance: 1.25, largeTitle: 1.5, title: 2 };
+
+export function Text({
+  variant = 'body',
+  color = 'ink',
+  isBold,
+  isCentered,
+  isTabular,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_SCALE[variant]}
+      {...props}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        isBold && styles.bold,
+        isCentered && styles.centered,
+        isTabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  bold: { fontWeight: '600' },
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { Intro } from '../../components/ui/Intro';
+import { Screen } from '../../components/ui/Screen';
+import { useRequestCodeMutation, useVerifyCodeMutation } from '../../store/api/signInApi';
+import { useAppDispatch } from '../../store/hooks';
+import { toastShown } from '../../store/toastSlice';
+import { verifyRequestSchema } from '../../utils/domain/schemas/account';
+import { messageOf, showFailure } from '../shared/failures';
+import { SubmitButton } from '../shared/SubmitButton';
+
+type CodeStepProps = { email: string; isTrial: boolean; onChangeAddress: () => void };
+
+export function CodeStep({ email, isTrial, onChangeAddress }: CodeStepProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const [verifyCode] = useVerifyCodeMutation();
+  const [requestCode, { isLoading: isResending }] = useRequestCodeMutation();
+  const form = useForm({ resolver: zodResolver(verifyRequestSchema), defaultValues: { email, code: '' } });
+
+  const signIn = form.handleSubmit(async (request) => {
+    const { error } = await verifyCode(request);
+    if (error) showFailure(form, error);
+  });
+
+  async function resend(): Promise<void> {
+    const { error } = await requestCode({ email });
+    if (error) return form.setError('root', { message: messageOf(error) });
+    form.reset();
+    dispatch(toastShown('We sent a new code'));
+  }
+
+  return (
+    <Screen hasHeader={false} footer={<SubmitButton control={form.control} label="Sign in" onPress={signIn} />}>
+      <Intro title="Check your e-mail" message={`We sent a six-digit code to ${email}.`} />
+      <FormTextField
+        control={form.control}
+        name="code"
+        label="Code"
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        enterKeyHint="go"
+        onSubmitEditing={signIn}
+      />
+      {isTrial ? (
+        <Banner
+          title="Trial mode"
+          message="Unless mail has been set up, the code is printed in the terminal where the server runs."
+        />
+      ) : null}
+      <View>
+        <Button label="Send a new code" variant="plain" isBusy={isResending} onPress={resend} />
+        <Button label="Use a different address" variant="plain" onPress={onChangeAddress} />
+      </View>
+    </Screen>
+  );
+}

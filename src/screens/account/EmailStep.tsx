@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Banner } from '../../components/ui/Banner';
+import { Group } from '../../components/ui/Group';
+import { Intro } from '../../components/ui/Intro';
+import { Row } from '../../components/ui/Row';
+import { Screen } from '../../components/ui/Screen';
+import { useRequestCodeMutation } from '../../store/api/signInApi';
+import { formatDate } from '../../utils/domain/calendarDate';
+import { formatCents } from '../../utils/domain/money';
+import { programPhase } from '../../utils/domain/programWindow';
+import { codeRequestSchema } from '../../utils/domain/schemas/account';
+import type { Program } from '../../utils/domain/schemas/program';
+import { countOf } from '../../utils/domain/wording';
+import { showFailure } from '../shared/failures';
+import { SubmitButton } from '../shared/SubmitButton';
+import { useToday } from '../shared/useToday';
+
+function Offer({ program }: { program: Program }): ReactElement {
+  const [start, end] = [formatDate(program.startDate), formatDate(program.endDate)];
+  const dates = { upcoming: `Runs from ${start} to ${end}`, open: `Runs until ${end}`, ended: `Ended on ${end}` };
+  return (
+    <Group>
+      <Row
+        icon="dollar-sign"
+        title={`${program.rewardPercent}% back, up to ${formatCents(program.rewardCapCents)} an item`}
+        subtitle={`Within ${countOf(program.eligibilityDays, 'day')} of the best-by date`}
+      />
+      <Row icon="shopping-bag" title="Any grocery store" subtitle="On top of deals and coupons" />
+      <Row icon="calendar" title={dates[programPhase(program, useToday())]} />
+    </Group>
+  );
+}
+
+type EmailStepProps = {
+  program: Program | null;
+  initialEmail: string;
+  hasExpired: boolean;
+  onCodeSent: (email: string) => void;
+};
+
+export function EmailStep({ program, initialEmail, hasExpired, onCodeSent }: EmailStepProps): ReactElement {
+  const [requestCode] = useRequestCodeMutation();
+  const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { email: initialEmail } });
+  const send = form.handleSubmit(async (request) => {
+    const { error } = await requestCode(request);
+    if (error) showFailure(form, error);
+    else onCodeSent(request.email);
+  });
+
+  return (
+    <Screen hasHeader={false} footer={<SubmitButton control={form.control} label="Send code" onPress={send} />}>
+      <Intro
+        title="Food Waste Rewards"
+        message="Get paid for buying groceries close to their best-by date, so that less food is thrown away."
+      />
+      {hasExpired ? (
+        <Banner tone="amber" title="Please sign in again" message="Your unsent drafts are safe on this device." />
+      ) : null}
+      <FormTextField
+        control={form.control}
+        name="email"
+        label="E-mail address"
+        hint="We send you a code to sign in or sign up."
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={send}
+      />
+      {program ? <Offer program={program} /> : null}
+      {program?.mode === 'trial' ? <Banner title="Trial mode" message="No real money moves." /> : null}
+    </Screen>
+  );
+}

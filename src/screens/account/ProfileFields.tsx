@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { type Control, type UseFormReturn, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { spacing } from '../../components/theme/theme';
+import { Group } from '../../components/ui/Group';
+import { FactRow } from '../../components/ui/Row';
+import { useSaveProfileMutation } from '../../store/api/accountApi';
+import { useAppSelector } from '../../store/hooks';
+import { selectUser } from '../../store/session/sessionSlice';
+import { displayNameField } from '../../utils/domain/schemas/account';
+import { showFailure } from '../shared/failures';
+
+const profileSchema = z.object({ displayName: displayNameField });
+
+type Profile = z.infer<typeof profileSchema>;
+
+export function useProfileForm(onSaved?: () => void): { form: UseFormReturn<Profile>; save: () => void } {
+  const displayName = useAppSelector(selectUser)?.displayName ?? '';
+  const [saveProfile] = useSaveProfileMutation();
+  const form = useForm({ resolver: zodResolver(profileSchema), defaultValues: { displayName } });
+  const save = form.handleSubmit(async (profile) => {
+    const { error } = await saveProfile(profile);
+    if (error) return showFailure(form, error);
+    form.reset(profile);
+    onSaved?.();
+  });
+  return { form, save };
+}
+
+type ProfileFieldsProps = { control: Control<Profile>; onSubmit: () => void };
+
+export function ProfileFields({ control, onSubmit }: ProfileFieldsProps): ReactElement {
+  const email = useAppSelector(selectUser)?.email ?? '';
+  return (
+    <View style={styles.fields}>
+      <FormTextField
+        control={control}
+        name="displayName"
+        label="Your name"
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={onSubmit}
+      />
+      <Group footnote="The program runs in the United States only.">
+        <FactRow label="E-mail" value={email} />
+        <FactRow label="Country" value="United States" />
+      </Group>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg },
+});

@@ -1,0 +1,50 @@
+import { type ReactElement, useState } from 'react';
+import { Group } from '../../components/ui/Group';
+import { Row } from '../../components/ui/Row';
+import { Screen } from '../../components/ui/Screen';
+import { useGetMeQuery } from '../../store/api/accountApi';
+import { useAppDispatch } from '../../store/hooks';
+import { signOut } from '../../store/session/sessionActions';
+import { toastShown } from '../../store/toastSlice';
+import type { ScreenProps } from '../routes';
+import { DiscardGuard } from '../shared/DiscardGuard';
+import { SubmitButton } from '../shared/SubmitButton';
+import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { ProfileFields, useProfileForm } from './ProfileFields';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const { form, save } = useProfileForm(() => dispatch(toastShown('Profile saved')));
+  const { refetch: refreshBalance } = useGetMeQuery();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const { isDirty } = form.formState;
+  return (
+    <>
+      <Screen footer={isDirty && <SubmitButton control={form.control} label="Save" onPress={save} />}>
+        <ProfileFields control={form.control} onSubmit={save} />
+        <Group footnote="Unsent drafts stay on this device until you sign in again.">
+          <Row icon="log-out" title="Sign out" titleColor="tint" trailing={null} onPress={() => dispatch(signOut())} />
+        </Group>
+        <Group>
+          <Row
+            icon="trash-2"
+            tone="red"
+            title="Delete account"
+            titleColor="red"
+            trailing={null}
+            onPress={() => {
+              refreshBalance();
+              setIsDeleting(true);
+            }}
+          />
+        </Group>
+      </Screen>
+      <DeleteAccountDialog
+        isVisible={isDeleting}
+        onClose={() => setIsDeleting(false)}
+        onAddBankDetails={() => navigation.navigate('BankDetails')}
+      />
+      <DiscardGuard hasChanges={isDirty} />
+    </>
+  );
+}

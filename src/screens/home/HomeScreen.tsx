@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../components/theme/theme';
+import { Banner } from '../../components/ui/Banner';
+import { Button, IconButton } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/ButtonRow';
+import { Group } from '../../components/ui/Group';
+import { Row } from '../../components/ui/Row';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { useGetHomeQuery } from '../../store/api/submissionsApi';
+import { selectIsOnline } from '../../store/connectionSlice';
+import { useAppSelector } from '../../store/hooks';
+import { selectProgram } from '../../store/programSlice';
+import { selectUser } from '../../store/session/sessionSlice';
+import { programPhase } from '../../utils/domain/programWindow';
+import { useClaimFlow } from '../entry/useClaimFlow';
+import type { ScreenProps } from '../routes';
+import { useRefreshOnReturn } from '../shared/useRefreshOnReturn';
+import { useToday } from '../shared/useToday';
+import { BalanceCard } from './BalanceCard';
+import { LatestActivity } from './LatestActivity';
+import { ProgramBanner } from './ProgramBanner';
+
+const RETRY_MS = 10_000;
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement | null {
+  const user = useAppSelector(selectUser);
+  const program = useAppSelector(selectProgram);
+  const isOnline = useAppSelector(selectIsOnline);
+  const { error, refetch } = useGetHomeQuery();
+  // A server that comes back gives no signal, so it is asked again until it answers.
+  useGetHomeQuery(undefined, {
+    skip: !error || !isOnline,
+    pollingInterval: RETRY_MS,
+    refetchOnMountOrArgChange: false,
+  });
+  useRefreshOnReturn(refetch);
+  const today = useToday();
+  const { startClaim } = useClaimFlow();
+  if (!user) return null;
+
+  const isOpen = program !== null && programPhase(program, today) === 'open';
+  const isCutOff = !isOnline || error !== undefined;
+  const footer = (
+    <ButtonRow
+      secondary={
+        <Button
+          label="New Shelfie"
+          variant="tinted"
+          disabled={!isOpen}
+          onPress={() => navigation.navigate('NewShelfie')}
+        />
+      }
+      main={<Button label="New claim" icon="camera" disabled={!isOpen} onPress={startClaim} />}
+    />
+  );
+
+  return (
+    <Screen hasHeader={false} onRefresh={refetch} footer={footer}>
+      <View style={styles.top}>
+        <View style={styles.greeting}>
+          <Text role="heading" aria-level={1} variant="title" numberOfLines={1} style={styles.name}>
+            Hi, {user.displayName}
+          </Text>
+          <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
+        </View>
+        {isCutOff ? (
+          <Banner
+            tone="grey"
+            icon="wifi-off"
+            title={isOnline ? 'We cannot reach the server' : 'You are offline'}
+            message="These are your last known balances. Claims you make now are saved and sent later."
+          />
+        ) : null}
+        {program ? <ProgramBanner program={program} today={today} /> : null}
+        <BalanceCard user={user} program={program} today={today} onOpenWallet={() => navigation.navigate('Wallet')} />
+        {user.role === 'reviewer' ? (
+          <Group>
+            <Row
+              icon="inbox"
+              title="Reviewer queue"
+              subtitle="Check claims and Shelfies"
+              onPress={() => navigation.navigate('ReviewQueue')}
+            />
+          </Group>
+        ) : null}
+      </View>
+      <LatestActivity program={program} isCutOff={isCutOff} onOpenHistory={() => navigation.navigate('History')} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: spacing.md },
+  greeting: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  name: { flex: 1 },
+});

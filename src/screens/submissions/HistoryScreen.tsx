@@ -1,0 +1,80 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Choice, Choices } from '../../components/forms/Choices';
+import { column, spacing } from '../../components/theme/theme';
+import { Button } from '../../components/ui/Button';
+import { PagedList } from '../../components/ui/PagedList';
+import { ScreenFrame } from '../../components/ui/Screen';
+import { EmptyState } from '../../components/ui/States';
+import { useGetSubmissionsInfiniteQuery } from '../../store/api/submissionsApi';
+import { selectDraftRows } from '../../store/drafts/draftRows';
+import { useAppSelector } from '../../store/hooks';
+import { selectProgram } from '../../store/programSlice';
+import { programPhase } from '../../utils/domain/programWindow';
+import type { ListedStatus } from '../../utils/domain/schemas/submissions';
+import { useClaimFlow } from '../entry/useClaimFlow';
+import { type Activity, ActivityRow, useOpenActivity } from '../shared/ActivityRow';
+import { usePages } from '../shared/usePages';
+import { useToday } from '../shared/useToday';
+
+type Filter = ListedStatus | undefined;
+
+const FILTERS: Choice<Filter>[] = [
+  { value: undefined, label: 'All' },
+  { value: 'pending', label: 'Pending' },
+  { value: 'approved', label: 'Approved' },
+  { value: 'rejected', label: 'Rejected' },
+];
+
+function NoSubmissions(): ReactElement {
+  const program = useAppSelector(selectProgram);
+  const today = useToday();
+  const { startClaim } = useClaimFlow();
+  return (
+    <EmptyState icon="shopping-bag" title="No submissions yet" message="Your claims and Shelfies will be listed here.">
+      <Button
+        label="Start a claim"
+        disabled={!program || programPhase(program, today) !== 'open'}
+        onPress={startClaim}
+      />
+    </EmptyState>
+  );
+}
+
+export function HistoryScreen(): ReactElement {
+  const [status, setStatus] = useState<Filter>();
+  const pages = usePages(useGetSubmissionsInfiniteQuery({ status }));
+  const drafts = useAppSelector(selectDraftRows);
+  const open = useOpenActivity();
+  // Drafts are on the device, so they are listed even when the server is out of reach.
+  const items = useMemo(
+    (): readonly Activity[] | undefined =>
+      status || drafts.length === 0 ? pages.items : [...drafts, ...(pages.items ?? [])],
+    [status, drafts, pages.items],
+  );
+
+  const noMatches = (
+    <EmptyState icon="filter" tone="grey" title={`Nothing ${status}`} message="No claim or Shelfie has this status.">
+      <Button label="Show all" variant="tinted" onPress={() => setStatus(undefined)} />
+    </EmptyState>
+  );
+  return (
+    <ScreenFrame>
+      <View style={styles.filter}>
+        <Choices label="Status" choices={FILTERS} value={status} onChange={setStatus} />
+      </View>
+      <PagedList
+        key={status}
+        {...pages}
+        items={items}
+        keyOf={(row) => `${row.kind} ${row.id}`}
+        renderRow={(row) => <ActivityRow row={row} onPress={() => open(row)} />}
+        empty={status ? noMatches : <NoSubmissions />}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { ...column, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

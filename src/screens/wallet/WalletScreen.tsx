@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../components/theme/theme';
+import { AmountRow } from '../../components/ui/AmountRow';
+import { Balance } from '../../components/ui/Balance';
+import { Banner } from '../../components/ui/Banner';
+import { Group, Section } from '../../components/ui/Group';
+import { MinimumMeter } from '../../components/ui/MinimumMeter';
+import { PagedList } from '../../components/ui/PagedList';
+import { Row } from '../../components/ui/Row';
+import { ScreenFrame } from '../../components/ui/Screen';
+import { useGetProgramQuery } from '../../store/api/programApi';
+import { useAppSelector } from '../../store/hooks';
+import { selectProgram } from '../../store/programSlice';
+import { selectUser } from '../../store/session/sessionSlice';
+import { formatDay } from '../../utils/device/deviceDate';
+import type { User } from '../../utils/domain/schemas/account';
+import type { Payout } from '../../utils/domain/schemas/payouts';
+import { ACCOUNT_TYPE_NAMES } from '../../utils/format/payoutAccount';
+import { SignOutButton } from '../account/SignOutButton';
+import type { ScreenProps } from '../routes';
+import { usePayouts } from './usePayouts';
+import { WithdrawButton } from './WithdrawButton';
+
+function PayoutRow({ payout }: { payout: Payout }): ReactElement {
+  return (
+    <AmountRow
+      icon="arrow-up-right"
+      title="Withdrawal"
+      subtitle={formatDay(payout.createdAt)}
+      cents={payout.amountCents}
+      status={payout.status}
+      problem={payout.failureReason}
+    />
+  );
+}
+
+function PayoutMethod({ account, onPress }: { account: User['payoutAccount']; onPress: () => void }): ReactElement {
+  const subtitle = account ? `${ACCOUNT_TYPE_NAMES[account.accountType]} ending in ${account.last4}` : 'Not added yet';
+  return <Row icon="credit-card" title="Bank account" subtitle={subtitle} onPress={onPress} />;
+}
+
+function ClosingNote({ hasBalance }: { hasBalance: boolean }): ReactElement {
+  const message = hasBalance
+    ? 'We still owe you money. Check your bank details, then withdraw it again.'
+    : 'It will be deleted a week after your last payout is paid. If the bank returns that payout, you can send it again here.';
+  return <Banner tone="amber" title="Your account is closing" message={message} />;
+}
+
+export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactElement | null {
+  useGetProgramQuery();
+  const user = useAppSelector(selectUser);
+  const program = useAppSelector(selectProgram);
+  const payouts = usePayouts();
+  if (!user) return null;
+
+  const isClosing = user.deletionRequestedAt !== null;
+  const hasBalance = user.availableCents > 0;
+  const openBankDetails = (): void => navigation.navigate('BankDetails');
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.cards}>
+        {isClosing ? <ClosingNote hasBalance={hasBalance} /> : null}
+        {hasBalance && payouts.items?.[0]?.status === 'failed' && !isClosing ? (
+          <Banner
+            tone="amber"
+            title="Your last withdrawal failed"
+            message="The money is back in your balance. Check your bank details, then try again."
+          />
+        ) : null}
+        <Group>
+          <Balance cents={user.availableCents}>
+            {program && !isClosing ? (
+              <MinimumMeter cents={user.availableCents} minimumCents={program.minPayoutCents} />
+            ) : null}
+          </Balance>
+          <PayoutMethod account={user.payoutAccount} onPress={openBankDetails} />
+        </Group>
+        {program?.mode === 'trial' ? <Banner title="Trial mode" message="No real money moves." /> : null}
+      </View>
+      <Section title="Payouts" />
+    </View>
+  );
+  const footer = (
+    <>
+      {program && (hasBalance || !isClosing) ? (
+        <WithdrawButton user={user} program={program} onAddBankDetails={openBankDetails} />
+      ) : null}
+      {isClosing ? <SignOutButton /> : null}
+    </>
+  );
+
+  return (
+    <ScreenFrame footer={footer}>
+      <PagedList
+        {...payouts}
+        header={header}
+        keyOf={(payout) => payout.id}
+        renderRow={(payout) => <PayoutRow payout={payout} />}
+        empty={
+          <Group>
+            <Row icon="arrow-up-right" tone="grey" title="No payouts yet" subtitle="Withdrawals are listed here." />
+          </Group>
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xl, marginBottom: spacing.sm },
+  cards: { gap: spacing.md },
+});

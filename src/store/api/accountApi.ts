@@ -1,0 +1,18 @@
+import type { Deletion, ProfileRequest, User } from '../../utils/domain/schemas/account';
+import { api } from './api';
+
+export const accountApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getMe: build.query<User, void>({ query: () => ({ url: '/me' }), providesTags: ['Account'] }),
+    saveProfile: build.mutation<User, ProfileRequest>({
+      query: (data) => ({ method: 'PATCH', url: '/me', data }),
+      invalidatesTags: (user) => (user ? ['Account'] : []),
+    }),
+    deleteAccount: build.mutation<Deletion, { confirm: string }>({
+      query: (data) => ({ method: 'DELETE', url: '/me', data }),
+      invalidatesTags: (deletion) => (deletion?.status === 'deleted' ? [] : ['Account', 'Payouts']),
+    }),
+  }),
+});
+
+export const { useGetMeQuery, useSaveProfileMutation, useDeleteAccountMutation } = accountApi;

@@ -1,0 +1,46 @@
+import axios from 'axios';
+import { z } from 'zod';
+import appConfig from '../../../app.json';
+import { formatBarcode, type Gtin, isStoreLabel } from '../domain/barcode';
+import { LIMITS } from '../domain/limits';
+import { trustedImageUrl } from '../domain/productImage';
+import { tidyLine } from '../domain/schemas/fields';
+import { PRODUCT_API_URL } from './settings';
+
+export type Product = { name: string | null; brand: string | null; imageUrl: string | null };
+
+const TIMEOUT_MS = 5_000;
+const FIELDS = 'product_name,brands,image_front_url';
+const IDENTITY = { 'User-Agent': `FoodWasteRewards/${appConfig.expo.version}` };
+// A browser will not let a page set that header, so Open Food Facts takes it as a parameter too.
+const IS_BROWSER = process.env.EXPO_OS === 'web';
+
+// Anyone can edit a product, so one odd field must not cost the others.
+const looseText = z.string().catch('');
+const foundSchema = z.object({
+  status: z.literal(1),
+  product: z.object({ product_name: looseText, brands: looseText, image_front_url: looseText }),
+});
+
+function asName(text: string): string | null {
+  return tidyLine(text.trim().slice(0, LIMITS.nameLength)) || null;
+}
+
+/** Null when the product is unknown or the look-up fails in any way: the shopper then types the name. */
+export async function lookUpProduct(gtin: Gtin): Promise<Product | null> {
+  if (isStoreLabel(gtin)) return null;
+  try {
+    const reply = await axios.get(`${PRODUCT_API_URL}/api/v2/product/${formatBarcode(gtin)}.json?fields=${FIELDS}`, {
+      timeout: TIMEOUT_MS,
+      ...(IS_BROWSER ? { params: IDENTITY } : { headers: IDENTITY }),
+    });
+    const { product } = foundSchema.parse(reply.data);
+    return {
+      name: asName(product.product_name),
+      brand: product.brands.split(',').map(asName).find(Boolean) ?? null,
+      imageUrl: trustedImageUrl(product.image_front_url),
+    };
+  } catch {
+    return null;
+  }
+}

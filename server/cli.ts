@@ -3,14 +3,14 @@ import { fileURLToPath } from 'node:url';
 import { Command, InvalidArgumentError } from 'commander';
 import { version } from '../package.json';
 import { emailField } from '../src/utils/domain/schemas/account';
-import { addReviewer, removeReviewer } from './accounts/users';
 import { runAudit } from './admin/auditCommand';
 import { setProgram, withTermFlags } from './admin/programCommand';
-import { describeDatabase, openDatabase } from './database/openDatabase';
+import { describeDatabase, openDatabase } from './app/openDatabase';
 import type { Db } from './database/tables';
 import { loadDotEnv } from './dotEnv';
 import { OperatorError } from './operatorError';
 import { readStorageSettings } from './settings';
+import { addReviewer, removeReviewer } from './users/users';
 
 async function withDatabase(work: (db: Db) => Promise<void>, options?: { mustExist: boolean }): Promise<void> {
   const settings = readStorageSettings(process.env);

@@ -1,9 +1,9 @@
 import type { Logger } from 'pino';
 import type { Db } from './database/tables';
-import type { PhotoFiles } from './photos/photoFiles';
 import type { AirwallexClient } from './services/airwallex/client';
 import type { ReceiptReader } from './services/bedrock';
 import type { SendPasscode } from './services/mail';
+import type { PhotoStore } from './services/photoStore';
 import type { Settings } from './settings';
 
 /** Everything outside the process's own memory that a feature can reach. */
@@ -12,7 +12,7 @@ export type Context = {
   db: Db;
   log: Logger;
   now: () => Date;
-  photoFiles: PhotoFiles;
+  photoStore: PhotoStore;
   sendPasscode: SendPasscode;
   readReceipt: ReceiptReader | null;
   airwallex: AirwallexClient;

@@ -10,7 +10,7 @@ import { OPEN_STATUSES } from '../payouts/payoutStatus';
 import { debitForPayout } from '../payouts/withdraw';
 import { condemnPhotosOf } from '../photos/photoRecords';
 import { settleSubmission } from '../submissions/settle';
-import { withUserLocked } from './users';
+import { withUserLocked } from '../users/users';
 
 async function isOwedNothing(trx: Trx, userId: string): Promise<boolean> {
   const { availableCents } = await trx

@@ -9,8 +9,8 @@ import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { signedOut } from '../http/apiError';
 import { latestSubmissions } from '../submissions/lists';
+import { toUser } from '../users/users';
 import { requestDeletion } from './deletion';
-import { toUser } from './users';
 
 export function accountRoutes(api: Api, context: Context): void {
   const { db } = context;

@@ -1,12 +1,12 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import ipaddr from 'ipaddr.js';
 import type { SignIn, VerifyRequest } from '../../src/utils/domain/schemas/account';
-import { toUser, upsertUser } from '../accounts/users';
 import type { Context } from '../context';
 import { sha256 } from '../hash';
 import { ApiError, fieldError } from '../http/apiError';
 import { DAY_MS, MINUTE_MS, shifted } from '../time';
 import { returnAllowance, spendAllowance } from '../usage/allowances';
+import { toUser, upsertUser } from '../users/users';
 import { startSession } from './sessions';
 
 const CODE_LASTS_MINUTES = 10;

@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import type { User } from '../../src/utils/domain/schemas/account';
 import type { Program } from '../../src/utils/domain/schemas/program';
-import { toUser, USER_COLUMNS } from '../accounts/users';
 import type { Context } from '../context';
 import { prepared } from '../database/prepared';
 import type { Db } from '../database/tables';
 import { sha256 } from '../hash';
 import { TERM_COLUMNS, toProgram } from '../program/program';
 import { DAY_MS, shifted } from '../time';
+import { toUser, USER_COLUMNS } from '../users/users';
 
 const SESSION_LASTS_MS = 180 * DAY_MS;
 

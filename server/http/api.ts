@@ -1,6 +1,7 @@
 import type {
   FastifyBaseLogger,
   FastifyInstance,
+  FastifySchema,
   RawReplyDefaultExpression,
   RawRequestDefaultExpression,
   RawServerDefault,
@@ -8,6 +9,13 @@ import type {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { idField } from '../../src/utils/domain/schemas/fields';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** What OpenAPI says of a body that is not JSON, and that the route therefore checks itself. */
+    documented?: FastifySchema;
+  }
+}
 
 export type Api = FastifyInstance<
   RawServerDefault,

@@ -1,5 +1,6 @@
 import { prepared } from '../database/prepared';
-import type { LedgerEvent, Row, Trx } from '../database/tables';
+import type { Row, Trx } from '../database/tables';
+import type { LedgerEvent } from '../database/tables/money';
 
 /** A submission or payout, and the amount of it that moves. */
 type Subject = { id: string; userId: string; amountCents: number };

@@ -1,11 +1,11 @@
 import type { User } from '../../src/utils/domain/schemas/account';
 import type { FieldError } from '../../src/utils/domain/schemas/errors';
 import type { PayoutAccountRequest } from '../../src/utils/domain/schemas/payouts';
-import { type LockedUser, toUser, withUserLocked } from '../accounts/users';
 import type { Context } from '../context';
 import type { Trx } from '../database/tables';
 import { ApiError, signedOut } from '../http/apiError';
 import { AirwallexRefusal } from '../services/airwallex/transport';
+import { type LockedUser, toUser, withUserLocked } from '../users/users';
 import { OPEN_STATUSES } from './payoutStatus';
 
 /** Airwallex's name for a field, then ours and what a shopper calls it. */

@@ -1,12 +1,12 @@
 import { LIMITS } from '../../src/utils/domain/limits';
 import { tidyLine } from '../../src/utils/domain/schemas/fields';
 import type { PayoutStatus } from '../../src/utils/domain/schemas/payouts';
-import { withUserLocked } from '../accounts/users';
 import type { Context } from '../context';
 import type { Db, Row, Trx } from '../database/tables';
 import { ledger } from '../ledger/ledger';
 import type { Transfer } from '../services/airwallex/client';
 import { DAY_MS, MINUTE_MS, SECOND_MS, shifted, type Timestamp } from '../time';
+import { withUserLocked } from '../users/users';
 
 export type PayoutRow = Row<'payouts'>;
 

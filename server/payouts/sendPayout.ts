@@ -1,5 +1,6 @@
 import type { Context } from '../context';
-import type { AttemptOutcome, Db, Row } from '../database/tables';
+import type { Db, Row } from '../database/tables';
+import type { AttemptOutcome } from '../database/tables/money';
 import type { Transfer } from '../services/airwallex/client';
 import { AirwallexRefusal } from '../services/airwallex/transport';
 import { HOUR_MS, shifted } from '../time';

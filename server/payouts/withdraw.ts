@@ -1,12 +1,12 @@
 import type { Payout } from '../../src/utils/domain/schemas/payouts';
 import type { ProgramTerms } from '../../src/utils/domain/schemas/program';
 import { payoutTermsFor, withdrawalProblem } from '../../src/utils/domain/withdrawal';
-import { type LockedUser, withUserLocked } from '../accounts/users';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Trx } from '../database/tables';
 import { ApiError, notFound, signedOut } from '../http/apiError';
 import { ledger } from '../ledger/ledger';
+import { type LockedUser, withUserLocked } from '../users/users';
 import { findPayout } from './payoutStatus';
 
 /** Takes the whole available balance. The payout is due at once, and the sweep sends it after the commit. */

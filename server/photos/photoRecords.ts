@@ -20,7 +20,7 @@ export function newPhotoKey(now: Date): string {
 }
 
 export async function storePhoto(
-  { db, now, photoFiles }: Context,
+  { db, now, photoStore }: Context,
   userId: string,
   { path, imageHash }: IncomingPhoto,
 ): Promise<UploadedPhoto> {
@@ -28,8 +28,8 @@ export async function storePhoto(
   const key = newPhotoKey(now());
   // The row comes first, so that a crash leaves no file that the sweep cannot find. No one has the key until both exist.
   await db.insertInto('photos').values({ key, userId, imageHash, createdAt: now().toISOString() }).execute();
-  await photoFiles.write(key, jpeg).catch(async (error: unknown) => {
-    await photoFiles.remove(key);
+  await photoStore.write(key, jpeg).catch(async (error: unknown) => {
+    await photoStore.remove(key);
     throw error;
   });
   return { photoKey: key, imageHash };
@@ -73,7 +73,7 @@ export async function condemnPhotosOf(trx: Trx, userId: string): Promise<void> {
 }
 
 /** Condemning first means that no submission can take up a photo whose file is about to go. */
-export async function removeUnneededPhotos({ db, now, photoFiles }: Context, stopping?: AbortSignal): Promise<void> {
+export async function removeUnneededPhotos({ db, now, photoStore }: Context, stopping?: AbortSignal): Promise<void> {
   await db
     .updateTable('photos')
     .set(CONDEMNED)
@@ -90,7 +90,7 @@ export async function removeUnneededPhotos({ db, now, photoFiles }: Context, sto
       .limit(REMOVED_PER_BATCH)
       .execute();
     if (batch.length === 0) return;
-    for (const { key } of batch) await photoFiles.remove(key);
+    for (const { key } of batch) await photoStore.remove(key);
     await db.transaction().execute(async (trx) => {
       for (const { key } of batch) {
         await trx.deleteFrom('photos').where('key', '=', key).where('useCount', '=', 0).execute();

@@ -165,7 +165,7 @@ test('a photo whose file is gone is not found, and reads as nothing', async () =
   const server = await useServer();
   const shopper = await server.signIn();
   const photoKey = await shopper.upload();
-  await server.context.photoFiles.remove(photoKey);
+  await server.context.photoStore.remove(photoKey);
   expect((await shopper.send('GET', `/photos/${photoKey}`)).status).toBe(404);
   expect((await shopper.ok('POST', '/receipts/read', { photoKey })).totalCents).toBeNull();
 });

@@ -56,7 +56,7 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
         .where('key', '=', params.photoKey)
         .executeTakeFirst();
       const jpeg =
-        photo?.userId && canSee(caller.user, photo.userId) && (await context.photoFiles.read(params.photoKey));
+        photo?.userId && canSee(caller.user, photo.userId) && (await context.photoStore.read(params.photoKey));
       if (!jpeg) throw notFound();
       return reply.type('image/jpeg').send(jpeg);
     },

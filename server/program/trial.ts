@@ -1,7 +1,7 @@
 import { addDays, dateInZone } from '../../src/utils/domain/calendarDate';
 import { LIMITS } from '../../src/utils/domain/limits';
-import { addReviewer } from '../accounts/users';
 import type { Trx } from '../database/tables';
+import { addReviewer } from '../users/users';
 import { setTerms } from './program';
 
 export const TRIAL_REVIEWER = 'reviewer@example.com';

@@ -23,13 +23,13 @@ export async function storedReading(db: Db, photoKey: string): Promise<ReceiptRe
 
 /** A photo's first reading is kept, so that asking again cannot change what the reviewer is shown. */
 export async function readReceiptPhoto(context: Context, user: User, photoKey: string): Promise<ReceiptReading> {
-  const { db, log, photoFiles, readReceipt } = context;
+  const { db, log, photoStore, readReceipt } = context;
   const photo = await findPhoto(db, photoKey);
   if (photo?.userId !== user.id) throw fieldError('photo_missing', 'photoKey', PHOTO_MISSING_MESSAGE);
   await spendDailyAllowance(context, user, 'receipt reading', LIMITS.readingsPerDay);
   if (photo.reading || !readReceipt) return photo.reading ?? NOTHING_READ;
 
-  const jpeg = await photoFiles.read(photoKey);
+  const jpeg = await photoStore.read(photoKey);
   const result =
     jpeg &&
     (await readReceipt(jpeg).catch((error: unknown) => log.warn({ err: error }, 'A receipt could not be read')));

@@ -2,7 +2,6 @@ import { formatCents } from '../../src/utils/domain/money';
 import { maxRewardCents } from '../../src/utils/domain/rewards';
 import type { Approval, Rejection, Review } from '../../src/utils/domain/schemas/review';
 import type { Submission } from '../../src/utils/domain/schemas/submissions';
-import { withUserLocked } from '../accounts/users';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Db, Row } from '../database/tables';
@@ -10,6 +9,7 @@ import { ApiError, fieldError, notFound } from '../http/apiError';
 import { storedReading } from '../receipts/readings';
 import { findRecord, type SubmissionRecord, toSubmission } from '../submissions/records';
 import { type Outcome, settleSubmission } from '../submissions/settle';
+import { withUserLocked } from '../users/users';
 import { warningsFor } from './warnings';
 
 async function findReviewable(db: Db, reviewer: Caller, id: string): Promise<SubmissionRecord> {

@@ -3,7 +3,6 @@ import type { Submission } from '../../src/utils/domain/schemas/submissions';
 import { storeKey } from '../../src/utils/domain/storeName';
 import type { Problem } from '../../src/utils/domain/submissionRules';
 import { countOf } from '../../src/utils/domain/wording';
-import { requireOpenAccount, withUserLocked } from '../accounts/users';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import { prepared } from '../database/prepared';
@@ -11,6 +10,7 @@ import type { Db, Row, Trx } from '../database/tables';
 import { ApiError, fieldError, notFound } from '../http/apiError';
 import { ledger } from '../ledger/ledger';
 import type { Timestamp } from '../time';
+import { requireOpenAccount, withUserLocked } from '../users/users';
 import { findRecord, type SubmissionRecord, toSubmission } from './records';
 
 type Kind = Submission['kind'];

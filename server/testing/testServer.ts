@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '../../src/utils/domain/schemas/account';
 import type { ProgramTerms } from '../../src/utils/domain/schemas/program';
-import { toUser, upsertUser } from '../accounts/users';
 import { startSession } from '../auth/sessions';
 import type { Context } from '../context';
 import { createLog } from '../log';
@@ -11,6 +10,7 @@ import { type AirwallexStandIn, startAirwallexStandIn } from '../services/airwal
 import { type AirwallexSettings, readSettings } from '../settings';
 import { startServer } from '../startServer';
 import { SWEEPS } from '../sweeps';
+import { toUser, upsertUser } from '../users/users';
 import { Account } from './account';
 import { type BedrockStandIn, clientConfigFor, startBedrockStandIn } from './bedrockStandIn';
 import { Client } from './client';

@@ -3,15 +3,14 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Kysely, Migrator } from 'kysely';
 import type { Mode } from '../../src/utils/domain/schemas/program';
+import { MIGRATIONS } from '../database/migrations';
+import { postgresDialect } from '../database/postgres';
+import { sqliteDialect } from '../database/sqlite';
+import type { Db } from '../database/tables';
 import { OperatorError } from '../operatorError';
 import { seedTrial } from '../program/trial';
 import type { StorageSettings } from '../settings';
-import * as firstRelease from './migrations/0001-first-release';
-import { postgresDialect } from './postgres';
-import { sqliteDialect } from './sqlite';
-import type { Db } from './tables';
 
-const MIGRATIONS = { '0001-first-release': firstRelease };
 const NOTHING_STORED =
   'nothing has been stored there. Check DATA_DIR and DATABASE_URL, and the folder that holds .env.';
 

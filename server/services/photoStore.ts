@@ -1,7 +1,7 @@
 import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
-export type PhotoFiles = {
+export type PhotoStore = {
   /** Resolves once the photo would survive a power cut. */
   write(key: string, jpeg: Buffer): Promise<void>;
   /** Undefined when the file is gone, as after a restore that missed it. */
@@ -16,7 +16,7 @@ async function syncFolder(path: string): Promise<void> {
   await folder.sync().finally(() => folder.close());
 }
 
-export async function openPhotoFiles(dataDir: string): Promise<PhotoFiles> {
+export async function openPhotoStore(dataDir: string): Promise<PhotoStore> {
   const root = join(dataDir, 'photos');
   await mkdir(root, { recursive: true, mode: 0o700 });
   // A key ends in random hex digits, which spreads the files over 256 folders.

@@ -1,4 +1,4 @@
-import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifySchema, LogController } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { LIMITS } from '../../src/utils/domain/limits';
@@ -6,6 +6,13 @@ import { accountRoutes } from '../accounts/routes';
 import { guardRoutes } from '../auth/guard';
 import { authRoutes } from '../auth/routes';
 import type { Context } from '../context';
+import { healthRoutes } from '../health/routes';
+import type { Api } from '../http/api';
+import { notFound } from '../http/apiError';
+import { replyWithError } from '../http/errorReply';
+import { describeApi } from '../http/openApi';
+import { apiHeaders } from '../http/securityHeaders';
+import { serveWebApp } from '../http/webApp';
 import { payoutRoutes } from '../payouts/routes';
 import { webhookRoutes } from '../payouts/webhook';
 import { photoRoutes } from '../photos/routes';
@@ -14,21 +21,9 @@ import { receiptRoutes } from '../receipts/routes';
 import { reviewRoutes } from '../review/routes';
 import { submissionRoutes } from '../submissions/routes';
 import { MINUTE_MS } from '../time';
-import type { Api } from './api';
-import { notFound } from './apiError';
-import { replyWithError } from './errorReply';
-import { describeApi } from './openApi';
-import { apiHeaders } from './securityHeaders';
-import { serveWebApp } from './webApp';
-
-declare module 'fastify' {
-  interface FastifyContextConfig {
-    /** What OpenAPI says of a body that is not JSON, and that the route therefore checks itself. */
-    documented?: FastifySchema;
-  }
-}
 
 const FEATURES = [
+  healthRoutes,
   programRoutes,
   authRoutes,
   accountRoutes,

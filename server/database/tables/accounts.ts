@@ -1,0 +1,29 @@
+import type { Generated } from 'kysely';
+import type { User } from '../../../src/utils/domain/schemas/account';
+import type { AccountType } from '../../../src/utils/domain/schemas/payouts';
+import type { Timestamp } from '../../time';
+
+type UsersTable = {
+  id: string;
+  /** Null once the account is erased. */
+  email: string | null;
+  displayName: string | null;
+  role: Generated<User['role']>;
+  timeZone: Generated<string>;
+  availableCents: Generated<number>;
+  pendingCents: Generated<number>;
+  /** Airwallex's id for the beneficiary. */
+  payoutAccountId: string | null;
+  payoutLast4: string | null;
+  payoutAccountType: AccountType | null;
+  createdAt: Timestamp;
+  deletionRequestedAt: Timestamp | null;
+  deletedAt: Timestamp | null;
+};
+
+export type AccountTables = {
+  users: UsersTable;
+  passcodes: { email: string; salt: string; codeHash: string; triesLeft: number; expiresAt: Timestamp };
+  sessions: { tokenHash: string; userId: string; expiresAt: Timestamp };
+  usageCounts: { key: string; used: number; resetsAt: Timestamp };
+};

@@ -1,0 +1,19 @@
+import type { Generated } from 'kysely';
+import type { Timestamp } from '../../time';
+
+type PhotosTable = {
+  key: string;
+  /** Null once the photo is condemned: no one can reach it, and the sweep removes its file. */
+  userId: string | null;
+  imageHash: string;
+  /** How many submissions that are not deleted show this photo. */
+  useCount: Generated<number>;
+  createdAt: Timestamp;
+  /** Set when the file is gone but the row stays, because a submission's hash must. */
+  removedAt: Timestamp | null;
+  /** The receipt reader's reply as it came, and the checked fields from it, both as JSON. */
+  ocrRaw: string | null;
+  reading: string | null;
+};
+
+export type PhotoTables = { photos: PhotosTable };

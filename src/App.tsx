@@ -3,6 +3,7 @@ import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { useTheme } from './components/theme/useTheme';
 import { Toast } from './components/ui/Toast';
 import { Navigator } from './screens/Navigator';
 import { useAppDispatch, useAppSelector } from './store/hooks';
@@ -21,11 +22,12 @@ function AppToast(): ReactElement {
 export function App(): ReactElement {
   const [store] = useState(createAppStore);
   useEffect(() => store.dispatch(startApp()), [store]);
+  const { statusBar } = useTheme();
   const [hasIcons, iconError] = useFonts(FONTS);
   return (
     <Provider store={store}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StatusBar barStyle="dark-content" />
+        <StatusBar barStyle={statusBar} />
         {hasIcons || iconError ? <Navigator /> : null}
         <AppToast />
       </SafeAreaProvider>

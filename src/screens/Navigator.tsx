@@ -1,9 +1,10 @@
 import { DefaultTheme, type LinkingOptions, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { preloadParts } from '../components/photos/preloadParts';
-import { colors, spacing, typography } from '../components/theme/theme';
+import { spacing, typography } from '../components/theme/theme';
+import { type Colors, useTheme } from '../components/theme/useTheme';
 import { IconButton } from '../components/ui/Button';
 import { useAppSelector } from '../store/hooks';
 import { selectIsStarting, selectUser } from '../store/session/sessionSlice';
@@ -28,16 +29,18 @@ import { WalletScreen } from './wallet/WalletScreen';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
-const THEME: Theme = {
-  ...DefaultTheme,
-  colors: {
-    ...DefaultTheme.colors,
-    primary: colors.tint,
-    background: colors.ground,
-    card: colors.ground,
-    text: colors.ink,
-  },
-};
+function navigationTheme(colors: Colors): Theme {
+  return {
+    ...DefaultTheme,
+    colors: {
+      ...DefaultTheme.colors,
+      primary: colors.tint,
+      background: colors.ground,
+      card: colors.ground,
+      text: colors.ink,
+    },
+  };
+}
 
 // The API owns every other path. A query per depth of the stack keeps the browser's history in step with it.
 const BROWSER_HISTORY: LinkingOptions<RootStackParams> = {
@@ -47,7 +50,7 @@ const BROWSER_HISTORY: LinkingOptions<RootStackParams> = {
   getStateFromPath: () => undefined,
 };
 
-function headerOptions({ navigation }: { navigation: { goBack: () => void } }): NativeStackNavigationOptions {
+function headerOptions(colors: Colors, navigation: { goBack: () => void }): NativeStackNavigationOptions {
   return {
     headerShadowVisible: false,
     headerTitleAlign: 'center',
@@ -103,17 +106,21 @@ function screensFor(user: User | null): ReactElement {
 }
 
 export function Navigator(): ReactElement | null {
+  const { colors } = useTheme();
   const isStarting = useAppSelector(selectIsStarting);
   const user = useAppSelector(selectUser);
+  const theme = useMemo(() => navigationTheme(colors), [colors]);
   if (isStarting) return null;
   return (
     <NavigationContainer
-      theme={THEME}
+      theme={theme}
       onReady={preloadParts}
       linking={BROWSER_HISTORY}
       documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · Food Waste Rewards` }}
     >
-      <Stack.Navigator screenOptions={headerOptions}>{screensFor(user)}</Stack.Navigator>
+      <Stack.Navigator screenOptions={({ navigation }) => headerOptions(colors, navigation)}>
+        {screensFor(user)}
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

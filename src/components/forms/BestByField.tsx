@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { addDays, type CalendarDate } from '../../utils/domain/calendarDate';
 import { checkEligibility, type Eligibility } from '../../utils/domain/eligibility';
 import type { ProgramTerms } from '../../utils/domain/schemas/program';
-import { colors, radius, spacing, tones } from '../theme/theme';
+import { radius, spacing, tones } from '../theme/theme';
+import { useTheme } from '../theme/useTheme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useAnnouncement } from '../ui/useAnnouncement';
@@ -21,6 +22,7 @@ type BestByFieldProps = {
 };
 
 function EligibilityNote({ isEligible, message }: Eligibility): ReactElement {
+  const { colors } = useTheme();
   const { ink, wash } = tones[isEligible ? 'green' : 'red'];
   useAnnouncement(message);
   return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, PRESSED_OPACITY, radius, sizes, spacing } from '../theme/theme';
+import { PRESSED_OPACITY, radius, sizes, spacing } from '../theme/theme';
+import { themedStyles } from '../theme/useTheme';
 import { pressOnSpace } from '../ui/pressOnSpace';
 import { Text } from '../ui/Text';
 
@@ -29,7 +30,7 @@ export function Choices<Value>({
   onChange,
   look = 'segments',
 }: ChoicesProps<Value>): ReactElement {
-  const { set, choice, chosen } = LOOKS[look];
+  const { set, choice, chosen } = { segments: useSegments(), chips: useChips() }[look];
   const inks = INKS[look];
   return (
     <View role="radiogroup" aria-label={label} style={[styles.set, set]}>
@@ -68,15 +69,14 @@ const styles = StyleSheet.create({
   pressed: { opacity: PRESSED_OPACITY },
 });
 
-const LOOKS = {
-  segments: StyleSheet.create({
-    set: { backgroundColor: colors.pressed, borderRadius: radius.group },
-    choice: { borderWidth: 3, borderColor: colors.pressed },
-    chosen: { backgroundColor: colors.surface },
-  }),
-  chips: StyleSheet.create({
-    set: { gap: spacing.sm },
-    choice: { flexBasis: '40%', paddingHorizontal: spacing.sm, backgroundColor: colors.ground, outlineOffset: 2 },
-    chosen: { backgroundColor: colors.ink },
-  }),
-};
+const useSegments = themedStyles((colors) => ({
+  set: { backgroundColor: colors.pressed, borderRadius: radius.group },
+  choice: { borderWidth: 3, borderColor: colors.pressed },
+  chosen: { backgroundColor: colors.surface },
+}));
+
+const useChips = themedStyles((colors) => ({
+  set: { gap: spacing.sm },
+  choice: { flexBasis: '40%', paddingHorizontal: spacing.sm, backgroundColor: colors.ground, outlineOffset: 2 },
+  chosen: { backgroundColor: colors.ink },
+}));

@@ -3,14 +3,17 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
 import { deviceDateAt, deviceNoonOn, deviceToday } from '../../utils/device/deviceDate';
 import { formatDate } from '../../utils/domain/calendarDate';
-import { colors, PRESSED_OPACITY, spacing } from '../theme/theme';
+import { PRESSED_OPACITY, spacing } from '../theme/theme';
+import { useTheme } from '../theme/useTheme';
 import { Dialog } from '../ui/Dialog';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import type { DateFieldProps } from './dateFieldProps';
-import { Field, fieldBox } from './Field';
+import { Field, useFieldBox } from './Field';
 
 export function DateField({ label, value, onChange, maximumDate, error }: DateFieldProps): ReactElement {
+  const { colors } = useTheme();
+  const box = useFieldBox({ hasError: Boolean(error) });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [marked, setMarked] = useState(() => new Date());
   const text = value ? formatDate(value) : 'Choose a date';
@@ -40,7 +43,7 @@ export function DateField({ label, value, onChange, maximumDate, error }: DateFi
         aria-valuetext={text}
         accessibilityHint={error}
         onPress={open}
-        style={({ pressed }) => [fieldBox({ hasError: Boolean(error) }), pressed && styles.pressed]}
+        style={({ pressed }) => [box, pressed && styles.pressed]}
       >
         <Text color={value ? 'ink' : 'secondaryInk'} style={styles.value}>
           {text}

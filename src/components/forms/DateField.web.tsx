@@ -1,9 +1,10 @@
 import { type CSSProperties, type ReactElement, useId, useState } from 'react';
 import { View } from 'react-native';
 import type { CalendarDate } from '../../utils/domain/calendarDate';
-import { colors, sizes, typography } from '../theme/theme';
+import { sizes, typography } from '../theme/theme';
+import { useTheme } from '../theme/useTheme';
 import type { DateFieldProps } from './dateFieldProps';
-import { Field, fieldBox } from './Field';
+import { Field, useFieldBox } from './Field';
 
 // Without a maximum, a browser lets the year run to six digits.
 const LAST_DATE = '9999-12-31';
@@ -14,12 +15,14 @@ function completeDate(typed: string): CalendarDate | null {
 }
 
 export function DateField({ label, value, onChange, maximumDate = LAST_DATE, error }: DateFieldProps): ReactElement {
+  const { colors } = useTheme();
   const [typed, setTyped] = useState('');
   const [isFocused, setIsFocused] = useState(false);
+  const box = useFieldBox({ hasError: Boolean(error), isFocused });
   const messageId = useId();
   return (
     <Field label={label} error={error} messageId={messageId}>
-      <View style={fieldBox({ hasError: Boolean(error), isFocused })}>
+      <View style={box}>
         <input
           type="date"
           aria-label={label}

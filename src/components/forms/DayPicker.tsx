@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { deviceToday } from '../../utils/device/deviceDate';
 import { type CalendarDate, daysBetween, formatDate } from '../../utils/domain/calendarDate';
-import { colors, PRESSED_OPACITY, radius, sizes, spacing } from '../theme/theme';
+import { PRESSED_OPACITY, radius, sizes, spacing } from '../theme/theme';
+import { themedStyles } from '../theme/useTheme';
 import { pressOnSpace } from '../ui/pressOnSpace';
 import { Text } from '../ui/Text';
 import { DateField } from './DateField';
@@ -21,6 +22,7 @@ function dayName(date: CalendarDate): string | undefined {
 }
 
 export function DayPicker({ days, ...field }: DayPickerProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.picker}>
       <DateField {...field} />
@@ -53,7 +55,7 @@ export function DayPicker({ days, ...field }: DayPickerProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   picker: { gap: spacing.sm },
   days: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   day: {
@@ -70,4 +72,4 @@ const styles = StyleSheet.create({
   },
   chosen: { borderColor: colors.tint, backgroundColor: colors.tintWash },
   pressed: { opacity: PRESSED_OPACITY },
-});
+}));

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { colors, radius, sizes, spacing } from '../theme/theme';
+import { radius, sizes, spacing } from '../theme/theme';
+import { useTheme } from '../theme/useTheme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useAnnouncement } from '../ui/useAnnouncement';
@@ -49,7 +50,8 @@ export function FieldError({ message, id }: { message: string | undefined; id?: 
 }
 
 /** The white box of a field. Its border marks focus and errors. */
-export function fieldBox({ hasError = false, isFocused = false }): ViewStyle {
+export function useFieldBox({ hasError = false, isFocused = false }): ViewStyle {
+  const { colors } = useTheme();
   const accent = hasError ? colors.red : colors.tint;
   return {
     minHeight: sizes.control,

@@ -1,8 +1,9 @@
 import { type ReactElement, type Ref, useId, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
-import { colors, sizes, spacing, typography } from '../theme/theme';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { sizes, spacing, typography } from '../theme/theme';
+import { themedStyles, useTheme } from '../theme/useTheme';
 import { Text } from '../ui/Text';
-import { Field, fieldBox } from './Field';
+import { Field, useFieldBox } from './Field';
 
 export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
@@ -14,12 +15,15 @@ export type TextFieldProps = Omit<TextInputProps, 'style'> & {
 };
 
 export function TextField({ label, hint, error, prefix, onFocus, onBlur, ...input }: TextFieldProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const box = useFieldBox({ hasError: Boolean(error), isFocused });
   const messageId = useId();
   const message = error ?? hint;
   return (
     <Field label={label} hint={hint} error={error} messageId={messageId}>
-      <View style={fieldBox({ hasError: Boolean(error), isFocused })}>
+      <View style={box}>
         {prefix ? (
           <Text aria-hidden color="secondaryInk" style={styles.prefix}>
             {prefix}
@@ -47,7 +51,7 @@ export function TextField({ label, hint, error, prefix, onFocus, onBlur, ...inpu
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   prefix: { marginRight: spacing.xs },
   input: {
     flex: 1,
@@ -62,4 +66,4 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   paragraph: { minHeight: 96, textAlignVertical: 'top' },
-});
+}));

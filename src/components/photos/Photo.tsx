@@ -1,10 +1,11 @@
 import { Image, type ImageSource } from 'expo-image';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
-import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-native';
 import { watchConnection } from '../../utils/device/connectivity';
 import { canPreviewPhoto, localPhotoUri, type PhotoId } from '../../utils/photos/photoFiles';
 import type { Size } from '../../utils/photos/photoShrinking';
-import { colors, spacing } from '../theme/theme';
+import { spacing } from '../theme/theme';
+import { themedStyles, useTheme } from '../theme/useTheme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -27,6 +28,7 @@ type LoadState = 'loading' | 'shown' | 'failed';
 const NARROWEST_WITH_TEXT = 120;
 
 function Placeholder({ label, message }: { label: string; message: string }): ReactElement {
+  const styles = useStyles();
   const [width, setWidth] = useState(0);
   return (
     <View
@@ -61,6 +63,8 @@ function useImageSource(source: PhotoSource, setState: (state: LoadState) => voi
 }
 
 function LoadedPhoto({ source, label, fit = 'cover', isZoomable = false, onSize }: PhotoProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const [state, setState] = useState<LoadState>('loading');
   const imageSource = useImageSource(source, setState);
   const canRetry = state === 'failed' && 'url' in source;
@@ -101,6 +105,7 @@ function LoadedPhoto({ source, label, fit = 'cover', isZoomable = false, onSize 
 
 /** Fills the size that `style` gives it. */
 export function Photo(props: PhotoProps): ReactElement {
+  const styles = useStyles();
   const { source, label, style } = props;
   return (
     <View style={[styles.frame, style]}>
@@ -113,7 +118,7 @@ export function Photo(props: PhotoProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   frame: { overflow: 'hidden' },
   cover: { position: 'absolute', inset: 0 },
   placeholder: {
@@ -123,4 +128,4 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     backgroundColor: colors.pressed,
   },
-});
+}));

@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing } from '../theme/theme';
+import { View } from 'react-native';
+import { radius, spacing } from '../theme/theme';
+import { themedStyles } from '../theme/useTheme';
 import { IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
-import { overPhoto } from './gallery/overPhoto';
+import { OverPhoto } from './gallery/OverPhoto';
 import { useGestureParts } from './gallery/useGestureParts';
 import { type LabelledPhoto, Photo } from './Photo';
 import { PhotoViewer } from './PhotoViewer';
@@ -12,6 +13,7 @@ type PhotoGalleryProps = { photos: LabelledPhoto[]; height?: number };
 
 /** Photos to swipe or step through, each of which opens on the whole screen. */
 export function PhotoGallery({ photos, height = 300 }: PhotoGalleryProps): ReactElement | null {
+  const styles = useStyles();
   const parts = useGestureParts();
   const [position, setPosition] = useState(0);
   const [isEnlarged, setIsEnlarged] = useState(false);
@@ -31,9 +33,9 @@ export function PhotoGallery({ photos, height = 300 }: PhotoGalleryProps): React
         ) : (
           <Photo {...current} fit="contain" style={styles.photo} />
         )}
-        <View style={[overPhoto, styles.enlarge]}>
-          <IconButton icon="maximize-2" label="Enlarge photo" color="surface" onPress={enlarge} />
-        </View>
+        <OverPhoto style={styles.enlarge}>
+          <IconButton icon="maximize-2" label="Enlarge photo" color="onViewfinder" onPress={enlarge} />
+        </OverPhoto>
       </View>
       <View style={styles.bar}>
         {hasSeveral ? <IconButton icon="chevron-left" label="Previous photo" onPress={() => step(-1)} /> : null}
@@ -54,11 +56,11 @@ export function PhotoGallery({ photos, height = 300 }: PhotoGalleryProps): React
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   gallery: { overflow: 'hidden', borderRadius: radius.group, backgroundColor: colors.surface },
   stage: { backgroundColor: colors.viewfinder },
   photo: { flex: 1 },
   enlarge: { top: spacing.sm, right: spacing.sm },
   bar: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
   caption: { flex: 1, padding: spacing.xs },
-});
+}));

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { Modal, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, spacing } from '../theme/theme';
+import { sizes, spacing } from '../theme/theme';
+import { themedStyles } from '../theme/useTheme';
 import { IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { useGestureParts } from './gallery/useGestureParts';
@@ -11,6 +12,7 @@ type PhotoViewerProps = LabelledPhoto & { onClose: () => void };
 
 /** One photo on the whole screen. */
 export function PhotoViewer({ onClose, ...photo }: PhotoViewerProps): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const parts = useGestureParts();
   return (
@@ -21,8 +23,8 @@ export function PhotoViewer({ onClose, ...photo }: PhotoViewerProps): ReactEleme
         style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
         <View style={styles.bar}>
-          <IconButton icon="x" label="Close" color="surface" onPress={onClose} />
-          <Text variant="headline" color="surface" isCentered numberOfLines={1} style={styles.title}>
+          <IconButton icon="x" label="Close" color="onViewfinder" onPress={onClose} />
+          <Text variant="headline" color="onViewfinder" isCentered numberOfLines={1} style={styles.title}>
             {photo.label}
           </Text>
         </View>
@@ -32,8 +34,8 @@ export function PhotoViewer({ onClose, ...photo }: PhotoViewerProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   viewer: { flex: 1, backgroundColor: colors.viewfinder },
   bar: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
   title: { flex: 1, marginRight: sizes.touchTarget },
-});
+}));

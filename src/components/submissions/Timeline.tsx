@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing, type Tone, tones } from '../theme/theme';
+import { View } from 'react-native';
+import { radius, spacing, type Tone, tones } from '../theme/theme';
+import { themedStyles, useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 export type TimelineStep = { title: string; detail: string; icon: IconName; tone: Tone };
 
 export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <View role="list">
       {steps.map(({ title, detail, icon, tone }, index) => {
@@ -32,11 +35,11 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactEl
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   step: { flexDirection: 'row', gap: spacing.md },
   rail: { alignItems: 'center' },
   dot: { width: 24, height: 24, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   line: { flex: 1, width: 2, marginVertical: spacing.xs, backgroundColor: colors.pressed },
   text: { flex: 1, gap: 2 },
   spaced: { paddingBottom: spacing.lg },
-});
+}));

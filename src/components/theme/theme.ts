@@ -1,24 +1,5 @@
 import type { TextStyle, ViewStyle } from 'react-native';
-
-export const colors = {
-  ground: '#F2F2F7',
-  surface: '#FFFFFF',
-  separator: '#D1D1D6',
-  pressed: '#E5E5EA',
-  ink: '#111114',
-  secondaryInk: '#5F5F66',
-  tint: '#0060D6',
-  tintWash: '#E3EEFC',
-  green: '#16733A',
-  greenWash: '#E2F4E7',
-  amber: '#8A5200',
-  amberWash: '#FFF1D6',
-  red: '#C4221A',
-  redWash: '#FDE9E7',
-  viewfinder: '#000000',
-} as const;
-
-export type ColorName = keyof typeof colors;
+import type { ColorName } from './useTheme';
 
 /** A colour for text and icons, and the wash on which it keeps its contrast. */
 export const tones = {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing, type Tone, tones } from '../theme/theme';
+import { radius, spacing, type Tone, tones } from '../theme/theme';
+import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -24,6 +25,7 @@ const ICONS: Record<Tone, IconName> = {
 };
 
 export function Banner({ message, title, tone = 'tint', icon = ICONS[tone], children }: BannerProps): ReactElement {
+  const { colors } = useTheme();
   const { ink, wash } = tones[tone];
   const isError = tone === 'red';
   useAnnouncement(isError ? message : null);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { type ColorName, colors, PRESSED_OPACITY, radius, sizes, spacing, tones } from '../theme/theme';
+import { PRESSED_OPACITY, radius, sizes, spacing, tones } from '../theme/theme';
+import { type ColorName, useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -21,10 +22,14 @@ type ButtonProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-function paint(variant: ButtonVariant, isDestructive: boolean, disabled: boolean): { ink: ColorName; fill?: string } {
+function paint(
+  variant: ButtonVariant,
+  isDestructive: boolean,
+  disabled: boolean,
+): { ink: ColorName; fill?: ColorName } {
   const { ink, wash } = disabled ? tones.grey : tones[isDestructive ? 'red' : 'tint'];
   if (variant === 'plain') return { ink };
-  return variant === 'filled' && !disabled ? { ink: 'surface', fill: colors[ink] } : { ink, fill: colors[wash] };
+  return variant === 'filled' && !disabled ? { ink: 'surface', fill: ink } : { ink, fill: wash };
 }
 
 export function Button({
@@ -38,6 +43,7 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
+  const { colors } = useTheme();
   const { ink, fill } = paint(variant, isDestructive, disabled);
   return (
     <Pressable
@@ -49,7 +55,7 @@ export function Button({
       style={({ pressed }) => [
         styles.button,
         variant === 'plain' && styles.plain,
-        { backgroundColor: fill },
+        { backgroundColor: fill && colors[fill] },
         pressed && styles.pressed,
         style,
       ]}

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from '../forms/FormScrollView';
-import { colors, radius, sizes, spacing } from '../theme/theme';
+import { radius, sizes, spacing } from '../theme/theme';
+import { themedStyles } from '../theme/useTheme';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { KeyboardSafeView } from './KeyboardSafeView';
@@ -45,6 +46,7 @@ export function Dialog({
   cancelLabel = 'Cancel',
   onCancel,
 }: DialogProps): ReactElement {
+  const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const guard = useDoubleTapGuard(isVisible);
@@ -103,7 +105,7 @@ export function Dialog({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   modal: { margin: 0 },
   backdrop: { flex: 1, backgroundColor: colors.viewfinder },
   place: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', padding: spacing.sm, pointerEvents: 'box-none' },
@@ -119,4 +121,4 @@ const styles = StyleSheet.create({
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.md },
   question: { gap: spacing.sm, outlineStyle: 'solid', outlineWidth: 0 },
   actions: { gap: spacing.sm, padding: spacing.lg, paddingVertical: spacing.sm },
-});
+}));

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing } from '../theme/theme';
+import { View } from 'react-native';
+import { radius, spacing } from '../theme/theme';
+import { themedStyles } from '../theme/useTheme';
 import { Text } from './Text';
 
 type SectionProps = {
@@ -13,6 +14,7 @@ type SectionProps = {
 };
 
 export function Section({ title, action, footnote, children }: SectionProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.section}>
       {title ? (
@@ -40,6 +42,7 @@ type GroupProps = SectionProps & {
 
 /** A white card of rows. */
 export function Group({ isPadded = false, children, ...section }: GroupProps): ReactElement {
+  const styles = useStyles();
   return (
     <Section {...section}>
       <View style={styles.card}>
@@ -49,7 +52,7 @@ export function Group({ isPadded = false, children, ...section }: GroupProps): R
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   section: { gap: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
@@ -60,4 +63,4 @@ const styles = StyleSheet.create({
   // Every row draws a separator above itself; the first one's is pushed out of the card.
   rows: { marginTop: -1 },
   padded: { padding: spacing.lg, gap: spacing.md },
-});
+}));

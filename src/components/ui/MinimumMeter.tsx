@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { formatCents } from '../../utils/domain/money';
-import { colors, radius, spacing } from '../theme/theme';
+import { radius, spacing } from '../theme/theme';
+import { themedStyles } from '../theme/useTheme';
 import { Text } from './Text';
 
 /** How far a balance is from the minimum withdrawal. */
 export function MinimumMeter({ cents, minimumCents }: { cents: number; minimumCents: number }): ReactElement {
+  const styles = useStyles();
   const missingCents = Math.max(0, minimumCents - cents);
   return (
     <View style={styles.meter}>
@@ -25,9 +27,9 @@ export function MinimumMeter({ cents, minimumCents }: { cents: number; minimumCe
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   meter: { gap: spacing.sm },
   track: { flexDirection: 'row', height: 6, backgroundColor: colors.pressed, borderRadius: radius.round },
   fill: { backgroundColor: colors.tint, borderRadius: radius.round },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
-});
+}));

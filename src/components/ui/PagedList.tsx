@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
-import { colors, column, radius, spacing } from '../theme/theme';
+import { ActivityIndicator, FlatList, View } from 'react-native';
+import { column, radius, spacing } from '../theme/theme';
+import { themedStyles, useTheme } from '../theme/useTheme';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { ErrorState, LoadingState } from './States';
@@ -36,6 +37,8 @@ export function PagedList<Item>({
   header,
   empty,
 }: PagedListProps<Item>): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const pull = usePullToRefresh(refresh);
   // A list reports its end once, and the next page may have to wait for a refresh to finish.
   const [countAtEnd, setCountAtEnd] = useState<number | null>(null);
@@ -76,11 +79,11 @@ export function PagedList<Item>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   content: { ...column, flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
   cell: { backgroundColor: colors.surface },
   first: { borderTopLeftRadius: radius.group, borderTopRightRadius: radius.group, overflow: 'hidden' },
   last: { borderBottomLeftRadius: radius.group, borderBottomRightRadius: radius.group, overflow: 'hidden' },
   withoutSeparator: { marginTop: -1 },
   footer: { gap: spacing.sm, paddingVertical: spacing.lg },
-});
+}));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing } from '../theme/theme';
+import { View } from 'react-native';
+import { radius, spacing } from '../theme/theme';
+import { themedStyles } from '../theme/useTheme';
 import { Text } from './Text';
 
 type ProgressBarProps = {
@@ -12,6 +13,7 @@ type ProgressBarProps = {
 };
 
 export function ProgressBar({ label, detail, segments }: ProgressBarProps): ReactElement {
+  const styles = useStyles();
   const percent = Math.round((100 * segments.reduce((sum, fraction) => sum + fraction, 0)) / segments.length);
   return (
     <View
@@ -43,10 +45,10 @@ export function ProgressBar({ label, detail, segments }: ProgressBarProps): Reac
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   progress: { gap: spacing.sm, marginBottom: spacing.xs },
   caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
   bar: { flexDirection: 'row', gap: spacing.xs },
   track: { flex: 1, height: 4, borderRadius: radius.round, backgroundColor: colors.separator, overflow: 'hidden' },
   fill: { height: '100%', backgroundColor: colors.tint },
-});
+}));

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
-import { type ColorName, colors, insetFocusRing, sizes, spacing, type Tone } from '../theme/theme';
+import { insetFocusRing, sizes, spacing, type Tone } from '../theme/theme';
+import { type ColorName, themedStyles } from '../theme/useTheme';
 import { Icon, type IconName, IconTile } from './Icon';
 import { pressOnSpace } from './pressOnSpace';
 import { Text } from './Text';
@@ -35,6 +36,7 @@ export function Row({
   trailing = onPress && <Icon name="chevron-right" color="secondaryInk" />,
   ...pressable
 }: RowProps): ReactElement {
+  const styles = useStyles();
   const content = (
     <>
       {leading}
@@ -72,6 +74,7 @@ type FactRowProps = { label: string; value: string };
 
 /** A label and its value. A value too long for the line moves under the label. */
 export function FactRow({ label, value }: FactRowProps): ReactElement {
+  const styles = useStyles();
   return (
     <View accessible style={styles.row}>
       <View style={[styles.body, styles.fact]}>
@@ -86,7 +89,7 @@ export function FactRow({ label, value }: FactRowProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.lg },
   pressed: { backgroundColor: colors.pressed },
   body: {
@@ -104,4 +107,4 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
   fact: { minHeight: sizes.touchTarget, flexWrap: 'wrap', alignContent: 'center', justifyContent: 'space-between' },
   wrapping: { maxWidth: '100%' },
-});
+}));

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { FormScrollView } from '../forms/FormScrollView';
-import { colors, column, spacing } from '../theme/theme';
+import { column, spacing } from '../theme/theme';
+import { themedStyles } from '../theme/useTheme';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -17,6 +18,7 @@ type FrameProps = {
 
 /** Safe areas, the keyboard and the footer, around content that does its own scrolling. */
 export function ScreenFrame({ children, footer, hasHeader = true }: FrameProps): ReactElement {
+  const styles = useStyles();
   const guard = useDoubleTapGuard();
   return (
     <KeyboardSafeView>
@@ -36,6 +38,7 @@ type ScreenProps = FrameProps & { onRefresh?: () => Promise<unknown> };
 
 /** A scrolling column whose children are its sections. */
 export function Screen({ children, onRefresh, ...frame }: ScreenProps): ReactElement {
+  const styles = useStyles();
   const refresh = usePullToRefresh(onRefresh);
   return (
     <ScreenFrame {...frame}>
@@ -49,9 +52,9 @@ export function Screen({ children, onRefresh, ...frame }: ScreenProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   frame: { flex: 1, backgroundColor: colors.ground },
   content: { ...column, flexGrow: 1, gap: spacing.xl, padding: spacing.lg, paddingBottom: spacing.xl },
   footer: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.separator },
   actions: { ...column, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-});
+}));

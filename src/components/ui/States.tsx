@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, spacing, type Tone } from '../theme/theme';
+import { spacing, type Tone } from '../theme/theme';
+import { useTheme } from '../theme/useTheme';
 import { Button } from './Button';
 import { type IconName, IconTile } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 export function LoadingState(): ReactElement {
+  const { colors } = useTheme();
   return (
     <View style={styles.state}>
       <ActivityIndicator aria-label="Loading" size="large" color={colors.secondaryInk} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing, type Tone, tones } from '../theme/theme';
+import { radius, spacing, type Tone, tones } from '../theme/theme';
+import { useTheme } from '../theme/useTheme';
 import { Text } from './Text';
 
 export const STATUSES = {
@@ -22,6 +23,7 @@ export const STATUSES = {
 export type Status = keyof typeof STATUSES;
 
 export function StatusBadge({ status }: { status: Status }): ReactElement {
+  const { colors } = useTheme();
   const { label, tone } = STATUSES[status];
   const { ink, wash } = tones[tone];
   return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
-import { type ColorName, colors, type TextVariant, typography } from '../theme/theme';
+import { type TextVariant, typography } from '../theme/theme';
+import { type ColorName, useTheme } from '../theme/useTheme';
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -23,6 +24,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  const { colors } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_SCALE[variant]}

@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radius, sizes, spacing } from '../theme/theme';
+import { radius, sizes, spacing } from '../theme/theme';
+import { themedStyles } from '../theme/useTheme';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -15,6 +16,7 @@ const SHOWN_MS = 4_000;
 
 /** Stays mounted while empty: a browser announces only changes to a region that it already knows. */
 export function Toast({ toast, onDone }: ToastProps): ReactElement {
+  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   useAnnouncement(toast?.message);
   useEffect(() => {
@@ -36,7 +38,7 @@ export function Toast({ toast, onDone }: ToastProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   region: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center', pointerEvents: 'none' },
   toast: {
     maxWidth: sizes.column,
@@ -45,4 +47,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.ink,
     borderRadius: radius.sheet,
   },
-});
+}));

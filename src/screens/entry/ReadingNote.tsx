@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../components/theme/theme';
+import { spacing } from '../../components/theme/theme';
+import { useTheme } from '../../components/theme/useTheme';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
@@ -12,6 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
 /** Shows a spinner where it has no icon. Every note is one line, so the fields under it never move. */
 function Note({ icon, message }: { icon?: IconName; message: string }): ReactElement {
+  const { colors } = useTheme();
   useAnnouncement(message);
   return (
     <View aria-live="polite" style={styles.note}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Linking, Platform, StyleSheet, View } from 'react-native';
-import { colors, radius, spacing } from '../../theme/theme';
+import { Linking, Platform, View } from 'react-native';
+import { radius, spacing } from '../../theme/theme';
+import { themedStyles } from '../../theme/useTheme';
 import { Button } from '../../ui/Button';
 import { IconTile } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -22,6 +23,7 @@ const WORDING: Record<CameraProblem, { title: string; advice: string }> = {
 
 /** Why there is no viewfinder, and what to do instead. */
 export function CameraNotice({ problem, isScanning, onRetry }: CameraNoticeProps): ReactElement {
+  const styles = useStyles();
   const { title, advice } = WORDING[problem];
   return (
     <View aria-live="polite" style={styles.notice}>
@@ -41,7 +43,7 @@ export function CameraNotice({ problem, isScanning, onRetry }: CameraNoticeProps
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   notice: {
     alignItems: 'center',
     gap: spacing.sm,
@@ -50,4 +52,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.group,
     backgroundColor: colors.surface,
   },
-});
+}));

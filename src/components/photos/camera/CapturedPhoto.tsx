@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { canPreviewPhoto, type PhotoId } from '../../../utils/photos/photoFiles';
-import { colors, PRESSED_OPACITY, radius, spacing } from '../../theme/theme';
+import { PRESSED_OPACITY, radius, spacing } from '../../theme/theme';
+import { themedStyles } from '../../theme/useTheme';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -13,6 +14,7 @@ type CapturedPhotoProps = { photoId: PhotoId; label: string; onRetake: () => voi
 const THUMBNAIL_SIDE = 64;
 
 export function CapturedPhoto({ photoId, label, onRetake }: CapturedPhotoProps): ReactElement {
+  const styles = useStyles();
   const [isEnlarged, setIsEnlarged] = useState(false);
   return (
     <View style={styles.row}>
@@ -39,7 +41,7 @@ export function CapturedPhoto({ photoId, label, onRetake }: CapturedPhotoProps):
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -53,4 +55,4 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   pressed: { opacity: PRESSED_OPACITY },
-});
+}));

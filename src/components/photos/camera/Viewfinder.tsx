@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect, useRef, useState, useSyncExternalStore } from 'react';
-import { ActivityIndicator, AppState, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, AppState, useWindowDimensions, View } from 'react-native';
 import { createScanJudge, type ScanListener } from '../../../utils/photos/scanAgreement';
-import { colors, radius, spacing } from '../../theme/theme';
+import { radius, spacing } from '../../theme/theme';
+import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
@@ -43,6 +44,8 @@ function usePassingNotice(): [string | undefined, (message: string) => void] {
 }
 
 export function Viewfinder({ isTall, isScanning, isUrgent, isBusy, onCapture }: ViewfinderProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const window = useWindowDimensions();
   const { hasCamera, isWaiting, takeTurn } = useCameraTurn(isUrgent);
   const isInFront = useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
@@ -86,7 +89,9 @@ export function Viewfinder({ isTall, isScanning, isUrgent, isBusy, onCapture }: 
             scanListener={isScanning ? scanListener : undefined}
           />
         ) : null}
-        {status === 'starting' ? <ActivityIndicator aria-label="Starting the camera" color={colors.surface} /> : null}
+        {status === 'starting' ? (
+          <ActivityIndicator aria-label="Starting the camera" color={colors.onViewfinder} />
+        ) : null}
         {status === 'ready' && isScanning ? <ScanTarget /> : null}
         {notice ? (
           <Text role="alert" variant="subhead" color="surface" isCentered style={styles.notice}>
@@ -102,7 +107,7 @@ export function Viewfinder({ isTall, isScanning, isUrgent, isBusy, onCapture }: 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   frame: {
     justifyContent: 'center',
     overflow: 'hidden',
@@ -119,4 +124,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     backgroundColor: colors.red,
   },
-});
+}));

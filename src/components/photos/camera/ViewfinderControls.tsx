@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
-import { colors, PRESSED_OPACITY, radius, spacing } from '../../theme/theme';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+import { PRESSED_OPACITY, radius, spacing } from '../../theme/theme';
+import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Icon } from '../../ui/Icon';
 
 const SHUTTER_SIDE = 68;
@@ -10,6 +11,8 @@ const STROKE = 4;
 type ShutterProps = { isReady: boolean; isBusy: boolean; onPress: () => void };
 
 export function Shutter({ isReady, isBusy, onPress }: ShutterProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <Pressable
       role="button"
@@ -20,9 +23,9 @@ export function Shutter({ isReady, isBusy, onPress }: ShutterProps): ReactElemen
       style={({ pressed }) => [styles.shutter, (pressed || !isReady) && styles.dimmed]}
     >
       {isBusy ? (
-        <ActivityIndicator aria-hidden color={colors.surface} />
+        <ActivityIndicator aria-hidden color={colors.onViewfinder} />
       ) : (
-        <Icon name="camera" size={26} color="surface" />
+        <Icon name="camera" size={26} color="onViewfinder" />
       )}
     </Pressable>
   );
@@ -30,6 +33,7 @@ export function Shutter({ isReady, isBusy, onPress }: ShutterProps): ReactElemen
 
 /** Four corners that show where to hold a barcode. */
 export function ScanTarget(): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.target}>
       <View style={[styles.corner, { top: 0, left: 0 }]} />
@@ -40,7 +44,7 @@ export function ScanTarget(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   shutter: {
     position: 'absolute',
     bottom: spacing.md,
@@ -51,7 +55,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderWidth: STROKE,
     borderRadius: radius.round,
-    borderColor: colors.surface,
+    borderColor: colors.onViewfinder,
     backgroundColor: colors.tint,
   },
   dimmed: { opacity: PRESSED_OPACITY },
@@ -63,6 +67,6 @@ const styles = StyleSheet.create({
     borderTopWidth: STROKE,
     borderLeftWidth: STROKE,
     borderTopLeftRadius: radius.group,
-    borderColor: colors.surface,
+    borderColor: colors.onViewfinder,
   },
-});
+}));

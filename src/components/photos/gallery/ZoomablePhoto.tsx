@@ -6,7 +6,7 @@ import type { Size } from '../../../utils/photos/photoShrinking';
 import { spacing } from '../../theme/theme';
 import { IconButton } from '../../ui/Button';
 import { type LabelledPhoto, Photo } from '../Photo';
-import { overPhoto } from './overPhoto';
+import { OverPhoto } from './OverPhoto';
 import { useWheelAndArrows } from './useWheelAndArrows';
 
 // Enough to read a long receipt, which starts as a narrow strip.
@@ -44,10 +44,10 @@ export function ZoomablePhoto(photo: LabelledPhoto): ReactElement {
           </ResumableZoom>
         ) : null}
       </View>
-      <View style={[overPhoto, styles.buttons]}>
-        <IconButton icon="zoom-out" label="Zoom out" color="surface" onPress={() => zoomBy(1 / ZOOM_STEP)} />
-        <IconButton icon="zoom-in" label="Zoom in" color="surface" onPress={() => zoomBy(ZOOM_STEP)} />
-      </View>
+      <OverPhoto style={styles.buttons}>
+        <IconButton icon="zoom-out" label="Zoom out" color="onViewfinder" onPress={() => zoomBy(1 / ZOOM_STEP)} />
+        <IconButton icon="zoom-in" label="Zoom in" color="onViewfinder" onPress={() => zoomBy(ZOOM_STEP)} />
+      </OverPhoto>
     </GestureHandlerRootView>
   );
 }

@@ -1,35 +1,36 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
+import { readText, removeText, textKeys, writeText } from './textStorage';
 
-/** Null for a record that is absent or cannot be read. An unreadable record is left as it is. */
-export async function readRecord<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | null> {
+function parseRecord<Value>(text: string | null, schema: z.ZodType<Value>): Value | null {
   try {
-    return schema.parse(JSON.parse((await AsyncStorage.getItem(key)) ?? 'null'));
+    return schema.parse(JSON.parse(text ?? 'null'));
   } catch {
     return null;
   }
 }
 
-async function keysFrom(keyPrefix: string): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+/** Null for a record that is absent or cannot be read. An unreadable record is left as it is. */
+export async function readRecord<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | null> {
+  return parseRecord(await readText(key).catch(() => null), schema);
 }
 
 /** The records as they are stored, whatever their format. Rejects unless every one was read. */
 export async function readRecordTexts(keyPrefix: string): Promise<string[]> {
-  const texts = await Promise.all((await keysFrom(keyPrefix)).map((key) => AsyncStorage.getItem(key)));
-  return texts.filter((text) => text !== null);
+  const keys = (await textKeys()).filter((key) => key.startsWith(keyPrefix));
+  return (await Promise.all(keys.map(readText))).filter((text) => text !== null);
 }
 
-/** Reads each record alone, so that a damaged one hides no other. */
+/** A damaged record hides no other. Rejects when the storage itself fails, which must not pass for no records. */
 export async function readRecords<Value>(keyPrefix: string, schema: z.ZodType<Value>): Promise<Value[]> {
-  const records = await Promise.all((await keysFrom(keyPrefix)).map((key) => readRecord(key, schema)));
-  return records.filter((record) => record !== null);
+  const texts = await readRecordTexts(keyPrefix);
+  return texts.map((text) => parseRecord(text, schema)).filter((record) => record !== null);
 }
 
+/** Resolves once the record would outlive the app being killed. */
 export function writeRecord(key: string, value: unknown): Promise<void> {
-  return AsyncStorage.setItem(key, JSON.stringify(value));
+  return writeText(key, JSON.stringify(value));
 }
 
 export function removeRecord(key: string): Promise<void> {
-  return AsyncStorage.removeItem(key);
+  return removeText(key);
 }

@@ -1,0 +1,40 @@
+import type { Region } from '../findings';
+import { type Detection, detectLines } from './detect';
+import { cornersOf, cornersOfRegion, frameAround, median } from './geometry';
+import type { Models } from './models';
+import type { Photo } from './photo';
+
+const WHOLE: Region = { x: 0, y: 0, width: 1, height: 1 };
+const FIRST_PIXELS = 400_000;
+const MOST_ENLARGEMENT = 2;
+/** Heights of a line in the detector's pixels. Under the least, it drops words and runs lines together. */
+const LEAST_LINE_HEIGHT = 13;
+const GOOD_LINE_HEIGHT = 19;
+const MOST_TILT = Math.PI / 12;
+
+export type PageLook = {
+  /** Only this part of the photo is read. */
+  region?: Region;
+  /** How many pixels the detector sees, up to 3 million. Left out, it follows the size of the print. */
+  pixels?: number;
+  /** The direction of the text, as `Page.angle` gives it. Left out, it is found. */
+  angle?: number;
+  /** For faded print. */
+  contrast?: boolean;
+};
+
+/** Looks over the photo, and then closer and straighter where its print turns out small or turned. */
+export async function findLines(models: Models, photo: Photo, look: PageLook): Promise<Detection> {
+  const { region = WHOLE, pixels, angle, contrast = false } = look;
+  const part = frameAround(cornersOfRegion(region, photo), angle ?? 0, 0.5);
+  const fitted = Math.sqrt((pixels ?? FIRST_PIXELS) / (part.width * part.height));
+  const first = await detectLines(models, photo, part, pixels ? fitted : Math.min(fitted, MOST_ENLARGEMENT), contrast);
+  if (first.lines.length === 0) return first;
+
+  const lineHeight = median(first.lines.map(({ height }) => height));
+  const isSmall = !pixels && lineHeight * first.scale < LEAST_LINE_HEIGHT;
+  const isTurned = angle === undefined && Math.abs(first.angle) > MOST_TILT;
+  if (!isSmall && !isTurned) return first;
+  const text = frameAround(first.lines.flatMap(cornersOf), angle ?? first.angle, 3 * lineHeight);
+  return detectLines(models, photo, text, isSmall ? GOOD_LINE_HEIGHT / lineHeight : first.scale, contrast);
+}

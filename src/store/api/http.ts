@@ -1,21 +1,16 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { API_URL } from '../../utils/device/settings';
-import { errorSchema } from '../../utils/domain/schemas/errors';
 import { tokenRefused } from '../session/sessionEvents';
-import { type Result, UNREACHABLE } from './failure';
+import { failureOfReply, type Result, UNREACHABLE } from './failure';
 
 // Longer than the 15 seconds that the server allows the receipt reader.
 const TIMEOUT_MS = 30_000;
 
 function resultOf<Data>({ status, data, headers }: AxiosResponse): Result<Data> {
   // A Wi-Fi sign-in page also answers 200, and must not pass for the server's reply.
-  if (status === 204 || (status === 200 && typeof data === 'object')) return { data: data || null };
-  const body = errorSchema.safeParse(data);
-  if (!body.success) return { error: UNREACHABLE };
-  const { code, message, fields = [] } = body.data;
-  const isTemporary = status === 429 || status >= 500;
-  return { error: { code, message, fields, isTemporary, retryAfterMs: Number(headers['retry-after']) * 1000 || 0 } };
+  if (status === 204 || (status < 300 && typeof data === 'object')) return { data: data || null };
+  return { error: failureOfReply(status, data, Number(headers['retry-after']) * 1000 || 0) };
 }
 
 /** Never rejects. */
@@ -41,7 +36,7 @@ export function sessionClient(store: { dispatch: Dispatch; getState: () => unkno
     if (!isCurrent()) return { error: UNREACHABLE };
     const result = await callServer<Data>(config, token);
     if (!isCurrent()) return { error: UNREACHABLE };
-    if (result.error?.code === 'unauthorized') store.dispatch(tokenRefused());
+    if (result.error?.status === 401) store.dispatch(tokenRefused());
     return result;
   }
 

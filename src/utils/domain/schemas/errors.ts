@@ -14,6 +14,8 @@ export const ERROR_STATUS = {
   duplicate_shelfie: 409,
   daily_limit: 409,
   already_handled: 409,
+  possible_duplicate: 409,
+  terms_changed: 409,
   too_large: 413,
   invalid: 422,
   not_eligible: 422,
@@ -29,7 +31,7 @@ export const ERROR_STATUS = {
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
 /** `path` is dotted, as in `items.0.priceCents`. */
-const fieldErrorSchema = z.object({ path: z.string(), message: z.string() });
+export const fieldErrorSchema = z.object({ path: z.string(), message: z.string() });
 
 export const errorSchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),

@@ -7,7 +7,7 @@ const READING = {
   storeName: 'Corner Market',
   purchaseDate: '2027-01-04',
   totalCents: 1407,
-  lines: [{ name: 'MILK', priceCents: 400 }],
+  lines: [{ name: 'MILK', priceCents: 400, quantity: 1, upc: null }],
 };
 const NOTHING = { storeName: null, purchaseDate: null, totalCents: null, lines: [] };
 
@@ -15,9 +15,12 @@ async function useReceipt(options) {
   const server = await useServer(options);
   const shopper = await server.signIn();
   const photoKey = await shopper.upload();
-  const read = (answer) => {
+  const read = async (answer) => {
     server.bedrock.answerWith(answer);
-    return shopper.ok('POST', '/receipts/read', { photoKey });
+    const { alreadyClaimed, ownClaimId, unavailable, ...fields } = await shopper.ok('POST', '/receipts/read', {
+      photoKey,
+    });
+    return fields;
   };
   const ocrRaw = async () =>
     JSON.parse((await server.context.db.selectFrom('photos').select('ocrRaw').executeTakeFirst()).ocrRaw);

@@ -1,28 +1,28 @@
 import { LIMITS } from '../../src/utils/domain/limits';
 import type { User } from '../../src/utils/domain/schemas/account';
-import type { ReceiptReading } from '../../src/utils/domain/schemas/photos';
+import type { ReceiptFields } from '../../src/utils/domain/schemas/photos';
 import type { Context } from '../context';
 import type { Db } from '../database/tables';
 import { fieldError } from '../http/apiError';
 import { PHOTO_MISSING_MESSAGE } from '../photos/photoRecords';
 import { spendDailyAllowance } from '../usage/allowances';
 
-const NOTHING_READ: ReceiptReading = { storeName: null, purchaseDate: null, totalCents: null, lines: [] };
+const NOTHING_READ: ReceiptFields = { storeName: null, purchaseDate: null, totalCents: null, lines: [] };
 
 async function findPhoto(
   db: Db,
   key: string,
-): Promise<{ userId: string | null; reading: ReceiptReading | null } | undefined> {
+): Promise<{ userId: string | null; reading: ReceiptFields | null } | undefined> {
   const photo = await db.selectFrom('photos').select(['userId', 'reading']).where('key', '=', key).executeTakeFirst();
   return photo && { userId: photo.userId, reading: photo.reading ? JSON.parse(photo.reading) : null };
 }
 
-export async function storedReading(db: Db, photoKey: string): Promise<ReceiptReading | null> {
+export async function storedReading(db: Db, photoKey: string): Promise<ReceiptFields | null> {
   return (await findPhoto(db, photoKey))?.reading ?? null;
 }
 
 /** A photo's first reading is kept, so that asking again cannot change what the reviewer is shown. */
-export async function readReceiptPhoto(context: Context, user: User, photoKey: string): Promise<ReceiptReading> {
+export async function readReceiptPhoto(context: Context, user: User, photoKey: string): Promise<ReceiptFields> {
   const { db, log, photoStore, readReceipt } = context;
   const photo = await findPhoto(db, photoKey);
   if (photo?.userId !== user.id) throw fieldError('photo_missing', 'photoKey', PHOTO_MISSING_MESSAGE);

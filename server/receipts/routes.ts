@@ -7,6 +7,11 @@ export function receiptRoutes(api: Api, context: Context): void {
   api.post(
     '/receipts/read',
     { schema: { summary: 'Read an uploaded receipt', body: photoKeySchema, response: { 200: receiptReadingSchema } } },
-    ({ caller, body }) => readReceiptPhoto(context, caller.user, body.photoKey),
+    async ({ caller, body }) => ({
+      ...(await readReceiptPhoto(context, caller.user, body.photoKey)),
+      alreadyClaimed: false,
+      ownClaimId: null,
+      unavailable: !context.readReceipt,
+    }),
   );
 }

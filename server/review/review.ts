@@ -38,6 +38,8 @@ export async function showReview({ db }: Context, reviewer: Caller, id: string):
     reading,
     maxRewardCents: mostAllowed(record.submission, reviewer),
     warnings: await warningsFor(db, record, reading),
+    checks: [],
+    stillReading: false,
   };
 }
 

@@ -1,17 +1,19 @@
 import { sql } from 'kysely';
 import { formatDate } from '../../src/utils/domain/calendarDate';
 import { formatCents } from '../../src/utils/domain/money';
-import type { ReceiptReading } from '../../src/utils/domain/schemas/photos';
+import type { ReceiptFields } from '../../src/utils/domain/schemas/photos';
 import type { Warning } from '../../src/utils/domain/schemas/review';
 import type { Db } from '../database/tables';
 import type { SubmissionRecord } from '../submissions/records';
+
+type Note = Omit<Warning, 'photoKey' | 'blocksApproval'>;
 
 const MOST_OF_EACH_KIND = 5;
 
 // Spelled as in the partial index on receipt hashes, which is used only when the two match.
 const isStanding = sql<boolean>`status in ('pending', 'approved')`;
 
-async function similarReceipts(db: Db, { submission, items }: SubmissionRecord): Promise<Warning[]> {
+async function similarReceipts(db: Db, { submission, items }: SubmissionRecord): Promise<Note[]> {
   if (submission.kind !== 'claim') return [];
   const others = await db
     .selectFrom('submissions')
@@ -48,7 +50,7 @@ async function similarReceipts(db: Db, { submission, items }: SubmissionRecord):
   }));
 }
 
-async function reusedPhotos(db: Db, { submission, items }: SubmissionRecord): Promise<Warning[]> {
+async function reusedPhotos(db: Db, { submission, items }: SubmissionRecord): Promise<Note[]> {
   const keys = items.flatMap((item) => [item.photoKey, item.datePhotoKey]).filter((key) => key !== null);
   const copies = db
     .selectFrom('photos')
@@ -79,7 +81,7 @@ async function reusedPhotos(db: Db, { submission, items }: SubmissionRecord): Pr
   }));
 }
 
-function differencesFromReading({ submission }: SubmissionRecord, reading: ReceiptReading | null): Warning[] {
+function differencesFromReading({ submission }: SubmissionRecord, reading: ReceiptFields | null): Note[] {
   const differences = [
     reading?.purchaseDate &&
       reading.purchaseDate !== submission.purchaseDate &&
@@ -97,7 +99,7 @@ function differencesFromReading({ submission }: SubmissionRecord, reading: Recei
   ];
 }
 
-function excessOverTotal({ submission: { totalCents }, items }: SubmissionRecord): Warning[] {
+function excessOverTotal({ submission: { totalCents }, items }: SubmissionRecord): Note[] {
   const sumCents = items.reduce((sum, item) => sum + item.priceCents, 0);
   if (totalCents === null || sumCents <= totalCents) return [];
   const message = `The prices add up to ${formatCents(sumCents)}, more than the total of ${formatCents(totalCents)}.`;
@@ -105,15 +107,12 @@ function excessOverTotal({ submission: { totalCents }, items }: SubmissionRecord
 }
 
 /** Worked out at review, not at submission, so that the earlier of two look-alikes is flagged too. */
-export async function warningsFor(
-  db: Db,
-  record: SubmissionRecord,
-  reading: ReceiptReading | null,
-): Promise<Warning[]> {
+export async function warningsFor(db: Db, record: SubmissionRecord, reading: ReceiptFields | null): Promise<Warning[]> {
+  const photoKey = record.submission.receiptPhotoKey ?? record.items[0]?.photoKey ?? '';
   return [
     ...(await similarReceipts(db, record)),
     ...(await reusedPhotos(db, record)),
     ...differencesFromReading(record, reading),
     ...excessOverTotal(record),
-  ];
+  ].map((note) => ({ ...note, photoKey, blocksApproval: false }));
 }

@@ -5,12 +5,12 @@ import type {
 } from '@aws-sdk/client-bedrock-runtime';
 import { z } from 'zod';
 import { dateField, priceCentsField, productNameField, storeNameField } from '../../src/utils/domain/schemas/fields';
-import type { ReceiptReading } from '../../src/utils/domain/schemas/photos';
+import type { ReceiptFields } from '../../src/utils/domain/schemas/photos';
 import { OperatorError } from '../operatorError';
 import { SECOND_MS } from '../time';
 
 /** `reading` is null when the model refused or gave nothing usable. Rejects on an error or at the deadline. */
-export type ReceiptReader = (jpeg: Buffer) => Promise<{ raw: object; reading: ReceiptReading | null }>;
+export type ReceiptReader = (jpeg: Buffer) => Promise<{ raw: object; reading: ReceiptFields | null }>;
 
 const DEADLINE_MS = 15 * SECOND_MS;
 const MOST_LINES = 200;
@@ -37,6 +37,7 @@ const TOOL_INPUT = {
             type: 'integer',
             description: 'What one unit cost after its own discounts, before tax, in cents',
           },
+          quantity: { type: 'integer', description: 'How many units were bought. 1 for anything sold by weight' },
         },
         required: ['name', 'priceCents'],
       },
@@ -46,7 +47,9 @@ const TOOL_INPUT = {
 };
 
 // A field that makes no sense is dropped alone: the rest still saves the shopper some typing.
-const lineSchema = z.object({ name: productNameField, priceCents: priceCentsField });
+const lineSchema = z
+  .object({ name: productNameField, priceCents: priceCentsField, quantity: z.int().min(1).catch(1) })
+  .transform((line) => ({ ...line, upc: null }));
 const readingSchema = z.object({
   storeName: storeNameField.nullable().catch(null),
   purchaseDate: dateField.nullable().catch(null),
@@ -79,10 +82,7 @@ function requestFor(modelId: string, jpeg: Buffer): ConverseCommandInput {
   };
 }
 
-function readingIn({
-  output,
-  stopReason = 'malformed_model_output',
-}: Partial<ConverseResponse>): ReceiptReading | null {
+function readingIn({ output, stopReason = 'malformed_model_output' }: Partial<ConverseResponse>): ReceiptFields | null {
   if (!COMPLETE_STOPS.includes(stopReason)) return null;
   const call = output?.message?.content?.find((block) => block.toolUse?.name === TOOL_NAME);
   const reading = readingSchema.safeParse(call?.toolUse?.input).data;

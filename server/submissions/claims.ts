@@ -1,14 +1,11 @@
 import { daysBetween } from '../../src/utils/domain/calendarDate';
 import { itemRewardCents } from '../../src/utils/domain/rewards';
 import type { CheckedClaim, Submission } from '../../src/utils/domain/schemas/submissions';
+import { submissionPhotos } from '../../src/utils/domain/submissionPhotos';
 import { claimProblems } from '../../src/utils/domain/submissionRules';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
-import { notFound } from '../http/apiError';
 import { retainPhotos } from '../photos/photoRecords';
-import { withUserLocked } from '../users/users';
-import { findRecord } from './records';
-import { settleSubmission } from './settle';
 import { submit } from './submit';
 
 export function submitClaim(context: Context, caller: Caller, claim: CheckedClaim): Promise<Submission> {
@@ -22,13 +19,11 @@ export function submitClaim(context: Context, caller: Caller, claim: CheckedClai
     dailyLimit: { most: program.maxClaimsPerDay, noun: 'claim' },
     problems: (today) => claimProblems(claim, program, today),
     async assemble(trx) {
-      const hashOf = await retainPhotos(trx, user.id, [
-        ['receipt.photoKey', receipt.photoKey],
-        ...items.flatMap((item, index): [string, string][] => [
-          [`items.${index}.upcPhotoKey`, item.upcPhotoKey],
-          [`items.${index}.datePhotoKey`, item.datePhotoKey],
-        ]),
-      ]);
+      const hashOf = await retainPhotos(
+        trx,
+        user.id,
+        submissionPhotos(claim).map(({ path, key }) => [path, key]),
+      );
       return {
         receipt: {
           receiptPhotoKey: receipt.photoKey,
@@ -47,16 +42,9 @@ export function submitClaim(context: Context, caller: Caller, claim: CheckedClai
           rewardCents: itemRewardCents(item.priceCents, program),
           photoKey: item.upcPhotoKey,
           datePhotoKey: item.datePhotoKey,
+          shelfieUpcPhotoKey: null,
         })),
       };
     },
-  });
-}
-
-export function deleteClaim({ db, now }: Context, userId: string, id: string): Promise<Submission> {
-  return withUserLocked(db, userId, async (trx) => {
-    const stored = (await findRecord(trx, id))?.submission;
-    if (stored?.userId !== userId || stored.kind !== 'claim') throw notFound();
-    return settleSubmission(trx, id, { status: 'deleted' }, now());
   });
 }

@@ -1,7 +1,9 @@
 import type { Claim, Shelfie, Submission } from '../../src/utils/domain/schemas/submissions';
 import { prepared } from '../database/prepared';
 import type { Db, Row } from '../database/tables';
+import { notFound } from '../http/apiError';
 
+export type Sender = { id: string; kind: Submission['kind']; userId: string };
 export type SubmissionRecord = { submission: Row<'submissions'>; items: Row<'items'>[] };
 
 // The casts below are of columns that are null for a Shelfie only.
@@ -28,16 +30,12 @@ function toShelfie({ submission, items }: SubmissionRecord): Shelfie {
     kind: 'shelfie',
     createdAt: submission.submittedAt,
     shelfPriceCents: item.priceCents,
+    upcPhotoKey: item.shelfieUpcPhotoKey,
   };
 }
 
 export function toSubmission(record: SubmissionRecord): Submission {
   return record.submission.kind === 'claim' ? toClaim(record) : toShelfie(record);
-}
-
-export function photoKeysOf({ submission, items }: SubmissionRecord): string[] {
-  const keys = [submission.receiptPhotoKey, ...items.flatMap((item) => [item.photoKey, item.datePhotoKey])];
-  return keys.filter((key) => key !== null);
 }
 
 const selectSubmission = prepared((db, { id }: { id: string }) =>
@@ -51,4 +49,11 @@ const selectItems = prepared((db, { id }: { id: string }) =>
 export async function findRecord(db: Db, id: string): Promise<SubmissionRecord | undefined> {
   const [submission] = await selectSubmission(db, { id });
   return submission && { submission, items: await selectItems(db, { id }) };
+}
+
+/** What this sender stored under this id, if anything. An id that is someone else's, or of the other kind, is refused. */
+export async function findOwn(db: Db, { id, kind, userId }: Sender): Promise<Submission | undefined> {
+  const record = await findRecord(db, id);
+  if (record && (record.submission.userId !== userId || record.submission.kind !== kind)) throw notFound();
+  return record && toSubmission(record);
 }

@@ -16,11 +16,11 @@ import type { Context } from '../context';
 import { type Api, idParams } from '../http/api';
 import { notFound } from '../http/apiError';
 import { storedOrInvalid } from '../http/repeatedId';
-import { deleteClaim, submitClaim } from './claims';
+import { submitClaim } from './claims';
 import { historyPage } from './lists';
-import { findRecord, toSubmission } from './records';
+import { findOwn, findRecord, toSubmission } from './records';
+import { deleteSubmission } from './settle';
 import { submitShelfie } from './shelfies';
-import { findResent } from './submit';
 
 export function submissionRoutes(api: Api, context: Context): void {
   const { db } = context;
@@ -40,7 +40,7 @@ export function submissionRoutes(api: Api, context: Context): void {
     },
     (request) =>
       (request.validationError
-        ? storedOrInvalid(request, (id) => findResent(db, { id, kind: 'claim', userId: request.caller.user.id }))
+        ? storedOrInvalid(request, (id) => findOwn(db, { id, kind: 'claim', userId: request.caller.user.id }))
         : submitClaim(context, request.caller, request.body)) as Promise<Claim>,
   );
 
@@ -53,7 +53,8 @@ export function submissionRoutes(api: Api, context: Context): void {
   api.delete(
     '/claims/:id',
     { schema: { summary: 'Delete a pending claim', params: idParams, response: { 200: claimSchema } } },
-    ({ caller, params }) => deleteClaim(context, caller.user.id, params.id) as Promise<Claim>,
+    ({ caller, params }) =>
+      deleteSubmission(context, { id: params.id, kind: 'claim', userId: caller.user.id }) as Promise<Claim>,
   );
 
   api.post(
@@ -64,7 +65,7 @@ export function submissionRoutes(api: Api, context: Context): void {
     },
     (request) =>
       (request.validationError
-        ? storedOrInvalid(request, (id) => findResent(db, { id, kind: 'shelfie', userId: request.caller.user.id }))
+        ? storedOrInvalid(request, (id) => findOwn(db, { id, kind: 'shelfie', userId: request.caller.user.id }))
         : submitShelfie(context, request.caller, request.body)) as Promise<Shelfie>,
   );
 
@@ -72,6 +73,13 @@ export function submissionRoutes(api: Api, context: Context): void {
     '/shelfies/:id',
     { schema: { summary: 'A Shelfie', params: idParams, response: { 200: shelfieSchema } } },
     ({ caller, params }) => show(caller, 'shelfie', params.id) as Promise<Shelfie>,
+  );
+
+  api.delete(
+    '/shelfies/:id',
+    { schema: { summary: 'Delete a pending Shelfie', params: idParams, response: { 200: shelfieSchema } } },
+    ({ caller, params }) =>
+      deleteSubmission(context, { id: params.id, kind: 'shelfie', userId: caller.user.id }) as Promise<Shelfie>,
   );
 
   api.get(

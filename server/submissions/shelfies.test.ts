@@ -49,6 +49,42 @@ test('one is allowed for each shopper, product, store and day', async () => {
   expect((await send(shopper, { storeName: "Trader Joe's" })).status).toBe(200);
 });
 
+test('a rejected or deleted Shelfie can be sent again that day, and an approved one cannot', async () => {
+  const server = await useServer(NOON);
+  const [shopper, reviewer] = [await server.signIn(), await server.reviewer()];
+  const blurred = await shopper.shelfie();
+  await reviewer.ok('POST', `/review/${blurred.id}/reject`, { reason: 'unreadable_photo', note: 'It is blurred.' });
+  await shopper.ok('DELETE', `/shelfies/${(await shopper.shelfie()).id}`);
+  await reviewer.ok('POST', `/review/${(await shopper.shelfie()).id}/approve`);
+  expect((await send(shopper)).body.code).toBe('duplicate_shelfie');
+});
+
+test('a Shelfie can be deleted by its owner while it is pending, and a resend then says so', async () => {
+  const server = await useServer(NOON);
+  const shopper = await server.signIn();
+  const request = await shopper.shelfieRequest();
+  const path = `/shelfies/${(await shopper.ok('POST', '/shelfies', request)).id}`;
+  expect((await (await server.signIn()).send('DELETE', path)).status).toBe(404);
+  expect((await shopper.send('DELETE', `/shelfies/${(await shopper.claim()).id}`)).status).toBe(404);
+
+  expect((await shopper.ok('DELETE', path)).status).toBe('deleted');
+  expect(await shopper.balances()).toEqual({ pendingCents: 80, availableCents: 0 });
+  expect((await shopper.send('DELETE', path)).body.code).toBe('already_handled');
+  expect((await shopper.ok('POST', '/shelfies', request)).status).toBe('deleted');
+});
+
+test("a Shelfie keeps its barcode photo, which is optional and must be the shopper's", async () => {
+  const server = await useServer(NOON);
+  const shopper = await server.signIn();
+  const { body } = await send(shopper, { upcPhotoKey: await (await server.signIn()).upload() });
+  expect(body).toMatchObject({ code: 'photo_missing', fields: [{ path: 'upcPhotoKey' }] });
+
+  const upcPhotoKey = await shopper.upload();
+  const { id } = await shopper.shelfie({ upcPhotoKey });
+  expect(await shopper.ok('GET', `/shelfies/${id}`)).toMatchObject({ upcPhotoKey });
+  expect((await shopper.shelfie({ upc: upcNumber(1) })).upcPhotoKey).toBeNull();
+});
+
 test('two weighed packs of one product make one Shelfie', async () => {
   const shopper = await (await useServer(NOON)).signIn();
   await shopper.shelfie({ upc: '201234504993' });

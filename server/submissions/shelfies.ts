@@ -3,6 +3,7 @@ import { type CalendarDate, daysBetween } from '../../src/utils/domain/calendarD
 import { LIMITS } from '../../src/utils/domain/limits';
 import type { CheckedShelfie, Submission } from '../../src/utils/domain/schemas/submissions';
 import { storeKey } from '../../src/utils/domain/storeName';
+import { submissionPhotos } from '../../src/utils/domain/submissionPhotos';
 import { shelfieProblems } from '../../src/utils/domain/submissionRules';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
@@ -20,6 +21,7 @@ async function refuseRepeat(trx: Trx, userId: string, shelfie: CheckedShelfie, t
     .where('submittedAt', '>=', earliestInstantOf(today))
     .where('localDate', '=', today)
     .where('kind', '=', 'shelfie')
+    .where('status', 'in', ['pending', 'approved'])
     .where('storeKey', '=', storeKey(shelfie.storeName))
     .execute();
   if (reported.some(({ upc }) => productKey(upc) === productKey(shelfie.upc))) {
@@ -38,7 +40,11 @@ export function submitShelfie(context: Context, caller: Caller, shelfie: Checked
     problems: (today) => shelfieProblems(shelfie.bestByDate, program, today),
     async assemble(trx, today) {
       await refuseRepeat(trx, user.id, shelfie, today);
-      await retainPhotos(trx, user.id, [['photoKey', shelfie.photoKey]]);
+      await retainPhotos(
+        trx,
+        user.id,
+        submissionPhotos(shelfie).map(({ path, key }) => [path, key]),
+      );
       return {
         receipt: { receiptPhotoKey: null, receiptHash: null, purchaseDate: null, totalCents: null },
         items: [
@@ -53,6 +59,7 @@ export function submitShelfie(context: Context, caller: Caller, shelfie: Checked
             rewardCents: program.shelfieRewardCents,
             photoKey: shelfie.photoKey,
             datePhotoKey: null,
+            shelfieUpcPhotoKey: shelfie.upcPhotoKey ?? null,
           },
         ],
       };

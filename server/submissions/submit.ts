@@ -6,15 +6,14 @@ import { countOf } from '../../src/utils/domain/wording';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import { prepared } from '../database/prepared';
-import type { Db, Row, Trx } from '../database/tables';
+import type { Row, Trx } from '../database/tables';
 import { ApiError, fieldError, notFound } from '../http/apiError';
 import { ledger } from '../ledger/ledger';
 import type { Timestamp } from '../time';
 import { requireOpenAccount, withUserLocked } from '../users/users';
-import { findRecord, type SubmissionRecord, toSubmission } from './records';
+import { findOwn, findRecord, type Sender, type SubmissionRecord, toSubmission } from './records';
 
 type Kind = Submission['kind'];
-type Sender = { id: string; kind: Kind; userId: string };
 type Receipt = Pick<Row<'submissions'>, 'receiptPhotoKey' | 'receiptHash' | 'purchaseDate' | 'totalCents'>;
 
 export type NewItem = Omit<Row<'items'>, 'submissionId' | 'position'>;
@@ -57,13 +56,6 @@ const insertSubmission = prepared((db, submission: Row<'submissions'>) =>
 );
 
 const insertItems = prepared((db, { items }: { items: Row<'items'>[] }) => db.insertInto('items').values(items));
-
-/** The record that this sender stored under this id before, if there is one. */
-export async function findResent(db: Db, { id, kind, userId }: Sender): Promise<Submission | undefined> {
-  const record = await findRecord(db, id);
-  if (record && (record.submission.userId !== userId || record.submission.kind !== kind)) throw notFound();
-  return record && toSubmission(record);
-}
 
 function refuseProblems(problems: Problem[]): void {
   const [first] = problems;
@@ -108,7 +100,7 @@ export function submit(context: Context, { user }: Caller, candidate: Candidate)
     const now = context.now();
     const today = dateInZone(now, user.timeZone);
     const [standing] = await selectStanding(trx, { ...sender, today, since: earliestInstantOf(today) });
-    const resent = standing?.storedId && (await findResent(trx, sender));
+    const resent = standing?.storedId && (await findOwn(trx, sender));
     if (resent) return resent;
 
     refuseProblems(candidate.problems(today));

@@ -38,9 +38,10 @@ type ItemsTable = {
   bestByDate: CalendarDate;
   daysBefore: number;
   rewardCents: number;
-  /** A claim's barcode photo, or a Shelfie's only photo. */
+  /** A claim's barcode photo, or a Shelfie's shelf photo. */
   photoKey: string;
   datePhotoKey: string | null;
+  shelfieUpcPhotoKey: string | null;
 };
 
 export type SubmissionTables = { submissions: SubmissionsTable; items: ItemsTable };

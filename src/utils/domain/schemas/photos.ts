@@ -1,16 +1,46 @@
 import { z } from 'zod';
-import { calendarDate, photoKeyField } from './fields';
+import { calendarDate, dateField, photoKeyField } from './fields';
 
 export const uploadedPhotoSchema = z.object({ photoKey: z.string(), imageHash: z.string() });
 
 export const photoKeySchema = z.object({ photoKey: photoKeyField });
 
-export const receiptReadingSchema = z.object({
+/** `near` is the purchase date. It supplies a year that the pack leaves out, and nothing else. */
+export const dateRequestSchema = photoKeySchema.extend({ near: dateField });
+
+export const receiptFieldsSchema = z.object({
   storeName: z.string().nullable(),
   purchaseDate: calendarDate.nullable(),
   totalCents: z.int().nullable(),
-  lines: z.array(z.object({ name: z.string(), priceCents: z.int() })),
+  lines: z.array(z.object({ name: z.string(), priceCents: z.int(), quantity: z.int(), upc: z.string().nullable() })),
+});
+
+/** True when the reader could not run or ran out of time, so that empty fields say nothing about the photo. */
+const unavailable = z.boolean();
+
+export const receiptReadingSchema = receiptFieldsSchema.extend({
+  /** Beyond doubt the paper of a pending or approved claim, anyone's. */
+  alreadyClaimed: z.boolean(),
+  /** That claim, when it is the shopper's own and still pending. */
+  ownClaimId: z.string().nullable(),
+  unavailable,
+});
+
+export const dateReadingSchema = z.object({
+  bestByDate: calendarDate.nullable(),
+  /** The date as the pack prints it. */
+  printed: z.string().nullable(),
+  unavailable,
+});
+
+export const barcodeReadingSchema = z.object({
+  upc: z.string().nullable(),
+  bestByDate: calendarDate.nullable(),
+  unavailable,
 });
 
 export type UploadedPhoto = z.infer<typeof uploadedPhotoSchema>;
+export type ReceiptFields = z.infer<typeof receiptFieldsSchema>;
 export type ReceiptReading = z.infer<typeof receiptReadingSchema>;
+export type DateReading = z.infer<typeof dateReadingSchema>;
+export type BarcodeReading = z.infer<typeof barcodeReadingSchema>;

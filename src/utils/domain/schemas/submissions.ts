@@ -63,6 +63,7 @@ export const shelfieRequestSchema = z.object({
   bestByDate: dateField,
   shelfPriceCents: priceCentsField,
   photoKey: photoKeyField,
+  upcPhotoKey: photoKeyField.nullish(),
 });
 
 const decisionFields = {
@@ -114,6 +115,7 @@ export const shelfieSchema = z.object({
   daysBefore: z.int(),
   shelfPriceCents: z.int(),
   photoKey: z.string(),
+  upcPhotoKey: z.string().nullable(),
 });
 
 export const submissionSchema = z.discriminatedUnion('kind', [claimSchema, shelfieSchema]);

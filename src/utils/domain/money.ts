@@ -1,5 +1,6 @@
 import { LIMITS } from './limits';
 import { accepted, type Parsed, refused } from './parsed';
+import { plainCharacters } from './typedText';
 import { groupThousands } from './wording';
 
 /** "$1,234.50". */
@@ -28,7 +29,7 @@ const AMOUNT_FORMS = [
 
 /** Reads dollars as people type them, zero included, and gives cents. */
 export function parseAmount(typed: string): Parsed<number> {
-  const text = typed.normalize('NFKC').replace(/\$/g, '').trim();
+  const text = plainCharacters(typed).replace(/\$/g, '').trim();
   if (!/\d/.test(text)) return refused('Enter an amount, like 4.50.');
   if (/^[-−–]/.test(text)) return refused('The amount cannot be negative.');
 

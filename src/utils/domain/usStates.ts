@@ -1,3 +1,12 @@
+import { accepted, type Parsed, refused } from './parsed';
+
+export const STATE_MESSAGE = 'Enter a US state, like CA.';
+
+// Airwallex takes a state by its ISO 3166-2 code, and the postal service's AA, AE and AP have none.
+const MILITARY = /^([AFD]PO,?)?A[AEP]$|^[AFD]PO$|^ARMEDFORCES/;
+const MILITARY_MESSAGE =
+  'Our payments need an address in a state or territory, so a military one (APO, FPO, DPO) will not do. Use your US home address.';
+
 const STATE_NAMES = `AL Alabama, AK Alaska, AZ Arizona, AR Arkansas, CA California, CO Colorado, CT Connecticut,
 DE Delaware, DC District of Columbia, FL Florida, GA Georgia, HI Hawaii, ID Idaho, IL Illinois, IN Indiana, IA Iowa,
 KS Kansas, KY Kentucky, LA Louisiana, ME Maine, MD Maryland, MA Massachusetts, MI Michigan, MN Minnesota,
@@ -23,6 +32,9 @@ const CODES = new Map(
 );
 
 /** "ca", "N.Y." and "New Mexico" give their two-letter codes. */
-export function stateCode(typed: string): string | undefined {
-  return CODES.get(lettersOf(typed));
+export function parseState(typed: string): Parsed<string> {
+  const letters = lettersOf(typed);
+  const code = CODES.get(letters);
+  if (code) return accepted(code);
+  return refused(MILITARY.test(letters) ? MILITARY_MESSAGE : STATE_MESSAGE);
 }

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { isTimeZone } from '../calendarDate';
-import { digitsField, nameField, tidyLine, timestamp } from './fields';
+import { tidyLine, withoutInvisible } from '../typedText';
+import { digitsField, nameField, timestamp } from './fields';
 import { accountTypeField } from './payouts';
 
 const EMAIL_MESSAGE = 'Enter an e-mail address, like name@example.com.';
 
 export const emailField = z
   .string(EMAIL_MESSAGE)
-  .overwrite(tidyLine)
+  .overwrite((typed) => tidyLine(withoutInvisible(typed)))
   .toLowerCase()
   .max(254, EMAIL_MESSAGE)
   .check(z.email({ pattern: z.regexes.html5Email, error: EMAIL_MESSAGE, abort: true }))
@@ -33,6 +34,7 @@ export const profileRequestSchema = z.object({
 export const deletionRequestSchema = z.object({
   confirm: z
     .string('Type DELETE to confirm.')
+    .overwrite(withoutInvisible)
     .trim()
     .regex(/^DELETE$/, 'Type DELETE, in capitals, to confirm.'),
 });

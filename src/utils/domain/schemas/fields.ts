@@ -3,31 +3,30 @@ import { parseBarcode } from '../barcode';
 import { LIMITS } from '../limits';
 import { formatCents, parseAmount, parsePrice } from '../money';
 import type { Parsed } from '../parsed';
+import { plainCharacters, tidyLine, tidyParagraphs } from '../typedText';
 import { groupThousands } from '../wording';
 
 /** Turns one of the domain's parsers into a field that forms and routes share. */
 export function parsedText<Value>(parse: (typed: string) => Parsed<Value>, missing: string) {
   return z.string(missing).transform((typed, context) => {
-    const parsed = parse(typed);
+    const parsed = parse(plainCharacters(typed));
     if (parsed.ok) return parsed.value;
     context.addIssue({ code: 'custom', message: parsed.message });
     return z.NEVER;
   });
 }
 
-// PostgreSQL refuses NUL, and half a surrogate pair cannot be stored as UTF-8.
-const LINE_NOISE = /[\s\p{Cc}\p{Cs}\u200b]+/gu;
-const PARAGRAPH_NOISE = /(?!\n)[\p{Cc}\p{Cs}]/gu;
+export { tidyLine };
 
-export function tidyLine(text: string): string {
-  return text.replace(LINE_NOISE, ' ').trim();
-}
+// Accents with no letter under them are not text.
+const VISIBLE = /[^\s\p{M}\p{Cf}]/u;
 
 function boundedText(tidy: (text: string) => string, maxLength: number, missing: string) {
   return z
     .string(missing)
     .overwrite(tidy)
-    .min(1, missing)
+    .min(1, { error: missing, abort: true })
+    .refine((text) => VISIBLE.test(text), { error: missing, abort: true })
     .max(maxLength, `Use at most ${groupThousands(maxLength)} characters.`);
 }
 
@@ -36,13 +35,12 @@ export function nameField(missing: string) {
 }
 
 export function noteField(missing: string) {
-  const tidy = (text: string): string => text.replace(/\r\n?/g, '\n').replace(PARAGRAPH_NOISE, ' ').trim();
-  return boundedText(tidy, LIMITS.noteLength, missing);
+  return boundedText(tidyParagraphs, LIMITS.noteLength, missing);
 }
 
 /** Digits as they are printed or pasted, with spaces or hyphens between them. */
 export function digitsField(missing: string) {
-  return z.string(missing).overwrite((typed) => typed.normalize('NFKC').replace(/[\s\-\u2010-\u2015]/g, ''));
+  return z.string(missing).overwrite((typed) => plainCharacters(typed).replace(/[\s\-\u2010-\u2015]/g, ''));
 }
 
 export const idField = z.uuid('The id must be a UUID.').toLowerCase();

@@ -1,18 +1,27 @@
 import { z } from 'zod';
-import { accepted, refused } from '../parsed';
 import { isRoutingNumber } from '../routingNumber';
-import { stateCode } from '../usStates';
+import { parseState, STATE_MESSAGE } from '../usStates';
 import { digitsField, idField, nameField, parsedText, timestamp } from './fields';
 
 const PO_BOX = /\b(p\.?\s*o\.?|post\s+office)\s*box\b/i;
-const STATE_MESSAGE = 'Enter a US state, like CA.';
 const ZIP_MESSAGE = 'Enter a five-digit ZIP code.';
+
+const EMOJI = /[\p{Extended_Pictographic}\p{Regional_Indicator}]/u;
+
+function bankTextField(missing: string) {
+  return nameField(missing)
+    .refine((text) => !EMOJI.test(text), {
+      error: 'Banks do not take emoji. Write it as your bank has it.',
+      abort: true,
+    })
+    .refine((text) => /\p{L}/u.test(text), 'Write this in letters, as your bank has it.');
+}
 
 export const accountTypeField = z.enum(['checking', 'savings'], 'Choose checking or savings.');
 
 export const payoutAccountRequestSchema = z.object({
-  firstName: nameField('Enter your first name.'),
-  lastName: nameField('Enter your last name.'),
+  firstName: bankTextField('Enter your first name.'),
+  lastName: bankTextField('Enter your last name.'),
   routingNumber: digitsField('Enter the routing number.')
     .regex(/^\d{9}$/, { error: 'A routing number has nine digits.', abort: true })
     .refine(isRoutingNumber, 'That is not a valid routing number. Check each digit.'),
@@ -20,15 +29,12 @@ export const payoutAccountRequestSchema = z.object({
   accountType: accountTypeField,
   address: z.object(
     {
-      street: nameField('Enter your street address.').refine(
+      street: bankTextField('Enter your street address.').refine(
         (street) => !PO_BOX.test(street),
         'Banks need a street address, not a PO box.',
       ),
-      city: nameField('Enter your city.'),
-      state: parsedText((typed) => {
-        const code = stateCode(typed);
-        return code ? accepted(code) : refused(STATE_MESSAGE);
-      }, STATE_MESSAGE),
+      city: bankTextField('Enter your city.'),
+      state: parsedText(parseState, STATE_MESSAGE),
       postcode: digitsField(ZIP_MESSAGE)
         .regex(/^\d{5}(\d{4})?$/, ZIP_MESSAGE)
         .overwrite((digits) => digits.slice(0, 5)),

@@ -232,7 +232,7 @@ describe('erasure', () => {
     expect(await second.ok('GET', '/home')).toMatchObject({ user: { availableCents: 0 }, latest: [] });
     const samePhoto = await second.claimRequest({ receipt: { photoKey: await second.upload(photo) } });
     expect((await second.send('POST', '/claims', samePhoto)).body.code).toBe('duplicate_receipt');
-    const newPhoto = await second.claim();
+    const newPhoto = await second.claim({ receipt: { totalCents: paid.receipt.totalCents } });
     expect((await reviewer.ok('GET', `/review/${newPhoto.id}`)).warnings).toMatchObject([
       { code: 'similar_receipt', submissionId: paid.id },
     ]);

@@ -1,23 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import type { Deletion } from '../../src/utils/domain/schemas/account';
-import { reachesMinimum } from '../../src/utils/domain/withdrawal';
+import { isDeepStrictEqual } from 'node:util';
+import type { Deletion, DeletionRequest } from '../../src/utils/domain/schemas/account';
+import { deletionTerms } from '../../src/utils/domain/withdrawal';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Trx } from '../database/tables';
+import { ApiError } from '../http/apiError';
 import { ledger } from '../ledger/ledger';
 import { retireBeneficiary } from '../payouts/payoutAccounts';
-import { OPEN_STATUSES } from '../payouts/payoutStatus';
+import { OPEN_STATUSES } from '../payouts/records';
 import { debitForPayout } from '../payouts/withdraw';
 import { condemnPhotosOf } from '../photos/photoRecords';
 import { settleSubmission } from '../submissions/settle';
-import { withUserLocked } from '../users/users';
+import { readUser } from '../users/readUser';
+import { toUser, withUserLocked } from '../users/users';
 
 async function isOwedNothing(trx: Trx, userId: string): Promise<boolean> {
-  const { availableCents } = await trx
-    .selectFrom('users')
-    .select('availableCents')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+  const { availableCents } = await readUser(trx, userId);
   const unsettledPayout = await trx
     .selectFrom('payouts')
     .select('id')
@@ -35,13 +34,14 @@ async function isOwedNothing(trx: Trx, userId: string): Promise<boolean> {
 
 /** The ledger, the hashes and the facts of each purchase stay, tied to an id that no longer names anyone. */
 async function erase(trx: Trx, userId: string, now: Date): Promise<void> {
-  const user = await trx.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+  const user = await readUser(trx, userId);
   await retireBeneficiary(trx, user);
+  await trx.deleteFrom('dailyUsage').where('userId', '=', userId).execute();
   await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
   await trx.deleteFrom('passcodes').where('email', '=', user.email).execute();
   await trx
     .updateTable('payouts')
-    .set({ beneficiaryId: null, failureReason: null })
+    .set({ beneficiaryId: null, accountLast4: null, accountType: null, failureReason: null })
     .where('userId', '=', userId)
     .execute();
   await trx
@@ -72,15 +72,21 @@ async function eraseIfOwedNothing(trx: Trx, userId: string, now: Date): Promise<
   return isDone;
 }
 
-export async function requestDeletion({ db, now }: Context, { user: { id }, program }: Caller): Promise<Deletion> {
-  return withUserLocked(db, id, async (trx, user) => {
+export async function requestDeletion(
+  { db, now }: Context,
+  { user: { id }, program }: Caller,
+  { shown }: DeletionRequest,
+): Promise<Deletion> {
+  return withUserLocked(db, id, async (trx) => {
+    const user = await readUser(trx, id);
     if (user.deletionRequestedAt) return { status: user.deletedAt ? 'deleted' : 'closing' };
 
-    if (reachesMinimum(user.availableCents, program)) {
-      await debitForPayout(trx, randomUUID(), user, program, now());
-    } else if (user.availableCents > 0) {
-      await ledger.forfeit(trx, { id, userId: id, amountCents: user.availableCents }, now());
+    const terms = deletionTerms(toUser(user), program);
+    if (shown && !isDeepStrictEqual({ ...shown }, terms)) {
+      throw new ApiError('terms_changed', 'What would happen to your money has changed, so nothing was deleted.');
     }
+    if (terms.payoutCents > 0) await debitForPayout(trx, randomUUID(), user, program, now());
+    if (terms.forfeitCents > 0) await ledger.forfeit(trx, { id, userId: id, amountCents: terms.forfeitCents }, now());
     const pending = await trx
       .selectFrom('submissions')
       .select('id')

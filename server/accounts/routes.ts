@@ -57,6 +57,6 @@ export function accountRoutes(api: Api, context: Context): void {
       config,
       schema: { summary: 'Delete the account', body: deletionRequestSchema, response: { 200: deletionSchema } },
     },
-    ({ caller }) => requestDeletion(context, caller),
+    ({ caller, body }) => requestDeletion(context, caller, body),
   );
 }

@@ -6,7 +6,7 @@ import type { Trx } from '../database/tables';
 import { ApiError, signedOut } from '../http/apiError';
 import { AirwallexRefusal } from '../services/airwallex/transport';
 import { type LockedUser, toUser, withUserLocked } from '../users/users';
-import { OPEN_STATUSES } from './payoutStatus';
+import { OPEN_STATUSES } from './records';
 
 /** Airwallex's name for a field, then ours and what a shopper calls it. */
 const PROVIDER_FIELDS: [source: string, path: string, label: string][] = [

@@ -1,16 +1,12 @@
 import { LIMITS } from '../../src/utils/domain/limits';
 import { tidyLine } from '../../src/utils/domain/schemas/fields';
-import type { PayoutStatus } from '../../src/utils/domain/schemas/payouts';
 import type { Context } from '../context';
-import type { Db, Row, Trx } from '../database/tables';
+import type { Trx } from '../database/tables';
 import { ledger } from '../ledger/ledger';
 import type { Transfer } from '../services/airwallex/client';
 import { DAY_MS, MINUTE_MS, SECOND_MS, shifted, type Timestamp } from '../time';
-import { withUserLocked } from '../users/users';
 
-export type PayoutRow = Row<'payouts'>;
-
-export const OPEN_STATUSES: PayoutStatus[] = ['requested', 'processing'];
+import { type PayoutRow, withPayoutLocked } from './records';
 
 const FIRST_WAIT_MS = 4 * SECOND_MS;
 const LONGEST_WAIT_MS = 15 * MINUTE_MS;
@@ -20,29 +16,6 @@ const STANDS_PAID_AFTER_MS = 7 * DAY_MS;
 
 export function nextCheckAfter(checkCount: number, now: Date): Timestamp {
   return shifted(now, Math.min(FIRST_WAIT_MS * 2 ** checkCount, LONGEST_WAIT_MS));
-}
-
-export function findPayout(db: Db, id: string): Promise<PayoutRow | undefined> {
-  return db.selectFrom('payouts').selectAll().where('id', '=', id).executeTakeFirst();
-}
-
-/** Runs `work` on the payout as it stands once its owner is locked, and logs any change of status that it commits. */
-export async function withPayoutLocked<Result>(
-  { db, log }: Context,
-  { id, userId }: PayoutRow,
-  work: (trx: Trx, current: PayoutRow) => Promise<Result>,
-): Promise<Result> {
-  const { before, result, after } = await withUserLocked(db, userId, async (trx) => {
-    const before = (await findPayout(trx, id)) as PayoutRow;
-    return { before, result: await work(trx, before), after: (await findPayout(trx, id)) as PayoutRow };
-  });
-  if (after.status !== before.status) {
-    log.info(
-      { payoutId: id, userId, transferId: after.providerRef, amountCents: after.amountCents },
-      `A payout is now ${after.status}`,
-    );
-  }
-  return result;
 }
 
 /** The only way that money goes back. Failed is final, so it goes back once. */

@@ -9,6 +9,7 @@ import type { Api } from '../http/api';
 import { PAGE_SIZE, type Position, past, positionOf, toPage } from '../http/paging';
 import { spendDailyAllowance } from '../usage/allowances';
 import { savePayoutAccount } from './payoutAccounts';
+import { toPayout } from './records';
 import { withdraw } from './withdraw';
 
 const selectPayouts = prepared((db, { userId, from }: { userId: string; from: Position }) =>
@@ -33,7 +34,7 @@ export function payoutRoutes(api: Api, context: Context): void {
     },
     async ({ caller, body }) => {
       // Each is a call to Airwallex, whose rate limit the payouts share.
-      await spendDailyAllowance(context, caller.user, 'bank account change', LIMITS.bankChangesPerDay);
+      await spendDailyAllowance(context, caller.user, { noun: 'bank account change', most: LIMITS.bankChangesPerDay });
       return savePayoutAccount(context, caller.user.id, body);
     },
   );
@@ -48,7 +49,7 @@ export function payoutRoutes(api: Api, context: Context): void {
         response: { 200: payoutSchema },
       },
     },
-    ({ caller, body }) => withdraw(context, caller, body.id),
+    ({ caller, body }) => withdraw(context, caller, body),
   );
 
   api.get(
@@ -66,7 +67,7 @@ export function payoutRoutes(api: Api, context: Context): void {
         userId: caller.user.id,
         from: positionOf(query.cursor, 'newest first'),
       });
-      return toPage(rows, (payout) => payout.createdAt);
+      return toPage(rows.map(toPayout), (payout) => payout.createdAt);
     },
   );
 }

@@ -4,7 +4,8 @@ import type { AttemptOutcome } from '../database/tables/money';
 import type { Transfer } from '../services/airwallex/client';
 import { AirwallexRefusal } from '../services/airwallex/transport';
 import { HOUR_MS, shifted } from '../time';
-import { applyTransfer, failPayout, type PayoutRow, withPayoutLocked } from './payoutStatus';
+import { applyTransfer, failPayout } from './payoutStatus';
+import { type PayoutRow, withPayoutLocked } from './records';
 
 type Attempt = Row<'payoutAttempts'>;
 

@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context';
 import { SECOND_MS } from '../time';
-import { applyTransfer, nextCheckAfter, type PayoutRow } from './payoutStatus';
+import { applyTransfer, nextCheckAfter } from './payoutStatus';
+import type { PayoutRow } from './records';
 import { sendPayout } from './sendPayout';
 
 /**

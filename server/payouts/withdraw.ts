@@ -1,22 +1,24 @@
-import type { Payout } from '../../src/utils/domain/schemas/payouts';
+import { formatCents } from '../../src/utils/domain/money';
+import type { Payout, PayoutRequest } from '../../src/utils/domain/schemas/payouts';
 import type { ProgramTerms } from '../../src/utils/domain/schemas/program';
 import { payoutTermsFor, withdrawalProblem } from '../../src/utils/domain/withdrawal';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
-import type { Trx } from '../database/tables';
+import type { Row, Trx } from '../database/tables';
 import { ApiError, notFound, signedOut } from '../http/apiError';
 import { ledger } from '../ledger/ledger';
-import { type LockedUser, withUserLocked } from '../users/users';
-import { findPayout } from './payoutStatus';
+import { readUser } from '../users/readUser';
+import { withUserLocked } from '../users/users';
+import { findPayout, type PayoutRow, toPayout } from './records';
 
 /** Takes the whole available balance. The payout is due at once, and the sweep sends it after the commit. */
 export async function debitForPayout(
   trx: Trx,
   id: string,
-  user: LockedUser,
+  user: Row<'users'>,
   terms: ProgramTerms,
   now: Date,
-): Promise<Payout> {
+): Promise<PayoutRow> {
   const problem = withdrawalProblem(user.availableCents, user.payoutAccountId !== null, payoutTermsFor(user, terms));
   if (problem) throw new ApiError(problem.code, problem.message);
 
@@ -29,6 +31,8 @@ export async function debitForPayout(
       amountCents: user.availableCents,
       status: 'requested',
       beneficiaryId: user.payoutAccountId,
+      accountLast4: user.payoutLast4,
+      accountType: user.payoutAccountType,
       createdAt,
       nextCheckAt: createdAt,
       checkCount: 0,
@@ -41,11 +45,23 @@ export async function debitForPayout(
   return payout;
 }
 
-export function withdraw({ db, now }: Context, caller: Caller, id: string): Promise<Payout> {
-  return withUserLocked(db, caller.user.id, async (trx, user) => {
+function requireAsShown({ availableCents, payoutLast4 }: Row<'users'>, shown: PayoutRequest['shown']): void {
+  if (!shown || (shown.amountCents === availableCents && shown.last4 === payoutLast4)) return;
+  const change =
+    shown.amountCents === availableCents
+      ? 'Your bank account has changed'
+      : `Your balance has changed to ${formatCents(availableCents)}`;
+  throw new ApiError('terms_changed', `${change}, so nothing was withdrawn.`);
+}
+
+export function withdraw({ db, now }: Context, caller: Caller, { id, shown }: PayoutRequest): Promise<Payout> {
+  return withUserLocked(db, caller.user.id, async (trx) => {
+    const user = await readUser(trx, caller.user.id);
     if (user.deletedAt) throw signedOut();
     const stored = await findPayout(trx, id);
     if (stored && stored.userId !== user.id) throw notFound();
-    return stored ?? debitForPayout(trx, id, user, caller.program, now());
+    if (stored) return toPayout(stored);
+    requireAsShown(user, shown);
+    return toPayout(await debitForPayout(trx, id, user, caller.program, now()));
   });
 }

@@ -41,7 +41,7 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
       schema: { summary: 'Upload a photo', response: { 200: uploadedPhotoSchema } },
     },
     async (request) => {
-      await spendDailyAllowance(context, request.caller.user, 'photo', LIMITS.uploadsPerDay);
+      await spendDailyAllowance(context, request.caller.user, { noun: 'photo', most: LIMITS.uploadsPerDay });
       return receivePhoto(context, request);
     },
   );

@@ -26,7 +26,7 @@ export async function readReceiptPhoto(context: Context, user: User, photoKey: s
   const { db, log, photoStore, readReceipt } = context;
   const photo = await findPhoto(db, photoKey);
   if (photo?.userId !== user.id) throw fieldError('photo_missing', 'photoKey', PHOTO_MISSING_MESSAGE);
-  await spendDailyAllowance(context, user, 'receipt reading', LIMITS.readingsPerDay);
+  await spendDailyAllowance(context, user, { noun: 'receipt reading', most: LIMITS.readingsPerDay });
   if (photo.reading || !readReceipt) return photo.reading ?? NOTHING_READ;
 
   const jpeg = await photoStore.read(photoKey);

@@ -14,6 +14,8 @@ export type ClaimChanges = {
   items?: Partial<ClaimRequest['items'][number]>[];
 };
 
+let claimsMade = 0;
+
 /** A signed-in user, who does everything through the API. */
 export class Account extends Client {
   constructor(
@@ -51,7 +53,8 @@ export class Account extends Client {
       receipt: {
         storeName: 'Corner Market',
         purchaseDate,
-        totalCents: 10_000,
+        // Its own, since two claims with one store, date, total and barcode are taken for one receipt.
+        totalCents: 10_000 + (claimsMade++ % 900_000),
         ...receipt,
         photoKey: receipt.photoKey ?? (await this.upload()),
       },

@@ -1,11 +1,12 @@
-import { dateInZone } from '../../src/utils/domain/calendarDate';
+import { sql } from 'kysely';
 import type { User } from '../../src/utils/domain/schemas/account';
 import { countOf } from '../../src/utils/domain/wording';
 import type { Context } from '../context';
 import type { Db } from '../database/tables';
 import { sha256 } from '../hash';
 import { ApiError } from '../http/apiError';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, shifted, type Timestamp } from '../time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS, shifted, type Timestamp } from '../time';
+import { countsToward, userDay } from './userDay';
 
 /** Counts live in the database, so that every process shares them and a restart resets nothing. */
 async function count(db: Db, key: string, windowMs: number, now: Date): Promise<{ used: number; resetsAt: Timestamp }> {
@@ -17,7 +18,12 @@ async function count(db: Db, key: string, windowMs: number, now: Date): Promise<
       .values({ key: sha256(key), ...fresh })
       .onConflict((conflict) =>
         conflict.column('key').doUpdateSet((row) => {
-          const isRunning = row('usageCounts.resetsAt', '>', now.toISOString());
+          // A window that ends far later than a new one would was opened by a wrong clock.
+          const isRunning = row('usageCounts.resetsAt', '>', now.toISOString()).and(
+            'usageCounts.resetsAt',
+            '<',
+            shifted(now, 2 * windowMs),
+          );
           return {
             used: row
               .case()
@@ -58,19 +64,40 @@ export async function returnAllowance(db: Db, key: string): Promise<void> {
     .execute();
 }
 
-function msUntilTomorrow(now: Date, timeZone: string): number {
-  // Every zone's midnight falls on a quarter hour.
-  const step = 15 * MINUTE_MS;
-  const today = dateInZone(now, timeZone);
-  let next = (Math.floor(now.getTime() / step) + 1) * step;
-  while (dateInZone(new Date(next), timeZone) === today) next += step;
-  return next - now.getTime();
-}
+type DailyAllowance = {
+  noun: string;
+  most: number;
+  /** How much this use takes. One by default. */
+  amount?: number;
+  /** The limit in words, where it is not a count of `noun`. */
+  limitText?: string;
+};
 
-/** Counts by the user's own date. The count is kept for as long as it is that date anywhere. */
-export async function spendDailyAllowance({ db, now }: Context, user: User, noun: string, most: number): Promise<void> {
-  const { used } = await count(db, `${noun} ${user.id} ${dateInZone(now(), user.timeZone)}`, 3 * DAY_MS, now());
-  if (used > most) throw tooMany(`The limit is ${countOf(most, noun)} a day.`, msUntilTomorrow(now(), user.timeZone));
+/** Counts by the user's own day. A use that does not fit is refused, and takes nothing. */
+export async function spendDailyAllowance(
+  { db, now }: Pick<Context, 'db' | 'now'>,
+  user: Pick<User, 'id' | 'timeZone'>,
+  { noun, most, amount = 1, limitText = countOf(most, noun) }: DailyAllowance,
+): Promise<void> {
+  const day = userDay(now(), user.timeZone);
+  const lastUsedAt = now().toISOString();
+  const isSameDay = countsToward(day, 'dailyUsage.lastUsedAt', 'dailyUsage.localDate');
+  const usedBefore = sql<number>`case when ${isSameDay} then "dailyUsage".used else 0 end`;
+  const laterDate = sql<string>`case when ${isSameDay} and "dailyUsage"."localDate" > ${day.date}
+    then "dailyUsage"."localDate" else excluded."localDate" end`;
+
+  const spent = await db
+    .insertInto('dailyUsage')
+    .values({ userId: user.id, noun, localDate: day.date, lastUsedAt, used: amount })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'noun'])
+        .doUpdateSet({ localDate: laterDate, lastUsedAt, used: sql`${usedBefore} + excluded.used` })
+        .where(usedBefore, '<=', most - amount),
+    )
+    .returning('used')
+    .executeTakeFirst();
+  if (!spent) throw tooMany(`The limit is ${limitText} a day.`, Date.parse(day.endsAt) - now().getTime());
 }
 
 export async function removeExpiredCounts({ db, now }: Context): Promise<void> {

@@ -1,5 +1,7 @@
 import type { Kysely, Selectable, Transaction } from 'kysely';
+import type { CalendarDate } from '../../../src/utils/domain/calendarDate';
 import type { Mode, ProgramTerms } from '../../../src/utils/domain/schemas/program';
+import type { Timestamp } from '../../time';
 import type { AccountTables } from './accounts';
 import type { MoneyTables } from './money';
 import type { PhotoTables } from './photos';
@@ -7,7 +9,11 @@ import type { SubmissionTables } from './submissions';
 
 type ProgramTables = { installation: { id: string; mode: Mode }; program: ProgramTerms & { id: string } };
 
-export type Tables = ProgramTables & AccountTables & PhotoTables & SubmissionTables & MoneyTables;
+type UsageTables = {
+  dailyUsage: { userId: string; noun: string; localDate: CalendarDate; lastUsedAt: Timestamp; used: number };
+};
+
+export type Tables = ProgramTables & UsageTables & AccountTables & PhotoTables & SubmissionTables & MoneyTables;
 
 export type Db = Kysely<Tables>;
 export type Trx = Transaction<Tables>;

@@ -1,10 +1,11 @@
-import type { PayoutStatus } from '../../../src/utils/domain/schemas/payouts';
+import type { AccountType, PayoutStatus } from '../../../src/utils/domain/schemas/payouts';
 import type { Timestamp } from '../../time';
 
-export type LedgerEvent = 'submitted' | 'approved' | 'rejected' | 'deleted' | 'withdrawn' | 'returned' | 'forfeited';
+export type LedgerEvent =
+  'submitted' | 'approved' | 'rejected' | 'deleted' | 'withdrawn' | 'returned' | 'forfeited' | 'settled';
 
 type LedgerTable = {
-  /** The submission or payout that the entry is about; for a forfeit, the user. */
+  /** The submission, payout or settlement that the entry is about; for a forfeit, the user. */
   subjectId: string;
   event: LedgerEvent;
   userId: string;
@@ -20,6 +21,8 @@ type PayoutsTable = {
   amountCents: number;
   status: PayoutStatus;
   beneficiaryId: string | null;
+  accountLast4: string | null;
+  accountType: AccountType | null;
   providerRef: string | null;
   failureReason: string | null;
   createdAt: Timestamp;
@@ -35,10 +38,23 @@ type PayoutsTable = {
 /** `unknown`: a transfer may exist. `not_made`: this call made none. `duplicate`: an earlier call made one. */
 export type AttemptOutcome = 'unknown' | 'not_made' | 'duplicate';
 
+type PayoutAttemptsTable = {
+  payoutId: string;
+  number: number;
+  startedAt: Timestamp;
+  outcome: AttemptOutcome;
+  /** What went wrong, for the operator. */
+  fault: string | null;
+};
+
 export type MoneyTables = {
   ledger: LedgerTable;
   payouts: PayoutsTable;
-  payoutAttempts: { payoutId: string; number: number; startedAt: Timestamp; outcome: AttemptOutcome };
+  payoutAttempts: PayoutAttemptsTable;
+  /** What Airwallex has paid a user beyond their recorded rewards. Later credits pay it off first. */
+  advances: { userId: string; amountCents: number };
+  /** Money that the operator squared outside the program: negative when paid to a user, positive when written off. */
+  settlements: { id: string; userId: string; amountCents: number; note: string; createdAt: Timestamp };
   /** Beneficiaries to delete at Airwallex once no open payout needs them. */
   retiredBeneficiaries: { id: string; userId: string };
 };

@@ -1,4 +1,5 @@
 import { formatCents } from './money';
+import type { DeletionTerms, User } from './schemas/account';
 import type { ProgramTerms } from './schemas/program';
 
 type PayoutTerms = Pick<ProgramTerms, 'minPayoutCents'>;
@@ -28,4 +29,14 @@ export function withdrawalProblem(
 /** An account that is closing cannot earn its way back to the minimum, so it may withdraw whatever it has. */
 export function payoutTermsFor(user: { deletionRequestedAt: string | null }, program: PayoutTerms): PayoutTerms {
   return user.deletionRequestedAt ? { minPayoutCents: 1 } : program;
+}
+
+/** A balance of at least the minimum is paid out, a smaller one is lost, and pending rewards are cancelled. */
+export function deletionTerms(
+  { availableCents, pendingCents, payoutAccount }: Pick<User, 'availableCents' | 'pendingCents' | 'payoutAccount'>,
+  terms: PayoutTerms,
+): DeletionTerms {
+  return reachesMinimum(availableCents, terms)
+    ? { payoutCents: availableCents, forfeitCents: 0, pendingCents, last4: payoutAccount?.last4 ?? null }
+    : { payoutCents: 0, forfeitCents: availableCents, pendingCents, last4: null };
 }

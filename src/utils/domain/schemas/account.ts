@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { isTimeZone } from '../calendarDate';
 import { tidyLine, withoutInvisible } from '../typedText';
 import { digitsField, nameField, timestamp } from './fields';
-import { accountTypeField } from './payouts';
+import { payoutAccountSchema, shownCentsField, shownLast4Field } from './payouts';
 
 const EMAIL_MESSAGE = 'Enter an e-mail address, like name@example.com.';
 
@@ -31,12 +31,22 @@ export const profileRequestSchema = z.object({
   timeZone: z.string(ZONE_MESSAGE).refine(isTimeZone, ZONE_MESSAGE).optional(),
 });
 
+/** What deleting an account does with its money. `last4` is null when nothing is paid out. */
+const deletionTermsSchema = z.object({
+  payoutCents: shownCentsField,
+  forfeitCents: shownCentsField,
+  pendingCents: shownCentsField,
+  last4: shownLast4Field.nullable(),
+});
+
 export const deletionRequestSchema = z.object({
   confirm: z
     .string('Type DELETE to confirm.')
     .overwrite(withoutInvisible)
     .trim()
     .regex(/^DELETE$/, 'Type DELETE, in capitals, to confirm.'),
+  /** What the shopper agreed to. The deletion is refused if it would do anything else. */
+  shown: deletionTermsSchema.optional(),
 });
 
 export const userSchema = z.object({
@@ -48,7 +58,7 @@ export const userSchema = z.object({
   timeZone: z.string(),
   availableCents: z.int(),
   pendingCents: z.int(),
-  payoutAccount: z.object({ last4: z.string(), accountType: accountTypeField }).nullable(),
+  payoutAccount: payoutAccountSchema.nullable(),
   createdAt: timestamp,
   deletionRequestedAt: timestamp.nullable(),
 });
@@ -63,4 +73,6 @@ export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 export type ProfileRequest = z.infer<typeof profileRequestSchema>;
 export type User = z.infer<typeof userSchema>;
 export type SignIn = z.infer<typeof signInSchema>;
+export type DeletionTerms = z.infer<typeof deletionTermsSchema>;
+export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
 export type Deletion = z.infer<typeof deletionSchema>;

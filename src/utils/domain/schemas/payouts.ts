@@ -43,7 +43,16 @@ export const payoutAccountRequestSchema = z.object({
   ),
 });
 
-export const payoutRequestSchema = z.object({ id: idField });
+export const payoutAccountSchema = z.object({ last4: z.string(), accountType: accountTypeField });
+
+export const shownCentsField = z.int('The amount that was shown must be a whole number of cents.');
+export const shownLast4Field = z.string('The account that was shown must be its last four digits, as text.');
+
+export const payoutRequestSchema = z.object({
+  id: idField,
+  /** What the shopper agreed to. The withdrawal is refused if it would do anything else. */
+  shown: z.object({ amountCents: shownCentsField, last4: shownLast4Field }).optional(),
+});
 
 export const payoutSchema = z.object({
   id: z.string(),
@@ -52,10 +61,14 @@ export const payoutSchema = z.object({
   status: z.enum(['requested', 'processing', 'paid', 'failed']),
   providerRef: z.string().nullable(),
   failureReason: z.string().nullable(),
+  /** Where it was sent. Null where that is not on record. */
+  account: payoutAccountSchema.nullable(),
   createdAt: timestamp,
+  paidAt: timestamp.nullable(),
 });
 
 export type AccountType = z.infer<typeof accountTypeField>;
 export type PayoutAccountRequest = z.infer<typeof payoutAccountRequestSchema>;
+export type PayoutRequest = z.infer<typeof payoutRequestSchema>;
 export type Payout = z.infer<typeof payoutSchema>;
 export type PayoutStatus = Payout['status'];

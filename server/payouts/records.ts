@@ -1,0 +1,40 @@
+import type { Payout, PayoutStatus } from '../../src/utils/domain/schemas/payouts';
+import type { Context } from '../context';
+import type { Db, Row, Trx } from '../database/tables';
+import { withUserLocked } from '../users/users';
+
+export type PayoutRow = Row<'payouts'>;
+
+export const OPEN_STATUSES: PayoutStatus[] = ['requested', 'processing'];
+
+export function toPayout(row: PayoutRow): Payout {
+  const { accountLast4: last4, accountType } = row;
+  return {
+    ...row,
+    account: last4 && accountType ? { last4, accountType } : null,
+    paidAt: row.status === 'paid' ? row.paidAt : null,
+  };
+}
+
+export function findPayout(db: Db, id: string): Promise<PayoutRow | undefined> {
+  return db.selectFrom('payouts').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+/** Runs `work` on the payout as it stands once its owner is locked, and logs any change of status that it commits. */
+export async function withPayoutLocked<Result>(
+  { db, log }: Context,
+  { id, userId }: PayoutRow,
+  work: (trx: Trx, current: PayoutRow) => Promise<Result>,
+): Promise<Result> {
+  const { before, result, after } = await withUserLocked(db, userId, async (trx) => {
+    const before = (await findPayout(trx, id)) as PayoutRow;
+    return { before, result: await work(trx, before), after: (await findPayout(trx, id)) as PayoutRow };
+  });
+  if (after.status !== before.status) {
+    log.info(
+      { payoutId: id, userId, transferId: after.providerRef, amountCents: after.amountCents },
+      `A payout is now ${after.status}`,
+    );
+  }
+  return result;
+}

@@ -5,7 +5,8 @@ const outdir = process.argv[2] ?? 'dist/server';
 
 rmSync(outdir, { recursive: true, force: true });
 buildSync({
-  entryPoints: ['server/cli.ts'],
+  entryPoints: ['server/cli.ts', 'server/*/worker.ts'],
+  outbase: 'server',
   outdir,
   outExtension: { '.js': '.mjs' },
   bundle: true,
@@ -14,5 +15,7 @@ buildSync({
   platform: 'node',
   format: 'esm',
   target: 'node20',
+  // server/workers/entry.ts finds the workers by this.
+  define: { __filename: 'import.meta.filename' },
   logLevel: 'warning',
 });

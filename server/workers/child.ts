@@ -1,0 +1,78 @@
+import { spawn } from 'node:child_process';
+import type { Socket } from 'node:net';
+import { constants, getPriority, setPriority } from 'node:os';
+import { MINUTE_MS } from '../time';
+import { workerArguments } from './entry';
+import { type JobReply, type JobRequest, WorkerError } from './jobs';
+
+/** A third of the server's share of a busy core. Much less, and a busy machine would run jobs into their deadlines. */
+const NICER_BY = 5;
+const LOADS_WITHIN_MS = MINUTE_MS;
+const KEPT_ERROR_CHARACTERS = 4000;
+
+export type Child = {
+  /** Rejects if the entry does not load. */
+  ready: Promise<unknown>;
+  /** One request at a time. Rejects if the process ends first. */
+  ask(request: JobRequest): Promise<JobReply>;
+  /** Resolves once the process is gone, and its memory with it, with the signal that ended it. */
+  ended: Promise<string | null>;
+  kill(): Promise<unknown>;
+  /** Whether the child keeps this process from exiting. */
+  holdOpen(isHeld: boolean): void;
+};
+
+export function startChild(folder: string, environment?: Record<string, string>): Child {
+  const child = spawn(process.execPath, workerArguments(folder), {
+    env: { ...process.env, ...environment },
+    stdio: ['pipe', 'ignore', 'pipe', 'ipc'],
+    serialization: 'advanced',
+  });
+  const pipes = [child.stdin, child.stderr] as (Socket | undefined)[];
+  let errors = '';
+  const noteError = (text: unknown): void => {
+    errors = `${errors}${text}`.slice(-KEPT_ERROR_CHARACTERS);
+  };
+  child.on('error', noteError).stderr?.on('data', noteError);
+  // At once, because on Linux a priority is one thread's, and passes only to the threads that it starts later.
+  if (child.pid) setPriority(child.pid, Math.min(getPriority() + NICER_BY, constants.priority.PRIORITY_LOW));
+
+  let awaited: { resolve(reply: JobReply): void; reject(ending: string): void } | undefined;
+  const nextReply = (reason: 'cannot start' | 'crashed'): Promise<JobReply> =>
+    new Promise((resolve, reject) => {
+      awaited = {
+        resolve,
+        reject: (ending) => reject(new WorkerError(reason, `The ${folder} worker ended with ${ending}. ${errors}`)),
+      };
+    });
+  child.on('message', (reply: JobReply) => awaited?.resolve(reply));
+  const ended = new Promise<string | null>((resolve) => {
+    child.on('close', (code, signal) => {
+      awaited?.reject(signal ?? `code ${code}`);
+      resolve(signal);
+    });
+  });
+
+  function holdOpen(isHeld: boolean): void {
+    for (const handle of [child, child.channel, ...pipes]) handle?.[isHeld ? 'ref' : 'unref']();
+  }
+
+  function kill(): Promise<unknown> {
+    holdOpen(true);
+    child.kill('SIGKILL');
+    return ended;
+  }
+
+  const loading = setTimeout(kill, LOADS_WITHIN_MS).unref();
+  return {
+    ready: nextReply('cannot start').finally(() => clearTimeout(loading)),
+    ask(request) {
+      errors = '';
+      child.send(request);
+      return nextReply('crashed');
+    },
+    ended,
+    kill,
+    holdOpen,
+  };
+}

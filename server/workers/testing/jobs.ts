@@ -1,0 +1,20 @@
+import { existsSync, writeFileSync } from 'node:fs';
+import { getPriority } from 'node:os';
+
+const hoard: Buffer[] = [];
+
+export const testJobs = {
+  echo: (input: unknown): unknown => input,
+  describe: (): { pid: number; priority: number } => ({ pid: process.pid, priority: getPriority() }),
+  hoard: (bytes: number): number => hoard.push(Buffer.alloc(bytes, 1)),
+  fail(message: string): never {
+    throw new Error(message);
+  },
+  crash: (): boolean => process.kill(process.pid, 'SIGKILL'),
+  /** Writes its process id to `file`, then holds its thread, as native code does, until that file is removed. */
+  block(file: string): number {
+    writeFileSync(file, String(process.pid));
+    while (existsSync(file)) Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 10);
+    return process.pid;
+  },
+};

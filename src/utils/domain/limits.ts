@@ -1,6 +1,10 @@
 export const LIMITS = {
   photoBytes: 20 * 1024 * 1024,
   photoPixels: 60_000_000,
+  photoSidePixels: 32_000,
+  photoSideRatio: 100,
+  /** To convert a photo, or to read one. */
+  secondsPerPhoto: 15,
   jsonBodyBytes: 256 * 1024,
   itemsPerClaim: 50,
   nameLength: 200,
@@ -9,7 +13,24 @@ export const LIMITS = {
   receiptAgeDays: 14,
   daysToSubmitAfterEnd: 7,
   uploadsPerDay: 1_000,
+  uploadsAtOnce: 64,
+  storedPhotoBytesPerDay: 300 * 1024 * 1024,
   readingsPerDay: 100,
+  /** Of dates and barcodes together. */
+  labelReadingsPerDay: 1_000,
   shelfiesPerDay: 100,
   bankChangesPerDay: 50,
 } as const;
+
+/** Why a picture of this many pixels is refused, or null when it is taken. */
+export function photoSizeProblem({ width, height }: { width: number; height: number }): string | null {
+  const [shorter, longer] = [Math.min(width, height), Math.max(width, height)];
+  if (width * height > LIMITS.photoPixels) return `A photo can be at most ${LIMITS.photoPixels / 1e6} megapixels.`;
+  if (longer > LIMITS.photoSidePixels) {
+    return `A photo can be at most ${LIMITS.photoSidePixels.toLocaleString('en-US')} pixels long.`;
+  }
+  if (longer > shorter * LIMITS.photoSideRatio) {
+    return `A photo can be at most ${LIMITS.photoSideRatio} times as long as it is wide.`;
+  }
+  return null;
+}

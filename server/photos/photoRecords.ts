@@ -2,17 +2,15 @@ import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import type { UploadedPhoto } from '../../src/utils/domain/schemas/photos';
 import type { Context } from '../context';
-import { prepared } from '../database/prepared';
 import type { Trx } from '../database/tables';
-import { ApiError } from '../http/apiError';
 import { DAY_MS, shifted } from '../time';
 import { toStoredJpeg } from './convert';
 import type { IncomingPhoto } from './incoming';
+import { pictureHashOf } from './pictureHash';
+import { retainPhotos as retainWithHashes } from './uses';
 
 const UNUSED_PHOTO_LASTS_MS = 7 * DAY_MS;
 const REMOVED_PER_BATCH = 500;
-
-export const PHOTO_MISSING_MESSAGE = 'That photo is no longer on the server. Send it again.';
 
 /** Starts with the time, so that new keys go at the end of every index that holds them. */
 export function newPhotoKey(now: Date): string {
@@ -27,7 +25,10 @@ export async function storePhoto(
   const jpeg = await toStoredJpeg(path);
   const key = newPhotoKey(now());
   // The row comes first, so that a crash leaves no file that the sweep cannot find. No one has the key until both exist.
-  await db.insertInto('photos').values({ key, userId, imageHash, createdAt: now().toISOString() }).execute();
+  await db
+    .insertInto('photos')
+    .values({ key, userId, imageHash, pictureHash: pictureHashOf(jpeg), createdAt: now().toISOString() })
+    .execute();
   await photoStore.write(key, jpeg).catch(async (error: unknown) => {
     await photoStore.remove(key);
     throw error;
@@ -35,35 +36,11 @@ export async function storePhoto(
   return { photoKey: key, imageHash };
 }
 
-const changeUseCounts = prepared((db, { userId, keys, by }: { userId: string; keys: string[]; by: number }) =>
-  db
-    .updateTable('photos')
-    .set((photo) => ({ useCount: photo('useCount', '+', by) }))
-    .where('key', 'in', keys)
-    .where('userId', '=', userId)
-    .returning(['key', 'imageHash']),
-);
+export { PHOTO_MISSING_MESSAGE, releasePhotos } from './uses';
 
-/**
- * Keeps the photos for a submission, and gives a look-up of their hashes.
- * `keysByPath` maps each field of the request to the key in it.
- */
-export async function retainPhotos(
-  trx: Trx,
-  userId: string,
-  keysByPath: [path: string, key: string][],
-): Promise<(key: string) => string> {
-  const found = await changeUseCounts(trx, { userId, keys: keysByPath.map(([, key]) => key), by: 1 });
-  const hashes = new Map(found.map(({ key, imageHash }) => [key, imageHash]));
-  const fields = keysByPath
-    .filter(([, key]) => !hashes.has(key))
-    .map(([path]) => ({ path, message: PHOTO_MISSING_MESSAGE }));
-  if (fields.length > 0) throw new ApiError('photo_missing', PHOTO_MISSING_MESSAGE, { fields });
-  return (key) => hashes.get(key) as string;
-}
-
-export async function releasePhotos(trx: Trx, userId: string, keys: string[]): Promise<void> {
-  await changeUseCounts(trx, { userId, keys, by: -1 });
+export async function retainPhotos(...args: Parameters<typeof retainWithHashes>): Promise<(key: string) => string> {
+  const hashesOf = await retainWithHashes(...args);
+  return (key) => hashesOf(key).imageHash;
 }
 
 const CONDEMNED = { userId: null, ocrRaw: null, reading: null };

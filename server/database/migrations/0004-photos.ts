@@ -1,3 +1,3 @@
 import { migration } from './migration';
 
-export const photos = migration(() => []);
+export const photos = migration(({ text }) => [`alter table photos add column "pictureHash" ${text}`]);

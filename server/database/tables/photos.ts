@@ -5,7 +5,10 @@ type PhotosTable = {
   key: string;
   /** Null once the photo is condemned: no one can reach it, and the sweep removes its file. */
   userId: string | null;
+  /** SHA-256 of the bytes as they were sent. */
   imageHash: string;
+  /** SHA-256 of the stored JPEG. Null for a photo that 0.1.0 stored, until `recordPictureHash` is called for it. */
+  pictureHash: string | null;
   /** How many submissions that are not deleted show this photo. */
   useCount: Generated<number>;
   createdAt: Timestamp;

@@ -1,0 +1,38 @@
+import { prepared } from '../database/prepared';
+import type { Row, Trx } from '../database/tables';
+import { ApiError } from '../http/apiError';
+
+export const PHOTO_MISSING_MESSAGE = 'That photo is no longer on the server. Send it again.';
+
+const changeUseCounts = prepared((db, { userId, keys, by }: { userId: string; keys: string[]; by: number }) =>
+  db
+    .updateTable('photos')
+    .set((photo) => ({ useCount: photo('useCount', '+', by) }))
+    .where('key', 'in', keys)
+    .where('userId', '=', userId)
+    .returning(['key', 'imageHash', 'pictureHash']),
+);
+
+export type PhotoHashes = Pick<Row<'photos'>, 'imageHash' | 'pictureHash'>;
+
+/**
+ * Keeps the photos for a submission, and gives a look-up of their hashes.
+ * `keysByPath` maps each field of the request to the key in it.
+ */
+export async function retainPhotos(
+  trx: Trx,
+  userId: string,
+  keysByPath: [path: string, key: string][],
+): Promise<(key: string) => PhotoHashes> {
+  const found = await changeUseCounts(trx, { userId, keys: keysByPath.map(([, key]) => key), by: 1 });
+  const hashes = new Map(found.map(({ key, ...hashes }) => [key, hashes]));
+  const fields = keysByPath
+    .filter(([, key]) => !hashes.has(key))
+    .map(([path]) => ({ path, message: PHOTO_MISSING_MESSAGE }));
+  if (fields.length > 0) throw new ApiError('photo_missing', PHOTO_MISSING_MESSAGE, { fields });
+  return (key) => hashes.get(key) as PhotoHashes;
+}
+
+export async function releasePhotos(trx: Trx, userId: string, keys: string[]): Promise<void> {
+  await changeUseCounts(trx, { userId, keys, by: -1 });
+}

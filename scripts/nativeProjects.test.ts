@@ -40,7 +40,23 @@ describe('the iOS project', () => {
   const plist = read('ios/FoodWasteRewards/Info.plist');
   const setting = (key) => matches(plist, new RegExp(`<key>${key}</key>\\s*<string>(.*)</string>`, 'g'))[0];
 
-  it('explains the camera and the library, and asks for nothing else', () => {
+  it("starts from Expo's scene delegate, without which iOS 27 stops the app at launch", () => {
+    const expoSource = read('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift');
+    expect(matches(expoSource, /@objc\((\w+)\)\s*open class/g)).toEqual([setting('UISceneDelegateClassName')]);
+    expect(plist).toMatch(/<key>UIApplicationSceneManifest<\/key>[\s\S]*UIWindowSceneSessionRoleApplication/);
+
+    const appDelegate = read('ios/FoodWasteRewards/AppDelegate.swift');
+    expect(appDelegate).toContain('class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider {');
+    // The scene delegate makes the window and starts React Native, which must not happen twice.
+    expect(appDelegate).not.toMatch(/startReactNative|UIWindow\(/);
+  });
+
+  it('explains the microphone for as long as the camera library links a request for it', () => {
+    const factory = read('node_modules/react-native-vision-camera/ios/Hybrid Objects/HybridCameraFactory.swift');
+    expect(setting('NSMicrophoneUsageDescription') !== undefined).toBe(factory.includes('requestAccess(for: .audio)'));
+  });
+
+  it('gives the reasons in app.json, and no others', () => {
     const usages = matches(plist, /<key>(\w+UsageDescription)<\/key>/g).map((key) => [key, setting(key)]);
     expect(Object.fromEntries(usages)).toEqual(app.ios.infoPlist);
   });

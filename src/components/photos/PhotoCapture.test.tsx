@@ -1,9 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { localPhotoUri } from '../../utils/photos/photoFiles';
-import { hardware } from '../../utils/testing/fakeCameraHardware';
+import { BACK_CAMERAS, hardware } from '../../utils/testing/fakeCameraHardware';
 import { describePhoto, temporaryPhoto } from '../../utils/testing/fakePhotoEditor';
 import { renderOnScreen, settle } from '../testing/renderOnScreen';
 import { PhotoCapture } from './PhotoCapture';
@@ -100,6 +100,31 @@ describe('with a camera', () => {
     expect(hardware.runningSessions()).toHaveLength(1);
   });
 
+  it.each([
+    ['pro', Platform.OS === 'ios' ? ['dual-wide', 2] : ['wide-angle', undefined]],
+    ['withTelephoto', ['wide-angle', undefined]],
+    ['one', ['wide-angle', undefined]],
+  ])('with the lenses of %s, shows the usual view through those that focus nearest', async (phone, view) => {
+    hardware.cameras = BACK_CAMERAS[phone];
+    await renderOnScreen(<Capture />);
+    expect(hardware.runningSessions()[0].view).toEqual(view);
+  });
+
+  it('says when another app has the camera, and starts once it is free', async () => {
+    hardware.isHeldByAnotherApp = true;
+    await renderOnScreen(<Capture />);
+    expect(screen.getByText('The camera is busy')).toBeOnTheScreen();
+
+    await settle(() => hardware.sessions.at(-1).resume());
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  });
+
+  it('does not call the camera busy for a trip to the background', async () => {
+    await renderOnScreen(<Capture />);
+    await settle(() => hardware.runningSessions()[0].interrupt('video-device-not-available-in-background'));
+    expect(screen.queryByText('The camera is busy')).toBeNull();
+  });
+
   it('can be restarted after it fails', async () => {
     await renderOnScreen(<Capture />);
     await settle(() => hardware.runningSessions()[0].fail());
@@ -135,7 +160,7 @@ describe('without a camera', () => {
   });
 
   it('says that the phone has none, and takes a photo from the library', async () => {
-    hardware.hasCamera = false;
+    hardware.cameras = [];
     launchImageLibrary.mockResolvedValue({ assets: [temporaryPhoto({ width: 800, height: 600 })] });
     await renderOnScreen(<Capture />);
     expect(screen.getByText('No camera available')).toBeOnTheScreen();

@@ -1,14 +1,36 @@
 import { Platform } from 'react-native';
 import { temporaryPhoto } from './fakePhotoEditor';
 
-const BACK_CAMERA = { id: 'back', position: 'back' };
+const lens = (type) => ({ id: type, type, position: 'back', physicalDevices: [], zoomLensSwitchFactors: [] });
+const [ULTRA_WIDE, WIDE, TELEPHOTO] = ['ultra-wide-angle', 'wide-angle', 'telephoto'].map(lens);
+const combined = (type, physicalDevices, zoomLensSwitchFactors) => ({
+  ...lens(type),
+  physicalDevices,
+  zoomLensSwitchFactors,
+});
+const DUAL = combined('dual', [WIDE, TELEPHOTO], [2]);
+
+export const BACK_CAMERAS = {
+  one: [WIDE],
+  withTelephoto: [TELEPHOTO, WIDE, DUAL],
+  pro: [
+    WIDE,
+    ULTRA_WIDE,
+    TELEPHOTO,
+    DUAL,
+    combined('triple', [ULTRA_WIDE, WIDE, TELEPHOTO], [2, 6]),
+    combined('dual-wide', [ULTRA_WIDE, WIDE], [2]),
+  ],
+};
+
 const NO_SUBSCRIPTION = { remove() {} };
 
 const defaults = () => ({
   permission: 'authorized',
   permissionAfterAsking: 'authorized',
   timesAsked: 0,
-  hasCamera: true,
+  cameras: BACK_CAMERAS.one,
+  isHeldByAnotherApp: false,
   isShutterJammed: false,
   photoFormats: [],
   sessions: [],
@@ -42,12 +64,21 @@ function createSession() {
     addOnStartedListener: listenFor('started'),
     addOnStoppedListener: listenFor('stopped'),
     addOnErrorListener: listenFor('error'),
-    start: async () => setRunning(true),
+    addOnInterruptionStartedListener: listenFor('interrupted'),
+    addOnInterruptionEndedListener: listenFor('resumed'),
+    // Android reports a camera that is in use as an interruption, and goes on trying to open it.
+    start: async () => (hardware.isHeldByAnotherApp ? session.interrupt('unknown') : setRunning(true)),
+    interrupt: (reason) => listeners.interrupted?.(reason),
+    resume() {
+      setRunning(true);
+      listeners.resumed?.();
+    },
     stop: async () => setRunning(false),
     dispose() {},
     async configure(connections) {
       session.outputs = connections.flatMap(({ outputs }) => outputs.map(({ output }) => output));
-      return connections.map(() => ({ dispose() {} }));
+      session.view = connections.map(({ input, initialZoom }) => [input.type, initialZoom])[0];
+      return connections.map(() => ({ dispose() {}, async setZoom() {} }));
     },
     fail() {
       listeners.error?.(new Error('The camera is in use'));
@@ -103,8 +134,10 @@ const cameraFactory = {
     return hardware.permission === 'authorized';
   },
   createDeviceFactory: async () => ({
-    cameraDevices: [],
-    getDefaultCamera: () => (hardware.hasCamera ? BACK_CAMERA : undefined),
+    get cameraDevices() {
+      return hardware.cameras;
+    },
+    getDefaultCamera: () => hardware.cameras.find((camera) => camera === WIDE),
     addOnCameraDevicesChangedListener: () => NO_SUBSCRIPTION,
   }),
   createOrientationManager: () => ({ startOrientationUpdates() {}, stopOrientationUpdates() {} }),

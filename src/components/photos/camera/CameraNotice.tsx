@@ -18,6 +18,7 @@ const WORDING: Record<CameraProblem, { title: string; advice: string }> = {
     advice: `Allow the camera in ${CAN_OPEN_SETTINGS ? 'Settings' : "your browser's settings for this site"}, or choose`,
   },
   absent: { title: 'No camera available', advice: 'You can choose' },
+  busy: { title: 'The camera is busy', advice: 'End any video call or close the app that is using it, or choose' },
   failed: { title: 'The camera stopped', advice: 'Close any other app that is using it and try again, or choose' },
 };
 

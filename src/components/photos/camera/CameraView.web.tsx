@@ -11,6 +11,7 @@ const PROBLEMS: Record<string, CameraProblem> = {
   NotAllowedError: 'denied',
   SecurityError: 'denied',
   NotFoundError: 'absent',
+  NotReadableError: 'busy',
   // `navigator.mediaDevices` is missing from a page that was not served over HTTPS.
   TypeError: 'absent',
 };

@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import type { ScanListener } from '../../../utils/photos/scanAgreement';
 
-export type CameraProblem = 'denied' | 'absent' | 'failed';
+export type CameraProblem = 'denied' | 'absent' | 'busy' | 'failed';
 export type CameraStatus = 'starting' | 'ready' | CameraProblem;
 
 export type CameraHandle = {

@@ -5,6 +5,8 @@ import { TextField } from '../forms/TextField';
 import { Button } from './Button';
 import { Screen } from './Screen';
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+
 const PHONE = { frame: { x: 0, y: 0, width: 390, height: 844 }, insets: { top: 47, right: 0, bottom: 34, left: 0 } };
 const HEADER_HEIGHT = 91;
 const KEYBOARD_HEIGHT = 300;

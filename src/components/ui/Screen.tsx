@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -19,7 +20,7 @@ type FrameProps = {
 /** Safe areas, the keyboard and the footer, around content that does its own scrolling. */
 export function ScreenFrame({ children, footer, hasHeader = true }: FrameProps): ReactElement {
   const styles = useStyles();
-  const guard = useDoubleTapGuard();
+  const guard = useDoubleTapGuard(useIsFocused());
   return (
     <KeyboardSafeView>
       <SafeAreaView edges={hasHeader ? ['left', 'right', 'bottom'] : undefined} style={styles.frame}>

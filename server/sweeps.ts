@@ -10,8 +10,11 @@ import { removeUnneededPhotos } from './photos/photoRecords';
 import { MINUTE_MS, SECOND_MS } from './time';
 import { removeExpiredCounts } from './usage/allowances';
 
-/** Work that is safe to repeat, to interrupt, and to run in several processes at once. */
-type Sweep = (context: Context, stopping?: AbortSignal) => Promise<void>;
+/**
+ * Work that is safe to repeat, to interrupt, and to run in several processes at once.
+ * A pass that can take minutes calls `progressed` as it goes, or it counts as stalled.
+ */
+type Sweep = (context: Context, stopping?: AbortSignal, progressed?: () => void) => Promise<void>;
 
 export const SWEEPS: [sweep: Sweep, everyMs: number][] = [
   [sweepPayouts, SECOND_MS / 2],

@@ -1,19 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { readStorageSettings } from '../settings';
-import { createStorage, POSTGRES_URL } from '../testing/storage';
-import { openDatabase } from './openDatabase';
+import { POSTGRES_URL } from '../testing/storage';
+import { useDatabase, useStorage } from '../testing/useDatabase';
 
-async function useDatabase() {
-  const storage = await createStorage();
-  onTestFinished(storage.remove);
-  const open = async () => {
-    const db = await openDatabase(readStorageSettings(storage.environment), new Date());
-    onTestFinished(() => db.destroy());
-    return db;
-  };
-  return { db: await open(), open, dataDir: storage.environment.DATA_DIR };
+async function useNewDatabase() {
+  const environment = await useStorage();
+  const open = () => useDatabase(environment);
+  return { db: await open(), open, dataDir: environment.DATA_DIR };
 }
 
 const add = (db, key) => db.insertInto('usageCounts').values({ key, used: 1, resetsAt: '' }).execute();
@@ -23,7 +17,7 @@ const inTransaction = (db, work) => db.transaction().execute(work);
 const statuses = async (promises) => (await Promise.allSettled(promises)).map((result) => result.status);
 
 test('of transactions made at once, one that fails takes back its own writes and no others', async () => {
-  const { db } = await useDatabase();
+  const { db } = await useNewDatabase();
   const failing = async (trx) => {
     await add(trx, 'b');
     throw new Error('Refused');
@@ -36,7 +30,7 @@ test('of transactions made at once, one that fails takes back its own writes and
 });
 
 test('an insert that breaks a constraint fails its transaction with its own error, even as the last statement', async () => {
-  const { db } = await useDatabase();
+  const { db } = await useNewDatabase();
   const repeating = async (trx) => {
     await add(trx, 'a');
     await add(trx, 'a');
@@ -46,8 +40,36 @@ test('an insert that breaks a constraint fails its transaction with its own erro
   expect(await keys(db)).toEqual([]);
 });
 
+test('inside a transaction, a write reports its rows and its failure at once', async () => {
+  const { db } = await useNewDatabase();
+  await inTransaction(db, async (trx) => {
+    expect(await add(trx, 'a')).toMatchObject([{ numInsertedOrUpdatedRows: 1n }]);
+    expect(await trx.updateTable('usageCounts').set({ used: 2 }).execute()).toMatchObject([{ numUpdatedRows: 1n }]);
+  });
+  let hasGoneOn = false;
+  const repeating = async (trx) => {
+    await add(trx, 'a');
+    hasGoneOn = true;
+  };
+  await expect(inTransaction(db, repeating)).rejects.toThrow(/unique/i);
+  expect(hasGoneOn).toBe(false);
+});
+
+test('a column that another process adds breaks no statement that has already run', async () => {
+  const { db, open } = await useNewDatabase();
+  await add(db, 'a');
+  const read = () => db.selectFrom('usageCounts').selectAll().where('key', '=', 'a').execute();
+  const write = () =>
+    inTransaction(db, (trx) => trx.updateTable('usageCounts').set({ used: 2 }).returningAll().execute());
+  await write();
+  await read();
+  await sql`alter table "usageCounts" add column note text`.execute(await open());
+  const row = { key: 'a', used: 2, resetsAt: '', note: null };
+  expect([await write(), await read()]).toEqual([[row], [row]]);
+});
+
 test('another connection sees a write as soon as it is acknowledged', async () => {
-  const { db, open } = await useDatabase();
+  const { db, open } = await useNewDatabase();
   const other = await open();
   const seenAfter = (write) => write.then(() => keys(other));
   const [first, second] = await Promise.all([
@@ -59,7 +81,7 @@ test('another connection sees a write as soon as it is acknowledged', async () =
 });
 
 test('a read that fails does not disturb the reads made with it', async () => {
-  const { db } = await useDatabase();
+  const { db } = await useNewDatabase();
   expect(await statuses([keys(db), sql`select * from nowhere`.execute(db), keys(db)])).toEqual([
     'fulfilled',
     'rejected',
@@ -70,7 +92,7 @@ test('a read that fails does not disturb the reads made with it', async () => {
 test.skipIf(POSTGRES_URL)(
   'when SQLite runs out of room, exactly the writes that were acknowledged are stored',
   async () => {
-    const { db } = await useDatabase();
+    const { db } = await useNewDatabase();
     await sql`pragma max_page_count = 1`.execute(db);
     const names = ['a', 'b'.repeat(100_000), 'c'];
     const results = await statuses(names.map((key) => inTransaction(db, (trx) => add(trx, key))));
@@ -82,7 +104,7 @@ test.skipIf(POSTGRES_URL)(
 test.skipIf(POSTGRES_URL)("within a minute, what was deleted is in none of SQLite's files", async () => {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   onTestFinished(() => vi.useRealTimers());
-  const { db, dataDir } = await useDatabase();
+  const { db, dataDir } = await useNewDatabase();
   const isOnDisk = () =>
     ['', '-wal'].some((ending) => readFileSync(`${dataDir}/database.sqlite${ending}`).includes('Test Shopper'));
   await add(db, 'Test Shopper');
@@ -93,7 +115,7 @@ test.skipIf(POSTGRES_URL)("within a minute, what was deleted is in none of SQLit
 });
 
 test.runIf(POSTGRES_URL)('connections that PostgreSQL drops are replaced', async () => {
-  const { db, open } = await useDatabase();
+  const { db, open } = await useNewDatabase();
   await Promise.all([add(db, 'a'), add(db, 'b')]);
   await sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()`.execute(
     await open(),
@@ -102,7 +124,7 @@ test.runIf(POSTGRES_URL)('connections that PostgreSQL drops are replaced', async
 });
 
 test('a database from a later release is refused', async () => {
-  const { db, open } = await useDatabase();
+  const { db, open } = await useNewDatabase();
   await db.insertInto('kysely_migration').values({ name: '9999-later', timestamp: new Date().toISOString() }).execute();
   await expect(open()).rejects.toThrow('9999-later');
 });

@@ -3,6 +3,7 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Kysely, Migrator } from 'kysely';
 import type { Mode } from '../../src/utils/domain/schemas/program';
+import { COMMAND_DEADLINES, type Deadlines } from '../database/deadlines';
 import { MIGRATIONS } from '../database/migrations';
 import { postgresDialect } from '../database/postgres';
 import { sqliteDialect } from '../database/sqlite';
@@ -11,8 +12,16 @@ import { OperatorError } from '../operatorError';
 import { seedTrial } from '../program/trial';
 import type { StorageSettings } from '../settings';
 
+type Options = {
+  mustExist?: boolean;
+  onMade?: () => void;
+  /** For what follows the migrations, which always have a command's. */
+  deadlines?: Deadlines;
+};
+
 const NOTHING_STORED =
-  'nothing has been stored there. Check DATA_DIR and DATABASE_URL, and the folder that holds .env.';
+  'nothing has been stored there. Check DATA_DIR and DATABASE_URL, and the folder that holds .env. ' +
+  'To begin a new database, run: program set --start DATE --end DATE';
 
 function sqliteFile(dataDir: string): string {
   return join(dataDir, 'database.sqlite');
@@ -23,15 +32,18 @@ export function describeDatabase({ dataDir, databaseUrl }: StorageSettings): str
   return databaseUrl?.replace(/\/\/.*@/, '//').replace(/\?.*/, '') ?? sqliteFile(dataDir);
 }
 
-async function connect({ dataDir, databaseUrl }: StorageSettings, mustExist: boolean): Promise<Db> {
-  if (!mustExist) await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  if (databaseUrl) return new Kysely({ dialect: postgresDialect(databaseUrl) });
-  if (mustExist && !existsSync(sqliteFile(dataDir))) throw new Error(NOTHING_STORED);
-  return new Kysely({ dialect: sqliteDialect(sqliteFile(dataDir)) });
+function connect({ dataDir, databaseUrl }: StorageSettings, deadlines: Deadlines): Db {
+  const dialect = databaseUrl ? postgresDialect(databaseUrl, deadlines) : sqliteDialect(sqliteFile(dataDir), deadlines);
+  return new Kysely({ dialect });
 }
 
-async function migrate(db: Db, mustExist: boolean): Promise<void> {
-  if (mustExist && (await db.introspection.getTables()).length === 0) throw new Error(NOTHING_STORED);
+/** A mistyped address can name a database that holds another program's tables. */
+async function isOurs(db: Db): Promise<boolean> {
+  const names = (await db.introspection.getTables()).map(({ name }) => name);
+  return names.includes('installation') && names.includes('ledger');
+}
+
+async function migrate(db: Db): Promise<void> {
   const { error } = await new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } }).migrateToLatest();
   if (error) throw error;
 }
@@ -56,17 +68,27 @@ async function adoptMode(db: Db, mode: Mode, now: Date): Promise<void> {
   });
 }
 
-/** Opens the database, making or migrating it as needed. Several processes may do so at once. */
-export async function openDatabase(settings: StorageSettings, now: Date, { mustExist = false } = {}): Promise<Db> {
-  let db: Db | undefined;
+async function bringUpToDate(settings: StorageSettings, now: Date, { mustExist, onMade }: Options): Promise<void> {
+  const { dataDir, databaseUrl, mode } = settings;
+  if (!mustExist) await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  else if (!databaseUrl && !existsSync(sqliteFile(dataDir))) throw new Error(NOTHING_STORED);
+
+  const db = connect(settings, COMMAND_DEADLINES);
   try {
-    db = await connect(settings, mustExist);
-    await migrate(db, mustExist);
-    await adoptMode(db, settings.mode, now);
-    return db;
-  } catch (error) {
-    await db?.destroy();
-    const { message, code } = error as NodeJS.ErrnoException;
-    throw new OperatorError(`Cannot use the database at ${describeDatabase(settings)}: ${message || code}`);
+    const isNew = !(await isOurs(db));
+    if (isNew && mustExist) throw new Error(NOTHING_STORED);
+    await migrate(db);
+    await adoptMode(db, mode, now);
+    if (isNew) onMade?.();
+  } finally {
+    await db.destroy();
   }
+}
+
+/** Opens the database, making or migrating it as needed. Several processes may do so at once. */
+export async function openDatabase(settings: StorageSettings, now: Date, options: Options = {}): Promise<Db> {
+  await bringUpToDate(settings, now, options).catch(({ message, code }: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Cannot use the database at ${describeDatabase(settings)}: ${message || code}`);
+  });
+  return connect(settings, options.deadlines ?? COMMAND_DEADLINES);
 }

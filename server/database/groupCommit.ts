@@ -1,7 +1,15 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { type SqliteDatabase, SqliteDriver } from 'kysely';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { type DatabaseConnection, type SqliteDatabase, SqliteDriver } from 'kysely';
+import { DatabaseUnavailable, type Deadlines } from './deadlines';
+import { Turnstile } from './turns';
+
+const LONGEST_PAUSE_MS = 16;
 
 type Group = { hasEnded: Promise<void>; isLost: boolean };
+
+export function isBusy(error: unknown): boolean {
+  return String((error as { code?: string }).code).startsWith('SQLITE_BUSY');
+}
 
 /**
  * Lets the transactions of one turn of the event loop share a commit, and so one sync of the disk.
@@ -12,12 +20,53 @@ export class GroupCommitDriver extends SqliteDriver {
   private group: Group | undefined;
   /** The first member has no savepoint: it needs none, and one makes a very large transaction slow. */
   private isFirstMember = false;
+  private readonly turnstile = new Turnstile();
+  private connection!: DatabaseConnection;
 
-  constructor(private readonly database: SqliteDatabase) {
+  constructor(
+    private readonly database: SqliteDatabase,
+    private readonly deadlines: Deadlines,
+  ) {
     super({ database });
   }
 
-  override async beginTransaction(): Promise<void> {
+  override async init(): Promise<void> {
+    await super.init();
+    // Taken for good. The turnstile shares it out, since Kysely's own queue has no deadline.
+    const only = await super.acquireConnection();
+    this.connection = {
+      executeQuery: (query) =>
+        this.database.inTransaction ? only.executeQuery(query) : this.whenUnlocked(() => only.executeQuery(query)),
+      streamQuery: (query, chunkSize) => only.streamQuery(query, chunkSize),
+    };
+  }
+
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    await this.turnstile.enter(this.deadlines.queueMs);
+    return this.connection;
+  }
+
+  override beginTransaction(): Promise<void> {
+    return this.whenUnlocked(() => this.joinGroup());
+  }
+
+  /** Waits out another process's lock. SQLite's own waiting would stop the event loop, and with it every read. */
+  private async whenUnlocked<Result>(attempt: () => Promise<Result>): Promise<Result> {
+    const giveUpAtMs = performance.now() + this.deadlines.lockMs;
+    for (let pauseMs = 1; ; pauseMs = Math.min(2 * pauseMs, LONGEST_PAUSE_MS)) {
+      try {
+        return await attempt();
+      } catch (cause) {
+        if (!isBusy(cause)) throw cause;
+        if (performance.now() > giveUpAtMs) throw new DatabaseUnavailable('Another process keeps it locked', { cause });
+      }
+      this.turnstile.leave();
+      await sleep(pauseMs);
+      await this.turnstile.enter();
+    }
+  }
+
+  private async joinGroup(): Promise<void> {
     this.isFirstMember = !this.group;
     if (this.group) return this.run('savepoint member');
 
@@ -47,7 +96,7 @@ export class GroupCommitDriver extends SqliteDriver {
       group.isLost = true;
       this.group = undefined;
     }
-    await super.releaseConnection();
+    this.turnstile.leave();
     if (!hasLostGroup) await group?.hasEnded;
   }
 
@@ -58,13 +107,13 @@ export class GroupCommitDriver extends SqliteDriver {
 
   private async commit(group: Group): Promise<void> {
     // Waits for any member that is still at work.
-    await this.acquireConnection();
+    await this.turnstile.enter();
     try {
       if (group.isLost) throw new Error('A failed write took back the transactions that shared its commit');
       this.group = undefined;
       this.commitOrRollBack();
     } finally {
-      await super.releaseConnection();
+      this.turnstile.leave();
     }
   }
 

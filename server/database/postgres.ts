@@ -1,107 +1,85 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { type Dialect, PostgresDialect, type PostgresPoolClient } from 'kysely';
-import pg from 'pg';
+import { type Dialect, type Kysely, PostgresAdapter, PostgresDialect, type PostgresPoolClient, sql } from 'kysely';
+import type { Deadlines } from './deadlines';
+import { type Answer, type Connection, type ConnectionPool, openPool } from './postgresPool';
 
-// A write to a socket costs more than most of these queries do, so this file is about sending them in fewer writes.
+// A write to a socket costs more than most of these queries do, so statements travel together where no caller can tell.
 
-const POOL_SIZE = 16;
-const CONNECT_TIMEOUT_MS = 10_000;
+type Send = (text: string, values: unknown[]) => Promise<Answer>;
 
-type Send = (text: string, values: unknown[]) => Promise<Pick<pg.QueryResult, 'command' | 'rowCount' | 'rows'>>;
+/** The one that Kysely takes, so that every release waits for every other. */
+const MIGRATION_LOCK_ID = '3853314791062309107';
 
-// `count` and `sum` would otherwise arrive as strings. Cents stay far below 2^53.
-const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.INT8, Number);
-types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-
-const statementNames = new Map<string, string>();
-
-/** A named statement is parsed and planned once per connection. */
-function nameOf(text: string): string {
-  const name = statementNames.get(text) ?? `s${statementNames.size}`;
-  statementNames.set(text, name);
-  return name;
+/** Behind a pooler only a transaction can carry deadlines, so there a lone statement gets one of its own. */
+async function sendAlone(connection: Connection, text: string, values: unknown[]): Promise<Answer> {
+  if (!connection.isBehindPooler) return connection.send(text, values);
+  const answers = [connection.begin(), connection.send(text, values), connection.send('commit')] as const;
+  await Promise.allSettled(answers);
+  return (await Promise.all(answers))[1];
 }
 
-/** Statements sent before the event loop next runs leave in one write. */
-function send(client: pg.PoolClient, text: string, values: unknown[]): ReturnType<Send> {
-  const { stream } = client.connection;
-  stream.cork();
-  process.nextTick(() => stream.uncork());
-  return new Promise((resolve, reject) => {
-    // Built from its text and named afterwards, because pg copies a configuration object slowly.
-    const query = new pg.Query(text, values, (error, result) => (error ? reject(error) : resolve(result)));
-    client.query(values.length > 0 ? Object.assign(query, { name: nameOf(text) }) : query);
-  });
-}
+/** Runs of one `select` that are asked for in one turn of the event loop share a connection. No other waits on them. */
+function sharedReads(pool: ConnectionPool): Send {
+  const gathering = new Map<string, { connection: Promise<Connection>; unanswered: number }>();
 
-/** Reads outside a transaction that are asked for in one turn of the event loop share a connection. */
-function sharedReads(pool: pg.Pool): Send {
-  let gathering: { client: Promise<pg.PoolClient>; unanswered: number } | undefined;
-
-  async function closeGathering(): Promise<pg.PoolClient> {
+  async function closeGathering(text: string): Promise<Connection> {
     await nextTurn();
-    gathering = undefined;
+    gathering.delete(text);
     return pool.connect();
   }
 
   return async (text, values) => {
-    gathering ??= { client: closeGathering(), unanswered: 0 };
-    const group = gathering;
+    const group = gathering.get(text) ?? { connection: closeGathering(text), unanswered: 0 };
+    gathering.set(text, group);
     group.unanswered++;
-    const client = await group.client;
+    const connection = await group.connection;
     try {
-      return await send(client, text, values);
+      return await sendAlone(connection, text, values);
     } finally {
-      if (--group.unanswered === 0) client.release();
+      if (--group.unanswered === 0) connection.release();
     }
   };
-}
-
-/** Its failure stops the transaction anyway. To learn what a write did there, use `returning`, not the row count. */
-function needsNoAnswer(text: string): boolean {
-  return text === 'begin' || (/^(insert|update) /.test(text) && !text.includes(' returning '));
 }
 
 /** What Kysely holds for one statement or one transaction. It takes a connection of its own only to write. */
-function checkOut(pool: pg.Pool, read: Send): PostgresPoolClient {
-  let client: pg.PoolClient | undefined;
-  let isTransaction = false;
-  let unanswered: Promise<unknown>[] = [];
+function checkOut(pool: ConnectionPool, read: Send): PostgresPoolClient {
+  let connection: Connection | undefined;
+  let begun: Promise<unknown> | undefined;
 
   const query: Send = async (text, values) => {
-    if (!client && text.startsWith('select')) return read(text, values);
-    client ??= await pool.connect();
-    isTransaction ||= text === 'begin';
-    const answer = send(client, text, values);
-    const earlier = unanswered;
-
-    if (isTransaction && needsNoAnswer(text)) {
-      // It travels with the next statement, which reports its failure.
-      answer.catch(() => {});
-      earlier.push(answer);
-      return { command: '', rowCount: null, rows: [] };
+    if (!connection && text.startsWith('select')) return read(text, values);
+    connection ??= await pool.connect();
+    if (text === 'begin' || text.startsWith('start transaction')) {
+      // It has nothing to report, so it travels with the next statement.
+      begun = connection.begin(text);
+      begun.catch(() => {});
+      return { command: 'BEGIN', rowCount: null, rows: [] };
     }
-    unanswered = [];
-    if (text !== 'rollback') await Promise.all([...earlier, answer]);
-    return answer;
+    if (!begun) return sendAlone(connection, text, values);
+    const answers = Promise.all([begun, connection.send(text, values)]);
+    if (text === 'commit' || text === 'rollback') begun = undefined;
+    return (await answers)[1];
   };
 
   // The cast drops the overload for cursors, which nothing here uses.
-  return { query: query as unknown as PostgresPoolClient['query'], release: (broken) => client?.release(broken) };
+  return { query: query as unknown as PostgresPoolClient['query'], release: (broken) => connection?.release(broken) };
 }
 
-export function postgresDialect(connectionString: string): Dialect {
-  const pool = new pg.Pool({
-    connectionString,
-    types,
-    pipeline: true,
-    max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-  });
-  // A dropped connection fails its query and is replaced. Without listeners it would also end the process.
-  pool.on('error', () => {});
-  pool.on('connect', (client) => client.on('error', () => {}));
+/** Kysely's own lock belongs to a session. This one opens the migrations' transaction early, and ends with it. */
+class TransactionLockAdapter extends PostgresAdapter {
+  override async acquireMigrationLock(db: Kysely<unknown>): Promise<void> {
+    await sql`begin`.execute(db);
+    await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK_ID})`.execute(db);
+  }
+
+  override async releaseMigrationLock(db: Kysely<unknown>): Promise<void> {
+    await sql`rollback`.execute(db);
+  }
+}
+
+export function postgresDialect(connectionString: string, deadlines: Deadlines): Dialect {
+  const pool = openPool(connectionString, deadlines);
   const read = sharedReads(pool);
-  return new PostgresDialect({ pool: { connect: async () => checkOut(pool, read), end: () => pool.end() } });
+  const dialect = new PostgresDialect({ pool: { connect: async () => checkOut(pool, read), end: pool.end } });
+  return Object.assign(dialect, { createAdapter: () => new TransactionLockAdapter() });
 }

@@ -2,45 +2,90 @@ import type { Compilable, CompiledQuery } from 'kysely';
 import type { Db } from './tables';
 
 type Params = Record<string, unknown>;
+type Build<Given, Result> = (db: Db, params: Given) => Compilable<Result>;
 
-/** Stands where a value will go, and knows where to find it in the parameters of a later call. */
+/** `slots` has the form of the parameters, with a slot in place of each value. */
+type Template<Result> = { slots: unknown; query: CompiledQuery<Result> };
+
+function misuse(problem: string): Error {
+  return new Error(`A prepared query cannot ${problem}`);
+}
+
+/** Stands where a value will go, and knows its place among the values of a later call. */
 class Slot {
-  constructor(readonly path: readonly string[]) {}
+  constructor(readonly index: number) {}
 
-  valueIn(params: Params): unknown {
-    let value: unknown = params;
-    for (const step of this.path) value = (value as Params)[step];
-    return value;
+  [Symbol.toPrimitive](): never {
+    throw misuse('compute with a parameter');
   }
 }
 
-function toSlots(value: unknown, path: string[]): unknown {
-  if (typeof value !== 'object' || value === null) return new Slot(path);
-  const entries = Object.entries(value).map(([key, inner]) => [key, toSlots(inner, [...path, key])] as const);
-  return Array.isArray(value) ? entries.map(([, slot]) => slot) : Object.fromEntries(entries);
+function isGroup(value: unknown): value is Params {
+  return Array.isArray(value) || (typeof value === 'object' && value?.constructor === Object);
+}
+
+function replaceValues(given: unknown, replacement: () => unknown, depth = 0): unknown {
+  if (!isGroup(given)) return replacement();
+  const replace = (inner: unknown): unknown => replaceValues(inner, replacement, depth + 1);
+  if (!Array.isArray(given)) return Object.fromEntries(Object.keys(given).map((key) => [key, replace(given[key])]));
+  if (depth > 1) throw misuse('take a nested array');
+  return given.map(replace);
+}
+
+/** Lists the values of a call in the order of the slots. */
+function valuesOf(given: unknown, slots: unknown, values: unknown[] = []): unknown[] {
+  if (given === undefined) throw misuse('take a missing or undefined parameter');
+  if (slots instanceof Slot && !isGroup(given)) {
+    values.push(given);
+    return values;
+  }
+  const keys = Object.keys(slots as Params);
+  if (slots instanceof Slot || !isGroup(given) || Object.keys(given).length !== keys.length) {
+    throw misuse('take other keys than it first did');
+  }
+  for (const key of keys) valuesOf(given[key], (slots as Params)[key], values);
+  return values;
+}
+
+function bind<Result>({ slots, query }: Template<Result>, params: unknown): CompiledQuery<Result> {
+  const values = valuesOf(params, slots);
+  return { ...query, parameters: query.parameters.map((part) => (part instanceof Slot ? values[part.index] : part)) };
+}
+
+function toTemplate<Given, Result>(build: Build<Given, Result>, db: Db, params: Given): Template<Result> {
+  // JavaScript gives a slot no way to notice that it is being compared.
+  if (/\.\$if\b/.test(String(build))) throw misuse('use $if');
+  let count = 0;
+  const slots = replaceValues(params, () => new Slot(count++));
+  const template = { slots, query: build(db, slots as Given).compile() };
+
+  // Slots are truthy, so a branch on one shows when the query is built from nulls.
+  for (const sample of [params, replaceValues(params, () => null) as Given]) {
+    const [bound, built] = [bind(template, sample), build(db, sample).compile()];
+    if (bound.sql !== built.sql || bound.parameters.some((value, index) => value !== built.parameters[index])) {
+      throw misuse('branch on a parameter, or compute with one');
+    }
+  }
+  return template;
 }
 
 /**
  * Builds a query once and runs it many times, for the busiest routes, where building costs more than running.
  *
- * `build` is given placeholders, so it may pass its parameters to Kysely but not compute with them. Every call
- * must pass the same keys. Top-level arrays may vary in length.
+ * `build` is given placeholders, so it may pass its parameters to Kysely but not compute with them or branch on
+ * them. Every call must pass the same keys. Top-level arrays may vary in length. Anything else throws.
  */
 export function prepared<Given extends Params, Result>(
-  build: (db: Db, params: Given) => Compilable<Result>,
+  build: Build<Given, Result>,
 ): (db: Db, params: Given) => Promise<Result[]> {
-  const compiled = new Map<string, CompiledQuery<Result>>();
+  const templates = new Map<string, Template<Result>>();
 
   return async (db, params) => {
     let shape = db.getExecutor().adapter.constructor.name;
     for (const value of Object.values(params)) if (Array.isArray(value)) shape += `,${value.length}`;
 
-    let query = compiled.get(shape);
-    if (!query) {
-      query = build(db, toSlots(params, []) as Given).compile();
-      compiled.set(shape, query);
-    }
-    const parameters = query.parameters.map((value) => (value instanceof Slot ? value.valueIn(params) : value));
-    return (await db.executeQuery<Result>({ ...query, parameters })).rows;
+    const template = templates.get(shape) ?? toTemplate(build, db, params);
+    templates.set(shape, template);
+    return (await db.executeQuery<Result>(bind(template, params))).rows;
   };
 }

@@ -1,9 +1,10 @@
 import Sqlite from 'better-sqlite3';
 import { type Dialect, SqliteAdapter, type SqliteDatabase, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { MINUTE_MS } from '../time';
-import { GroupCommitDriver } from './groupCommit';
+import type { Deadlines } from './deadlines';
+import { GroupCommitDriver, isBusy } from './groupCommit';
 
-const WAIT_FOR_OTHER_WRITER_MS = 15_000;
+const WAIT_TO_OPEN_MS = 15_000;
 
 const PRAGMAS = [
   'synchronous = FULL',
@@ -14,33 +15,33 @@ const PRAGMAS = [
   'temp_store = MEMORY',
   // In pages of 4 KB. A longer log copies each busy page back less often.
   'wal_autocheckpoint = 20000',
+  // From here on the driver does the waiting.
+  'busy_timeout = 0',
 ];
 
 /** When two processes switch a new database at once, SQLite refuses one of them and does not wait. */
 function switchToWal(database: Sqlite.Database): void {
-  for (const giveUpAtMs = Date.now() + WAIT_FOR_OTHER_WRITER_MS; ; ) {
+  for (const giveUpAtMs = Date.now() + WAIT_TO_OPEN_MS; ; ) {
     try {
       database.pragma('journal_mode = WAL');
       return;
     } catch (error) {
-      if ((error as { code?: string }).code !== 'SQLITE_BUSY' || Date.now() > giveUpAtMs) throw error;
+      if (!isBusy(error) || Date.now() > giveUpAtMs) throw error;
     }
   }
 }
 
 /** The log keeps old copies of pages, erased text included. If anything is using it, the next try will do. */
 function emptyLog(database: Sqlite.Database): void {
-  database.pragma('busy_timeout = 0');
   try {
     database.pragma('wal_checkpoint(TRUNCATE)');
   } catch {
     // A transaction is open, or the disk is full, which the next write reports.
   }
-  database.pragma(`busy_timeout = ${WAIT_FOR_OTHER_WRITER_MS}`);
 }
 
 function open(file: string): SqliteDatabase {
-  const database = new Sqlite(file, { timeout: WAIT_FOR_OTHER_WRITER_MS });
+  const database = new Sqlite(file, { timeout: WAIT_TO_OPEN_MS });
   switchToWal(database);
   for (const pragma of PRAGMAS) database.pragma(pragma);
   const emptying = setInterval(emptyLog, MINUTE_MS, database).unref();
@@ -69,9 +70,9 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
-export function sqliteDialect(file: string): Dialect {
+export function sqliteDialect(file: string, deadlines: Deadlines): Dialect {
   return {
-    createDriver: () => new GroupCommitDriver(open(file)),
+    createDriver: () => new GroupCommitDriver(open(file), deadlines),
     createAdapter: () => new AtomicMigrationAdapter(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: (db) => new SqliteIntrospector(db),

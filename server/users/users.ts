@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { User } from '../../src/utils/domain/schemas/account';
 import { prepared } from '../database/prepared';
 import type { Db, Row, Trx } from '../database/tables';
+import { inTurn } from '../database/turns';
 import { accountClosing, signedOut } from '../http/apiError';
 
 export const USER_COLUMNS = [
@@ -88,11 +89,13 @@ export function withUserLocked<Result>(
   userId: string,
   work: (trx: Trx, user: LockedUser) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async (trx) => {
-    const [user] = await lockRow(trx, { userId });
-    if (!user) throw new Error(`There is no user ${userId}`);
-    return work(trx, user);
-  });
+  return inTurn(db, `user ${userId}`, () =>
+    db.transaction().execute(async (trx) => {
+      const [user] = await lockRow(trx, { userId });
+      if (!user) throw new Error(`There is no user ${userId}`);
+      return work(trx, user);
+    }),
+  );
 }
 
 /** The guard has checked this already, but a deletion may have won the lock since. */

@@ -1,7 +1,7 @@
 /** What a worker can do, by name. Inputs and results cross as structured clones, Buffers included. */
 export type Jobs = Record<string, (input: never) => unknown>;
 
-export type JobRequest = { name: string; input: unknown };
+export type JobRequest = { name: string; input: unknown; mostBytes?: number };
 
 /** A child sends one of these when it has loaded, and one for each request. */
 export type JobReply = { residentBytes: number; result?: unknown; failure?: string };

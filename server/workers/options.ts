@@ -14,5 +14,10 @@ export type PoolOptions = {
   environment?: Record<string, string>;
 };
 
-/** Aborting `signal` drops the job from the line or kills its child, and rejects with the signal's reason. */
-export type JobOptions = Turn & { signal?: AbortSignal };
+/** `isBackground` is read afresh while the job waits, so its sender can clear it when someone starts to wait. */
+export type JobOptions = Turn & {
+  /** The child is killed, and the job fails as `crashed`, once the child holds more memory than this. */
+  mostBytes?: number;
+  /** Aborting drops the job from the line or kills its child, and rejects with the signal's reason. */
+  signal?: AbortSignal;
+};

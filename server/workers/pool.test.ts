@@ -60,6 +60,16 @@ test('users take turns, and the background goes last', async () => {
   expect(order).toEqual(['ann', 'bob', 'cat', 'ann', 'bob', 'ann', 'background']);
 });
 
+test('a background job moves up when someone starts to wait for it', async () => {
+  const pool = usePool();
+  const order = [];
+  const turns = [ann, bob].map((turn) => ({ ...turn, isBackground: true }));
+  const jobs = turns.map(async (turn) => order.push(await pool.run('echo', turn.userId, turn)));
+  turns[1].isBackground = false;
+  await Promise.all(jobs);
+  expect(order).toEqual(['bob', 'ann']);
+});
+
 test.each([
   ["one user's jobs", [ann, ann]],
   ['heavy jobs', [ann, bob].map((turn) => ({ ...turn, isHeavy: true }))],
@@ -97,6 +107,13 @@ test('hanging up kills a running job, and drops one that waits', async () => {
   await expect(pool.run('echo', 'late', turn)).rejects.toBe('gone');
   await pidIn(pool);
   expect([isRunning(pid), existsSync(waiting.file)]).toEqual([false, false]);
+});
+
+test('a job that outgrows its memory is killed', async () => {
+  await expect(usePool().run('growForEver', null, { ...ann, mostBytes: 300e6 })).rejects.toMatchObject({
+    reason: 'crashed',
+    message: expect.stringContaining('needed more than'),
+  });
 });
 
 test('a crash fails its own job alone', async () => {

@@ -1,10 +1,10 @@
 import { SECOND_MS } from '../time';
 import { type Child, startChild } from './child';
 import { type JobRequest, type Jobs, STOP_SIGNALS, WorkerError } from './jobs';
-import { nextInLine, sentToBack } from './line';
+import { nextInLine, sentToBack, type Turn } from './line';
 import type { JobOptions, PoolOptions } from './options';
 
-type Job = JobOptions & { request: JobRequest; resolve(result: unknown): void; reject(error: unknown): void };
+type Job = Turn & { request: JobRequest; resolve(result: unknown): void; reject(error: unknown): void };
 
 type Slot = { child: Child; state: 'loading' | 'ready' | 'ending'; job?: Job; timer?: NodeJS.Timeout };
 
@@ -29,11 +29,20 @@ export class WorkerPool<Work extends Jobs> {
     input: Parameters<Work[Name]>[0],
     options: JobOptions,
   ): Promise<Awaited<ReturnType<Work[Name]>>> {
-    const { signal } = options;
+    const { userId, isHeavy, mostBytes, signal } = options;
     let hangUp = (): void => {};
     return new Promise<Awaited<ReturnType<Work[Name]>>>((resolve, reject) => {
       signal?.throwIfAborted();
-      const job: Job = { ...options, request: { name, input }, resolve, reject };
+      const job: Job = {
+        userId,
+        isHeavy,
+        get isBackground() {
+          return options.isBackground;
+        },
+        request: { name, input, mostBytes },
+        resolve,
+        reject,
+      };
       hangUp = () => this.cancel(job, signal?.reason);
       signal?.addEventListener('abort', hangUp);
       this.waiting.push(job);

@@ -7,6 +7,11 @@ export const testJobs = {
   echo: (input: unknown): unknown => input,
   describe: (): { pid: number; priority: number } => ({ pid: process.pid, priority: getPriority() }),
   hoard: (bytes: number): number => hoard.push(Buffer.alloc(bytes, 1)),
+  growForEver(): never {
+    for (;;) {
+      if (hoard.length < 100) hoard.push(Buffer.alloc(10e6, 1));
+    }
+  },
   fail(message: string): never {
     throw new Error(message);
   },

@@ -7,7 +7,6 @@ import { DAY_MS, shifted } from '../time';
 import { toStoredJpeg } from './convert';
 import type { IncomingPhoto } from './incoming';
 import { pictureHashOf } from './pictureHash';
-import { retainPhotos as retainWithHashes } from './uses';
 
 const UNUSED_PHOTO_LASTS_MS = 7 * DAY_MS;
 const REMOVED_PER_BATCH = 500;
@@ -38,12 +37,14 @@ export async function storePhoto(
 
 export { PHOTO_MISSING_MESSAGE, releasePhotos } from './uses';
 
-export async function retainPhotos(...args: Parameters<typeof retainWithHashes>): Promise<(key: string) => string> {
-  const hashesOf = await retainWithHashes(...args);
-  return (key) => hashesOf(key).imageHash;
-}
-
-const CONDEMNED = { userId: null, ocrRaw: null, reading: null };
+const CONDEMNED = {
+  userId: null,
+  ocrRaw: null,
+  reading: null,
+  receiptFindings: null,
+  barcodeFindings: null,
+  dateFindings: null,
+};
 
 export async function condemnPhotosOf(trx: Trx, userId: string): Promise<void> {
   await trx.updateTable('photos').set(CONDEMNED).where('userId', '=', userId).where('removedAt', 'is', null).execute();

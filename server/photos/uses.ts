@@ -1,3 +1,4 @@
+import type { SubmissionPhoto } from '../../src/utils/domain/submissionPhotos';
 import { prepared } from '../database/prepared';
 import type { Row, Trx } from '../database/tables';
 import { ApiError } from '../http/apiError';
@@ -10,25 +11,22 @@ const changeUseCounts = prepared((db, { userId, keys, by }: { userId: string; ke
     .set((photo) => ({ useCount: photo('useCount', '+', by) }))
     .where('key', 'in', keys)
     .where('userId', '=', userId)
-    .returning(['key', 'imageHash', 'pictureHash']),
+    .returning(['key', 'imageHash', 'pictureHash', 'fingerprint']),
 );
 
-export type PhotoHashes = Pick<Row<'photos'>, 'imageHash' | 'pictureHash'>;
+export type PhotoHashes = Pick<Row<'photos'>, 'imageHash' | 'pictureHash' | 'fingerprint'>;
 
-/**
- * Keeps the photos for a submission, and gives a look-up of their hashes.
- * `keysByPath` maps each field of the request to the key in it.
- */
+/** Keeps the photos for a submission, and gives a look-up of their hashes. */
 export async function retainPhotos(
   trx: Trx,
   userId: string,
-  keysByPath: [path: string, key: string][],
+  photos: Pick<SubmissionPhoto, 'path' | 'key'>[],
 ): Promise<(key: string) => PhotoHashes> {
-  const found = await changeUseCounts(trx, { userId, keys: keysByPath.map(([, key]) => key), by: 1 });
+  const found = await changeUseCounts(trx, { userId, keys: photos.map(({ key }) => key), by: 1 });
   const hashes = new Map(found.map(({ key, ...hashes }) => [key, hashes]));
-  const fields = keysByPath
-    .filter(([, key]) => !hashes.has(key))
-    .map(([path]) => ({ path, message: PHOTO_MISSING_MESSAGE }));
+  const fields = photos
+    .filter(({ key }) => !hashes.has(key))
+    .map(({ path }) => ({ path, message: PHOTO_MISSING_MESSAGE }));
   if (fields.length > 0) throw new ApiError('photo_missing', PHOTO_MISSING_MESSAGE, { fields });
   return (key) => hashes.get(key) as PhotoHashes;
 }

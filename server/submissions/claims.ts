@@ -5,7 +5,7 @@ import { submissionPhotos } from '../../src/utils/domain/submissionPhotos';
 import { claimProblems } from '../../src/utils/domain/submissionRules';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
-import { retainPhotos } from '../photos/photoRecords';
+import { retainPhotos } from '../photos/uses';
 import { submit } from './submit';
 
 export function submitClaim(context: Context, caller: Caller, claim: CheckedClaim): Promise<Submission> {
@@ -19,15 +19,11 @@ export function submitClaim(context: Context, caller: Caller, claim: CheckedClai
     dailyLimit: { most: program.maxClaimsPerDay, noun: 'claim' },
     problems: (today) => claimProblems(claim, program, today),
     async assemble(trx) {
-      const hashOf = await retainPhotos(
-        trx,
-        user.id,
-        submissionPhotos(claim).map(({ path, key }) => [path, key]),
-      );
+      const hashesOf = await retainPhotos(trx, user.id, submissionPhotos(claim));
       return {
         receipt: {
           receiptPhotoKey: receipt.photoKey,
-          receiptHash: hashOf(receipt.photoKey),
+          receiptHash: hashesOf(receipt.photoKey).imageHash,
           purchaseDate: receipt.purchaseDate,
           totalCents: receipt.totalCents,
         },

@@ -9,7 +9,7 @@ import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Trx } from '../database/tables';
 import { ApiError } from '../http/apiError';
-import { retainPhotos } from '../photos/photoRecords';
+import { retainPhotos } from '../photos/uses';
 import { earliestInstantOf, submit } from './submit';
 
 async function refuseRepeat(trx: Trx, userId: string, shelfie: CheckedShelfie, today: CalendarDate): Promise<void> {
@@ -40,11 +40,7 @@ export function submitShelfie(context: Context, caller: Caller, shelfie: Checked
     problems: (today) => shelfieProblems(shelfie.bestByDate, program, today),
     async assemble(trx, today) {
       await refuseRepeat(trx, user.id, shelfie, today);
-      await retainPhotos(
-        trx,
-        user.id,
-        submissionPhotos(shelfie).map(({ path, key }) => [path, key]),
-      );
+      await retainPhotos(trx, user.id, submissionPhotos(shelfie));
       return {
         receipt: { receiptPhotoKey: null, receiptHash: null, purchaseDate: null, totalCents: null },
         items: [

@@ -17,6 +17,12 @@ type PhotosTable = {
   /** The receipt reader's reply as it came, and the checked fields from it, both as JSON. */
   ocrRaw: string | null;
   reading: string | null;
+  /** What the server's own reader found, as JSON. Like the two above, these go when the photo is condemned. */
+  receiptFindings: string | null;
+  barcodeFindings: string | null;
+  dateFindings: string | null;
+  /** Holds no readable text, and so outlives the account, as the hashes do. */
+  fingerprint: string | null;
 };
 
 export type PhotoTables = { photos: PhotosTable };

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { formatMoment } from '../../utils/device/deviceDate';
 import { formatCents } from '../../utils/domain/money';
 import type { Submission } from '../../utils/domain/schemas/submissions';
-import { REJECT_REASONS } from '../../utils/format/rejectReasons';
+import { rejectReasonName } from '../../utils/format/rejectReasons';
 import { sentAt } from '../../utils/format/submissions';
 import { spacing } from '../theme/theme';
 import { Amount } from '../ui/AmountRow';
 import { Banner } from '../ui/Banner';
 import { Group } from '../ui/Group';
-import { StatusBadge } from '../ui/StatusBadge';
+import { STATUSES, StatusBadge } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';
 import { Timeline, type TimelineStep } from './Timeline';
 
@@ -21,6 +21,8 @@ function stepsOf(submission: Submission): TimelineStep[] {
     icon: 'check',
     tone: 'tint',
   };
+  // A status that only a newer server knows is in the badge, and nothing more can be said of it.
+  if (!(status in STATUSES)) return [sent];
   if (!reviewedAt) {
     const detail = 'Once it is approved, the reward is yours to withdraw.';
     return [sent, { title: 'Waiting for review', detail, icon: 'clock', tone: 'amber' }];
@@ -45,9 +47,7 @@ export function SubmissionSummary({ submission }: { submission: Submission }): R
         </View>
         <Amount variant="balance" cents={rewardCents} status={status} />
       </View>
-      {rejectReason ? (
-        <Banner tone="red" title={REJECT_REASONS[rejectReason].label} message={rejectNote ?? ''} />
-      ) : null}
+      {rejectReason ? <Banner tone="red" title={rejectReasonName(rejectReason)} message={rejectNote ?? ''} /> : null}
       <Timeline steps={stepsOf(submission)} />
     </Group>
   );

@@ -4,7 +4,7 @@ import { formatCents } from '../../utils/domain/money';
 import { spacing, type Tone, tones } from '../theme/theme';
 import type { IconName } from './Icon';
 import { Row } from './Row';
-import { STATUSES, type Status, StatusBadge } from './StatusBadge';
+import { lookOf, type Status, StatusBadge } from './StatusBadge';
 import { Text } from './Text';
 
 const LARGE_FONT_SCALE = 1.3;
@@ -32,11 +32,13 @@ type AmountRowProps = {
   status: Status;
   /** What went wrong, in full. */
   problem?: string | null;
+  /** Small print, such as a reference that may have to be copied. */
+  details?: string;
   onPress?: () => void;
 };
 
 /** A draft, a submission or a payout in a list. */
-export function AmountRow({ cents, status, problem, ...row }: AmountRowProps): ReactElement {
+export function AmountRow({ cents, status, problem, details, ...row }: AmountRowProps): ReactElement {
   const amount = cents === undefined ? undefined : formatCents(cents);
   // Large text leaves no room for the name beside the amount.
   const isTextLarge = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
@@ -50,12 +52,19 @@ export function AmountRow({ cents, status, problem, ...row }: AmountRowProps): R
     <Row
       {...row}
       numberOfLines={isTextLarge ? 3 : 1}
-      accessibilityLabel={[row.title, row.subtitle, amount, STATUSES[status].label, problem].filter(Boolean).join(', ')}
+      accessibilityLabel={[row.title, row.subtitle, amount, lookOf(status).label, problem].filter(Boolean).join(', ')}
+      footer={
+        details ? (
+          <Text variant="footnote" color="secondaryInk" selectable>
+            {details}
+          </Text>
+        ) : null
+      }
       trailing={isTextLarge ? null : outcome}
     >
       {isTextLarge ? outcome : null}
       {problem ? (
-        <Text variant="footnote" color={tones[STATUSES[status].tone].ink}>
+        <Text variant="footnote" color={tones[lookOf(status).tone].ink}>
           {problem}
         </Text>
       ) : null}

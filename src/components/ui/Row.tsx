@@ -20,6 +20,8 @@ type RowProps = Pick<PressableProps, 'role' | 'aria-checked' | 'accessibilityLab
   children?: ReactNode;
   /** At the end of the row. A pressable row has a chevron there unless this is given; `null` leaves it empty. */
   trailing?: ReactNode;
+  /** Under the row, across its whole width. */
+  footer?: ReactNode;
   onPress?: () => void;
 };
 
@@ -32,6 +34,7 @@ export function Row({
   tone,
   leading = icon && <IconTile name={icon} tone={tone} />,
   children,
+  footer,
   onPress,
   trailing = onPress && <Icon name="chevron-right" color="secondaryInk" />,
   ...pressable
@@ -40,7 +43,7 @@ export function Row({
   const content = (
     <>
       {leading}
-      <View style={styles.body}>
+      <View style={[styles.body, footer ? styles.withFooter : null]}>
         <View style={styles.text}>
           <Text color={titleColor} numberOfLines={numberOfLines}>
             {title}
@@ -53,6 +56,7 @@ export function Row({
           {children}
         </View>
         {trailing}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </>
   );
@@ -105,6 +109,8 @@ const useStyles = themedStyles((colors) => ({
     borderTopColor: colors.separator,
   },
   text: { flex: 1, gap: 2 },
+  withFooter: { flexWrap: 'wrap', rowGap: spacing.xs },
+  footer: { width: '100%' },
   fact: { minHeight: sizes.touchTarget, flexWrap: 'wrap', alignContent: 'center', justifyContent: 'space-between' },
   wrapping: { maxWidth: '100%' },
 }));

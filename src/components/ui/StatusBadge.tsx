@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { inWords } from '../../utils/format/codes';
 import { radius, spacing, type Tone, tones } from '../theme/theme';
 import { useTheme } from '../theme/useTheme';
 import { Text } from './Text';
@@ -22,9 +23,14 @@ export const STATUSES = {
 /** The state of a draft, a submission or a payout. */
 export type Status = keyof typeof STATUSES;
 
+/** A status that only a newer server knows is shown by its own name. */
+export function lookOf(status: Status): { label: string; tone: Tone } {
+  return STATUSES[status] ?? { label: inWords(status), tone: 'grey' };
+}
+
 export function StatusBadge({ status }: { status: Status }): ReactElement {
   const { colors } = useTheme();
-  const { label, tone } = STATUSES[status];
+  const { label, tone } = lookOf(status);
   const { ink, wash } = tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[wash] }]}>

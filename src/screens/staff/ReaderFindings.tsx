@@ -3,12 +3,12 @@ import { Group } from '../../components/ui/Group';
 import { FactRow, Row } from '../../components/ui/Row';
 import { formatDate } from '../../utils/domain/calendarDate';
 import { formatCents } from '../../utils/domain/money';
-import type { ReceiptReading } from '../../utils/domain/schemas/photos';
+import type { ReceiptFields } from '../../utils/domain/schemas/photos';
 
 const TITLE = 'What the reader found';
 const NOT_READ = 'Not read';
 
-export function ReaderFindings({ reading }: { reading: ReceiptReading | null }): ReactElement {
+export function ReaderFindings({ reading }: { reading: ReceiptFields | null }): ReactElement {
   if (!reading) {
     return (
       <Group title={TITLE}>

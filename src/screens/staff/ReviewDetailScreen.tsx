@@ -27,6 +27,10 @@ import { ReviewLayout } from './ReviewLayout';
 import { ReviewPhotos } from './ReviewPhotos';
 
 const WARNING_TITLES: Record<Warning['code'], string> = {
+  same_receipt: 'Same receipt',
+  rejected_before: 'Rejected before',
+  differs_from_barcode: 'Differs from the barcode photo',
+  differs_from_date: 'Differs from the date photo',
   similar_receipt: 'Similar receipt',
   reused_photo: 'Reused photo',
   differs_from_receipt: 'Differs from the receipt',

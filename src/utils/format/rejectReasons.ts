@@ -1,4 +1,5 @@
 import type { RejectReason } from '../domain/schemas/submissions';
+import { inWords } from './codes';
 
 /** Each reason's name, and the note that a reviewer starts from. */
 export const REJECT_REASONS: Record<RejectReason, { label: string; note: string }> = {
@@ -18,3 +19,7 @@ export const REJECT_REASONS: Record<RejectReason, { label: string; note: string 
   not_food: { label: 'Not food', note: 'Only food earns a reward.' },
   other: { label: 'Other', note: '' },
 };
+
+export function rejectReasonName(reason: RejectReason): string {
+  return REJECT_REASONS[reason]?.label ?? inWords(reason);
+}

@@ -16,14 +16,16 @@ export function FormTextField<Values extends FieldValues, Output>({
   name,
   ...props
 }: FormTextFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({ control, name });
+  const { isSubmitting } = formState;
   return (
     <TextField
       {...props}
       ref={field.ref}
       value={field.value ?? ''}
       error={fieldState.error?.message}
-      onChangeText={field.onChange}
+      // What is being sent is what stays on show. Disabling the field would close the keyboard.
+      onChangeText={isSubmitting ? undefined : field.onChange}
       onBlur={field.onBlur}
     />
   );

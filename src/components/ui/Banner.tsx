@@ -9,8 +9,9 @@ import { useAnnouncement } from './useAnnouncement';
 type BannerProps = {
   message: string;
   title?: string;
-  /** A red banner is an error, and screen readers announce it. */
   tone?: Tone;
+  /** Screen readers announce it. So by default for a red banner, which is an error. */
+  isAlert?: boolean;
   icon?: IconName;
   /** Under the message, such as a button. */
   children?: ReactNode;
@@ -24,13 +25,19 @@ const ICONS: Record<Tone, IconName> = {
   red: 'alert-circle',
 };
 
-export function Banner({ message, title, tone = 'tint', icon = ICONS[tone], children }: BannerProps): ReactElement {
+export function Banner({
+  message,
+  title,
+  tone = 'tint',
+  icon = ICONS[tone],
+  isAlert = tone === 'red',
+  children,
+}: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { ink, wash } = tones[tone];
-  const isError = tone === 'red';
-  useAnnouncement(isError ? message : null);
+  useAnnouncement(isAlert ? message : null);
   return (
-    <View role={isError ? 'alert' : undefined} style={[styles.banner, { backgroundColor: colors[wash] }]}>
+    <View role={isAlert ? 'alert' : undefined} style={[styles.banner, { backgroundColor: colors[wash] }]}>
       <Icon name={icon} color={ink} />
       <View style={styles.text}>
         {title ? (

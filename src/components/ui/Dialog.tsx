@@ -49,7 +49,7 @@ export function Dialog({
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const guard = useDoubleTapGuard(isVisible);
+  const guard = useDoubleTapGuard(isVisible, `${title} ${message}`);
   const dismiss = (): void => {
     if (!isBusy) onCancel();
   };

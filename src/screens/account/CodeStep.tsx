@@ -9,6 +9,7 @@ import { Intro } from '../../components/ui/Intro';
 import { Screen } from '../../components/ui/Screen';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../../store/api/signInApi';
 import { useAppDispatch } from '../../store/hooks';
+import { awaitCode } from '../../store/session/sessionActions';
 import { toastShown } from '../../store/toastSlice';
 import { verifyRequestSchema } from '../../utils/domain/schemas/account';
 import { messageOf, showFailure } from '../shared/failures';
@@ -18,11 +19,13 @@ type CodeStepProps = { email: string; isTrial: boolean; onChangeAddress: () => v
 
 export function CodeStep({ email, isTrial, onChangeAddress }: CodeStepProps): ReactElement {
   const dispatch = useAppDispatch();
-  const [verifyCode] = useVerifyCodeMutation();
+  const [verifyCode, { isLoading, isSuccess }] = useVerifyCodeMutation();
   const [requestCode, { isLoading: isResending }] = useRequestCodeMutation();
   const form = useForm({ resolver: zodResolver(verifyRequestSchema), defaultValues: { email, code: '' } });
 
   const signIn = form.handleSubmit(async (request) => {
+    // A code works once, so a second Enter would be told that it is wrong.
+    if (isLoading || isSuccess) return;
     const { error } = await verifyCode(request);
     if (error) showFailure(form, error);
   });
@@ -31,12 +34,13 @@ export function CodeStep({ email, isTrial, onChangeAddress }: CodeStepProps): Re
     const { error } = await requestCode({ email });
     if (error) return form.setError('root', { message: messageOf(error) });
     form.reset();
+    await dispatch(awaitCode(email));
     dispatch(toastShown('We sent a new code'));
   }
 
   return (
     <Screen hasHeader={false} footer={<SubmitButton control={form.control} label="Sign in" onPress={signIn} />}>
-      <Intro title="Check your e-mail" message={`We sent a six-digit code to ${email}.`} />
+      <Intro title="Check your e-mail" message={`Enter the six-digit code sent to ${email}.`} />
       <FormTextField
         control={form.control}
         name="code"

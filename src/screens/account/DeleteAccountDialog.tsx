@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Banner } from '../../components/ui/Banner';
@@ -7,31 +7,40 @@ import { Dialog } from '../../components/ui/Dialog';
 import { useDeleteAccountMutation } from '../../store/api/accountApi';
 import { selectDraftRows } from '../../store/drafts/draftRows';
 import { useAppSelector } from '../../store/hooks';
-import { selectProgram } from '../../store/programSlice';
-import { selectUser } from '../../store/session/sessionSlice';
 import { formatCents } from '../../utils/domain/money';
 import { deletionRequestSchema, type User } from '../../utils/domain/schemas/account';
 import type { Program } from '../../utils/domain/schemas/program';
-import { reachesMinimum, withdrawalProblem } from '../../utils/domain/withdrawal';
+import { deletionTerms, withdrawalProblem } from '../../utils/domain/withdrawal';
 import { countOf } from '../../utils/domain/wording';
 import { describeAccount } from '../../utils/format/payoutAccount';
+import { describeChanges, type ShownTerms } from '../../utils/format/termsChanges';
 import { showFailure } from '../shared/failures';
 
-function FateOfBalance({ user, program }: { user: User; program: Program }): ReactElement | null {
-  const { availableCents, payoutAccount } = user;
-  const amount = formatCents(availableCents);
-  if (availableCents === 0) return null;
-  if (payoutAccount && reachesMinimum(availableCents, program)) {
-    const message = `It goes to your ${describeAccount(payoutAccount)}. Until it has arrived, only your Wallet stays open.`;
-    return <Banner tone="green" title={`We will pay out ${amount} first`} message={message} />;
-  }
-  const message = `It is below the minimum withdrawal of ${formatCents(program.minPayoutCents)}.`;
-  return <Banner tone="amber" title={`You will lose ${amount}`} message={message} />;
+/** The account and the program as the dialog describes them. */
+type Standing = { user: User; program: Program };
+
+function termsOf({ user, program }: Standing): ShownTerms {
+  const { availableCents, pendingCents, payoutAccount } = user;
+  return { availableCents, pendingCents, minPayoutCents: program.minPayoutCents, last4: payoutAccount?.last4 ?? null };
 }
 
-function whatElseGoes(pendingCents: number, draftCount: number): string {
+function FateOfBalance({ user, program }: Standing): ReactElement | null {
+  const { payoutCents, forfeitCents } = deletionTerms(user, program);
+  if (payoutCents > 0 && user.payoutAccount) {
+    const title = `We will pay out ${formatCents(payoutCents)} first`;
+    return <Banner tone="green" title={title} message={`It goes to your ${describeAccount(user.payoutAccount)}.`} />;
+  }
+  if (forfeitCents === 0) return null;
+  const message = `It is below the minimum withdrawal of ${formatCents(program.minPayoutCents)}.`;
+  return <Banner tone="amber" title={`You will lose ${formatCents(forfeitCents)}`} message={message} />;
+}
+
+function whatGoes({ user: { pendingCents, payoutAccount } }: Standing, draftCount: number): string {
   return [
     'Your profile and photos will be erased.',
+    // Only an account with bank details can have had a payout.
+    payoutAccount &&
+      'A bank can return a payout, so your account stays until a week after its last one is paid, with only the Wallet open.',
     pendingCents > 0 && `Submissions worth ${formatCents(pendingCents)} that are still pending will be cancelled.`,
     draftCount > 0 && `${countOf(draftCount, 'unsent draft')} will be removed.`,
     'This cannot be undone.',
@@ -40,31 +49,43 @@ function whatElseGoes(pendingCents: number, draftCount: number): string {
     .join(' ');
 }
 
-type DeleteAccountDialogProps = { isVisible: boolean; onClose: () => void; onAddBankDetails: () => void };
+type DeleteAccountDialogProps = Standing & { isVisible: boolean; onClose: () => void; onAddBankDetails: () => void };
 
+/** The request carries what is on show. When that changes, the dialog says how, and DELETE has to be typed again. */
 export function DeleteAccountDialog({
+  user,
+  program,
   isVisible,
   onClose,
   onAddBankDetails,
-}: DeleteAccountDialogProps): ReactElement | null {
-  const user = useAppSelector(selectUser);
-  const program = useAppSelector(selectProgram);
+}: DeleteAccountDialogProps): ReactElement {
   const drafts = useAppSelector(selectDraftRows);
   const [deleteAccount] = useDeleteAccountMutation();
   const form = useForm({ resolver: zodResolver(deletionRequestSchema), defaultValues: { confirm: '' } });
   const { errors, isSubmitting } = form.formState;
-  if (!user || !program) return null;
+  const [shown, setShown] = useState({ user, program, changes: '' });
+
+  const changes = describeChanges(termsOf(shown), termsOf({ user, program }));
+  useEffect(() => {
+    if (!changes || isSubmitting) return;
+    setShown({ user, program, changes: isVisible ? changes : '' });
+    form.reset();
+  }, [changes, isSubmitting, isVisible, user, program, form]);
 
   const confirm = form.handleSubmit(async (request) => {
-    const { error } = await deleteAccount(request);
+    const { error } = await deleteAccount({ ...request, shown: deletionTerms(shown.user, shown.program) });
     if (error) showFailure(form, error);
   });
   const close = (): void => {
     form.reset();
+    setShown({ ...shown, changes: '' });
     onClose();
   };
 
-  const problem = withdrawalProblem(user.availableCents, user.payoutAccount !== null, program);
+  const changesNote = shown.changes ? (
+    <Banner tone="amber" isAlert title="Something has changed. Please check again" message={shown.changes} />
+  ) : null;
+  const problem = withdrawalProblem(shown.user.availableCents, shown.user.payoutAccount !== null, shown.program);
   if (problem?.code === 'payout_account_missing') {
     return (
       <Dialog
@@ -77,14 +98,16 @@ export function DeleteAccountDialog({
           onAddBankDetails();
         }}
         onCancel={close}
-      />
+      >
+        {changesNote}
+      </Dialog>
     );
   }
   return (
     <Dialog
       isVisible={isVisible}
       title="Delete your account?"
-      message={whatElseGoes(user.pendingCents, drafts.length)}
+      message={whatGoes(shown, drafts.length)}
       confirmLabel="Delete my account"
       isDestructive
       isBusy={isSubmitting}
@@ -92,7 +115,8 @@ export function DeleteAccountDialog({
       onConfirm={confirm}
       onCancel={close}
     >
-      <FateOfBalance user={user} program={program} />
+      {changesNote}
+      <FateOfBalance {...shown} />
       <FormTextField
         control={form.control}
         name="confirm"

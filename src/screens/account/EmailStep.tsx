@@ -1,13 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { spacing } from '../../components/theme/theme';
 import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
 import { Group } from '../../components/ui/Group';
 import { Intro } from '../../components/ui/Intro';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { useRequestCodeMutation } from '../../store/api/signInApi';
+import type { Ending } from '../../store/session/sessionSlice';
 import { formatDate } from '../../utils/domain/calendarDate';
 import { formatCents } from '../../utils/domain/money';
 import { programPhase } from '../../utils/domain/programWindow';
@@ -34,21 +38,37 @@ function Offer({ program }: { program: Program }): ReactElement {
   );
 }
 
+function EndingNote({ isDeleted }: Ending): ReactElement {
+  if (!isDeleted) {
+    return <Banner tone="amber" title="Please sign in again" message="Your unsent drafts are safe on this device." />;
+  }
+  return (
+    <Banner
+      tone="grey"
+      icon="check-circle"
+      title="Your account has been deleted"
+      message="Signing in with the same address starts a new one."
+    />
+  );
+}
+
 type EmailStepProps = {
   program: Program | null;
   initialEmail: string;
-  hasExpired: boolean;
-  onCodeSent: (email: string) => void;
+  ending: Ending | null;
+  onHasCode: (email: string) => Promise<void>;
 };
 
-export function EmailStep({ program, initialEmail, hasExpired, onCodeSent }: EmailStepProps): ReactElement {
+export function EmailStep({ program, initialEmail, ending, onHasCode }: EmailStepProps): ReactElement {
   const [requestCode] = useRequestCodeMutation();
   const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { email: initialEmail } });
   const send = form.handleSubmit(async (request) => {
     const { error } = await requestCode(request);
     if (error) showFailure(form, error);
-    else onCodeSent(request.email);
+    else await onHasCode(request.email);
   });
+  // A code can arrive though its request seemed to fail, or have been asked for in another browser.
+  const enterCode = form.handleSubmit(({ email }) => onHasCode(email));
 
   return (
     <Screen hasHeader={false} footer={<SubmitButton control={form.control} label="Send code" onPress={send} />}>
@@ -56,23 +76,29 @@ export function EmailStep({ program, initialEmail, hasExpired, onCodeSent }: Ema
         title="Food Waste Rewards"
         message="Get paid for buying groceries close to their best-by date, so that less food is thrown away."
       />
-      {hasExpired ? (
-        <Banner tone="amber" title="Please sign in again" message="Your unsent drafts are safe on this device." />
-      ) : null}
-      <FormTextField
-        control={form.control}
-        name="email"
-        label="E-mail address"
-        hint="We send you a code to sign in or sign up."
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
-        onSubmitEditing={send}
-      />
+      {ending ? <EndingNote {...ending} /> : null}
+      <View>
+        <FormTextField
+          control={form.control}
+          name="email"
+          label="E-mail address"
+          hint="We send you a code to sign in or sign up."
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onSubmitEditing={send}
+        />
+        <Button label="I already have a code" variant="plain" onPress={enterCode} style={styles.haveCode} />
+      </View>
       {program ? <Offer program={program} /> : null}
       {program?.mode === 'trial' ? <Banner title="Trial mode" message="No real money moves." /> : null}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Its label lines up with the field's.
+  haveCode: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.md },
+});

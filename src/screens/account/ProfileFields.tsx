@@ -11,23 +11,30 @@ import { useSaveProfileMutation } from '../../store/api/accountApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/sessionSlice';
 import { displayNameField } from '../../utils/domain/schemas/account';
-import { showFailure } from '../shared/failures';
+import { useSaveOutcome } from '../shared/useSaveOutcome';
 
 const profileSchema = z.object({ displayName: displayNameField });
 
 type Profile = z.infer<typeof profileSchema>;
 
-export function useProfileForm(onSaved?: () => void): { form: UseFormReturn<Profile>; save: () => void } {
+type ProfileForm = {
+  form: UseFormReturn<Profile>;
+  save: () => void;
+  lastSave: { isLoading: boolean; error?: unknown };
+};
+
+export function useProfileForm(): ProfileForm {
   const displayName = useAppSelector(selectUser)?.displayName ?? '';
-  const [saveProfile] = useSaveProfileMutation();
+  const [saveProfile, lastSave] = useSaveProfileMutation();
   const form = useForm({ resolver: zodResolver(profileSchema), defaultValues: { displayName } });
+  const tellOutcome = useSaveOutcome(form, 'Profile');
   const save = form.handleSubmit(async (profile) => {
     const { error } = await saveProfile(profile);
-    if (error) return showFailure(form, error);
-    form.reset(profile);
-    onSaved?.();
+    if (!error) form.reset(profile);
+    // A first name leads straight to Home, which greets the shopper by it.
+    if (error || displayName) tellOutcome(error);
   });
-  return { form, save };
+  return { form, save, lastSave };
 }
 
 type ProfileFieldsProps = { control: Control<Profile>; onSubmit: () => void };

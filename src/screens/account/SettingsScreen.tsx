@@ -3,9 +3,11 @@ import { Group } from '../../components/ui/Group';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { useGetMeQuery } from '../../store/api/accountApi';
-import { useAppDispatch } from '../../store/hooks';
+import { useGetProgramQuery } from '../../store/api/programApi';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectProgram } from '../../store/programSlice';
 import { signOut } from '../../store/session/sessionActions';
-import { toastShown } from '../../store/toastSlice';
+import { selectUser } from '../../store/session/sessionSlice';
 import type { ScreenProps } from '../routes';
 import { DiscardGuard } from '../shared/DiscardGuard';
 import { SubmitButton } from '../shared/SubmitButton';
@@ -14,8 +16,11 @@ import { ProfileFields, useProfileForm } from './ProfileFields';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const dispatch = useAppDispatch();
-  const { form, save } = useProfileForm(() => dispatch(toastShown('Profile saved')));
+  const { form, save, lastSave } = useProfileForm();
   const { refetch: refreshBalance } = useGetMeQuery();
+  const { refetch: refreshTerms } = useGetProgramQuery();
+  const user = useAppSelector(selectUser);
+  const program = useAppSelector(selectProgram);
   const [isDeleting, setIsDeleting] = useState(false);
   const { isDirty } = form.formState;
   return (
@@ -34,17 +39,22 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             trailing={null}
             onPress={() => {
               refreshBalance();
+              refreshTerms();
               setIsDeleting(true);
             }}
           />
         </Group>
       </Screen>
-      <DeleteAccountDialog
-        isVisible={isDeleting}
-        onClose={() => setIsDeleting(false)}
-        onAddBankDetails={() => navigation.navigate('BankDetails')}
-      />
-      <DiscardGuard hasChanges={isDirty} />
+      {user && program ? (
+        <DeleteAccountDialog
+          user={user}
+          program={program}
+          isVisible={isDeleting}
+          onClose={() => setIsDeleting(false)}
+          onAddBankDetails={() => navigation.navigate('BankDetails')}
+        />
+      ) : null}
+      <DiscardGuard hasChanges={isDirty} lastSave={lastSave} />
     </>
   );
 }

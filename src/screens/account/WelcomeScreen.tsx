@@ -1,31 +1,56 @@
 import { type ReactElement, useState } from 'react';
+import { Screen } from '../../components/ui/Screen';
+import { ErrorState, LoadingState } from '../../components/ui/States';
+import { useGetMeQuery } from '../../store/api/accountApi';
 import { useGetProgramQuery } from '../../store/api/programApi';
-import { useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectProgram } from '../../store/programSlice';
-import { selectExpiredEmail } from '../../store/session/sessionSlice';
+import { awaitCode } from '../../store/session/sessionActions';
+import { selectCodeSentTo, selectEnding, selectToken } from '../../store/session/sessionSlice';
+import { messageOf } from '../shared/failures';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
+import { SignOutButton } from './SignOutButton';
 
-export function WelcomeScreen(): ReactElement {
+/** Signed in, on a device that has no usable copy of the account. */
+function OpeningAccount(): ReactElement {
+  const { error, isFetching, refetch } = useGetMeQuery();
+  const message = isFetching ? undefined : messageOf(error);
+  return (
+    <Screen hasHeader={false} footer={message ? <SignOutButton /> : null}>
+      {message ? <ErrorState message={`You are still signed in. ${message}`} onRetry={refetch} /> : <LoadingState />}
+    </Screen>
+  );
+}
+
+function SignIn(): ReactElement {
+  const dispatch = useAppDispatch();
   const { refetch } = useGetProgramQuery();
   const program = useAppSelector(selectProgram);
-  const expiredEmail = useAppSelector(selectExpiredEmail);
-  const [email, setEmail] = useState(expiredEmail ?? '');
-  const [isCodeSent, setIsCodeSent] = useState(false);
+  const ending = useAppSelector(selectEnding);
+  const codeSentTo = useAppSelector(selectCodeSentTo);
+  const [lastEmail, setLastEmail] = useState(ending?.isDeleted ? '' : (ending?.email ?? ''));
 
-  if (isCodeSent) {
-    return <CodeStep email={email} isTrial={program?.mode === 'trial'} onChangeAddress={() => setIsCodeSent(false)} />;
+  if (codeSentTo) {
+    const changeAddress = (): void => {
+      setLastEmail(codeSentTo);
+      dispatch(awaitCode(null));
+    };
+    return <CodeStep email={codeSentTo} isTrial={program?.mode === 'trial'} onChangeAddress={changeAddress} />;
   }
   return (
     <EmailStep
       program={program}
-      initialEmail={email}
-      hasExpired={expiredEmail !== null}
-      onCodeSent={(address) => {
+      initialEmail={lastEmail}
+      ending={ending}
+      onHasCode={(email) => {
         if (!program) refetch();
-        setEmail(address);
-        setIsCodeSent(true);
+        return dispatch(awaitCode(email));
       }}
     />
   );
+}
+
+export function WelcomeScreen(): ReactElement {
+  return useAppSelector(selectToken) ? <OpeningAccount /> : <SignIn />;
 }

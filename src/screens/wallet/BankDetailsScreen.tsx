@@ -11,20 +11,19 @@ import { Banner } from '../../components/ui/Banner';
 import { Section } from '../../components/ui/Group';
 import { Screen } from '../../components/ui/Screen';
 import { useSavePayoutAccountMutation } from '../../store/api/payoutsApi';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectProgram } from '../../store/programSlice';
 import { selectUser } from '../../store/session/sessionSlice';
-import { toastShown } from '../../store/toastSlice';
 import {
   accountTypeField,
   type PayoutAccountRequest,
   payoutAccountRequestSchema,
 } from '../../utils/domain/schemas/payouts';
-import { ACCOUNT_TYPE_NAMES, describeAccount } from '../../utils/format/payoutAccount';
+import { accountTypeName, describeAccount } from '../../utils/format/payoutAccount';
 import type { ScreenProps } from '../routes';
 import { DiscardGuard } from '../shared/DiscardGuard';
-import { showFailure } from '../shared/failures';
 import { SubmitButton } from '../shared/SubmitButton';
+import { useSaveOutcome } from '../shared/useSaveOutcome';
 
 type Input = TextFieldProps & { name: FieldPath<PayoutAccountRequest> };
 
@@ -50,7 +49,7 @@ const HOLDER_INPUTS: Input[] = [
 
 const INPUTS = [...ACCOUNT_INPUTS, ...HOLDER_INPUTS];
 
-const ACCOUNT_TYPES = accountTypeField.options.map((value) => ({ value, label: ACCOUNT_TYPE_NAMES[value] }));
+const ACCOUNT_TYPES = accountTypeField.options.map((value) => ({ value, label: accountTypeName(value) }));
 
 const BLANK: PayoutAccountRequest = {
   routingNumber: '',
@@ -62,18 +61,15 @@ const BLANK: PayoutAccountRequest = {
 };
 
 export function BankDetailsScreen({ navigation }: ScreenProps<'BankDetails'>): ReactElement {
-  const dispatch = useAppDispatch();
   const current = useAppSelector(selectUser)?.payoutAccount;
   const isTrial = useAppSelector(selectProgram)?.mode === 'trial';
-  const [savePayoutAccount, { isSuccess }] = useSavePayoutAccountMutation();
+  const [savePayoutAccount, lastSave] = useSavePayoutAccountMutation();
+  const { isSuccess, isLoading } = lastSave;
   const form = useForm({ resolver: zodResolver(payoutAccountRequestSchema), defaultValues: BLANK });
   const { control } = form;
+  const tellOutcome = useSaveOutcome(form, 'Bank details');
 
-  const save = form.handleSubmit(async (details) => {
-    const { error } = await savePayoutAccount(details);
-    if (error) showFailure(form, error);
-    else dispatch(toastShown('Bank details saved'));
-  });
+  const save = form.handleSubmit(async (details) => tellOutcome((await savePayoutAccount(details)).error));
   // Leaving waits for the render in which the guard lets go.
   useEffect(() => {
     if (isSuccess) navigation.goBack();
@@ -116,7 +112,12 @@ export function BankDetailsScreen({ navigation }: ScreenProps<'BankDetails'>): R
             name="accountType"
             render={({ field: { value, onChange }, fieldState }) => (
               <Field label="Account type" error={fieldState.error?.message}>
-                <Choices label="Account type" choices={ACCOUNT_TYPES} value={value} onChange={onChange} />
+                <Choices
+                  label="Account type"
+                  choices={ACCOUNT_TYPES}
+                  value={value}
+                  onChange={(type) => isLoading || onChange(type)}
+                />
               </Field>
             )}
           />
@@ -126,7 +127,7 @@ export function BankDetailsScreen({ navigation }: ScreenProps<'BankDetails'>): R
           <View style={styles.fields}>{HOLDER_INPUTS.map(fieldOf)}</View>
         </Section>
       </Screen>
-      <DiscardGuard hasChanges={form.formState.isDirty && !isSuccess} />
+      <DiscardGuard hasChanges={form.formState.isDirty && !isSuccess} lastSave={lastSave} />
     </>
   );
 }

@@ -16,27 +16,35 @@ import { selectUser } from '../../store/session/sessionSlice';
 import { formatDay } from '../../utils/device/deviceDate';
 import type { User } from '../../utils/domain/schemas/account';
 import type { Payout } from '../../utils/domain/schemas/payouts';
-import { ACCOUNT_TYPE_NAMES } from '../../utils/format/payoutAccount';
+import { accountTypeName, describeAccount } from '../../utils/format/payoutAccount';
 import { SignOutButton } from '../account/SignOutButton';
 import type { ScreenProps } from '../routes';
+import { FailedPayoutBanner } from './FailedPayoutNotice';
 import { usePayouts } from './usePayouts';
 import { WithdrawButton } from './WithdrawButton';
 
 function PayoutRow({ payout }: { payout: Payout }): ReactElement {
+  const { account, paidAt, providerRef, status } = payout;
+  const details = [
+    account && `To ${describeAccount(account)}`,
+    paidAt && status === 'paid' && `Paid on ${formatDay(paidAt)}`,
+    providerRef && `Reference ${providerRef}`,
+  ];
   return (
     <AmountRow
       icon="arrow-up-right"
       title="Withdrawal"
       subtitle={formatDay(payout.createdAt)}
       cents={payout.amountCents}
-      status={payout.status}
+      status={status}
       problem={payout.failureReason}
+      details={details.filter(Boolean).join('\n')}
     />
   );
 }
 
 function PayoutMethod({ account, onPress }: { account: User['payoutAccount']; onPress: () => void }): ReactElement {
-  const subtitle = account ? `${ACCOUNT_TYPE_NAMES[account.accountType]} ending in ${account.last4}` : 'Not added yet';
+  const subtitle = account ? `${accountTypeName(account.accountType)} ending in ${account.last4}` : 'Not added yet';
   return <Row icon="credit-card" title="Bank account" subtitle={subtitle} onPress={onPress} />;
 }
 
@@ -61,13 +69,7 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactElemen
     <View style={styles.header}>
       <View style={styles.cards}>
         {isClosing ? <ClosingNote hasBalance={hasBalance} /> : null}
-        {hasBalance && payouts.items?.[0]?.status === 'failed' && !isClosing ? (
-          <Banner
-            tone="amber"
-            title="Your last withdrawal failed"
-            message="The money is back in your balance. Check your bank details, then try again."
-          />
-        ) : null}
+        {hasBalance && !isClosing ? <FailedPayoutBanner payouts={payouts.items} /> : null}
         <Group>
           <Balance cents={user.availableCents}>
             {program && !isClosing ? (
@@ -83,8 +85,8 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactElemen
   );
   const footer = (
     <>
-      {program && (hasBalance || !isClosing) ? (
-        <WithdrawButton user={user} program={program} onAddBankDetails={openBankDetails} />
+      {program ? (
+        <WithdrawButton user={user} program={program} payouts={payouts.items} onAddBankDetails={openBankDetails} />
       ) : null}
       {isClosing ? <SignOutButton /> : null}
     </>

@@ -1,4 +1,4 @@
-import type { Deletion, ProfileRequest, User } from '../../utils/domain/schemas/account';
+import type { Deletion, DeletionRequest, ProfileRequest, User } from '../../utils/domain/schemas/account';
 import { api } from './api';
 
 export const accountApi = api.injectEndpoints({
@@ -8,7 +8,7 @@ export const accountApi = api.injectEndpoints({
       query: (data) => ({ method: 'PATCH', url: '/me', data }),
       invalidatesTags: (user) => (user ? ['Account'] : []),
     }),
-    deleteAccount: build.mutation<Deletion, { confirm: string }>({
+    deleteAccount: build.mutation<Deletion, DeletionRequest>({
       query: (data) => ({ method: 'DELETE', url: '/me', data }),
       invalidatesTags: (deletion) => (deletion?.status === 'deleted' ? [] : ['Account', 'Payouts']),
     }),

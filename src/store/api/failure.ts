@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { ERROR_STATUS, type ErrorCode, type FieldError, fieldErrorSchema } from '../../utils/domain/schemas/errors';
+import {
+  ERROR_STATUS,
+  type ErrorBody,
+  type ErrorCode,
+  errorSchema,
+  type FieldError,
+  fieldErrorSchema,
+} from '../../utils/domain/schemas/errors';
 
 /** Why a request did not succeed, in words for a shopper. */
 export type Failure = {
@@ -15,6 +22,7 @@ export type Failure = {
   /** The same request may work later, and may also have been carried out. */
   isTemporary: boolean;
   retryAfterMs?: number;
+  reason?: ErrorBody['reason'];
 };
 
 export type Result<Data> = { data: Data; error?: undefined } | { data?: undefined; error: Failure };
@@ -51,6 +59,7 @@ const answerSchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]).or(z.string().transform(() => 'unknown' as const)),
   message: z.string(),
   fields: z.array(fieldErrorSchema).catch([]),
+  reason: errorSchema.shape.reason.catch(undefined),
 });
 
 /** The status decides whether to try again, so an installed app treats a newer server's codes rightly. */

@@ -1,7 +1,7 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { API_URL } from '../../utils/device/settings';
-import { tokenRefused } from '../session/sessionEvents';
+import { accountClosed, tokenRefused } from '../session/sessionEvents';
 import { failureOfReply, type Result, UNREACHABLE } from './failure';
 
 // Longer than the 15 seconds that the server allows the receipt reader.
@@ -36,7 +36,11 @@ export function sessionClient(store: { dispatch: Dispatch; getState: () => unkno
     if (!isCurrent()) return { error: UNREACHABLE };
     const result = await callServer<Data>(config, token);
     if (!isCurrent()) return { error: UNREACHABLE };
-    if (result.error?.status === 401) store.dispatch(tokenRefused());
+    if (result.error?.status === 401) {
+      const isDeleted = result.error.reason === 'account_deleted';
+      if (isDeleted) store.dispatch(accountClosed());
+      store.dispatch(tokenRefused({ isDeleted }));
+    }
     return result;
   }
 

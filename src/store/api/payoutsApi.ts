@@ -1,10 +1,7 @@
 import type { User } from '../../utils/domain/schemas/account';
 import type { Page } from '../../utils/domain/schemas/fields';
-import type { Payout, PayoutAccountRequest } from '../../utils/domain/schemas/payouts';
+import type { Payout, PayoutAccountRequest, PayoutRequest } from '../../utils/domain/schemas/payouts';
 import { api, byCursor, type Cursor } from './api';
-import { UNREACHABLE } from './failure';
-import { sessionClient } from './http';
-import { withdrawOnce } from './withdrawalId';
 
 export const payoutsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -12,11 +9,8 @@ export const payoutsApi = api.injectEndpoints({
       query: (data) => ({ method: 'PUT', url: '/payout-account', data }),
       invalidatesTags: ['Account'],
     }),
-    withdraw: build.mutation<Payout, void>({
-      queryFn: (_nothing, store) => {
-        const { user } = (store.getState() as { session: { user: User | null } }).session;
-        return user ? withdrawOnce(sessionClient(store), user.id) : { error: UNREACHABLE };
-      },
+    withdraw: build.mutation<Payout, Required<PayoutRequest>>({
+      query: (data) => ({ method: 'POST', url: '/payouts', data }),
       invalidatesTags: ['Account', 'Payouts'],
     }),
     getPayouts: build.infiniteQuery<Page<Payout>, void, Cursor>({

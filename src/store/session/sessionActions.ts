@@ -1,17 +1,32 @@
 import { deviceTimeZone } from '../../utils/device/deviceDate';
 import { accountApi } from '../api/accountApi';
 import { callServer } from '../api/http';
+import { loadAccount, loadProgram } from '../lastKnown';
 import { programRestored } from '../programSlice';
 import type { AppThunk } from '../types';
 import { signedIn, signedOut } from './sessionEvents';
-import { loadProgram, loadSession } from './sessionStorage';
+import { codeAwaited } from './sessionSlice';
+import { forgetSession, loadAwaitedCode, loadCredential, saveAwaitedCode } from './sessionStorage';
 
 /** Needs no connection: the app opens on what the device last knew. */
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const [program, session] = await Promise.all([loadProgram(), loadSession()]);
+    const [program, credential, codeSentTo] = await Promise.all([loadProgram(), loadCredential(), loadAwaitedCode()]);
     if (program) dispatch(programRestored(program));
-    dispatch(session ? signedIn(session) : signedOut());
+    if (credential) {
+      dispatch(signedIn({ token: credential.token, ...(await loadAccount(credential.userId)) }));
+    } else {
+      dispatch(signedOut());
+      dispatch(codeAwaited(codeSentTo));
+    }
+  };
+}
+
+/** Opens the step at which the code sent to `email` is entered, or with null leaves it. The step outlasts a restart. */
+export function awaitCode(email: string | null): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await saveAwaitedCode(email);
+    dispatch(codeAwaited(email));
   };
 }
 
@@ -19,6 +34,8 @@ export function restoreSession(): AppThunk<Promise<void>> {
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { token } = getState().session;
+    // Welcome must not show while a restart would still find the sign-in.
+    if (token) await forgetSession(token).catch(() => {});
     dispatch(signedOut());
     await callServer({ method: 'POST', url: '/auth/sign-out', data: {} }, token);
   };

@@ -1,10 +1,12 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { User } from '../../utils/domain/schemas/account';
 import type { SubmissionRow } from '../../utils/domain/schemas/submissions';
 import { accountApi } from '../api/accountApi';
 import { payoutsApi } from '../api/payoutsApi';
 import { submissionsApi } from '../api/submissionsApi';
 import { signedIn, signedOut, tokenRefused } from './sessionEvents';
+
+export type Ending = { email: string; isDeleted: boolean };
 
 export type SessionState = {
   /** True until the device has been read for an earlier sign-in. */
@@ -14,11 +16,20 @@ export type SessionState = {
   user: User | null;
   /** The last known rows of Home, or null before the first answer. */
   latest: SubmissionRow[] | null;
-  /** The address whose sign-in the server ended, so that Welcome can say so. */
-  expiredEmail: string | null;
+  /** How the server ended the last sign-in, so that Welcome can say so. */
+  ending: Ending | null;
+  /** The address whose code is yet to be entered. */
+  codeSentTo: string | null;
 };
 
-const SIGNED_OUT: SessionState = { isStarting: false, token: null, user: null, latest: null, expiredEmail: null };
+const SIGNED_OUT: SessionState = {
+  isStarting: false,
+  token: null,
+  user: null,
+  latest: null,
+  ending: null,
+  codeSentTo: null,
+};
 
 const { getHome } = submissionsApi.endpoints;
 const { getMe, saveProfile } = accountApi.endpoints;
@@ -27,12 +38,17 @@ const { savePayoutAccount } = payoutsApi.endpoints;
 export const sessionSlice = createSlice({
   name: 'session',
   initialState: { ...SIGNED_OUT, isStarting: true },
-  reducers: {},
+  reducers: {
+    codeAwaited: (state, { payload }: PayloadAction<string | null>) => ({ ...state, codeSentTo: payload }),
+  },
   extraReducers: (builder) =>
     builder
       .addCase(signedIn, (_state, { payload }) => ({ ...SIGNED_OUT, ...payload }))
       .addCase(signedOut, () => SIGNED_OUT)
-      .addCase(tokenRefused, (state) => ({ ...SIGNED_OUT, expiredEmail: state.user?.email ?? null }))
+      .addCase(tokenRefused, ({ user }, { payload }) => ({
+        ...SIGNED_OUT,
+        ending: { email: user?.email ?? '', ...payload },
+      }))
       .addMatcher(getHome.matchFulfilled, (state, { payload: { user, latest } }) =>
         state.user?.id === user.id ? { ...state, user, latest } : state,
       )
@@ -45,8 +61,11 @@ export const sessionSlice = createSlice({
     selectToken: (state): string | null => state.token,
     selectUser: (state): User | null => state.user,
     selectLatest: (state): SubmissionRow[] | null => state.latest,
-    selectExpiredEmail: (state): string | null => state.expiredEmail,
+    selectEnding: (state): Ending | null => state.ending,
+    selectCodeSentTo: (state): string | null => state.codeSentTo,
   },
 });
 
-export const { selectIsStarting, selectToken, selectUser, selectLatest, selectExpiredEmail } = sessionSlice.selectors;
+export const { codeAwaited } = sessionSlice.actions;
+export const { selectIsStarting, selectToken, selectUser, selectLatest, selectEnding, selectCodeSentTo } =
+  sessionSlice.selectors;

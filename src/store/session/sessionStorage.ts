@@ -1,52 +1,43 @@
 import { z } from 'zod';
 import { readRecord, removeRecord, writeRecord } from '../../utils/device/deviceStorage';
 import { clearToken, loadToken, saveToken } from '../../utils/device/sessionToken';
-import { userSchema } from '../../utils/domain/schemas/account';
-import { type Program, programSchema } from '../../utils/domain/schemas/program';
-import { submissionRowSchema } from '../../utils/domain/schemas/submissions';
+import { forgetAccountsExcept } from '../lastKnown';
 
-const PROGRAM_KEY = 'program';
+const AWAITED_CODE_KEY = 'awaitedCode';
+// As long as the server honours a code.
+const CODE_AWAITED_MS = 10 * 60_000;
 
-const accountSchema = z.object({ user: userSchema, latest: z.array(submissionRowSchema).nullable() });
+const awaitedCodeSchema = z.object({ email: z.string(), untilMs: z.number() });
 
-type Account = z.infer<typeof accountSchema>;
-
-function accountKey(userId: string): string {
-  return `account:${userId}`;
-}
+type Credential = { userId: string; token: string };
 
 // One record holds both, so that no crash or second tab can pair one account's token with another's drafts.
-function credentialOf(userId: string, token: string): string {
-  return `${userId} ${token}`;
+export function saveCredential({ userId, token }: Credential): Promise<void> {
+  return saveToken(`${userId} ${token}`);
 }
 
-export async function loadSession(): Promise<(Account & { token: string }) | null> {
+export async function loadCredential(): Promise<Credential | null> {
   const [userId, token] = (await loadToken().catch(() => null))?.split(' ') ?? [];
-  if (!userId || !token) return null;
-  const account = await readRecord(accountKey(userId), accountSchema);
-  return account && { ...account, token };
-}
-
-export function saveCredential(userId: string, token: string): Promise<void> {
-  return saveToken(credentialOf(userId, token));
-}
-
-export function saveAccount(account: Account): Promise<void> {
-  return writeRecord(accountKey(account.user.id), account);
+  return userId && token ? { userId, token } : null;
 }
 
 /** Leaves alone a newer sign-in that another browser tab has stored. */
-export async function forgetSession(userId: string, token: string): Promise<void> {
-  const stored = await loadToken();
-  const isOwn = stored === credentialOf(userId, token);
-  if (isOwn) await clearToken();
-  if (isOwn || !stored?.startsWith(credentialOf(userId, ''))) await removeRecord(accountKey(userId));
+export async function forgetSession(token: string): Promise<void> {
+  const stored = await loadCredential();
+  const newer = stored?.token === token ? null : stored;
+  if (!newer) await clearToken();
+  await forgetAccountsExcept(newer?.userId);
 }
 
-export function loadProgram(): Promise<Program | null> {
-  return readRecord(PROGRAM_KEY, programSchema);
+/** A phone may close the app while the shopper reads their mail. Never rejects, since this is only a convenience. */
+export async function saveAwaitedCode(email: string | null): Promise<void> {
+  const untilMs = Date.now() + CODE_AWAITED_MS;
+  await (email ? writeRecord(AWAITED_CODE_KEY, { email, untilMs }) : removeRecord(AWAITED_CODE_KEY)).catch(() => {});
 }
 
-export function saveProgram(program: Program): Promise<void> {
-  return writeRecord(PROGRAM_KEY, program);
+export async function loadAwaitedCode(): Promise<string | null> {
+  const awaited = await readRecord(AWAITED_CODE_KEY, awaitedCodeSchema);
+  if (awaited && awaited.untilMs > Date.now()) return awaited.email;
+  if (awaited) await saveAwaitedCode(null);
+  return null;
 }

@@ -1,13 +1,15 @@
+import { readText, removeText, writeText } from './textStorage';
+
 const KEY = 'sessionToken';
 
-export async function loadToken(): Promise<string | null> {
-  return localStorage.getItem(KEY);
+export function loadToken(): Promise<string | null> {
+  return readText(KEY);
 }
 
-export async function saveToken(token: string): Promise<void> {
-  localStorage.setItem(KEY, token);
+export function saveToken(token: string): Promise<void> {
+  return writeText(KEY, token);
 }
 
-export async function clearToken(): Promise<void> {
-  localStorage.removeItem(KEY);
+export function clearToken(): Promise<void> {
+  return removeText(KEY);
 }

@@ -7,6 +7,9 @@ const DEFAULT_API_URL = process.env.EXPO_OS === 'web' ? '' : 'http://localhost:3
 
 export const API_URL = withoutTrailingSlash(process.env.EXPO_PUBLIC_API_URL || DEFAULT_API_URL);
 
+/** Where an outside service can reach whoever runs this app: the build's setting, or else the server's address. */
+export const APP_CONTACT = process.env.EXPO_PUBLIC_CONTACT?.trim() || API_URL || globalThis.location?.origin;
+
 export const PRODUCT_API_URL = withoutTrailingSlash(
   process.env.EXPO_PUBLIC_PRODUCT_API_URL || 'https://world.openfoodfacts.org',
 );

@@ -1,9 +1,12 @@
-import type { User } from '../domain/schemas/account';
-import type { AccountType } from '../domain/schemas/payouts';
+import type { AccountType, PayoutAccount } from '../domain/schemas/payouts';
+import { inWords } from './codes';
 
-export const ACCOUNT_TYPE_NAMES: Record<AccountType, string> = { checking: 'Checking', savings: 'Savings' };
+/** "Checking". */
+export function accountTypeName(accountType: AccountType): string {
+  return inWords(accountType);
+}
 
 /** "checking account ending in 6789". */
-export function describeAccount({ accountType, last4 }: NonNullable<User['payoutAccount']>): string {
-  return `${accountType} account ending in ${last4}`;
+export function describeAccount({ accountType, last4 }: PayoutAccount): string {
+  return `${accountTypeName(accountType).toLowerCase()} account ending in ${last4}`;
 }

@@ -37,6 +37,8 @@ export const errorSchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
   message: z.string(),
   fields: z.array(fieldErrorSchema).optional(),
+  /** With `unauthorized`, when signing in again would not bring the account back. */
+  reason: z.literal('account_deleted').optional(),
 });
 
 export type FieldError = z.infer<typeof fieldErrorSchema>;

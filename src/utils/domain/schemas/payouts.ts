@@ -68,6 +68,7 @@ export const payoutSchema = z.object({
 });
 
 export type AccountType = z.infer<typeof accountTypeField>;
+export type PayoutAccount = z.infer<typeof payoutAccountSchema>;
 export type PayoutAccountRequest = z.infer<typeof payoutAccountRequestSchema>;
 export type PayoutRequest = z.infer<typeof payoutRequestSchema>;
 export type Payout = z.infer<typeof payoutSchema>;

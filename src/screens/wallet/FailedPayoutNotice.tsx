@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../components/theme/theme';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { useGetPayoutsInfiniteQuery } from '../../store/api/payoutsApi';
+import { formatCents } from '../../utils/domain/money';
+import type { User } from '../../utils/domain/schemas/account';
+import type { Payout } from '../../utils/domain/schemas/payouts';
+
+type FailedPayoutProps = { payouts: readonly Payout[] | undefined; children?: ReactNode };
+
+/** Shows from when a payout's money comes back until it is withdrawn again. `payouts` come newest first. */
+export function FailedPayoutBanner({ payouts = [], children }: FailedPayoutProps): ReactElement | null {
+  const [newest] = payouts;
+  const failed = newest?.status === 'failed' ? newest : undefined;
+  if (!failed) return null;
+  return (
+    <Banner
+      tone="amber"
+      title={`Your withdrawal of ${formatCents(failed.amountCents)} did not go through`}
+      message="The money is back in your balance. Check your bank details, then try again."
+    >
+      {children}
+    </Banner>
+  );
+}
+
+function FetchedNotice({ onOpenWallet }: { onOpenWallet: () => void }): ReactElement {
+  const { data } = useGetPayoutsInfiniteQuery();
+  return (
+    <FailedPayoutBanner payouts={data?.pages[0]?.items}>
+      <Button
+        label="See why"
+        accessibilityLabel="See why it failed"
+        variant="plain"
+        onPress={onOpenWallet}
+        style={styles.link}
+      />
+    </FailedPayoutBanner>
+  );
+}
+
+/** For Home. A failed payout returns its money, so the payouts are asked for at each new balance above zero. */
+export function FailedPayoutNotice({
+  user,
+  onOpenWallet,
+}: {
+  user: User;
+  onOpenWallet: () => void;
+}): ReactElement | null {
+  if (!user.payoutAccount || user.availableCents === 0) return null;
+  return <FetchedNotice key={user.availableCents} onOpenWallet={onOpenWallet} />;
+}
+
+const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.sm },
+});

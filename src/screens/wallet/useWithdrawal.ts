@@ -1,0 +1,90 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { toFailure } from '../../store/api/failure';
+import { useWithdrawMutation } from '../../store/api/payoutsApi';
+import { useAppDispatch } from '../../store/hooks';
+import { toastShown } from '../../store/toastSlice';
+import { newId } from '../../utils/device/newId';
+import { formatCents } from '../../utils/domain/money';
+import type { User } from '../../utils/domain/schemas/account';
+import type { Payout, PayoutAccount } from '../../utils/domain/schemas/payouts';
+import { describeChanges } from '../../utils/format/termsChanges';
+import { hasCode } from '../shared/failures';
+
+/** What the dialog asks, which stays as it is whatever the balance does behind it. */
+export type Question = PayoutAccount & {
+  /** Confirming one question twice is one withdrawal. */
+  id: string;
+  availableCents: number;
+  /** How it differs from the question that the shopper had confirmed. */
+  changes: string;
+  isOpen: boolean;
+};
+
+type Withdrawal = {
+  question: Question | null;
+  ask: () => void;
+  confirm: () => void;
+  close: () => void;
+  isSending: boolean;
+  error: string | undefined;
+};
+
+function outcomeOf({ amountCents, status }: Payout): string {
+  const withdrawal = `Withdrawal of ${formatCents(amountCents)}`;
+  return status === 'failed' ? `${withdrawal} failed. The money is back in your balance.` : `${withdrawal} requested`;
+}
+
+function explain(error: unknown): string {
+  const { message, isTemporary } = toFailure(error);
+  return isTemporary ? `${message} Confirming again cannot send it twice.` : message;
+}
+
+export function useWithdrawal(user: User, canWithdraw: boolean, payouts: readonly Payout[] | undefined): Withdrawal {
+  const dispatch = useAppDispatch();
+  const [withdraw, { data: answer, error, isLoading, reset }] = useWithdrawMutation();
+  const [question, setQuestion] = useState<Question | null>(null);
+  const { availableCents, payoutAccount } = user;
+
+  function ask(changes = ''): void {
+    reset();
+    if (payoutAccount) setQuestion({ ...payoutAccount, id: newId(), availableCents, changes, isOpen: true });
+  }
+
+  function close(): void {
+    setQuestion((asked) => asked && { ...asked, isOpen: false });
+  }
+
+  function confirm(): void {
+    if (question) withdraw({ id: question.id, shown: { amountCents: question.availableCents, last4: question.last4 } });
+  }
+
+  // When the reply is lost, the list of payouts gives the answer.
+  const payout = question?.isOpen ? [answer, ...(payouts ?? [])].find((one) => one?.id === question.id) : undefined;
+  const finish = useEffectEvent((outcome: string) => {
+    close();
+    dispatch(toastShown(outcome));
+  });
+  const outcome = payout && outcomeOf(payout);
+  useEffect(() => {
+    if (outcome) finish(outcome);
+  }, [outcome]);
+
+  // The refusal makes the app fetch the account again, and the new question waits for that.
+  const isOutdated = question?.isOpen && hasCode(error, 'terms_changed');
+  const changes = isOutdated && describeChanges(question, { availableCents, last4: payoutAccount?.last4 ?? null });
+  const askAgain = useEffectEvent((changed: string) =>
+    canWithdraw ? ask(changed) : finish(`${changed} Nothing was withdrawn here.`),
+  );
+  useEffect(() => {
+    if (changes) askAgain(changes);
+  }, [changes]);
+
+  return {
+    question,
+    ask: () => ask(),
+    confirm,
+    close,
+    isSending: isLoading,
+    error: error ? explain(error) : undefined,
+  };
+}

@@ -1,0 +1,52 @@
+import { isRejectedWithValue } from '@reduxjs/toolkit';
+import { accountApi } from './api/accountApi';
+import { toFailure } from './api/failure';
+import { draftRemoved } from './drafts/draftsSlice';
+import { saveAccount, saveProgram } from './lastKnown';
+import { accountClosed, tokenRefused } from './session/sessionEvents';
+import type { StartListening } from './types';
+
+const { deleteAccount, getMe } = accountApi.endpoints;
+
+/** Keeps the device's copy of the account in step with the server's, up to its deletion. */
+export function listenToAccount(startListening: StartListening): void {
+  startListening({
+    predicate: (_action, state, before) => state.session !== before.session,
+    effect: async (_action, { getState }) => {
+      const { user, latest } = getState().session;
+      if (user) await saveAccount({ user, latest });
+    },
+  });
+
+  startListening({
+    predicate: (_action, state, before) => state.program !== before.program,
+    effect: async (_action, { getState }) => {
+      const { program } = getState();
+      if (program) await saveProgram(program);
+    },
+  });
+
+  startListening({
+    matcher: deleteAccount.matchFulfilled,
+    effect: ({ payload: { status } }, { dispatch }) => {
+      dispatch(accountClosed());
+      if (status === 'deleted') dispatch(tokenRefused({ isDeleted: true }));
+      else dispatch(getMe.initiate(undefined, { forceRefetch: true, subscribe: false }));
+    },
+  });
+
+  // A closing account is refused Home, so the profile that says it is closing has to be asked for.
+  startListening({
+    predicate: (action) => isRejectedWithValue(action) && toFailure(action.payload).code === 'account_closing',
+    effect: (_action, { dispatch }) => {
+      dispatch(getMe.initiate(undefined, { forceRefetch: true, subscribe: false }));
+    },
+  });
+
+  startListening({
+    actionCreator: accountClosed,
+    effect: (_action, { dispatch, getState }) => {
+      for (const draftId of Object.keys(getState().drafts.byId)) dispatch(draftRemoved({ draftId }));
+    },
+  });
+}

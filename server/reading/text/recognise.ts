@@ -20,6 +20,10 @@ export type Reading = {
 export type LineLook = {
   /** The width at which a line is read, as a share of its own. More costs more, and separates crowded letters. */
   stretch?: number;
+  /** The pixels of a line's height that the model sees. */
+  lineHeight?: 32 | 48;
+  /** Chinese and Japanese letters too, where otherwise all text is ASCII. It costs a tenth more. */
+  anyScript?: boolean;
   /** For faded print. */
   contrast?: boolean;
 };
@@ -54,8 +58,9 @@ function decode(steps: Float32Array, alphabet: string[]): Reading {
 }
 
 export async function recogniseLine(models: Models, photo: Photo, line: Frame, look: LineLook): Promise<Reading> {
-  const size = { width: columnsFor(line, look), height: LINE_HEIGHT };
+  const size = { width: columnsFor(line, look), height: look.lineHeight ?? LINE_HEIGHT };
   const planes = cutOut(photo, line, size);
   if (look.contrast) stretchContrast(planes);
-  return decode(await models.recognise(planes, size), models.alphabet);
+  const { recognise, alphabet } = look.anyScript ? await models.anyScript() : models.ascii;
+  return decode(await recognise(planes, size), alphabet);
 }

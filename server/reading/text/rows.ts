@@ -7,6 +7,8 @@ export type Row = {
   boxes: TextBox[];
   /** The boxes' text, with two spaces between one box and the next. */
   text: string;
+  /** The chance of each letter of `text`. */
+  chances: number[];
   region: Region;
   left: number;
   right: number;
@@ -66,6 +68,7 @@ function toRow(members: Placed[], all: Placed[], centreX: number): Row {
   return {
     boxes: ordered.map(({ box }) => box),
     text: ordered.map(({ box }) => box.text).join('  '),
+    chances: ordered.flatMap(({ box }) => [1, 1, ...box.chances]).slice(2),
     region: regionAround(ordered.map(({ box }) => box.region)),
     left: Math.min(...members.map(({ x, width }) => x - width / 2)),
     right: Math.max(...members.map(({ x, width }) => x + width / 2)),
@@ -88,4 +91,19 @@ export function rowsOf(page: Page): Row[] {
   return [...new Set(groupOf.values())]
     .map((members) => toRow(members, all, centreX))
     .sort((a, b) => a.middle - b.middle);
+}
+
+/** The chance of the least sure letter from `start` up to `end` of a row's text. */
+export function leastChance({ text, chances }: Row, start: number, end: number): number {
+  return Math.min(...chances.slice(start, end).filter((_, at) => text[start + at] !== ' '));
+}
+
+/** The boxes that hold a row's text from `start` up to `end`. */
+export function boxesAt({ boxes }: Row, start: number, end: number): TextBox[] {
+  let next = 0;
+  return boxes.filter(({ text }) => {
+    const from = next;
+    next += text.length + 2;
+    return from < end && from + text.length > start;
+  });
 }

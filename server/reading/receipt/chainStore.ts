@@ -1,0 +1,72 @@
+import search from 'approx-string-match';
+import type { Found } from '../findings';
+import type { Row } from '../text/rows';
+import { CHAIN_FORMS, type ChainForm, OWNERS } from './chains';
+import { squash, words } from './words';
+
+const POINTS = { heading: 5, inHeader: 3, signature: 3, mentioned: 1.5 };
+const ENOUGH = 2;
+const OWNER_SHARE = 0.45;
+const MOST_MENTIONS = 3;
+
+/** What stands before or after a store's name where it signs its receipt. */
+const BEFORE_NAME = words`(WELCOMETO | SHOPPING(AT|WITH)? | CHOOSING | VISITING | WWW | TELL | TALKTO)(YOUR)?$`;
+const AFTER_NAME = words`^(STORES?|MARKETS?|FOODS?)? (COM|US$|LISTENS|FEEDBACK|SURVEY|CARES|REWARDS)`;
+const AFTER_HEADING = words`^(STORES?|(SUPER)?MARKETS?|FOODS?|PHARMACY|WHOLESALE|SUPERCENTER|INC|PLUS)* (\d.*|.)?$`;
+const STREET = words`^(ST|STREET|AVE|AVENUE|RD|ROAD|DR|DRIVE|BLVD|WAY|PKWY|PLAZA|LANE|LN|CENTER|SHOPPINGCENTER)$`;
+
+/** One letter for each set that the model confuses. */
+function fold(squashed: string): string {
+  return squashed.replace(/[L1]/g, 'I').replace(/0/g, 'O').replace(/5/g, 'S');
+}
+
+function errorsAllowed({ form, isAmbiguous }: ChainForm, isHeading: boolean): number {
+  if (isAmbiguous || form.length < 6) return 0;
+  return Math.floor((form.length + (isHeading ? 3 : 0)) / 8.5);
+}
+
+function pointsIn(text: string, chain: ChainForm, isHeader: boolean): number {
+  const [match] = search(fold(text), fold(chain.form), errorsAllowed(chain, isHeader));
+  if (!match) return 0;
+  const [before, after] = [text.slice(0, match.start), text.slice(match.end)];
+  if (STREET.test(after)) return 0;
+  const exactness = 1 - match.errors / 4;
+  if (isHeader && before.length <= (chain.isAmbiguous ? 0 : 1) && AFTER_HEADING.test(after))
+    return POINTS.heading * exactness;
+  const signs = [BEFORE_NAME.test(before), AFTER_NAME.test(after)];
+  if (chain.isAmbiguous) {
+    const isWhole = (signs[0] || before === '' || signs[1]) && (signs[1] || AFTER_HEADING.test(after));
+    return isWhole && signs.includes(true) ? POINTS.signature : 0;
+  }
+  if (signs.includes(true)) return POINTS.signature * exactness;
+  return match.errors > 0 && chain.form.length < 9 ? 0 : (isHeader ? POINTS.inHeader : POINTS.mentioned) * exactness;
+}
+
+/** The chain that the header and footer name most plainly. Purchases are left out, since stores sell each other's brands. */
+export function findChain(header: Row[], footer: Row[]): Found<string> | null {
+  const texts = [
+    ...header.map((row) => ({ row, text: squash(row.text), isHeader: true })),
+    // A logo may take two rows, or have a slogan beside it.
+    ...header
+      .slice(1)
+      .map((row, at) => ({ row, text: squash(`${header[at]?.text}${row.text}`), isHeader: true, isPair: true })),
+    ...footer.map((row) => ({ row, text: squash(row.text), isHeader: false })),
+  ];
+  const mentions = texts
+    .flatMap((place) =>
+      CHAIN_FORMS.map((chain) => ({ ...place, name: chain.name, points: pointsIn(place.text, chain, place.isHeader) })),
+    )
+    .filter((one) => one.points > ('isPair' in one ? POINTS.inHeader : 0))
+    .sort((a, b) => b.points - a.points);
+  const [best] = mentions
+    .map((one) => {
+      const same = mentions.filter(({ name }) => name === one.name);
+      const rows = same.filter(({ row }, at) => same.findIndex((other) => other.row === row) === at);
+      const points = rows.slice(0, MOST_MENTIONS).reduce((sum, other, at) => sum + other.points / (at + 1), 0);
+      const isOnlyOwner = OWNERS.includes(one.name) && one.points < POINTS.heading;
+      return { ...one, points, rank: points * (isOnlyOwner ? OWNER_SHARE : 1) };
+    })
+    .filter(({ points }) => points >= ENOUGH)
+    .sort((a, b) => b.rank - a.rank);
+  return best ? { value: best.name, region: best.row.region } : null;
+}

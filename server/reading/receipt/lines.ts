@@ -1,0 +1,61 @@
+import type { ReceiptLine } from '../findings';
+import { regionAround } from '../text/geometry';
+import type { Charge } from './discounts';
+import type { Entry } from './entries';
+import { isPersonal } from './personal';
+import { printedCode, toGtins } from './productCodes';
+import type { Purchase } from './purchases';
+import { countFor, isNameless, statedCount } from './quantities';
+import { countLetters } from './words';
+
+const LEADING_COUNT = /^(\d\d?) +(?=\D)/;
+
+/** Where nearly every row starts with a number, it is a count, unless the store numbers its rows. */
+function startsWithCounts(purchases: Purchase[]): boolean {
+  const numbers = purchases.flatMap(({ named }) => /^\d\d?(?= *[a-z])/i.exec(named.row.text) ?? []).map(Number);
+  const isNumbering = numbers.length > 1 && numbers.every((number, at) => number > (numbers[at - 1] ?? 0));
+  return numbers.length > 0.6 * purchases.length && numbers.includes(1) && !isNumbering;
+}
+
+function quantityOf({ priced, named, details, above }: Purchase, hasCounts: boolean): number {
+  const { cents } = priced.amount;
+  const beside = [...details.slice(0, 2), above].filter((entry) => entry !== undefined).filter(isNameless);
+  // A row's own amount cannot be the price of one unit.
+  const own = { ...priced, amounts: priced.amounts.filter((amount) => amount !== priced.amount) };
+  const stated = statedCount(named.row.text) ?? (hasCounts ? Number(LEADING_COUNT.exec(named.row.text)?.[1]) : null);
+  return [own, ...beside].map((entry) => countFor(entry, cents)).find(Boolean) ?? (stated || 1);
+}
+
+/** The words of a row, without its counts, codes, prices and tax letters. */
+function nameOf({ row, amount, amounts }: Entry, hasCounts: boolean): string {
+  const first = amounts.find(({ start }) => countLetters(row.text.slice(0, start)) >= 3) ?? amount;
+  return row.text
+    .slice(0, first?.start)
+    .replace(/\d{5,}[A-Z]{0,2}\b|\d{5,}|\d\d? *(@|QTY).*?(?=[a-z]{3}|$)|\$/gi, '  ')
+    .split('  ')
+    .filter((part) => countLetters(part) > 2 || (countLetters(part) > 0 && /\d/.test(part)))
+    .join(' ')
+    .replace(hasCounts ? /^\d\d?/ : /^(WT|SC|E) /, '')
+    .replace(/[_\s]+/g, ' ')
+    .replace(/^[^a-z\d]+|[^a-z\d%)]+$/gi, '');
+}
+
+export function toLines(charges: Charge[]): ReceiptLine[] {
+  const items = charges.filter(
+    ({ purchase, cents }) => !purchase.isFee && cents > 0 && !isPersonal(purchase.named.row.text),
+  );
+  const hasCounts = startsWithCounts(items.map(({ purchase }) => purchase));
+  const upcs = toGtins(items.map(({ purchase }) => printedCode([purchase.priced.row, purchase.named.row])));
+  return items
+    .map(({ purchase, cents }, at) => {
+      const quantity = quantityOf(purchase, hasCounts);
+      return {
+        name: nameOf(purchase.named, hasCounts),
+        priceCents: Math.round(cents / quantity),
+        quantity,
+        upc: upcs[at] ?? null,
+        region: regionAround([purchase.named.row.region, purchase.priced.row.region]),
+      };
+    })
+    .filter(({ name }) => name !== '');
+}

@@ -1,0 +1,60 @@
+import type { ReceiptFindings } from '../findings';
+import { regionAround } from '../text/geometry';
+import type { Page, TextBox } from '../text/page';
+import { rowsOf } from '../text/rows';
+import { usesDecimalCommas } from './amounts';
+import { chargesFor, DISCOUNT_POLICIES } from './discounts';
+import { entriesOf } from './entries';
+import { toLines } from './lines';
+import { findPurchaseDate } from './purchaseDate';
+import { purchasesIn } from './purchases';
+import { type Sections, sectionsOf } from './sections';
+import { findStore } from './store';
+import { findTotal } from './total';
+
+export type ParsedReceipt = {
+  findings: ReceiptFindings;
+  isTotalConfirmed: boolean;
+  /** The lines come to the subtotal, or to the total less tax. */
+  linesAddUp: boolean;
+  dateBoxes: TextBox[];
+};
+
+/** What the lines should come to, by each sum that is printed. */
+function printedSums({ sums }: Sections, totalCents: number | undefined): number[] {
+  const centsOf = (wanted: string): number[] =>
+    sums.flatMap(({ role, amount }) => (role === wanted && amount ? amount.cents : []));
+  const taxes = centsOf('tax');
+  const allTaxes = taxes.reduce((sum, cents) => sum + cents, 0);
+  return [...centsOf('subtotal'), ...(totalCents ? [allTaxes, ...taxes].map((tax) => totalCents - tax) : [])];
+}
+
+export function parseReceipt(page: Page): ParsedReceipt {
+  const rows = rowsOf(page);
+  const isForeign = usesDecimalCommas(rows);
+  const entries = entriesOf(rows);
+  const sections = sectionsOf(isForeign ? [] : entries);
+
+  const purchases = purchasesIn(sections.purchases);
+  const bills = DISCOUNT_POLICIES.map((policy) => chargesFor(purchases, policy));
+  const total = findTotal(
+    sections,
+    bills.map(({ sum }) => sum),
+  );
+  const expected = printedSums(sections, total?.entry.amount.cents);
+  const balanced = bills.find(({ sum }) => expected.includes(sum));
+  const date = findPurchaseDate(rows, isForeign);
+
+  return {
+    findings: {
+      storeName: findStore(entries, [...sections.sums, ...sections.payment]),
+      purchaseDate: date && { value: date.date, region: regionAround(date.boxes.map(({ region }) => region)) },
+      totalCents: total && { value: total.entry.amount.cents, region: total.entry.row.region },
+      minuteOfDay: date?.minuteOfDay ?? null,
+      lines: toLines((balanced ?? bills[0])?.charges ?? []),
+    },
+    isTotalConfirmed: total?.isConfirmed ?? false,
+    linesAddUp: balanced !== undefined,
+    dateBoxes: date?.boxes ?? [],
+  };
+}

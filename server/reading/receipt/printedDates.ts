@@ -1,0 +1,75 @@
+import type { CalendarDate } from '../../../src/utils/domain/calendarDate';
+import { asDigits, words } from './words';
+
+export type PrintedDate = {
+  date: CalendarDate;
+  /** Where it stands in the text. */
+  start: number;
+  end: number;
+  /** It runs into other digits, or has an unusual form, so that it may be something else. */
+  isDoubtful: boolean;
+};
+
+const MONTHS = [
+  words`JAN(?:UARY)?`,
+  words`FEB(?:RUARY)?`,
+  words`MAR(?:CH)?`,
+  words`APR(?:IL)?`,
+  words`MAY`,
+  words`JUNE?`,
+  words`JULY?`,
+  words`AUG(?:UST)?`,
+  words`SEP(?:T|TEMBER)?`,
+  words`OCT(?:OBER)?`,
+  words`NOV(?:EMBER)?`,
+  words`DEC(?:EMBER)?`,
+];
+const MONTH = `(?<name>${MONTHS.map(({ source }) => source).join('|')})`;
+const CLOCK = String.raw`(?:[01]?\d|2[0-3]):[0-5]\d`;
+/** The space before a time is often lost, and "05/08/1921:15" is 2019 at a quarter past nine. */
+const year = (digits: string): string => String.raw`(?<year>${digits})(?=${CLOCK}|(?![\d:/]|[-.]\d{3}))`;
+const LONG_YEAR = String.raw`20[0-4]\d|199\d`;
+const YEAR = year(String.raw`${LONG_YEAR}|[0-49]\d`);
+
+const FORMS = [
+  String.raw`(?<![\d/-])(?<year>${LONG_YEAR})(?<mark>[-/.])(?<month>\d\d?)\k<mark>(?<day>\d\d?)(?=${CLOCK}|(?!\d))`,
+  String.raw`(?<![/]|\d[-.])(?<first>[0-3]?\d) ?(?<mark>[-/.]) ?(?<second>[0-3]?\d) ?\k<mark> ?${YEAR}`,
+  String.raw`(?<first>[01]?\d)(?<mark>/)(?<second>[0-3]?\d)/(?<year>${LONG_YEAR})(?!:)`,
+  String.raw`(?<![\d:])(?<day>[0-3]?\d)[- /]?${MONTH}[-., /']{0,2}(?<!\d)${YEAR}(?![,.' ]{1,3}(?:${LONG_YEAR}))`,
+  String.raw`${MONTH}[-./ ]{0,3}(?<day>[0-3]?\d)(?:ST|ND|RD|TH)?[-,.'"*/ ]{1,3}${YEAR}`,
+  String.raw`${MONTH}[. ]{0,2}(?<day>[0-3]\d)${YEAR}`,
+].map((source) => new RegExp(source, 'g'));
+
+function calendarDate(printedYear: number, month: number, day: number): CalendarDate | null {
+  const fullYear = printedYear > 99 ? printedYear : printedYear + (printedYear < 90 ? 2000 : 1900);
+  const date = new Date(Date.UTC(fullYear, month - 1, day));
+  return date.getUTCMonth() === month - 1 && date.getUTCDate() === day ? date.toISOString().slice(0, 10) : null;
+}
+
+function toDate(match: RegExpExecArray, isDayFirst: boolean): PrintedDate | null {
+  const { name, mark, first, second, month, day, year: printedYear } = match.groups ?? {};
+  const [start, end] = [match.index, match.index + match[0].length];
+  const named = name && MONTHS.findIndex((pattern) => pattern.test(name)) + 1;
+  const turned = first !== undefined && (isDayFirst || Number(first) > 12);
+  const [ofMonth, ofDay] = turned ? [second, first] : [named || month || first, day ?? second];
+  const date = calendarDate(Number(printedYear), Number(ofMonth), Number(ofDay));
+  const runsOn = /\d/.test(match.input.charAt(start - 1)) && !name;
+  const isDoubtful = (runsOn && first?.length !== 2) || (!isDayFirst && (turned || mark === '.'));
+  return date && !(runsOn && (turned || mark !== '/')) ? { date, start, end, isDoubtful } : null;
+}
+
+/** The dates in a row's text. Where two forms fit the same letters, the earlier form wins. */
+export function datesIn(printed: string, isDayFirst: boolean): PrintedDate[] {
+  const text = printed.replace(/(?<=[\d/])[OoIl](?=[\d/])|\b[OoIl](?=\d\/)/g, asDigits).toUpperCase();
+  return FORMS.flatMap((form) => [...text.matchAll(form)])
+    .flatMap((match) => toDate(match, isDayFirst) ?? [])
+    .filter((date, at, all) => all.slice(0, at).every(({ start, end }) => end <= date.start || start >= date.end));
+}
+
+/** The first time of day in the text, in minutes after midnight. */
+export function timeIn(text: string): number | null {
+  const [, hour, minute, half] = /([01]?\d|2[0-3]): ?([0-5]\d)(?::[0-5]\d)?\s*(?:([AP])\.?(?:M|\b))?/i.exec(text) ?? [];
+  if (!hour) return null;
+  const hours = half ? (Number(hour) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hour);
+  return hours * 60 + Number(minute);
+}

@@ -1,0 +1,42 @@
+import { type Entry, isPriced } from './entries';
+import type { Role } from './roles';
+
+/** A receipt from the top down. Where no sum was read, all its rows are `purchases`. */
+export type Sections = {
+  purchases: Entry[];
+  /** Subtotal, tax and total. */
+  sums: Entry[];
+  /** Tenders, change, the card's slip and the footer. */
+  payment: Entry[];
+};
+
+const SUMS: Role[] = ['subtotal', 'tax', 'total'];
+const PAYMENTS: Role[] = ['tender', 'change', 'charged', 'cashBack'];
+
+function indexOrEnd(entries: Entry[], from: number, test: (entry: Entry, at: number) => boolean): number {
+  const found = entries.findIndex((entry, at) => at >= from && test(entry, at));
+  return found < 0 ? entries.length : found;
+}
+
+export function sectionsOf(entries: Entry[]): Sections {
+  const firstPrice = indexOrEnd(entries, 0, isPriced);
+  const firstSum = indexOrEnd(entries, firstPrice, (entry) => SUMS.includes(entry.role) && isPriced(entry));
+  // A gift card or a check may be bought, so a payment comes after a sum if there is one.
+  const isPayment = (entry: Entry): boolean => PAYMENTS.includes(entry.role) && isPriced(entry);
+  const payment = indexOrEnd(entries, firstSum < entries.length ? firstSum : firstPrice, isPayment);
+  // A cashier may take a subtotal and then scan more, and some stores print a tax under the item that bears it.
+  const total = Math.min(
+    payment,
+    indexOrEnd(entries, firstPrice, ({ role }) => role === 'total'),
+  );
+  const subtotal = entries.findLastIndex(({ role }, at) => role === 'subtotal' && at < total);
+  const lastPlain = entries.findLastIndex((entry, at) => entry.role === 'plain' && isPriced(entry) && at < total);
+  const sums =
+    subtotal >= 0
+      ? subtotal
+      : Math.min(
+          total,
+          indexOrEnd(entries, lastPlain, ({ role }) => role === 'tax'),
+        );
+  return { purchases: entries.slice(0, sums), sums: entries.slice(sums, payment), payment: entries.slice(payment) };
+}

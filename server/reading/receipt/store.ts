@@ -1,0 +1,78 @@
+import type { Found } from '../findings';
+import { leastChance, type Row } from '../text/rows';
+import { findChain } from './chainStore';
+import { type Entry, isPriced } from './entries';
+import { isPersonal } from './personal';
+import { countLetters, squash, words } from './words';
+
+const MOST_HEADER_ROWS = 12;
+/** A name that is on no list is taken as read, so each of its letters must be sure. */
+const LEAST_CHANCE = 0.7;
+const ROWS_ABOVE_ADDRESS = 3;
+
+const GREETING =
+  /^\W*(?:welcome\s*to|thanks?\s*(?:you)?\s*for\s*(?:(?:shopping|dining)\s*at|visiting|choosing))\W*(?!us\b|our\b)(.{3,})/i;
+const ADDRESS = /^\W*\d{1,6}\s*[a-z].*[a-z]{2}|\(?\d{3}\)?[-. ]{0,2}\d{3}[-. ]\d{4}|[A-Z]{2}[ ,]*\d{5}$|^www\./i;
+const NOT_A_NAME = words`
+  WELCOME | THANK | RECEIPT | COPY | DUPLICATE | REPRINT | SURVEY | FEEDBACK | ORDER | INVOICE | ^STORE | MANAGER | DIRECTOR | ^OPEN
+  | HOURS | ^TABLE | ^CHECK | ^SALE | ^DATE | ^(TEL|PHONE) | WWW | COM$ | YOU | EVERYDAY | PRICES`;
+/** The second row of a name, or all that was read of one. */
+const KIND_OF_STORE = words`
+  ^(THE|AND|SUPER|FRESH|FOODS?|(SUPER)?MARKETS?|MARKETPLACE|GROCERY|WHOLESALE|PHARMACY|RESTAURANT|BAR|GRILL|CAFE|DELI|BAKERY|FARMERS|COOP)+$`;
+
+function cleanName(text: string): string {
+  return text
+    .replace(/\s*(#|\bno\.|\bstore\s*#?)\s*\d+.*$/i, '')
+    .replace(/^[^a-z\d]+|[^a-z\d]+$/gi, '')
+    .replace(/\s+/g, ' ');
+}
+
+function mayBeName(row: Row): boolean {
+  const name = cleanName(row.text);
+  return (
+    countLetters(name) >= Math.max(3, 0.7 * name.length) &&
+    !/\d{3}|:/.test(name) &&
+    !isPersonal(row.text) &&
+    !NOT_A_NAME.test(squash(name)) &&
+    !KIND_OF_STORE.test(squash(name))
+  );
+}
+
+function isLegible(row: Row): boolean {
+  return leastChance(row, 0, row.text.length) >= LEAST_CHANCE;
+}
+
+/** "Welcome to …", or "Thank you for shopping at …". */
+function greetedName(rows: Row[]): Found<string> | null {
+  for (const row of rows.filter(isLegible)) {
+    const text = GREETING.exec(row.text)?.[1]?.split(/[,!]/)[0];
+    if (text && mayBeName({ ...row, text })) return { value: cleanName(text), region: row.region };
+  }
+  return null;
+}
+
+/** A store's name stands just above its address, and in the largest print there. */
+function headingName(header: Row[]): Found<string> | null {
+  const address = header.findIndex(({ text }, at) => at > 0 && ADDRESS.test(text));
+  const above = header.slice(Math.max(0, address - ROWS_ABOVE_ADDRESS), Math.max(0, address));
+  const tallest = Math.max(...above.map(({ height }) => height));
+  const row = above.find((one) => one.height > 0.75 * tallest && mayBeName(one));
+  if (!row || !isLegible(row)) return null;
+  const next = above[above.indexOf(row) + 1];
+  const kind = next && KIND_OF_STORE.test(squash(next.text)) ? ` ${next.text}` : '';
+  return { value: cleanName(row.text + kind), region: row.region };
+}
+
+export function findStore(entries: Entry[], closing: Entry[]): Found<string> | null {
+  const firstPrice = entries.findIndex(isPriced);
+  const rowsOf = (some: Entry[]): Row[] => some.map(({ row }) => row);
+  const header = rowsOf(entries.slice(0, firstPrice < 0 ? undefined : firstPrice).slice(0, MOST_HEADER_ROWS));
+  const footer = rowsOf(entries.filter((entry) => closing.includes(entry) || !isPriced(entry))).filter(
+    (row) => !header.includes(row),
+  );
+  // Text with no price in it is not a receipt, and its first row is not a store.
+  return (
+    findChain(header, footer) ??
+    (firstPrice < 0 ? null : (greetedName(header) ?? headingName(header) ?? greetedName(footer)))
+  );
+}

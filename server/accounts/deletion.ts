@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Deletion, DeletionRequest } from '../../src/utils/domain/schemas/account';
 import { deletionTerms } from '../../src/utils/domain/withdrawal';
 import type { Caller } from '../auth/sessions';
+import { forgetSignIns } from '../auth/signIn';
 import type { Context } from '../context';
 import type { Trx } from '../database/tables';
 import { ApiError } from '../http/apiError';
@@ -32,13 +33,15 @@ async function isOwedNothing(trx: Trx, userId: string): Promise<boolean> {
   return availableCents === 0 && !unsettledPayout;
 }
 
-/** The ledger, the hashes and the facts of each purchase stay, tied to an id that no longer names anyone. */
+/**
+ * The ledger, the hashes and the facts of each purchase stay, tied to an id that no longer names anyone.
+ * So do its sessions until they expire: they open nothing, and let another device be told what became of the account.
+ */
 async function erase(trx: Trx, userId: string, now: Date): Promise<void> {
   const user = await readUser(trx, userId);
   await retireBeneficiary(trx, user);
   await trx.deleteFrom('dailyUsage').where('userId', '=', userId).execute();
-  await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
-  await trx.deleteFrom('passcodes').where('email', '=', user.email).execute();
+  await forgetSignIns(trx, user.email);
   await trx
     .updateTable('payouts')
     .set({ beneficiaryId: null, accountLast4: null, accountType: null, failureReason: null })

@@ -7,9 +7,9 @@ import {
 import { homeSchema } from '../../src/utils/domain/schemas/home';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
-import { signedOut } from '../http/apiError';
+import { accountDeleted } from '../http/apiError';
 import { latestSubmissions } from '../submissions/lists';
-import { toUser } from '../users/users';
+import { toUser, withUserLocked } from '../users/users';
 import { requestDeletion } from './deletion';
 
 export function accountRoutes(api: Api, context: Context): void {
@@ -40,13 +40,15 @@ export function accountRoutes(api: Api, context: Context): void {
     },
     async ({ caller: { user }, body }) => {
       if (!body.displayName && !body.timeZone) return user;
-      const row = await db
-        .updateTable('users')
-        .set(body)
-        .where('id', '=', user.id)
-        .where('deletedAt', 'is', null)
-        .returningAll()
-        .executeTakeFirstOrThrow(signedOut);
+      const row = await withUserLocked(db, user.id, (trx) =>
+        trx
+          .updateTable('users')
+          .set(body)
+          .where('id', '=', user.id)
+          .where('deletedAt', 'is', null)
+          .returningAll()
+          .executeTakeFirstOrThrow(accountDeleted),
+      );
       return toUser(row);
     },
   );

@@ -32,7 +32,8 @@ export function describeDatabase({ dataDir, databaseUrl }: StorageSettings): str
   return databaseUrl?.replace(/\/\/.*@/, '//').replace(/\?.*/, '') ?? sqliteFile(dataDir);
 }
 
-function connect({ dataDir, databaseUrl }: StorageSettings, deadlines: Deadlines): Db {
+/** Neither checks nor migrates what it finds. */
+export function connect({ dataDir, databaseUrl }: StorageSettings, deadlines = COMMAND_DEADLINES): Db {
   const dialect = databaseUrl ? postgresDialect(databaseUrl, deadlines) : sqliteDialect(sqliteFile(dataDir), deadlines);
   return new Kysely({ dialect });
 }
@@ -73,7 +74,7 @@ async function bringUpToDate(settings: StorageSettings, now: Date, { mustExist, 
   if (!mustExist) await mkdir(dataDir, { recursive: true, mode: 0o700 });
   else if (!databaseUrl && !existsSync(sqliteFile(dataDir))) throw new Error(NOTHING_STORED);
 
-  const db = connect(settings, COMMAND_DEADLINES);
+  const db = connect(settings);
   try {
     const isNew = !(await isOurs(db));
     if (isNew && mustExist) throw new Error(NOTHING_STORED);
@@ -90,5 +91,5 @@ export async function openDatabase(settings: StorageSettings, now: Date, options
   await bringUpToDate(settings, now, options).catch(({ message, code }: NodeJS.ErrnoException) => {
     throw new OperatorError(`Cannot use the database at ${describeDatabase(settings)}: ${message || code}`);
   });
-  return connect(settings, options.deadlines ?? COMMAND_DEADLINES);
+  return connect(settings, options.deadlines);
 }

@@ -41,6 +41,7 @@ const RULES = {
   'DELETE /claims/{id}': { statuses: [401, 404, 404, 403], aim: ({ claim }) => claim.id },
   'POST /shelfies': { statuses: [401, 422, 422, 403], body: ({ owner }) => owner.shelfieRequest({ id: randomUUID() }) },
   'GET /shelfies/{id}': { statuses: OWNER_OR_REVIEWER, aim: ({ shelfie }) => shelfie.id },
+  'DELETE /shelfies/{id}': { statuses: [401, 404, 404, 403], aim: ({ shelfie }) => shelfie.id },
   'GET /review/queue': { statuses: REVIEWER },
   'GET /review/{id}': { statuses: REVIEWER, aim: ({ claim }) => claim.id },
   'POST /review/{id}/approve': { statuses: REVIEWER, aim: ({ claim }) => claim.id },

@@ -1,88 +1,72 @@
 import { randomBytes, randomInt } from 'node:crypto';
-import ipaddr from 'ipaddr.js';
-import type { SignIn, VerifyRequest } from '../../src/utils/domain/schemas/account';
 import type { Context } from '../context';
+import type { Row } from '../database/tables';
+import { inTurn } from '../database/turns';
 import { sha256 } from '../hash';
-import { ApiError, fieldError } from '../http/apiError';
+import { ApiError } from '../http/apiError';
 import { DAY_MS, MINUTE_MS, shifted } from '../time';
 import { returnAllowance, spendAllowance } from '../usage/allowances';
-import { toUser, upsertUser } from '../users/users';
-import { startSession } from './sessions';
+import { networkHashOf, networkOf } from './network';
 
 const CODE_LASTS_MINUTES = 10;
 const TRIES_PER_CODE = 5;
 
-/** One IPv6 subscriber holds a whole /64, so that counts as one address. */
-function networkOf(ip: string): string {
-  if (!ipaddr.isValid(ip)) return ip;
-  const address = ipaddr.process(ip);
-  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+type Passcode = Row<'passcodes'>;
+
+/** Each network has its own. The last, which one network cannot reach, keeps a mailbox from being flooded. */
+function allowancesOfAddress({ email, networkHash }: Passcode): { key: string; most: number; windowMs: number }[] {
+  return [
+    { key: `codes a day ${email} ${networkHash}`, most: 20, windowMs: DAY_MS },
+    { key: `codes ${email} ${networkHash}`, most: 5, windowMs: 15 * MINUTE_MS },
+    { key: `codes a day ${email}`, most: 100, windowMs: DAY_MS },
+  ];
 }
 
-async function storeCode({ db, now }: Context, email: string, code: string): Promise<void> {
-  const salt = randomBytes(16).toString('hex');
-  const passcode = {
-    salt,
-    codeHash: sha256(salt + code),
-    triesLeft: TRIES_PER_CODE,
-    expiresAt: shifted(now(), CODE_LASTS_MINUTES * MINUTE_MS),
-  };
-  await db
-    .insertInto('passcodes')
-    .values({ email, ...passcode })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet(passcode))
-    .execute();
+function countAndStore({ db, now }: Context, passcode: Passcode, ip: string): Promise<void> {
+  const forNetwork = { key: `codes from ${networkOf(ip)}`, most: 100, windowMs: 15 * MINUTE_MS };
+  const transact = (): Promise<void> =>
+    db.transaction().execute(async (trx) => {
+      for (const allowance of [...allowancesOfAddress(passcode), forNetwork]) {
+        await spendAllowance(trx, { ...allowance, refusal: 'Too many codes have been requested.' }, now());
+      }
+      await trx.insertInto('passcodes').values(passcode).execute();
+    });
+  return inTurn(db, `codes for ${passcode.email}`, () => inTurn(db, forNetwork.key, transact));
 }
 
-/** A code that cannot be mailed costs the address nothing: its allowance and its last code both stay. */
+/**
+ * The code is counted and stored before it is mailed, so that whatever arrives works. One that surely was not mailed
+ * costs the address nothing. Only one that surely was replaces the last that its network asked for.
+ */
 export async function sendCode(context: Context, email: string, ip: string): Promise<void> {
   const { db, now, log, sendPasscode } = context;
-  const forAddress = [
-    { key: `codes a day ${email}`, most: 20, windowMs: DAY_MS },
-    { key: `codes ${email}`, most: 5, windowMs: 15 * MINUTE_MS },
-  ];
-  const forNetwork = { key: `codes from ${networkOf(ip)}`, most: 100, windowMs: 15 * MINUTE_MS };
-  await db.transaction().execute(async (trx) => {
-    for (const allowance of [...forAddress, forNetwork]) {
-      await spendAllowance(trx, { ...allowance, refusal: 'Too many codes have been requested.' }, now());
-    }
-  });
-
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  try {
-    await sendPasscode(email, code, CODE_LASTS_MINUTES);
-  } catch (error) {
+  const salt = randomBytes(16).toString('hex');
+  const passcode = {
+    email,
+    salt,
+    codeHash: sha256(salt + code),
+    networkHash: networkHashOf(email, ip),
+    triesAllowed: TRIES_PER_CODE,
+    expiresAt: shifted(now(), CODE_LASTS_MINUTES * MINUTE_MS),
+  };
+  await countAndStore(context, passcode, ip);
+
+  const removal = db.deleteFrom('passcodes').where('email', '=', email).where('networkHash', '=', passcode.networkHash);
+  const handover = await sendPasscode(email, code, CODE_LASTS_MINUTES).catch(async (error: unknown) => {
     // A mail server's refusal can quote the message, and so the code.
     const { code: cause, responseCode } = error as { code?: string; responseCode?: number };
     log.error({ cause, responseCode }, 'A passcode could not be mailed');
-    for (const { key } of forAddress) await returnAllowance(db, key);
+    await removal.where('salt', '=', salt).execute();
+    for (const { key } of allowancesOfAddress(passcode)) await returnAllowance(db, key);
     throw new ApiError('unavailable', 'We could not send the e-mail. Check the address, or try again in a moment.');
-  }
-  await storeCode(context, email, code);
-}
-
-export async function signIn({ db, now }: Context, { email, code }: VerifyRequest): Promise<SignIn> {
-  // A wrong code returns, and does not throw, so that its try is not rolled back.
-  const signedIn = await db.transaction().execute(async (trx) => {
-    const passcode = await trx
-      .updateTable('passcodes')
-      .set((row) => ({ triesLeft: row('triesLeft', '-', 1) }))
-      .where('email', '=', email)
-      .where('triesLeft', '>', 0)
-      .where('expiresAt', '>=', now().toISOString())
-      .returning(['salt', 'codeHash'])
-      .executeTakeFirst();
-    if (!passcode || sha256(passcode.salt + code) !== passcode.codeHash) return undefined;
-
-    await trx.deleteFrom('passcodes').where('email', '=', email).execute();
-    const user = toUser(await upsertUser(trx, email, now()));
-    return { token: await startSession(trx, user.id, now()), user };
   });
-  if (!signedIn)
-    throw fieldError('wrong_code', 'code', 'That code is wrong or has expired. Check it, or ask for a new one.');
-  return signedIn;
+  if (handover === 'acknowledged') await removal.where('expiresAt', '<', passcode.expiresAt).execute();
+  else log.warn('The mail server took a passcode and did not acknowledge it');
 }
 
 export async function removeExpiredPasscodes({ db, now }: Context): Promise<void> {
-  await db.deleteFrom('passcodes').where('expiresAt', '<', now().toISOString()).execute();
+  for (const table of ['passcodes', 'wrongGuesses'] as const) {
+    await db.deleteFrom(table).where('expiresAt', '<', now().toISOString()).execute();
+  }
 }

@@ -1,8 +1,9 @@
 import { codeRequestSchema, signInSchema, verifyRequestSchema } from '../../src/utils/domain/schemas/account';
 import type { Context } from '../context';
 import { type Api, noContent } from '../http/api';
-import { sendCode, signIn } from './passcodes';
+import { sendCode } from './passcodes';
 import { endSession } from './sessions';
+import { signIn } from './signIn';
 
 export function authRoutes(api: Api, context: Context): void {
   api.post(
@@ -23,7 +24,7 @@ export function authRoutes(api: Api, context: Context): void {
       config: { access: 'anyone' },
       schema: { summary: 'Trade a code for a token', body: verifyRequestSchema, response: { 200: signInSchema } },
     },
-    ({ body }) => signIn(context, body),
+    ({ body, ip }) => signIn(context, body, ip),
   );
 
   api.post(

@@ -6,7 +6,7 @@ import { prepared } from '../database/prepared';
 import type { Db } from '../database/tables';
 import { sha256 } from '../hash';
 import { TERM_COLUMNS, toProgram } from '../program/program';
-import { DAY_MS, shifted } from '../time';
+import { DAY_MS, HOUR_MS, shifted, type Timestamp } from '../time';
 import { toUser, USER_COLUMNS } from '../users/users';
 
 const SESSION_LASTS_MS = 180 * DAY_MS;
@@ -24,18 +24,19 @@ export async function startSession(db: Db, userId: string, now: Date): Promise<s
 }
 
 // The program rides along, so that an admin command takes effect at once with no cache and no second query.
-const selectCaller = prepared((db, { tokenHash }: { tokenHash: string }) =>
+const selectCaller = prepared((db, { tokenHash, at }: { tokenHash: string; at: Timestamp }) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .crossJoin('program')
     .select([...USER_COLUMNS, ...TERM_COLUMNS])
-    .where('tokenHash', '=', tokenHash),
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', at),
 );
 
-export async function findCaller({ db, settings }: Context, token: string): Promise<Caller | undefined> {
+export async function findCaller({ db, settings, now }: Context, token: string): Promise<Caller | undefined> {
   const tokenHash = sha256(token);
-  const [row] = await selectCaller(db, { tokenHash });
+  const [row] = await selectCaller(db, { tokenHash, at: now().toISOString() });
   return row && { user: toUser(row), program: toProgram(row, settings.mode), tokenHash };
 }
 
@@ -43,6 +44,12 @@ export async function endSession(db: Db, { tokenHash }: Caller): Promise<void> {
   await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
 }
 
+const earlierReadings = new WeakMap<Db, Timestamp>();
+
+/** Goes by a reading of the clock that one an hour later bears out, so that a moment's wrong time removes nothing. */
 export async function removeExpiredSessions({ db, now }: Context): Promise<void> {
-  await db.deleteFrom('sessions').where('expiresAt', '<=', now().toISOString()).execute();
+  const [earlier, reading] = [earlierReadings.get(db), now().toISOString()];
+  const isBorneOut = earlier !== undefined && shifted(earlier, HOUR_MS) <= reading;
+  if (isBorneOut) await db.deleteFrom('sessions').where('expiresAt', '<=', earlier).execute();
+  if (isBorneOut || earlier === undefined || reading < earlier) earlierReadings.set(db, reading);
 }

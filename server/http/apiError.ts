@@ -1,6 +1,6 @@
-import type { ErrorCode, FieldError } from '../../src/utils/domain/schemas/errors';
+import type { ErrorBody, ErrorCode } from '../../src/utils/domain/schemas/errors';
 
-type Details = { fields?: FieldError[]; retryAfterSeconds?: number };
+type Details = Pick<ErrorBody, 'fields' | 'reason'> & { retryAfterSeconds?: number };
 
 /** A refusal whose message is written for the person using the app. */
 export class ApiError extends Error {
@@ -24,6 +24,10 @@ export function notFound(): ApiError {
 
 export function accountClosing(): ApiError {
   return new ApiError('account_closing', 'This account is being deleted. Only its Wallet is still open.');
+}
+
+export function accountDeleted(): ApiError {
+  return new ApiError('unauthorized', 'This account has been deleted.', { reason: 'account_deleted' });
 }
 
 export function signedOut(): ApiError {

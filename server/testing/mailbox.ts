@@ -7,6 +7,8 @@ export type Mailbox = {
   messages: { to: string; raw: string }[];
   /** The code in the latest message to this address. */
   codeFor(email: string): string;
+  /** Runs once a message is kept. The mail server acknowledges when it resolves, and refuses if it rejects. */
+  beforeAnswer?: () => Promise<void>;
   stop(): Promise<void>;
 };
 
@@ -20,14 +22,14 @@ export async function startMailbox(): Promise<Mailbox> {
     async onData(stream, session, done) {
       const raw = await text(stream);
       messages.push(...session.envelope.rcptTo.map(({ address }) => ({ to: address, raw })));
-      done();
+      Promise.resolve(mailbox.beforeAnswer?.()).then(() => done(), done);
     },
   });
   // A sender that is killed resets its connection.
   server.on('error', () => {});
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
 
-  return {
+  const mailbox: Mailbox = {
     smtpUrl: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
     messages,
     codeFor(email) {
@@ -38,4 +40,5 @@ export async function startMailbox(): Promise<Mailbox> {
     },
     stop: () => new Promise((resolve) => server.close(resolve)),
   };
+  return mailbox;
 }

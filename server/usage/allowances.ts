@@ -40,7 +40,7 @@ async function count(db: Db, key: string, windowMs: number, now: Date): Promise<
   );
 }
 
-function tooMany(refusal: string, waitMs: number): ApiError {
+export function tooMany(refusal: string, waitMs: number): ApiError {
   const wait =
     waitMs > HOUR_MS ? countOf(Math.ceil(waitMs / HOUR_MS), 'hour') : countOf(Math.ceil(waitMs / MINUTE_MS), 'minute');
   return new ApiError('rate_limited', `${refusal} Try again in ${wait}.`, {

@@ -3,7 +3,7 @@ import type { User } from '../../src/utils/domain/schemas/account';
 import { prepared } from '../database/prepared';
 import type { Db, Row, Trx } from '../database/tables';
 import { inTurn } from '../database/turns';
-import { accountClosing, signedOut } from '../http/apiError';
+import { accountClosing, accountDeleted } from '../http/apiError';
 
 export const USER_COLUMNS = [
   'users.id',
@@ -20,7 +20,7 @@ export const USER_COLUMNS = [
 ] as const;
 
 export function toUser(row: Omit<Row<'users'>, 'payoutAccountId' | 'deletedAt'>): User {
-  if (row.email === null) throw signedOut();
+  if (row.email === null) throw accountDeleted();
   const { payoutLast4: last4, payoutAccountType: accountType } = row;
   return {
     id: row.id,

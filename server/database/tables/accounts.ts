@@ -21,9 +21,22 @@ type UsersTable = {
   deletedAt: Timestamp | null;
 };
 
+type PasscodesTable = {
+  email: string;
+  salt: string;
+  codeHash: string;
+  /** Of the network that asked for it. */
+  networkHash: string;
+  /** For each network that tries it. */
+  triesAllowed: number;
+  expiresAt: Timestamp;
+};
+
 export type AccountTables = {
   users: UsersTable;
-  passcodes: { email: string; salt: string; codeHash: string; triesLeft: number; expiresAt: Timestamp };
+  passcodes: PasscodesTable;
+  /** `guesses` is a JSON list of the last day's wrong guesses at one address. */
+  wrongGuesses: { emailHash: string; guesses: string; expiresAt: Timestamp };
   sessions: { tokenHash: string; userId: string; expiresAt: Timestamp };
   usageCounts: { key: string; used: number; resetsAt: Timestamp };
 };

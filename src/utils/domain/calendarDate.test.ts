@@ -33,3 +33,7 @@ test('only real time zones are accepted', () => {
   expect(isTimeZone('Mars/Olympus')).toBe(false);
   expect(isTimeZone('')).toBe(false);
 });
+
+test('a look-alike of a zone is refused, even once the real one has been used', () => {
+  expect(['Asia/Kolkata', 'asia/KOLKATA', 'Asia/\u212Aolkata'].map(isTimeZone)).toEqual([true, true, false]);
+});

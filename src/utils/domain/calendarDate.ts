@@ -23,7 +23,8 @@ export function formatDate(date: CalendarDate): string {
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 function formatterFor(timeZone: string): Intl.DateTimeFormat {
-  const key = timeZone.toLowerCase();
+  // Intl ignores the case of ASCII letters alone, while `toLowerCase` also turns the Kelvin sign into a k.
+  const key = /^[ -~]*$/.test(timeZone) ? timeZone.toLowerCase() : timeZone;
   let formatter = formatters.get(key);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });

@@ -1,21 +1,17 @@
-import { writeFile } from 'node:fs/promises';
+import { readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { daysBetween } from '../src/utils/domain/calendarDate';
+import { connect, openDatabase } from './app/openDatabase';
+import { readStorageSettings } from './settings';
 import { Account } from './testing/account';
 import { Client } from './testing/client';
 import { CLI, runCommand, startNode, startServe } from './testing/command';
 import { BANK_DETAILS } from './testing/fixtures';
-import { createStorage } from './testing/storage';
 import { serviceEnvironment } from './testing/testServer';
 import { signInFromTerminal } from './testing/trialSignIn';
+import { useDatabase, useStorage } from './testing/useDatabase';
 import { useServer } from './testing/useServer';
-
-async function useStorage() {
-  const storage = await createStorage();
-  onTestFinished(storage.remove);
-  return storage.environment;
-}
 
 async function useServe(environment) {
   const server = await startServe(environment);
@@ -45,7 +41,12 @@ test('a trial needs no settings, prints its codes, pays by itself and remembers 
 
 test('live mode needs program dates, makes no account, and prints no code, token or bank number', async () => {
   const { mailbox, airwallex } = await useServer();
-  const environment = { ...(await useStorage()), ...serviceEnvironment(mailbox, airwallex.settings), MODE: 'live' };
+  const environment = {
+    ...(await useStorage()),
+    ...serviceEnvironment(mailbox, airwallex.settings),
+    MODE: 'live',
+    TRUST_PROXY: 'none',
+  };
   expect(await runCommand(['serve'], environment)).toEqual({
     code: 1,
     output: expect.stringContaining('program set --start'),
@@ -75,7 +76,8 @@ test.each([
   ['live', 'trial'],
 ])('a %s database refuses %s mode', async (made, other) => {
   const environment = await useStorage();
-  await runCommand(['reviewer', 'add', 'staff@example.com'], { ...environment, MODE: made });
+  const begin = 'program set --start 2027-01-01 --end 2027-03-31'.split(' ');
+  expect((await runCommand(begin, { ...environment, MODE: made })).output).toContain('a new one has been made');
   expect(await runCommand(['audit'], { ...environment, MODE: other })).toEqual({
     code: 1,
     output: expect.stringContaining(`made in ${made} mode`),
@@ -105,16 +107,60 @@ test('program set changes the given terms at once and keeps the rest', async () 
 
 test.each([
   ['program set --start 2027-02-30', 'Use a real date'],
-  ['program set --end 2001-01-01', 'is before the start'],
   ['program set --reward-percent 101', 'from 0 to 100'],
   ['program set --min-payout-cents 10.00', 'whole number'],
-  ['audit', 'nothing has been stored there'],
   ['reviewer add staff', 'Use an e-mail address'],
 ])('"%s" is refused: %s', async (words, message) => {
   expect(await runCommand(words.split(' '), await useStorage())).toEqual({
     code: 1,
     output: expect.stringContaining(message),
   });
+});
+
+test.each([
+  ['audit', 'nothing has been stored there'],
+  ['reviewer add staff@example.com', 'nothing has been stored there'],
+  ['reviewer remove staff@example.com', 'nothing has been stored there'],
+  ['program set --end 2099-01-31', 'nothing has been stored there'],
+  ['program set --start 2027-01-02 --end 2027-01-01', 'is before the start'],
+])('"%s" makes nothing in a mistyped place', async (words, message) => {
+  const storage = await useStorage();
+  const environment = { ...storage, DATA_DIR: join(storage.DATA_DIR, 'mistyped') };
+  expect(await runCommand(words.split(' '), environment)).toEqual({
+    code: 1,
+    output: expect.stringContaining(message),
+  });
+  expect(await readdir(storage.DATA_DIR)).toEqual([]);
+  await expect(openDatabase(readStorageSettings(environment), new Date(), { mustExist: true })).rejects.toThrow(
+    'nothing has been',
+  );
+});
+
+test("another program's database is not taken for ours", async () => {
+  const environment = await useStorage();
+  const db = connect(readStorageSettings(environment));
+  onTestFinished(() => db.destroy());
+  await db.schema.createTable('recipes').addColumn('name', 'text').execute();
+  expect((await runCommand(['reviewer', 'add', 'staff@example.com'], environment)).code).toBe(1);
+  expect(await db.introspection.getTables({ withInternalKyselyTables: true })).toMatchObject([{ name: 'recipes' }]);
+});
+
+test('an end before the stored start is refused', async () => {
+  const environment = await useStorage();
+  await useDatabase(environment);
+  expect(await runCommand(['program', 'set', '--end', '2001-01-01'], environment)).toEqual({
+    code: 1,
+    output: expect.stringContaining('is before the start'),
+  });
+});
+
+test('a minimum payout of 0 is one of a cent', async () => {
+  const server = await useServer();
+  expect(await runCommand(['program', 'set', '--min-payout-cents', '0'], server.environment)).toEqual({
+    code: 0,
+    output: expect.stringContaining('minPayoutCents: 1\n'),
+  });
+  expect((await server.stranger.ok('GET', '/program')).minPayoutCents).toBe(1);
 });
 
 test('settings are read from .env, and a wrong one is named with no stack trace', async () => {

@@ -4,7 +4,7 @@ import { Command, InvalidArgumentError } from 'commander';
 import { version } from '../package.json';
 import { emailField } from '../src/utils/domain/schemas/account';
 import { runAudit } from './admin/auditCommand';
-import { setProgram, withTermFlags } from './admin/programCommand';
+import { canBeginDatabase, setProgram, withTermFlags } from './admin/programCommand';
 import { describeDatabase, openDatabase } from './app/openDatabase';
 import type { Db } from './database/tables';
 import { loadDotEnv } from './dotEnv';
@@ -12,9 +12,10 @@ import { OperatorError } from './operatorError';
 import { readStorageSettings } from './settings';
 import { addReviewer, removeReviewer } from './users/users';
 
-async function withDatabase(work: (db: Db) => Promise<void>, options?: { mustExist: boolean }): Promise<void> {
+async function withDatabase(work: (db: Db) => Promise<void>, { mustExist = true } = {}): Promise<void> {
   const settings = readStorageSettings(process.env);
-  const db = await openDatabase(settings, new Date(), options);
+  const onMade = (): void => console.log('There was no database, so a new one has been made.');
+  const db = await openDatabase(settings, new Date(), { mustExist, onMade });
   // Run from the wrong folder, a command finds no .env and so another database.
   console.log(`Database: ${describeDatabase(settings)} (${settings.mode})`);
   await work(db).finally(() => db.destroy());
@@ -58,12 +59,12 @@ reviewer
 
 withTermFlags(cli.command('program').description("set the program's dates and terms").command('set'))
   .description('change the given terms, and print them all')
-  .action((flags) => withDatabase((db) => setProgram(db, flags)));
+  .action((flags) => withDatabase((db) => setProgram(db, flags), { mustExist: !canBeginDatabase(flags) }));
 
 cli
   .command('audit')
   .description('check every balance against the ledger; exits with 1 on a mismatch')
-  .action(() => withDatabase(runAudit, { mustExist: true }));
+  .action(() => withDatabase(runAudit));
 
 cli.hook('preAction', loadDotEnv);
 cli.parseAsync().catch((error: unknown) => {

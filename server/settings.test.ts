@@ -12,6 +12,7 @@ const LIVE = {
   MODE: 'live',
   SMTP_URL: 'smtps://mail.example.com',
   MAIL_FROM: 'Rewards <rewards@example.com>',
+  TRUST_PROXY: 'none',
   ...AIRWALLEX,
 };
 
@@ -34,6 +35,10 @@ test('complete live settings are accepted', () => {
   });
 });
 
+test.each(['none', 'None'])('TRUST_PROXY=%s trusts no one', (word) => {
+  expect(readSettings({ ...LIVE, TRUST_PROXY: word }).trustedProxies).toEqual([]);
+});
+
 test.each(Object.keys(LIVE).slice(1))('live mode refuses to go without %s', (name) => {
   expect(() => readSettings({ ...LIVE, [name]: '' })).toThrow(`${name} is needed in live mode`);
 });
@@ -43,6 +48,7 @@ test.each([
   [{ PORT: 'eighty' }, 'PORT must be a whole number'],
   [{ DATABASE_URL: 'mysql://host/db' }, 'DATABASE_URL must be'],
   [{ TRUST_PROXY: 'true' }, 'TRUST_PROXY must list'],
+  [{ TRUST_PROXY: 'none, 127.0.0.1' }, 'TRUST_PROXY must list'],
   [{ SMTP_URL: 'mail.example.com' }, 'SMTP_URL must be'],
   [{ SMTP_URL: 'smtp://mail.example.com' }, 'MAIL_FROM is needed'],
   [{ AIRWALLEX_API_KEY: 'key' }, 'AIRWALLEX_CLIENT_ID is needed'],

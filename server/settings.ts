@@ -50,12 +50,12 @@ const serverSchema = storageSchema.extend({
   PORT: z.coerce.number(PORT_MESSAGE).int(PORT_MESSAGE).min(0, PORT_MESSAGE).max(65_535, PORT_MESSAGE).default(3000),
   TRUST_PROXY: z
     .string()
-    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .transform((list) => (list.toLowerCase() === 'none' ? [] : list.split(',').map((entry) => entry.trim())))
     .refine(
       (entries) => entries.every((entry) => proxyAddress.safeParse(entry).success),
-      "must list the proxy's addresses or ranges, like 127.0.0.1 or 10.0.0.0/8",
+      "must list the proxy's addresses or ranges, like 127.0.0.1 or 10.0.0.0/8, or be none",
     )
-    .default([]),
+    .optional(),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
   MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
   BEDROCK_MODEL_ID: z.string().optional(),
@@ -96,6 +96,10 @@ function combinationProblems(variables: Variables): string[] {
   if (isLive || AIRWALLEX_NAMES.some((name) => variables[name])) {
     problems.push(...missing(AIRWALLEX_NAMES, 'with the other Airwallex settings'));
   }
+  // Behind a proxy that is not named, every shopper would share one network's allowances.
+  if (isLive && !variables.TRUST_PROXY) {
+    problems.push("TRUST_PROXY is needed in live mode: the reverse proxy's address, or none if there is no proxy");
+  }
   const airwallexHost = variables.AIRWALLEX_BASE_URL ? new URL(variables.AIRWALLEX_BASE_URL).hostname : '';
   if (!isLive && AIRWALLEX_PRODUCTION_HOST.test(airwallexHost)) {
     problems.push("AIRWALLEX_BASE_URL is Airwallex's production host, which trial mode refuses");
@@ -127,7 +131,7 @@ export function readSettings(environment: Environment): Settings {
     ...toStorageSettings(variables),
     host: variables.HOST,
     port: variables.PORT,
-    trustedProxies: variables.TRUST_PROXY,
+    trustedProxies: variables.TRUST_PROXY ?? [],
     productApiUrl: variables.EXPO_PUBLIC_PRODUCT_API_URL,
     mail: smtpUrl && from ? { smtpUrl, from } : undefined,
     bedrockModelId: variables.BEDROCK_MODEL_ID,

@@ -3,7 +3,7 @@ import { LIMITS } from '../../src/utils/domain/limits';
 import { dateField } from '../../src/utils/domain/schemas/fields';
 import type { ProgramTerms } from '../../src/utils/domain/schemas/program';
 import type { Db } from '../database/tables';
-import { setTerms } from '../program/program';
+import { requireInOrder, setTerms } from '../program/program';
 
 type Flags = Partial<Omit<ProgramTerms, 'startDate' | 'endDate'>> & { start?: string; end?: string };
 
@@ -29,8 +29,14 @@ export function withTermFlags(command: Command): Command {
     .option('--reward-cap-cents <cents>', 'most that one item earns', cents)
     .option('--shelfie-reward-cents <cents>', 'what a Shelfie earns', cents)
     .option('--eligibility-days <days>', 'how long before its best-by date an item qualifies', wholeNumber(365))
-    .option('--min-payout-cents <cents>', 'least that can be withdrawn', cents)
+    .option('--min-payout-cents <cents>', 'least that can be withdrawn (0 counts as 1)', cents)
     .option('--max-claims-per-day <count>', 'claims that one shopper can send in a day', wholeNumber(1_000_000));
+}
+
+/** Only a whole program can begin a database. Any other command that finds none was given the wrong place. */
+export function canBeginDatabase({ start, end }: Flags): boolean {
+  if (start && end) requireInOrder(start, end);
+  return Boolean(start && end);
 }
 
 export async function setProgram(db: Db, { start, end, ...amounts }: Flags): Promise<void> {

@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../../src/utils/domain/calendarDate';
 import type { Mode, Program, ProgramTerms } from '../../src/utils/domain/schemas/program';
 import type { Db } from '../database/tables';
 import { OperatorError } from '../operatorError';
@@ -54,11 +55,17 @@ export async function readTerms(db: Db): Promise<ProgramTerms> {
   return terms;
 }
 
+export function requireInOrder(startDate: CalendarDate, endDate: CalendarDate): void {
+  if (endDate < startDate) throw new OperatorError(`The end, ${endDate}, is before the start, ${startDate}.`);
+}
+
 /** Changes the given terms and keeps the rest. */
-export async function setTerms(db: Db, changes: Partial<ProgramTerms>): Promise<ProgramTerms> {
+export async function setTerms(db: Db, given: Partial<ProgramTerms>): Promise<ProgramTerms> {
+  // No one can withdraw nothing, so no minimum is a minimum of one cent.
+  const changes = given.minPayoutCents === 0 ? { ...given, minPayoutCents: 1 } : given;
   const { startDate, endDate, ...amounts } = { ...DEFAULT_TERMS, ...(await findTerms(db)), ...changes };
   if (!startDate || !endDate) throw missingDates();
-  if (endDate < startDate) throw new OperatorError(`The end, ${endDate}, is before the start, ${startDate}.`);
+  requireInOrder(startDate, endDate);
 
   return db
     .insertInto('program')

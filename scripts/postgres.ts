@@ -21,7 +21,7 @@ export function findPostgres(): string | undefined {
   return folders.find((folder) => existsSync(join(folder, 'initdb')));
 }
 
-async function freePort(): Promise<number> {
+export async function freePort(): Promise<number> {
   const probe = createServer();
   await new Promise<void>((resolve) => probe.listen(0, '127.0.0.1', resolve));
   const { port } = probe.address() as AddressInfo;
@@ -29,8 +29,8 @@ async function freePort(): Promise<number> {
   return port;
 }
 
-/** PostgreSQL refuses to run as root. */
-function owner(): { uid: number; gid: number } | undefined {
+/** PostgreSQL and PgBouncer refuse to run as root. */
+export function postgresOwner(): { uid: number; gid: number } | undefined {
   if (process.getuid?.() !== 0) return undefined;
   const idOf = (flag: string): number => Number(execFileSync('id', [flag, 'postgres'], { encoding: 'utf8' }));
   return { uid: idOf('-u'), gid: idOf('-g') };
@@ -39,7 +39,7 @@ function owner(): { uid: number; gid: number } | undefined {
 /** Starts a throwaway server on loopback, which is stopped and removed when this process ends. Gives its URL. */
 export async function startPostgres(binDir: string, settings: string[] = []): Promise<string> {
   const folder = mkdtempSync(join(tmpdir(), 'food-waste-rewards-postgres-'));
-  const user = owner();
+  const user = postgresOwner();
   if (user) chownSync(folder, user.uid, user.gid);
   const run = (program: string, ...args: string[]): void => {
     execFileSync(join(binDir, program), ['-D', 'data', ...args], {

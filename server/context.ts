@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Db } from './database/tables';
+import type { SweepWatch } from './health/sweepWatch';
 import type { AirwallexClient } from './services/airwallex/client';
 import type { ReceiptReader } from './services/bedrock';
 import type { SendPasscode } from './services/mail';
@@ -12,6 +13,7 @@ export type Context = {
   db: Db;
   log: Logger;
   now: () => Date;
+  sweepWatch: SweepWatch;
   photoStore: PhotoStore;
   sendPasscode: SendPasscode;
   readReceipt: ReceiptReader | null;

@@ -27,15 +27,27 @@ export const SWEEPS: [sweep: Sweep, everyMs: number][] = [
   [removeExpiredCounts, MINUTE_MS],
 ];
 
+/** Says whether the pass succeeded. */
+async function runPass(sweep: Sweep, context: Context, stopping: AbortSignal): Promise<boolean> {
+  const { sweepWatch, log } = context;
+  sweepWatch.started(sweep.name);
+  try {
+    await sweep(context, stopping, () => sweepWatch.progressed(sweep.name));
+    sweepWatch.finished(sweep.name);
+    return true;
+  } catch (error) {
+    log.error({ err: error }, `${sweep.name} failed`);
+    return false;
+  }
+}
+
 /** Gives a function that stops the sweeps and waits for the work in hand. */
-export function startSweeps(context: Context): () => Promise<void> {
+export function startSweeps(context: Context, sweeps: typeof SWEEPS = SWEEPS): () => Promise<void> {
   const stop = new AbortController();
-  const running = SWEEPS.map(async ([sweep, everyMs]) => {
+  const running = sweeps.map(async ([sweep, everyMs]) => {
     while (!stop.signal.aborted) {
-      await sweep(context, stop.signal).catch((error: unknown) =>
-        context.log.error({ err: error }, `${sweep.name} failed`),
-      );
-      await sleep(everyMs, undefined, { signal: stop.signal }).catch(() => {});
+      const pauseMs = (await runPass(sweep, context, stop.signal)) ? everyMs : Math.min(everyMs, MINUTE_MS);
+      await sleep(pauseMs, undefined, { signal: stop.signal }).catch(() => {});
     }
   });
   return async () => {

@@ -1,9 +1,11 @@
 #!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
 import { Command, InvalidArgumentError } from 'commander';
+import type { z } from 'zod';
 import { version } from '../package.json';
 import { emailField } from '../src/utils/domain/schemas/account';
-import { runAudit } from './admin/auditCommand';
+import { idField, noteField } from '../src/utils/domain/schemas/fields';
+import { runAudit, runSettle } from './admin/auditCommand';
 import { canBeginDatabase, setProgram, withTermFlags } from './admin/programCommand';
 import { describeDatabase, openDatabase } from './app/openDatabase';
 import type { Db } from './database/tables';
@@ -21,10 +23,12 @@ async function withDatabase(work: (db: Db) => Promise<void>, { mustExist = true 
   await work(db).finally(() => db.destroy());
 }
 
-function email(text: string): string {
-  const parsed = emailField.safeParse(text);
-  if (!parsed.success) throw new InvalidArgumentError('Use an e-mail address, like name@example.com.');
-  return parsed.data;
+function checked(field: z.ZodType<string>): (text: string) => string {
+  return (text) => {
+    const parsed = field.safeParse(text);
+    if (!parsed.success) throw new InvalidArgumentError(parsed.error.issues[0]?.message ?? '');
+    return parsed.data;
+  };
 }
 
 const cli = new Command('food-waste-rewards').version(version);
@@ -41,7 +45,7 @@ cli
 const reviewer = cli.command('reviewer').description('choose who reviews submissions');
 reviewer
   .command('add')
-  .argument('<email>', 'the address need not have an account yet', email)
+  .argument('<email>', 'the address need not have an account yet', checked(emailField))
   .action((address: string) =>
     withDatabase(async (db) => {
       await addReviewer(db, address, new Date());
@@ -50,7 +54,7 @@ reviewer
   );
 reviewer
   .command('remove')
-  .argument('<email>', 'the account stays, as a shopper', email)
+  .argument('<email>', 'the account stays, as a shopper', checked(emailField))
   .action((address: string) =>
     withDatabase(async (db) => {
       console.log(`${address} ${(await removeReviewer(db, address)) ? 'is no longer' : 'was not'} a reviewer.`);
@@ -63,8 +67,27 @@ withTermFlags(cli.command('program').description("set the program's dates and te
 
 cli
   .command('audit')
-  .description('check every balance against the ledger; exits with 1 on a mismatch')
+  .description('check every balance against the ledger; exits with 1 on a mismatch or an account to settle')
   .action(() => withDatabase(runAudit));
+
+cli
+  .command('reconcile')
+  .description("compare every payout with Airwallex's transfers, then audit; exits with 1 on what it cannot mend")
+  .action(async () => {
+    const { runReconcile } = await import('./admin/reconcileCommand');
+    await withDatabase(runReconcile);
+  });
+
+cli
+  .command('settle')
+  .description('record how an account that the audit names was settled')
+  .argument('<account>', 'its id, as the audit prints it', checked(idField))
+  .requiredOption(
+    '--note <text>',
+    'how it was settled, such as the reference of a payment',
+    checked(noteField('Say how it was settled.')),
+  )
+  .action((userId: string, { note }: { note: string }) => withDatabase((db) => runSettle(db, userId, note)));
 
 cli.hook('preAction', loadDotEnv);
 cli.parseAsync().catch((error: unknown) => {

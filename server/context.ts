@@ -6,6 +6,7 @@ import type { ReceiptReader } from './services/bedrock';
 import type { SendPasscode } from './services/mail';
 import type { PhotoStore } from './services/photoStore';
 import type { Settings } from './settings';
+import type { Timestamp } from './time';
 
 /** Everything outside the process's own memory that a feature can reach. */
 export type Context = {
@@ -18,4 +19,6 @@ export type Context = {
   sendPasscode: SendPasscode;
   readReceipt: ReceiptReader | null;
   airwallex: AirwallexClient;
+  /** When this process next compares the payouts with Airwallex's transfers. Unset until it has done so once. */
+  reconciliation: { dueAt?: Timestamp };
 };

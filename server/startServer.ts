@@ -1,24 +1,21 @@
-import { join } from 'node:path';
 import type { BedrockRuntimeClientConfig } from '@aws-sdk/client-bedrock-runtime';
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import { buildApp } from './app/buildApp';
+import { connectAirwallex } from './app/connectAirwallex';
 import { openDatabase } from './app/openDatabase';
 import type { Context } from './context';
 import { REQUEST_DEADLINES } from './database/deadlines';
 import { SweepWatch } from './health/sweepWatch';
 import { OperatorError } from './operatorError';
 import { readTerms } from './program/program';
-import { createAirwallexClient } from './services/airwallex/client';
-import { startAirwallexStandIn } from './services/airwallex/standIn/standIn';
 import { createReceiptReader } from './services/bedrock';
 import { mailPasscodes, printPasscodes } from './services/mail';
 import { openPhotoStore } from './services/photoStore';
-import type { AirwallexSettings, Settings } from './settings';
+import type { Settings } from './settings';
 import { startSweeps } from './sweeps';
 import { SECOND_MS } from './time';
 
-const TRIAL_PAYS_AFTER_MS = 2 * SECOND_MS;
 /** Longer than a receipt reading, and shorter than the 30 s that most supervisors wait before a kill. */
 const REQUESTS_DRAIN_MS = 20 * SECOND_MS;
 
@@ -36,23 +33,14 @@ export type RunningServer = { url: string; context: Context; stop(): Promise<voi
 
 type OnStop = (cleanUp: () => Promise<void>) => void;
 
-async function airwallexFor(settings: Settings, now: () => Date, onStop: OnStop): Promise<AirwallexSettings> {
-  if (settings.airwallex) return settings.airwallex;
-  const standIn = await startAirwallexStandIn({
-    file: join(settings.dataDir, 'trial-payouts.sqlite'),
-    now,
-    paysAfterMs: TRIAL_PAYS_AFTER_MS,
-  });
-  onStop(standIn.stop);
-  return standIn.settings;
-}
-
 async function createContext(settings: Settings, options: ServerOptions, onStop: OnStop): Promise<Context> {
   const { log, now = () => new Date() } = options;
   const db = await openDatabase(settings, now(), { deadlines: REQUEST_DEADLINES });
   onStop(() => db.destroy());
   // Refuses a live database that has no program dates yet.
   await readTerms(db);
+  const { airwallex, stop } = await connectAirwallex(settings, now);
+  onStop(stop);
   return {
     settings,
     db,
@@ -64,7 +52,8 @@ async function createContext(settings: Settings, options: ServerOptions, onStop:
     readReceipt: settings.bedrockModelId
       ? await createReceiptReader(settings.bedrockModelId, options.bedrockConfig)
       : null,
-    airwallex: createAirwallexClient(await airwallexFor(settings, now, onStop), now),
+    airwallex,
+    reconciliation: {},
   };
 }
 

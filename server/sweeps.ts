@@ -4,6 +4,7 @@ import { removeExpiredPasscodes } from './auth/passcodes';
 import { removeExpiredSessions } from './auth/sessions';
 import type { Context } from './context';
 import { deleteRetiredBeneficiaries } from './payouts/payoutAccounts';
+import { reconcileWhenDue } from './payouts/reconcileSweep';
 import { sweepPayouts } from './payouts/sweep';
 import { removeAbandonedUploads } from './photos/incoming';
 import { removeUnneededPhotos } from './photos/photoRecords';
@@ -17,6 +18,7 @@ import { removeExpiredCounts } from './usage/allowances';
 type Sweep = (context: Context, stopping?: AbortSignal, progressed?: () => void) => Promise<void>;
 
 export const SWEEPS: [sweep: Sweep, everyMs: number][] = [
+  [reconcileWhenDue, 5 * SECOND_MS],
   [sweepPayouts, SECOND_MS / 2],
   [eraseClosedAccounts, MINUTE_MS],
   [deleteRetiredBeneficiaries, MINUTE_MS],

@@ -124,7 +124,7 @@ describe('with at least the minimum', () => {
     expect(await scene.audit()).toMatchObject({
       mismatches: [],
       owedToErased: [
-        { id: scene.shopper.user.id, availableCents: 1200, transferId: scene.airwallex.books.transfers()[0].id },
+        { id: scene.shopper.user.id, amountCents: 1200, transferId: scene.airwallex.books.transfers()[0].id },
       ],
     });
     expect((await everythingKeptBy(scene.server)).includes('Test Shopper')).toBe(false);

@@ -16,7 +16,7 @@ import { settleSubmission } from '../submissions/settle';
 import { readUser } from '../users/readUser';
 import { toUser, withUserLocked } from '../users/users';
 
-async function isOwedNothing(trx: Trx, userId: string): Promise<boolean> {
+async function isOwedNothing(trx: Trx, userId: string, now: Date): Promise<boolean> {
   const { availableCents } = await readUser(trx, userId);
   const unsettledPayout = await trx
     .selectFrom('payouts')
@@ -26,7 +26,7 @@ async function isOwedNothing(trx: Trx, userId: string): Promise<boolean> {
       payout.or([
         payout('status', 'in', OPEN_STATUSES),
         // A bank can return a payment days after it was reported paid, and the shopper must be there to get it.
-        payout('status', '=', 'paid').and('stoodPaidAt', 'is', null),
+        payout('status', '=', 'paid').and(payout('stoodPaidAt', 'is', null).or('stoodPaidAt', '>', now.toISOString())),
       ]),
     )
     .executeTakeFirst();
@@ -70,7 +70,7 @@ async function erase(trx: Trx, userId: string, now: Date): Promise<void> {
 }
 
 async function eraseIfOwedNothing(trx: Trx, userId: string, now: Date): Promise<boolean> {
-  const isDone = await isOwedNothing(trx, userId);
+  const isDone = await isOwedNothing(trx, userId, now);
   if (isDone) await erase(trx, userId, now);
   return isDone;
 }

@@ -1,7 +1,8 @@
 import { formatCents } from '../../src/utils/domain/money';
 import { countOf } from '../../src/utils/domain/wording';
 import type { Db } from '../database/tables';
-import { type Audit, audit, type Mismatch } from '../ledger/audit';
+import { type Audit, audit, type Mismatch, type Unsettled } from '../ledger/audit';
+import { settleAccount } from '../ledger/settlements';
 
 function describeMismatch(mismatch: Mismatch): string {
   const balances = (['pending', 'available'] as const).map((name) => {
@@ -13,19 +14,27 @@ function describeMismatch(mismatch: Mismatch): string {
   return `MISMATCH for user ${mismatch.userId}: ${balances.join('; ')}`;
 }
 
-function report({ totals, mismatches, stuckPayouts, owedToErased }: Audit): string[] {
+function describeAdvance({ id, email, amountCents, transferId }: Unsettled): string {
+  const whose = email ?? 'deleted, or made after the backup that was restored';
+  return `Paid beyond its rewards, account ${id} (${whose}): ${formatCents(amountCents)}, by transfer ${transferId}`;
+}
+
+function describeStuck({ id, amountCents, status, createdAt, lastFault }: Audit['stuckPayouts'][number]): string {
+  const cause = status === 'requested' && lastFault ? ` (${lastFault})` : '';
+  return `Stuck payout ${id}: ${formatCents(amountCents)}, ${status}, made ${createdAt}${cause}`;
+}
+
+function report({ totals, mismatches, stuckPayouts, owedToErased, advances }: Audit): string[] {
   return [
     `Pending: ${formatCents(totals.pendingCents)}`,
     `Owed:    ${formatCents(totals.availableCents + totals.onItsWayCents)} (${formatCents(totals.availableCents)} available, ${formatCents(totals.onItsWayCents)} on its way)`,
     `Paid:    ${formatCents(totals.paidCents)}`,
     ...owedToErased.map(
-      (user) =>
-        `Owed to deleted account ${user.id}: ${formatCents(user.availableCents)}, from transfer ${user.transferId}`,
+      ({ id, amountCents, transferId }) =>
+        `Owed to deleted account ${id}: ${formatCents(amountCents)}, from transfer ${transferId}`,
     ),
-    ...stuckPayouts.map(
-      (payout) =>
-        `Stuck payout ${payout.id}: ${formatCents(payout.amountCents)}, ${payout.status}, made ${payout.createdAt}`,
-    ),
+    ...advances.map(describeAdvance),
+    ...stuckPayouts.map(describeStuck),
     ...mismatches.map(describeMismatch),
     mismatches.length === 0
       ? `Every balance agrees with the ledger (${countOf(totals.users, 'account')}).`
@@ -36,5 +45,15 @@ function report({ totals, mismatches, stuckPayouts, owedToErased }: Audit): stri
 export async function runAudit(db: Db): Promise<void> {
   const result = await audit(db, new Date());
   console.log(report(result).join('\n'));
-  if (result.mismatches.length > 0) process.exitCode = 1;
+  const unsettledCount = result.owedToErased.length + result.advances.length;
+  if (unsettledCount > 0) {
+    console.log(`To be settled: ${countOf(unsettledCount, 'account')}. Record each with: settle ACCOUNT --note "HOW"`);
+  }
+  if (unsettledCount + result.mismatches.length > 0) process.exitCode = 1;
+}
+
+export async function runSettle(db: Db, userId: string, note: string): Promise<void> {
+  const { amountCents } = await settleAccount(db, userId, note, new Date());
+  const what = amountCents < 0 ? 'that it was owed is recorded as settled' : 'that it was paid is written off';
+  console.log(`Account ${userId}: the ${formatCents(Math.abs(amountCents))} ${what}.`);
 }

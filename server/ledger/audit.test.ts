@@ -14,6 +14,7 @@ test('adds up what is pending, available, on its way and paid', async () => {
     mismatches: [],
     stuckPayouts: [],
     owedToErased: [],
+    advances: [],
   });
 });
 

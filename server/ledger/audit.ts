@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Db, Row } from '../database/tables';
 import { DAY_MS, HOUR_MS, shifted } from '../time';
 
@@ -6,7 +6,7 @@ import { DAY_MS, HOUR_MS, shifted } from '../time';
 const STUCK_REQUESTED_MS = HOUR_MS;
 const STUCK_PROCESSING_MS = 5 * DAY_MS;
 
-/** One user's balances three ways: as stored, as the ledger adds up, and as submissions and payouts imply. */
+/** One user's balances three ways: as stored (less any advance), as the ledger adds up, and as submissions and payouts imply. */
 export type Mismatch = {
   userId: string;
   pendingStored: number;
@@ -25,12 +25,19 @@ type Totals = {
   paidCents: number;
 };
 
+type StuckPayout = Row<'payouts'> & { lastFault: string | null };
+
+/** An account that needs the operator, and the transfer by which Airwallex can say whose it is. */
+export type Unsettled = { id: string; email: string | null; amountCents: number; transferId: string | null };
+
 export type Audit = {
   totals: Totals;
   mismatches: Mismatch[];
-  stuckPayouts: Row<'payouts'>[];
-  /** Payments that a bank returned after their account was erased. Only the transfer still says whose they are. */
-  owedToErased: { id: string; availableCents: number; transferId: string | null }[];
+  stuckPayouts: StuckPayout[];
+  /** Payments that a bank returned after their account was erased. */
+  owedToErased: Unsettled[];
+  /** Payments for rewards that the database does not hold, as after a restore. */
+  advances: Unsettled[];
 };
 
 // Each check is one statement, so it sees one moment of the database while the server keeps writing.
@@ -51,6 +58,10 @@ const findMismatches = sql<Mismatch>`
       from submissions
       union all
       select "userId", 0, 0, 0, 0, 0, -"amountCents" from payouts where status <> 'failed'
+      union all
+      select "userId", 0, 0, 0, 0, 0, "amountCents" from settlements
+      union all
+      select "userId", 0, 0, 0, -"amountCents", 0, 0 from advances
     ) as amounts
     group by "userId"
   ) as balances
@@ -65,35 +76,50 @@ const addUp = sql<Totals>`
     (select coalesce(sum("amountCents"), 0) from payouts where status = 'paid') as "paidCents"
   from users`;
 
-export async function audit(db: Db, now: Date): Promise<Audit> {
-  const [totals] = (await addUp.execute(db)).rows as [Totals];
-  const mismatches = (await findMismatches.execute(db)).rows;
-  const stuckPayouts = await db
+function lastTransfer(status: RawBuilder<boolean>): RawBuilder<string | null> {
+  return sql`(select "providerRef" from payouts where "userId" = users.id and "providerRef" is not null and ${status}
+    order by payouts."createdAt" desc limit 1)`;
+}
+
+const findOwedToErased = sql<Unsettled>`
+  select id, email, "availableCents" as "amountCents", ${lastTransfer(sql`status = 'failed'`)} as "transferId"
+  from users where "deletedAt" is not null and "availableCents" > 0`;
+
+const findAdvances = sql<Unsettled>`
+  select id, email, "amountCents", ${lastTransfer(sql`status <> 'failed'`)} as "transferId"
+  from advances join users on users.id = advances."userId"`;
+
+function findStuckPayouts(db: Db, now: Date): Promise<StuckPayout[]> {
+  return db
     .selectFrom('payouts')
     .selectAll()
+    .select((payout) =>
+      payout
+        .selectFrom('payoutAttempts')
+        .select('fault')
+        .whereRef('payoutId', '=', 'payouts.id')
+        .orderBy('number', 'desc')
+        .limit(1)
+        .as('lastFault'),
+    )
     .where((payout) =>
       payout.or([
         payout('status', '=', 'requested').and('createdAt', '<', shifted(now, -STUCK_REQUESTED_MS)),
+        // Dated by a wrong clock, so its age is not known.
+        payout('status', '=', 'requested').and('createdAt', '>', shifted(now, STUCK_REQUESTED_MS)),
         payout('status', '=', 'processing').and('createdAt', '<', shifted(now, -STUCK_PROCESSING_MS)),
       ]),
     )
     .orderBy('createdAt')
     .execute();
-  const owedToErased = await db
-    .selectFrom('users')
-    .select(['id', 'availableCents'])
-    .select((user) =>
-      user
-        .selectFrom('payouts')
-        .select('providerRef')
-        .whereRef('userId', '=', 'users.id')
-        .where('status', '=', 'failed')
-        .orderBy('payouts.createdAt', 'desc')
-        .limit(1)
-        .as('transferId'),
-    )
-    .where('deletedAt', 'is not', null)
-    .where('availableCents', '>', 0)
-    .execute();
-  return { totals, mismatches, stuckPayouts, owedToErased };
+}
+
+export async function audit(db: Db, now: Date): Promise<Audit> {
+  return {
+    totals: (await addUp.execute(db)).rows[0] as Totals,
+    mismatches: (await findMismatches.execute(db)).rows,
+    stuckPayouts: await findStuckPayouts(db, now),
+    owedToErased: (await findOwedToErased.execute(db)).rows,
+    advances: (await findAdvances.execute(db)).rows,
+  };
 }

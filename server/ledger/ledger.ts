@@ -1,33 +1,55 @@
 import { prepared } from '../database/prepared';
-import type { Row, Trx } from '../database/tables';
+import type { Db, Row, Trx } from '../database/tables';
 import type { LedgerEvent } from '../database/tables/money';
 
-/** A submission or payout, and the amount of it that moves. */
+/** A submission, payout or settlement, and the amount of it that moves. */
 type Subject = { id: string; userId: string; amountCents: number };
 
 const insertEntry = prepared((db, entry: Row<'ledger'>) => db.insertInto('ledger').values(entry));
 
-const moveBalances = prepared((db, entry: Row<'ledger'>) =>
+type Change = { pendingCents?: number; availableCents?: number };
+
+const moveBalances = prepared((db, move: { userId: string } & Required<Change>) =>
   db
     .updateTable('users')
     .set((user) => ({
-      pendingCents: user('pendingCents', '+', entry.pendingCents),
-      availableCents: user('availableCents', '+', entry.availableCents),
+      pendingCents: user('pendingCents', '+', move.pendingCents),
+      availableCents: user('availableCents', '+', move.availableCents),
     }))
-    .where('id', '=', entry.userId),
+    .where('id', '=', move.userId),
 );
 
-// The tables refuse a second entry for one subject and event, and a balance below zero.
+const selectAdvance = prepared((db, { userId }: { userId: string }) =>
+  db.selectFrom('advances').select('amountCents').where('userId', '=', userId),
+);
+
+/** What this user has been paid beyond their recorded rewards. While there is any, their available balance is zero. */
+export async function advanceCentsOf(db: Db, userId: string): Promise<number> {
+  const [advance] = await selectAdvance(db, { userId });
+  return advance?.amountCents ?? 0;
+}
+
+async function setAdvance(trx: Trx, userId: string, amountCents: number): Promise<void> {
+  await trx.deleteFrom('advances').where('userId', '=', userId).execute();
+  if (amountCents > 0) await trx.insertInto('advances').values({ userId, amountCents }).execute();
+}
+
+/**
+ * A credit pays off any advance first. `shortfallCents` is the part of a debit that becomes one.
+ * The tables refuse a second entry for one subject and event, and a balance below zero.
+ */
 async function post(
   trx: Trx,
   event: LedgerEvent,
   { id, userId }: Subject,
-  { pendingCents = 0, availableCents = 0 }: { pendingCents?: number; availableCents?: number },
+  { pendingCents = 0, availableCents = 0, shortfallCents = 0 }: Change & { shortfallCents?: number },
   now: Date,
 ): Promise<void> {
-  const entry = { subjectId: id, event, userId, pendingCents, availableCents, createdAt: now.toISOString() };
-  await insertEntry(trx, entry);
-  await moveBalances(trx, entry);
+  await insertEntry(trx, { subjectId: id, event, userId, pendingCents, availableCents, createdAt: now.toISOString() });
+  const advanceCents = availableCents > 0 || shortfallCents > 0 ? await advanceCentsOf(trx, userId) : 0;
+  const advanceChange = shortfallCents - Math.min(advanceCents, Math.max(availableCents, 0));
+  if (advanceChange !== 0) await setAdvance(trx, userId, advanceCents + advanceChange);
+  await moveBalances(trx, { userId, pendingCents, availableCents: availableCents + advanceChange });
 }
 
 /** The only writer of balances. Each call belongs in the transaction that changes its subject's status. */
@@ -48,9 +70,22 @@ export const ledger = {
   withdraw: (trx: Trx, payout: Subject, now: Date): Promise<void> =>
     post(trx, 'withdrawn', payout, { availableCents: -payout.amountCents }, now),
 
+  /** A withdrawal that Airwallex has already made, and that may be more than the `balanceCents` on record. */
+  recordWithdrawn: (trx: Trx, payout: Subject, balanceCents: number, now: Date): Promise<void> =>
+    post(
+      trx,
+      'withdrawn',
+      payout,
+      { availableCents: -payout.amountCents, shortfallCents: Math.max(payout.amountCents - balanceCents, 0) },
+      now,
+    ),
+
   refund: (trx: Trx, payout: Subject, now: Date): Promise<void> =>
     post(trx, 'returned', payout, { availableCents: payout.amountCents }, now),
 
   forfeit: (trx: Trx, balance: Subject, now: Date): Promise<void> =>
     post(trx, 'forfeited', balance, { availableCents: -balance.amountCents }, now),
+
+  settle: (trx: Trx, settlement: Subject, now: Date): Promise<void> =>
+    post(trx, 'settled', settlement, { availableCents: settlement.amountCents }, now),
 };

@@ -53,6 +53,18 @@ test('an outage saves nothing and says so', async () => {
   expect(await shopper.ok('GET', '/me')).toMatchObject({ payoutAccount: null });
 });
 
+test.each([
+  ['an outage', ANSWERS.outageAs400],
+  ['a code that is not listed', ANSWERS.unlistedCode],
+  ['a field that the server chose', invalid('transfer_methods')],
+])('a 400 for %s is not blamed on the shopper, and is logged', async (_name, answer) => {
+  const server = await useServer();
+  server.airwallex.injectFault('createBeneficiary', answer);
+  const reply = await (await server.signIn()).send('PUT', '/payout-account', BANK_DETAILS);
+  expect(reply).toMatchObject({ status: 503, body: { code: 'unavailable' } });
+  expect(server.logLines.join()).toContain(answer.body.code);
+});
+
 test('a payout goes to the beneficiary of its moment, which is deleted only once the payout settles', async () => {
   const scene = await PayoutScene.ready();
   const { airwallex, shopper, server } = scene;

@@ -35,7 +35,7 @@ async function createBeneficiary({ airwallex, log }: Context, account: PayoutAcc
     return await airwallex.createBeneficiary(account);
   } catch (error) {
     log.warn({ err: error }, 'A beneficiary could not be created');
-    if (error instanceof AirwallexRefusal && error.status === 400) {
+    if (error instanceof AirwallexRefusal && error.faultsBankDetails) {
       const fields = refusedFields(error);
       const message =
         fields[0]?.message ?? 'Our payment provider did not accept these details. Check them and try again.';
@@ -43,7 +43,7 @@ async function createBeneficiary({ airwallex, log }: Context, account: PayoutAcc
     }
     throw new ApiError(
       'unavailable',
-      'We could not reach our payment provider, so nothing was saved. Try again in a moment.',
+      'Our payment provider is not available just now, so nothing was saved. Try again in a moment.',
     );
   }
 }

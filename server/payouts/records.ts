@@ -5,6 +5,9 @@ import { withUserLocked } from '../users/users';
 
 export type PayoutRow = Row<'payouts'>;
 
+/** All that the care of payouts needs, so that a command can do it with no server. */
+export type PayoutContext = Pick<Context, 'db' | 'log' | 'now' | 'airwallex'>;
+
 export const OPEN_STATUSES: PayoutStatus[] = ['requested', 'processing'];
 
 export function toPayout(row: PayoutRow): Payout {
@@ -20,9 +23,21 @@ export function findPayout(db: Db, id: string): Promise<PayoutRow | undefined> {
   return db.selectFrom('payouts').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
+/** The payouts that have one of these transfers, or the request id of one. */
+export async function payoutsNamedBy(db: Db, transfers: { id: string; requestId: string }[]): Promise<PayoutRow[]> {
+  if (transfers.length === 0) return [];
+  const transferIds = transfers.map(({ id }) => id);
+  const requestIds = transfers.map(({ requestId }) => requestId);
+  return db
+    .selectFrom('payouts')
+    .selectAll()
+    .where((payout) => payout('providerRef', 'in', transferIds).or('id', 'in', requestIds))
+    .execute();
+}
+
 /** Runs `work` on the payout as it stands once its owner is locked, and logs any change of status that it commits. */
 export async function withPayoutLocked<Result>(
-  { db, log }: Context,
+  { db, log }: PayoutContext,
   { id, userId }: PayoutRow,
   work: (trx: Trx, current: PayoutRow) => Promise<Result>,
 ): Promise<Result> {

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { invalid } from '../services/airwallex/standIn/operations';
 import { ANSWERS } from '../testing/airwallexAnswers';
 import { useGate } from '../testing/gate';
 import { PayoutScene } from '../testing/payoutScene';
@@ -11,6 +12,8 @@ async function afterFault(fault, times = 1) {
   const scene = await PayoutScene.ready();
   scene.airwallex.injectFault('createTransfer', fault, times);
   await scene.withdraw();
+  // What is tested here has to hold without the daily reconciliation.
+  scene.airwallex.injectFault('listTransfers', ANSWERS.outage, Infinity);
   return scene;
 }
 
@@ -36,6 +39,8 @@ describe('an unknown outcome', () => {
     ['a 409 request_pending', ANSWERS.stillRunning],
     ['request_pending as a 400', { ...ANSWERS.stillRunning, status: 400 }],
     ['an empty program wallet', ANSWERS.emptyWallet],
+    ['an outage given as a 400', ANSWERS.outageAs400],
+    ['a 400 whose code is not listed', ANSWERS.unlistedCode],
     ["a gateway's own 400", ANSWERS.gatewayRefusal],
     ['a reply that is no transfer', ANSWERS.nonsense],
   ])('days of %s leave the payout requested, and it is paid afterwards', async (_name, fault) => {
@@ -43,6 +48,21 @@ describe('an unknown outcome', () => {
     for (const ms of [2 * HOUR_MS, 3 * DAY_MS]) await scene.pass(ms);
     await scene.expectStatus('requested');
     await scene.expectEnding('paid');
+  });
+
+  test('a 400 service_unavailable whose transfer appears later: one transfer, and nothing to withdraw again', async () => {
+    const scene = await afterFault(ANSWERS.outageThenTransfer);
+    await scene.expectStatus('requested');
+    scene.airwallex.finishLateCalls();
+    await scene.expectEnding('paid');
+  });
+
+  test('the audit names the code that keeps a payout waiting', async () => {
+    const scene = await afterFault(ANSWERS.unlistedCode, Infinity);
+    await scene.pass(2 * HOUR_MS);
+    expect((await scene.audit()).stuckPayouts).toMatchObject([
+      { lastFault: 'Airwallex answered 400 operation_failed' },
+    ]);
   });
 
   test('a login that is refused with a 400 is no refusal of the transfer', async () => {
@@ -158,6 +178,12 @@ describe('a refusal', () => {
     await scene.expectEnding('back in the balance');
     await scene.withdraw();
     expect(scene.airwallex.books.transfers()).toMatchObject([{ transfer_amount: '12.00' }]);
+  });
+
+  test("of a field that the server chose does not blame the shopper's bank details", async () => {
+    const scene = await afterFault(invalid('reason'));
+    expect(await scene.shopper.payouts()).toMatchObject([{ failureReason: expect.stringContaining('on our side') }]);
+    await scene.expectEnding('back in the balance');
   });
 
   test('returns nothing when the look-up after it fails', async () => {

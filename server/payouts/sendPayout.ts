@@ -1,91 +1,72 @@
 import type { Context } from '../context';
-import type { Db, Row } from '../database/tables';
-import type { AttemptOutcome } from '../database/tables/money';
-import type { Transfer } from '../services/airwallex/client';
-import { AirwallexRefusal } from '../services/airwallex/transport';
-import { HOUR_MS, shifted } from '../time';
-import { applyTransfer, failPayout } from './payoutStatus';
+import { advanceCentsOf } from '../ledger/ledger';
+import type { Transfer } from '../services/airwallex/transfers';
+import type { AirwallexRefusal } from '../services/airwallex/transport';
+import { HOUR_MS } from '../time';
+import { readUser } from '../users/readUser';
+import { applyTransfer } from './applyTransfer';
+import { type Attempt, attemptsAt, mayHaveTransfer, meaningOf, recordFailure } from './attempts';
 import { type PayoutRow, withPayoutLocked } from './records';
+import { ALREADY_PAID_REASON, refundPayout } from './refund';
+import { isInFuture } from './schedule';
 
-type Attempt = Row<'payoutAttempts'>;
-
-/** A call whose reply never came may still be running at Airwallex, unseen by a look-up, for this long. */
-const UNKNOWN_OUTCOME_MATTERS_MS = HOUR_MS;
 /** An older payout may have been sent after a backup was taken, with no attempt on record once that is restored. */
 const SENT_WITHOUT_LOOKING_MS = HOUR_MS;
-const REFUSED_REASON = 'Our payment provider refused the transfer. Check your bank details and try again.';
-
-function attemptsAt(db: Db, payoutId: string): Promise<Attempt[]> {
-  return db.selectFrom('payoutAttempts').selectAll().where('payoutId', '=', payoutId).orderBy('number').execute();
-}
+const BANK_DETAILS_REASON = 'Our payment provider refused the transfer. Check your bank details and try again.';
+const OUR_FAULT_REASON = 'The transfer could not be made, because of a fault on our side. Try again later.';
 
 /** Searches the payout's whole life, since a database restored from a backup does not know of every attempt. */
-function lookUp({ airwallex, now }: Context, { id, createdAt }: PayoutRow): Promise<Transfer | undefined> {
-  return airwallex.findTransfer(id, createdAt, now().toISOString());
+async function lookUp({ db, airwallex, now }: Context, payout: PayoutRow): Promise<Transfer | undefined> {
+  const times = [payout.createdAt, now().toISOString()];
+  // A wrong clock dated it, or is the one in use, so its life may have begun at any time since its owner's.
+  if (isInFuture(payout.createdAt, now())) times.push((await readUser(db, payout.userId)).createdAt);
+  times.sort();
+  return airwallex.findTransfer(payout.id, times[0] as string, times.at(-1) as string);
 }
 
 /** Undefined when the payout has moved on, or when another process has made an attempt that our look-up predates. */
 function recordAttempt(context: Context, payout: PayoutRow, number: number): Promise<Attempt | undefined> {
   return withPayoutLocked(context, payout, async (trx, current) => {
     if (current.status !== 'requested' || current.providerRef) return undefined;
+    if ((await advanceCentsOf(trx, payout.userId)) > 0) return undefined;
     return trx
       .insertInto('payoutAttempts')
-      .values({ payoutId: payout.id, number, startedAt: context.now().toISOString(), outcome: 'unknown' })
+      .values({ payoutId: payout.id, number, startedAt: context.now().toISOString(), outcome: 'unknown', fault: null })
       .onConflict((conflict) => conflict.doNothing())
       .returningAll()
       .executeTakeFirst();
   });
 }
 
-async function recordOutcome(db: Db, { payoutId, number }: Attempt, outcome: AttemptOutcome): Promise<void> {
-  await db
-    .updateTable('payoutAttempts')
-    .set({ outcome })
-    .where('payoutId', '=', payoutId)
-    .where('number', '=', number)
-    .execute();
-}
+/** Returns the money, unless the `attemptCount` attempts so far have made a transfer or still can. */
+async function giveUp(context: Context, payout: PayoutRow, attemptCount: number, reason: string): Promise<void> {
+  const searchedAt = context.now();
+  const transfer = await lookUp(context, payout);
+  if (transfer) return applyTransfer(context, payout, transfer);
 
-/** Called after a refusal and a look-up over `searched` that found nothing. */
-function refundIfNothingCanArrive(
-  context: Context,
-  payout: PayoutRow,
-  searched: Attempt[],
-  searchedAt: Date,
-): Promise<void> {
-  const recently = shifted(searchedAt, -UNKNOWN_OUTCOME_MATTERS_MS);
-  return withPayoutLocked(context, payout, async (trx, current) => {
+  await withPayoutLocked(context, payout, async (trx, current) => {
     const attempts = await attemptsAt(trx, payout.id);
-    const mayHaveTransfer =
-      attempts.length > searched.length ||
-      attempts.some(
-        ({ outcome, startedAt }) => outcome === 'duplicate' || (outcome === 'unknown' && startedAt > recently),
-      );
-    if (current.status === 'requested' && !current.providerRef && !mayHaveTransfer) {
-      await failPayout(trx, current, REFUSED_REASON, context.now());
+    const isUnsent = attempts.length === attemptCount && !mayHaveTransfer(attempts, searchedAt);
+    if (current.status === 'requested' && !current.providerRef && isUnsent) {
+      await refundPayout(trx, current, reason, context.now());
     }
   });
 }
 
-async function handleRefusal(
-  context: Context,
-  payout: PayoutRow,
-  attempts: Attempt[],
-  refusal: AirwallexRefusal,
-): Promise<void> {
-  const mentions = (word: string): boolean => refusal.codes.some((code) => code.toLowerCase().includes(word));
-  // An earlier call with this id is still running, and may yet make the transfer.
-  if (mentions('request_pending')) throw refusal;
-  const isRepeat = mentions('duplicate');
-  await recordOutcome(context.db, attempts.at(-1) as Attempt, isRepeat ? 'duplicate' : 'not_made');
-  // An empty program wallet is the operator's to fill. The shopper's payout waits for that.
-  if (mentions('insufficient')) throw refusal;
-
-  const searchedAt = context.now();
-  const transfer = await lookUp(context, payout);
-  if (transfer) return applyTransfer(context, payout, transfer);
-  context.log.warn({ err: refusal, payoutId: payout.id }, 'Airwallex refused a transfer');
-  await refundIfNothingCanArrive(context, payout, attempts, searchedAt);
+async function attemptTransfer(context: Context, payout: PayoutRow, attempt: Attempt): Promise<void> {
+  const { id, userId, beneficiaryId, amountCents } = payout;
+  let transfer: Transfer;
+  try {
+    const order = { requestId: id, userId, beneficiaryId: beneficiaryId as string, amountCents };
+    transfer = await context.airwallex.createTransfer(order);
+  } catch (error) {
+    await recordFailure(context.db, attempt, error as Error);
+    if (!meaningOf(error).isFinal) throw error;
+    context.log.warn({ err: error, payoutId: id }, 'Airwallex refused a transfer');
+    const reason = (error as AirwallexRefusal).faultsBankDetails ? BANK_DETAILS_REASON : OUR_FAULT_REASON;
+    return giveUp(context, payout, attempt.number, reason);
+  }
+  await applyTransfer(context, payout, transfer);
 }
 
 /**
@@ -94,29 +75,18 @@ async function handleRefusal(
  */
 export async function sendPayout(context: Context, payout: PayoutRow): Promise<void> {
   const earlier = await attemptsAt(context.db, payout.id);
-  const isNew = earlier.length === 0 && payout.createdAt > shifted(context.now(), -SENT_WITHOUT_LOOKING_MS);
-  const existing = isNew ? undefined : await lookUp(context, payout);
+  // Reconciliation has found that this money, or some of it, went out before.
+  if ((await advanceCentsOf(context.db, payout.userId)) > 0) {
+    return giveUp(context, payout, earlier.length, ALREADY_PAID_REASON);
+  }
+
+  const ageMs = Math.abs(context.now().getTime() - Date.parse(payout.createdAt));
+  const existing = earlier.length === 0 && ageMs < SENT_WITHOUT_LOOKING_MS ? undefined : await lookUp(context, payout);
   if (existing) return applyTransfer(context, payout, existing);
   if (earlier.some(({ outcome }) => outcome === 'duplicate')) {
     throw new Error('Airwallex has said that a transfer exists, but does not list it');
   }
 
   const attempt = await recordAttempt(context, payout, earlier.length + 1);
-  if (!attempt) return;
-  let transfer: Transfer;
-  try {
-    const order = {
-      requestId: payout.id,
-      userId: payout.userId,
-      beneficiaryId: payout.beneficiaryId as string,
-      amountCents: payout.amountCents,
-    };
-    transfer = await context.airwallex.createTransfer(order);
-  } catch (error) {
-    // A 400 with no code is not Airwallex's own: a gateway may have sent it after the transfer was made.
-    const isRefusal = error instanceof AirwallexRefusal && error.status === 400 && error.codes.length > 0;
-    if (!isRefusal) throw error;
-    return handleRefusal(context, payout, [...earlier, attempt], error);
-  }
-  await applyTransfer(context, payout, transfer);
+  if (attempt) await attemptTransfer(context, payout, attempt);
 }

@@ -53,6 +53,7 @@ test('retries back off, to one every 15 minutes', async () => {
 test("a call that hangs does not hold up another payout's first try or its retry", async () => {
   const scene = await PayoutScene.ready();
   const other = await fundedShopper(scene.server);
+  await scene.server.sweep();
   const gate = useGate();
   scene.airwallex.injectFault('createTransfer', gate.hold);
   scene.airwallex.injectFault('createTransfer', 'unreachable');
@@ -125,7 +126,7 @@ test('a return on the 30th day is found with no webhook, though a poll fails', a
   await scene.pay();
   await scene.pass(29 * DAY_MS);
   scene.moveTransfer('CANCELLED');
-  scene.airwallex.injectFault('getTransfer', ANSWERS.outage);
+  for (const endpoint of ['getTransfer', 'listTransfers']) scene.airwallex.injectFault(endpoint, ANSWERS.outage);
   await scene.pass(DAY_MS);
   await scene.expectStatus('paid');
   await scene.expectEnding('back in the balance');

@@ -1,22 +1,22 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { PayoutStatus } from '../../src/utils/domain/schemas/payouts';
 import type { Context } from '../context';
-import { SECOND_MS } from '../time';
-import { applyTransfer, nextCheckAfter } from './payoutStatus';
+import { SECOND_MS, type Timestamp } from '../time';
+import { applyTransfer } from './applyTransfer';
 import type { PayoutRow } from './records';
+import { latestBooking, nextCheckAfter } from './schedule';
 import { sendPayout } from './sendPayout';
 
 /**
  * Sending and polling each have calls of their own, so that a shopper who is waiting for money never queues behind
  * routine looks at old payouts. Together they stay within the 10 at once that Airwallex's sandbox allows.
  */
-const LANES = [
-  { statuses: ['requested'], callsAtOnce: 6 },
-  { statuses: ['processing', 'paid'], callsAtOnce: 4 },
-] as const;
+const SENDING = { statuses: ['requested'], callsAtOnce: 6 } as const;
+const POLLING = { statuses: ['processing', 'paid'], callsAtOnce: 4 } as const;
 const LOOK_AGAIN_MS = SECOND_MS / 2;
 
 /** `inHand` holds the checks under way, by payout id. */
-type Lane = (typeof LANES)[number] & { inHand: Map<string, Promise<unknown>> };
+type Lane = (typeof SENDING | typeof POLLING) & { inHand: Map<string, Promise<unknown>> };
 
 /**
  * Books the next check before making this one, so that a failure or a crash needs no clean-up to be retried.
@@ -41,17 +41,28 @@ async function check(context: Context, payout: PayoutRow): Promise<void> {
   }
 }
 
+function findDue({ db, now }: Context, { statuses, callsAtOnce }: Lane): Promise<PayoutRow[]> {
+  const first = (status: PayoutStatus, comparison: '<=' | '>', instant: Timestamp): Promise<PayoutRow[]> =>
+    db
+      .selectFrom('payouts')
+      .selectAll()
+      .where('nextCheckAt', comparison, instant)
+      .where('status', '=', status)
+      .orderBy('nextCheckAt')
+      .limit(callsAtOnce)
+      .execute();
+  const searches = statuses.flatMap((status) => [
+    first(status, '<=', now().toISOString()),
+    first(status, '>', latestBooking(status === 'paid', now())),
+  ]);
+  return Promise.all(searches).then((found) => found.flat());
+}
+
 /** Starts as many due checks as the lane has room for, and says whether it has or had anything to do. */
-async function fill(context: Context, { statuses, callsAtOnce, inHand }: Lane): Promise<boolean> {
+async function fill(context: Context, lane: Lane): Promise<boolean> {
+  const { callsAtOnce, inHand } = lane;
   const busyIds = [...inHand.keys()];
-  const due = await context.db
-    .selectFrom('payouts')
-    .selectAll()
-    .where('nextCheckAt', '<=', context.now().toISOString())
-    .where('status', 'in', statuses)
-    .orderBy('nextCheckAt')
-    .limit(callsAtOnce)
-    .execute();
+  const due = await findDue(context, lane);
 
   for (const waiting of due.filter(({ id }) => !busyIds.includes(id)).slice(0, callsAtOnce - busyIds.length)) {
     const payout = await takeTurn(context, waiting);
@@ -66,14 +77,18 @@ async function fill(context: Context, { statuses, callsAtOnce, inHand }: Lane): 
  * Sends requested payouts, retries them, and polls the ones that are under way or lately paid, until none is due.
  * It keeps taking up payouts while calls are under way, so that one that hangs holds up no other.
  */
-export async function sweepPayouts(context: Context, stopping?: AbortSignal): Promise<void> {
-  const lanes = LANES.map((lane): Lane => ({ ...lane, inHand: new Map() }));
+export async function sweepPayouts(context: Context, stopping?: AbortSignal, progressed?: () => void): Promise<void> {
+  // A restored database does not know what has been paid, so nothing is sent until Airwallex has said.
+  const lanes = (context.reconciliation.dueAt ? [SENDING, POLLING] : [POLLING]).map(
+    (lane): Lane => ({ ...lane, inHand: new Map() }),
+  );
   const underWay = (): Promise<unknown>[] => lanes.flatMap(({ inHand }) => [...inHand.values()]);
   try {
     while (!stopping?.aborted) {
       let isBusy = false;
       for (const lane of lanes) if (await fill(context, lane)) isBusy = true;
       if (!isBusy) return;
+      progressed?.();
       if (underWay().length > 0) await Promise.race([...underWay(), sleep(LOOK_AGAIN_MS)]);
     }
   } finally {

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { ApiError } from '../http/apiError';
-import { applyTransfer } from './payoutStatus';
+import { applyTransfer } from './applyTransfer';
+import { payoutsNamedBy } from './records';
 
 const transferSchema = z.object({ id: z.string().min(1), request_id: z.string().catch('') });
 
@@ -23,11 +24,9 @@ function transferNamedIn(body: Buffer): z.infer<typeof transferSchema> | undefin
 /** Events come late, twice and out of order, so one only says which transfer to read again. */
 async function actOn(context: Context, named: z.infer<typeof transferSchema>): Promise<void> {
   const { db, now, log, airwallex } = context;
-  const payout = await db
-    .selectFrom('payouts')
-    .selectAll()
-    .where((row) => row('id', '=', named.request_id).or('providerRef', '=', named.id))
-    .executeTakeFirst();
+  const payouts = await payoutsNamedBy(db, [{ id: named.id, requestId: named.request_id }]);
+  const payout =
+    payouts.find(({ providerRef, status }) => providerRef === named.id && status !== 'failed') ?? payouts[0];
   if (!payout) return;
 
   try {

@@ -1,4 +1,5 @@
 import { type Answer, invalid } from '../services/airwallex/standIn/operations';
+import type { Fault } from '../services/airwallex/standIn/standIn';
 
 function answer(status: number, code: string): Answer {
   return { status, body: { code, message: 'The request was not carried out.' } };
@@ -12,6 +13,9 @@ export const ANSWERS = {
   stillRunning: answer(409, 'request_pending'),
   rateLimit: answer(429, 'too_many_requests'),
   outage: answer(503, 'service_unavailable'),
+  outageAs400: answer(400, 'service_unavailable'),
+  unlistedCode: answer(400, 'operation_failed'),
+  outageThenTransfer: { ...answer(400, 'service_unavailable'), isLate: true },
   gatewayRefusal: { status: 400, body: 'Bad Request' },
   nonsense: { status: 200, body: { unexpected: true } },
-} satisfies Record<string, Answer>;
+} satisfies Record<string, Fault>;

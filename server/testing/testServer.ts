@@ -37,7 +37,8 @@ export type TestServer = {
   logLines: string[];
   /** A client with no token. */
   stranger: Client;
-  clock: { now(): Date; set(instant: string): void; advance(ms: number): void };
+  /** `skew` puts the server's own clock that far from the true time, which the stand-ins keep. */
+  clock: { now(): Date; set(instant: string): void; advance(ms: number): void; skew(ms: number): void };
   /** Signs in without the mail, as a new shopper unless `email` is given. */
   signIn(email?: string, profile?: Partial<Pick<User, 'displayName' | 'timeZone'>>): Promise<Account>;
   reviewer(): Promise<Account>;
@@ -61,10 +62,15 @@ export function serviceEnvironment({ smtpUrl }: Mailbox, airwallex: AirwallexSet
   };
 }
 
-function movableClock(startAt?: string): TestServer['clock'] {
+function movableClock(startAt?: string): TestServer['clock'] & { trueNow(): Date } {
+  let skewMs = 0;
   let offsetMs = startAt ? Date.parse(startAt) - Date.now() : 0;
   return {
-    now: () => new Date(Date.now() + offsetMs),
+    now: () => new Date(Date.now() + offsetMs + skewMs),
+    trueNow: () => new Date(Date.now() + offsetMs),
+    skew(ms) {
+      skewMs = ms;
+    },
     set(instant) {
       offsetMs = Date.parse(instant) - Date.now();
     },
@@ -81,7 +87,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     createStorage(),
     startMailbox(),
     startBedrockStandIn(),
-    startAirwallexStandIn({ now: clock.now, paysAfterMs: options.paysByItself ? 1000 : undefined }),
+    startAirwallexStandIn({ now: clock.trueNow, paysAfterMs: options.paysByItself ? 1000 : undefined }),
   ]);
   const environment = {
     ...storage.environment,

@@ -5,6 +5,11 @@ export const reconciliation = migration(({ text, clustered }) => [
   `alter table payouts add column "accountType" ${text}`,
   `update payouts set "accountLast4" = users."payoutLast4", "accountType" = users."payoutAccountType"
     from users where users.id = payouts."userId" and users."payoutAccountId" = payouts."beneficiaryId"`,
+  `alter table payouts add column "failedAt" ${text}`,
+  `update payouts set "failedAt" = (select "createdAt" from ledger where "subjectId" = payouts.id and event = 'returned')
+    where status = 'failed'`,
+  'drop index payouts_due',
+  'create index payouts_due on payouts (status, "nextCheckAt") where "nextCheckAt" is not null',
   `alter table "payoutAttempts" add column fault ${text}`,
 
   `create table advances (

@@ -27,6 +27,7 @@ type PayoutsTable = {
   failureReason: string | null;
   createdAt: Timestamp;
   paidAt: Timestamp | null;
+  failedAt: Timestamp | null;
   /** When Airwallex was first seen to call it still paid, 7 days or more after `paidAt`. */
   stoodPaidAt: Timestamp | null;
   /** When the sweep next turns to this payout; null when nothing more can happen to it. */

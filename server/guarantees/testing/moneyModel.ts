@@ -31,6 +31,10 @@ export function total(amounts: number[]): number {
   return amounts.reduce((sum, amount) => sum + amount, 0);
 }
 
+function isStanding({ status }: ModelSubmission): boolean {
+  return status === 'pending' || status === 'approved';
+}
+
 export function rewardFor(pricesCents: number[]): number {
   return total(
     pricesCents.map((cents) => Math.min(Math.floor((cents * TERMS.rewardPercent + 50) / 100), TERMS.rewardCapCents)),
@@ -49,9 +53,18 @@ export class ModelShopper {
     return this.rewardsThatAre('pending');
   }
 
-  get availableCents(): number {
+  /** Below zero once a restore has forgotten rewards that were paid. */
+  get netCents(): number {
     const taken = this.payouts.filter(({ status }) => status !== 'failed').map(({ amountCents }) => amountCents);
     return this.rewardsThatAre('approved') - total(taken) - this.forfeitedCents;
+  }
+
+  get availableCents(): number {
+    return Math.max(this.netCents, 0);
+  }
+
+  copy(): ModelShopper {
+    return Object.assign(new ModelShopper(), structuredClone({ ...this }));
   }
 
   rewardsThatAre(wanted: ModelSubmission['status']): number {
@@ -70,11 +83,12 @@ export class ModelShopper {
   submissionVerdict({ path, day, subject }: ModelSubmission, everyone: ModelShopper[]): Verdict {
     if (this.state !== 'open') return this.accessVerdict;
     const today = this.submissions.filter((sent) => sent.path === path && sent.day === day);
-    if (path === '/shelfies') return today.some((sent) => sent.subject === subject) ? 'duplicate_shelfie' : 'ok';
+    if (path === '/shelfies')
+      return today.some((sent) => sent.subject === subject && isStanding(sent)) ? 'duplicate_shelfie' : 'ok';
     if (today.length >= TERMS.maxClaimsPerDay) return 'daily_limit';
     const isClaimed = everyone
       .flatMap(({ submissions }) => submissions)
-      .some((sent) => sent.path === path && sent.subject === subject && ['pending', 'approved'].includes(sent.status));
+      .some((sent) => sent.path === path && sent.subject === subject && isStanding(sent));
     return isClaimed ? 'duplicate_receipt' : 'ok';
   }
 

@@ -4,10 +4,11 @@ import { newPhotoKey } from '../../photos/photoRecords';
 import type { Client } from '../../testing/client';
 import { BANK_DETAILS, upcNumber } from '../../testing/fixtures';
 import { SECOND_MS } from '../../time';
+import type { Shopper } from './checks';
 import { type ModelSubmission, rewardFor, TERMS, type Verdict } from './moneyModel';
 import { spoilSending } from './providerSteps';
 import { pick, type Steps } from './steps';
-import type { Shopper, World } from './world';
+import type { World } from './world';
 
 type Request = [sender: Client, method: string, path: string, body?: object];
 

@@ -16,11 +16,12 @@ const twice = rarely;
 const createFault = fc.constantFrom(
   ...(['lost reply', 'lost reply', 'late', 'late', 'unreachable', 'refusal', 'refusal', 'emptyWallet'] as const),
   ...(['expiredToken', 'stillRunning', 'rateLimit', 'outage', 'gatewayRefusal', 'nonsense'] as const),
+  ...(['outageAs400', 'unlistedCode', 'outageThenTransfer', 'outageThenTransfer'] as const),
 );
 const attemptFaults = fc.oneof(
   { weight: 8, arbitrary: fc.array(createFault, { maxLength: 2 }) },
   // The pair that tempts a refund while a transfer is still to come, and that chance seldom finds.
-  { weight: 1, arbitrary: fc.constant(['late', 'refusal'] as const) },
+  { weight: 1, arbitrary: fc.constantFrom(['late', 'refusal'] as const, ['outageThenTransfer', 'refusal'] as const) },
 );
 const readFault = fc.constantFrom('unreachable', 'refusal', 'expiredToken', 'outage', 'nonsense');
 const times = fc.constantFrom(1, 1, 2, 4);
@@ -49,10 +50,16 @@ const KINDS = {
   spoilSending: [1, fc.record({ fault: createFault, times })],
   spoilReading: [
     2,
-    fc.record({ endpoint: fc.constantFrom('findTransfers', 'getTransfer', 'login'), fault: readFault, times }),
+    fc.record({
+      endpoint: fc.constantFrom('findTransfers', 'listTransfers', 'getTransfer', 'login'),
+      fault: readFault,
+      times,
+    }),
   ],
   moveTransfer: [5, fc.record({ back, fails: rarely, isAnnounced: fc.boolean() })],
   webhook: [3, fc.record({ back, isForged: rarely, isNested: fc.boolean(), twice })],
+  backUp: [3, fc.record({})],
+  restore: [2, fc.record({ listingFaults: fc.nat(2), withdrawsAtOnce: fc.boolean() })],
   wait: [
     6,
     fc.record({

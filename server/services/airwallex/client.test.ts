@@ -68,9 +68,20 @@ test('a failure is read in the shape of either API version', async () => {
   for (const failure of [{ failure_reason: 'Closed' }, { failure: { code: '90101', message: 'Closed' } }]) {
     standIn.injectFault('getTransfer', {
       status: 200,
-      body: { id: 'a', request_id: 'b', status: 'FAILED', ...failure },
+      body: {
+        id: 'a',
+        request_id: 'b',
+        status: 'FAILED',
+        transfer_amount: 12.1,
+        created_at: '2027-03-01T04:00:00+0000',
+        ...failure,
+      },
     });
-    expect(await client.getTransfer('a')).toMatchObject({ failureReason: 'Closed' });
+    expect(await client.getTransfer('a')).toMatchObject({
+      failureReason: 'Closed',
+      amountCents: 1210,
+      createdAt: '2027-03-01T04:00:00.000Z',
+    });
   }
 });
 

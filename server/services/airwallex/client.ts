@@ -2,37 +2,10 @@ import { z } from 'zod';
 import { centsToDecimal } from '../../../src/utils/domain/money';
 import type { PayoutAccountRequest } from '../../../src/utils/domain/schemas/payouts';
 import type { AirwallexSettings } from '../../settings';
-import { DAY_MS, type Timestamp } from '../../time';
+import type { Timestamp } from '../../time';
 import { isSignedWebhook } from './signature';
+import { findTransfer, listTransfers, TRANSFER_REFERENCE, type Transfer, transferSchema } from './transfers';
 import { AirwallexRefusal, createTransport } from './transport';
-
-/** Airwallex searches at most 30 days at a time. */
-const SEARCH_SPAN_MS = 28 * DAY_MS;
-/** Covers any difference between our clock and theirs. */
-const SEARCH_MARGIN_MS = DAY_MS;
-
-const transferSchema = z
-  .object({
-    id: z.string().min(1),
-    request_id: z.string(),
-    status: z.string(),
-    failure_reason: z.string().nullish().catch(null),
-    failure: z.object({ message: z.string() }).nullish().catch(null),
-  })
-  .transform((transfer) => ({
-    id: transfer.id,
-    requestId: transfer.request_id,
-    status: transfer.status,
-    failureReason: transfer.failure_reason ?? transfer.failure?.message ?? null,
-  }));
-
-const transferListSchema = z.object({
-  items: z.array(transferSchema),
-  has_more: z.boolean().nullish(),
-  page_after: z.string().nullish(),
-});
-
-export type Transfer = z.infer<typeof transferSchema>;
 
 type TransferOrder = { requestId: string; userId: string; beneficiaryId: string; amountCents: number };
 
@@ -43,6 +16,8 @@ export type AirwallexClient = {
   getTransfer(id: string): Promise<Transfer>;
   /** Undefined only when there is certainly no such transfer. Any doubt rejects. */
   findTransfer(requestId: string, from: Timestamp, to: Timestamp): Promise<Transfer | undefined>;
+  /** The program's transfers, a page at a time. One may come twice. It rejects rather than leave any out. */
+  listTransfers(from: Timestamp, to: Timestamp): AsyncIterable<Transfer[]>;
   isGenuineWebhook(timestamp: string, body: Buffer, signature: string): boolean;
 };
 
@@ -69,10 +44,6 @@ function toBeneficiary({ firstName, lastName, address, ...bank }: PayoutAccountR
       local_clearing_system: 'ACH',
     },
   };
-}
-
-function toWholeSeconds(instantMs: number): string {
-  return new Date(instantMs).toISOString().replace(/\.\d+Z$/, 'Z');
 }
 
 export function createAirwallexClient(settings: AirwallexSettings, now: () => Date): AirwallexClient {
@@ -106,7 +77,7 @@ export function createAirwallexClient(settings: AirwallexSettings, now: () => Da
         transfer_method: 'LOCAL',
         fee_paid_by: 'PAYER',
         reason: 'other_services',
-        reference: 'Rewards',
+        reference: TRANSFER_REFERENCE,
         // After a restore, this is all that ties a transfer that the backup never saw to its shopper.
         metadata: { user_id: userId },
       });
@@ -117,28 +88,9 @@ export function createAirwallexClient(settings: AirwallexSettings, now: () => Da
       return transferSchema.parse(await call('GET', `/transfers/${encodeURIComponent(id)}`));
     },
 
-    async findTransfer(requestId, from, to) {
-      const endMs = Date.parse(to) + SEARCH_MARGIN_MS;
-      // Spans overlap, in case their ends are exclusive.
-      for (
-        let fromMs = Date.parse(from) - SEARCH_MARGIN_MS;
-        fromMs < endMs;
-        fromMs += SEARCH_SPAN_MS - SEARCH_MARGIN_MS
-      ) {
-        const query = new URLSearchParams({
-          request_id: requestId,
-          from_created_at: toWholeSeconds(fromMs),
-          to_created_at: toWholeSeconds(Math.min(fromMs + SEARCH_SPAN_MS, endMs)),
-        });
-        const page = transferListSchema.parse(await call('GET', `/transfers?${query}`));
-        const match = page.items.find((transfer) => transfer.requestId === requestId);
-        if (match) return match;
-        if (page.items.length > 0 && (page.has_more || page.page_after)) {
-          throw new Error('Airwallex listed other transfers in place of the one asked for');
-        }
-      }
-      return undefined;
-    },
+    findTransfer: (requestId, from, to) => findTransfer(call, requestId, from, to),
+
+    listTransfers: (from, to) => listTransfers(call, from, to),
 
     isGenuineWebhook: (timestamp, body, signature) =>
       isSignedWebhook(settings.webhookSecret, timestamp, body, signature),

@@ -7,6 +7,8 @@ const TIMEOUT_MS = 8 * SECOND_MS;
 /** Tokens last 30 minutes. */
 const TOKEN_REUSED_FOR_MS = 25 * MINUTE_MS;
 
+const OUR_FIELDS = /^(transfer_|source_|fee_|payer|reason|reference|request_id|metadata)/;
+
 const optionalText = z.string().optional().catch(undefined);
 const causeSchema = z.object({ code: optionalText, source: optionalText });
 const errorSchema = causeSchema
@@ -30,6 +32,16 @@ export class AirwallexRefusal extends Error {
     super(['Airwallex answered', status, ...codes, ...sources].join(' '));
     this.codes = codes;
     this.sources = sources;
+  }
+
+  /** The one answer known to mean that nothing was done. Airwallex also gives a 400 for outages of its own. */
+  get isValidationFailure(): boolean {
+    return this.status === 400 && this.codes[0] === 'validation_failed';
+  }
+
+  /** It names the beneficiary or no field at all, and not a field that the server chose. */
+  get faultsBankDetails(): boolean {
+    return this.isValidationFailure && !this.sources.some((source) => OUR_FIELDS.test(source));
   }
 }
 

@@ -65,6 +65,8 @@ export const payoutSchema = z.object({
   account: payoutAccountSchema.nullable(),
   createdAt: timestamp,
   paidAt: timestamp.nullable(),
+  /** When its money went back to the balance. */
+  failedAt: timestamp.nullable(),
 });
 
 export type AccountType = z.infer<typeof accountTypeField>;

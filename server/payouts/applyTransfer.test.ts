@@ -18,6 +18,8 @@ test('no status but a failure or a cancellation returns the money', async () => 
 test.each([
   ['FAILED', undefined, 'The bank did not accept the payment.'],
   ['CANCELLED', undefined, 'The payment was cancelled.'],
+  ['FAILED', '90101 - Invalid account name/number', 'Invalid account name/number'],
+  ['FAILED', '90101', 'The bank did not accept the payment.'],
   ['FAILED', 'Account 9876-5432 10123 is closed', 'Account … is closed'],
 ])('polling finds %s with the reason %s, and the money is returned', async (status, reason, failureReason) => {
   const scene = await PayoutScene.sent();

@@ -1,0 +1,27 @@
+import { countOf } from '../../src/utils/domain/wording';
+import { connectAirwallex } from '../app/connectAirwallex';
+import type { Db } from '../database/tables';
+import { createLog } from '../log';
+import { OperatorError } from '../operatorError';
+import { reconcile } from '../payouts/reconcile';
+import { readSettings } from '../settings';
+import { runAudit } from './auditCommand';
+
+/** Ends with an audit, which names any account that has been paid beyond its rewards. */
+export async function runReconcile(db: Db): Promise<void> {
+  const now = (): Date => new Date();
+  const { airwallex, stop } = await connectAirwallex(readSettings(process.env), now);
+  const result = await reconcile({ db, now, airwallex, log: createLog('warn', process.stderr) })
+    .catch((error: Error) => {
+      throw new OperatorError(`Could not compare the payouts with Airwallex's transfers: ${error.message}`);
+    })
+    .finally(stop);
+
+  const { transferCount, adoptedCount, updatedCount, problems } = result;
+  console.log(
+    `Airwallex lists ${countOf(transferCount, 'transfer')} of this program. Recorded ${adoptedCount} that had no payout, and brought ${countOf(updatedCount, 'payout')} up to date.`,
+  );
+  for (const problem of problems) console.log(`CANNOT MEND: ${problem}`);
+  if (problems.length > 0) process.exitCode = 1;
+  await runAudit(db);
+}

@@ -1,0 +1,100 @@
+import { z } from 'zod';
+import { DAY_MS, type Timestamp } from '../../time';
+import type { Call } from './transport';
+
+/** Airwallex searches at most 30 days at a time. */
+const SEARCH_SPAN_MS = 28 * DAY_MS;
+/** Covers any difference between our clock and theirs. */
+const SEARCH_MARGIN_MS = DAY_MS;
+const PAGE_SIZE = 100;
+
+export const TRANSFER_REFERENCE = 'Rewards';
+
+const transferFields = z.object({
+  id: z.string().min(1),
+  request_id: z.string(),
+  status: z.string(),
+  transfer_amount: z.coerce.number().positive(),
+  // Its offset is written without a colon, which no ISO parser of zod's takes.
+  created_at: z.coerce.date(),
+  beneficiary_id: z.string().nullish().catch(null),
+  metadata: z.object({ user_id: z.uuid() }).nullish().catch(null),
+  failure_reason: z.string().nullish().catch(null),
+  failure: z.object({ message: z.string() }).nullish().catch(null),
+});
+
+export const transferSchema = transferFields.transform((transfer) => ({
+  id: transfer.id,
+  requestId: transfer.request_id,
+  status: transfer.status,
+  amountCents: Math.round(transfer.transfer_amount * 100),
+  createdAt: transfer.created_at.toISOString(),
+  beneficiaryId: transfer.beneficiary_id ?? null,
+  userId: transfer.metadata?.user_id ?? null,
+  failureReason: transfer.failure_reason ?? transfer.failure?.message ?? null,
+}));
+
+export type Transfer = z.infer<typeof transferSchema>;
+
+/** Other business may share the account, and nothing is assumed of its transfers. */
+const oursSchema = z.object({
+  metadata: z.object({ user_id: z.uuid() }),
+  reference: z.literal(TRANSFER_REFERENCE).nullish(),
+});
+
+const pageSchema = z.object({
+  items: z.array(z.unknown()),
+  has_more: z.boolean().nullish(),
+  page_after: z.string().nullish(),
+});
+
+function toWholeSeconds(instantMs: number): string {
+  return new Date(instantMs).toISOString().replace(/\.\d+Z$/, 'Z');
+}
+
+/** Spans overlap, in case their ends are exclusive. */
+function* spansBetween(one: Timestamp, other: Timestamp): Generator<Record<string, string>> {
+  const startMs = Math.min(Date.parse(one), Date.parse(other)) - SEARCH_MARGIN_MS;
+  const endMs = Math.max(Date.parse(one), Date.parse(other)) + SEARCH_MARGIN_MS;
+  for (let fromMs = startMs; fromMs < endMs; fromMs += SEARCH_SPAN_MS - SEARCH_MARGIN_MS) {
+    yield {
+      from_created_at: toWholeSeconds(fromMs),
+      to_created_at: toWholeSeconds(Math.min(fromMs + SEARCH_SPAN_MS, endMs)),
+    };
+  }
+}
+
+async function getPage(call: Call, query: Record<string, string>): Promise<z.infer<typeof pageSchema>> {
+  return pageSchema.parse(await call('GET', `/transfers?${new URLSearchParams(query)}`));
+}
+
+export async function findTransfer(
+  call: Call,
+  requestId: string,
+  from: Timestamp,
+  to: Timestamp,
+): Promise<Transfer | undefined> {
+  for (const span of spansBetween(from, to)) {
+    const page = await getPage(call, { request_id: requestId, ...span });
+    const match = page.items.map((item) => transferSchema.parse(item)).find((found) => found.requestId === requestId);
+    if (match) return match;
+    if (page.items.length > 0 && (page.has_more || page.page_after)) {
+      throw new Error('Airwallex listed other transfers in place of the one asked for');
+    }
+  }
+  return undefined;
+}
+
+export async function* listTransfers(call: Call, from: Timestamp, to: Timestamp): AsyncGenerator<Transfer[]> {
+  for (const span of spansBetween(from, to)) {
+    const bookmarks = new Set<string>();
+    for (let query = span; ; ) {
+      const { items, has_more, page_after } = await getPage(call, { ...query, page_size: String(PAGE_SIZE) });
+      yield items.filter((item) => oursSchema.safeParse(item).success).map((item) => transferSchema.parse(item));
+      if (!page_after && !has_more) break;
+      if (!page_after || bookmarks.has(page_after)) throw new Error('Airwallex has more transfers, but no next page');
+      bookmarks.add(page_after);
+      query = { ...span, page: page_after };
+    }
+  }
+}

@@ -7,6 +7,7 @@ const TIMEOUT_MS = 8 * SECOND_MS;
 /** Tokens last 30 minutes. */
 const TOKEN_REUSED_FOR_MS = 25 * MINUTE_MS;
 
+const VALIDATION_CODES = ['validation_failed', 'invalid_argument', 'field_required'];
 const OUR_FIELDS = /^(transfer_|source_|fee_|payer|reason|reference|request_id|metadata)/;
 
 const optionalText = z.string().optional().catch(undefined);
@@ -34,9 +35,9 @@ export class AirwallexRefusal extends Error {
     this.sources = sources;
   }
 
-  /** The one answer known to mean that nothing was done. Airwallex also gives a 400 for outages of its own. */
+  /** The only answers known to mean that nothing was done. Airwallex also gives a 400 for outages of its own. */
   get isValidationFailure(): boolean {
-    return this.status === 400 && this.codes[0] === 'validation_failed';
+    return this.status === 400 && VALIDATION_CODES.includes(this.codes[0] ?? '');
   }
 
   /** It names the beneficiary or no field at all, and not a field that the server chose. */

@@ -109,7 +109,7 @@ test.each([
   ['program set --start 2027-02-30', 'Use a real date'],
   ['program set --reward-percent 101', 'from 0 to 100'],
   ['program set --min-payout-cents 10.00', 'whole number'],
-  ['reviewer add staff', 'Use an e-mail address'],
+  ['reviewer add staff', 'Enter an e-mail address'],
 ])('"%s" is refused: %s', async (words, message) => {
   expect(await runCommand(words.split(' '), await useStorage())).toEqual({
     code: 1,

@@ -23,6 +23,8 @@ export type TestServerOptions = {
   webDir?: string;
   /** Where the clock starts. It runs on from there. */
   startAt?: string;
+  /** Where the stand-in for Airwallex keeps its books. In memory if left out. */
+  airwallexFile?: string;
   /** Runs the sweeps on their timers and has the stand-in pay by itself, as in a trial. Otherwise call `sweep`. */
   paysByItself?: boolean;
 };
@@ -87,7 +89,11 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     createStorage(),
     startMailbox(),
     startBedrockStandIn(),
-    startAirwallexStandIn({ now: clock.trueNow, paysAfterMs: options.paysByItself ? 1000 : undefined }),
+    startAirwallexStandIn({
+      file: options.airwallexFile,
+      now: clock.trueNow,
+      paysAfterMs: options.paysByItself ? 1000 : undefined,
+    }),
   ]);
   const environment = {
     ...storage.environment,

@@ -7,7 +7,7 @@ const TIMEOUT_MS = 8 * SECOND_MS;
 /** Tokens last 30 minutes. */
 const TOKEN_REUSED_FOR_MS = 25 * MINUTE_MS;
 
-const VALIDATION_CODES = ['validation_failed', 'invalid_argument', 'field_required'];
+const VALIDATION_CODES = ['validation_failed', 'invalid_argument'];
 const OUR_FIELDS = /^(transfer_|source_|fee_|payer|reason|reference|request_id|metadata)/;
 
 const optionalText = z.string().optional().catch(undefined);

@@ -14,14 +14,18 @@ function dayOf({ year, month, day }: PackDate, near: CalendarDate): CalendarDate
   return days.sort((a, b) => distance(a) - distance(b))[0] ?? null;
 }
 
+function preferring(dates: PackDate[], isBetter: (date: PackDate) => boolean): PackDate[] {
+  return dates.some(isBetter) ? dates.filter(isBetter) : dates;
+}
+
 /** The date in the barcode, else the labelled one, else the later. `near` supplies a missing year and nothing else. */
 export function chooseBestBy({ barcode, dates }: LabelFindings, near: CalendarDate): BestBy | null {
   if (barcode?.value.bestByDate) {
     const { bestByDate } = barcode.value;
     return { bestByDate, printed: formatDate(bestByDate), region: barcode.region };
   }
-  const labelled = dates.filter(({ isLabelled }) => isLabelled);
-  const [latest] = (labelled.length > 0 ? labelled : dates)
+  const labelled = preferring(dates, ({ isLabelled }) => isLabelled);
+  const [latest] = preferring(labelled, ({ year }) => year !== null)
     .flatMap((date) => {
       const bestByDate = dayOf(date, near);
       return bestByDate ? [{ ...date, bestByDate }] : [];

@@ -1,0 +1,96 @@
+import { cornersOf, type Frame, frameAround, pointIn, regionOf, upsideDown } from '../text/geometry';
+import type { Page, TextBox } from '../text/page';
+import { cutOut, type Photo } from '../text/photo';
+import { rowsOf } from '../text/rows';
+import type { TextReader } from '../text/textReader';
+import { fit, likeness, refit } from './barMatch';
+import type { FoundBarcode } from './findings';
+import { codesNear, codesWith, type InnerDigits, innerDigitsIn } from './retailCodes';
+import { grown } from './retouch';
+
+const MOST_LINES = 4;
+/** Outer digits stand apart, so a line is also read longer by these shares of its height. */
+const EXTENSIONS = [0, 0.8, 1.5, 2.5];
+const PROFILE_LENGTH = 600;
+const SURE_READING = 0.85;
+/** The bars must match this well when a check digit was read too, and this well when they have to supply it. */
+const [FAIR_MATCH, GOOD_MATCH] = [0.78, 0.86];
+const LEAD = 0.012;
+const LEAST_LIKENESS = 0.4;
+
+const digitsOf = ({ text }: TextBox): string => text.replace(/\D/g, '');
+const isMostlyDigits = (box: TextBox): boolean => digitsOf(box).length >= 0.7 * box.text.replace(/["' ]/g, '').length;
+
+/** Lines of the page that could be the digits under a barcode. */
+function digitLines(page: Page): Frame[] {
+  return rowsOf(page)
+    .map(({ boxes }) => boxes.filter((box) => isMostlyDigits(box) && digitsOf(box).length >= 3))
+    .flatMap((boxes) => (boxes.length > 1 ? [boxes, ...boxes.map((box) => [box])] : [boxes]))
+    .map((boxes) => ({ boxes, count: boxes.map(digitsOf).join('').length }))
+    .filter(({ count }) => count >= 5 && count <= 15)
+    .sort((a, b) => b.count - a.count)
+    .slice(0, MOST_LINES)
+    .map(({ boxes }) => {
+      const [{ frame }, last] = [boxes[0] as TextBox, boxes.at(-1) as TextBox];
+      if (boxes.length === 1) return frame;
+      const angle = Math.atan2(last.frame.centre.y - frame.centre.y, last.frame.centre.x - frame.centre.x);
+      return frameAround([...cornersOf(frame), ...last.corners], angle);
+    });
+}
+
+/** A strip `lift` heights above a line, and wider than it. */
+function stripAbove(line: Frame, lift: number): Frame {
+  const strip = grown(line, (0.35 * line.width) / line.height, -0.25);
+  return { ...strip, centre: pointIn(line, 0, -lift * line.height) };
+}
+
+function profileOf(photo: Photo, strip: Frame): Float32Array {
+  const profile = new Float32Array(PROFILE_LENGTH);
+  cutOut(photo, strip, { width: PROFILE_LENGTH, height: 4 }).forEach((level, at) => {
+    (profile[at % PROFILE_LENGTH] as number) += level;
+  });
+  return profile;
+}
+
+/** The code with these digits that the bars above them bear out. `runs` are the line's sure readings. */
+function confirmed(inner: InnerDigits, runs: string[], profile: Float32Array): string | null {
+  const codes = codesWith(inner);
+  const whole = codes.find(({ printed }) => runs.includes(printed));
+  const guess = whole ?? codes[0];
+  if (!guess) return null;
+  const { placement, match } = fit(profile, guess.modules);
+  if (match < FAIR_MATCH - 0.1) return null;
+  const [best, next] = [...codes, ...codesNear(inner)]
+    .map((code) => ({ code, ...refit(profile, code.modules, placement) }))
+    .sort((a, b) => b.match - a.match);
+  if (!best || !codes.includes(best.code)) return null;
+  const isBorneOut =
+    best.code === whole
+      ? best.match >= FAIR_MATCH
+      : best.match >= GOOD_MATCH && best.match - (next?.match ?? 0) >= LEAD;
+  return isBorneOut ? best.code.upc : null;
+}
+
+/**
+ * For bars too blurred to scan. The digits under them say which few codes they can be, and the bars, however soft,
+ * must then match one of those better than any code that a misread digit would hide.
+ */
+export async function readDigitsUnderBars(reader: TextReader, photo: Photo, page: Page): Promise<FoundBarcode | null> {
+  for (const line of digitLines(page).flatMap((frame) => [frame, upsideDown(frame)])) {
+    const strip = stripAbove(line, 0.9);
+    const profile = profileOf(photo, strip);
+    if (likeness(profile, profileOf(photo, stripAbove(line, 1.3))) < LEAST_LIKENESS) continue;
+    const runs: string[] = [];
+    for (const extension of EXTENSIONS) {
+      const box = await reader.readLine(photo, grown(line, extension), { stretch: 1, contrast: true });
+      if (box.confidence >= SURE_READING && isMostlyDigits(box)) runs.push(digitsOf(box));
+    }
+    const guesses = new Map(runs.flatMap(innerDigitsIn).map((inner) => [inner.digits, inner]));
+    for (const inner of guesses.values()) {
+      const upc = confirmed(inner, runs, profile);
+      const region = regionOf([...cornersOf(strip), ...cornersOf(line)], photo);
+      if (upc) return { value: { upc, bestByDate: null }, region };
+    }
+  }
+  return null;
+}

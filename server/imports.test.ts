@@ -12,7 +12,7 @@ const LAYERS = [
   ['ledger', 'program'],
   ['auth', 'health'],
   ['photos', 'payouts'],
-  ['reading', 'receipts'],
+  ['reading'],
   ['submissions'],
   ['review', 'accounts'],
   ['app', 'sweeps'],

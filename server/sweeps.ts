@@ -8,6 +8,7 @@ import { reconcileWhenDue } from './payouts/reconcileSweep';
 import { sweepPayouts } from './payouts/sweep';
 import { removeAbandonedUploads } from './photos/incoming';
 import { removeUnneededPhotos } from './photos/photoRecords';
+import { readQueuedSubmissions } from './submissions/readSubmissions';
 import { MINUTE_MS, SECOND_MS } from './time';
 import { removeExpiredCounts } from './usage/allowances';
 
@@ -20,6 +21,7 @@ type Sweep = (context: Context, stopping?: AbortSignal, progressed?: () => void)
 export const SWEEPS: [sweep: Sweep, everyMs: number][] = [
   [reconcileWhenDue, 5 * SECOND_MS],
   [sweepPayouts, SECOND_MS / 2],
+  [readQueuedSubmissions, SECOND_MS],
   [eraseClosedAccounts, MINUTE_MS],
   [deleteRetiredBeneficiaries, MINUTE_MS],
   [removeUnneededPhotos, MINUTE_MS],

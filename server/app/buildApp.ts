@@ -17,8 +17,8 @@ import { payoutRoutes } from '../payouts/routes';
 import { webhookRoutes } from '../payouts/webhook';
 import { photoRoutes } from '../photos/routes';
 import { programRoutes } from '../program/routes';
-import { receiptRoutes } from '../receipts/routes';
 import { reviewRoutes } from '../review/routes';
+import { readingRoutes } from '../submissions/readingRoutes';
 import { submissionRoutes } from '../submissions/routes';
 import { MINUTE_MS } from '../time';
 
@@ -28,7 +28,7 @@ const FEATURES = [
   authRoutes,
   accountRoutes,
   photoRoutes,
-  receiptRoutes,
+  readingRoutes,
   submissionRoutes,
   reviewRoutes,
   payoutRoutes,

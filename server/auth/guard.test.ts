@@ -36,6 +36,14 @@ const RULES = {
     statuses: [401, 422, 422, 403],
     body: ({ claim }) => ({ photoKey: claim.receipt.photoKey }),
   },
+  'POST /dates/read': {
+    statuses: [401, 422, 422, 403],
+    body: ({ claim }) => ({ photoKey: claim.items[0].datePhotoKey, near: claim.receipt.purchaseDate }),
+  },
+  'POST /barcodes/read': {
+    statuses: [401, 422, 422, 403],
+    body: ({ claim }) => ({ photoKey: claim.items[0].upcPhotoKey }),
+  },
   'POST /claims': { statuses: [401, 404, 404, 403], body: ({ owner, claim }) => owner.claimRequest({ id: claim.id }) },
   'GET /claims/{id}': { statuses: OWNER_OR_REVIEWER, aim: ({ claim }) => claim.id },
   'DELETE /claims/{id}': { statuses: [401, 404, 404, 403], aim: ({ claim }) => claim.id },

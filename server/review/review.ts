@@ -1,16 +1,25 @@
 import { formatCents } from '../../src/utils/domain/money';
 import { maxRewardCents } from '../../src/utils/domain/rewards';
+import { hasAnyField, type ReceiptFields } from '../../src/utils/domain/schemas/photos';
 import type { Approval, Rejection, Review } from '../../src/utils/domain/schemas/review';
-import type { Submission } from '../../src/utils/domain/schemas/submissions';
+import type { Claim, Submission } from '../../src/utils/domain/schemas/submissions';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
-import type { Db, Row } from '../database/tables';
+import type { Db, Row, Trx } from '../database/tables';
 import { ApiError, fieldError, notFound } from '../http/apiError';
-import { storedReading } from '../receipts/readings';
+import { moveToFront } from '../reading/queue';
+import { receiptFields } from '../reading/receiptReading';
+import { findReadPhoto, type ReadPhoto } from '../reading/storedReadings';
 import { findRecord, type SubmissionRecord, toSubmission } from '../submissions/records';
-import { type Outcome, settleSubmission } from '../submissions/settle';
+import { settleSubmission } from '../submissions/settle';
+import { lockTwins } from '../submissions/twins';
 import { withUserLocked } from '../users/users';
+import { checksOf } from './checks';
+import { awaitReadings, findEvidence } from './evidence';
+import { soughtReceipt, twinWarnings } from './twinsOf';
 import { warningsFor } from './warnings';
+
+type Settle = () => Promise<Submission>;
 
 async function findReviewable(db: Db, reviewer: Caller, id: string): Promise<SubmissionRecord> {
   const record = await findRecord(db, id);
@@ -25,48 +34,76 @@ function mostAllowed({ itemCount, rewardCents }: Row<'submissions'>, { program }
   return maxRewardCents(itemCount, rewardCents, program);
 }
 
-export async function showReview({ db }: Context, reviewer: Caller, id: string): Promise<Review> {
+function readingOf(photo: ReadPhoto | undefined): ReceiptFields | null {
+  const fields = photo && receiptFields(photo);
+  return fields && hasAnyField(fields) ? fields : null;
+}
+
+export async function showReview(context: Context, reviewer: Caller, id: string): Promise<Review> {
+  const { db } = context;
+  const isRead = await awaitReadings(context, await findReviewable(db, reviewer, id));
+  // Found again, since someone may have decided during the wait.
   const record = await findReviewable(db, reviewer, id);
   const { status, userId, receiptPhotoKey } = record.submission;
   if (status === 'deleted') throw notFound();
 
   const shopper = await db.selectFrom('users').select('displayName').where('id', '=', userId).executeTakeFirstOrThrow();
-  const reading = receiptPhotoKey ? await storedReading(db, receiptPhotoKey) : null;
+  const evidence = await findEvidence(db, record);
+  const checks = checksOf(evidence);
   return {
-    submission: toSubmission(record),
+    submission: evidence.submission,
     shopperName: shopper.displayName,
-    reading,
+    reading: readingOf(evidence.photos.get(receiptPhotoKey ?? '')),
     maxRewardCents: mostAllowed(record.submission, reviewer),
-    warnings: await warningsFor(db, record, reading),
-    checks: [],
-    stillReading: false,
+    warnings: await warningsFor(db, evidence, checks),
+    checks,
+    stillReading: !isRead,
   };
 }
 
-function decide({ db, now }: Context, { id, userId }: Row<'submissions'>, outcome: Outcome): Promise<Submission> {
-  return withUserLocked(db, userId, (trx) => settleSubmission(trx, id, outcome, now()));
+/** Under the owner's lock. Of two twins approved at once, the second waits here and then sees the first. */
+async function approveClaim(trx: Trx, claim: Claim, distinctFrom: string[], settle: Settle): Promise<Submission> {
+  const photo = await findReadPhoto(trx, claim.receipt.photoKey);
+  if (!photo) return settle();
+  await lockTwins(trx, soughtReceipt(claim, photo));
+  // Before the search, so that a claim that was already decided is refused as that.
+  const approved = await settle();
+
+  const twins = await twinWarnings(trx, claim, photo);
+  if (twins.some(({ blocksApproval, submissionId = '' }) => blocksApproval && !distinctFrom.includes(submissionId))) {
+    throw new ApiError(
+      'possible_duplicate',
+      'An approved claim may show this same receipt. Compare the two, and approve this one only if they differ.',
+    );
+  }
+  if (!photo.fingerprint) await moveToFront(trx, claim.id);
+  return approved;
 }
 
 export async function approve(context: Context, reviewer: Caller, id: string, approval: Approval): Promise<Submission> {
-  const { submission } = await findReviewable(context.db, reviewer, id);
-  const { rewardCents = submission.rewardCents } = approval;
-  const mostCents = mostAllowed(submission, reviewer);
+  const { db, now } = context;
+  const record = await findReviewable(db, reviewer, id);
+  const submission = toSubmission(record);
+  const { rewardCents = submission.rewardCents, distinctFrom = [] } = approval;
+  const mostCents = mostAllowed(record.submission, reviewer);
   if (rewardCents > mostCents)
     throw fieldError('invalid', 'rewardCents', `The reward can be at most ${formatCents(mostCents)}.`);
-  return decide(context, submission, { status: 'approved', reviewerId: reviewer.user.id, rewardCents });
+  if (submission.status === 'pending') await awaitReadings(context, record);
+
+  return withUserLocked(db, submission.userId, (trx) => {
+    const settle: Settle = () =>
+      settleSubmission(trx, id, { status: 'approved', reviewerId: reviewer.user.id, rewardCents }, now());
+    return submission.kind === 'claim' ? approveClaim(trx, submission, distinctFrom, settle) : settle();
+  });
 }
 
 export async function reject(
-  context: Context,
+  { db, now }: Context,
   reviewer: Caller,
   id: string,
   { reason, note }: Rejection,
 ): Promise<Submission> {
-  const { submission } = await findReviewable(context.db, reviewer, id);
-  return decide(context, submission, {
-    status: 'rejected',
-    reviewerId: reviewer.user.id,
-    rejectReason: reason,
-    rejectNote: note,
-  });
+  const { submission } = await findReviewable(db, reviewer, id);
+  const outcome = { status: 'rejected', reviewerId: reviewer.user.id, rejectReason: reason, rejectNote: note } as const;
+  return withUserLocked(db, submission.userId, (trx) => settleSubmission(trx, id, outcome, now()));
 }

@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 import { uniquePhoto, upcNumber } from '../testing/fixtures';
-import { needsSamples, readSample } from '../testing/samples';
 import { useServer } from '../testing/useServer';
 
 async function useReview() {
@@ -10,46 +9,66 @@ async function useReview() {
   return { server, reviewer, warningsOn, first: await server.signIn(), second: await server.signIn() };
 }
 
+const TYPED = { storeName: 'Walmart', totalCents: 2500 };
+
 test.each([
-  ['the same store', { storeName: 'CORNER-MARKET' }, 1, true],
+  ['the same store', { storeName: 'WAL-MART' }, 1, true],
+  ['a longer name for the store', { storeName: 'Walmart Supercenter' }, 1, true],
   ['an item in common', { storeName: 'Other Store' }, 0, true],
   ['neither', { storeName: 'Other Store' }, 1, false],
   ['another total', { totalCents: 9999 }, 0, false],
-])('claims of one date with %s', async (_, receipt, serial, isSimilar) => {
+])('claims of one date with %s', async (_, changes, serial, isSimilar) => {
   const { first, second, warningsOn } = await useReview();
-  const [earlier, later] = [await first.claim(), await second.claim({ receipt, items: [{ upc: upcNumber(serial) }] })];
-  expect(await warningsOn(later)).toMatchObject(
-    isSimilar ? [{ code: 'similar_receipt', submissionId: earlier.id }] : [],
-  );
-  expect(await warningsOn(earlier)).toMatchObject(
-    isSimilar ? [{ code: 'similar_receipt', submissionId: later.id }] : [],
-  );
+  const earlier = await first.claim({ receipt: TYPED });
+  const later = await second.claim({ receipt: { ...TYPED, ...changes }, items: [{ upc: upcNumber(serial) }] });
+  for (const [claim, other] of [
+    [later, earlier],
+    [earlier, later],
+  ]) {
+    const photos = { photoKey: claim.receipt.photoKey, otherPhotoKey: other.receipt.photoKey };
+    const warning = { code: 'similar_receipt', submissionId: other.id, ...photos, blocksApproval: false };
+    expect(await warningsOn(claim)).toMatchObject(isSimilar ? [warning] : []);
+  }
 });
 
 test('a look-alike counts when it is approved, and not when it is rejected, deleted or of another date', async () => {
   const { first, second, reviewer, warningsOn } = await useReview();
-  await reviewer.ok('POST', `/review/${(await first.claim()).id}/reject`, { reason: 'other', note: 'No.' });
-  await first.ok('DELETE', `/claims/${(await first.claim()).id}`);
-  await first.claim({ receipt: { purchaseDate: first.today(-1) } });
-  const approved = await first.earn(80, reviewer);
-  expect(await warningsOn(await second.claim())).toMatchObject([{ submissionId: approved.id }]);
+  const claim = () => first.claim({ receipt: TYPED });
+  await reviewer.ok('POST', `/review/${(await claim()).id}/reject`, { reason: 'other', note: 'No.' });
+  await first.ok('DELETE', `/claims/${(await claim()).id}`);
+  await first.claim({ receipt: { ...TYPED, purchaseDate: first.today(-1) } });
+  const approved = await reviewer.ok('POST', `/review/${(await claim()).id}/approve`);
+  expect(await warningsOn(await second.claim({ receipt: TYPED }))).toMatchObject([
+    { submissionId: approved.id, blocksApproval: true },
+  ]);
 });
 
-test('two scans of one paper receipt are accepted and flagged', async (context) => {
-  needsSamples(context);
+test('a receipt photo that was rejected before is flagged', async () => {
+  const { first, reviewer, warningsOn } = await useReview();
+  const { id, receipt } = await first.claim();
+  await reviewer.ok('POST', `/review/${id}/reject`, { reason: 'other', note: 'No.' });
+  expect(await warningsOn(await first.claim({ receipt: { photoKey: receipt.photoKey } }))).toMatchObject([
+    { code: 'rejected_before', submissionId: id, blocksApproval: false },
+  ]);
+});
+
+test("a receipt photo that is also an item's photo is flagged, in its own claim or in another", async () => {
   const { first, second, warningsOn } = await useReview();
-  const claimWith = async (shopper, scan, serial) =>
-    shopper.claim({
-      receipt: {
-        photoKey: await shopper.upload(readSample(`receipts/${scan}.jpg`)),
-        storeName: 'Lidl',
-        totalCents: 716,
-      },
-      items: [{ upc: upcNumber(serial) }],
-    });
-  const earlier = await claimWith(first, 'de_lidl_02032020_02_00716', 1);
-  const later = await claimWith(second, 'de_lidl_02032020_02_00716_B', 2);
-  expect(await warningsOn(later)).toMatchObject([{ code: 'similar_receipt', submissionId: earlier.id }]);
+  const photoKey = await first.upload();
+  const both = await first.claim({ receipt: { photoKey }, items: [{ datePhotoKey: photoKey }] });
+  expect(await warningsOn(both)).toMatchObject([{ code: 'reused_photo', photoKey }]);
+
+  const bytes = await uniquePhoto();
+  const shelfie = await first.shelfie({ upcPhotoKey: await first.upload(bytes) });
+  const claim = await second.claim({ receipt: { photoKey: await second.upload(bytes) } });
+  expect(await warningsOn(claim)).toMatchObject([
+    {
+      code: 'reused_photo',
+      photoKey: claim.receipt.photoKey,
+      submissionId: shelfie.id,
+      otherPhotoKey: shelfie.upcPhotoKey,
+    },
+  ]);
 });
 
 test.each([
@@ -74,7 +93,9 @@ test('a photo from an erased account is still known by its hash', async () => {
   await first.ok('DELETE', '/me', { confirm: 'DELETE' });
   await server.sweep();
   const again = await second.shelfie({ photoKey: await second.upload(bytes) });
-  expect(await warningsOn(again)).toMatchObject([{ code: 'reused_photo', submissionId: paid.id }]);
+  const warnings = await warningsOn(again);
+  expect(warnings).toMatchObject([{ code: 'reused_photo', submissionId: paid.id }]);
+  expect(warnings[0]).not.toHaveProperty('otherPhotoKey');
 });
 
 test('one photo of both the barcode and the date is not a reuse', async () => {

@@ -1,118 +1,61 @@
-import { sql } from 'kysely';
-import { formatDate } from '../../src/utils/domain/calendarDate';
 import { formatCents } from '../../src/utils/domain/money';
-import type { ReceiptFields } from '../../src/utils/domain/schemas/photos';
-import type { Warning } from '../../src/utils/domain/schemas/review';
+import type { Check, Warning } from '../../src/utils/domain/schemas/review';
+import type { Submission } from '../../src/utils/domain/schemas/submissions';
 import type { Db } from '../database/tables';
-import type { SubmissionRecord } from '../submissions/records';
-
-type Note = Omit<Warning, 'photoKey' | 'blocksApproval'>;
+import type { Evidence } from './evidence';
+import { reusedPhotos } from './reusedPhotos';
+import { twinWarnings } from './twinsOf';
 
 const MOST_OF_EACH_KIND = 5;
 
-// Spelled as in the partial index on receipt hashes, which is used only when the two match.
-const isStanding = sql<boolean>`status in ('pending', 'approved')`;
+/** A store has many names, so one that differs shows among the checks and raises no warning. */
+const DIFFERENCES: Partial<Record<Check['field'], [code: Warning['code'], noun: string]>> = {
+  purchaseDate: ['differs_from_receipt', 'the date'],
+  totalCents: ['differs_from_receipt', 'the total'],
+  priceCents: ['differs_from_receipt', 'the price'],
+  upc: ['differs_from_barcode', 'the barcode'],
+  bestByDate: ['differs_from_date', 'the best-by date'],
+};
 
-async function similarReceipts(db: Db, { submission, items }: SubmissionRecord): Promise<Note[]> {
+function differences(checks: Check[]): Warning[] {
+  return checks.flatMap(({ field, itemIndex, result, entered, found, photoKey }) => {
+    const [code, noun] = DIFFERENCES[field] ?? [];
+    if (result !== 'differs' || !code) return [];
+    const what = itemIndex === null ? noun : `${noun} of item ${itemIndex + 1}`;
+    const message = found
+      ? `The reader found ${what} as ${found}, and ${entered} was entered.`
+      : `The reader found no line at ${entered}, which was entered as ${what}.`;
+    return { code, message, photoKey, blocksApproval: false };
+  });
+}
+
+function excessOverTotal(submission: Submission): Warning[] {
   if (submission.kind !== 'claim') return [];
-  const others = await db
-    .selectFrom('submissions')
-    .select(['id', 'status', 'userId'])
-    .where('purchaseDate', '=', submission.purchaseDate)
-    .where('totalCents', '=', submission.totalCents)
-    .where('id', '<>', submission.id)
-    .where(isStanding)
-    .where((other) =>
-      other.or([
-        other('storeKey', '=', submission.storeKey),
-        other.exists(
-          other
-            .selectFrom('items')
-            .select('upc')
-            .whereRef('submissionId', '=', 'submissions.id')
-            .where(
-              'upc',
-              'in',
-              items.map((item) => item.upc),
-            ),
-        ),
-      ]),
-    )
-    // Approved ones first: those have been paid for already.
-    .orderBy('status')
-    .limit(sql.lit(MOST_OF_EACH_KIND))
-    .execute();
-
-  return others.map(({ id, status, userId }) => ({
-    code: 'similar_receipt',
-    message: `${userId === submission.userId ? 'This shopper has another' : 'Another shopper has a'} claim, ${status}, with this date and total, and the same store or an item in common.`,
-    submissionId: id,
-  }));
-}
-
-async function reusedPhotos(db: Db, { submission, items }: SubmissionRecord): Promise<Note[]> {
-  const keys = items.flatMap((item) => [item.photoKey, item.datePhotoKey]).filter((key) => key !== null);
-  const copies = db
-    .selectFrom('photos')
-    .innerJoin('photos as own', 'own.imageHash', 'photos.imageHash')
-    .where('own.key', 'in', keys);
-  const others = db
-    .selectFrom('submissions')
-    .select(['id', 'status'])
-    .where('id', '<>', submission.id)
-    .where(isStanding);
-  const withItemPhoto = (column: 'photoKey' | 'datePhotoKey'): typeof others =>
-    others.where(
-      'id',
-      'in',
-      db.selectFrom('items').select('submissionId').where(column, 'in', copies.select('photos.key')),
-    );
-
-  const found = await others
-    .where('receiptHash', 'in', copies.select('photos.imageHash'))
-    .union(withItemPhoto('photoKey'))
-    .union(withItemPhoto('datePhotoKey'))
-    .limit(sql.lit(MOST_OF_EACH_KIND))
-    .execute();
-  return found.map(({ id, status }) => ({
-    code: 'reused_photo',
-    message: `A photo here is also in another ${status} submission.`,
-    submissionId: id,
-  }));
-}
-
-function differencesFromReading({ submission }: SubmissionRecord, reading: ReceiptFields | null): Note[] {
-  const differences = [
-    reading?.purchaseDate &&
-      reading.purchaseDate !== submission.purchaseDate &&
-      `the date as ${formatDate(reading.purchaseDate)}`,
-    reading?.totalCents &&
-      reading.totalCents !== submission.totalCents &&
-      `the total as ${formatCents(reading.totalCents)}`,
-  ].filter(Boolean);
-  if (differences.length === 0) return [];
-  return [
-    {
-      code: 'differs_from_receipt',
-      message: `The reader found ${differences.join(' and ')}, which is not what was entered.`,
-    },
-  ];
-}
-
-function excessOverTotal({ submission: { totalCents }, items }: SubmissionRecord): Note[] {
-  const sumCents = items.reduce((sum, item) => sum + item.priceCents, 0);
-  if (totalCents === null || sumCents <= totalCents) return [];
+  const { photoKey, totalCents } = submission.receipt;
+  const sumCents = submission.items.reduce((sum, item) => sum + item.priceCents, 0);
+  if (sumCents <= totalCents) return [];
   const message = `The prices add up to ${formatCents(sumCents)}, more than the total of ${formatCents(totalCents)}.`;
-  return [{ code: 'items_exceed_total', message }];
+  return [{ code: 'items_exceed_total', message, photoKey, blocksApproval: false }];
+}
+
+/** Every twin that blocks approval is kept, since the reviewer has to name it. */
+function firstFew(warnings: Warning[]): Warning[] {
+  const counts = new Map<Warning['code'], number>();
+  return warnings.filter(({ code, blocksApproval }) => {
+    const earlier = counts.get(code) ?? 0;
+    counts.set(code, earlier + 1);
+    return blocksApproval || earlier < MOST_OF_EACH_KIND;
+  });
 }
 
 /** Worked out at review, not at submission, so that the earlier of two look-alikes is flagged too. */
-export async function warningsFor(db: Db, record: SubmissionRecord, reading: ReceiptFields | null): Promise<Warning[]> {
-  const photoKey = record.submission.receiptPhotoKey ?? record.items[0]?.photoKey ?? '';
+export async function warningsFor(db: Db, evidence: Evidence, checks: Check[]): Promise<Warning[]> {
+  const { submission, photos } = evidence;
+  const receipt = submission.kind === 'claim' && photos.get(submission.receipt.photoKey);
+  const twins = submission.kind === 'claim' && receipt ? await twinWarnings(db, submission, receipt) : [];
   return [
-    ...(await similarReceipts(db, record)),
-    ...(await reusedPhotos(db, record)),
-    ...differencesFromReading(record, reading),
-    ...excessOverTotal(record),
-  ].map((note) => ({ ...note, photoKey, blocksApproval: false }));
+    ...firstFew([...twins, ...(await reusedPhotos(db, evidence))]),
+    ...differences(checks),
+    ...excessOverTotal(submission),
+  ];
 }

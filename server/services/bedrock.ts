@@ -5,12 +5,19 @@ import type {
 } from '@aws-sdk/client-bedrock-runtime';
 import { z } from 'zod';
 import { dateField, priceCentsField, productNameField, storeNameField } from '../../src/utils/domain/schemas/fields';
-import type { ReceiptFields } from '../../src/utils/domain/schemas/photos';
+import { hasAnyField, type ReceiptFields } from '../../src/utils/domain/schemas/photos';
 import { OperatorError } from '../operatorError';
 import { SECOND_MS } from '../time';
 
-/** `reading` is null when the model refused or gave nothing usable. Rejects on an error or at the deadline. */
-export type ReceiptReader = (jpeg: Buffer) => Promise<{ raw: object; reading: ReceiptFields | null }>;
+export type ModelAnswer = {
+  /** Null when the model refused or gave nothing usable. */
+  reading: ReceiptFields | null;
+  /** The reply with `fields` in place of all that the model wrote, which may quote a card or a member. */
+  rawWith(fields: ReceiptFields | null): object;
+};
+
+/** Rejects on an error or at the deadline. */
+export type ReceiptReader = (jpeg: Buffer) => Promise<ModelAnswer>;
 
 const DEADLINE_MS = 15 * SECOND_MS;
 const MOST_LINES = 200;
@@ -86,9 +93,17 @@ function readingIn({ output, stopReason = 'malformed_model_output' }: Partial<Co
   if (!COMPLETE_STOPS.includes(stopReason)) return null;
   const call = output?.message?.content?.find((block) => block.toolUse?.name === TOOL_NAME);
   const reading = readingSchema.safeParse(call?.toolUse?.input).data;
-  const isUseful =
-    reading && (reading.storeName || reading.purchaseDate || reading.totalCents || reading.lines.length > 0);
-  return isUseful ? reading : null;
+  return reading && hasAnyField(reading) ? reading : null;
+}
+
+function rawWith(
+  { output, stopReason, usage, metrics }: Partial<ConverseResponse>,
+  fields: ReceiptFields | null,
+): object {
+  const content = output?.message?.content?.map(({ toolUse }) =>
+    toolUse ? { toolUse: { name: TOOL_NAME, input: fields } } : { text: '(not kept)' },
+  );
+  return { stopReason, usage, metrics, output: { message: { role: 'assistant', content } } };
 }
 
 export async function createReceiptReader(
@@ -109,10 +124,10 @@ export async function createReceiptReader(
     const deadline = new Promise<never>((_, reject) =>
       abortSignal.addEventListener('abort', () => reject(abortSignal.reason)),
     );
-    const { $metadata, ...raw } = await Promise.race([
+    const reply = await Promise.race([
       client.send(new ConverseCommand(requestFor(modelId, jpeg)), { abortSignal }),
       deadline,
     ]);
-    return { raw, reading: readingIn(raw) };
+    return { reading: readingIn(reply), rawWith: (fields) => rawWith(reply, fields) };
   };
 }

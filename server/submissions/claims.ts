@@ -6,27 +6,24 @@ import { claimProblems } from '../../src/utils/domain/submissionRules';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import { retainPhotos } from '../photos/uses';
-import { submit } from './submit';
+import { refuseTwins, withReceiptsRead } from './duplicateReceipts';
+import { type Candidate, submit } from './submit';
 
-export function submitClaim(context: Context, caller: Caller, claim: CheckedClaim): Promise<Submission> {
-  const { user, program } = caller;
+function candidateFor({ user, program }: Caller, claim: CheckedClaim, triedKeys: Set<string>): Candidate {
   const { receipt, items } = claim;
-
-  return submit(context, caller, {
+  return {
     id: claim.id,
     kind: 'claim',
     storeName: receipt.storeName,
+    purchase: receipt,
     dailyLimit: { most: program.maxClaimsPerDay, noun: 'claim' },
     problems: (today) => claimProblems(claim, program, today),
-    async assemble(trx) {
-      const hashesOf = await retainPhotos(trx, user.id, submissionPhotos(claim));
+    async assemble(trx, _today, { samePurchases }) {
+      const paper = (await retainPhotos(trx, user.id, submissionPhotos(claim)))(receipt.photoKey);
+      // Otherwise only a copy of a picture could be refused, and the insert does that.
+      if (paper.fingerprint || samePurchases > 0) await refuseTwins(trx, { userId: user.id, claim, paper, triedKeys });
       return {
-        receipt: {
-          receiptPhotoKey: receipt.photoKey,
-          receiptHash: hashesOf(receipt.photoKey).imageHash,
-          purchaseDate: receipt.purchaseDate,
-          totalCents: receipt.totalCents,
-        },
+        receipt: { receiptPhotoKey: receipt.photoKey, receiptHash: paper.imageHash, pictureHash: paper.pictureHash },
         items: items.map((item) => ({
           upc: item.upc,
           productName: item.productName,
@@ -42,5 +39,9 @@ export function submitClaim(context: Context, caller: Caller, claim: CheckedClai
         })),
       };
     },
-  });
+  };
+}
+
+export function submitClaim(context: Context, caller: Caller, claim: CheckedClaim): Promise<Submission> {
+  return withReceiptsRead(context, (triedKeys) => submit(context, caller, candidateFor(caller, claim, triedKeys)));
 }

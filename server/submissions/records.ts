@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Claim, Shelfie, Submission } from '../../src/utils/domain/schemas/submissions';
 import { prepared } from '../database/prepared';
 import type { Db, Row } from '../database/tables';
@@ -5,6 +6,10 @@ import { notFound } from '../http/apiError';
 
 export type Sender = { id: string; kind: Submission['kind']; userId: string };
 export type SubmissionRecord = { submission: Row<'submissions'>; items: Row<'items'>[] };
+
+// Spelled as in the partial indexes on a receipt's hashes, which are used only when the two match.
+export const isStanding = sql<boolean>`status in ('pending', 'approved')`;
+export const isRejected = sql<boolean>`status = 'rejected'`;
 
 // The casts below are of columns that are null for a Shelfie only.
 function toClaim({ submission, items }: SubmissionRecord): Claim {

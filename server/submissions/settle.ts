@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import type { Trx } from '../database/tables';
 import { ApiError, notFound } from '../http/apiError';
 import { ledger } from '../ledger/ledger';
-import { releasePhotos } from '../photos/photoRecords';
+import { releasePhotos } from '../photos/uses';
 import { withUserLocked } from '../users/users';
 import { findOwn, findRecord, type Sender, toSubmission } from './records';
 

@@ -1,5 +1,5 @@
 import { productKey } from '../../src/utils/domain/barcode';
-import { type CalendarDate, daysBetween } from '../../src/utils/domain/calendarDate';
+import { daysBetween } from '../../src/utils/domain/calendarDate';
 import { LIMITS } from '../../src/utils/domain/limits';
 import type { CheckedShelfie, Submission } from '../../src/utils/domain/schemas/submissions';
 import { storeKey } from '../../src/utils/domain/storeName';
@@ -10,18 +10,20 @@ import type { Context } from '../context';
 import type { Trx } from '../database/tables';
 import { ApiError } from '../http/apiError';
 import { retainPhotos } from '../photos/uses';
-import { earliestInstantOf, submit } from './submit';
+import { isStanding } from './records';
+import { type Today, wasSentToday } from './standing';
+import { submit } from './submit';
 
-async function refuseRepeat(trx: Trx, userId: string, shelfie: CheckedShelfie, today: CalendarDate): Promise<void> {
+async function refuseRepeat(trx: Trx, userId: string, shelfie: CheckedShelfie, today: Today): Promise<void> {
   const reported = await trx
     .selectFrom('submissions')
     .innerJoin('items', 'items.submissionId', 'submissions.id')
     .select('upc')
     .where('userId', '=', userId)
-    .where('submittedAt', '>=', earliestInstantOf(today))
-    .where('localDate', '=', today)
+    .where('submittedAt', '>=', today.since)
+    .where(wasSentToday(today))
     .where('kind', '=', 'shelfie')
-    .where('status', 'in', ['pending', 'approved'])
+    .where(isStanding)
     .where('storeKey', '=', storeKey(shelfie.storeName))
     .execute();
   if (reported.some(({ upc }) => productKey(upc) === productKey(shelfie.upc))) {
@@ -42,7 +44,7 @@ export function submitShelfie(context: Context, caller: Caller, shelfie: Checked
       await refuseRepeat(trx, user.id, shelfie, today);
       await retainPhotos(trx, user.id, submissionPhotos(shelfie));
       return {
-        receipt: { receiptPhotoKey: null, receiptHash: null, purchaseDate: null, totalCents: null },
+        receipt: { receiptPhotoKey: null, receiptHash: null, pictureHash: null },
         items: [
           {
             upc: shelfie.upc,
@@ -51,7 +53,7 @@ export function submitShelfie(context: Context, caller: Caller, shelfie: Checked
             imageUrl: null,
             priceCents: shelfie.shelfPriceCents,
             bestByDate: shelfie.bestByDate,
-            daysBefore: daysBetween(today, shelfie.bestByDate),
+            daysBefore: daysBetween(today.date, shelfie.bestByDate),
             rewardCents: program.shelfieRewardCents,
             photoKey: shelfie.photoKey,
             datePhotoKey: null,

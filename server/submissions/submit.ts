@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate, dateInZone } from '../../src/utils/domain/calendarDate';
+import type { CalendarDate } from '../../src/utils/domain/calendarDate';
 import type { Submission } from '../../src/utils/domain/schemas/submissions';
 import { storeKey } from '../../src/utils/domain/storeName';
 import type { Problem } from '../../src/utils/domain/submissionRules';
@@ -7,47 +7,44 @@ import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import { prepared } from '../database/prepared';
 import type { Row, Trx } from '../database/tables';
-import { ApiError, fieldError, notFound } from '../http/apiError';
+import { ApiError, notFound } from '../http/apiError';
 import { ledger } from '../ledger/ledger';
-import type { Timestamp } from '../time';
 import { requireOpenAccount, withUserLocked } from '../users/users';
-import { findOwn, findRecord, type Sender, type SubmissionRecord, toSubmission } from './records';
+import { duplicateReceipt } from './duplicateReceipts';
+import { findOwn, findRecord, type Sender, toSubmission } from './records';
+import { findStanding, type Standing, type Today, todayIn } from './standing';
+import type { Purchase } from './twins';
 
-type Kind = Submission['kind'];
-type Receipt = Pick<Row<'submissions'>, 'receiptPhotoKey' | 'receiptHash' | 'purchaseDate' | 'totalCents'>;
+type Parts = {
+  receipt: Pick<Row<'submissions'>, 'receiptPhotoKey' | 'receiptHash' | 'pictureHash'>;
+  items: Omit<Row<'items'>, 'submissionId' | 'position'>[];
+};
 
-export type NewItem = Omit<Row<'items'>, 'submissionId' | 'position'>;
+/** What a new submission's row is left to hold by default. */
+const UNTOUCHED = {
+  reviewedAt: null,
+  reviewerId: null,
+  rejectReason: null,
+  rejectNote: null,
+  readLeaseEndsAt: null,
+  readFailures: 0,
+};
+
+type NewRecord = { submission: Omit<Row<'submissions'>, keyof typeof UNTOUCHED>; items: Row<'items'>[] };
 
 /** What sets a claim or a Shelfie apart. The rest of submitting is the same for both. */
 export type Candidate = {
   id: string;
-  kind: Kind;
+  kind: Submission['kind'];
   storeName: string;
+  purchase?: Purchase;
   dailyLimit: { most: number; noun: string };
   problems(today: CalendarDate): Problem[];
   /** Runs under the sender's lock, once the rules have passed. */
-  assemble(trx: Trx, today: CalendarDate): Promise<{ receipt: Receipt; items: NewItem[] }>;
+  assemble(trx: Trx, today: Today, standing: Standing): Promise<Parts>;
 };
 
-/** No zone is a whole day ahead of UTC, so nothing dated `localDate` was sent before this. */
-export function earliestInstantOf(localDate: CalendarDate): Timestamp {
-  return addDays(localDate, -1);
-}
-
-const selectStanding = prepared((db, given: Sender & { today: CalendarDate; since: Timestamp }) =>
-  db
-    .selectFrom('submissions')
-    .select((row) => [
-      row.fn.countAll<number>().as('sentToday'),
-      row.selectFrom('submissions').select('id').where('id', '=', given.id).as('storedId'),
-    ])
-    .where('userId', '=', given.userId)
-    .where('submittedAt', '>=', given.since)
-    .where('localDate', '=', given.today)
-    .where('kind', '=', given.kind),
-);
-
-const insertSubmission = prepared((db, submission: Row<'submissions'>) =>
+const insertSubmission = prepared((db, submission: NewRecord['submission']) =>
   db
     .insertInto('submissions')
     .values(submission)
@@ -63,30 +60,35 @@ function refuseProblems(problems: Problem[]): void {
     throw new ApiError(first.code, first.message, { fields: problems.map(({ path, message }) => ({ path, message })) });
 }
 
+function refusePastLimit({ most, noun }: Candidate['dailyLimit'], sentToday: number): void {
+  if (sentToday < most) return;
+  throw new ApiError('daily_limit', `You have reached today's limit of ${countOf(most, noun)}. Try again tomorrow.`);
+}
+
 async function toRecord(
   trx: Trx,
   candidate: Candidate,
   sender: Sender,
-  today: CalendarDate,
-  now: Date,
-): Promise<SubmissionRecord> {
-  const { receipt, items } = await candidate.assemble(trx, today);
+  today: Today,
+  standing: Standing,
+): Promise<NewRecord> {
+  const { receipt, items } = await candidate.assemble(trx, today, standing);
   return {
     submission: {
       ...sender,
       ...receipt,
       status: 'pending',
       rewardCents: items.reduce((sum, item) => sum + item.rewardCents, 0),
-      submittedAt: now.toISOString(),
-      localDate: today,
+      submittedAt: today.now,
+      localDate: today.date,
+      dayEndsAt: today.endsAt,
       storeName: candidate.storeName,
       storeKey: storeKey(candidate.storeName),
+      purchaseDate: candidate.purchase?.purchaseDate ?? null,
+      totalCents: candidate.purchase?.totalCents ?? null,
       productName: items[0]?.productName ?? '',
       itemCount: items.length,
-      reviewedAt: null,
-      reviewerId: null,
-      rejectReason: null,
-      rejectNote: null,
+      readTurn: standing.queued,
     },
     items: items.map((item, position) => ({ ...item, submissionId: sender.id, position })),
   };
@@ -98,31 +100,21 @@ export function submit(context: Context, { user }: Caller, candidate: Candidate)
   return withUserLocked(context.db, user.id, async (trx, lockedUser) => {
     requireOpenAccount(lockedUser);
     const now = context.now();
-    const today = dateInZone(now, user.timeZone);
-    const [standing] = await selectStanding(trx, { ...sender, today, since: earliestInstantOf(today) });
-    const resent = standing?.storedId && (await findOwn(trx, sender));
+    const today = todayIn(user.timeZone, now);
+    const standing = await findStanding(trx, sender, today, candidate.purchase);
+    const resent = standing.storedId && (await findOwn(trx, sender));
     if (resent) return resent;
 
-    refuseProblems(candidate.problems(today));
-    const { most, noun } = candidate.dailyLimit;
-    if ((standing?.sentToday ?? 0) >= most) {
-      throw new ApiError(
-        'daily_limit',
-        `You have reached today's limit of ${countOf(most, noun)}. Try again tomorrow.`,
-      );
-    }
+    refuseProblems(candidate.problems(today.date));
+    const { submission, items } = await toRecord(trx, candidate, sender, today, standing);
+    // The unique indexes on the receipt's hashes decide between shoppers, whose locks do not exclude each other.
+    const [inserted] = await insertSubmission(trx, submission);
+    if (!inserted) throw (await findRecord(trx, sender.id)) ? notFound() : duplicateReceipt();
+    // Last, because this refusal promises that tomorrow will do.
+    refusePastLimit(candidate.dailyLimit, standing.sentToday);
 
-    const record = await toRecord(trx, candidate, sender, today, now);
-    // The unique index on the receipt's hash decides between shoppers, whose locks do not exclude each other.
-    const [inserted] = await insertSubmission(trx, record.submission);
-    if (!inserted) {
-      const isIdTaken = await findRecord(trx, sender.id);
-      throw isIdTaken
-        ? notFound()
-        : fieldError('duplicate_receipt', 'receipt.photoKey', 'This receipt has already been claimed.');
-    }
-    await insertItems(trx, { items: record.items });
-    await ledger.reserve(trx, { ...sender, amountCents: record.submission.rewardCents }, now);
-    return toSubmission(record);
+    await insertItems(trx, { items });
+    await ledger.reserve(trx, { ...sender, amountCents: submission.rewardCents }, now);
+    return toSubmission({ submission: { ...submission, ...UNTOUCHED }, items });
   });
 }

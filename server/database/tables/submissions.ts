@@ -1,3 +1,4 @@
+import type { Generated } from 'kysely';
 import type { CalendarDate } from '../../../src/utils/domain/calendarDate';
 import type { RejectReason, Submission, SubmissionStatus } from '../../../src/utils/domain/schemas/submissions';
 import type { Timestamp } from '../../time';
@@ -12,19 +13,27 @@ type SubmissionsTable = {
   submittedAt: Timestamp;
   /** The shopper's date at submission, by which daily limits count. */
   localDate: CalendarDate;
+  /** When that date ends in the zone that it was sent from. Null in what 0.1.0 stored. */
+  dayEndsAt: Timestamp | null;
   storeName: string;
   storeKey: string;
   /** The first item's name and the number of items, so that a list reads this table alone. */
   productName: string;
   itemCount: number;
   receiptPhotoKey: string | null;
+  /** The receipt photo's `imageHash` and `pictureHash`. No two pending or approved claims share either. */
   receiptHash: string | null;
+  pictureHash: string | null;
   purchaseDate: CalendarDate | null;
   totalCents: number | null;
   reviewedAt: Timestamp | null;
   reviewerId: string | null;
   rejectReason: RejectReason | null;
   rejectNote: string | null;
+  /** Its place in the queue of `reading/queue.ts`, or null once it has left that. */
+  readTurn: Generated<number | null>;
+  readLeaseEndsAt: Timestamp | null;
+  readFailures: Generated<number>;
 };
 
 type ItemsTable = {
@@ -44,4 +53,7 @@ type ItemsTable = {
   shelfieUpcPhotoKey: string | null;
 };
 
-export type SubmissionTables = { submissions: SubmissionsTable; items: ItemsTable };
+/** The index by which a receipt's twins are found. Each receipt photo that has been read has a few rows. */
+type PaperKeysTable = { paperKey: number; photoKey: string };
+
+export type SubmissionTables = { submissions: SubmissionsTable; items: ItemsTable; paperKeys: PaperKeysTable };

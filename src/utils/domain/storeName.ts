@@ -5,3 +5,14 @@ export function storeKey(storeName: string): string {
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]|\u02bc/gu, '');
 }
+
+const KINDS_OF_STORE = /#\s*\d+|\b(?:the|inc|super ?center|super ?market|neighborhood|markets?|stores?|pharmacy)\b/gi;
+const SHORTEST_NAME = 3;
+
+/** Whether two names may be one store's: "Wal-Mart #1234" and "Walmart Supercenter". */
+export function isSameStore(a: string, b: string): boolean {
+  const [shorter = '', longer = ''] = [a, b]
+    .map((name) => storeKey(name.replace(KINDS_OF_STORE, '')))
+    .sort((x, y) => x.length - y.length);
+  return storeKey(a) === storeKey(b) || (shorter.length >= SHORTEST_NAME && longer.includes(shorter));
+}

@@ -44,3 +44,7 @@ export type ReceiptFields = z.infer<typeof receiptFieldsSchema>;
 export type ReceiptReading = z.infer<typeof receiptReadingSchema>;
 export type DateReading = z.infer<typeof dateReadingSchema>;
 export type BarcodeReading = z.infer<typeof barcodeReadingSchema>;
+
+export function hasAnyField({ storeName, purchaseDate, totalCents, lines }: ReceiptFields): boolean {
+  return Boolean(storeName || purchaseDate || totalCents || lines.length > 0);
+}

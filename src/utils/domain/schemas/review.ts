@@ -35,7 +35,7 @@ const warningSchema = z.object({
   message: z.string(),
   /** The photo of this submission that the warning is about. */
   photoKey: z.string(),
-  /** The other submission, where there is one, and its photo. That photo is gone if its account is. */
+  /** The other submission, where there is one, and its photo. That is left out once it has gone with its account. */
   submissionId: z.string().optional(),
   otherPhotoKey: z.string().optional(),
   /** True for an approved twin: approval is refused unless `distinctFrom` holds `submissionId`. */

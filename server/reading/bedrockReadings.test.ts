@@ -1,6 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { createReceiptReader } from '../services/bedrock';
 import { clientConfigFor, startBedrockStandIn } from '../testing/bedrockStandIn';
+import { everythingKeptBy } from '../testing/storedText';
 import { useServer } from '../testing/useServer';
 
 const READING = {
@@ -78,7 +79,39 @@ test('a field that makes no sense is dropped, and the rest is kept', async () =>
   ).toEqual({ ...READING, purchaseDate: null, totalCents: null });
 });
 
-test('with no model set, nothing is called and the fields are empty', async () => {
+test("nothing of a card or a member is stored or given out, wherever the model's reply has it", async () => {
+  const { server, read } = await useReceipt();
+  const named = (name) => ({ name, priceCents: 1407 });
+  const lines = [...READING.lines, ...['VISA ************7391', 'MEMBER 555000111222', 'EGGS 555000111222'].map(named)];
+  await read({ text: 'It was paid for by Pat Example, with the card ending 7391.' });
+  const afterProse = await everythingKeptBy(server);
+  const fields = await read({ input: { ...READING, lines, cardHolder: 'Pat Example' } });
+
+  expect(fields.lines.map(({ name }) => name)).toEqual(['MILK', 'EGGS']);
+  expect(afterProse + (await everythingKeptBy(server))).not.toMatch(/Pat Example|[* ]7391|555000111222/);
+});
+
+test('a reading that 0.1.0 stored is given in the present form, and not asked for again', async () => {
+  const { server, read } = await useReceipt();
+  const reading = JSON.stringify({ ...READING, lines: [{ name: 'MILK', priceCents: 400 }] });
+  await server.context.db.updateTable('photos').set({ reading, ocrRaw: '{}', pictureHash: null }).execute();
+  expect(await read({ text: 'Too blurred.' })).toEqual(READING);
+  expect(server.bedrock.requests).toEqual([]);
+});
+
+test('the model is asked once for a claim, whether or not the app asked', async () => {
+  const { server, shopper, photoKey, read } = await useReceipt();
+  await read({ text: 'Too blurred.' });
+  await shopper.claim({ receipt: { photoKey } });
+  const offline = await shopper.claim();
+  server.bedrock.answerWith({ input: READING });
+  const reviewer = await server.reviewer();
+  const [review] = await Promise.all([reviewer.ok('GET', `/review/${offline.id}`), server.sweep()]);
+  expect(review.reading).toEqual(READING);
+  expect(server.bedrock.requests).toHaveLength(2);
+});
+
+test('with no model set, nothing is called', async () => {
   const { server, read } = await useReceipt({ environment: { BEDROCK_MODEL_ID: '' } });
   expect(await read({ input: READING })).toEqual(NOTHING);
   expect(server.bedrock.requests).toEqual([]);

@@ -1,0 +1,51 @@
+import { tidyLine } from '../../src/utils/domain/schemas/fields';
+import type { ReceiptFields } from '../../src/utils/domain/schemas/photos';
+import type { Context } from '../context';
+import { isPersonal } from './receipt/personal';
+import { findReadPhoto, type ReadPhoto } from './storedReadings';
+import { inLine, type Wait } from './waiting';
+
+const LONG_NUMBER = /\d(?:[ -]?\d){7,}/g;
+
+/** A model may take a payment for a product. No product's name needs a long number, whatever that is of. */
+function withoutPersonalText(fields: ReceiptFields): ReceiptFields {
+  const plain = (name: string | null): string | null =>
+    (name && !isPersonal(name) && tidyLine(name.replace(LONG_NUMBER, ''))) || null;
+  const lines = fields.lines.flatMap((line) => {
+    const name = plain(line.name);
+    return name ? { ...line, name } : [];
+  });
+  return { ...fields, storeName: plain(fields.storeName), lines };
+}
+
+async function ask({ db, log, photoStore, readReceipt }: Context, key: string): Promise<void> {
+  const jpeg = await photoStore.read(key);
+  const answer =
+    jpeg &&
+    (await readReceipt?.(jpeg).catch((error: unknown) => log.warn({ err: error }, 'Bedrock could not read a receipt')));
+  if (!answer) return;
+
+  const reading = answer.reading && withoutPersonalText(answer.reading);
+  await db
+    .updateTable('photos')
+    .set({ ocrRaw: JSON.stringify(answer.rawWith(reading)), reading: reading && JSON.stringify(reading) })
+    .where('key', '=', key)
+    .where('userId', 'is not', null)
+    .where('reading', 'is', null)
+    .execute();
+}
+
+/** Stores Bedrock's reading of a receipt, if a model is set. Its first useful one stands. */
+export async function askBedrock(
+  context: Context,
+  key: string,
+  { wait, evenIfAnswered = false }: { wait?: Wait; evenIfAnswered?: boolean },
+): Promise<void> {
+  if (!context.readReceipt) return;
+  const isWanted = (photo?: ReadPhoto): boolean =>
+    Boolean(photo?.userId && !photo.bedrock && (evenIfAnswered || !photo.hasBedrockAnswered));
+
+  await inLine(`Bedrock on ${key}`, wait, async () => {
+    if (!wait?.aborted && isWanted(await findReadPhoto(context.db, key))) await ask(context, key);
+  });
+}

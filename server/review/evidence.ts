@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+import type { Submission } from '../../src/utils/domain/schemas/submissions';
+import { submissionPhotos } from '../../src/utils/domain/submissionPhotos';
+import type { Context } from '../context';
+import type { Db } from '../database/tables';
+import { PAID_TURN } from '../reading/queue';
+import { readPhoto } from '../reading/readPhoto';
+import { findReadPhoto, findReadPhotos, type ReadPhoto } from '../reading/storedReadings';
+import { endsWithin, startWait, type Wait } from '../reading/waiting';
+import { readSubmission } from '../submissions/readSubmissions';
+import { type SubmissionRecord, toSubmission } from '../submissions/records';
+import { findLookAlikes } from '../submissions/twins';
+import { soughtReceipt } from './twinsOf';
+
+const MOST_OTHERS_READ = 20;
+
+/** A submission, and what has been read of its photos. */
+export type Evidence = { submission: Submission; photos: Map<string, ReadPhoto> };
+
+export async function findEvidence(db: Db, record: SubmissionRecord): Promise<Evidence> {
+  const submission = toSubmission(record);
+  const keys = submissionPhotos(submission).map(({ key }) => key);
+  return { submission, photos: await findReadPhotos(db, keys) };
+}
+
+/** A twin is known only once both are read: so also those with this date and total, and any that were paid unread. */
+async function readOtherReceipts(context: Context, record: SubmissionRecord, wait: Wait): Promise<void> {
+  const { db } = context;
+  const submission = toSubmission(record);
+  if (submission.kind !== 'claim' || submission.status !== 'pending') return;
+
+  if (record.submission.readTurn !== null) await readPhoto(context, submission.receipt.photoKey, 'receipt', wait);
+  const photo = await findReadPhoto(db, submission.receipt.photoKey);
+  // Without a fingerprint of this receipt there is nothing to compare theirs with.
+  if (!photo?.fingerprint) return;
+  const lookAlikes = await findLookAlikes(db, soughtReceipt(submission, photo));
+  const paidUnread = await db
+    .selectFrom('submissions')
+    .select('receiptPhotoKey')
+    .where('readTurn', '=', sql.lit(PAID_TURN))
+    .orderBy('submittedAt', 'desc')
+    .limit(sql.lit(MOST_OTHERS_READ))
+    .execute();
+  const keys = [
+    ...lookAlikes
+      .flatMap(({ photoKey, hasFingerprint, readTurn }) => (hasFingerprint || readTurn === null ? [] : photoKey))
+      .slice(0, MOST_OTHERS_READ),
+    ...paidUnread.flatMap(({ receiptPhotoKey }) => receiptPhotoKey ?? []),
+  ];
+  await Promise.all(keys.map((key) => readPhoto(context, key, 'receipt', wait)));
+}
+
+/** Reads whatever a decision rests on, ahead of the background. Says whether that ended in time. */
+export function awaitReadings(context: Context, record: SubmissionRecord): Promise<boolean> {
+  const wait = startWait();
+  return endsWithin(
+    wait,
+    Promise.all([readSubmission(context, record, { wait }), readOtherReceipts(context, record, wait)]),
+  );
+}

@@ -1,0 +1,67 @@
+import { sql } from 'kysely';
+import type { Warning } from '../../src/utils/domain/schemas/review';
+import { submissionPhotos } from '../../src/utils/domain/submissionPhotos';
+import type { Db } from '../database/tables';
+import { isOnePicture } from '../reading/paper';
+import { isStanding } from '../submissions/records';
+import type { Evidence } from './evidence';
+
+const ITEM_PHOTO_COLUMNS = ['items.photoKey', 'items.datePhotoKey', 'items.shelfieUpcPhotoKey'] as const;
+const MOST_USES = 100;
+
+/** One label may be both the barcode photo and the date photo, but a receipt is neither. */
+function receiptAsItemPhoto({ submission, photos }: Evidence): Warning[] {
+  const receipt = submission.kind === 'claim' ? photos.get(submission.receipt.photoKey) : undefined;
+  const copy = submissionPhotos(submission).find(({ role, key }) => {
+    const photo = photos.get(key);
+    return role !== 'receipt' && receipt && photo && isOnePicture(receipt, photo);
+  });
+  if (!copy) return [];
+  const message = `The receipt photo is also the ${copy.role} photo of an item.`;
+  return [{ code: 'reused_photo', message, photoKey: copy.key, blocksApproval: false }];
+}
+
+async function usesElsewhere(db: Db, { submission }: Evidence): Promise<Warning[]> {
+  const photos = submissionPhotos(submission);
+  const copiesOf = (own: typeof photos) =>
+    db
+      .selectFrom('photos as own')
+      .innerJoin('photos as copy', 'copy.imageHash', 'own.imageHash')
+      .where(
+        'own.key',
+        'in',
+        own.map(({ key }) => key),
+      )
+      .select(['own.key as photoKey', 'copy.key as copyKey', 'copy.userId as copyOwnerId']);
+  // One receipt photo in two claims makes them twins, which have warnings of their own.
+  const asReceipt = copiesOf(photos.filter(({ role }) => role !== 'receipt'))
+    .innerJoin('submissions', 'receiptHash', 'own.imageHash')
+    .whereRef('receiptPhotoKey', '=', 'copy.key');
+  const asItemPhoto = ITEM_PHOTO_COLUMNS.map((column) =>
+    copiesOf(photos).innerJoin('items', column, 'copy.key').innerJoin('submissions', 'submissions.id', 'submissionId'),
+  );
+
+  const uses = await Promise.all(
+    [asReceipt as (typeof asItemPhoto)[number], ...asItemPhoto].map((query) =>
+      query
+        .select(['id', 'status'])
+        .where('id', '<>', submission.id)
+        .where(isStanding)
+        .limit(sql.lit(MOST_USES))
+        .execute(),
+    ),
+  );
+  const bySubmission = new Map(uses.flat().map((use) => [use.id, use]));
+  return [...bySubmission.values()].map(({ id, status, photoKey, copyKey, copyOwnerId }) => ({
+    code: 'reused_photo',
+    message: `This photo is also in another ${status} submission.`,
+    photoKey,
+    otherPhotoKey: copyOwnerId ? copyKey : undefined,
+    submissionId: id,
+    blocksApproval: false,
+  }));
+}
+
+export async function reusedPhotos(db: Db, evidence: Evidence): Promise<Warning[]> {
+  return [...receiptAsItemPhoto(evidence), ...(await usesElsewhere(db, evidence))];
+}

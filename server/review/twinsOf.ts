@@ -1,0 +1,44 @@
+import type { Warning } from '../../src/utils/domain/schemas/review';
+import type { Claim } from '../../src/utils/domain/schemas/submissions';
+import { isSameStore } from '../../src/utils/domain/storeName';
+import type { Db } from '../database/tables';
+import { receiptFields } from '../reading/receiptReading';
+import type { ReadPhoto } from '../reading/storedReadings';
+import { findLookAlikes, type LookAlike, type SoughtReceipt } from '../submissions/twins';
+
+/** What was read counts as well as what was typed, since whoever sends a receipt twice types something else. */
+export function soughtReceipt({ id, receipt, items }: Claim, photo: ReadPhoto): SoughtReceipt {
+  const { purchaseDate, totalCents } = receiptFields(photo);
+  const read = purchaseDate && totalCents ? [{ purchaseDate, totalCents }] : [];
+  return { photo, claimId: id, purchases: [receipt, ...read], upcs: items.map(({ upc }) => upc) };
+}
+
+function describe(claim: Claim, storeNames: string[], other: LookAlike): Pick<Warning, 'code' | 'message'> | null {
+  const whose = other.userId === claim.userId ? 'This shopper has another' : 'Another shopper has a';
+  if (other.likeness === 'same' || other.likeness === 'likely') {
+    const shows = other.likeness === 'same' ? 'shows' : 'seems to show';
+    const code = other.status === 'rejected' ? 'rejected_before' : 'same_receipt';
+    return { code, message: `${whose} claim, ${other.status}, that ${shows} the same paper receipt.` };
+  }
+  const isSimilar =
+    other.likeness === 'unknown' &&
+    other.status !== 'rejected' &&
+    other.sharesPurchase &&
+    (other.sharesItem || storeNames.some((name) => isSameStore(name, other.storeName)));
+  const message = `${whose} claim, ${other.status}, with this date and total, and the same store or an item in common.`;
+  return isSimilar ? { code: 'similar_receipt', message } : null;
+}
+
+/** One for each other claim that may show this claim's paper, approved ones first. */
+export async function twinWarnings(db: Db, claim: Claim, photo: ReadPhoto): Promise<Warning[]> {
+  const storeNames = [claim.receipt.storeName, receiptFields(photo).storeName].filter((name) => name !== null);
+  return (await findLookAlikes(db, soughtReceipt(claim, photo))).flatMap((other) => {
+    const described = describe(claim, storeNames, other);
+    const about = {
+      photoKey: photo.key,
+      submissionId: other.id,
+      otherPhotoKey: other.photoOwnerId ? other.photoKey : undefined,
+    };
+    return described ? { ...described, ...about, blocksApproval: other.status === 'approved' } : [];
+  });
+}

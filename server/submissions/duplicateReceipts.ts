@@ -1,0 +1,75 @@
+import type { CheckedClaim } from '../../src/utils/domain/schemas/submissions';
+import { storeKey } from '../../src/utils/domain/storeName';
+import type { Context } from '../context';
+import type { Trx } from '../database/tables';
+import { ApiError, fieldError } from '../http/apiError';
+import type { Paper } from '../reading/paper';
+import { readPhoto } from '../reading/readPhoto';
+import { endsWithin, startWait, type Wait } from '../reading/waiting';
+import { findLookAlikes, isCertainTwin, lockTwins } from './twins';
+
+export function duplicateReceipt(message = 'This receipt has already been claimed.'): ApiError {
+  return fieldError('duplicate_receipt', 'receipt.photoKey', message);
+}
+
+/** Ends a transaction that cannot decide without these receipts' readings, since none may wait for a reader. */
+class UnreadReceipts extends Error {
+  constructor(readonly keys: string[]) {
+    super('Receipts have to be read first');
+  }
+}
+
+type Claimant = { userId: string; claim: CheckedClaim; paper: Paper; triedKeys: Set<string> };
+
+/** Refuses anyone's paper, when that is certain, and a repeat of the shopper's own purchase that shows no second paper. */
+export async function refuseTwins(trx: Trx, { userId, claim, paper, triedKeys }: Claimant): Promise<void> {
+  const { receipt, items } = claim;
+  const sought = {
+    photo: { ...paper, key: receipt.photoKey },
+    purchases: [receipt],
+    upcs: items.map(({ upc }) => upc),
+  };
+  await lockTwins(trx, sought);
+  const others = await findLookAlikes(trx, sought);
+  if (others.some(isCertainTwin)) throw duplicateReceipt();
+
+  const repeats = others.filter(
+    (other) =>
+      other.userId === userId &&
+      other.status !== 'rejected' &&
+      other.storeKey === storeKey(receipt.storeName) &&
+      other.sharesPurchase &&
+      other.sharesItem &&
+      other.likeness !== 'different',
+  );
+  if (repeats.length === 0) return;
+
+  const unread = [{ photoKey: receipt.photoKey, hasFingerprint: paper.fingerprint !== null }, ...repeats]
+    .filter(({ photoKey, hasFingerprint }) => !hasFingerprint && !triedKeys.has(photoKey))
+    .map(({ photoKey }) => photoKey);
+  if (unread.length > 0) throw new UnreadReceipts(unread);
+  throw duplicateReceipt('You have already claimed this item on a receipt with the same store, date and total.');
+}
+
+/** Tries `submit` again after reading the receipts that `refuseTwins` needs. */
+export async function withReceiptsRead<Result>(
+  context: Context,
+  submit: (triedKeys: Set<string>) => Promise<Result>,
+): Promise<Result> {
+  const triedKeys = new Set<string>();
+  let wait: Wait | undefined;
+  for (;;) {
+    try {
+      return await submit(triedKeys);
+    } catch (error) {
+      if (!(error instanceof UnreadReceipts)) throw error;
+      wait ??= startWait();
+      const reading = Promise.all(error.keys.map((key) => readPhoto(context, key, 'receipt', wait)));
+      // A busy reader must not turn an honest second trip into a refusal.
+      if (!(await endsWithin(wait, reading))) {
+        throw new ApiError('unavailable', 'This receipt is still being checked. Try again in a moment.');
+      }
+      for (const key of error.keys) triedKeys.add(key);
+    }
+  }
+}

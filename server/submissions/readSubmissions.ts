@@ -1,0 +1,90 @@
+import { type PhotoRole, submissionPhotos } from '../../src/utils/domain/submissionPhotos';
+import type { Context } from '../context';
+import type { Db, Row } from '../database/tables';
+import { askBedrock } from '../reading/bedrockReadings';
+import { BACKLOG_TURN, countFailure, endLease, leaseNext, leaveQueue, renewLease } from '../reading/queue';
+import { canRead } from '../reading/readers';
+import { type ReadOutcome, readPhoto } from '../reading/readPhoto';
+import { findReadPhoto, type Sought } from '../reading/storedReadings';
+import type { Wait } from '../reading/waiting';
+import { findRecord, isStanding, type SubmissionRecord, toSubmission } from './records';
+
+const SOUGHT_IN: Record<PhotoRole, Sought> = { receipt: 'receipt', barcode: 'barcode', date: 'date', shelf: 'date' };
+
+/** Once a submission is decided, only its receipt's fingerprint is of use. */
+function photosToRead(record: SubmissionRecord): { key: string; role: PhotoRole }[] {
+  const { status } = record.submission;
+  if (status === 'deleted') return [];
+  return submissionPhotos(toSubmission(record)).filter(({ role }) => status === 'pending' || role === 'receipt');
+}
+
+/** 0.1.0 took copies of one picture as several claims. The first of them to get here stands for all. */
+async function copyPictureHash(db: Db, { id, receiptPhotoKey, pictureHash }: Row<'submissions'>): Promise<void> {
+  const photo = receiptPhotoKey && !pictureHash ? await findReadPhoto(db, receiptPhotoKey) : undefined;
+  if (!photo?.pictureHash) return;
+  const holder = db
+    .selectFrom('submissions')
+    .select('id')
+    .where('pictureHash', '=', photo.pictureHash)
+    .where(isStanding);
+  await db
+    .updateTable('submissions')
+    .set({ pictureHash: photo.pictureHash })
+    .where('id', '=', id)
+    .where(({ exists, not }) => not(exists(holder)))
+    .execute();
+}
+
+type Pace = { wait?: Wait; goesOn?: () => Promise<boolean> };
+
+async function readEach(context: Context, record: SubmissionRecord, { wait, goesOn }: Pace): Promise<ReadOutcome> {
+  let outcome: ReadOutcome = 'done';
+  for (const { key, role } of photosToRead(record)) {
+    const ofPhoto = goesOn && !(await goesOn()) ? 'postponed' : await readPhoto(context, key, SOUGHT_IN[role], wait);
+    if (ofPhoto === 'postponed') return ofPhoto;
+    if (ofPhoto === 'failed') outcome = ofPhoto;
+  }
+  return outcome;
+}
+
+/** Reads what is still unread of a queued submission's photos, and takes it off the queue if they all could be. */
+export async function readSubmission(context: Context, record: SubmissionRecord, pace: Pace): Promise<ReadOutcome> {
+  const { id, status, receiptPhotoKey, readTurn } = record.submission;
+  if (readTurn === null) return 'done';
+  // Each call to Bedrock is charged for, so an upgrade makes none.
+  const needsBedrock = receiptPhotoKey && status === 'pending' && readTurn !== BACKLOG_TURN;
+  const [outcome] = await Promise.all([
+    readEach(context, record, pace),
+    needsBedrock && askBedrock(context, receiptPhotoKey, pace),
+  ]);
+  await copyPictureHash(context.db, record.submission);
+  if (outcome === 'done') await leaveQueue(context.db, id);
+  return outcome;
+}
+
+/** One at a time, which leaves a reader free for shoppers. A failure ends the pass, so a lost disk empties no queue at once. */
+export async function readQueuedSubmissions(
+  context: Context,
+  stopping?: AbortSignal,
+  progressed?: () => void,
+): Promise<void> {
+  const { db, log, now } = context;
+  while (canRead() && !stopping?.aborted) {
+    const id = await leaseNext(db, now());
+    const record = id && (await findRecord(db, id));
+    if (!record) return;
+
+    const goesOn = async (): Promise<boolean> => {
+      progressed?.();
+      await renewLease(db, id, now());
+      return !stopping?.aborted;
+    };
+    const outcome = await readSubmission(context, record, { goesOn });
+    progressed?.();
+    if (outcome === 'postponed') await endLease(db, id);
+    if (outcome === 'failed' && (await countFailure(db, id))) {
+      log.warn({ submissionId: id }, 'Gave up reading a submission. Its reviewer will see "not read"');
+    }
+    if (outcome !== 'done') return;
+  }
+}

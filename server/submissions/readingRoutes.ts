@@ -1,0 +1,57 @@
+import { dateInZone } from '../../src/utils/domain/calendarDate';
+import {
+  barcodeReadingSchema,
+  dateReadingSchema,
+  dateRequestSchema,
+  photoKeySchema,
+  receiptReadingSchema,
+} from '../../src/utils/domain/schemas/photos';
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+import { chooseBestBy } from '../reading/label/chooseBestBy';
+import { readForOwner } from '../reading/readForOwner';
+import { receiptFields } from '../reading/receiptReading';
+import { labelFindings } from '../reading/storedReadings';
+import { findLookAlikes, isCertainTwin } from './twins';
+
+export function readingRoutes(api: Api, context: Context): void {
+  api.post(
+    '/receipts/read',
+    { schema: { summary: 'Read an uploaded receipt', body: photoKeySchema, response: { 200: receiptReadingSchema } } },
+    async ({ caller: { user }, body }) => {
+      const { photo, unavailable } = await readForOwner(context, user, body.photoKey, 'receipt');
+      const twins = (await findLookAlikes(context.db, { photo })).filter(isCertainTwin);
+      const isEditable = twins.every(({ userId, status }) => userId === user.id && status === 'pending');
+      return {
+        ...receiptFields(photo),
+        alreadyClaimed: twins.length > 0,
+        ownClaimId: (isEditable && twins[0]?.id) || null,
+        unavailable: unavailable && !photo.bedrock,
+      };
+    },
+  );
+
+  api.post(
+    '/dates/read',
+    {
+      schema: { summary: "Read a pack's best-by date", body: dateRequestSchema, response: { 200: dateReadingSchema } },
+    },
+    async ({ caller: { user }, body }) => {
+      const { photo, unavailable } = await readForOwner(context, user, body.photoKey, 'date');
+      const findings = labelFindings(photo, 'date');
+      const bestBy = findings && chooseBestBy(findings, body.near);
+      return { bestByDate: bestBy?.bestByDate ?? null, printed: bestBy?.printed ?? null, unavailable };
+    },
+  );
+
+  api.post(
+    '/barcodes/read',
+    { schema: { summary: "Read a pack's barcode", body: photoKeySchema, response: { 200: barcodeReadingSchema } } },
+    async ({ caller: { user }, body }) => {
+      const { photo, unavailable } = await readForOwner(context, user, body.photoKey, 'barcode');
+      const findings = labelFindings(photo, 'barcode');
+      const bestBy = findings && chooseBestBy(findings, dateInZone(context.now(), user.timeZone));
+      return { upc: findings?.barcode?.value.upc ?? null, bestByDate: bestBy?.bestByDate ?? null, unavailable };
+    },
+  );
+}

@@ -1,11 +1,14 @@
-import { rmSync } from 'node:fs';
+import { existsSync, readdirSync, rmSync } from 'node:fs';
 import { buildSync } from 'esbuild';
 
 const outdir = process.argv[2] ?? 'dist/server';
+const workers = readdirSync('server')
+  .map((folder) => `server/${folder}/worker.ts`)
+  .filter(existsSync);
 
 rmSync(outdir, { recursive: true, force: true });
 buildSync({
-  entryPoints: ['server/cli.ts', 'server/*/worker.ts'],
+  entryPoints: ['server/cli.ts', ...workers],
   outbase: 'server',
   outdir,
   outExtension: { '.js': '.mjs' },

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { createLog } from '../log';
+import { converters } from '../photos/converters';
 import { TRIAL_REVIEWER } from '../program/trial';
 import { readSettings, type Settings } from '../settings';
 import { startServer } from '../startServer';
@@ -22,10 +23,12 @@ export async function serve(webDir: string): Promise<void> {
   const hasWebApp = existsSync(join(webDir, 'index.html'));
   if (!hasWebApp) log.warn('The web app is not built, so only the API is served. Run: npm run build');
 
+  await converters.start();
   const server = await startServer(settings, { log, webDir: hasWebApp ? webDir : undefined });
   // `on`, not `once`: a terminal and npm each pass on the same Ctrl-C, and the second must not cut the stop short.
   const signalled = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   console.log(welcome(server.url, settings).join('\n'));
   await signalled;
   await server.stop();
+  await converters.stop();
 }

@@ -4,6 +4,7 @@ import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { LIMITS, megabytes } from '../../src/utils/domain/limits';
 import type { Context } from '../context';
 import { ApiError } from '../http/apiError';
 import { HOUR_MS } from '../time';
@@ -15,6 +16,25 @@ async function incomingFolder({ settings }: Context): Promise<string> {
   const folder = join(settings.dataDir, 'incoming');
   await mkdir(folder, { recursive: true, mode: 0o700 });
   return folder;
+}
+
+const bytesOnTheWay = new Map<string, number>();
+
+/** Bounds the disk that one user's uploads can take in this process while they arrive and wait. */
+export async function withRoomFor<Result>(userId: string, bytes: number, work: () => Promise<Result>): Promise<Result> {
+  const add = (change: number): number => {
+    const total = (bytesOnTheWay.get(userId) ?? 0) + change;
+    if (total === 0) bytesOnTheWay.delete(userId);
+    else bytesOnTheWay.set(userId, total);
+    return total;
+  };
+  try {
+    if (add(bytes) <= LIMITS.incomingPhotoBytes) return await work();
+  } finally {
+    add(-bytes);
+  }
+  const message = `Only ${megabytes(LIMITS.incomingPhotoBytes)} of photos can be on the way at once. Try again in a moment.`;
+  throw new ApiError('rate_limited', message, { retryAfterSeconds: 5 });
 }
 
 export async function withIncomingPhoto<Result>(

@@ -1,12 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
-import type { UploadedPhoto } from '../../src/utils/domain/schemas/photos';
 import type { Context } from '../context';
-import type { Trx } from '../database/tables';
+import type { Db, Trx } from '../database/tables';
 import { DAY_MS, shifted } from '../time';
-import { toStoredJpeg } from './convert';
-import type { IncomingPhoto } from './incoming';
-import { pictureHashOf } from './pictureHash';
 
 const UNUSED_PHOTO_LASTS_MS = 7 * DAY_MS;
 const REMOVED_PER_BATCH = 500;
@@ -16,23 +12,10 @@ export function newPhotoKey(now: Date): string {
   return now.getTime().toString(16) + randomBytes(10).toString('hex');
 }
 
-export async function storePhoto(
-  { db, now, photoStore }: Context,
-  userId: string,
-  { path, imageHash }: IncomingPhoto,
-): Promise<UploadedPhoto> {
-  const jpeg = await toStoredJpeg(path);
-  const key = newPhotoKey(now());
-  // The row comes first, so that a crash leaves no file that the sweep cannot find. No one has the key until both exist.
-  await db
-    .insertInto('photos')
-    .values({ key, userId, imageHash, pictureHash: pictureHashOf(jpeg), createdAt: now().toISOString() })
-    .execute();
-  await photoStore.write(key, jpeg).catch(async (error: unknown) => {
-    await photoStore.remove(key);
-    throw error;
-  });
-  return { photoKey: key, imageHash };
+/** Null for a photo that is condemned or unknown. */
+export async function ownerOfPhoto(db: Db, key: string): Promise<string | null> {
+  const photo = await db.selectFrom('photos').select('userId').where('key', '=', key).executeTakeFirst();
+  return photo?.userId ?? null;
 }
 
 export { PHOTO_MISSING_MESSAGE, releasePhotos } from './uses';

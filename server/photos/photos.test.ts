@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 import { readdir, writeFile } from 'node:fs/promises';
-import { request } from 'node:http';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
@@ -8,9 +7,9 @@ import { photoForm, uniquePhoto } from '../testing/fixtures';
 import { needsSamples, readSample } from '../testing/samples';
 import { useServer } from '../testing/useServer';
 import { DAY_MS, HOUR_MS } from '../time';
-
-const plain = (width, height, background = 'white', channels = 3) =>
-  sharp({ create: { width, height, channels, background } });
+import { plain } from './testing/files';
+import { heicFile } from './testing/heicFile';
+import { beginUpload, expectIncoming } from './testing/uploads';
 
 async function useStore() {
   const shopper = await (await useServer()).signIn();
@@ -68,6 +67,7 @@ test.each([
   ['a GIF', () => plain(9, 9).gif().toBuffer()],
   ['an empty file', () => Buffer.alloc(0)],
   ['half a JPEG', async () => (await plain(900, 900).jpeg().toBuffer()).subarray(0, 2000)],
+  ['a HEIC that lacks its end', () => heicFile([{ colour: 'red', isPrimary: true }]).subarray(0, -9)],
   ['a HEIC header alone', () => Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic')],
 ])('%s is refused and nothing is stored', async (_, make) => {
   const server = await useServer();
@@ -143,14 +143,11 @@ test('half a real HEIC is refused as incomplete', async (context) => {
 
 test('an upload that is abandoned, or cut off by a crash, leaves no file', async () => {
   const server = await useServer();
-  const { token } = await server.signIn();
   const folder = join(server.environment.DATA_DIR, 'incoming');
-  const headers = { authorization: `Bearer ${token}`, 'content-type': 'multipart/form-data; boundary=x' };
-  const sending = request(`${server.url}/photos`, { method: 'POST', headers }).on('error', () => {});
-  sending.write(`--x\r\ncontent-disposition: form-data; name="photo"; filename="a"\r\n\r\n${'a'.repeat(999)}`);
-  await expect.poll(() => readdir(folder), { timeout: 20_000 }).toHaveLength(1);
+  const { sending } = beginUpload(await server.signIn(), await uniquePhoto());
+  await expectIncoming(server, 1);
   sending.destroy();
-  await expect.poll(() => readdir(folder), { timeout: 20_000 }).toEqual([]);
+  await expectIncoming(server, 0);
   expect(server.logLines.join()).not.toContain('Request failed');
 
   await writeFile(join(folder, 'left'), '');

@@ -1,31 +1,34 @@
 import fastifyMultipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { LIMITS } from '../../src/utils/domain/limits';
+import { LIMITS, megabytes } from '../../src/utils/domain/limits';
 import { photoKeySchema, type UploadedPhoto, uploadedPhotoSchema } from '../../src/utils/domain/schemas/photos';
 import { canSee } from '../auth/visibility';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { type ApiError, fieldError, notFound } from '../http/apiError';
 import { spendDailyAllowance } from '../usage/allowances';
-import { withIncomingPhoto } from './incoming';
-import { storePhoto } from './photoRecords';
+import { hangUpSignal } from '../workers/hangUp';
+import { withIncomingPhoto, withRoomFor } from './incoming';
+import { ownerOfPhoto } from './photoRecords';
+import { storePhoto } from './storePhoto';
 
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 
 function tooLarge(): ApiError {
-  return fieldError('too_large', 'photo', `A photo can be at most ${LIMITS.photoBytes / 1024 / 1024} MB.`);
+  return fieldError('too_large', 'photo', `A photo can be at most ${megabytes(LIMITS.photoBytes)}.`);
 }
 
-async function receivePhoto(context: Context, request: FastifyRequest): Promise<UploadedPhoto> {
-  if (Number(request.headers['content-length']) > LIMITS.photoBytes + MULTIPART_OVERHEAD_BYTES) throw tooLarge();
+async function receivePhoto(context: Context, request: FastifyRequest, hangUp: AbortSignal): Promise<UploadedPhoto> {
+  const { user } = request.caller;
+  await spendDailyAllowance(context, user, { noun: 'photo', most: LIMITS.uploadsPerDay });
   const part = await request.file().catch(() => undefined);
   if (part?.fieldname !== 'photo') {
     throw fieldError('invalid', 'photo', 'Send the photo as a file, in a multipart field named "photo".');
   }
   return withIncomingPhoto(context, part.file, (photo) => {
     if (part.file.truncated) throw tooLarge();
-    return storePhoto(context, request.caller.user.id, photo);
+    return storePhoto(context, user, photo, hangUp);
   });
 }
 
@@ -40,9 +43,11 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
       config: { documented: { consumes: ['multipart/form-data'], body: z.object({ photo: z.file() }) } },
       schema: { summary: 'Upload a photo', response: { 200: uploadedPhotoSchema } },
     },
-    async (request) => {
-      await spendDailyAllowance(context, request.caller.user, { noun: 'photo', most: LIMITS.uploadsPerDay });
-      return receivePhoto(context, request);
+    async (request, reply) => {
+      // An upload that does not announce its length may be as long as any.
+      const bytes = Number(request.headers['content-length'] ?? LIMITS.photoBytes);
+      if (bytes > LIMITS.photoBytes + MULTIPART_OVERHEAD_BYTES) throw tooLarge();
+      return withRoomFor(request.caller.user.id, bytes, () => receivePhoto(context, request, hangUpSignal(reply)));
     },
   );
 
@@ -50,13 +55,8 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
     '/photos/:photoKey',
     { schema: { summary: 'A photo, as JPEG', params: photoKeySchema } },
     async ({ caller, params }, reply) => {
-      const photo = await context.db
-        .selectFrom('photos')
-        .select('userId')
-        .where('key', '=', params.photoKey)
-        .executeTakeFirst();
-      const jpeg =
-        photo?.userId && canSee(caller.user, photo.userId) && (await context.photoStore.read(params.photoKey));
+      const owner = await ownerOfPhoto(context.db, params.photoKey);
+      const jpeg = owner && canSee(caller.user, owner) && (await context.photoStore.read(params.photoKey));
       if (!jpeg) throw notFound();
       return reply.type('image/jpeg').send(jpeg);
     },

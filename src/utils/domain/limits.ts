@@ -1,5 +1,7 @@
+const MEGABYTE = 1024 * 1024;
+
 export const LIMITS = {
-  photoBytes: 20 * 1024 * 1024,
+  photoBytes: 20 * MEGABYTE,
   photoPixels: 60_000_000,
   photoSidePixels: 32_000,
   photoSideRatio: 100,
@@ -13,14 +15,19 @@ export const LIMITS = {
   receiptAgeDays: 14,
   daysToSubmitAfterEnd: 7,
   uploadsPerDay: 1_000,
-  uploadsAtOnce: 64,
-  storedPhotoBytesPerDay: 300 * 1024 * 1024,
+  /** Of one user's uploads that are arriving, or waiting to be converted. */
+  incomingPhotoBytes: 200 * MEGABYTE,
+  storedPhotoBytesPerDay: 300 * MEGABYTE,
   readingsPerDay: 100,
   /** Of dates and barcodes together. */
   labelReadingsPerDay: 1_000,
   shelfiesPerDay: 100,
   bankChangesPerDay: 50,
 } as const;
+
+export function megabytes(bytes: number): string {
+  return `${bytes / MEGABYTE} MB`;
+}
 
 /** Why a picture of this many pixels is refused, or null when it is taken. */
 export function photoSizeProblem({ width, height }: { width: number; height: number }): string | null {

@@ -1,0 +1,44 @@
+import { LIMITS, megabytes } from '../../src/utils/domain/limits';
+import type { User } from '../../src/utils/domain/schemas/account';
+import type { UploadedPhoto } from '../../src/utils/domain/schemas/photos';
+import type { Context } from '../context';
+import { accountClosing } from '../http/apiError';
+import { spendDailyAllowance } from '../usage/allowances';
+import { requireOpenAccount, withUserLocked } from '../users/users';
+import { toStoredJpeg } from './converters';
+import type { IncomingPhoto } from './incoming';
+import { newPhotoKey, ownerOfPhoto } from './photoRecords';
+import { pictureHashOf } from './pictureHash';
+
+const STORAGE_ALLOWANCE = {
+  noun: 'stored photo byte',
+  most: LIMITS.storedPhotoBytesPerDay,
+  limitText: `${megabytes(LIMITS.storedPhotoBytesPerDay)} of photos`,
+};
+
+export async function storePhoto(
+  context: Context,
+  user: User,
+  { path, imageHash }: IncomingPhoto,
+  signal: AbortSignal,
+): Promise<UploadedPhoto> {
+  const { db, now, photoStore } = context;
+  const jpeg = await toStoredJpeg(context, path, { userId: user.id, signal });
+  const key = newPhotoKey(now());
+  const row = { key, userId: user.id, imageHash, pictureHash: pictureHashOf(jpeg), createdAt: now().toISOString() };
+  // The row comes first, so that a crash leaves no file that the sweep cannot find. No one has the key until both exist.
+  await withUserLocked(db, user.id, async (trx, locked) => {
+    requireOpenAccount(locked);
+    await spendDailyAllowance({ db: trx, now }, user, { ...STORAGE_ALLOWANCE, amount: jpeg.length });
+    await trx.insertInto('photos').values(row).execute();
+  });
+  try {
+    await photoStore.write(key, jpeg);
+    // The account may have been deleted meanwhile, and the row swept before there was a file to remove.
+    if (!(await ownerOfPhoto(db, key))) throw accountClosing();
+  } catch (error) {
+    await photoStore.remove(key);
+    throw error;
+  }
+  return { photoKey: key, imageHash };
+}

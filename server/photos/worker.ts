@@ -1,0 +1,4 @@
+import { serveJobs } from '../workers/serveJobs';
+import { convert } from './convert';
+
+serveJobs({ convert });

@@ -1,11 +1,11 @@
 import type { Logger } from 'pino';
 import type { Db } from './database/tables';
-import type { SweepWatch } from './health/sweepWatch';
 import type { AirwallexClient } from './services/airwallex/client';
 import type { ReceiptReader } from './services/bedrock';
 import type { SendPasscode } from './services/mail';
 import type { PhotoStore } from './services/photoStore';
 import type { Settings } from './settings';
+import type { SweepWatch } from './sweepWatch';
 import type { Timestamp } from './time';
 
 /** Everything outside the process's own memory that a feature can reach. */

@@ -5,8 +5,9 @@ import { expect, test } from 'vitest';
 /** From the bottom up. A part imports only from the rows before its own. */
 const LAYERS = [
   ['time', 'hash', 'log', 'operatorError'],
-  ['settings', 'dotEnv', 'database', 'workers'],
+  ['settings', 'dotEnv', 'database', 'sweepWatch'],
   ['services', 'http'],
+  ['workers'],
   ['context'],
   ['users', 'usage'],
   ['ledger', 'program'],

@@ -6,7 +6,6 @@ import { connectAirwallex } from './app/connectAirwallex';
 import { openDatabase } from './app/openDatabase';
 import type { Context } from './context';
 import { REQUEST_DEADLINES } from './database/deadlines';
-import { SweepWatch } from './health/sweepWatch';
 import { OperatorError } from './operatorError';
 import { readTerms } from './program/program';
 import { createReceiptReader } from './services/bedrock';
@@ -14,6 +13,7 @@ import { mailPasscodes, printPasscodes } from './services/mail';
 import { openPhotoStore } from './services/photoStore';
 import type { Settings } from './settings';
 import { startSweeps } from './sweeps';
+import { SweepWatch } from './sweepWatch';
 import { SECOND_MS } from './time';
 
 /** Longer than a receipt reading, and shorter than the 30 s that most supervisors wait before a kill. */

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../time';
+import { MINUTE_MS } from './time';
 
 /** Longer than any deadline that a sweep waits under, and than one failure and its retry. */
 const STALLED_AFTER_MS = 2 * MINUTE_MS;

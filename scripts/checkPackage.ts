@@ -4,8 +4,11 @@ import { mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { drawLabel } from '../server/reading/testing/labelPicture';
+import { drawReceipt } from '../server/reading/testing/receiptPicture';
 import { runCommand, startServe } from '../server/testing/command';
 import { signInFromTerminal } from '../server/testing/trialSignIn';
+import type { ReceiptReading } from '../src/utils/domain/schemas/photos';
 
 const scratch = mkdtempSync(join(tmpdir(), 'food-waste-rewards-package-'));
 
@@ -37,12 +40,21 @@ async function checkInstall(name: string, source: string): Promise<void> {
     assert.equal(webFiles.length, filesUnder('dist/web').length, 'The package lacks some files of the web app');
     for (const file of webFiles) await shopper.ok('GET', file);
 
+    const receiptKey = await shopper.upload(await drawReceipt({ date: '2027-01-05' }));
+    const receipt = await shopper.ok<ReceiptReading>('POST', '/receipts/read', { photoKey: receiptKey });
+    assert.deepEqual([receipt.purchaseDate, receipt.totalCents], ['2027-01-05', 1048]);
+    const labelKey = await shopper.upload(await drawLabel({ barcode: '036000291452' }));
+    const label = await shopper.ok<{ upc: string }>('POST', '/barcodes/read', { photoKey: labelKey });
+    assert.equal(label.upc, '00036000291452');
+
     await shopper.earn(80, await signInFromTerminal(server, 'reviewer@example.com'));
     assert.match((await runCommand(['audit'], environment, cli)).output, /\$0\.80 available/);
   } finally {
     await server.stop();
   }
-  console.log(`Installed from a ${name}, the command serves the web app and runs the main job.`);
+  console.log(
+    `Installed from a ${name}, the command serves the web app, reads a receipt and a barcode, and runs the main job.`,
+  );
 }
 
 async function main(): Promise<void> {

@@ -170,7 +170,14 @@ describe('erasure', () => {
     const otherDevice = await server.signIn('leaving@example.com');
     await shopper.addBankDetails();
     await server.stranger.ok('POST', '/auth/code', { email: shopper.user.email });
-    server.bedrock.answerWith({ text: 'Loyalty card of a shopper' });
+    server.bedrock.answerWith({
+      input: {
+        storeName: null,
+        purchaseDate: null,
+        totalCents: null,
+        lines: [{ name: 'Pregnancy test', priceCents: 400 }],
+      },
+    });
     const { receipt } = await shopper.earn(100, reviewer);
     await shopper.ok('POST', '/receipts/read', { photoKey: receipt.photoKey });
     await reviewer.ok('POST', `/review/${(await shopper.shelfie()).id}/reject`, {
@@ -179,7 +186,7 @@ describe('erasure', () => {
     });
     const users = await server.context.db.selectFrom('users').selectAll().execute();
     const beneficiaryId = users.find(({ id }) => id === shopper.user.id).payoutAccountId;
-    const personal = ['leaving@example.com', 'Leaving Shopper', 'Loyalty card', 'A personal note', beneficiaryId];
+    const personal = ['leaving@example.com', 'Leaving Shopper', 'Pregnancy test', 'A personal note', beneficiaryId];
     const stillKept = (kept) => personal.filter((text) => kept.includes(text));
     expect(stillKept(await everythingKeptBy(server))).toEqual(personal);
 

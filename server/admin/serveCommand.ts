@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { createLog } from '../log';
 import { converters } from '../photos/converters';
 import { TRIAL_REVIEWER } from '../program/trial';
+import { readers, startReaders } from '../reading/readers';
 import { readSettings, type Settings } from '../settings';
 import { startServer } from '../startServer';
 
@@ -25,10 +26,11 @@ export async function serve(webDir: string): Promise<void> {
 
   await converters.start();
   const server = await startServer(settings, { log, webDir: hasWebApp ? webDir : undefined });
+  startReaders(log);
   // `on`, not `once`: a terminal and npm each pass on the same Ctrl-C, and the second must not cut the stop short.
   const signalled = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   console.log(welcome(server.url, settings).join('\n'));
   await signalled;
   await server.stop();
-  await converters.stop();
+  await Promise.all([converters.stop(), readers.stop()]);
 }

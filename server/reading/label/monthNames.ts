@@ -7,7 +7,7 @@ const NAMES = [
   '[MH]A[YV]|MAI',
   'JU[NH]E?',
   'JULY?',
-  'AU[G6](?:UST)?|AGO|AOU',
+  '[AR]U[G6](?:UST)?|A[O0]G|AGO|AOU',
   '[S5]EP(?:T(?:EMBER)?)?',
   '[O0][CK]T(?:OBER)?',
   '[NH][O0][VU](?:EMBER)?',

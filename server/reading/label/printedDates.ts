@@ -28,7 +28,7 @@ const PROMISE = { date: 4, labelled: 3, dateLike: 2 };
 /** A line that reads this surely, and is no date, will not become one. */
 const CLEAR = 0.97;
 /** 21.12.22 is in 2022 in Europe, and in 2021 in East Asia. */
-const EITHER_END_A_YEAR = /^[12]\d ?\. ?\d\d ?\. ?[123]\d$/;
+const EITHER_END_A_YEAR = /^[12]\d[ .,:]*\d\d[ .,:]*[123]\d$/;
 
 /** Zero for a line that is not worth reading again. */
 function promise(box: TextBox, pack: PackText): number {
@@ -42,6 +42,11 @@ function promise(box: TextBox, pack: PackText): number {
 
 /** Whether the text around a line is East Asian. The model knows no Hangul, and gives Chinese letters for it. */
 async function isAmidEastAsianText(reader: TextReader, photo: Photo, { frame }: TextBox): Promise<boolean> {
+  for (const stretch of [0.8, 1, 1.3]) {
+    const line = await reader.readLine(photo, grown(frame, 1.2, 0.1), { anyScript: true, contrast: true, stretch });
+    // The word for "until" follows a Korean date.
+    if (/\d\d ?\p{Script=Han}/u.test(line.text)) return true;
+  }
   const region = regionOf(cornersOf(grown(frame, 8, 6)), photo);
   const { boxes } = await reader.read(photo, { region, angle: frame.angle, anyScript: true });
   const text = boxes.map((box) => box.text).join(' ');

@@ -1,32 +1,16 @@
-import { QUARTER_TURN } from '../text/geometry';
-import type { Page, TextBox } from '../text/page';
-import { openPhoto, type Photo } from '../text/photo';
+import type { TextBox } from '../text/page';
+import { openPhoto } from '../text/photo';
 import type { TextReader } from '../text/textReader';
 import { readBars } from './bars';
 import { readDigitsUnderBars } from './digitsUnderBars';
 import type { FoundBarcode, LabelFindings, PackDate } from './findings';
 import { readPrintedDates } from './printedDates';
-import { blurred, evened, inverted, thickened } from './retouch';
+import { pagesOf } from './pageLooks';
 
 /** No second look starts after this, so that what was found is given before the reading's deadline. */
 const SECOND_LOOKS_MS = 7000;
 /** GS1's prefixes for Japan, Taiwan, China and Korea, whose packs put the year first. */
 const YEAR_FIRST_MAKER = /^0(45|49|471|69|880)/;
-
-/** The photo's text, and then the text of other looks for as long as the caller asks. */
-async function* pagesOf(reader: TextReader, photo: Photo, until: number): AsyncGenerator<Page> {
-  const first = await reader.read(photo);
-  yield first;
-  const reach = Math.max(1, Math.round(Math.sqrt(photo.width * photo.height) / 700));
-  const looks = [
-    async () => reader.read(thickened(photo, reach), { pixels: 600_000 }),
-    async () => reader.read(photo, { angle: first.angle + QUARTER_TURN }),
-    async () => reader.read(await evened(photo), { pixels: 1_200_000 }),
-    async () => reader.read(await blurred(thickened(photo, 2 * reach), reach), { pixels: 150_000, contrast: true }),
-    async () => reader.read(thickened(inverted(photo), reach), { pixels: 600_000 }),
-  ];
-  for (const look of looks) if (performance.now() < until) yield await look();
-}
 
 /** Reads a photo of a pack. Both kinds of finding may come back, but only what is `sought` gets second looks. */
 export async function readLabel(

@@ -30,11 +30,25 @@ export async function blurred(photo: Photo, sigma: number): Promise<Photo> {
   return { ...photo, pixels: await edit(photo).blur(sigma).raw().toBuffer() };
 }
 
-/** Evens out the light and brings up faint print, part by part. */
+const BACKGROUND_PIXELS = 48;
+const PAPER_LEVEL = 200;
+
+/** Takes each pixel against its surroundings, so that print on a dark or coloured pack stands as if on pale paper. */
 export async function evened(photo: Photo): Promise<Photo> {
-  const tile = Math.max(8, Math.round(Math.min(photo.width, photo.height) / 8));
-  const levels = await edit(photo).clahe({ width: tile, height: tile, maxSlope: 5 }).raw().toBuffer();
-  return { ...photo, pixels: levels };
+  const { width, height } = photo;
+  const small = await edit(photo).resize(BACKGROUND_PIXELS, BACKGROUND_PIXELS, { fit: 'fill' }).raw().toBuffer();
+  const background = await edit({ pixels: small, width: BACKGROUND_PIXELS, height: BACKGROUND_PIXELS })
+    .resize(width, height, { fit: 'fill', kernel: 'linear' })
+    .raw()
+    .toBuffer();
+  const sumAt = (levels: Uint8Array, at: number): number =>
+    24 + (levels[at] as number) + (levels[at + 1] as number) + (levels[at + 2] as number);
+  const pixels = new Uint8Array(photo.pixels.length);
+  for (let at = 0; at < pixels.length; at += 3) {
+    const level = Math.min(255, PAPER_LEVEL * (sumAt(photo.pixels, at) / sumAt(background, at)) ** 2);
+    pixels[at] = pixels[at + 1] = pixels[at + 2] = level;
+  }
+  return { width, height, pixels };
 }
 
 /** A line of the photo by itself: level, grey, at full contrast and `height` pixels high. */

@@ -57,6 +57,18 @@ test('a press opens the photo, which zooms, moves by key and wheel, and closes w
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
+test('a photo that failed to load can be tried again', async ({ page }) => {
+  await page.route('/photos/*', (route) => route.abort());
+  await openClaim(page);
+  await expect(button(page, 'Try again to load Receipt')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.unrouteAll();
+  await button(page, 'Try again to load Receipt').click();
+  await expect(page.getByRole('img', { name: 'Receipt', exact: true })).toHaveJSProperty('naturalWidth', 1200);
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('photos still show and change when the code for gestures could not be downloaded', async ({ page }) => {
   await page.route('**/gestureParts*', (route) => route.abort());
   await openClaim(page);

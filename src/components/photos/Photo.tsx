@@ -1,59 +1,48 @@
 import { Image, type ImageSource } from 'expo-image';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
-import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-native';
-import { watchConnection } from '../../utils/device/connectivity';
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { watchConnection, watchForeground } from '../../utils/device/connectivity';
 import { canPreviewPhoto, localPhotoUri, type PhotoId } from '../../utils/photos/photoFiles';
 import type { Size } from '../../utils/photos/photoShrinking';
-import { spacing } from '../theme/theme';
-import { themedStyles, useTheme } from '../theme/useTheme';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { useTheme } from '../theme/useTheme';
+import { PhotoPlaceholder } from './PhotoPlaceholder';
+import { type Region, Spotlight } from './Spotlight';
 
 /** A draft's own copy, or an address. The server's photos need the session's token. */
 export type PhotoSource = { photoId: PhotoId } | { url: string; token?: string };
 
-export type LabelledPhoto = { source: PhotoSource; label: string };
+export type LabelledPhoto = {
+  source: PhotoSource;
+  label: string;
+  /** The part to point out. */
+  region?: Region | null;
+  onShown?: () => void;
+};
 
 type PhotoProps = LabelledPhoto & {
   style?: StyleProp<ViewStyle>;
   fit?: 'cover' | 'contain';
   /** Keeps every pixel in memory, for a photo that will be enlarged. */
   isZoomable?: boolean;
+  /** Out of view in a gallery, where it must offer no button. */
+  isOffStage?: boolean;
   onSize?: (size: Size) => void;
+  /** Told whether the photo has failed, each time that changes. */
+  onFailure?: (hasFailed: boolean) => void;
 };
 
 type LoadState = 'loading' | 'shown' | 'failed';
 
-// A thumbnail has room for the icon alone.
-const NARROWEST_WITH_TEXT = 120;
-
-function Placeholder({ label, message }: { label: string; message: string }): ReactElement {
-  const styles = useStyles();
-  const [width, setWidth] = useState(0);
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${label}: ${message}`}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={[styles.cover, styles.placeholder]}
-    >
-      <Icon name="image" size={24} color="secondaryInk" />
-      {width >= NARROWEST_WITH_TEXT ? (
-        <Text variant="footnote" color="secondaryInk" isCentered>
-          {message}
-        </Text>
-      ) : null}
-    </View>
-  );
-}
-
-function useImageSource(source: PhotoSource, setState: (state: LoadState) => void): ImageSource | null {
+function useImageSource(
+  source: PhotoSource,
+  state: LoadState,
+  setState: (state: LoadState) => void,
+): ImageSource | null {
   const { photoId, url, token }: { photoId?: PhotoId; url?: string; token?: string } = source;
   const [localUri, setLocalUri] = useState<string>();
   useEffect(() => {
-    if (photoId) localPhotoUri(photoId).then(setLocalUri, () => setState('failed'));
-  }, [photoId, setState]);
+    if (photoId && state === 'loading') localPhotoUri(photoId).then(setLocalUri, () => setState('failed'));
+  }, [photoId, state, setState]);
   const uri = url ?? localUri;
   // In a browser, each new object with headers is downloaded again.
   return useMemo(
@@ -62,23 +51,37 @@ function useImageSource(source: PhotoSource, setState: (state: LoadState) => voi
   );
 }
 
-function LoadedPhoto({ source, label, fit = 'cover', isZoomable = false, onSize }: PhotoProps): ReactElement {
-  const { colors } = useTheme();
-  const styles = useStyles();
-  const [state, setState] = useState<LoadState>('loading');
-  const imageSource = useImageSource(source, setState);
-  const canRetry = state === 'failed' && 'url' in source;
-
+/** Tries again when the connection returns, or the app does. */
+function useRetryOnReturn(hasFailed: boolean, setState: (state: LoadState) => void): void {
   useEffect(() => {
-    if (!canRetry) return;
+    if (!hasFailed) return;
     let wasOffline = false;
-    return watchConnection((isOnline) => {
+    const stopWatchingConnection = watchConnection((isOnline) => {
       if (isOnline && wasOffline) setState('loading');
       wasOffline = !isOnline;
     });
-  }, [canRetry]);
+    const stopWatchingForeground = watchForeground(() => setState('loading'));
+    return () => {
+      stopWatchingConnection();
+      stopWatchingForeground();
+    };
+  }, [hasFailed, setState]);
+}
 
-  if (state === 'failed') return <Placeholder label={label} message="Photo not available" />;
+function LoadedPhoto(props: PhotoProps): ReactElement {
+  const { source, label, region, fit = 'cover', isZoomable, isOffStage, onShown, onSize, onFailure } = props;
+  const { colors } = useTheme();
+  const [state, setState] = useState<LoadState>('loading');
+  const [size, setSize] = useState<Size>();
+  const hasFailed = state === 'failed';
+  const imageSource = useImageSource(source, state, setState);
+  useRetryOnReturn(hasFailed, setState);
+  useEffect(() => onFailure?.(hasFailed), [onFailure, hasFailed]);
+
+  if (hasFailed) {
+    const retry = isOffStage ? undefined : () => setState('loading');
+    return <PhotoPlaceholder label={label} message="Photo not available" onRetry={retry} />;
+  }
   return (
     <>
       {state === 'loading' ? <ActivityIndicator aria-hidden color={colors.secondaryInk} style={styles.cover} /> : null}
@@ -94,23 +97,25 @@ function LoadedPhoto({ source, label, fit = 'cover', isZoomable = false, onSize 
         draggable={false}
         onLoad={({ source: { width, height } }) => {
           setState('shown');
+          setSize({ width, height });
           onSize?.({ width, height });
+          onShown?.();
         }}
         onError={() => setState('failed')}
         style={styles.cover}
       />
+      {region && size ? <Spotlight region={region} photoSize={size} /> : null}
     </>
   );
 }
 
 /** Fills the size that `style` gives it. */
 export function Photo(props: PhotoProps): ReactElement {
-  const styles = useStyles();
   const { source, label, style } = props;
   return (
     <View style={[styles.frame, style]}>
       {'photoId' in source && !canPreviewPhoto(source.photoId) ? (
-        <Placeholder label={label} message="This HEIC photo will show once it is sent" />
+        <PhotoPlaceholder label={label} message="This HEIC photo will show once it is sent" />
       ) : (
         <LoadedPhoto key={'photoId' in source ? source.photoId : source.url} {...props} />
       )}
@@ -118,14 +123,7 @@ export function Photo(props: PhotoProps): ReactElement {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
   cover: { position: 'absolute', inset: 0 },
-  placeholder: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.sm,
-    backgroundColor: colors.pressed,
-  },
-}));
+});

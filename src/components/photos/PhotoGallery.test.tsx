@@ -31,6 +31,30 @@ describe('a photo', () => {
     expect(await screen.findByLabelText('Receipt: Photo not available')).toBeOnTheScreen();
   });
 
+  it('can be tried again by hand', async () => {
+    render(<Photo source={remote('a')} label="Receipt" />);
+    await settle(() => screen.UNSAFE_getByType(Image).props.onError());
+    layOut();
+    await press('Try again to load Receipt');
+    expect(screen.getByLabelText('Receipt')).toBeOnTheScreen();
+  });
+
+  it('outlines a region where the fitted photo has it', async () => {
+    render(
+      <Photo source={remote('a')} label="Receipt" fit="contain" region={{ x: 0.5, y: 0.1, width: 0.5, height: 0.1 }} />,
+    );
+    await settle(() => screen.UNSAFE_getByType(Image).props.onLoad({ source: { width: 1000, height: 3000 } }));
+    layOut();
+    // In 358 by 300 the photo is 100 wide, and starts 129 from the left.
+    const [shade] = screen.UNSAFE_root.findAll((node) => node.type === 'View' && node.props.style?.[2]);
+    expect(shade.props.style[2]).toEqual({
+      borderLeftWidth: 176,
+      borderRightWidth: 126,
+      borderTopWidth: 27,
+      borderBottomWidth: 237,
+    });
+  });
+
   it('is tried again when the connection returns', async () => {
     render(<Photo source={remote('a')} label="Receipt" />);
     await settle(() => screen.UNSAFE_getByType(Image).props.onError());

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { radius, spacing } from '../theme/theme';
 import { themedStyles } from '../theme/useTheme';
@@ -9,14 +9,22 @@ import { useGestureParts } from './gallery/useGestureParts';
 import { type LabelledPhoto, Photo } from './Photo';
 import { PhotoViewer } from './PhotoViewer';
 
-type PhotoGalleryProps = { photos: LabelledPhoto[]; height?: number };
+type PhotoGalleryProps = {
+  photos: LabelledPhoto[];
+  height?: number;
+  /** Each new object turns the gallery to that photo. */
+  turnTo?: { index: number } | null;
+};
 
 /** Photos to swipe or step through, each of which opens on the whole screen. */
-export function PhotoGallery({ photos, height = 300 }: PhotoGalleryProps): ReactElement | null {
+export function PhotoGallery({ photos, height = 300, turnTo }: PhotoGalleryProps): ReactElement | null {
   const styles = useStyles();
   const parts = useGestureParts();
-  const [position, setPosition] = useState(0);
+  const [position, setPosition] = useState(turnTo?.index ?? 0);
   const [isEnlarged, setIsEnlarged] = useState(false);
+  useEffect(() => {
+    if (turnTo) setPosition(turnTo.index);
+  }, [turnTo]);
   const index = Math.min(position, photos.length - 1);
   const current = photos[index];
   if (!current) return null;

@@ -17,6 +17,7 @@ const LIGHT_COLORS = {
   redWash: '#FDE9E7',
   viewfinder: '#000000',
   onViewfinder: '#FFFFFF',
+  shade: '#00000059',
   scrim: '#111114B3',
 };
 

@@ -17,12 +17,14 @@ function leaveVerticalDragsToTheScreen(pan: CarouselPanGesture): void {
 type SlideProps = { photo: LabelledPhoto; isCurrent: boolean; onTap: () => void };
 
 function Slide({ photo, isCurrent, onTap }: SlideProps): ReactElement {
+  // A tap on a photo that failed is meant for its own button.
+  const [hasFailed, setHasFailed] = useState(false);
   // A Pressable would also fire at the end of a swipe made with a mouse.
-  const tap = Gesture.Tap().maxDistance(DRAG_THRESHOLD).runOnJS(true).onStart(onTap);
+  const tap = Gesture.Tap().enabled(!hasFailed).maxDistance(DRAG_THRESHOLD).runOnJS(true).onStart(onTap);
   return (
     <GestureDetector gesture={tap} touchAction="pan-y">
       <View aria-hidden={!isCurrent} collapsable={false} style={[styles.fill, styles.pressable]}>
-        <Photo {...photo} fit="contain" style={styles.fill} />
+        <Photo {...photo} fit="contain" isOffStage={!isCurrent} onFailure={setHasFailed} style={styles.fill} />
       </View>
     </GestureDetector>
   );

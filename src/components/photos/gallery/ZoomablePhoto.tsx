@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
@@ -12,16 +12,35 @@ import { useWheelAndArrows } from './useWheelAndArrows';
 // Enough to read a long receipt, which starts as a narrow strip.
 const MAX_SCALE = 8;
 const ZOOM_STEP = 2;
+// A region is first seen in the whole photo, and then enlarged with enough around it to know what it is.
+const OVERVIEW_MS = 400;
+const REGION_SHARE = 0.6;
+const MAX_REGION_SCALE = 2.5;
 
 /** Fills its parent. It zooms by pinch, double tap or buttons, and is moved by dragging, the wheel or arrow keys. */
 export function ZoomablePhoto(photo: LabelledPhoto): ReactElement {
   const zoom = useRef<ResumableZoomRefType>(null);
   const [stage, setStage] = useState<Size>();
-  const [aspectRatio, setAspectRatio] = useState(1);
+  const [aspectRatio, setAspectRatio] = useState<number>();
 
   function zoomBy(factor: number): void {
     zoom.current?.zoom(zoom.current.getState().scale * factor);
   }
+
+  const { region } = photo;
+  useEffect(() => {
+    if (!region || !stage || !aspectRatio) return;
+    const { width, height } = fitContainer(aspectRatio, stage);
+    const filling = Math.min(stage.width / (region.width * width), stage.height / (region.height * height));
+    const scale = Math.max(1, Math.min(filling * REGION_SHARE, MAX_REGION_SCALE));
+    const translateX = (0.5 - region.x - region.width / 2) * width * scale;
+    const translateY = (0.5 - region.y - region.height / 2) * height * scale;
+    const timer = setTimeout(
+      () => zoom.current?.setTransformState({ scale, translateX, translateY }, true),
+      OVERVIEW_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [region, stage, aspectRatio]);
 
   useWheelAndArrows((right, down) => {
     if (!zoom.current) return;
@@ -39,7 +58,7 @@ export function ZoomablePhoto(photo: LabelledPhoto): ReactElement {
               fit="contain"
               isZoomable
               onSize={({ width, height }) => setAspectRatio(width / height)}
-              style={fitContainer(aspectRatio, stage)}
+              style={fitContainer(aspectRatio ?? 1, stage)}
             />
           </ResumableZoom>
         ) : null}

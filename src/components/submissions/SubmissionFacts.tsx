@@ -2,45 +2,55 @@ import type { ReactElement } from 'react';
 import { formatBarcode } from '../../utils/domain/barcode';
 import { formatDate } from '../../utils/domain/calendarDate';
 import { formatCents } from '../../utils/domain/money';
-import type { Claim, ClaimItem, Shelfie, Submission } from '../../utils/domain/schemas/submissions';
+import type { Check } from '../../utils/domain/schemas/review';
+import type { ClaimItem, Shelfie, Submission } from '../../utils/domain/schemas/submissions';
 import { countOf } from '../../utils/domain/wording';
 import { Group } from '../ui/Group';
 import { FactRow, Row } from '../ui/Row';
 import { ProductCredit } from './ProductCredit';
 
+/** A value that the shopper entered and a photo should bear out. */
+export type EnteredFact = Pick<Check, 'field' | 'itemIndex'> & { label: string; value: string };
+
+type RenderFact = (fact: EnteredFact) => ReactElement;
+
+const plainFact: RenderFact = (fact) => <FactRow {...fact} />;
+
 function distanceToBestBy(daysBefore: number): string {
   return daysBefore === 0 ? 'On the best-by date' : `${countOf(daysBefore, 'day')} before`;
 }
 
-function ReceiptFacts({ receipt }: { receipt: Claim['receipt'] }): ReactElement {
-  return (
-    <Group title="Receipt">
-      <FactRow label="Store" value={receipt.storeName} />
-      <FactRow label="Purchase date" value={formatDate(receipt.purchaseDate)} />
-      <FactRow label="Total" value={formatCents(receipt.totalCents)} />
-    </Group>
-  );
-}
+type ProductRowsProps = { product: ClaimItem | Shelfie; itemIndex: number; renderFact: RenderFact };
 
-function ProductRows({ product }: { product: ClaimItem | Shelfie }): ReactElement {
-  const brand = 'brand' in product ? product.brand : null;
-  const subtitle = [brand, `Barcode ${formatBarcode(product.upc)}`].filter(Boolean).join(' · ');
+function ProductRows({ product, itemIndex, renderFact }: ProductRowsProps): ReactElement {
   return (
     <>
-      <Row title={product.productName} subtitle={subtitle} />
-      <FactRow label="Best-by date" value={formatDate(product.bestByDate)} />
+      <Row title={product.productName} subtitle={('brand' in product && product.brand) || undefined} />
+      {renderFact({ field: 'upc', itemIndex, label: 'Barcode', value: formatBarcode(product.upc) })}
+      {renderFact({ field: 'bestByDate', itemIndex, label: 'Best-by date', value: formatDate(product.bestByDate) })}
     </>
   );
 }
 
-/** Everything that the shopper entered. */
-export function SubmissionFacts({ submission }: { submission: Submission }): ReactElement {
+/** Everything that the shopper entered. A reviewer's `renderFact` adds its check to each value. */
+export function SubmissionFacts({
+  submission,
+  renderFact = plainFact,
+}: {
+  submission: Submission;
+  renderFact?: RenderFact;
+}): ReactElement {
   if (submission.kind === 'shelfie') {
     return (
       <Group title="Item">
-        <ProductRows product={submission} />
+        <ProductRows product={submission} itemIndex={0} renderFact={renderFact} />
         <FactRow label="Seen" value={distanceToBestBy(submission.daysBefore)} />
-        <FactRow label="Shelf price" value={formatCents(submission.shelfPriceCents)} />
+        {renderFact({
+          field: 'priceCents',
+          itemIndex: 0,
+          label: 'Shelf price',
+          value: formatCents(submission.shelfPriceCents),
+        })}
         <FactRow label="Store" value={submission.storeName} />
       </Group>
     );
@@ -48,12 +58,21 @@ export function SubmissionFacts({ submission }: { submission: Submission }): Rea
   const { receipt, items } = submission;
   return (
     <>
-      <ReceiptFacts receipt={receipt} />
+      <Group title="Receipt">
+        {renderFact({ field: 'storeName', itemIndex: null, label: 'Store', value: receipt.storeName })}
+        {renderFact({
+          field: 'purchaseDate',
+          itemIndex: null,
+          label: 'Purchase date',
+          value: formatDate(receipt.purchaseDate),
+        })}
+        {renderFact({ field: 'totalCents', itemIndex: null, label: 'Total', value: formatCents(receipt.totalCents) })}
+      </Group>
       {items.map((item, index) => (
         <Group key={item.upc} title={items.length === 1 ? 'Item' : `Item ${index + 1} of ${items.length}`}>
-          <ProductRows product={item} />
+          <ProductRows product={item} itemIndex={index} renderFact={renderFact} />
+          {renderFact({ field: 'priceCents', itemIndex: index, label: 'Price', value: formatCents(item.priceCents) })}
           <FactRow label="Bought" value={distanceToBestBy(item.daysBefore)} />
-          <FactRow label="Price" value={formatCents(item.priceCents)} />
           <FactRow label="Reward claimed" value={formatCents(item.rewardCents)} />
         </Group>
       ))}

@@ -5,12 +5,12 @@ import { type ColorName, useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-type ButtonVariant = 'filled' | 'tinted' | 'plain';
+type ButtonVariant = 'filled' | 'tinted' | 'plain' | 'link';
 
 type ButtonProps = {
   label: string;
   onPress: () => void;
-  /** A screen has one filled button. */
+  /** A screen has one filled button. A link is a small plain one, in line with the text above it. */
   variant?: ButtonVariant;
   isDestructive?: boolean;
   icon?: IconName;
@@ -28,7 +28,7 @@ function paint(
   disabled: boolean,
 ): { ink: ColorName; fill?: ColorName } {
   const { ink, wash } = disabled ? tones.grey : tones[isDestructive ? 'red' : 'tint'];
-  if (variant === 'plain') return { ink };
+  if (variant === 'plain' || variant === 'link') return { ink };
   return variant === 'filled' && !disabled ? { ink: 'surface', fill: ink } : { ink, fill: wash };
 }
 
@@ -45,6 +45,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { ink, fill } = paint(variant, isDestructive, disabled);
+  const isLink = variant === 'link';
   return (
     <Pressable
       role="button"
@@ -55,13 +56,25 @@ export function Button({
       style={({ pressed }) => [
         styles.button,
         variant === 'plain' && styles.plain,
+        isLink && styles.link,
         { backgroundColor: fill && colors[fill] },
         pressed && styles.pressed,
         style,
       ]}
     >
-      {isBusy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : icon && <Icon name={icon} color={ink} />}
-      <Text variant="headline" color={ink} isCentered maxFontSizeMultiplier={1.6} style={styles.label}>
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        icon && <Icon name={icon} size={isLink ? 16 : 20} color={ink} />
+      )}
+      <Text
+        variant={isLink ? 'subhead' : 'headline'}
+        isBold
+        color={ink}
+        isCentered
+        maxFontSizeMultiplier={1.6}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Pressable>
@@ -96,6 +109,7 @@ const styles = StyleSheet.create({
     outlineOffset: 2,
   },
   plain: { minHeight: sizes.touchTarget, outlineOffset: 0 },
+  link: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, alignSelf: 'flex-start', paddingHorizontal: 0 },
   label: { flexShrink: 1 },
   iconButton: {
     width: sizes.touchTarget,

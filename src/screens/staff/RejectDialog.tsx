@@ -15,13 +15,17 @@ const REASONS = rejectReasonField.options.map((value) => ({ value, label: REJECT
 type RejectDialogProps = {
   isVisible: boolean;
   title: string;
+  initialReason?: RejectReason;
   /** Resolves to the failure to show, if there is one. */
   onReject: (rejection: Rejection) => Promise<unknown>;
   onCancel: () => void;
 };
 
-export function RejectDialog({ onReject, ...dialog }: RejectDialogProps): ReactElement {
-  const form = useForm({ resolver: zodResolver(rejectionSchema), defaultValues: { note: '' } });
+export function RejectDialog({ initialReason, onReject, ...dialog }: RejectDialogProps): ReactElement {
+  const form = useForm<Rejection>({
+    resolver: zodResolver(rejectionSchema),
+    defaultValues: { reason: initialReason, note: initialReason ? REJECT_REASONS[initialReason].note : '' },
+  });
   const { errors, isSubmitting, isSubmitted } = form.formState;
   const { field: reason } = useController({ control: form.control, name: 'reason' });
 

@@ -1,0 +1,2 @@
+// A phone app has every screen installed.
+export { ReviewDetailScreen, ReviewQueueScreen } from './staffScreens';

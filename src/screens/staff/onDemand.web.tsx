@@ -1,0 +1,42 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { Screen } from '../../components/ui/Screen';
+import { ErrorState, LoadingState } from '../../components/ui/States';
+import type { ScreenProps } from '../routes';
+import type * as staffScreens from './staffScreens';
+
+type StaffScreens = typeof staffScreens;
+
+// A tab that was open during an upgrade asks for a file that the server has replaced.
+const FAILURE = 'Check your connection and try again. If that does not help, reload the page.';
+
+let downloaded: StaffScreens | null = null;
+
+// React's `lazy` would remember a failed download for good.
+function Downloaded({ children }: { children: (screens: StaffScreens) => ReactElement }): ReactElement {
+  const [screens, setScreens] = useState(downloaded);
+  const [hasFailed, setHasFailed] = useState(false);
+  useEffect(() => {
+    if (hasFailed) return;
+    import('./staffScreens').then(
+      (module) => {
+        downloaded = module;
+        setScreens(module);
+      },
+      () => setHasFailed(true),
+    );
+  }, [hasFailed]);
+  if (screens) return children(screens);
+  return (
+    <Screen>
+      {hasFailed ? <ErrorState message={FAILURE} onRetry={() => setHasFailed(false)} /> : <LoadingState />}
+    </Screen>
+  );
+}
+
+export function ReviewQueueScreen(props: ScreenProps<'ReviewQueue'>): ReactElement {
+  return <Downloaded>{(screens) => <screens.ReviewQueueScreen {...props} />}</Downloaded>;
+}
+
+export function ReviewDetailScreen(props: ScreenProps<'ReviewDetail'>): ReactElement {
+  return <Downloaded>{(screens) => <screens.ReviewDetailScreen {...props} />}</Downloaded>;
+}

@@ -1,0 +1,3 @@
+// What only staff open, which a browser downloads on demand.
+export { ReviewDetailScreen } from './ReviewDetailScreen';
+export { ReviewQueueScreen } from './ReviewQueueScreen';

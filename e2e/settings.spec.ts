@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { endTransfer, saveBankDetails } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
@@ -62,6 +63,7 @@ test('deleting with enough pays it out first, and leaves only the Wallet open', 
 
   await button(page, 'Delete account').click();
   await expect(shown(page, 'We will pay out $12.00 first')).toBeVisible();
+  await expect(shown(page, 'stays until a week after its last one is paid')).toBeVisible();
   await field(page, CONFIRMATION).fill('DELETE');
   await button(page, 'Delete my account').click();
   await expect(shown(page, 'Your account is closing')).toBeVisible();
@@ -81,5 +83,54 @@ test('deleting with enough pays it out first, and leaves only the Wallet open', 
   server.clock.advance(8 * 86_400_000);
   await server.sweep();
   await page.reload();
-  await expect(button(page, 'Send code')).toBeVisible();
+  await expect(shown(page, 'Your account has been deleted')).toBeVisible();
+  await expect(shown(page, 'drafts are safe')).toBeHidden();
+});
+
+test.describe('with the deletion dialog open, nothing is lost unannounced to', () => {
+  async function confirmDeletion(page: Page): Promise<void> {
+    await field(page, CONFIRMATION).fill('DELETE');
+    await button(page, 'Delete my account').click();
+  }
+
+  async function expectAskedAgain(page: Page, change: string, fate: string): Promise<void> {
+    await confirmDeletion(page);
+    await expect(page.getByRole('dialog').getByRole('alert')).toContainText(change);
+    await expect(shown(page, fate)).toBeVisible();
+    await expect(field(page, CONFIRMATION)).toHaveValue('');
+    await expectAccessible(page);
+  }
+
+  test('a raised minimum', async ({ page, server, shopper }) => {
+    await shopper.earn(1200, await server.reviewer());
+    await shopper.addBankDetails();
+    await button(page, 'Settings').click();
+    await button(page, 'Delete account').click();
+    await expect(shown(page, 'We will pay out $12.00 first')).toBeVisible();
+    await openedDialog(page, 'Delete your account?');
+
+    await server.setProgram({ minPayoutCents: 2000 });
+    await expectAskedAgain(page, 'The minimum withdrawal went from $10.00 to $20.00.', 'You will lose $12.00');
+    expect(await shopper.balances()).toMatchObject({ availableCents: 1200 });
+  });
+
+  test('an approval', async ({ page, server, shopper }) => {
+    const { id } = await shopper.claim();
+    await button(page, 'Settings').click();
+    await button(page, 'Delete account').click();
+    await expect(await openedDialog(page, 'Delete your account?')).toContainText('Submissions worth $0.80');
+
+    await (await server.reviewer()).ok('POST', `/review/${id}/approve`, {});
+    await expectAskedAgain(page, 'Your balance went from $0.00 to $0.80.', 'You will lose $0.80');
+    await confirmDeletion(page);
+    await expect(shown(page, 'Your account has been deleted')).toBeVisible();
+  });
+});
+
+test('an account deleted on another device is called deleted here', async ({ page, shopper }) => {
+  await shopper.ok('DELETE', '/me', { confirm: 'DELETE' });
+  await page.reload();
+  await expect(shown(page, 'Your account has been deleted')).toBeVisible();
+  await expect(field(page, 'E-mail address')).toHaveValue('');
+  await expectAccessible(page);
 });

@@ -76,3 +76,58 @@ test('a sign-in that the server has ended returns to Welcome, and the draft is t
   await signInByMail(page, server, EMAIL);
   await expect(button(page, /^Unfinished claim.*Hillside Foods/)).toBeVisible();
 });
+
+test('a code can be entered after a restart, pasted with its direction marks', async ({ page, server }) => {
+  await server.signIn(EMAIL);
+  await openApp(page);
+  await field(page, 'E-mail address').fill(EMAIL);
+  await button(page, 'Send code').click();
+  await expect(field(page, 'Code')).toBeVisible();
+
+  await page.reload();
+  await expect(shown(page, `sent to ${EMAIL}`)).toBeVisible();
+  await field(page, 'Code').fill(`\u202d${server.mailbox.codeFor(EMAIL)}\u202c`);
+  await button(page, 'Sign in').click();
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Send code')).toBeVisible();
+});
+
+test('a code whose request seemed to fail can be entered, and used-up tries are named', async ({ page, server }) => {
+  await openApp(page);
+  await page.route('/auth/code', (route) => route.fetch().then(() => route.abort()));
+  await field(page, 'E-mail address').fill(EMAIL);
+  await button(page, 'Send code').click();
+  await expect(page.getByRole('alert')).toContainText('could not reach the server');
+  await button(page, 'I already have a code').click();
+
+  const wrongCode = server.mailbox.codeFor(EMAIL) === '000000' ? '111111' : '000000';
+  let message = '';
+  for (let tries = 0; tries < 6; tries++) {
+    await field(page, 'Code').fill(wrongCode);
+    const [reply] = await Promise.all([page.waitForResponse('/auth/verify'), button(page, 'Sign in').click()]);
+    ({ message } = await reply.json());
+    await expect(page.getByRole('alert')).toContainText(message);
+  }
+  expect(message).toMatch(/tries/);
+});
+
+test('a sign-in stored by release 0.1.0 opens, even with a field missing from its account', async ({
+  page,
+  server,
+}) => {
+  const { user, token } = await server.signIn(EMAIL);
+  await openApp(page);
+  await page.evaluate((records) => Object.assign(localStorage, records), {
+    sessionToken: `${user.id} ${token}`,
+    [`account:${user.id}`]: JSON.stringify({ user: { ...user, country: undefined }, latest: [] }),
+  });
+  await page.route('/me', (route) => route.abort());
+  await page.reload();
+  await expect(shown(page, 'You are still signed in.')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(button(page, 'New claim')).toBeEnabled();
+});

@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { spacing } from '../../components/theme/theme';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Group } from '../../components/ui/Group';
@@ -90,15 +89,10 @@ export function EmailStep({ program, initialEmail, ending, onHasCode }: EmailSte
           enterKeyHint="send"
           onSubmitEditing={send}
         />
-        <Button label="I already have a code" variant="plain" onPress={enterCode} style={styles.haveCode} />
+        <Button label="I already have a code" variant="link" onPress={enterCode} />
       </View>
       {program ? <Offer program={program} /> : null}
       {program?.mode === 'trial' ? <Banner title="Trial mode" message="No real money moves." /> : null}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // Its label lines up with the field's.
-  haveCode: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.md },
-});

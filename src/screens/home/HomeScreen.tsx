@@ -18,6 +18,7 @@ import { useClaimFlow } from '../entry/useClaimFlow';
 import type { ScreenProps } from '../routes';
 import { useRefreshOnReturn } from '../shared/useRefreshOnReturn';
 import { useToday } from '../shared/useToday';
+import { FailedPayoutNotice } from '../wallet/FailedPayoutNotice';
 import { BalanceCard } from './BalanceCard';
 import { LatestActivity } from './LatestActivity';
 import { ProgramBanner } from './ProgramBanner';
@@ -74,6 +75,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement | 
           />
         ) : null}
         {program ? <ProgramBanner program={program} today={today} /> : null}
+        <FailedPayoutNotice user={user} onOpenWallet={() => navigation.navigate('Wallet')} />
         <BalanceCard user={user} program={program} today={today} onOpenWallet={() => navigation.navigate('Wallet')} />
         {user.role === 'reviewer' ? (
           <Group>

@@ -12,8 +12,11 @@ type FailedPayoutProps = { payouts: readonly Payout[] | undefined; children?: Re
 
 /** Shows from when a payout's money comes back until it is withdrawn again. `payouts` come newest first. */
 export function FailedPayoutBanner({ payouts = [], children }: FailedPayoutProps): ReactElement | null {
-  const [newest] = payouts;
-  const failed = newest?.status === 'failed' ? newest : undefined;
+  // A bank can return one payout after a later one has been made.
+  const lastMadeAt = payouts[0]?.createdAt ?? '';
+  const failed = payouts.find(
+    ({ status, failedAt, createdAt }) => status === 'failed' && (failedAt ?? createdAt) >= lastMadeAt,
+  );
   if (!failed) return null;
   return (
     <Banner
@@ -33,7 +36,7 @@ function FetchedNotice({ onOpenWallet }: { onOpenWallet: () => void }): ReactEle
       <Button
         label="See why"
         accessibilityLabel="See why it failed"
-        variant="plain"
+        variant="link"
         onPress={onOpenWallet}
         style={styles.link}
       />
@@ -54,5 +57,5 @@ export function FailedPayoutNotice({
 }
 
 const styles = StyleSheet.create({
-  link: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.sm },
+  link: { marginBottom: -spacing.sm },
 });

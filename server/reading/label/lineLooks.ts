@@ -25,14 +25,15 @@ export async function* readingsOfLine(reader: TextReader, photo: Photo, box: Tex
     ...(await reader.readLine(line, wholeFrame(line), { stretch, contrast: true })),
     frame,
   });
-  const [tight, loose] = [grown(frame, 0.5), grown(frame, 1.2, 0.12)].map((part) =>
+  const [tight, loose, long] = [grown(frame, 0.5), grown(frame, 1.2, 0.12), grown(frame, 3)].map((part) =>
     darkOnLight(lineAlone(photo, part, HEIGHT)),
-  ) as [Photo, Photo];
+  ) as [Photo, Photo, Photo];
 
   yield [isTurned ? turned : upright, await read(await blurred(loose, 1), 0.9)];
   yield [
     await read(tight, 1.3),
     await read(loose, 0.7),
+    await read(long, 1),
     await read(await blurred(tight, 1.6), 0.7),
     await read(await blurred(thickened(tight, 1), 1), 1),
     await read(await blurred(thickened(loose, 1), 1), 0.6),

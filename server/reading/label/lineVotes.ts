@@ -14,6 +14,7 @@ export type Verdict = {
 /** A vote is the chance of the date's least sure character, so this takes two sure readings or several fair ones. */
 const ENOUGH_VOTES = 1.7;
 const LEAD = 2;
+const STEADY_SHARE = 0.6;
 
 type Tally = { date: LineDate; votes: number; voters: DatedReading[] };
 
@@ -51,9 +52,12 @@ function standsAgainst(tally: Tally, other: Tally): boolean {
 /** The dates on which several readings of one line agree. */
 export function countVotes(readings: DatedReading[]): Verdict {
   const all = tallies(readings);
-  const agreed = all.filter(
-    (tally) => tally.votes >= ENOUGH_VOTES && all.every((other) => standsAgainst(tally, other)),
-  );
+  // A date with no day or no year is also what is left of a whole one that was half read.
+  const isWholeOrSteady = ({ date, voters }: Tally): boolean =>
+    (date.day !== null && date.year !== null) || voters.length >= STEADY_SHARE * readings.length;
+  const agreed = all
+    .filter(isWholeOrSteady)
+    .filter((tally) => tally.votes >= ENOUGH_VOTES && all.every((other) => standsAgainst(tally, other)));
   return {
     dates: agreed.map(({ date }) => date),
     isUnanimous: agreed.length === all.length && all.every(({ voters }) => voters.length === readings.length),

@@ -30,7 +30,9 @@ export async function* pagesOf(reader: TextReader, photo: Photo, until: number):
     if (index === 0) angle = page.angle;
     yield page;
     // A label with no date found by it shows where to look closer.
-    for (const { frame } of page.boxes.filter(({ text }) => labelsIn(tidy(text)).some(({ kind }) => kind !== 'other'))) {
+    for (const { frame } of page.boxes.filter(({ text }) =>
+      labelsIn(tidy(text)).some(({ kind }) => kind !== 'other'),
+    )) {
       if (closeLooks++ >= MOST_CLOSE_LOOKS || performance.now() > until) break;
       const region = regionOf(cornersOf(grown(frame, 8, 3.5)), photo);
       yield await reader.read(photo, { region, angle: frame.angle, pixels: CLOSE_PIXELS, contrast: true });

@@ -4,8 +4,8 @@ import type { TextReader } from '../text/textReader';
 import { readBars } from './bars';
 import { readDigitsUnderBars } from './digitsUnderBars';
 import type { FoundBarcode, LabelFindings, PackDate } from './findings';
-import { readPrintedDates } from './printedDates';
 import { pagesOf } from './pageLooks';
+import { readPrintedDates } from './printedDates';
 
 /** No second look starts after this, so that what was found is given before the reading's deadline. */
 const SECOND_LOOKS_MS = 7000;

@@ -52,12 +52,13 @@ export class GroupCommitDriver extends SqliteDriver {
 
   /** Waits out another process's lock. SQLite's own waiting would stop the event loop, and with it every read. */
   private async whenUnlocked<Result>(attempt: () => Promise<Result>): Promise<Result> {
-    const giveUpAtMs = performance.now() + this.deadlines.lockMs;
+    let giveUpAtMs: number | undefined;
     for (let pauseMs = 1; ; pauseMs = Math.min(2 * pauseMs, LONGEST_PAUSE_MS)) {
       try {
         return await attempt();
       } catch (cause) {
         if (!isBusy(cause)) throw cause;
+        giveUpAtMs ??= performance.now() + this.deadlines.lockMs;
         if (performance.now() > giveUpAtMs) throw new DatabaseUnavailable('Another process keeps it locked', { cause });
       }
       this.turnstile.leave();

@@ -17,6 +17,25 @@ test('each call binds its own values, whatever the order of its keys and the len
   expect(await select(db, { used: 1, keys: ['a', 'b', 'd'] })).toEqual([{ key: 'a' }, { key: 'd' }]);
 });
 
+test('calls that a transaction makes together run in order, and the first failure takes them all back', async () => {
+  const db = await useDatabase(await useStorage());
+  const insert = prepared((db, given) => db.insertInto('usageCounts').values(given));
+  const select = prepared(counts);
+  const together = (work) => db.transaction().execute((trx) => Promise.all(work(trx)));
+  expect(await together((trx) => [select(trx, {}), insert(trx, row('a')), select(trx, {})])).toEqual([
+    [],
+    [],
+    [{ key: 'a' }],
+  ]);
+
+  const late = (trx) =>
+    insert(trx, row('b'))
+      .then(() => select(trx, {}))
+      .then(() => insert(trx, row('c')));
+  await expect(together((trx) => [late(trx), insert(trx, row('a')), insert(trx, row('d'))])).rejects.toThrow(/unique/i);
+  expect(await select(db, {})).toEqual([{ key: 'a' }]);
+});
+
 test('bytes are one value', async () => {
   const db = await useDatabase(await useStorage());
   const measure = prepared((db, { bytes }) => db.selectNoFrom(sql`length(cast(${bytes} as text))`.as('length')));

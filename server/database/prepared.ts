@@ -1,4 +1,4 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import { type Compilable, type CompiledQuery, PostgresAdapter, type QueryResult } from 'kysely';
 import type { Db } from './tables';
 
 type Params = Record<string, unknown>;
@@ -47,9 +47,15 @@ function valuesOf(given: unknown, slots: unknown, values: unknown[] = []): unkno
   return values;
 }
 
-function bind<Result>({ slots, query }: Template<Result>, params: unknown): CompiledQuery<Result> {
-  const values = valuesOf(params, slots);
-  return { ...query, parameters: query.parameters.map((part) => (part instanceof Slot ? values[part.index] : part)) };
+function bind<Result>(template: Template<Result>, params: unknown): CompiledQuery<Result> {
+  const values = valuesOf(params, template.slots);
+  const { sql, query, queryId, parameters } = template.query;
+  return {
+    sql,
+    query,
+    queryId,
+    parameters: parameters.map((part) => (part instanceof Slot ? values[part.index] : part)),
+  };
 }
 
 function toTemplate<Given, Result>(build: Build<Given, Result>, db: Db, params: Given): Template<Result> {
@@ -69,11 +75,21 @@ function toTemplate<Given, Result>(build: Build<Given, Result>, db: Db, params: 
   return template;
 }
 
+/** Kysely would keep a transaction's next statement back until this one is answered. PostgreSQL runs them in order. */
+async function pipelined<Result>(trx: Db, query: CompiledQuery<Result>): Promise<QueryResult<Result>> {
+  const sent = await trx
+    .getExecutor()
+    .provideConnection(async (connection) => ({ answer: connection.executeQuery<Result>(query) }));
+  return sent.answer;
+}
+
 /**
  * Builds a query once and runs it many times, for the busiest routes, where building costs more than running.
  *
  * `build` is given placeholders, so it may pass its parameters to Kysely but not compute with them or branch on
  * them. Every call must pass the same keys. Top-level arrays may vary in length. Anything else throws.
+ *
+ * Calls that a transaction makes together, with `Promise.all`, run in order and share one trip to PostgreSQL.
  */
 export function prepared<Given extends Params, Result>(
   build: Build<Given, Result>,
@@ -81,11 +97,13 @@ export function prepared<Given extends Params, Result>(
   const templates = new Map<string, Template<Result>>();
 
   return async (db, params) => {
-    let shape = db.getExecutor().adapter.constructor.name;
+    const isPostgres = db.getExecutor().adapter instanceof PostgresAdapter;
+    let shape = isPostgres ? 'postgres' : 'sqlite';
     for (const value of Object.values(params)) if (Array.isArray(value)) shape += `,${value.length}`;
 
     const template = templates.get(shape) ?? toTemplate(build, db, params);
     templates.set(shape, template);
-    return (await db.executeQuery<Result>(bind(template, params))).rows;
+    const query = bind(template, params);
+    return (await (isPostgres && db.isTransaction ? pipelined(db, query) : db.executeQuery<Result>(query))).rows;
   };
 }

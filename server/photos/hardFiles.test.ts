@@ -41,6 +41,11 @@ test.each([
   expect(await outcomeOf(heicFile([first, second]))).toBe(outcome);
 });
 
+test('a file that needs more memory than its size suggests is tried again with more', async () => {
+  const strip = plain(32_000, 400, 'blue', 4).toColourspace('rgb16').png({ progressive: true });
+  expect(await outcomeOf(await strip.toBuffer())).toBe('8000x100 blue');
+});
+
 test.for([
   ['primary-is-second.heic', /^640x480 blue$/],
   ['100mp-not-primary.heic', /^640x480 /],

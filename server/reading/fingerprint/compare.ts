@@ -10,6 +10,7 @@ export type Likeness = 'same' | 'likely' | 'different' | 'unknown';
 
 /** Nobody buys a basket with this many amounts twice in a minute. */
 const LARGE_BASKET = 7;
+const FAIR_BASKET = 5;
 
 function mostly({ shared, fewer }: Overlap, share: number): boolean {
   return shared >= share * fewer;
@@ -21,7 +22,9 @@ function isBeyondDoubt(evidence: Evidence): boolean {
   if (!mostly(amounts, 0.75) || !mostly(numbers, 0.6)) return false;
   if (amounts.shared >= LARGE_BASKET && changedSerials === 0) return true;
   // The next shopper in the queue may buy the same one thing, and then only a number tells the papers apart.
-  return changedNumbers === 0 && (evidence.sharedSerialDigits > 0 || second === 'agrees' || numbers.shared >= 4);
+  if (changedNumbers > 0) return false;
+  const hasEveryNumber = numbers.shared === numbers.more && numbers.shared + amounts.shared >= 4;
+  return evidence.sharedSerialDigits > 0 || second === 'agrees' || hasEveryNumber || amounts.shared >= FAIR_BASKET;
 }
 
 /** Roughly, how many times ten the odds of one paper are, against two from one store. */
@@ -37,7 +40,8 @@ function weightOf(evidence: Evidence): number {
     Math.min(4, 0.5 * Math.max(0, amounts.shared - 2)) -
     (mostly(amounts, 0.6) ? 0 : Math.min(5, unmatched(amounts))) +
     Math.min(4, evidence.sharedSerialDigits / 3) -
-    Math.min(3, evidence.changedSerials) -
+    Math.min(3, evidence.changedSerials) +
+    (numbers.shared >= 2 && mostly(numbers, 0.6) && mostly(amounts, 0.75) ? 1 : 0) -
     (mostly(numbers, 0.5) ? 0 : Math.min(3, 0.75 * unmatched(numbers)))
   );
 }
@@ -45,8 +49,10 @@ function weightOf(evidence: Evidence): number {
 export function compareFingerprints(a: Fingerprint, b: Fingerprint): Likeness {
   const evidence = evidenceOf(unpackMarks(a), unpackMarks(b));
   if (isBeyondDoubt(evidence)) return 'same';
+  const { date, time, changedNumbers, changedSerials } = evidence;
+  // However alike the baskets are, this takes two misreadings to be one paper.
+  if (time === 'differs' && changedNumbers > 0) return 'different';
   const weight = weightOf(evidence);
   if (weight >= 4) return 'likely';
-  const { date, time, changedSerials } = evidence;
   return date === 'differs' || time === 'differs' || changedSerials >= 2 || weight <= -2 ? 'different' : 'unknown';
 }

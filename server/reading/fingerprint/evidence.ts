@@ -46,15 +46,17 @@ function clockFaces(time: number): string[] {
   return [hour, hour % 12 || 12].map((shown) => String(shown * 100 + (time % 60)).padStart(4, '0'));
 }
 
-function isMisreading(face: string, other: string): boolean {
+/** With a serial number in common, any one digit is more likely misread than changed. */
+function isMisreading(face: string, other: string, sharesSerial: boolean): boolean {
   const changes = [...face].map((digit, at) => [digit, other.charAt(at)]).filter(([one, two]) => one !== two);
   return (
     changes.length <= 1 &&
-    changes.every((pair) => LOOK_ALIKE_DIGITS.some((group) => pair.every((digit) => group.includes(digit))))
+    (sharesSerial ||
+      changes.every((pair) => LOOK_ALIKE_DIGITS.some((group) => pair.every((digit) => group.includes(digit)))))
   );
 }
 
-function timeAgreement(a: Marks, b: Marks): Agreement {
+function timeAgreement(a: Marks, b: Marks, sharesSerial: boolean): Agreement {
   const [[one], [other]] = [a.time, b.time];
   if (one !== undefined && one === other) return 'agrees';
   // A card slip has its own time, which either reading may have taken for the sale's.
@@ -64,7 +66,9 @@ function timeAgreement(a: Marks, b: Marks): Agreement {
   if (one === undefined || other === undefined)
     return agreement(a.minutes, b.minutes) === 'agrees' ? 'close' : 'unread';
   const faces = clockFaces(other);
-  return clockFaces(one).some((face, clock) => isMisreading(face, faces[clock] as string)) ? 'close' : 'differs';
+  return clockFaces(one).some((face, clock) => isMisreading(face, faces[clock] as string, sharesSerial))
+    ? 'close'
+    : 'differs';
 }
 
 function countChanged(onlyA: number[], onlyB: number[]): number {
@@ -80,16 +84,17 @@ export function evidenceOf(a: Marks, b: Marks): Evidence {
   const [inA, inB] = [numbersOf(a), numbersOf(b)];
   const without = (marks: number[], gone: number[]): number[] => marks.filter((mark) => !gone.includes(mark));
   const sharedSerials = inA.filter((mark) => inB.includes(mark) && [...a.serials, ...b.serials].includes(mark));
+  const changedSerials = countChanged(without(a.serials, inB), without(b.serials, inA));
   return {
     store: agreement(a.store, b.store),
     date: agreement(a.date, b.date),
     total: agreement(a.total, b.total),
-    time: timeAgreement(a, b),
+    time: timeAgreement(a, b, sharedSerials.length > changedSerials),
     second: agreement(a.seconds, b.seconds),
     amounts: overlap(a.amounts, b.amounts),
     numbers: overlap(inA, inB),
     sharedSerialDigits: sharedSerials.reduce((sum, mark) => sum + digitCount(mark), 0),
     changedNumbers: countChanged(without(inA, inB), without(inB, inA)),
-    changedSerials: countChanged(without(a.serials, inB), without(b.serials, inA)),
+    changedSerials,
   };
 }

@@ -20,18 +20,22 @@ export function indexKeys(fingerprint: Fingerprint): number[] {
   const [[date], [total], [time]] = [marks.date, marks.total, marks.time];
   const minute = time === undefined ? marks.minutes[0] : time % HALF_DAY_MINUTES;
   const numbers = [...serials, ...others];
+  const price = amounts.find((amount) => amount !== total);
   const basket = amounts.length > COMMON_AMOUNTS ? amounts : [];
 
   const recipes: [name: string, ...parts: Part[]][] = [
     ['sale', date, minute, total],
-    ['moment and amount', date, minute, amounts[0]],
+    ['moment and amount', date, minute, price ?? numbers.at(-1)],
     ['moment and number', date, minute, numbers[0]],
     ['time and number', minute, total, numbers.at(-1)],
-    ['time and amount', minute, total, amounts.find((amount) => amount !== total)],
+    ['time and amount', minute, total, price ?? numbers[0]],
     ['day and serial', date, total, serials[0]],
     ['day and serial', date, total, serials.at(-1)],
-    ['day and numbers', date, total, numbers.toSorted().join() || marks.store[0]],
-    ['serials', serials[0], serials[1], total],
+    // A number may be the store's own, so one alone is relied on only where there is no time.
+    minute === undefined
+      ? ['day and number', date, total, numbers[0] ?? marks.store[0]]
+      : ['day and numbers', date, total, numbers.toSorted().join() || marks.store[0]],
+    ['serials', serials[0], serials[1], serials[2] ?? minute ?? total],
     ['day and basket', date, total, basket[0]],
     ['basket', basket[0], basket[1], basket[2], basket[3]],
     ['basket', basket.at(-1), basket.at(-2), basket.at(-3), basket.at(-4)],

@@ -90,7 +90,7 @@ const FORMS: [string, Read][] = [
   // A year with a lot code run on to it.
   [`${START}${TWO}${MARK}${TWO}${MARK}(2\\d)`, whenLabelled(threeNumbers)],
   [`${START}${TWO}${GAP}${TWO}${GAP}(20[1-4]\\d|\\d\\d)${END}`, whenLabelled(threeNumbers)],
-  [`${MONTH}${GAP}${DAY}${END}`, (month, day) => parts(null, month, day) ?? parts(day, month, null)],
+  [`${MONTH}${GAP}(?!\\d[BOQDIZ])${DAY}${END}`, (month, day) => parts(null, month, day) ?? parts(day, month, null)],
   [`${START}${DAY}${GAP}${MONTH}(?![A-Z]|${GAP}\\d| [A-Z]{3})`, (day, month) => parts(null, month, day)],
   [`${ALONE_START}${NUMBER} ?[/-] ?${NUMBER}(?![\\d./-])`, whenLabelled(twoNumbers)],
   [`${ALONE_START}${TWO}\\.${TWO}${ALONE_END}`, whenLabelled(twoNumbers)],

@@ -16,7 +16,9 @@ const SURE_READING = 0.85;
 /** The bars must match this well when a check digit was read too, and this well when they have to supply it. */
 const [FAIR_MATCH, GOOD_MATCH] = [0.78, 0.86];
 const LEAD = 0.012;
-const LEAST_LIKENESS = 0.4;
+const LEAST_STEADINESS = 0.4;
+/** How far above the digits to look for bars, in their heights. */
+const LIFTS = [0.9, 1.5];
 
 const digitsOf = ({ text }: TextBox): string => text.replace(/\D/g, '');
 const isMostlyDigits = (box: TextBox): boolean => digitsOf(box).length >= 0.7 * box.text.replace(/["' ]/g, '').length;
@@ -52,6 +54,15 @@ function profileOf(photo: Photo, strip: Frame): Float32Array {
   return profile;
 }
 
+/** The strip above a line that is most like bars. */
+function barsAbove(photo: Photo, line: Frame): { strip: Frame; profile: Float32Array; steadiness: number } {
+  return LIFTS.map((lift) => {
+    const strip = stripAbove(line, lift);
+    const profile = profileOf(photo, strip);
+    return { strip, profile, steadiness: likeness(profile, profileOf(photo, stripAbove(line, lift + 0.4))) };
+  }).reduce((best, other) => (other.steadiness > best.steadiness + 0.1 ? other : best));
+}
+
 /** The code with these digits that the bars above them bear out. `runs` are the line's sure readings. */
 function confirmed(inner: InnerDigits, runs: string[], profile: Float32Array): string | null {
   const codes = codesWith(inner);
@@ -77,9 +88,8 @@ function confirmed(inner: InnerDigits, runs: string[], profile: Float32Array): s
  */
 export async function readDigitsUnderBars(reader: TextReader, photo: Photo, page: Page): Promise<FoundBarcode | null> {
   for (const line of digitLines(page).flatMap((frame) => [frame, upsideDown(frame)])) {
-    const strip = stripAbove(line, 0.9);
-    const profile = profileOf(photo, strip);
-    if (likeness(profile, profileOf(photo, stripAbove(line, 1.3))) < LEAST_LIKENESS) continue;
+    const { strip, profile, steadiness } = barsAbove(photo, line);
+    if (steadiness < LEAST_STEADINESS) continue;
     const runs: string[] = [];
     for (const extension of EXTENSIONS) {
       const box = await reader.readLine(photo, grown(line, extension), { stretch: 1, contrast: true });

@@ -1,6 +1,8 @@
+import type { Region } from '../findings';
 import { rotate } from '../text/geometry';
 import type { TextBox } from '../text/page';
 import { datesInLine, type LineDate, tidy } from './datesInLine';
+import type { PackDate } from './findings';
 import { type LabelKind, labelsIn, orderGivenIn } from './packWords';
 
 type Line = Pick<TextBox, 'text' | 'frame'>;
@@ -57,4 +59,11 @@ export function packText(lines: Line[], isYearFirst = false): PackText {
         (kind) => kind && kind !== 'other',
       ),
   };
+}
+
+/** What is kept of a line's dates: those that may be the best-by date. */
+export function toPackDates(dates: LineDate[], region: Region): PackDate[] {
+  return dates
+    .filter(({ label }) => label !== 'other')
+    .map(({ year, month, day, label, printed }) => ({ year, month, day, isLabelled: label !== null, printed, region }));
 }

@@ -6,7 +6,7 @@ import type { PackDate } from './findings';
 import { readingsOfLine } from './lineLooks';
 import { countVotes, type Verdict } from './lineVotes';
 import { MONTH_NAME } from './monthNames';
-import { type PackText, packText } from './packText';
+import { type PackText, packText, toPackDates } from './packText';
 import { grown } from './retouch';
 
 export type DateSearch = {
@@ -83,9 +83,7 @@ export async function readPrintedDates(reader: TextReader, photo: Photo, search:
     if (promise < PROMISE.labelled && found.some(({ isLabelled }) => isLabelled)) break;
     const { dates, isDisputed } = await readAgain(reader, photo, box, search);
     isInDoubt ||= isDisputed;
-    for (const { year, month, day, label, printed } of dates) {
-      if (label !== 'other') found.push({ year, month, day, isLabelled: label !== null, printed, region: box.region });
-    }
+    found.push(...toPackDates(dates, box.region));
   }
   // Beside a date that could not be made out, one with no label may be the day of packing.
   return found.filter(({ isLabelled }) => isLabelled || !isInDoubt);

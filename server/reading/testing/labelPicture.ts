@@ -12,6 +12,8 @@ export type PrintedLabel = {
   format?: WriterOptions['format'];
   /** Blurs the bars past reading, and leaves the digits under them. */
   isSmudged?: boolean;
+  /** Printed under the bars in place of their own digits. */
+  caption?: string;
   /** Such as `['BEST BY 01/06/27', 'LOT 4471 08:15']`. */
   rows?: string[];
   isDotMatrix?: boolean;
@@ -35,15 +37,15 @@ function usualFormat(barcode: string): WriterOptions['format'] {
 
 async function svgBarcode(
   barcode: string,
-  { format = usualFormat(barcode), isSmudged }: PrintedLabel,
+  { format = usualFormat(barcode), isSmudged, caption }: PrintedLabel,
 ): Promise<string> {
   const options = barcode.startsWith('(') ? 'gs1' : '';
   const { image, error } = await writeBarcode(barcode, { format, options, scale: 6 });
   if (!image) throw new Error(`${barcode} cannot be drawn as ${format}: ${error}`);
   const png = Buffer.from(await image.arrayBuffer()).toString('base64');
   const filter = isSmudged ? 'filter="url(#smudge)"' : '';
-  const digits = /^\d+$/.test(barcode) ? barcode : '';
-  return `<filter id="smudge"><feGaussianBlur stdDeviation="9 1"/></filter>
+  const digits = caption ?? (/^\d+$/.test(barcode) ? barcode : '');
+  return `<filter id="smudge"><feGaussianBlur stdDeviation="3.6 1"/></filter>
     <rect x="120" y="250" width="960" height="470" rx="24" fill="#fff"/>
     <image x="150" y="290" width="900" height="330" ${filter} href="data:image/png;base64,${png}"/>
     ${svgText(digits, `x="50%" y="675" text-anchor="middle" font-family="${SANS}" font-size="56"`)}`;

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { heicFile } from '../server/photos/testing/heicFile';
 import { expectAccessible } from './support/accessibility';
 import { openScanner, uploadAsReceipt } from './support/deviceSteps';
 import { expect, test } from './support/fixtures';
@@ -96,6 +97,30 @@ test('a file that is not a photo is refused, and the photo before it stays', asy
 
   await button(page, 'Cancel retake').click();
   await expect(page.getByRole('img', { name: 'Receipt photo', exact: true })).toBeVisible();
+});
+
+test('what the server would refuse, or half a picture, is refused when it is chosen', async ({ page }) => {
+  const receipt = await receiptPicture();
+  const strip = await sharp({ create: { width: 60, height: 6100, channels: 3, background: 'white' } })
+    .png()
+    .toBuffer();
+  await button(page, 'New claim').click();
+  for (const [buffer, message] of [
+    [receipt.subarray(0, receipt.length >> 1), 'That photo is damaged or incomplete'],
+    [heicFile([{ colour: 'red', side: 8000, isPrimary: true }]), 'at most 60 megapixels'],
+    [strip, 'at most 100 times as long as it is wide'],
+  ]) {
+    await offerFile(page, buffer);
+    await expect(page.getByText(message)).toBeVisible();
+    await expect(button(page, 'Retake')).toBeHidden();
+  }
+  await chooseFromLibrary(
+    page,
+    heicFile([
+      { colour: 'red', side: 10_000 },
+      { colour: 'blue', isPrimary: true },
+    ]),
+  );
 });
 
 for (const [cameraMode, explanation] of [

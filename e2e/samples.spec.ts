@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { openScanner, uploadAsReceipt } from './support/deviceSteps';
 import { expect, test } from './support/fixtures';
 import { BUDGETS, claimBytes } from './support/measurements';
+import { chooseFromLibrary, offerFile } from './support/photoSteps';
 import { asPhonePhoto } from './support/pictures';
 import { button, field, shown } from './support/screenParts';
 
@@ -82,6 +83,16 @@ test('every library photo is stored upright', async ({ page, shopper }) => {
     const meanDifference = actual.reduce((sum, grey, at) => sum + Math.abs(grey - upright[at]), 0) / actual.length;
     expect(meanDifference, file).toBeLessThan(5);
   }
+});
+
+test('a JPEG that was cut short and a 64 megapixel HEIC are refused when chosen', async ({ page }) => {
+  const pathOf = (file) => path.join(SAMPLES_DIR, 'field', file);
+  await button(page, 'New claim').click();
+  await offerFile(page, pathOf('cut-short.jpg'));
+  await expect(shown(page, 'damaged or incomplete')).toBeVisible();
+  await offerFile(page, pathOf('64mp.heic'));
+  await expect(shown(page, 'at most 60 megapixels')).toBeVisible();
+  await chooseFromLibrary(page, pathOf('100mp-not-primary.heic'));
 });
 
 test('every product reply shows a name or asks for one', async ({ page, products }) => {

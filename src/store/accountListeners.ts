@@ -1,9 +1,10 @@
-import { isRejectedWithValue } from '@reduxjs/toolkit';
+import { isAnyOf, isRejectedWithValue } from '@reduxjs/toolkit';
+import { removeTemporaryPhotos } from '../utils/photos/photoFiles';
 import { accountApi } from './api/accountApi';
 import { toFailure } from './api/failure';
 import { draftRemoved } from './drafts/draftsSlice';
 import { saveAccount, saveProgram } from './lastKnown';
-import { accountClosed, tokenRefused } from './session/sessionEvents';
+import { accountClosed, signedIn, signedOut, tokenRefused } from './session/sessionEvents';
 import type { StartListening } from './types';
 
 const { deleteAccount, getMe } = accountApi.endpoints;
@@ -42,6 +43,9 @@ export function listenToAccount(startListening: StartListening): void {
       dispatch(getMe.initiate(undefined, { forceRefetch: true, subscribe: false }));
     },
   });
+
+  // One of these comes at each launch too.
+  startListening({ matcher: isAnyOf(signedIn, signedOut, tokenRefused), effect: removeTemporaryPhotos });
 
   startListening({
     actionCreator: accountClosed,

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import type { Size } from '../../utils/photos/photoShrinking';
+import type { Size } from '../../utils/photos/photoChecks';
 import { themedStyles } from '../theme/useTheme';
 
 /** A part of a photo, in fractions of its width and height, from the top left. */

@@ -59,6 +59,7 @@ vi.mock('../../utils/photos/photoFiles', () => ({
     if (!bytes) throw new Error('No such photo');
     return photoForm(bytes);
   },
+  removeTemporaryPhotos() {},
   // These photos have no age, so all of them count as old.
   photosKeptBefore: async () => [...device.photos.keys()],
   async removePhotos(ids) {

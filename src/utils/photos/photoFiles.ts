@@ -1,5 +1,7 @@
 import { newId } from '../device/newId';
 import { LIMITS } from '../domain/limits';
+import { NOT_A_PHOTO_MESSAGE } from '../domain/photoFormats';
+import { PhotoRefusal } from './photoChecks';
 import type { PhotoKind } from './photoShrinking';
 import {
   deletePhoto,
@@ -10,6 +12,7 @@ import {
   storePhoto,
 } from './photoStorage';
 
+export { removeTemporaryPhotos } from './photoStorage';
 export type { PhotoKind };
 
 /** A file's name, which begins with the time it was kept. Never a path: iOS moves the app's folder at each update. */
@@ -19,15 +22,13 @@ const HEIC_SUFFIX = '.heic';
 
 function failWith(message: string): (cause: unknown) => never {
   return (cause) => {
-    throw new Error(message, { cause });
+    throw cause instanceof PhotoRefusal ? cause : new Error(message, { cause });
   };
 }
 
-/** Makes an upright, shrunk copy that outlives the camera's or picker's temporary file. */
+/** Puts an upright, shrunk copy in the place of the camera's or picker's temporary file, or says why not. */
 export async function keepPhoto(temporaryUri: string, kind: PhotoKind): Promise<PhotoId> {
-  const photo = await preparePhoto(temporaryUri, kind).catch(
-    failWith('That file is not a photo we can read. Use a JPEG, PNG, WebP or HEIC.'),
-  );
+  const photo = await preparePhoto(temporaryUri, kind).catch(failWith(NOT_A_PHOTO_MESSAGE));
   if (photo.size > LIMITS.photoBytes) {
     throw new Error(`That photo is over ${LIMITS.photoBytes / 1024 / 1024} MB. Choose a smaller one.`);
   }

@@ -1,6 +1,6 @@
-export type PhotoKind = 'receipt' | 'detail';
+import { requireAcceptedSize, type Size } from './photoChecks';
 
-export type Size = { width: number; height: number };
+export type PhotoKind = 'receipt' | 'detail';
 
 // A receipt and an item's two photos together stay under 1.5 MB, which a weak signal can still carry.
 const ALLOWANCES: Record<PhotoKind, { pixels: number; bytes: number }> = {
@@ -10,10 +10,15 @@ const ALLOWANCES: Record<PhotoKind, { pixels: number; bytes: number }> = {
 const BEST_QUALITY = 0.8;
 const LOWER_QUALITIES = [0.65, 0.5, 0.35];
 
-/** Shrinks by area, since a limit on the long side would leave a long receipt too narrow to read. */
+/**
+ * Shrinks by area, since a limit on the long side would leave a long receipt too narrow to read. Throws for a shape that
+ * the server would refuse.
+ */
 export function shrunkSize({ width, height }: Size, kind: PhotoKind): Size {
   const scale = Math.min(1, Math.sqrt(ALLOWANCES[kind].pixels / (width * height)));
-  return { width: Math.max(1, Math.floor(width * scale)), height: Math.max(1, Math.floor(height * scale)) };
+  const size = { width: Math.max(1, Math.floor(width * scale)), height: Math.max(1, Math.floor(height * scale)) };
+  requireAcceptedSize(size);
+  return size;
 }
 
 /** The best JPEG that fits the allowance, or else the smallest that is still legible. */

@@ -1,12 +1,14 @@
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { del, get, keys, set } from 'idb-keyval';
+import { createDurableStore } from '../device/durableStore';
+import { photoFormatOf } from '../domain/photoFormats';
+import { heicSize } from './heicSize';
+import { requireAcceptedSize, requireWhole } from './photoChecks';
 import { encodeWithinAllowance, type PhotoKind, shrunkSize } from './photoShrinking';
 
 // Safari's private windows refuse to store a Blob, and take its bytes.
 type StoredPhoto = { bytes: ArrayBuffer; type: string };
 
-const HEIC_HEADER = /^.{4}ftyp(hei[cmsx]|hev[cx]|m[is]f1)/s;
-
-const photos = createStore('food-waste-rewards', 'photos');
+const photos = createDurableStore('food-waste-rewards', 'photos');
 const objectUrls = new Map<string, string>();
 
 /** Browsers turn a photo upright as they draw it. */
@@ -24,21 +26,33 @@ function shrink(image: HTMLImageElement, kind: PhotoKind): Promise<Blob> {
 }
 
 /** Only Safari opens HEIC. From other browsers it goes to the server as it is. */
-function untouchedHeic(dataUri: string): Blob {
+function untouchedHeic(bytes: Uint8Array<ArrayBuffer>): Blob {
+  if (photoFormatOf(bytes) !== 'heic') throw new Error('The file is not an image');
+  requireAcceptedSize(heicSize(bytes));
+  return new Blob([bytes], { type: 'image/heic' });
+}
+
+function bytesOf(dataUri: string): Uint8Array<ArrayBuffer> {
   const binary = atob(dataUri.slice(dataUri.indexOf(',') + 1));
-  if (!HEIC_HEADER.test(binary)) throw new Error('The file is not an image');
-  return new Blob([Uint8Array.from(binary, (character) => character.charCodeAt(0))], { type: 'image/heic' });
+  const bytes = new Uint8Array(binary.length);
+  for (let at = 0; at < binary.length; at++) bytes[at] = binary.charCodeAt(at);
+  return bytes;
 }
 
 /** In a browser both the camera and the picker give `data:` URIs. */
-export function preparePhoto(temporaryUri: string, kind: PhotoKind): Promise<Blob> {
+export async function preparePhoto(temporaryUri: string, kind: PhotoKind): Promise<Blob> {
+  const bytes = bytesOf(temporaryUri);
+  requireWhole(bytes);
   const image = new Image();
   image.src = temporaryUri;
   return image.decode().then(
     () => shrink(image, kind),
-    () => untouchedHeic(temporaryUri),
+    () => untouchedHeic(bytes),
   );
 }
+
+/** A browser's camera and picker write no files. */
+export function removeTemporaryPhotos(): void {}
 
 export async function storePhoto(name: string, photo: Blob): Promise<void> {
   const stored: StoredPhoto = { bytes: await photo.arrayBuffer(), type: photo.type };

@@ -10,6 +10,10 @@ export function temporaryPhoto(description = { width: 3024, height: 4032 }) {
   return file;
 }
 
+export function cachedFiles() {
+  return Paths.cache.list().map(({ name }) => name);
+}
+
 export function describePhoto(uri) {
   return JSON.parse(new File(uri).textSync());
 }
@@ -24,7 +28,12 @@ function manipulate(uri) {
     },
     async renderAsync() {
       const photo = { ...describePhoto(uri), ...edits };
-      return { ...photo, release() {}, saveAsync: async (options) => temporaryPhoto({ ...photo, ...options }) };
+      return {
+        ...photo,
+        release() {},
+        saveAsync: async (options) =>
+          temporaryPhoto({ ...photo, ...options, padding: 'x'.repeat((photo.weight ?? 0) * options.compress) }),
+      };
     },
   };
   return context;

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
-import type { Size } from '../../../utils/photos/photoShrinking';
+import type { Size } from '../../../utils/photos/photoChecks';
 import { type LabelledPhoto, Photo } from '../Photo';
 
 type SlidesProps = { photos: LabelledPhoto[]; index: number; onSwipe: (index: number) => void; onTap: () => void };

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
-import type { Size } from '../../../utils/photos/photoShrinking';
+import type { Size } from '../../../utils/photos/photoChecks';
 import { spacing } from '../../theme/theme';
 import { IconButton } from '../../ui/Button';
 import { type LabelledPhoto, Photo } from '../Photo';

@@ -26,6 +26,12 @@ export async function openQueue(desk: Page, server: TestServer): Promise<void> {
   await button(desk, /^Reviewer queue/).click();
 }
 
+export async function openOldest(desk: Page, server: TestServer): Promise<void> {
+  await openQueue(desk, server);
+  await button(desk, 'Review the oldest').click();
+  await button(desk, /^Approve/).waitFor();
+}
+
 /** Has the provider end its newest transfer, and the server notice. */
 export async function endTransfer(server: TestServer, status: 'PAID' | 'FAILED', reason?: string): Promise<void> {
   await server.sweep();

@@ -20,6 +20,7 @@ const LOOKS: Record<Check['result'], Look> = {
 };
 
 function verdictOf({ result, entered, found }: Check): string {
+  if (result === 'differs' && !found) return 'Differs: it is not in the photo';
   return found && found !== entered ? `${inWords(result)}: the photo shows ${found}` : inWords(result);
 }
 

@@ -86,7 +86,7 @@ test('the reviewer compares with the reader and edits the reward within the cap'
   await openOldest(page, server);
   await page.setViewportSize({ width: 390, height: 844 });
   await expect(shown(page, /The reader found the total as \$41\.07/)).toBeVisible();
-  await expect(shown(page, 'WHL MILK')).toBeVisible();
+  await expect(shown(page, /^WHL MILK$/)).toBeVisible();
   await field(page, 'Reward').fill('3.01');
   await button(page, 'Approve $3.01').click();
   await expectErrorBeside(page, 'Reward', 'The reward can be at most $3.00.');

@@ -27,16 +27,18 @@ async function approve(server: TestServer, { id }: Claim, distinctFrom: Claim[] 
 }
 
 async function expectSideBySide(page: Page): Promise<void> {
-  const [own, other] = await Promise.all(
-    ['This claim', 'Other claim'].map((name) =>
-      page
-        .getByRole('group', { name })
-        .getByRole('img', { name: /receipt$/i })
-        .boundingBox(),
-    ),
-  );
-  expect(other?.y).toBe(own?.y);
-  expect(other?.x).toBeGreaterThan(Number(own?.x) + Number(own?.width));
+  await expect(async () => {
+    const [own, other] = await Promise.all(
+      ['This claim', 'Other claim'].map((name) =>
+        page
+          .getByRole('group', { name })
+          .getByRole('img', { name: /receipt$/i })
+          .boundingBox(),
+      ),
+    );
+    expect(other?.y).toBe(own?.y);
+    expect(other?.x).toBeGreaterThan(Number(own?.x) + Number(own?.width));
+  }).toPass();
   await expectAccessible(page);
 }
 

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { radius, spacing } from '../theme/theme';
+import { radius, sizes, spacing } from '../theme/theme';
 import { themedStyles } from '../theme/useTheme';
 import { IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
@@ -69,6 +69,6 @@ const useStyles = themedStyles((colors) => ({
   stage: { backgroundColor: colors.viewfinder },
   photo: { flex: 1 },
   enlarge: { top: spacing.sm, right: spacing.sm },
-  bar: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
-  caption: { flex: 1, padding: spacing.xs },
+  bar: { minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
+  caption: { flex: 1, paddingHorizontal: spacing.xs },
 }));

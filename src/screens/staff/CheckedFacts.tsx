@@ -21,7 +21,8 @@ const LOOKS: Record<Check['result'], Look> = {
 
 function verdictOf({ result, entered, found }: Check): string {
   if (result === 'differs' && !found) return 'Differs: it is not in the photo';
-  return found && found !== entered ? `${inWords(result)}: the photo shows ${found}` : inWords(result);
+  if (!found || found.toLowerCase() === entered.toLowerCase()) return inWords(result);
+  return result === 'agrees' ? `Agrees with ${found}` : `${inWords(result)}: the photo shows ${found}`;
 }
 
 function CheckRow({ label, value, check, onShow }: EnteredFact & { check: Check; onShow: ShowPhoto }): ReactElement {

@@ -25,7 +25,7 @@ type TwinQuestionProps = {
 
 const QUESTION = 'Are these two different receipts?';
 /** What the header, the question, the captions and the footer take from the window's height. */
-const AROUND_PHOTOS = 440;
+const AROUND_PHOTOS = 380;
 const MIN_PHOTO_HEIGHT = 240;
 
 /** Stands between Approve and a second payment for one paper. It cannot be passed until both photos are on show. */
@@ -39,37 +39,42 @@ export function TwinQuestion({
   onCancel,
 }: TwinQuestionProps): ReactElement {
   const sourceOf = usePhotoSource();
-  const height = Math.max(MIN_PHOTO_HEIGHT, useWindowDimensions().height - AROUND_PHOTOS);
+  const window = useWindowDimensions();
+  // On a phone each side is narrow, and more height would only add black.
+  const height = Math.max(MIN_PHOTO_HEIGHT, Math.min(window.height - AROUND_PHOTOS, window.width * 0.85));
   const [isOwnShown, setIsOwnShown] = useState(false);
   const [isOtherShown, setIsOtherShown] = useState(!twin.otherPhotoKey);
   useAnnouncement(QUESTION);
 
   const footer = (
-    <>
-      <ButtonRow
-        secondary={<Button label="Same receipt" variant="tinted" isDestructive disabled={isBusy} onPress={onSame} />}
-        main={
-          <Button
-            label={moreCount > 0 ? 'They differ: next' : 'They differ: approve'}
-            disabled={!isOwnShown || !isOtherShown}
-            isBusy={isBusy}
-            onPress={onDiffer}
-          />
-        }
-      />
-      <Button label="Back to the claim" variant="plain" disabled={isBusy} onPress={onCancel} />
-    </>
+    <ButtonRow
+      secondary={<Button label="Same receipt" variant="tinted" isDestructive disabled={isBusy} onPress={onSame} />}
+      main={
+        <Button
+          label={moreCount > 0 ? 'They differ: next' : 'They differ: approve'}
+          disabled={!isOwnShown || !isOtherShown}
+          isBusy={isBusy}
+          onPress={onDiffer}
+        />
+      }
+    />
   );
   return (
     <ScreenFrame footer={footer}>
       <FormScrollView contentContainerStyle={styles.content}>
-        <View role="alert">
-          <Text role="heading" aria-level={2} variant="title">
-            {QUESTION}
-          </Text>
-          <Text variant="subhead" color="secondaryInk">
-            The other claim has been approved, and one paper is paid once. Compare their times and transaction numbers.
-          </Text>
+        <View style={styles.top}>
+          <View role="alert" style={styles.question}>
+            <Text role="heading" aria-level={2} variant="title">
+              {QUESTION}
+            </Text>
+            <Text variant="subhead" color="secondaryInk">
+              The other claim has been approved, and one paper is paid once.{' '}
+              {twin.otherPhotoKey
+                ? 'Compare their times and transaction numbers.'
+                : 'Only its details are left to compare.'}
+            </Text>
+          </View>
+          <Button label="Back to the claim" variant="link" disabled={isBusy} onPress={onCancel} />
         </View>
         <Comparison claim={claim} twin={twin} height={height} onTwinShown={() => setIsOtherShown(true)}>
           <PhotoGallery
@@ -83,5 +88,7 @@ export function TwinQuestion({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, padding: spacing.lg },
+  content: { gap: spacing.md, padding: spacing.lg },
+  top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.lg },
+  question: { maxWidth: '100%' },
 });

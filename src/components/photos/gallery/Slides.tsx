@@ -36,7 +36,8 @@ export function Slides({ photos, index, onSwipe, onTap }: SlidesProps): ReactEle
   const [size, setSize] = useState<Size>();
 
   useEffect(() => {
-    if (carousel.current?.getCurrentIndex() !== index) carousel.current?.scrollTo({ index, animated: true });
+    // A slide that was still gliding in would end by naming itself as current, and undo a quick second step.
+    carousel.current?.scrollTo({ index, animated: false });
   }, [index]);
 
   return (

@@ -14,7 +14,7 @@ const MAX_SCALE = 8;
 const ZOOM_STEP = 2;
 // A region is first seen in the whole photo, and then enlarged with enough around it to know what it is.
 const OVERVIEW_MS = 400;
-const REGION_SHARE = 0.6;
+const REGION_SHARE = 0.9;
 const MAX_REGION_SCALE = 2.5;
 
 /** Fills its parent. It zooms by pinch, double tap or buttons, and is moved by dragging, the wheel or arrow keys. */

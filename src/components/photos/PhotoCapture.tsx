@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { launchImageLibrary } from 'react-native-image-picker';
 import type { Gtin } from '../../utils/domain/barcode';
-import { choosePhoto } from '../../utils/photos/choosePhoto';
 import type { PhotoId, PhotoKind } from '../../utils/photos/photoFiles';
 import { FieldError } from '../forms/Field';
 import { spacing } from '../theme/theme';
@@ -23,6 +23,13 @@ type PhotoCaptureProps = {
   onScan?: (scan: Scan) => void;
   error?: string;
 };
+
+/** Opens the system's photo picker, which needs no permission. Null when it is closed without a choice. */
+async function choosePhoto(): Promise<string | null> {
+  const { assets, errorCode } = await launchImageLibrary({ mediaType: 'photo', selectionLimit: 1 });
+  if (errorCode) throw new Error('That photo could not be opened. Try again, or choose another.');
+  return assets?.[0]?.uri ?? null;
+}
 
 /** One photo, from the camera or the library. During a retake the old photo stands until a new one is kept. */
 export function PhotoCapture({ kind, label, hint, photoId, onPhoto, onScan, error }: PhotoCaptureProps): ReactElement {

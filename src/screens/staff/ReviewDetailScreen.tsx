@@ -3,6 +3,8 @@ import { FormTextField } from '../../components/forms/FormTextField';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
+import { Group } from '../../components/ui/Group';
+import { FactRow } from '../../components/ui/Row';
 import { lookOf } from '../../components/ui/StatusBadge';
 import { useGetReviewQuery } from '../../store/api/reviewApi';
 import { formatCents, parseAmount } from '../../utils/domain/money';
@@ -12,7 +14,6 @@ import type { ScreenProps } from '../routes';
 import { recordOf, UnloadedRecord } from '../shared/UnloadedRecord';
 import { useRefreshOnReturn } from '../shared/useRefreshOnReturn';
 import { CheckedFacts } from './CheckedFacts';
-import { ReceiptLinesRead } from './ReceiptLinesRead';
 import { RejectDialog } from './RejectDialog';
 import { ReviewLayout } from './ReviewLayout';
 import { TwinQuestion } from './TwinQuestion';
@@ -20,6 +21,17 @@ import { useDecision } from './useDecision';
 import type { ShowPhoto } from './useReviewPhotos';
 
 const READING_POLL_MS = 3_000;
+
+function ReceiptLinesRead({ reading }: Pick<Review, 'reading'>): ReactElement | null {
+  if (!reading?.lines.length) return null;
+  return (
+    <Group title="Lines read from the receipt">
+      {reading.lines.map(({ name, priceCents, quantity }, index) => (
+        <FactRow key={index} label={name} value={`${quantity > 1 ? `${quantity} × ` : ''}${formatCents(priceCents)}`} />
+      ))}
+    </Group>
+  );
+}
 
 type LoadedReviewProps = { review: Review; backLabel: string; onDone: () => void };
 

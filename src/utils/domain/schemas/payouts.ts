@@ -1,10 +1,16 @@
 import { z } from 'zod';
-import { isRoutingNumber } from '../routingNumber';
 import { parseState, STATE_MESSAGE } from '../usStates';
 import { digitsField, idField, nameField, parsedText, timestamp } from './fields';
 
 const PO_BOX = /\b(p\.?\s*o\.?|post\s+office)\s*box\b/i;
 const ZIP_MESSAGE = 'Enter a five-digit ZIP code.';
+
+const ROUTING_WEIGHTS = [3, 7, 1, 3, 7, 1, 3, 7, 1];
+
+function isRoutingNumber(digits: string): boolean {
+  const sum = ROUTING_WEIGHTS.reduce((total, weight, place) => total + weight * Number(digits[place]), 0);
+  return sum > 0 && sum % 10 === 0;
+}
 
 const EMOJI = /[\p{Extended_Pictographic}\p{Regional_Indicator}]/u;
 

@@ -14,8 +14,6 @@ export const converters = new WorkerPool<{ convert: typeof convert }>({
   size: 2,
   deadlineMs: LIMITS.secondsPerPhoto * SECOND_MS,
   keptBytes: 180e6,
-  // glibc otherwise keeps what each thread has freed, and a child doubles in size within a few photos.
-  environment: { MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: String(1024 * 1024) },
 });
 
 function refusal(cause: string): Conversion {

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { type ChildProcess, spawn } from 'node:child_process';
 import type { Socket } from 'node:net';
 import { constants, getPriority, setPriority } from 'node:os';
 import { MINUTE_MS } from '../time';
@@ -9,6 +9,8 @@ import { type JobReply, type JobRequest, WorkerError } from './jobs';
 const NICER_BY = 5;
 const LOADS_WITHIN_MS = MINUTE_MS;
 const KEPT_ERROR_CHARACTERS = 4000;
+/** glibc otherwise keeps what each thread has freed, and a child doubles in size within a few photos. */
+const THRIFTY_MALLOC = { MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: String(1024 * 1024) };
 
 export type Child = {
   /** Rejects if the entry does not load. */
@@ -22,12 +24,7 @@ export type Child = {
   holdOpen(isHeld: boolean): void;
 };
 
-export function startChild(folder: string, environment?: Record<string, string>): Child {
-  const child = spawn(process.execPath, workerArguments(folder), {
-    env: { ...process.env, ...environment },
-    stdio: ['pipe', 'ignore', 'pipe', 'ipc'],
-    serialization: 'advanced',
-  });
+function attend(child: ChildProcess, folder: string): Child {
   const pipes = [child.stdin, child.stderr] as (Socket | undefined)[];
   let errors = '';
   const noteError = (text: unknown): void => {
@@ -75,4 +72,20 @@ export function startChild(folder: string, environment?: Record<string, string>)
     kill,
     holdOpen,
   };
+}
+
+export function startChild(folder: string): Child {
+  try {
+    const child = spawn(process.execPath, workerArguments(folder), {
+      env: { ...THRIFTY_MALLOC, ...process.env },
+      stdio: ['pipe', 'ignore', 'pipe', 'ipc'],
+      serialization: 'advanced',
+    });
+    return attend(child, folder);
+  } catch (error) {
+    // Node throws some refusals, such as a lack of memory, where it reports the others as events.
+    const refused = Promise.reject(new WorkerError('cannot start', `The ${folder} worker did not start. ${error}`));
+    const ended = Promise.resolve(null);
+    return { ready: refused, ask: () => refused, ended, kill: () => ended, holdOpen() {} };
+  }
 }

@@ -11,7 +11,6 @@ export type PoolOptions = {
   keptBytes: number;
   /** A child that has had no job for this long is ended. One fresh child always stands by. */
   idleMs?: number;
-  environment?: Record<string, string>;
 };
 
 /** `isBackground` is read afresh while the job waits, so its sender can clear it when someone starts to wait. */

@@ -76,7 +76,7 @@ export class WorkerPool<Work extends Jobs> {
   }
 
   private addChild(): Slot {
-    const slot: Slot = { child: startChild(this.options.folder, this.options.environment), state: 'loading' };
+    const slot: Slot = { child: startChild(this.options.folder), state: 'loading' };
     this.slots.add(slot);
     this.watch(slot);
     return slot;

@@ -18,8 +18,6 @@ export async function ownerOfPhoto(db: Db, key: string): Promise<string | null> 
   return photo?.userId ?? null;
 }
 
-export { PHOTO_MISSING_MESSAGE, releasePhotos } from './uses';
-
 const CONDEMNED = {
   userId: null,
   ocrRaw: null,

@@ -4,35 +4,14 @@ import { Client } from '../testing/client';
 import { uniquePhoto } from '../testing/fixtures';
 import { fundedShopper } from '../testing/payoutScene';
 import { createStorage } from '../testing/storage';
-import { useServer } from '../testing/useServer';
 import { useProcesses } from './testing/processes';
+import { twoProcesses } from './testing/racing';
 
 const RACERS = 50;
-const { serve, expectAuditToAgree } = useProcesses();
+const built = useProcesses();
+const { serve, expectAuditToAgree } = built;
 
 const forEachRacer = (make) => Promise.all(Array.from({ length: RACERS }, (_, index) => make(index)));
-
-/** Two processes on the storage of `server`, which only sets the scene. */
-async function twoProcesses() {
-  const server = await useServer();
-  const processes = await Promise.all([serve(server.environment), serve(server.environment)]);
-
-  /** Sends every request at once, half to each process, and counts the outcomes. */
-  async function race(requests) {
-    const senders = requests.map(([account], index) => account.at(processes[index % 2].url));
-    // With the connections already open, the requests arrive together.
-    await Promise.all(senders.map((sender) => sender.ok('GET', '/me')));
-    const replies = await Promise.all(requests.map(([, ...request], index) => senders[index].send(...request)));
-    await expectAuditToAgree(server.environment);
-    const counts = {};
-    for (const { status, body } of replies) {
-      const outcome = status === 200 ? 'won' : body.code;
-      counts[outcome] = (counts[outcome] ?? 0) + 1;
-    }
-    return { counts, winner: replies.find(({ status }) => status === 200)?.body };
-  }
-  return { server, race, processes };
-}
 
 /** A claim whose three photos are one upload. */
 async function claimOf(shopper, photo?) {
@@ -41,7 +20,7 @@ async function claimOf(shopper, photo?) {
 }
 
 test('of 50 racing withdrawals one wins, and the two processes make one transfer of it', async () => {
-  const { server, race, processes } = await twoProcesses();
+  const { server, race, processes } = await twoProcesses(built);
   const shopper = await fundedShopper(server);
   const { counts } = await race(await forEachRacer(() => [shopper, 'POST', '/payouts', { id: randomUUID() }]));
   expect(counts).toEqual({ won: 1, below_minimum: 49 });
@@ -53,7 +32,7 @@ test('of 50 racing withdrawals one wins, and the two processes make one transfer
 });
 
 test("of 50 racing claims by one shopper the daily limit's number win", async () => {
-  const { server, race } = await twoProcesses();
+  const { server, race } = await twoProcesses(built);
   const shopper = await server.signIn();
   const { counts } = await race(await forEachRacer(async () => [shopper, 'POST', '/claims', await claimOf(shopper)]));
   expect(counts).toEqual({ won: 10, daily_limit: 40 });
@@ -61,7 +40,7 @@ test("of 50 racing claims by one shopper the daily limit's number win", async ()
 });
 
 test('50 racing copies of one claim all succeed, and store it once', async () => {
-  const { server, race } = await twoProcesses();
+  const { server, race } = await twoProcesses(built);
   const shopper = await server.signIn();
   const claim = await claimOf(shopper);
   expect((await race(await forEachRacer(() => [shopper, 'POST', '/claims', claim]))).counts).toEqual({ won: 50 });
@@ -69,7 +48,7 @@ test('50 racing copies of one claim all succeed, and store it once', async () =>
 });
 
 test('of 50 shoppers racing to use one receipt one wins', async () => {
-  const { server, race } = await twoProcesses();
+  const { server, race } = await twoProcesses(built);
   const receipt = await uniquePhoto();
   const requests = await forEachRacer(async () => {
     const shopper = await server.signIn();
@@ -79,7 +58,7 @@ test('of 50 shoppers racing to use one receipt one wins', async () => {
 });
 
 test('of 50 racing approvals, rejections and deletions of one claim one wins', async () => {
-  const { server, race } = await twoProcesses();
+  const { server, race } = await twoProcesses(built);
   const [shopper, reviewer] = [await server.signIn(), await server.reviewer()];
   const { id } = await shopper.claim();
   const decision = (index) =>

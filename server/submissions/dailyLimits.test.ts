@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { LIMITS } from '../../src/utils/domain/limits';
 import { useServer } from '../testing/useServer';
 
 async function useTraveller(startAt, maxClaimsPerDay = 1) {
@@ -15,7 +16,7 @@ async function useTraveller(startAt, maxClaimsPerDay = 1) {
     await moveTo(timeZone);
     return claim();
   };
-  return { shopper, moveTo, claim, claimFrom };
+  return { server, shopper, moveTo, claim, claimFrom };
 }
 
 // At 10:30 UTC it is March 9, 10 and 11 in these.
@@ -67,4 +68,24 @@ test("a new account's first zone applies at once, and its next day starts at its
   ]);
   expect(await claimFrom('America/Los_Angeles', '2027-03-10T23:59:00-08:00')).toBe('daily_limit');
   expect(await claimFrom('America/Los_Angeles', '2027-03-11T00:00:00-08:00')).toBe('taken');
+});
+
+test.each([
+  ['through three dates', '10:30', '10:30', THREE_DATES],
+  ['to where midnight has just passed', '09:58', '10:01', THREE_DATES.slice(1)],
+])('moving %s gives no new allowance of readings either', async (_, spentAt, movedAt, [home, ...abroad]) => {
+  const { server, shopper, moveTo } = await useTraveller(`2027-03-10T${spentAt}:00Z`);
+  const body = { photoKey: await shopper.upload() };
+  const readFrom = async (zone) => {
+    await moveTo(zone);
+    return (await shopper.send('POST', '/barcodes/read', body)).status;
+  };
+  expect(await readFrom(home)).toBe(200);
+  const usage = server.context.db.updateTable('dailyUsage').where('noun', 'like', '%barcode%');
+  await usage.set({ used: LIMITS.labelReadingsPerDay }).execute();
+
+  server.clock.set(`2027-03-10T${movedAt}:00Z`);
+  for (const zone of abroad) expect(await readFrom(zone)).toBe(429);
+  server.clock.set('2027-03-11T11:00:00Z');
+  expect(await readFrom('Pacific/Kiritimati')).toBe(200);
 });

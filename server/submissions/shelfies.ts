@@ -10,18 +10,17 @@ import type { Context } from '../context';
 import type { Trx } from '../database/tables';
 import { ApiError } from '../http/apiError';
 import { retainPhotos } from '../photos/uses';
+import { countsToward, type UserDay } from '../usage/userDay';
 import { isStanding } from './records';
-import { type Today, wasSentToday } from './standing';
 import { submit } from './submit';
 
-async function refuseRepeat(trx: Trx, userId: string, shelfie: CheckedShelfie, today: Today): Promise<void> {
+async function refuseRepeat(trx: Trx, userId: string, shelfie: CheckedShelfie, today: UserDay): Promise<void> {
   const reported = await trx
     .selectFrom('submissions')
     .innerJoin('items', 'items.submissionId', 'submissions.id')
     .select('upc')
     .where('userId', '=', userId)
-    .where('submittedAt', '>=', today.since)
-    .where(wasSentToday(today))
+    .where(countsToward(today, 'submissions', 'submittedAt'))
     .where('kind', '=', 'shelfie')
     .where(isStanding)
     .where('storeKey', '=', storeKey(shelfie.storeName))

@@ -9,10 +9,11 @@ import { prepared } from '../database/prepared';
 import type { Row, Trx } from '../database/tables';
 import { ApiError, notFound } from '../http/apiError';
 import { ledger } from '../ledger/ledger';
+import { type UserDay, userDay } from '../usage/userDay';
 import { requireOpenAccount, withUserLocked } from '../users/users';
 import { duplicateReceipt } from './duplicateReceipts';
 import { findOwn, findRecord, type Sender, toSubmission } from './records';
-import { findStanding, type Standing, type Today, todayIn } from './standing';
+import { findStanding, type Standing } from './standing';
 import type { Purchase } from './twins';
 
 type Parts = {
@@ -41,7 +42,7 @@ export type Candidate = {
   dailyLimit: { most: number; noun: string };
   problems(today: CalendarDate): Problem[];
   /** Runs under the sender's lock, once the rules have passed. */
-  assemble(trx: Trx, today: Today, standing: Standing): Promise<Parts>;
+  assemble(trx: Trx, today: UserDay, standing: Standing): Promise<Parts>;
 };
 
 const insertSubmission = prepared((db, submission: NewRecord['submission']) =>
@@ -69,7 +70,7 @@ async function toRecord(
   trx: Trx,
   candidate: Candidate,
   sender: Sender,
-  today: Today,
+  today: UserDay,
   standing: Standing,
 ): Promise<NewRecord> {
   const { receipt, items } = await candidate.assemble(trx, today, standing);
@@ -100,7 +101,7 @@ export function submit(context: Context, { user }: Caller, candidate: Candidate)
   return withUserLocked(context.db, user.id, async (trx, lockedUser) => {
     requireOpenAccount(lockedUser);
     const now = context.now();
-    const today = todayIn(user.timeZone, now);
+    const today = userDay(now, user.timeZone);
     const standing = await findStanding(trx, sender, today, candidate.purchase);
     const resent = standing.storedId && (await findOwn(trx, sender));
     if (resent) return resent;
@@ -113,8 +114,10 @@ export function submit(context: Context, { user }: Caller, candidate: Candidate)
     // Last, because this refusal promises that tomorrow will do.
     refusePastLimit(candidate.dailyLimit, standing.sentToday);
 
-    await insertItems(trx, { items });
-    await ledger.reserve(trx, { ...sender, amountCents: submission.rewardCents }, now);
+    await Promise.all([
+      insertItems(trx, { items }),
+      ledger.reserve(trx, { ...sender, amountCents: submission.rewardCents }, now),
+    ]);
     return toSubmission({ submission: { ...submission, ...UNTOUCHED }, items });
   });
 }

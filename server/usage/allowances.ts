@@ -80,19 +80,25 @@ export async function spendDailyAllowance(
   { noun, most, amount = 1, limitText = countOf(most, noun) }: DailyAllowance,
 ): Promise<void> {
   const day = userDay(now(), user.timeZone);
-  const lastUsedAt = now().toISOString();
-  const isSameDay = countsToward(day, 'dailyUsage.lastUsedAt', 'dailyUsage.localDate');
+  const isSameDay = countsToward(day, 'dailyUsage', 'lastUsedAt');
   const usedBefore = sql<number>`case when ${isSameDay} then "dailyUsage".used else 0 end`;
-  const laterDate = sql<string>`case when ${isSameDay} and "dailyUsage"."localDate" > ${day.date}
-    then "dailyUsage"."localDate" else excluded."localDate" end`;
+  const later = (column: 'localDate' | 'dayEndsAt') => {
+    const [stored, given] = [sql.id('dailyUsage', column), sql.id('excluded', column)];
+    return sql<string>`case when ${isSameDay} and ${stored} > ${given} then ${stored} else ${given} end`;
+  };
 
   const spent = await db
     .insertInto('dailyUsage')
-    .values({ userId: user.id, noun, localDate: day.date, lastUsedAt, used: amount })
+    .values({ userId: user.id, noun, localDate: day.date, dayEndsAt: day.endsAt, lastUsedAt: day.now, used: amount })
     .onConflict((conflict) =>
       conflict
         .columns(['userId', 'noun'])
-        .doUpdateSet({ localDate: laterDate, lastUsedAt, used: sql`${usedBefore} + excluded.used` })
+        .doUpdateSet({
+          localDate: later('localDate'),
+          dayEndsAt: later('dayEndsAt'),
+          lastUsedAt: day.now,
+          used: sql`${usedBefore} + excluded.used`,
+        })
         .where(usedBefore, '<=', most - amount),
     )
     .returning('used')

@@ -7,15 +7,18 @@ const STEP_MS = 15 * MINUTE_MS;
 
 /** The day by which a user's daily limits count. */
 export type UserDay = {
+  now: Timestamp;
   date: CalendarDate;
   startsAt: Timestamp;
   endsAt: Timestamp;
-  /** No zone is a whole day from UTC, so whatever counts toward this day was done between these. */
+  /** Whatever counts toward this day, from any zone, was done between these. */
   earliest: Timestamp;
   latest: Timestamp;
 };
 
-function dayAround(nowMs: number, timeZone: string): UserDay {
+type Day = Omit<UserDay, 'now'>;
+
+function dayAround(nowMs: number, timeZone: string): Day {
   const date = dateInZone(new Date(nowMs), timeZone);
   const isSameDate = (ms: number): boolean => dateInZone(new Date(ms), timeZone) === date;
   let startMs = Math.floor(nowMs / STEP_MS) * STEP_MS;
@@ -23,26 +26,30 @@ function dayAround(nowMs: number, timeZone: string): UserDay {
   while (isSameDate(startMs - STEP_MS)) startMs -= STEP_MS;
   while (isSameDate(endMs)) endMs += STEP_MS;
   const [startsAt, endsAt] = [new Date(startMs).toISOString(), new Date(endMs).toISOString()];
-  return { date, startsAt, endsAt, earliest: addDays(date, -1), latest: shifted(endsAt, DAY_MS) };
+  return { date, startsAt, endsAt, earliest: addDays(date, -2), latest: shifted(endsAt, DAY_MS) };
 }
 
-const daysByZone = new Map<string, UserDay>();
+const daysByZone = new Map<string, Day>();
 
 export function userDay(now: Date, timeZone: string): UserDay {
   const [zone, instant] = [timeZone.toLowerCase(), now.toISOString()];
   const known = daysByZone.get(zone);
-  if (known && known.startsAt <= instant && instant < known.endsAt) return known;
-  const day = dayAround(now.getTime(), timeZone);
+  const day = known && known.startsAt <= instant && instant < known.endsAt ? known : dayAround(now.getTime(), timeZone);
   daysByZone.set(zone, day);
-  return day;
+  return { ...day, now: instant };
 }
 
 /**
- * Whether what was done at `timeColumn`, on the user's date of that moment in `dateColumn`, counts toward `day`.
- * A change of zone begins no new day: going east leaves the time since midnight, and going west leaves the date.
- * What a wrong clock dated far ahead counts toward no day until then.
+ * Whether a row counts toward `day`. The row holds its time, and the `localDate` and `dayEndsAt` of the user's day then.
+ * A change of zone begins no new day: a row counts until its own day has ended, and toward any day that had begun by
+ * its time or has its date. What a wrong clock dated far ahead counts toward no day until then.
  */
-export function countsToward(day: UserDay, timeColumn: string, dateColumn: string): Expression<SqlBool> {
-  const [time, date] = [sql.ref(timeColumn), sql.ref(dateColumn)];
-  return sql`(${time} between ${day.earliest} and ${day.latest} and (${time} >= ${day.startsAt} or ${date} >= ${day.date}))`;
+export function countsToward(
+  day: UserDay,
+  table: 'submissions' | 'dailyUsage',
+  timeColumn: string,
+): Expression<SqlBool> {
+  const [time, date, endsAt] = [timeColumn, 'localDate', 'dayEndsAt'].map((column) => sql.id(table, column));
+  return sql`(${time} between ${day.earliest} and ${day.latest}
+    and (${endsAt} > ${day.now} or ${time} >= ${day.startsAt} or ${date} >= ${day.date}))`;
 }

@@ -28,6 +28,7 @@ export const reconciliation = migration(({ text, clustered }) => [
     "userId" ${text} not null references users,
     noun ${text} not null,
     "localDate" ${text} not null,
+    "dayEndsAt" ${text} not null,
     "lastUsedAt" ${text} not null,
     used integer not null,
     primary key ("userId", noun)

@@ -10,7 +10,14 @@ import type { SubmissionTables } from './submissions';
 type ProgramTables = { installation: { id: string; mode: Mode }; program: ProgramTerms & { id: string } };
 
 type UsageTables = {
-  dailyUsage: { userId: string; noun: string; localDate: CalendarDate; lastUsedAt: Timestamp; used: number };
+  dailyUsage: {
+    userId: string;
+    noun: string;
+    localDate: CalendarDate;
+    dayEndsAt: Timestamp;
+    lastUsedAt: Timestamp;
+    used: number;
+  };
 };
 
 export type Tables = ProgramTables & UsageTables & AccountTables & PhotoTables & SubmissionTables & MoneyTables;

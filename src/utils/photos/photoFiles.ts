@@ -9,7 +9,7 @@ import {
   storedPhotoNames,
   storedPhotoPart,
   storedPhotoUri,
-  storePhoto,
+  writePhoto,
 } from './photoStorage';
 
 export { removeTemporaryPhotos } from './photoStorage';
@@ -33,7 +33,7 @@ export async function keepPhoto(temporaryUri: string, kind: PhotoKind): Promise<
     throw new Error(`That photo is over ${LIMITS.photoBytes / 1024 / 1024} MB. Choose a smaller one.`);
   }
   const id = `${Date.now()}-${newId()}${photo.type === 'image/heic' ? HEIC_SUFFIX : '.jpg'}`;
-  await storePhoto(id, photo).catch(failWith('The photo could not be saved. Free some space and try again.'));
+  await writePhoto(id, photo).catch(failWith('The photo could not be saved. Free some space and try again.'));
   return id;
 }
 

@@ -66,7 +66,7 @@ export function removeTemporaryPhotos(): void {
       .forEach(discard);
 }
 
-export async function storePhoto(name: string, photo: File): Promise<void> {
+export async function writePhoto(name: string, photo: File): Promise<void> {
   try {
     const folder = photoFolder();
     folder.create({ idempotent: true });

@@ -54,7 +54,7 @@ export async function preparePhoto(temporaryUri: string, kind: PhotoKind): Promi
 /** A browser's camera and picker write no files. */
 export function removeTemporaryPhotos(): void {}
 
-export async function storePhoto(name: string, photo: Blob): Promise<void> {
+export async function writePhoto(name: string, photo: Blob): Promise<void> {
   const stored: StoredPhoto = { bytes: await photo.arrayBuffer(), type: photo.type };
   await set(name, stored, photos);
 }

@@ -18,7 +18,8 @@ export function indexKeys(fingerprint: Fingerprint): number[] {
   const marks = unpackMarks(fingerprint);
   const { amounts, serials, others } = marks;
   const [[date], [total], [time]] = [marks.date, marks.total, marks.time];
-  const minute = time === undefined ? marks.minutes[0] : time % HALF_DAY_MINUTES;
+  // A time on the hour or the half hour may be when the store opens.
+  const minute = time === undefined ? marks.minutes.find((printed) => printed % 30 !== 0) : time % HALF_DAY_MINUTES;
   const numbers = [...serials, ...others];
   const price = amounts.find((amount) => amount !== total);
   const basket = amounts.length > COMMON_AMOUNTS ? amounts : [];
@@ -35,10 +36,11 @@ export function indexKeys(fingerprint: Fingerprint): number[] {
     minute === undefined
       ? ['day and number', date, total, numbers[0] ?? marks.store[0]]
       : ['day and numbers', date, total, numbers.toSorted().join() || marks.store[0]],
-    ['serials', serials[0], serials[1], serials[2] ?? minute ?? total],
+    ['serials', serials[0], serials[1], minute ?? total],
     ['day and basket', date, total, basket[0]],
-    ['basket', basket[0], basket[1], basket[2], basket[3]],
-    ['basket', basket.at(-1), basket.at(-2), basket.at(-3), basket.at(-4)],
+    // Popular prices are in many baskets, so amounts alone are no key.
+    ['total and basket', total, basket[0], basket[1], basket[2]],
+    ['time and basket', minute ?? date, basket.at(-1), basket.at(-2), basket.at(-3)],
   ];
   const keys = recipes
     .filter((recipe) => !recipe.includes(undefined))

@@ -66,9 +66,21 @@ export function likeness(upper: Float32Array, lower: Float32Array): number {
   return detail(upper.slice()).reduce((sum, value, at) => sum + value * (other[at] as number), 0);
 }
 
-/** How well the bars of a code match a profile of lightness near a known placement, from -1 to 1. */
-export function refit(profile: Float32Array, modules: string, near: Placement): BarFit {
-  return climb(profile, expected(modules), near);
+const CODES_REFITTED = 16;
+
+/** The codes whose bars best match a profile of lightness near a known placement, best first, from 1 down to -1. */
+export function rank<Code extends { modules: string }>(
+  profile: Float32Array,
+  codes: Code[],
+  near: Placement,
+): { code: Code; match: number }[] {
+  return codes
+    .map((code) => ({ code, wanted: expected(code.modules) }))
+    .map((each) => ({ ...each, match: correlation(profile, each.wanted, near) }))
+    .sort((a, b) => b.match - a.match)
+    .slice(0, CODES_REFITTED)
+    .map(({ code, wanted }) => ({ code, match: climb(profile, wanted, near).match }))
+    .sort((a, b) => b.match - a.match);
 }
 
 const ENDS = Array.from({ length: 40 }, (_, step) => 0.02 + step * 0.008);

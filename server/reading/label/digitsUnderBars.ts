@@ -3,7 +3,7 @@ import type { Page, TextBox } from '../text/page';
 import { cutOut, type Photo } from '../text/photo';
 import { rowsOf } from '../text/rows';
 import type { TextReader } from '../text/textReader';
-import { fit, likeness, refit } from './barMatch';
+import { fit, likeness, rank } from './barMatch';
 import type { FoundBarcode } from './findings';
 import { codesNear, codesWith, type InnerDigits, innerDigitsIn } from './retailCodes';
 import { grown } from './retouch';
@@ -71,9 +71,7 @@ function confirmed(inner: InnerDigits, runs: string[], profile: Float32Array): s
   if (!guess) return null;
   const { placement, match } = fit(profile, guess.modules);
   if (match < FAIR_MATCH - 0.1) return null;
-  const [best, next] = [...codes, ...codesNear(inner)]
-    .map((code) => ({ code, ...refit(profile, code.modules, placement) }))
-    .sort((a, b) => b.match - a.match);
+  const [best, next] = rank(profile, [...codes, ...codesNear(inner)], placement);
   if (!best || !codes.includes(best.code)) return null;
   const isBorneOut =
     best.code === whole

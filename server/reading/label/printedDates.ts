@@ -17,6 +17,8 @@ export type DateSearch = {
   isYearFirst: boolean;
   /** Also reads again the lines that only look as if they might hold a date. */
   isThorough: boolean;
+  /** After this `performance.now()`, such lines are left. */
+  until: number;
 };
 
 const MOST_LINES = 8;
@@ -81,6 +83,7 @@ export async function readPrintedDates(reader: TextReader, photo: Photo, search:
   let isInDoubt = false;
   for (const { box, promise } of suspects) {
     if (promise < PROMISE.labelled && found.some(({ isLabelled }) => isLabelled)) break;
+    if (promise < PROMISE.date && performance.now() > search.until) break;
     const { dates, isDisputed } = await readAgain(reader, photo, box, search);
     isInDoubt ||= isDisputed;
     found.push(...toPackDates(dates, box.region));

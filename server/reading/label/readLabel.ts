@@ -1,14 +1,16 @@
 import type { TextBox } from '../text/page';
 import { openPhoto } from '../text/photo';
-import type { TextReader } from '../text/textReader';
+import type { Look, TextReader } from '../text/textReader';
 import { readBars } from './bars';
 import { readDigitsUnderBars } from './digitsUnderBars';
-import type { FoundBarcode, LabelFindings, PackDate } from './findings';
+import type { LabelFindings, PackDate } from './findings';
 import { pagesOf } from './pageLooks';
 import { readPrintedDates } from './printedDates';
 
 /** No second look starts after this, so that what was found is given before the reading's deadline. */
 const SECOND_LOOKS_MS = 7000;
+/** Leaves out a pack's small print, which is most of the work. */
+const GLANCE: Look = { pixels: 350_000, lineHeight: 32 };
 /** GS1's prefixes for Japan, Taiwan, China and Korea, whose packs put the year first. */
 const YEAR_FIRST_MAKER = /^0(45|49|471|69|880)/;
 
@@ -20,22 +22,19 @@ export async function readLabel(
 ): Promise<LabelFindings> {
   const until = performance.now() + SECOND_LOOKS_MS;
   const photo = await openPhoto(jpeg);
-  let barcode: FoundBarcode | null = await readBars(photo, sought === 'barcode');
+  let barcode = await readBars(photo, sought === 'barcode');
   let dates: PackDate[] = [];
   if (barcode?.value.bestByDate) return { barcode, dates };
 
+  const isThorough = sought === 'date';
+  const pages = barcode && !isThorough ? [await reader.read(photo, GLANCE)] : pagesOf(reader, photo, until);
   const lines: TextBox[] = [];
-  for await (const page of pagesOf(reader, photo, until)) {
+  for await (const page of pages) {
     lines.push(...page.boxes);
     barcode ??= await readDigitsUnderBars(reader, photo, page);
     if (dates.length === 0) {
       const isYearFirst = YEAR_FIRST_MAKER.test(barcode?.value.upc ?? '');
-      dates = await readPrintedDates(reader, photo, {
-        boxes: page.boxes,
-        lines,
-        isYearFirst,
-        isThorough: sought === 'date',
-      });
+      dates = await readPrintedDates(reader, photo, { boxes: page.boxes, lines, isYearFirst, isThorough, until });
     }
     if (sought === 'barcode' ? barcode : dates.length > 0) break;
   }

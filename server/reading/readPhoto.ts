@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import { recordPictureHash } from '../photos/pictureHash';
-import { canRead, readers, reportFailure } from './readers';
+import { canRead, MOST_READER_BYTES, readers, reportFailure } from './readers';
 import { findReadPhoto, isRead, type Sought, storeReading } from './storedReadings';
 import { inLine, type Wait } from './waiting';
 
@@ -27,6 +27,7 @@ async function readUnread(
 
   const turn = {
     userId,
+    mostBytes: MOST_READER_BYTES,
     get isBackground() {
       return !isAwaited();
     },

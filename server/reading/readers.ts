@@ -10,8 +10,11 @@ export const readers = new WorkerPool<ReadingJobs>({
   folder: 'reading',
   size: 2,
   deadlineMs: LIMITS.secondsPerPhoto * SECOND_MS,
-  keptBytes: 550e6,
+  keptBytes: 340e6,
 });
+
+/** A reader peaks at about 280 MB. One that passes this is killed, so that no photo takes the server past its budget. */
+export const MOST_READER_BYTES = 450e6;
 
 const NEXT_START_AFTER_MS = 5 * MINUTE_MS;
 

@@ -12,10 +12,10 @@ import {
   YOGURT,
   YOGURT_PRODUCT,
 } from './support/claimSteps';
-import { expect, test } from './support/fixtures';
+import { DEFAULT_SETTINGS, expect, test } from './support/fixtures';
 import { BUDGETS, claimTaps } from './support/measurements';
 import { chooseFromLibrary, takePhoto } from './support/photoSteps';
-import { barcodePicture } from './support/pictures';
+import { barcodePicture, labelPicture } from './support/pictures';
 import { button, field, figure, shown } from './support/screenParts';
 
 function heldAnswer() {
@@ -26,50 +26,53 @@ function heldAnswer() {
   return { after, release };
 }
 
-test('a $4.00 item two days from best-by is scanned from the camera and pending at $0.80 within 12 taps', async ({
-  page,
-  server,
-  shopper,
-  products,
-  camera,
-}) => {
-  const taps = await claimTaps(
-    { page, server, shopper, products, camera },
-    {
-      camera: () => expectAccessible(page),
-      async receipt() {
-        await expect(field(page, 'Receipt total')).toHaveValue('10.48');
-        await expectAccessible(page);
-      },
-      async barcode() {
-        await expect(field(page, 'Barcode number')).toHaveValue(YOGURT);
-        await expect(page.getByRole('link', { name: /Open Food Facts.*ODbL.*CC BY-SA/ })).toBeVisible();
-        await expect(shown(page, 'One unit per barcode')).toBeVisible();
-        await expect(figure(page, 'reward')).toContainText('$0.80');
-        await expectAccessible(page);
-      },
-      async noDate() {
-        await expect(shown(page, 'Sell-by and use-by dates count')).toBeVisible();
-        await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
-      },
-      async date() {
-        await expect(shown(page, 'Eligible: 2 days before best-by')).toBeVisible();
-        await expectAccessible(page);
-      },
-      async review() {
-        await expect(page.getByRole('img', { name: /^(Receipt|Barcode|Date) photo$/ })).toHaveCount(3);
-        await expectAccessible(page);
-      },
-    },
-  );
-  expect(taps).toBeLessThanOrEqual(BUDGETS.claimTaps);
+test.describe('on default settings', () => {
+  test.use(DEFAULT_SETTINGS);
 
-  await button(page, 'Back').click();
-  await expect(figure(page, 'pending-balance')).toContainText('$0.80');
-  const [{ id }] = await submissionsOf(shopper);
-  expect((await shopper.ok<Claim>('GET', `/claims/${id}`)).items).toMatchObject([
-    { upc: `00${YOGURT}`, productName: 'Greek yogurt', brand: 'Meadow Dairy', priceCents: 400, daysBefore: 2 },
-  ]);
+  test('a $4.00 item two days from best-by is pending at $0.80 after 7 taps and no typing', async ({
+    page,
+    shopper,
+    products,
+    camera,
+  }) => {
+    const taps = await claimTaps(
+      { page, shopper, products, camera },
+      {
+        camera: () => expectAccessible(page),
+        async receipt() {
+          await expect(field(page, 'Receipt total')).toHaveValue('10.48');
+          await expectAccessible(page);
+        },
+        async barcode() {
+          await expect(field(page, 'Barcode number')).toHaveValue(YOGURT);
+          await expect(page.getByRole('link', { name: /Open Food Facts.*ODbL.*CC BY-SA/ })).toBeVisible();
+          await expect(shown(page, 'One unit per barcode')).toBeVisible();
+          await expect(figure(page, 'reward')).toContainText('$0.80');
+          await expectAccessible(page);
+        },
+        async noDate() {
+          await expect(shown(page, 'Sell-by and use-by dates count')).toBeVisible();
+          await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
+        },
+        async date() {
+          await expect(shown(page, 'Eligible: 2 days before best-by')).toBeVisible();
+          await expectAccessible(page);
+        },
+        async review() {
+          await expect(page.getByRole('img', { name: /^(Receipt|Barcode|Date) photo$/ })).toHaveCount(3);
+          await expectAccessible(page);
+        },
+      },
+    );
+    expect(taps).toBeLessThanOrEqual(BUDGETS.claimTaps);
+
+    await button(page, 'Back').click();
+    await expect(figure(page, 'pending-balance')).toContainText('$0.80');
+    const [{ id }] = await submissionsOf(shopper);
+    expect((await shopper.ok<Claim>('GET', `/claims/${id}`)).items).toMatchObject([
+      { upc: `00${YOGURT}`, productName: 'Greek yogurt', brand: 'Meadow Dairy', priceCents: 400, daysBefore: 2 },
+    ]);
+  });
 });
 
 for (const [days, reason] of [
@@ -191,7 +194,7 @@ test.describe('with the camera denied', () => {
     await enterReceipt(page);
 
     await expect(explanation).toBeVisible();
-    await chooseFromLibrary(page, barcodePicture(SPINACH));
+    await chooseFromLibrary(page, labelPicture('SPINACH'));
     await field(page, 'Barcode number').pressSequentially('0 50000-46391 6');
     await expect(shown(page, 'We could not find this product')).toBeVisible();
     await field(page, 'Product name').fill('Baby spinach');

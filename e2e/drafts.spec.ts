@@ -37,7 +37,11 @@ test('a claim made in airplane mode waits as a draft and is sent when the connec
   expect(await submissionsOf(shopper)).toHaveLength(1);
 });
 
-test('a waiting draft can be edited, and shows its upload once it goes', async ({ page, context, shopper }) => {
+test('a waiting draft can be edited, says that it has left the outbox, and shows its upload once it goes', async ({
+  page,
+  context,
+  shopper,
+}) => {
   await fillClaim(page, shopper.today(2));
   await context.setOffline(true);
   await button(page, 'Submit').click();
@@ -45,7 +49,10 @@ test('a waiting draft can be edited, and shows its upload once it goes', async (
   await button(page, /Greek yogurt.*\$4\.00/).click();
   await field(page, 'Price paid').fill('5');
   await button(page, 'Next').click();
-  await button(page, 'Submit').click();
+  await button(page, 'Save and close').click();
+  await expect(page.getByRole('status')).toContainText('It will not be sent until you submit it again.');
+  await button(page, /^Greek yogurt.*Draft, It will not be sent until/).click();
+  await button(page, 'Submit again').click();
 
   const post = new Promise<() => Promise<void>>((resolve) =>
     page.route('/claims', (route) => resolve(() => route.continue())),
@@ -63,6 +70,7 @@ test('a draft survives a reload at step 3, with its photos and the steps behind 
   await enterReceipt(page);
   await enterItem(page);
   await takePhoto(page);
+  await expect(shown(page, 'No date found')).toBeVisible();
 
   await openApp(page);
   await button(page, 'History').click();
@@ -79,8 +87,9 @@ test('a draft survives a reload at step 3, with its photos and the steps behind 
   await expect(button(page, /^Greek yogurt/)).toHaveAccessibleName(/Pending/);
 });
 
-test('the same receipt photo is refused the second time, and the draft is edited and sent again', async ({
+test('the same receipt photo is refused the second time, and the draft is mended and sent again', async ({
   page,
+  context,
   shopper,
 }) => {
   const picture = await receiptPicture();
@@ -89,9 +98,14 @@ test('the same receipt photo is refused the second time, and the draft is edited
   await expectPending(page, '$0.80');
   await button(page, 'Back').click();
 
-  await fillClaim(page, shopper.today(2), { picture });
+  // With a connection, the app would say so at step 1.
+  await context.setOffline(true);
+  await fillClaim(page, shopper.today(2), { picture, total: '46' });
   await button(page, 'Submit').click();
-  await expect(page.getByRole('alert')).toContainText('This receipt has already been claimed.');
+  await context.setOffline(false);
+  await expect(page.getByRole('alert').filter({ hasText: 'Refused' })).toContainText(
+    'This receipt has already been claimed.',
+  );
   await expectAccessible(page);
   expect(await submissionsOf(shopper)).toHaveLength(1);
 
@@ -101,6 +115,8 @@ test('the same receipt photo is refused the second time, and the draft is edited
   await button(page, 'Retake').click();
   await chooseFromLibrary(page, receiptPicture('ANOTHER RECEIPT'));
   await button(page, 'Next').click();
+  await expect(button(page, 'Submit again')).toBeEnabled();
+  await expect(shown(page, 'Refused')).toBeHidden();
   await button(page, 'Submit again').click();
   await expectPending(page, '$0.80');
   expect(await submissionsOf(shopper)).toHaveLength(2);
@@ -115,6 +131,8 @@ test('an untouched draft leaves nothing, a typed one is kept, and a deleted one 
 
   await button(page, 'New claim').click();
   await field(page, 'Store').pressSequentially('Corner Mar');
+  await button(page, 'Save and close').click();
+  await expect(row).toBeVisible();
   await openApp(page);
   await row.click();
   await expect(field(page, 'Store')).toHaveValue('Corner Mar');
@@ -127,23 +145,34 @@ test('an untouched draft leaves nothing, a typed one is kept, and a deleted one 
   expect(await submissionsOf(shopper)).toEqual([]);
 });
 
-test('a draft that the browser has no room for says so until it is saved', async ({ page, shopper }) => {
+test('a draft that the browser has no room for says so, on Home too, until it is saved', async ({
+  page,
+  context,
+  shopper,
+}) => {
+  await context.setOffline(true);
   await fillClaim(page, shopper.today(2));
+  // A full browser aborts the write. A lowered quota would take half a minute to be noticed.
+  const put = await page.evaluateHandle(() => IDBObjectStore.prototype.put);
   await page.evaluate(() => {
-    for (let size = 2 ** 22; size >= 1; size /= 2) {
-      try {
-        localStorage.setItem('filler', (localStorage.getItem('filler') ?? '') + 'x'.repeat(size));
-      } catch {}
-    }
+    IDBObjectStore.prototype.put = function abort() {
+      this.transaction.abort();
+    };
   });
-  await button(page, /Greek yogurt.*\$4\.00/).click();
-  await field(page, 'Price paid').fill('12.50');
+  await button(page, 'Submit').click();
   await expect(page.getByRole('alert')).toContainText('Not saved');
-  await expect(figure(page, 'reward')).toContainText('$2.50');
+  await expect(shown(page, 'Saved as a draft')).toBeHidden();
+  await button(page, 'Done').click();
+  const row = button(page, /^Greek yogurt/);
+  await expect(row).toHaveAccessibleName(/Not saved, Free up some space/);
+  await expectAccessible(page);
 
-  await page.evaluate(() => localStorage.removeItem('filler'));
+  await put.evaluate((working) => {
+    IDBObjectStore.prototype.put = working;
+  });
+  await row.click();
   await button(page, 'Save again').click();
-  await expect(page.getByRole('alert')).toHaveCount(0);
+  await expect(shown(page, 'Saved as a draft')).toBeVisible();
 });
 
 test("the browser's Back button goes one step back, and never into a claim that has been sent", async ({
@@ -200,6 +229,40 @@ test('a claim sent with no answer cannot be edited or deleted until it has been 
 
   await context.setOffline(false);
   await expectPending(page, '$0.80');
+  await expect(page.getByRole('status')).toHaveText('This claim was sent before it could be deleted.');
   await expect(button(page, 'Delete claim')).toBeVisible();
+  expect(await submissionsOf(shopper)).toHaveLength(1);
+});
+
+test('a claim whose reply is slow is listed once, and deleting it meanwhile deletes it', async ({ page, shopper }) => {
+  await fillClaim(page, shopper.today(2));
+  await page.route('/claims', (route) => route.fetch().then(() => {}), { times: 1 });
+  await button(page, 'Submit').click();
+  await expect.poll(() => submissionsOf(shopper)).toHaveLength(1);
+  const otherTab = await page.context().newPage();
+  await otherTab.route('/claims', () => {});
+  await openApp(otherTab);
+  await expect(button(otherTab, /^Greek yogurt.*Pending/)).toBeVisible();
+  await expect(button(otherTab, /^Greek yogurt/)).toHaveCount(1);
+  await otherTab.close();
+
+  await button(page, 'Delete draft').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByRole('status')).toHaveText('Draft deleted');
+  await expect(figure(page, 'pending-balance')).toContainText('$0.00');
+  expect(await submissionsOf(shopper)).toEqual([]);
+});
+
+test('a draft open in two tabs follows the other tab as it is changed and sent', async ({ page, context, shopper }) => {
+  await fillClaim(page, shopper.today(2));
+  const otherTab = await context.newPage();
+  await openApp(otherTab);
+  await button(otherTab, /^Greek yogurt.*Draft/).click();
+  await button(otherTab, /Greek yogurt.*\$4\.00/).click();
+  await field(otherTab, 'Price paid').fill('5');
+
+  await expect(figure(page, 'reward')).toContainText('$1.00');
+  await button(page, 'Submit').click();
+  for (const tab of [page, otherTab]) await expectPending(tab, '$1.00');
   expect(await submissionsOf(shopper)).toHaveLength(1);
 });

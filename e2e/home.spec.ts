@@ -1,7 +1,10 @@
 import { formatDate } from '../src/utils/domain/calendarDate';
 import { expectAccessible } from './support/accessibility';
+import { enterBestBy, enterItem, expectPending } from './support/claimSteps';
 import { expect, test } from './support/fixtures';
-import { button, figure, shown } from './support/screenParts';
+import { chooseFromLibrary } from './support/photoSteps';
+import { receiptPicture } from './support/pictures';
+import { button, field, figure, shown } from './support/screenParts';
 
 const DAY_MS = 86_400_000;
 
@@ -27,6 +30,32 @@ for (const { name, days, banner } of [
     await expect(button(page, 'Start a claim')).toBeDisabled();
   });
 }
+
+test('two days after the end, the banner starts a claim for the last day, until claims close', async ({
+  page,
+  server,
+  shopper,
+}) => {
+  await server.setProgram({ startDate: shopper.today(-9), endDate: shopper.today(-2) });
+  await page.reload();
+  await expect(button(page, 'New claim')).toBeDisabled();
+  await button(page, 'Claim a purchase').click();
+  await chooseFromLibrary(page, receiptPicture());
+  await field(page, 'Store').fill('Corner Market');
+  await page.getByRole('radio').last().click();
+  await expect(field(page, 'Purchase date')).toHaveValue(shopper.today(-2));
+  await field(page, 'Receipt total').fill('10.48');
+  await button(page, 'Next').click();
+  await enterItem(page);
+  await enterBestBy(page, shopper.today(-1));
+  await button(page, 'Submit').click();
+  await expectPending(page, '$0.80');
+
+  await page.clock.setFixedTime(Date.now() + 6 * DAY_MS);
+  await page.reload();
+  await expect(shown(page, 'The program ended on')).toBeVisible();
+  await expect(button(page, 'Claim a purchase')).toBeHidden();
+});
 
 test('Home keeps its balances while the server is away, and catches up by itself', async ({
   page,

@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
-import { expectPending, submissionsOf, YOGURT, YOGURT_PRODUCT } from './support/claimSteps';
+import { expectPending, fillShelfie, submissionsOf, YOGURT, YOGURT_PRODUCT } from './support/claimSteps';
 import { expect, test } from './support/fixtures';
-import { chooseFromLibrary, takePhoto } from './support/photoSteps';
-import { labelPicture } from './support/pictures';
+import { takePhoto } from './support/photoSteps';
 import { button, field, figure, shown } from './support/screenParts';
-import { openApp } from './support/signIn';
+
+const DAY_MS = 86_400_000;
 
 function shelfPhoto(page: Page) {
   return page.getByRole('group', { name: 'Shelf photo' });
@@ -38,6 +38,7 @@ test('a Shelfie is pending at $0.25, and the same item at that store that day is
   await report("Trader Joe's");
   await expect(page.getByRole('status')).toHaveText('Shelfie submitted');
   await expectPending(page, '$0.25');
+  await expect(page.getByRole('heading', { name: 'Photos' })).toBeVisible();
   await button(page, 'Back').click();
   await expect(figure(page, 'pending-balance')).toContainText('$0.25');
 
@@ -47,61 +48,60 @@ test('a Shelfie is pending at $0.25, and the same item at that store that day is
   expect(await submissionsOf(shopper)).toHaveLength(1);
 });
 
-test('a Shelfie keeps its entries through no connection, a slip of the thumb and a lost reply', async ({
-  page,
-  context,
-  shopper,
-}) => {
+test('a Shelfie made offline waits as a draft, and arrives once', async ({ page, context, shopper }) => {
   await context.setOffline(true);
-  await button(page, 'New Shelfie').click();
-  await chooseFromLibrary(shelfPhoto(page), labelPicture());
-  await field(page, 'Barcode number').fill(YOGURT);
-  await field(page, 'Product name').fill('Greek yogurt');
-  await enterDetails(page, 'Corner Market');
-  await expect(shown(page, 'A Shelfie needs a connection')).toBeVisible();
-  await expect(button(page, 'Submit')).toBeDisabled();
-  await expectAccessible(page);
-
-  await button(page, 'Back').click();
-  await button(page, 'Keep editing').click();
-
-  await context.setOffline(false);
+  await fillShelfie(page);
   await field(page, 'Best-by date').fill(shopper.today(4));
   await button(page, 'Submit').click();
   await expect(shown(page, 'Not eligible: 4 days before best-by')).toBeVisible();
   await expect(shown(page, 'Check the best-by date.')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await button(page, /^Greek yogurt, Shelfie.*Draft/).click();
   await field(page, 'Best-by date').fill(shopper.today(3));
+  await button(page, 'Submit').click();
+  await expect(shown(page, 'Saved as a draft')).toBeVisible();
+  await expectAccessible(page);
 
   await page.route('/shelfies', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await button(page, 'Submit').click();
-  await expect(shown(page, 'We could not reach the server')).toBeVisible();
-  await button(page, 'Submit').click();
+  await context.setOffline(false);
   await expectPending(page, '$0.25');
   expect(await submissionsOf(shopper)).toHaveLength(1);
+
+  await button(page, 'Delete Shelfie').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByRole('status')).toHaveText('Shelfie deleted');
+  expect(await submissionsOf(shopper)).toEqual([]);
 });
 
-test("a Shelfie's photo that a closed tab left behind is gone a day later, and a draft's stays", async ({
-  page,
-  shopper: _signedIn,
-}) => {
-  const storedPhotoCount = () =>
-    page.evaluate(async () => {
-      const resultOf = (request) =>
-        new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
-      const database = await resultOf(indexedDB.open('food-waste-rewards'));
-      return resultOf(database.transaction('photos').objectStore('photos').count());
-    });
-  await button(page, 'New claim').click();
-  await takePhoto(page);
-  await button(page, 'Save and close').click();
-  await button(page, 'New Shelfie').click();
-  await takePhoto(shelfPhoto(page));
-  await openApp(page);
-  expect(await storedPhotoCount()).toBe(2);
+test('a Shelfie corrected after its reply was lost is stored as corrected', async ({ page, shopper }) => {
+  await fillShelfie(page, 'Wrong Store');
+  await page.route('/shelfies', (route) => route.fetch().then(() => {}), { times: 1 });
+  await button(page, 'Submit').click();
+  await expect.poll(() => submissionsOf(shopper)).toHaveLength(1);
 
-  await page.clock.setFixedTime(Date.now() + 25 * 60 * 60_000);
-  await openApp(page);
-  await expect.poll(storedPhotoCount).toBe(1);
-  await button(page, /^Unfinished claim/).click();
-  await expect(page.getByRole('img', { name: 'Receipt photo', exact: true })).toHaveAttribute('src', /^blob:/);
+  await button(page, 'Edit').click();
+  await field(page, 'Store').fill('Right Store');
+  await field(page, 'Shelf price').fill('2.50');
+  await button(page, 'Submit again').click();
+  await expectPending(page, '$0.25');
+  await expect(shown(page, '$2.50')).toBeVisible();
+  expect(await submissionsOf(shopper)).toMatchObject([{ storeName: 'Right Store' }]);
+});
+
+test('a Shelfie whose date passed while it waited is refused kindly', async ({ page, context, server, shopper }) => {
+  await context.setOffline(true);
+  await fillShelfie(page);
+  await button(page, 'Submit').click();
+  await button(page, 'Done').click();
+  server.clock.advance(DAY_MS);
+  await page.clock.setSystemTime(server.clock.now());
+  await context.setOffline(false);
+
+  await button(page, /Refused, Thank you for reporting this.*passed before it could be sent/).click();
+  await expectAccessible(page);
+  await button(page, 'Delete draft').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByRole('status')).toHaveText('Draft deleted');
+  expect(await submissionsOf(shopper)).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 import type { Account } from '../../server/testing/account';
 import type { CalendarDate } from '../../src/utils/domain/calendarDate';
 import type { Page as ListPage } from '../../src/utils/domain/schemas/fields';
@@ -24,6 +24,22 @@ export function readingOf(purchaseDate: CalendarDate): object {
     { name: 'WHEAT BREAD', priceCents: 299 },
   ];
   return { storeName: 'Corner Market', purchaseDate, totalCents: 1048, lines };
+}
+
+/** A best-by date as a pack prints it. */
+export function bestByRow(date: CalendarDate): string {
+  const [year, month, day] = date.split('-');
+  return `BEST BY ${month}/${day}/${year}`;
+}
+
+/** Keeps the next request to `url` from the server until `release` is called. */
+export async function holdRequest(page: Page, url: string): Promise<{ release: () => Promise<void> }> {
+  let hold = (_route: Route): void => {};
+  const held = new Promise<Route>((resolve) => {
+    hold = resolve;
+  });
+  await page.route(url, hold, { times: 1 });
+  return { release: async () => (await held).continue() };
 }
 
 export async function submissionsOf(account: Account): Promise<SubmissionRow[]> {
@@ -65,6 +81,17 @@ export async function fillClaim(page: Page, bestBy: CalendarDate, entry: Receipt
   await enterReceipt(page, entry);
   await enterItem(page, entry);
   await enterBestBy(page, bestBy);
+}
+
+/** From Home to a Shelfie that is ready to submit, of an item whose best-by date is today. */
+export async function fillShelfie(page: Page, storeName = 'Corner Market'): Promise<void> {
+  await button(page, 'New Shelfie').click();
+  await chooseFromLibrary(page.getByRole('group', { name: 'Shelf photo' }), labelPicture());
+  await field(page, 'Barcode number').fill(YOGURT);
+  await field(page, 'Product name').fill('Greek yogurt');
+  await page.getByRole('radio', { name: /^Today/ }).click();
+  await field(page, 'Store').fill(storeName);
+  await field(page, 'Shelf price').fill('3.49');
 }
 
 /** Waits for a pending submission's detail. */

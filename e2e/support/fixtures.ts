@@ -7,7 +7,7 @@ import { startTestServer, type TestServer, type TestServerOptions } from '../../
 import { trustedImageUrl } from '../../src/utils/domain/productImage';
 import { type ProductStandIn, startProductStandIn } from '../../src/utils/testing/productStandIn';
 import { type CameraMode, createFakeCamera, type FakeCamera } from './camera';
-import { findChromium } from './chromium';
+import { findChromium, loopbackArgs } from './chromium';
 import { watchForProblems } from './pageProblems';
 import { labelPicture } from './pictures';
 import { openAs } from './signIn';
@@ -78,10 +78,9 @@ export const test = base.extend<Options & Fixtures>({
 
   // The camera and the stand-in's port are Chromium's arguments, so each test starts a browser of its own.
   newDevice: async ({ playwright, server, products, camera, pageProblems }, use) => {
-    const hosts = `MAP ${PRODUCT_HOST} 127.0.0.1:${products.port}, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1`;
     const browser = await playwright.chromium.launch({
       executablePath: findChromium(),
-      args: [...camera.chromiumArgs, `--host-resolver-rules=${hosts}`, '--no-proxy-server'],
+      args: [...camera.chromiumArgs, ...loopbackArgs(`MAP ${PRODUCT_HOST} 127.0.0.1:${products.port}`)],
     });
     await use(async ({ url: baseURL } = server) => {
       const context = await browser.newContext({ baseURL });
@@ -103,5 +102,10 @@ export const test = base.extend<Options & Fixtures>({
     await use(shopper);
   },
 });
+
+/** For `test.use`: a server with no Bedrock, as it is installed, so that its own reader fills the fields. */
+export const DEFAULT_SETTINGS: Pick<Options, 'serverOptions'> = {
+  serverOptions: { environment: { BEDROCK_MODEL_ID: '' } },
+};
 
 export { expect };

@@ -9,20 +9,20 @@ import { IconButton } from '../components/ui/Button';
 import { useAppSelector } from '../store/hooks';
 import { selectIsStarting, selectUser } from '../store/session/sessionSlice';
 import type { User } from '../utils/domain/schemas/account';
+import { KIND_NAMES } from '../utils/format/submissions';
 import { ProfileSetupScreen } from './account/ProfileSetupScreen';
 import { SettingsScreen } from './account/SettingsScreen';
 import { WelcomeScreen } from './account/WelcomeScreen';
 import { BarcodeScreen } from './entry/BarcodeScreen';
 import { DateScreen } from './entry/DateScreen';
-import { NewShelfieScreen } from './entry/NewShelfieScreen';
 import { ReceiptScreen } from './entry/ReceiptScreen';
+import { ShelfieScreen } from './entry/ShelfieScreen';
 import { SubmitScreen } from './entry/SubmitScreen';
 import { HomeScreen } from './home/HomeScreen';
 import type { RootStackParams } from './routes';
 import { ReviewDetailScreen, ReviewQueueScreen } from './staff/onDemand';
-import { ClaimDetailScreen } from './submissions/ClaimDetailScreen';
 import { HistoryScreen } from './submissions/HistoryScreen';
-import { ShelfieDetailScreen } from './submissions/ShelfieDetailScreen';
+import { SubmissionDetailScreen } from './submissions/SubmissionDetailScreen';
 import { BankDetailsScreen } from './wallet/BankDetailsScreen';
 import { WalletScreen } from './wallet/WalletScreen';
 
@@ -87,10 +87,13 @@ function screensFor(user: User | null): ReactElement {
       <Stack.Screen name="ClaimReceipt" component={ReceiptScreen} options={{ title: 'Receipt' }} />
       <Stack.Screen name="ClaimBarcode" component={BarcodeScreen} options={{ title: 'Barcode' }} />
       <Stack.Screen name="ClaimDate" component={DateScreen} options={{ title: 'Best-by date' }} />
-      <Stack.Screen name="ClaimReview" component={SubmitScreen} options={{ title: 'Review & submit' }} />
-      <Stack.Screen name="ClaimDetail" component={ClaimDetailScreen} options={{ title: 'Claim' }} />
-      <Stack.Screen name="NewShelfie" component={NewShelfieScreen} options={{ title: 'New Shelfie' }} />
-      <Stack.Screen name="ShelfieDetail" component={ShelfieDetailScreen} options={{ title: 'Shelfie' }} />
+      <Stack.Screen name="ClaimSubmit" component={SubmitScreen} options={{ title: 'Review & submit' }} />
+      <Stack.Screen name="NewShelfie" component={ShelfieScreen} options={{ title: 'New Shelfie' }} />
+      <Stack.Screen
+        name="SubmissionDetail"
+        component={SubmissionDetailScreen}
+        options={({ route }) => ({ title: KIND_NAMES[route.params.kind] })}
+      />
       <Stack.Screen name="History" component={HistoryScreen} />
       {WALLET_SCREENS}
       <Stack.Screen name="Settings" component={SettingsScreen} />

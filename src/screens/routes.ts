@@ -1,4 +1,5 @@
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SubmissionRef } from '../store/api/submissionsApi';
 
 export type RootStackParams = {
   Welcome: undefined;
@@ -8,10 +9,9 @@ export type RootStackParams = {
   ClaimReceipt: { draftId: string };
   ClaimBarcode: { draftId: string; itemId: string };
   ClaimDate: { draftId: string; itemId: string };
-  ClaimReview: { draftId: string };
-  ClaimDetail: { id: string };
-  NewShelfie: undefined;
-  ShelfieDetail: { id: string };
+  ClaimSubmit: { draftId: string };
+  NewShelfie: { draftId: string };
+  SubmissionDetail: SubmissionRef;
   Wallet: undefined;
   BankDetails: undefined;
   Settings: undefined;

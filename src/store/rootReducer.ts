@@ -2,13 +2,23 @@ import { combineSlices, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from './api/api';
 import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './drafts/draftsSlice';
+import { readingsSlice } from './drafts/readingsSlice';
 import { outboxSlice } from './outbox/outboxSlice';
 import { programSlice } from './programSlice';
 import { signedIn, signedOut, tokenRefused } from './session/sessionEvents';
 import { sessionSlice } from './session/sessionSlice';
 import { toastSlice } from './toastSlice';
 
-const slices = combineSlices(api, sessionSlice, programSlice, connectionSlice, draftsSlice, outboxSlice, toastSlice);
+const slices = combineSlices(
+  api,
+  sessionSlice,
+  programSlice,
+  connectionSlice,
+  draftsSlice,
+  readingsSlice,
+  outboxSlice,
+  toastSlice,
+);
 
 export type RootState = ReturnType<typeof slices>;
 
@@ -16,6 +26,6 @@ export const isSessionChange = isAnyOf(signedIn, signedOut, tokenRefused);
 
 /** What belongs to an account leaves memory in the same step as the account does. */
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
-  const kept = isSessionChange(action) ? { ...state, drafts: undefined, outbox: undefined, toast: undefined } : state;
-  return slices(kept, action);
+  const forgotten = { drafts: undefined, readings: undefined, outbox: undefined, toast: undefined };
+  return slices(isSessionChange(action) ? { ...state, ...forgotten } : state, action);
 }

@@ -1,13 +1,16 @@
 import { watchConnection, watchForeground } from '../utils/device/connectivity';
+import { watchOtherTabs } from '../utils/device/textStorage';
 import { api } from './api/api';
 import { connectionChanged } from './connectionSlice';
+import { DRAFT_KEY_PREFIX } from './drafts/DraftKeeper';
 import { removeStrayPhotos } from './drafts/strayPhotos';
-import { restoreSession, resumeWork } from './session/sessionActions';
+import { resumeWork } from './outbox/outboxActions';
+import { restoreSession } from './session/sessionActions';
 import type { AppThunk } from './types';
 
-/** Restores the last sign-in and follows the connection and the foreground. Gives the function that stops it. */
+/** Restores the last sign-in and follows the connection, the foreground and other tabs. Gives the function that stops it. */
 export function startApp(): AppThunk<() => void> {
-  return (dispatch, getState, { outbox }) => {
+  return (dispatch, getState, { keeper, outbox }) => {
     const stopWatchingConnection = watchConnection((isOnline) => {
       if (isOnline === getState().connection.isOnline) return;
       dispatch(connectionChanged(isOnline));
@@ -18,12 +21,14 @@ export function startApp(): AppThunk<() => void> {
       dispatch(api.internalActions.onFocus());
       dispatch(resumeWork());
     });
+    const stopWatchingTabs = watchOtherTabs((key) => key.startsWith(DRAFT_KEY_PREFIX) && keeper.load());
     dispatch(restoreSession());
     removeStrayPhotos();
 
     return () => {
       stopWatchingConnection();
       stopWatchingForeground();
+      stopWatchingTabs();
       outbox.stop();
     };
   };

@@ -2,8 +2,8 @@ import { configureStore, createListenerMiddleware, type Store, type UnknownActio
 import { api } from './api/api';
 import { DraftKeeper } from './drafts/DraftKeeper';
 import { listenToDrafts } from './drafts/draftListeners';
-import { DraftUploads } from './outbox/DraftUploads';
 import { Outbox } from './outbox/Outbox';
+import { listenToOutbox } from './outbox/outboxListeners';
 import { type RootState, rootReducer } from './rootReducer';
 import { listenToSession } from './session/sessionListeners';
 import type { AppDispatch, Services, StoreAccess } from './types';
@@ -17,11 +17,12 @@ export function createAppStore(): AppStore {
     getState: () => store.getState(),
   };
   const keeper = new DraftKeeper(access);
-  const services: Services = { keeper, uploads: new DraftUploads(access, keeper), outbox: new Outbox(access, keeper) };
+  const services: Services = { keeper, outbox: new Outbox(access, keeper) };
 
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
   listenToSession(listeners.startListening);
   listenToDrafts(listeners.startListening);
+  listenToOutbox(listeners.startListening);
 
   const store: AppStore = configureStore({
     reducer: rootReducer,

@@ -1,11 +1,33 @@
 import type { ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
-import type { DraftKeeper } from './drafts/DraftKeeper';
-import type { DraftUploads } from './outbox/DraftUploads';
-import type { Outbox } from './outbox/Outbox';
+import type { PhotoId } from '../utils/photos/photoFiles';
+import type { Result } from './api/failure';
+import type { Draft } from './drafts/draft';
 import type { RootState } from './rootReducer';
 
+export interface KeeperService {
+  /** Stores the draft as it is now, or its absence. Resolves to whether the device has it. */
+  save(draftId: string, before?: Draft): Promise<boolean>;
+  /** Takes in the stored drafts, except where this tab holds something newer. */
+  load(): Promise<void>;
+}
+
+/**
+ * `recalled`: the draft can be edited, and the server holds nothing of it. `sent`: it is a submission that can no
+ * longer be taken back. `unknown`: the server may have it and cannot be asked now, so it stays in the outbox.
+ */
+export type Recall = 'recalled' | 'sent' | 'unknown';
+
+export interface OutboxService {
+  /** Sends whatever is due, cutting short any back-off. */
+  wake(): void;
+  stop(): void;
+  recall(draftId: string): Promise<Recall>;
+  /** The server's key for a photo of a draft, which is uploaded unless it has been. */
+  keyFor(draftId: string, photoId: PhotoId): Promise<Result<string>>;
+}
+
 /** The parts that hold timers and requests under way, which cannot live in Redux state. */
-export type Services = { keeper: DraftKeeper; uploads: DraftUploads; outbox: Outbox };
+export type Services = { keeper: KeeperService; outbox: OutboxService };
 
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppThunk<Value = void> = ThunkAction<Value, RootState, Services, UnknownAction>;

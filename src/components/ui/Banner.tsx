@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, type Tone, tones } from '../theme/theme';
 import { useTheme } from '../theme/useTheme';
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -52,6 +53,11 @@ export function Banner({
   );
 }
 
+/** A banner's own button, in line with its text. */
+export function BannerAction(button: { label: string; onPress: () => void }): ReactElement {
+  return <Button {...button} variant="plain" style={styles.action} />;
+}
+
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
@@ -62,4 +68,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.group,
   },
   text: { flex: 1, gap: 2 },
+  action: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.sm },
 });

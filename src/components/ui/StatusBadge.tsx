@@ -10,6 +10,7 @@ export const STATUSES = {
   waiting: { label: 'Waiting to send', tone: 'amber' },
   sending: { label: 'Sending', tone: 'tint' },
   refused: { label: 'Refused', tone: 'red' },
+  unsaved: { label: 'Not saved', tone: 'red' },
   pending: { label: 'Pending', tone: 'amber' },
   approved: { label: 'Approved', tone: 'green' },
   rejected: { label: 'Rejected', tone: 'red' },

@@ -1,58 +1,52 @@
 import type { ReactElement } from 'react';
-import { TextField } from '../../components/forms/TextField';
 import { itemOf } from '../../store/drafts/draft';
-import { type ItemChanges, itemEdited } from '../../store/drafts/draftsSlice';
-import { useAppDispatch } from '../../store/hooks';
 import type { ScreenProps } from '../routes';
-import { DraftGate, type OpenDraft } from './DraftGate';
-import { barcodeErrors, dateErrors, firstError, isRepeated } from './entryErrors';
+import { DraftGate } from './DraftGate';
+import { EntryField } from './EntryField';
+import { barcodeForm, dateForm, firstProblem } from './entryForms';
 import { isRevising } from './flowNavigation';
-import { ProductFields, ProductScanner } from './ProductFields';
+import type { OpenDraft } from './openDraft';
+import { PricesOverTotal } from './PricesOverTotal';
+import { ProductFields, ProductScanner, useItemEditor } from './ProductFields';
 import { ReceiptLines } from './ReceiptLines';
 import { StepScreen } from './StepScreen';
 import { useEntryForm } from './useEntryForm';
+import { useProductLookup } from './useProductLookup';
 
 type Props = ScreenProps<'ClaimBarcode'>;
 
 function BarcodeStep({ navigation, route: { params }, open }: Props & { open: OpenDraft }): ReactElement {
-  const dispatch = useAppDispatch();
   const { draft } = open;
   const item = itemOf(draft, params.itemId);
-  const errors = barcodeErrors(draft, item);
-  const form = useEntryForm(errors);
-
-  function edit(changes: ItemChanges): void {
-    dispatch(itemEdited({ ...params, changes }));
-  }
+  const edit = useItemEditor(open, item);
+  const lookup = useProductLookup(draft, item);
+  const form = useEntryForm(open, barcodeForm(draft, item), lookup === 'running' ? ['productName', 'price'] : []);
 
   function next(): void {
-    if (isRevising(navigation) && !firstError(dateErrors(item))) navigation.goBack();
+    if (isRevising(navigation) && !firstProblem(dateForm(draft, item))) navigation.goBack();
     else navigation.navigate('ClaimDate', params);
   }
 
   return (
     <StepScreen open={open} step={2} form={form} item={item} onNext={next}>
       <ProductScanner
-        entry={item}
-        onChange={edit}
+        open={open}
+        item={item}
         hint="Aim at the barcode. It scans by itself."
         error={form.errorOf('photo')}
       />
-      <ProductFields
-        entry={item}
-        onChange={edit}
-        form={form}
-        barcodeError={isRepeated(draft, item) ? errors.barcode : undefined}
-      />
+      <ProductFields open={open} item={item} form={form} lookup={lookup} />
       <ReceiptLines draft={draft} item={item} />
-      <TextField
+      <EntryField
+        form={form}
+        name="price"
         label="Price paid"
         prefix="$"
         inputMode="decimal"
         hint="For one unit, after its discounts and before tax. One unit per barcode earns on each receipt."
-        onChangeText={(price) => edit({ price })}
-        {...form.textField('price', item.price)}
+        onEnter={(price) => edit({ price })}
       />
+      <PricesOverTotal draft={draft} />
     </StepScreen>
   );
 }

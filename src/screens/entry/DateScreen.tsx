@@ -1,14 +1,19 @@
 import type { ReactElement } from 'react';
 import { BestByField } from '../../components/forms/BestByField';
-import { PhotoCapture } from '../../components/photos/PhotoCapture';
 import { itemOf } from '../../store/drafts/draft';
-import { itemEdited } from '../../store/drafts/draftsSlice';
-import { receiptValues } from '../../store/drafts/draftValues';
+import { photoOf } from '../../store/drafts/draftPhotos';
+import { barcodePhotoReused } from '../../store/drafts/draftsSlice';
+import { bestByAsRead, receiptValues } from '../../store/drafts/draftValues';
 import { useAppDispatch } from '../../store/hooks';
 import { deviceToday } from '../../utils/device/deviceDate';
+import { formatDate } from '../../utils/domain/calendarDate';
 import type { ScreenProps } from '../routes';
-import { DraftGate, type OpenDraft } from './DraftGate';
-import { dateErrors } from './entryErrors';
+import { DraftGate } from './DraftGate';
+import { dateForm } from './entryForms';
+import { Offer, ReadDifference } from './Offer';
+import type { OpenDraft } from './openDraft';
+import { PhotoField } from './PhotoField';
+import { useItemEditor } from './ProductFields';
 import { StepScreen } from './StepScreen';
 import { useEntryForm } from './useEntryForm';
 
@@ -18,30 +23,46 @@ function DateStep({ navigation, route: { params }, open }: Props & { open: OpenD
   const dispatch = useAppDispatch();
   const { draft, program } = open;
   const item = itemOf(draft, params.itemId);
-  const form = useEntryForm(dateErrors(item));
+  const edit = useItemEditor(open, item);
+  const form = useEntryForm(open, dateForm(draft, item));
+  const { photo, bestByDate } = form.values;
+  const onBarcodePhoto = photoOf(draft, 'barcode', item.id)?.reading?.bestByDate;
+  const read = bestByAsRead(draft, item);
   return (
     <StepScreen
       open={open}
       step={3}
       form={form}
       item={item}
-      onNext={() => navigation.navigate('ClaimReview', { draftId: draft.id }, { pop: true })}
+      onNext={() => navigation.navigate('ClaimSubmit', { draftId: draft.id }, { pop: true })}
     >
-      <PhotoCapture
-        kind="detail"
-        label="Date photo"
+      <PhotoField
+        open={open}
+        of="date"
+        itemId={item.id}
         hint="Get close to the date on the package."
-        photoId={item.datePhotoId}
-        onPhoto={(datePhotoId) => dispatch(itemEdited({ ...params, changes: { datePhotoId } }))}
         error={form.errorOf('photo')}
       />
+      {/* Under the camera, so that a late answer cannot move the shutter from under a thumb. */}
+      {!photo && onBarcodePhoto && (
+        <Offer
+          icon="calendar"
+          title={`Best by ${formatDate(onBarcodePhoto)}`}
+          subtitle="Your barcode photo shows it"
+          label="Use the barcode photo"
+          onTake={() => dispatch(barcodePhotoReused(params))}
+        />
+      )}
       <BestByField
-        seenOn={receiptValues(draft).purchaseDate ?? deviceToday()}
+        seenOn={receiptValues(draft).purchaseDate || deviceToday()}
         program={program}
-        value={item.bestByDate}
-        onChange={(bestByDate) => dispatch(itemEdited({ ...params, changes: { bestByDate } }))}
+        value={bestByDate || null}
+        onChange={(date) => edit({ bestByDate: date ?? '' })}
         error={form.errorOf('bestByDate')}
       />
+      {read && read !== bestByDate && (
+        <ReadDifference read={formatDate(read)} onTake={() => edit({ bestByDate: read })} />
+      )}
     </StepScreen>
   );
 }

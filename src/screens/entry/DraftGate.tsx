@@ -1,44 +1,24 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
-import { Button, IconButton } from '../../components/ui/Button';
+import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
+import { IconButton } from '../../components/ui/Button';
 import { Dialog } from '../../components/ui/Dialog';
-import { Screen } from '../../components/ui/Screen';
-import { EmptyState, LoadingState } from '../../components/ui/States';
-import { useGetClaimQuery } from '../../store/api/submissionsApi';
 import type { Draft } from '../../store/drafts/draft';
-import { deleteDraft } from '../../store/drafts/draftActions';
+import { untilSaved } from '../../store/drafts/draftActions';
+import { NOT_SUBMITTED } from '../../store/drafts/draftRows';
 import { selectDraft } from '../../store/drafts/draftsSlice';
+import { readingStatus } from '../../store/drafts/readings';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { deleteDraft } from '../../store/outbox/outboxActions';
 import { selectProgram } from '../../store/programSlice';
 import { toastShown } from '../../store/toastSlice';
-import type { Program } from '../../utils/domain/schemas/program';
+import { KIND_NOUNS } from '../../utils/format/submissions';
 import type { RootNavigation } from '../routes';
+import { DepartedDraft } from './DepartedDraft';
 import { replaceFlow } from './flowNavigation';
+import type { OpenDraft } from './openDraft';
 
-export const OUTCOME_UNKNOWN = 'This claim may already have arrived. Connect, so that we can check, and try again.';
-
-/** What every screen of the claim flow works on. */
-export type OpenDraft = { draft: Draft; program: Program; askToDelete: () => void };
-
-/** A draft leaves the device when it becomes a claim, or when another browser tab sends or deletes it. */
-function DepartedDraft({ id }: { id: string }): ReactElement {
-  const navigation = useNavigation<RootNavigation>();
-  const { data: claim, isError } = useGetClaimQuery(id, { refetchOnMountOrArgChange: false });
-  useEffect(() => {
-    if (claim) replaceFlow(navigation, { name: 'ClaimDetail', params: { id } });
-  }, [claim, id, navigation]);
-
-  return (
-    <Screen>
-      {isError ? (
-        <EmptyState icon="file" tone="grey" title="This draft is gone" message="It has been sent or deleted.">
-          <Button label="Close" variant="tinted" onPress={() => replaceFlow(navigation)} />
-        </EmptyState>
-      ) : (
-        <LoadingState />
-      )}
-    </Screen>
-  );
+export function outcomeUnknown({ kind }: Draft): string {
+  return `This ${KIND_NOUNS[kind]} may already have arrived. Connect, so that we can check, and try again.`;
 }
 
 type DraftGateProps = { draftId: string; children: (open: OpenDraft) => ReactNode };
@@ -50,26 +30,50 @@ export function DraftGate({ draftId, children }: DraftGateProps): ReactNode {
   const isFocused = useIsFocused();
   const draft = useAppSelector((state) => selectDraft(state, draftId));
   const program = useAppSelector(selectProgram);
+  const readings = useAppSelector((state) => state.readings);
+  const connection = useAppSelector((state) => state.connection);
   const [deletion, setDeletion] = useState<'asked' | 'running' | 'blocked' | null>(null);
+  const [lastSeen, setLastSeen] = useState(draft);
+  if (draft && draft !== lastSeen) setLastSeen(draft);
 
+  const isReopened = draft?.delivery.state === 'reopened';
   useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () => <IconButton icon="x" label="Save and close" onPress={() => replaceFlow(navigation)} />,
-    });
-  }, [navigation]);
+    async function close(): Promise<void> {
+      replaceFlow(navigation);
+      if (isReopened && (await dispatch(untilSaved(draftId))))
+        dispatch(toastShown(`Saved as a draft. ${NOT_SUBMITTED}`));
+    }
+    navigation.setOptions({ headerRight: () => <IconButton icon="x" label="Save and close" onPress={close} /> });
+  }, [navigation, dispatch, draftId, isReopened]);
+
+  // The question goes with its draft, which must not pass for the answer "Delete".
+  const sentUnderQuestion =
+    !draft && deletion !== null && deletion !== 'running' && lastSeen?.submissionId && lastSeen.kind;
+  useEffect(() => {
+    if (sentUnderQuestion)
+      dispatch(toastShown(`This ${KIND_NOUNS[sentUnderQuestion]} was sent before it could be deleted.`));
+  }, [sentUnderQuestion, dispatch]);
 
   async function confirmDeletion(): Promise<void> {
     setDeletion('running');
     const recall = await dispatch(deleteDraft(draftId));
-    if (recall !== 'recalled') return setDeletion(recall === 'unknown' ? 'blocked' : null);
-    dispatch(toastShown('Draft deleted'));
+    if (recall !== 'recalled') return setDeletion('blocked');
+    const isGone = await dispatch(untilSaved(draftId));
+    dispatch(toastShown(isGone ? 'Draft deleted' : 'This device could not delete the draft, so it may come back.'));
     replaceFlow(navigation);
   }
 
-  if (!draft || !program) return isFocused && deletion !== 'running' && <DepartedDraft id={draftId} />;
+  if (!draft || !program) return isFocused && deletion !== 'running' && <DepartedDraft lastSeen={lastSeen} />;
+  const statusOf: OpenDraft['statusOf'] = (photo) => readingStatus({ readings, connection }, photo);
   return (
     <>
-      {children({ draft, program, askToDelete: () => setDeletion('asked') })}
+      {children({
+        draft,
+        program,
+        statusOf,
+        isBeingRead: (photo) => statusOf(photo).state === 'reading',
+        askToDelete: () => setDeletion('asked'),
+      })}
       <Dialog
         isVisible={deletion !== null}
         title="Delete this draft?"
@@ -77,7 +81,7 @@ export function DraftGate({ draftId, children }: DraftGateProps): ReactNode {
         confirmLabel="Delete"
         isDestructive
         isBusy={deletion === 'running'}
-        error={deletion === 'blocked' ? OUTCOME_UNKNOWN : undefined}
+        error={deletion === 'blocked' ? outcomeUnknown(draft) : undefined}
         onConfirm={confirmDeletion}
         onCancel={() => setDeletion(null)}
       />

@@ -1,27 +1,28 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../components/ui/Banner';
+import { Banner, BannerAction } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { isBlank } from '../../store/drafts/draft';
-import { saveDraftAgain } from '../../store/drafts/draftActions';
-import { selectIsUnsaved } from '../../store/drafts/draftsSlice';
+import { saveDraftsAgain } from '../../store/drafts/draftActions';
+import { NOT_SAVED } from '../../store/drafts/draftRows';
+import { selectSaveState } from '../../store/drafts/draftsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import type { OpenDraft } from './DraftGate';
+import type { OpenDraft } from './openDraft';
 
 type DraftScreenProps = { open: OpenDraft; footer: ReactNode; children: ReactNode };
 
-/** A screen of the claim flow. A failed save is said in the footer, which never scrolls out of sight. */
+/** An entry screen. A failed save is said in the footer, which never scrolls out of sight. */
 export function DraftScreen({ open: { draft, askToDelete }, footer, children }: DraftScreenProps): ReactElement {
   const dispatch = useAppDispatch();
-  const isUnsaved = useAppSelector((state) => selectIsUnsaved(state, draft.id));
+  const isUnsaved = useAppSelector((state) => selectSaveState(state, draft.id) === 'failed');
   return (
     <Screen
       footer={
         <>
           {isUnsaved && (
-            <Banner tone="red" title="Not saved" message="Free up some space on this device before you close the app.">
-              <Button label="Save again" variant="plain" onPress={() => dispatch(saveDraftAgain(draft.id))} />
+            <Banner tone="red" title="Not saved" message={NOT_SAVED}>
+              <BannerAction label="Save again" onPress={() => dispatch(saveDraftsAgain())} />
             </Banner>
           )}
           {footer}

@@ -9,27 +9,36 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { useDoubleTapGuard } from '../../components/ui/useDoubleTapGuard';
 import { selectIsOnline } from '../../store/connectionSlice';
 import type { Draft } from '../../store/drafts/draft';
-import { recallDraft } from '../../store/drafts/draftActions';
-import { selectIsUnsaved } from '../../store/drafts/draftsSlice';
+import { selectSaveState } from '../../store/drafts/draftsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { recallDraft } from '../../store/outbox/outboxActions';
+import { toastShown } from '../../store/toastSlice';
+import { KIND_NOUNS } from '../../utils/format/submissions';
 import type { RootNavigation } from '../routes';
-import { OUTCOME_UNKNOWN } from './DraftGate';
+import { useToday } from '../shared/useToday';
+import { outcomeUnknown } from './DraftGate';
 import { replaceFlow } from './flowNavigation';
 
-function OutboxStatus({ draft }: { draft: Draft }): ReactElement {
+const SAVE_WORDS = { saving: 'Saving… ', saved: 'Saved as a draft. ', failed: '' };
+
+function OutboxStatus({ draft: { id, kind, delivery } }: { draft: Draft }): ReactElement {
+  const today = useToday();
   const isOnline = useAppSelector(selectIsOnline);
-  const isUnsaved = useAppSelector((state) => selectIsUnsaved(state, draft.id));
+  const saveState = useAppSelector((state) => selectSaveState(state, id));
   const { sendingId, progress, setbacks } = useAppSelector((state) => state.outbox);
-  if (sendingId === draft.id) {
-    return <ProgressBar label="Sending your claim" detail={`${Math.round(progress * 100)}%`} segments={[progress]} />;
+  if (sendingId === id) {
+    const label = `Sending your ${KIND_NOUNS[kind]}`;
+    return <ProgressBar label={label} detail={`${Math.round(progress * 100)}%`} segments={[progress]} />;
   }
-  if (draft.heldOn && draft.refusal) {
-    return <Banner tone="amber" icon="clock" title="We will send this for you tomorrow" message={draft.refusal} />;
+  if (delivery.state === 'held' && delivery.day === today) {
+    return (
+      <Banner tone="amber" icon="clock" title="We will try when you open the app tomorrow" message={delivery.message} />
+    );
   }
 
   function reason(): string {
-    const failure = setbacks[draft.id]?.failure;
-    if (!isOnline) return `${isUnsaved ? '' : 'Saved as a draft. '}It will be sent when you are back online.`;
+    const failure = setbacks[id]?.failure;
+    if (!isOnline) return `${SAVE_WORDS[saveState]}It will be sent when you are back online.`;
     if (!failure) return 'It is next in line.';
     return `${failure.code === 'unreachable' ? 'We could not reach the server.' : failure.message} We will keep trying.`;
   }
@@ -46,17 +55,19 @@ export function OutboxFooter({ draft }: { draft: Draft }): ReactElement {
 
   async function edit(): Promise<void> {
     setRecall('running');
-    setRecall((await dispatch(recallDraft(draft.id))) === 'unknown' ? 'blocked' : null);
+    const outcome = await dispatch(recallDraft(draft.id));
+    setRecall(outcome === 'unknown' ? 'blocked' : null);
+    if (outcome === 'sent') dispatch(toastShown(`This ${KIND_NOUNS[draft.kind]} was sent before it could be edited.`));
   }
 
   return (
     <>
       <OutboxStatus draft={draft} />
-      <FieldError message={recall === 'blocked' ? OUTCOME_UNKNOWN : undefined} />
+      <FieldError message={recall === 'blocked' ? outcomeUnknown(draft) : undefined} />
       <View style={guard}>
         <ButtonRow
           secondary={<Button label="Edit" variant="tinted" isBusy={recall === 'running'} onPress={edit} />}
-          main={<Button label="Done" onPress={() => replaceFlow(navigation)} />}
+          main={<Button label="Done" disabled={recall === 'running'} onPress={() => replaceFlow(navigation)} />}
         />
       </View>
     </>

@@ -1,84 +1,87 @@
-import { skipToken } from '@reduxjs/toolkit/query';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { TextField } from '../../components/forms/TextField';
-import { PhotoCapture } from '../../components/photos/PhotoCapture';
+import { type ReactElement, useState } from 'react';
 import { ProductCard } from '../../components/submissions/ProductCard';
-import { useLookUpProductQuery } from '../../store/api/submissionsApi';
-import { selectIsOnline } from '../../store/connectionSlice';
-import { gtinOf, type ProductEntry, productNameOf, productOf } from '../../store/drafts/draftValues';
-import { useAppSelector } from '../../store/hooks';
+import type { DraftItem } from '../../store/drafts/draft';
+import { photoOf } from '../../store/drafts/draftPhotos';
+import { itemEdited } from '../../store/drafts/draftsSlice';
+import { gtinOf, type ItemValues, lineOf, productOf } from '../../store/drafts/draftValues';
+import { useAppDispatch } from '../../store/hooks';
 import { formatBarcode } from '../../utils/domain/barcode';
-import type { EntryForm } from './useEntryForm';
+import { EntryField } from './EntryField';
+import { isRepeat } from './entryForms';
+import { ReadDifference } from './Offer';
+import type { OpenDraft } from './openDraft';
+import { PhotoField } from './PhotoField';
+import type { ShownForm } from './useEntryForm';
+import type { LookupState } from './useProductLookup';
 
-type ProductFieldsProps = {
-  entry: ProductEntry;
-  onChange: (changes: Partial<ProductEntry>) => void;
-  form: EntryForm;
-  /** Shown at once, where the form's own error would wait for the shopper to move on. */
-  barcodeError?: string;
+type ItemProps = { open: OpenDraft; item: DraftItem };
+
+const NAME_HINTS: Record<LookupState, string | undefined> = {
+  idle: undefined,
+  running: 'Looking up the product…',
+  offline: 'Offline, so type the name as it is on the package.',
+  unavailable: 'The product look-up is not answering. Type the name as it is on the package.',
+  unknown: 'We could not find this product. Type its name.',
+  nameless: 'This product has no name yet. Type it as it is on the package.',
 };
 
-type ProductScannerProps = Pick<ProductFieldsProps, 'entry' | 'onChange'> & { hint: string; error?: string };
+export function useItemEditor({ draft }: OpenDraft, item: DraftItem): (changes: Partial<ItemValues>) => void {
+  const dispatch = useAppDispatch();
+  return (changes) => dispatch(itemEdited({ draftId: draft.id, itemId: item.id, changes }));
+}
 
-export function ProductScanner({ entry, onChange, hint, error }: ProductScannerProps): ReactElement {
+export function ProductScanner({ open, item, ...field }: ItemProps & { hint: string; error?: string }): ReactElement {
+  const edit = useItemEditor(open, item);
   return (
-    <PhotoCapture
-      kind="detail"
-      label="Barcode photo"
-      hint={hint}
-      photoId={entry.upcPhotoId}
-      onScan={({ upc, photoId }) => onChange({ barcode: formatBarcode(upc), upcPhotoId: photoId })}
-      onPhoto={(upcPhotoId) => onChange({ upcPhotoId })}
-      error={error}
+    <PhotoField
+      {...field}
+      open={open}
+      of="barcode"
+      itemId={item.id}
+      onScan={(upc) => edit({ barcode: formatBarcode(upc) })}
+      isQuiet={gtinOf(item.barcode ?? '') !== null}
     />
   );
 }
 
-/** Looks the barcode up and stores what is found. Gives the hint for the name's field. */
-function useProductLookup({ entry, onChange }: Pick<ProductFieldsProps, 'entry' | 'onChange'>): string | undefined {
-  const isOnline = useAppSelector(selectIsOnline);
-  const upc = gtinOf(entry.barcode);
-  const known = productOf(entry);
-  // Open Food Facts allows few requests a minute, so coming back to the app does not ask again.
-  const { currentData: found, isFetching } = useLookUpProductQuery(upc && !known && isOnline ? upc : skipToken, {
-    refetchOnFocus: false,
-  });
-  const keep = useEffectEvent(onChange);
-  useEffect(() => {
-    if (upc && found) keep({ product: { upc, ...found } });
-  }, [upc, found]);
-
-  if (!upc || known?.name) return undefined;
-  if (known) return 'This product has no name yet. Type it as it is on the package.';
-  if (!isOnline) return 'Offline, so type the name as it is on the package.';
-  return isFetching ? 'Looking up the product…' : 'We could not find this product. Type its name.';
-}
+type ProductFieldsProps = ItemProps & { form: ShownForm; lookup: LookupState };
 
 /** The barcode's digits, what they were found to be, and the name. A claim's item and a Shelfie both ask for these. */
-export function ProductFields({ entry, onChange, form, barcodeError }: ProductFieldsProps): ReactElement {
-  const nameHint = useProductLookup({ entry, onChange });
+export function ProductFields({ open, item, form, lookup }: ProductFieldsProps): ReactElement {
+  const { draft } = open;
+  const edit = useItemEditor(open, item);
   const [isNameAsked, setIsNameAsked] = useState(false);
-  const product = productOf(entry);
-  const showsName = isNameAsked || entry.productName !== null || !product?.name;
-  const barcode = form.textField('barcode', entry.barcode);
+  const { barcode = '', productName } = form.values;
+  const upc = gtinOf(barcode);
+  const readUpc = photoOf(draft, 'barcode', item.id)?.reading?.upc;
+  const product = productOf(draft, item);
+  const showsName = isNameAsked || productName !== product?.name;
+  const isLineName = productName === lineOf(draft, item)?.name && lookup !== 'running';
   return (
     <>
-      <TextField
+      <EntryField
+        form={form}
+        name="barcode"
         label="Barcode number"
-        hint={gtinOf(entry.barcode) ? undefined : 'If it will not scan, type the digits under the bars.'}
+        hint={upc ? undefined : 'If it will not scan, type the digits under the bars.'}
         inputMode="numeric"
         autoCorrect={false}
-        onChangeText={(typed) => onChange({ barcode: typed })}
-        {...barcode}
-        error={barcodeError ?? barcode.error}
+        showsErrorAtOnce={isRepeat(draft, item)}
+        onEnter={(typed) => edit({ barcode: typed })}
       />
+      {upc && readUpc && upc !== readUpc && (
+        <ReadDifference read={formatBarcode(readUpc)} onTake={() => edit({ barcode: formatBarcode(readUpc) })} />
+      )}
       {product && <ProductCard product={product} onEditName={showsName ? undefined : () => setIsNameAsked(true)} />}
       {showsName && (
-        <TextField
+        <EntryField
+          form={form}
+          name="productName"
           label="Product name"
-          hint={nameHint}
+          hint={isLineName ? 'From your receipt. Change it if the package says otherwise.' : NAME_HINTS[lookup]}
           autoFocus={isNameAsked}
-          {...form.fillableField('productName', productNameOf(entry), (productName) => onChange({ productName }))}
+          onFocus={() => setIsNameAsked(true)}
+          onEnter={(typed) => edit({ productName: typed })}
         />
       )}
     </>

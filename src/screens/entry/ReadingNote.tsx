@@ -1,47 +1,77 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { spacing } from '../../components/theme/theme';
-import { useTheme } from '../../components/theme/useTheme';
+import { type ColorName, useTheme } from '../../components/theme/useTheme';
+import { Button } from '../../components/ui/Button';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
-import { selectIsOnline } from '../../store/connectionSlice';
-import type { Draft } from '../../store/drafts/draft';
-import { readReceipt } from '../../store/drafts/draftActions';
-import { selectIsBeingRead } from '../../store/drafts/draftsSlice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { DraftPhoto } from '../../store/drafts/draft';
+import type { ReadingStatus } from '../../store/drafts/readings';
+import { readingsRenewed } from '../../store/drafts/readingsSlice';
+import { useAppDispatch } from '../../store/hooks';
 
-/** Shows a spinner where it has no icon. Every note is one line, so the fields under it never move. */
-function Note({ icon, message }: { icon?: IconName; message: string }): ReactElement {
+type NoteProps = { icon?: IconName; color?: ColorName; message: string; children?: ReactNode };
+
+/** Shows a spinner where it has no icon. The usual notes are one line each, so the fields under them never move. */
+export function Note({ icon, color = 'secondaryInk', message, children }: NoteProps): ReactElement {
   const { colors } = useTheme();
   useAnnouncement(message);
   return (
     <View aria-live="polite" style={styles.note}>
-      {icon ? <Icon name={icon} color="secondaryInk" /> : <ActivityIndicator aria-hidden color={colors.tint} />}
-      <Text variant="subhead" color="secondaryInk" style={styles.message}>
+      {icon ? <Icon name={icon} color={color} /> : <ActivityIndicator aria-hidden color={colors.tint} />}
+      <Text variant="subhead" color={color} style={styles.message}>
         {message}
       </Text>
+      {children}
     </View>
   );
 }
 
-/** Has the receipt's photo read, and says how that is going. The fields can be typed in meanwhile. */
-export function ReadingNote({ draft: { id, receipt, reading } }: { draft: Draft }): ReactElement | null {
-  const dispatch = useAppDispatch();
-  const isOnline = useAppSelector(selectIsOnline);
-  const isBeingRead = useAppSelector((state) => selectIsBeingRead(state, receipt.photoId));
-  const unreadPhotoId = reading ? null : receipt.photoId;
-  useEffect(() => {
-    if (unreadPhotoId && isOnline) dispatch(readReceipt(id, unreadPhotoId));
-  }, [dispatch, id, unreadPhotoId, isOnline]);
+const WORDS = {
+  receipt: {
+    reading: 'Reading your receipt…',
+    found: 'Receipt read. Check the details.',
+    nothing: 'Nothing could be read. Retake, or type it.',
+    offline: 'Offline. Enter the details yourself.',
+  },
+  barcode: {
+    reading: 'Reading the barcode…',
+    found: 'Barcode read. Check the product.',
+    nothing: 'No barcode found. Retake, or type its digits.',
+    offline: 'Offline. Type the digits under the bars.',
+  },
+  date: {
+    reading: 'Reading the date…',
+    found: 'Date read. Check it against the package.',
+    nothing: 'No date found. Retake, or choose it below.',
+    offline: 'Offline. Choose the date yourself.',
+  },
+};
 
-  if (!receipt.photoId) return null;
-  if (reading?.storeName || reading?.purchaseDate || reading?.totalCents) {
-    return <Note icon="check-circle" message="Receipt read. Check the details." />;
-  }
-  if (!isOnline) return <Note icon="wifi-off" message="Offline. Enter the details yourself." />;
-  if (isBeingRead) return <Note message="Reading your receipt…" />;
-  return <Note icon="edit-2" message="Enter the details from the receipt." />;
+function hasFindings({ role, reading }: DraftPhoto): boolean {
+  if (!reading) return false;
+  if (role === 'receipt')
+    return Boolean(reading.storeName || reading.purchaseDate || reading.totalCents || reading.lines[0]);
+  return Boolean(role === 'barcode' ? reading.upc : reading.bestByDate);
+}
+
+/** How the reading of a photo is going. The fields can be typed in meanwhile. */
+export function ReadingNote({ photo, status }: { photo: DraftPhoto; status: ReadingStatus }): ReactElement | null {
+  const dispatch = useAppDispatch();
+  if (status.state === 'refused') return <Note icon="alert-circle" color="red" message={status.message} />;
+  // A shelf need not show a legible date, so finding none there is no news.
+  if (photo.role === 'shelf') return null;
+  const words = WORDS[photo.role];
+  if (status.state === 'reading') return <Note message={words.reading} />;
+  if (status.state === 'offline') return <Note icon="wifi-off" message={words.offline} />;
+  if (hasFindings(photo)) return <Note icon="check-circle" message={words.found} />;
+  if (status.state === 'read') return <Note icon="alert-triangle" color="amber" message={words.nothing} />;
+  return (
+    <Note icon="cloud-off" message="We could not read it just now.">
+      <Button label="Try again" variant="plain" onPress={() => dispatch(readingsRenewed())} style={styles.action} />
+    </Note>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -53,4 +83,6 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.xs,
   },
   message: { flex: 1 },
+  // The button keeps its full target without making the note taller.
+  action: { marginVertical: -spacing.md, marginRight: spacing.xs },
 });

@@ -1,35 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { DayPicker } from '../../components/forms/DayPicker';
-import { TextField } from '../../components/forms/TextField';
-import { PhotoCapture } from '../../components/photos/PhotoCapture';
+import { Banner, BannerAction } from '../../components/ui/Banner';
 import type { Draft } from '../../store/drafts/draft';
-import { receiptEdited } from '../../store/drafts/draftsSlice';
-import { receiptValues } from '../../store/drafts/draftValues';
+import { photoOf } from '../../store/drafts/draftPhotos';
+import { detailsEdited } from '../../store/drafts/draftsSlice';
+import { centsOf, type ReceiptValues, receiptAsRead, receiptValues } from '../../store/drafts/draftValues';
 import { useAppDispatch } from '../../store/hooks';
 import { deviceToday } from '../../utils/device/deviceDate';
 import { newId } from '../../utils/device/newId';
-import { addDays } from '../../utils/domain/calendarDate';
-import type { ScreenProps } from '../routes';
-import { DraftGate, type OpenDraft } from './DraftGate';
-import { receiptErrors } from './entryErrors';
+import { addDays, formatDate } from '../../utils/domain/calendarDate';
+import { programPhase } from '../../utils/domain/programWindow';
+import type { RootNavigation, ScreenProps } from '../routes';
+import { DraftGate } from './DraftGate';
+import { EntryField } from './EntryField';
+import { ALREADY_CLAIMED, receiptForm } from './entryForms';
 import { isRevising } from './flowNavigation';
-import { ReadingNote } from './ReadingNote';
+import { ReadDifference } from './Offer';
+import type { OpenDraft } from './openDraft';
+import { PhotoField } from './PhotoField';
 import { StepScreen } from './StepScreen';
+import { StoreField } from './StoreField';
 import { useEntryForm } from './useEntryForm';
 
 type Props = ScreenProps<'ClaimReceipt'>;
+
+function AlreadyClaimed({ ownClaimId }: { ownClaimId: string | null }): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const advice = ownClaimId
+    ? 'Your own claim for it is waiting for review. To claim it differently, delete that one first.'
+    : 'Each receipt earns once. Retake the photo to claim another receipt.';
+  return (
+    <Banner tone="red" title={ALREADY_CLAIMED} message={advice}>
+      {ownClaimId && (
+        <BannerAction
+          label="Open that claim"
+          onPress={() => navigation.navigate('SubmissionDetail', { kind: 'claim', id: ownClaimId })}
+        />
+      )}
+    </Banner>
+  );
+}
+
+/** A store has many spellings, so only the date and the total can show that an entry is not the photo's. */
+function OtherReading({ draft, onTake }: { draft: Draft; onTake: (read: ReceiptValues) => void }): ReactElement | null {
+  const [read, shown] = [receiptAsRead(draft), receiptValues(draft)];
+  const isOtherDate = read.purchaseDate && read.purchaseDate !== shown.purchaseDate;
+  if (!isOtherDate && !(read.total && centsOf(read.total) !== centsOf(shown.total))) return null;
+  const found = Object.fromEntries(Object.entries(read).filter(([, value]) => value));
+  const facts = [read.storeName, read.purchaseDate && formatDate(read.purchaseDate), read.total && `$${read.total}`];
+  return <ReadDifference read={facts.filter(Boolean).join(' · ')} onTake={() => onTake({ ...shown, ...found })} />;
+}
 
 function ReceiptStep({ navigation, open }: Props & { open: OpenDraft }): ReactElement {
   const dispatch = useAppDispatch();
   const { draft, program } = open;
   const draftId = draft.id;
-  const values = receiptValues(draft);
-  const errors = receiptErrors(draft, program);
-  const form = useEntryForm(errors);
+  const form = useEntryForm(open, receiptForm(draft, program));
+  const reading = photoOf(draft, 'receipt')?.reading;
   const today = deviceToday();
+  const lastDay = programPhase(program, today) === 'ended' ? program.endDate : today;
 
-  function edit(changes: Partial<Draft['receipt']>): void {
-    dispatch(receiptEdited({ draftId, changes }));
+  function edit(changes: Partial<ReceiptValues>): void {
+    dispatch(detailsEdited({ draftId, changes }));
   }
 
   function next(): void {
@@ -39,35 +72,32 @@ function ReceiptStep({ navigation, open }: Props & { open: OpenDraft }): ReactEl
 
   return (
     <StepScreen open={open} step={1} form={form} onNext={next}>
-      <PhotoCapture
-        kind="receipt"
-        label="Receipt photo"
+      <PhotoField
+        open={open}
+        of="receipt"
         hint="Fit in the store, the date and the total."
-        photoId={values.photoId}
-        onPhoto={(photoId) => edit({ photoId })}
         error={form.errorOf('photo')}
+        isQuiet={reading?.alreadyClaimed}
       />
-      <ReadingNote draft={draft} />
-      <TextField
-        label="Store"
-        autoCapitalize="words"
-        autoCorrect={false}
-        {...form.fillableField('storeName', values.storeName, (storeName) => edit({ storeName }))}
-      />
+      {reading?.alreadyClaimed && <AlreadyClaimed ownClaimId={reading.ownClaimId} />}
+      <StoreField open={open} form={form} />
       <DayPicker
         label="Purchase date"
-        days={[addDays(today, -2), addDays(today, -1), today]}
+        days={[addDays(lastDay, -2), addDays(lastDay, -1), lastDay]}
         maximumDate={today}
-        value={values.purchaseDate}
+        value={form.values.purchaseDate || null}
         onChange={(date) => edit({ purchaseDate: date ?? '' })}
-        error={values.purchaseDate ? errors.purchaseDate : form.errorOf('purchaseDate')}
+        error={form.errorOf('purchaseDate', { atOnce: true })}
       />
-      <TextField
+      <EntryField
+        form={form}
+        name="total"
         label="Receipt total"
         prefix="$"
         inputMode="decimal"
-        {...form.fillableField('total', values.total, (total) => edit({ total }))}
+        onEnter={(total) => edit({ total })}
       />
+      <OtherReading draft={draft} onTake={edit} />
     </StepScreen>
   );
 }

@@ -1,13 +1,19 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { FieldError } from '../../components/forms/Field';
 import { RewardLine } from '../../components/submissions/RewardLine';
 import { Button } from '../../components/ui/Button';
 import { ProgressBar } from '../../components/ui/ProgressBar';
+import { isInOutbox } from '../../store/drafts/delivery';
 import type { DraftItem } from '../../store/drafts/draft';
-import { centsOf, estimatedRewardCents } from '../../store/drafts/draftValues';
-import type { OpenDraft } from './DraftGate';
+import { stepConfirmed } from '../../store/drafts/draftsSlice';
+import { centsOf, estimatedRewardCents, itemValues } from '../../store/drafts/draftValues';
+import { useAppDispatch } from '../../store/hooks';
+import type { RootNavigation } from '../routes';
 import { DraftScreen } from './DraftScreen';
-import type { EntryForm } from './useEntryForm';
+import { replaceFlow } from './flowNavigation';
+import type { OpenDraft } from './openDraft';
+import type { ShownForm } from './useEntryForm';
 
 const STEPS = [1, 2, 3] as const;
 const WHAT_FOLLOWS = { 1: 'Then the barcode', 2: 'Then the date', 3: 'Then review' };
@@ -15,24 +21,41 @@ const WHAT_FOLLOWS = { 1: 'Then the barcode', 2: 'Then the date', 3: 'Then revie
 type StepScreenProps = {
   open: OpenDraft;
   step: (typeof STEPS)[number];
-  form: EntryForm;
-  /** The item whose reward shows above the button. */
+  form: ShownForm;
+  /** The item that the step is about. Its reward shows above the button. */
   item?: DraftItem;
   onNext: () => void;
   children: ReactNode;
 };
 
+/** Next confirms what the step shows. It does not wait for a reading: what comes later is seen on Review & submit. */
 export function StepScreen({ open, step, form, item, onNext, children }: StepScreenProps): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const dispatch = useAppDispatch();
+  const { draft, program } = open;
+  const draftId = draft.id;
+
+  // Another browser tab has submitted it, so nothing typed here would count.
+  const isFrozen = isInOutbox(draft);
+  useEffect(() => {
+    if (isFrozen && navigation.isFocused()) replaceFlow(navigation, { name: 'ClaimSubmit', params: { draftId } });
+  }, [isFrozen, navigation, draftId]);
+
+  function next(): void {
+    dispatch(stepConfirmed({ draftId, itemId: item?.id }));
+    onNext();
+  }
+
   return (
     <DraftScreen
       open={open}
       footer={
         <>
           <FieldError message={form.summary} />
-          {item && centsOf(item.price) > 0 && !form.summary && (
-            <RewardLine label="Estimated reward" cents={estimatedRewardCents(open.draft, open.program, [item])} />
+          {item && centsOf(itemValues(draft, item).price) > 0 && !form.summary && (
+            <RewardLine label="Estimated reward" cents={estimatedRewardCents(draft, program, [item])} />
           )}
-          <Button label="Next" onPress={() => form.attempt(onNext)} />
+          <Button label="Next" onPress={() => form.attempt(next)} />
         </>
       }
     >

@@ -6,52 +6,70 @@ import { Group } from '../../components/ui/Group';
 import type { IconName } from '../../components/ui/Icon';
 import { FactRow, Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
-import type { DraftItem } from '../../store/drafts/draft';
+import { isInOutbox } from '../../store/drafts/delivery';
+import { type DraftItem, shelfieItem } from '../../store/drafts/draft';
+import { PHOTO_NAMES, photoOf } from '../../store/drafts/draftPhotos';
 import {
   centsOf,
   eligibilityOf,
   estimatedRewardCents,
-  productNameOf,
+  itemValues,
   productOf,
   receiptValues,
 } from '../../store/drafts/draftValues';
 import { formatDate } from '../../utils/domain/calendarDate';
+import type { Eligibility } from '../../utils/domain/eligibility';
 import { formatCents } from '../../utils/domain/money';
-import type { PhotoId } from '../../utils/photos/photoFiles';
+import type { PhotoRole } from '../../utils/domain/submissionPhotos';
 import type { RootNavigation } from '../routes';
-import type { OpenDraft } from './DraftGate';
-import { barcodeErrors, dateErrors, firstError, receiptErrors } from './entryErrors';
+import { awaitedFields, barcodeForm, dateForm, type EntryForm, firstProblem, receiptForm } from './entryForms';
+import type { OpenDraft } from './openDraft';
+
+const ICONS: Record<PhotoRole, IconName> = { receipt: 'file-text', barcode: 'package', date: 'calendar', shelf: 'tag' };
 
 type StepRowProps = {
-  photoId: PhotoId | null;
-  photoLabel: string;
-  icon: IconName;
+  open: OpenDraft;
+  of: PhotoRole;
+  itemId?: string;
   title: string;
   facts?: (string | null | undefined)[];
-  problem: string | undefined;
-  goodNews?: string;
-  /** The outbox holds the draft, so the row does not open. */
-  isLocked: boolean;
-  onPress: () => void;
+  form?: EntryForm;
+  eligibility?: Eligibility | null;
+  onPress?: () => void;
 };
 
-/** What one step holds. It opens that step. */
+type Verdict = { message: string; color: 'red' | 'green' | 'secondaryInk' };
+
+function verdictOn({ open, of, itemId, form, eligibility }: StepRowProps): Verdict | null {
+  const { delivery } = open.draft;
+  if (delivery.state === 'refused' && delivery.photoId === photoOf(open.draft, of, itemId)?.id) {
+    return { message: 'Retake this photo.', color: 'red' };
+  }
+  const awaited = form ? awaitedFields(form, open.isBeingRead) : [];
+  const problem = form && firstProblem(form, awaited);
+  if (problem) return { message: problem, color: 'red' };
+  if (awaited.length > 0) return { message: 'Reading…', color: 'secondaryInk' };
+  return eligibility ? { message: eligibility.message, color: eligibility.isEligible ? 'green' : 'red' } : null;
+}
+
+/** What one step holds. It opens that step, unless the outbox has the draft. */
 function StepRow(props: StepRowProps): ReactElement {
-  const { photoId, photoLabel, icon, title, facts = [], problem, goodNews, isLocked, onPress } = props;
-  const verdict = problem ?? goodNews;
+  const { open, of, itemId, title, facts = [], onPress } = props;
+  const photo = photoOf(open.draft, of, itemId);
+  const verdict = verdictOn(props);
   return (
     <Row
-      leading={<Thumbnail source={photoId ? { photoId } : null} label={photoLabel} icon={icon} />}
+      leading={<Thumbnail source={photo ? { photoId: photo.id } : null} label={PHOTO_NAMES[of]} icon={ICONS[of]} />}
       title={title}
       subtitle={facts.filter(Boolean).join(' · ')}
       numberOfLines={2}
-      onPress={isLocked ? undefined : onPress}
+      onPress={isInOutbox(open.draft) ? undefined : onPress}
     >
-      {verdict ? (
-        <Text variant="subhead" color={problem ? 'red' : 'green'}>
-          {verdict}
+      {verdict && (
+        <Text variant="subhead" color={verdict.color}>
+          {verdict.message}
         </Text>
-      ) : null}
+      )}
     </Row>
   );
 }
@@ -60,19 +78,18 @@ function amountOf(typed: string): string | null {
   return centsOf(typed) > 0 ? formatCents(centsOf(typed)) : null;
 }
 
-export function ReceiptGroup({ open: { draft, program } }: { open: OpenDraft }): ReactElement {
+export function ReceiptGroup({ open }: { open: OpenDraft }): ReactElement {
   const navigation = useNavigation<RootNavigation>();
-  const { photoId, storeName, purchaseDate, total } = receiptValues(draft);
+  const { draft, program } = open;
+  const { storeName, purchaseDate, total } = receiptValues(draft);
   return (
     <Group title="Receipt">
       <StepRow
-        photoId={photoId}
-        photoLabel="Receipt photo"
-        icon="file-text"
+        open={open}
+        of="receipt"
         title={storeName.trim() || 'Store'}
         facts={[purchaseDate && formatDate(purchaseDate), amountOf(total)]}
-        problem={firstError(receiptErrors(draft, program))}
-        isLocked={draft.isQueued}
+        form={receiptForm(draft, program)}
         onPress={() => navigation.navigate('ClaimReceipt', { draftId: draft.id })}
       />
     </Group>
@@ -81,43 +98,54 @@ export function ReceiptGroup({ open: { draft, program } }: { open: OpenDraft }):
 
 type ItemGroupProps = { open: OpenDraft; item: DraftItem; title: string; onRemove: () => void };
 
-export function ItemGroup({ open: { draft, program }, item, title, onRemove }: ItemGroupProps): ReactElement {
+export function ItemGroup({ open, item, title, onRemove }: ItemGroupProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
+  const { draft, program } = open;
   const params = { draftId: draft.id, itemId: item.id };
-  const name = productNameOf(item).trim() || 'Product';
-  const eligibility = eligibilityOf(draft, item, program);
+  const { productName, price, bestByDate } = itemValues(draft, item);
+  const name = productName.trim() || 'Product';
+  const remove = <Button label="Remove" accessibilityLabel={`Remove ${name}`} variant="plain" onPress={onRemove} />;
   return (
-    <Group
-      title={title}
-      action={
-        !draft.isQueued && (
-          <Button label="Remove" accessibilityLabel={`Remove ${name}`} variant="plain" onPress={onRemove} />
-        )
-      }
-    >
+    <Group title={title} action={!isInOutbox(draft) && remove}>
       <StepRow
-        photoId={item.upcPhotoId}
-        photoLabel="Barcode photo"
-        icon="package"
+        open={open}
+        of="barcode"
+        itemId={item.id}
         title={name}
-        facts={[amountOf(item.price), productOf(item)?.brand]}
-        problem={firstError(barcodeErrors(draft, item))}
-        isLocked={draft.isQueued}
+        facts={[amountOf(price), productOf(draft, item)?.brand]}
+        form={barcodeForm(draft, item)}
         onPress={() => navigation.navigate('ClaimBarcode', params)}
       />
       <StepRow
-        photoId={item.datePhotoId}
-        photoLabel="Date photo"
-        icon="calendar"
-        title={item.bestByDate ? `Best by ${formatDate(item.bestByDate)}` : 'Best-by date'}
-        problem={firstError(dateErrors(item)) ?? (eligibility?.isEligible ? undefined : eligibility?.message)}
-        goodNews={eligibility?.message}
-        isLocked={draft.isQueued}
+        open={open}
+        of="date"
+        itemId={item.id}
+        title={bestByDate ? `Best by ${formatDate(bestByDate)}` : 'Best-by date'}
+        form={dateForm(draft, item)}
+        eligibility={eligibilityOf(draft, item, program)}
         onPress={() => navigation.navigate('ClaimDate', params)}
       />
       {draft.items.length > 1 && (
         <FactRow label="Reward" value={formatCents(estimatedRewardCents(draft, program, [item]))} />
       )}
+    </Group>
+  );
+}
+
+export function ShelfieGroup({ open }: { open: OpenDraft }): ReactElement {
+  const { draft } = open;
+  const item = shelfieItem(draft);
+  const { productName, price, bestByDate } = itemValues(draft, item);
+  return (
+    <Group title="Item">
+      <StepRow
+        open={open}
+        of="shelf"
+        itemId={item.id}
+        title={productName.trim()}
+        facts={[receiptValues(draft).storeName.trim(), amountOf(price)]}
+      />
+      <FactRow label="Best-by date" value={formatDate(bestByDate)} />
     </Group>
   );
 }

@@ -1,63 +1,54 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { FieldError } from '../../components/forms/Field';
 import { ProductCredit } from '../../components/submissions/ProductCredit';
-import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Dialog } from '../../components/ui/Dialog';
-import { Text } from '../../components/ui/Text';
-import { submitDraft } from '../../store/drafts/draftActions';
+import { isInOutbox } from '../../store/drafts/delivery';
 import { itemRemoved } from '../../store/drafts/draftsSlice';
-import { eligibilityOf, estimatedRewardCents, productOf } from '../../store/drafts/draftValues';
+import { eligibilityOf, productOf } from '../../store/drafts/draftValues';
 import { useAppDispatch } from '../../store/hooks';
+import { submitDraft } from '../../store/outbox/outboxActions';
 import { newId } from '../../utils/device/newId';
 import { LIMITS } from '../../utils/domain/limits';
-import { formatCents } from '../../utils/domain/money';
 import type { ScreenProps } from '../routes';
-import { DraftGate, type OpenDraft } from './DraftGate';
+import { DraftGate } from './DraftGate';
 import { DraftScreen } from './DraftScreen';
-import { barcodeErrors, dateErrors, firstError, receiptErrors } from './entryErrors';
+import { awaitedFields, barcodeForm, dateForm, type EntryForm, firstProblem, receiptForm } from './entryForms';
 import { dropSteps } from './flowNavigation';
 import { OutboxFooter } from './OutboxFooter';
+import type { OpenDraft } from './openDraft';
+import { PricesOverTotal } from './PricesOverTotal';
+import { Note } from './ReadingNote';
+import { RewardEstimate } from './RewardEstimate';
+import { SubmitFooter } from './SubmitFooter';
 import { ItemGroup, ReceiptGroup } from './SubmitRows';
+import { STILL_READING } from './useEntryForm';
 
-type Props = ScreenProps<'ClaimReview'>;
+type Props = ScreenProps<'ClaimSubmit'>;
 
 /** Why Submit is disabled. The rows above say what exactly is wrong. */
-function obstacleIn({ draft, program }: OpenDraft): string | undefined {
-  if (firstError(receiptErrors(draft, program))) return 'Fix the receipt to submit.';
+function obstacleIn({ draft, program, isBeingRead }: OpenDraft): string | undefined {
+  const isWrong = (form: EntryForm): boolean => Boolean(firstProblem(form, awaitedFields(form, isBeingRead)));
+  const receipt = receiptForm(draft, program);
+  if (isWrong(receipt)) return 'Fix the receipt to submit.';
   if (draft.items.length === 0) return 'Add an item to submit.';
+  const forms = [receipt];
   for (const [index, item] of draft.items.entries()) {
     const name = draft.items.length === 1 ? 'The item' : `Item ${index + 1}`;
-    if (firstError(barcodeErrors(draft, item)) || firstError(dateErrors(item))) {
-      return `${name} needs attention. Fix or remove it.`;
-    }
-    if (!eligibilityOf(draft, item, program)?.isEligible) return `${name} does not qualify. Fix or remove it.`;
+    const steps = [barcodeForm(draft, item), dateForm(draft, item)];
+    if (steps.some(isWrong)) return `${name} needs attention. Fix or remove it.`;
+    if (eligibilityOf(draft, item, program)?.isEligible === false) return `${name} does not qualify. Fix or remove it.`;
+    forms.push(...steps);
   }
-  return undefined;
+  return forms.some((form) => awaitedFields(form, isBeingRead).length > 0) ? STILL_READING : undefined;
 }
 
-function RewardEstimate({ open: { draft, program } }: { open: OpenDraft }): ReactElement {
-  return (
-    <View accessible testID="reward">
-      <Text variant="subhead" color="secondaryInk" isCentered>
-        Estimated reward
-      </Text>
-      <Text variant="balance" isCentered>
-        {formatCents(estimatedRewardCents(draft, program))}
-      </Text>
-      <Text variant="footnote" color="secondaryInk" isCentered>
-        {program.rewardPercent}% of the price, up to {formatCents(program.rewardCapCents)} an item
-      </Text>
-    </View>
-  );
-}
-
-function Review({ navigation, open }: Props & { open: OpenDraft }): ReactElement {
+function ClaimToSubmit({ navigation, open }: Props & { open: OpenDraft }): ReactElement {
   const dispatch = useAppDispatch();
   const [removingId, setRemovingId] = useState<string | null>(null);
   const { draft } = open;
   const { id: draftId, items } = draft;
+  const isFrozen = isInOutbox(draft);
   const obstacle = obstacleIn(open);
 
   function submit(): void {
@@ -72,16 +63,15 @@ function Review({ navigation, open }: Props & { open: OpenDraft }): ReactElement
   }
 
   const submitFooter = (
-    <>
-      {draft.refusal && <Banner tone="red" title="Refused" message={draft.refusal} />}
-      <FieldError message={obstacle} />
-      <Button label={draft.refusal ? 'Submit again' : 'Submit'} disabled={Boolean(obstacle)} onPress={submit} />
-    </>
+    <SubmitFooter draft={draft} disabled={Boolean(obstacle)} onSubmit={submit}>
+      {obstacle === STILL_READING ? <Note message={obstacle} /> : <FieldError message={obstacle} />}
+    </SubmitFooter>
   );
 
   return (
-    <DraftScreen open={open} footer={draft.isQueued ? <OutboxFooter draft={draft} /> : submitFooter}>
+    <DraftScreen open={open} footer={isFrozen ? <OutboxFooter draft={draft} /> : submitFooter}>
       <RewardEstimate open={open} />
+      {!isFrozen && <PricesOverTotal draft={draft} />}
       <ReceiptGroup open={open} />
       {items.map((item, index) => (
         <ItemGroup
@@ -92,7 +82,7 @@ function Review({ navigation, open }: Props & { open: OpenDraft }): ReactElement
           onRemove={() => setRemovingId(item.id)}
         />
       ))}
-      {!draft.isQueued && items.length < LIMITS.itemsPerClaim && (
+      {!isFrozen && items.length < LIMITS.itemsPerClaim && (
         <Button
           label={items.length === 0 ? 'Add an item' : 'Add another item'}
           icon="plus"
@@ -100,9 +90,9 @@ function Review({ navigation, open }: Props & { open: OpenDraft }): ReactElement
           onPress={() => navigation.navigate('ClaimBarcode', { draftId, itemId: newId() })}
         />
       )}
-      {items.some(productOf) && <ProductCredit />}
+      {items.some((item) => productOf(draft, item)) && <ProductCredit />}
       <Dialog
-        isVisible={removingId !== null}
+        isVisible={removingId !== null && !isFrozen}
         title="Remove this item?"
         message="Its photos and details will leave the claim."
         confirmLabel="Remove item"
@@ -115,5 +105,7 @@ function Review({ navigation, open }: Props & { open: OpenDraft }): ReactElement
 }
 
 export function SubmitScreen(props: Props): ReactElement {
-  return <DraftGate draftId={props.route.params.draftId}>{(open) => <Review {...props} open={open} />}</DraftGate>;
+  return (
+    <DraftGate draftId={props.route.params.draftId}>{(open) => <ClaimToSubmit {...props} open={open} />}</DraftGate>
+  );
 }

@@ -4,7 +4,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { App } from '../../App';
 import { settle, waitOutDoubleTap } from '../../components/testing/renderOnScreen';
-import { saveAccount, saveCredential, saveProgram } from '../../store/session/sessionStorage';
+import { saveAccount, saveProgram } from '../../store/lastKnown';
+import { saveCredential } from '../../store/session/sessionStorage';
 import { deviceTimeZone, deviceToday } from '../../utils/device/deviceDate';
 import { addDays } from '../../utils/domain/calendarDate';
 import { localPhotoUri } from '../../utils/photos/photoFiles';
@@ -27,7 +28,7 @@ async function rememberSignIn() {
   const money = { availableCents: 0, pendingCents: 0, payoutAccount: null };
   const user = { ...profile, ...place, ...money, createdAt: new Date().toISOString(), deletionRequestedAt: null };
   await saveAccount({ user, latest: [] });
-  await saveCredential(user.id, 'token');
+  await saveCredential({ userId: user.id, token: 'token' });
 }
 
 it('opens signed in with no signal, and takes a claim from the camera to the outbox', async () => {
@@ -62,7 +63,7 @@ it('opens signed in with no signal, and takes a claim from the camera to the out
 
   const key = (await AsyncStorage.getAllKeys()).find((name) => name.startsWith('draft:user:'));
   const { draft } = JSON.parse(await AsyncStorage.getItem(key));
-  expect(draft.isQueued).toBe(true);
-  const photoIds = [draft.receipt.photoId, draft.items[0].upcPhotoId, draft.items[0].datePhotoId];
+  expect(draft.delivery).toEqual({ state: 'queued' });
+  const photoIds = draft.photos.map(({ id }) => id);
   expect(new Set(await Promise.all(photoIds.map(localPhotoUri))).size).toBe(3);
 });

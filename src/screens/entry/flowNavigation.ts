@@ -8,7 +8,7 @@ export type Destination = {
 }[keyof RootStackParams];
 
 const STEPS: string[] = ['ClaimReceipt', 'ClaimBarcode', 'ClaimDate'] satisfies (keyof RootStackParams)[];
-const REVIEW = 'ClaimReview' satisfies keyof RootStackParams;
+const FINAL_SCREENS: string[] = ['ClaimSubmit', 'NewShelfie'] satisfies (keyof RootStackParams)[];
 
 function replaceRoutes(navigation: Navigation, dropped: string[], added: Destination[]): void {
   const state = navigation.getState();
@@ -16,9 +16,9 @@ function replaceRoutes(navigation: Navigation, dropped: string[], added: Destina
   navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
 }
 
-/** Closes every screen of the claim flow, and opens the given ones in their place. */
+/** Closes every entry screen, and opens the given ones in their place. */
 export function replaceFlow(navigation: Navigation, ...destinations: Destination[]): void {
-  replaceRoutes(navigation, [...STEPS, REVIEW], destinations);
+  replaceRoutes(navigation, [...STEPS, ...FINAL_SCREENS], destinations);
 }
 
 /** Leaves Review & submit with no step behind it, once those steps no longer apply. */
@@ -28,5 +28,5 @@ export function dropSteps(navigation: Navigation): void {
 
 /** True on a step that was opened from Review & submit. */
 export function isRevising(navigation: Navigation): boolean {
-  return navigation.getState().routes.some(({ name }) => name === REVIEW);
+  return navigation.getState().routes.some(({ name }) => FINAL_SCREENS.includes(name));
 }

@@ -1,59 +1,73 @@
-import { useRef, useState } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
-import type { TextFieldProps } from '../../components/forms/TextField';
-import { type EntryErrors, FIELD_NAMES, type FieldName } from './entryErrors';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
+import { type Control, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import {
+  awaitedFields,
+  type EntryForm,
+  type EntryValues,
+  FIELD_NAMES,
+  type FieldName,
+  fieldNamesOf,
+  schemaOf,
+} from './entryForms';
+import type { OpenDraft } from './openDraft';
 
-type FieldProps = Pick<TextFieldProps, 'value' | 'error' | 'onChangeText' | 'onFocus' | 'onBlur' | 'ref'>;
+export const STILL_READING = 'Still filling this in. Wait a moment, or type the details.';
 
-export type EntryForm = {
-  /** The field's error, once the shopper has tried to go on. */
-  errorOf: (name: FieldName) => string | undefined;
-  /** Props for a text field. Its error also shows once the shopper has left it with something in it. */
-  textField: (name: FieldName, value: string) => FieldProps;
-  /**
-   * The same, for a field that the reader or the look-up fills while its entry is null. It is not filled while
-   * the shopper is in it, or their next keys would be added to the answer.
-   */
-  fillableField: (name: FieldName, value: string, enter: (text: string | null) => void) => FieldProps;
+export type ShownForm = {
+  control: Control<EntryValues, unknown, unknown>;
+  values: EntryValues;
+  /** The field's error, once the shopper has left it with something in it or has tried to go on. */
+  errorOf: (name: FieldName, options?: { atOnce: boolean }) => string | undefined;
   /** Names the fields to check, some of which may have scrolled out of sight. */
   summary: string | undefined;
+  /** Empty fields that may still fill themselves. They are not wrong yet. */
+  awaited: FieldName[];
   /** Runs `proceed` if nothing is wrong, and shows what is otherwise. */
   attempt: (proceed: () => void) => void;
 };
+
+const KEEP_STATE = { keepErrors: true, keepTouched: true, keepIsSubmitted: true };
 
 function listed(names: string[]): string {
   return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : names.join('');
 }
 
-/** Decides when errors show. The values live elsewhere, since a draft is also filled in by the receipt reader. */
-export function useEntryForm(errors: EntryErrors): EntryForm {
-  const [hasTried, setHasTried] = useState(false);
-  const [left, setLeft] = useState<FieldName[]>([]);
-  const inputs = useRef<Partial<Record<FieldName, TextInput | null>>>({});
-  const wrong = (Object.keys(errors) as FieldName[]).filter((name) => errors[name]);
-
-  const textField: EntryForm['textField'] = (name, value) => ({
-    value,
-    error: hasTried || (value !== '' && left.includes(name)) ? errors[name] : undefined,
-    onBlur: () => value !== '' && setLeft([...left, name]),
-    ref: (input) => {
-      inputs.current[name] = input;
-    },
+/** The form follows the draft, which readings also fill in. `lookedUp` are fields that a running look-up may fill. */
+export function useEntryForm(open: OpenDraft, form: EntryForm, lookedUp: FieldName[] = []): ShownForm {
+  const { values } = form;
+  const awaited = [...awaitedFields(form, open.isBeingRead), ...lookedUp.filter((name) => values[name] === '')];
+  const { control, formState, handleSubmit, trigger, setFocus } = useForm<EntryValues, unknown, unknown>({
+    values,
+    resolver: zodResolver(schemaOf(form, awaited)),
+    resetOptions: KEEP_STATE,
+    shouldFocusError: false,
   });
+  const { errors, touchedFields, isSubmitted } = formState;
 
+  // A field can turn right or wrong through another part of the draft, such as the receipt's total.
+  useEffect(() => {
+    trigger();
+  }, [trigger, open.draft, open.program, awaited.join()]);
+
+  const wrong = fieldNamesOf(form).filter((name) => errors[name]);
+  const toCheck = wrong[0] && `Check the ${listed(wrong.map((name) => FIELD_NAMES[name]))}.`;
   return {
-    errorOf: (name) => (hasTried ? errors[name] : undefined),
-    textField,
-    fillableField(name, value, enter) {
-      const field = { ...textField(name, value), onChangeText: enter };
-      return value === '' ? { ...field, onFocus: () => enter(''), onBlur: () => enter(null) } : field;
+    control,
+    values,
+    awaited,
+    errorOf(name, options) {
+      const isDue = isSubmitted || (values[name] !== '' && (options?.atOnce || touchedFields[name]));
+      return isDue ? errors[name]?.message : undefined;
     },
-    summary: hasTried && wrong[0] ? `Check the ${listed(wrong.map((name) => FIELD_NAMES[name]))}.` : undefined,
-    attempt: (proceed) => {
-      setHasTried(wrong.length > 0);
-      if (wrong[0]) return inputs.current[wrong[0]]?.focus();
-      Keyboard.dismiss();
-      proceed();
+    summary: isSubmitted ? toCheck : undefined,
+    attempt(proceed) {
+      const goOn = (): void => {
+        Keyboard.dismiss();
+        proceed();
+      };
+      handleSubmit(goOn, (found) => setFocus(fieldNamesOf(form).find((name) => found[name]) ?? 'photo'))();
     },
   };
 }

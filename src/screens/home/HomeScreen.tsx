@@ -14,7 +14,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectProgram } from '../../store/programSlice';
 import { selectUser } from '../../store/session/sessionSlice';
 import { programPhase } from '../../utils/domain/programWindow';
-import { useClaimFlow } from '../entry/useClaimFlow';
+import { useDraftFlow } from '../entry/useDraftFlow';
 import type { ScreenProps } from '../routes';
 import { useRefreshOnReturn } from '../shared/useRefreshOnReturn';
 import { useToday } from '../shared/useToday';
@@ -38,21 +38,14 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement | 
   });
   useRefreshOnReturn(refetch);
   const today = useToday();
-  const { startClaim } = useClaimFlow();
+  const { startClaim, startShelfie } = useDraftFlow();
   if (!user) return null;
 
   const isOpen = program !== null && programPhase(program, today) === 'open';
   const isCutOff = !isOnline || error !== undefined;
   const footer = (
     <ButtonRow
-      secondary={
-        <Button
-          label="New Shelfie"
-          variant="tinted"
-          disabled={!isOpen}
-          onPress={() => navigation.navigate('NewShelfie')}
-        />
-      }
+      secondary={<Button label="New Shelfie" variant="tinted" disabled={!isOpen} onPress={startShelfie} />}
       main={<Button label="New claim" icon="camera" disabled={!isOpen} onPress={startClaim} />}
     />
   );
@@ -71,10 +64,10 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement | 
             tone="grey"
             icon="wifi-off"
             title={isOnline ? 'We cannot reach the server' : 'You are offline'}
-            message="These are your last known balances. Claims you make now are saved and sent later."
+            message="These are your last known balances. Claims and Shelfies that you make now are saved and sent later."
           />
         ) : null}
-        {program ? <ProgramBanner program={program} today={today} /> : null}
+        {program ? <ProgramBanner program={program} today={today} onClaim={startClaim} /> : null}
         <FailedPayoutNotice user={user} onOpenWallet={() => navigation.navigate('Wallet')} />
         <BalanceCard user={user} program={program} today={today} onOpenWallet={() => navigation.navigate('Wallet')} />
         {user.role === 'reviewer' ? (

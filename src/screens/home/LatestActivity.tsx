@@ -3,7 +3,7 @@ import { Button } from '../../components/ui/Button';
 import { Group } from '../../components/ui/Group';
 import { Row } from '../../components/ui/Row';
 import { LoadingState } from '../../components/ui/States';
-import { selectDraftRows } from '../../store/drafts/draftRows';
+import { notListedIn, selectDraftRows } from '../../store/drafts/draftRows';
 import { useAppSelector } from '../../store/hooks';
 import { selectLatest } from '../../store/session/sessionSlice';
 import { formatCents } from '../../utils/domain/money';
@@ -32,8 +32,8 @@ function HowItWorks({ program, action }: { program: Program; action: ReactElemen
 type LatestActivityProps = { program: Program | null; isCutOff: boolean; onOpenHistory: () => void };
 
 export function LatestActivity({ program, isCutOff, onOpenHistory }: LatestActivityProps): ReactElement {
-  const drafts = useAppSelector(selectDraftRows);
   const latest = useAppSelector(selectLatest);
+  const drafts = notListedIn(latest ?? [], useAppSelector(selectDraftRows));
   const open = useOpenActivity();
   const rowOf = (row: Activity): ReactElement => <ActivityRow key={row.id} row={row} onPress={() => open(row)} />;
   const history = <Button label="History" variant="plain" onPress={onOpenHistory} />;

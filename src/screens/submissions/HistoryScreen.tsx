@@ -7,12 +7,12 @@ import { PagedList } from '../../components/ui/PagedList';
 import { ScreenFrame } from '../../components/ui/Screen';
 import { EmptyState } from '../../components/ui/States';
 import { useGetSubmissionsInfiniteQuery } from '../../store/api/submissionsApi';
-import { selectDraftRows } from '../../store/drafts/draftRows';
+import { notListedIn, selectDraftRows } from '../../store/drafts/draftRows';
 import { useAppSelector } from '../../store/hooks';
 import { selectProgram } from '../../store/programSlice';
 import { programPhase } from '../../utils/domain/programWindow';
 import type { ListedStatus } from '../../utils/domain/schemas/submissions';
-import { useClaimFlow } from '../entry/useClaimFlow';
+import { useDraftFlow } from '../entry/useDraftFlow';
 import { type Activity, ActivityRow, useOpenActivity } from '../shared/ActivityRow';
 import { usePages } from '../shared/usePages';
 import { useToday } from '../shared/useToday';
@@ -29,7 +29,7 @@ const FILTERS: Choice<Filter>[] = [
 function NoSubmissions(): ReactElement {
   const program = useAppSelector(selectProgram);
   const today = useToday();
-  const { startClaim } = useClaimFlow();
+  const { startClaim } = useDraftFlow();
   return (
     <EmptyState icon="shopping-bag" title="No submissions yet" message="Your claims and Shelfies will be listed here.">
       <Button
@@ -49,7 +49,7 @@ export function HistoryScreen(): ReactElement {
   // Drafts are on the device, so they are listed even when the server is out of reach.
   const items = useMemo(
     (): readonly Activity[] | undefined =>
-      status || drafts.length === 0 ? pages.items : [...drafts, ...(pages.items ?? [])],
+      status || drafts.length === 0 ? pages.items : [...notListedIn(pages.items ?? [], drafts), ...(pages.items ?? [])],
     [status, drafts, pages.items],
   );
 
@@ -67,7 +67,7 @@ export function HistoryScreen(): ReactElement {
         key={status}
         {...pages}
         items={items}
-        keyOf={(row) => `${row.kind} ${row.id}`}
+        keyOf={(row) => row.id}
         renderRow={(row) => <ActivityRow row={row} onPress={() => open(row)} />}
         empty={status ? noMatches : <NoSubmissions />}
       />

@@ -1,8 +1,9 @@
 import { readRecords, removeRecord, writeRecord } from '../../utils/device/deviceStorage';
 import { type PhotoId, removePhotos } from '../../utils/photos/photoFiles';
-import type { StoreAccess } from '../types';
-import { DRAFT_FORMAT_VERSION, type Draft, draftPhotos, isBlank, storedDraftSchema } from './draft';
-import { draftsLoaded, saveEnded } from './draftsSlice';
+import type { KeeperService, StoreAccess } from '../types';
+import { DRAFT_FORMAT_VERSION, type Draft, isBlank } from './draft';
+import { draftsLoaded, type SaveState, saveStateChanged, selectSaveState } from './draftsSlice';
+import { storedDraftSchema } from './storedDraft';
 
 export const DRAFT_KEY_PREFIX = 'draft:';
 
@@ -12,37 +13,42 @@ function keyOf(userId: string, draftId = ''): string {
 }
 
 function photoIdsOf(draft: Draft | undefined): PhotoId[] {
-  return draft ? draftPhotos(draft).map(({ photoId }) => photoId) : [];
+  return draft?.photos.map(({ id }) => id) ?? [];
 }
 
+/** What a record should hold, and the photos that can go once it does. */
+type Change = { draft: Draft | undefined; unusedPhotoIds: PhotoId[] };
+
 /** Keeps the device's copy of the signed-in account's drafts. Reads and writes happen in the order they were asked. */
-export class DraftKeeper {
+export class DraftKeeper implements KeeperService {
   private lastTask: Promise<unknown> = Promise.resolve();
-  /** Photos that a draft has let go of, which stay until its stored record has let go too. */
-  private readonly droppedPhotos = new Map<string, PhotoId[]>();
+  /** Only each record's newest change is written, so that fast typing builds no queue before a slow disk. */
+  private readonly due = new Map<string, Change>();
 
   constructor(private readonly store: StoreAccess) {}
 
-  /** Stores the draft as it is now, or its absence. Resolves to whether that worked. */
   save(draftId: string, before?: Draft): Promise<boolean> {
-    const { session, drafts } = this.store.getState();
-    const userId = session.user?.id;
+    const state = this.store.getState();
+    const userId = state.session.user?.id;
     if (!userId) return Promise.resolve(false);
-    const draft = drafts.byId[draftId];
-    const kept = photoIdsOf(draft);
-    const dropped = photoIdsOf(before).filter((photoId) => !kept.includes(photoId));
+    const key = keyOf(userId, draftId);
+    const draft = state.drafts.byId[draftId];
+    const held = [...(this.due.get(key)?.unusedPhotoIds ?? []), ...photoIdsOf(before)];
+    this.due.set(key, { draft, unusedPhotoIds: held.filter((id) => !photoIdsOf(draft).includes(id)) });
 
-    return this.inTurn(async () => {
-      const isSaved = await this.write(keyOf(userId, draftId), draft, dropped);
+    const report = (saveState: SaveState): void => {
       const now = this.store.getState();
-      if (now.session.user?.id === userId && now.drafts.unsavedIds.includes(draftId) === isSaved) {
-        this.store.dispatch(saveEnded({ draftId, isSaved }));
-      }
+      if (now.session.user?.id !== userId || selectSaveState(now, draftId) === saveState) return;
+      this.store.dispatch(saveStateChanged({ draftId, saveState }));
+    };
+    if (selectSaveState(state, draftId) === 'saved') report('saving');
+    return this.inTurn(async () => {
+      const isSaved = await this.write(key);
+      if (!isSaved || !this.due.has(key)) report(isSaved ? 'saved' : 'failed');
       return isSaved;
     });
   }
 
-  /** Takes in the stored drafts, except where this tab holds something newer. */
   async load(): Promise<void> {
     const { session, drafts: before } = this.store.getState();
     const userId = session.user?.id;
@@ -51,7 +57,7 @@ export class DraftKeeper {
     const { session: sessionNow, drafts: now } = this.store.getState();
     if (!stored || sessionNow.token !== session.token) return;
 
-    const isSettled = (id: string): boolean => now.byId[id] === before.byId[id] && !now.unsavedIds.includes(id);
+    const isSettled = (id: string): boolean => now.byId[id] === before.byId[id] && !now.unsaved[id];
     const drafts = stored.filter(
       (draft) => isSettled(draft.id) && JSON.stringify(draft) !== JSON.stringify(now.byId[draft.id]),
     );
@@ -61,16 +67,17 @@ export class DraftKeeper {
     if (drafts.length + goneIds.length > 0) this.store.dispatch(draftsLoaded({ drafts, goneIds }));
   }
 
-  private async write(key: string, draft: Draft | undefined, dropped: PhotoId[]): Promise<boolean> {
-    const unused = [...(this.droppedPhotos.get(key) ?? []), ...dropped];
+  private async write(key: string): Promise<boolean> {
+    const change = this.due.get(key);
+    if (!change) return true;
+    const { draft, unusedPhotoIds } = change;
     try {
       await (draft && !isBlank(draft) ? writeRecord(key, { version: DRAFT_FORMAT_VERSION, draft }) : removeRecord(key));
     } catch {
-      this.droppedPhotos.set(key, unused);
       return false;
     }
-    this.droppedPhotos.delete(key);
-    await removePhotos(unused);
+    if (this.due.get(key) === change) this.due.delete(key);
+    await removePhotos(unusedPhotoIds);
     return true;
   }
 

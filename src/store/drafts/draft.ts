@@ -1,119 +1,109 @@
 import { z } from 'zod';
-import type { PhotoId } from '../../utils/photos/photoFiles';
 
 // This is the stored format, and drafts outlive releases. It therefore borrows nothing from the API's schemas.
 // A field added later needs a default; any other change needs a new version and a conversion from this one.
-export const DRAFT_FORMAT_VERSION = 1;
+export const DRAFT_FORMAT_VERSION = 2;
+
+const text = z.string().nullable();
 
 /**
- * What the shopper entered, or null while the field is untouched. Answers from the receipt reader and the
- * product look-up are kept beside these fields and show only through a null, so they cannot replace typing.
+ * What the shopper typed or confirmed, or null while the field is untouched. What was read from a photo or looked up
+ * is kept beside these fields and shows only through a null, so it cannot replace them.
  */
-const entered = z.string().nullable();
-const photoId = z.string().nullable();
+const entered = text;
+
+const photoFields = {
+  /** Its name on this device. One picture may fill two roles. */
+  id: z.string(),
+  /** Its name on the server, once it is uploaded. */
+  key: text,
+  /** Null for a photo of the receipt. */
+  itemId: text,
+};
+
+const receiptReadingSchema = z.object({
+  storeName: text,
+  purchaseDate: text,
+  totalCents: z.int().nullable(),
+  lines: z.array(z.object({ name: z.string(), priceCents: z.int(), quantity: z.int(), upc: text })),
+  alreadyClaimed: z.boolean(),
+  ownClaimId: text,
+});
+const barcodeReadingSchema = z.object({ upc: text, bestByDate: text });
+const dateReadingSchema = z.object({ bestByDate: text, printed: text });
+
+const photoSchema = z.discriminatedUnion('role', [
+  z.object({ ...photoFields, role: z.literal('receipt'), reading: receiptReadingSchema.nullable() }),
+  z.object({ ...photoFields, role: z.literal('barcode'), reading: barcodeReadingSchema.nullable() }),
+  z.object({ ...photoFields, role: z.literal('date'), reading: dateReadingSchema.nullable() }),
+  z.object({ ...photoFields, role: z.literal('shelf'), reading: dateReadingSchema.nullable() }),
+]);
 
 const itemSchema = z.object({
   id: z.string(),
-  barcode: z.string(),
-  upcPhotoId: photoId,
+  barcode: entered,
   productName: entered,
-  product: z
-    .object({
-      upc: z.string(),
-      name: z.string().nullable(),
-      brand: z.string().nullable(),
-      imageUrl: z.string().nullable(),
-    })
-    .nullable(),
-  price: z.string(),
-  /** The receipt line that this item has taken. */
-  lineIndex: z.int().nullable(),
-  datePhotoId: photoId,
+  price: entered,
   bestByDate: entered,
+  /** The place of its line on the receipt, or `none` where the shopper wants no line. */
+  line: z.union([z.int(), z.literal('none')]).nullable(),
+  /** The product that the name and the line were entered for. They do not pass to another. */
+  describedUpc: text,
+  /** The look-up's answer. */
+  product: z.object({ upc: z.string(), name: text, brand: text, imageUrl: text }).nullable(),
 });
 
-const draftSchema = z.object({
-  /** Also the id of the claim that it becomes. */
+const deliverySchema = z.discriminatedUnion('state', [
+  z.object({ state: z.literal('editing') }),
+  /** In the outbox. The server does not have it. */
+  z.object({ state: z.literal('queued') }),
+  /** In the outbox. Its request has left and no answer has come, so the server may have it. */
+  z.object({ state: z.literal('posted') }),
+  /** In the outbox until the day after it met the daily limit. */
+  z.object({ state: z.literal('held'), day: z.string(), message: z.string() }),
+  /** `photoId` names the photo that was refused, where one was. */
+  z.object({ state: z.literal('refused'), message: z.string(), photoId: text }),
+  /** Submitted once, and out of the outbox until it is submitted again. */
+  z.object({ state: z.literal('reopened') }),
+]);
+
+/** A Shelfie has one item, and no receipt, purchase date or total. */
+export const draftSchema = z.object({
   id: z.string(),
+  kind: z.enum(['claim', 'shelfie']),
   createdAt: z.string(),
-  receipt: z.object({ photoId, storeName: entered, purchaseDate: entered, total: entered }),
-  reading: z
-    .object({
-      storeName: z.string().nullable(),
-      purchaseDate: z.string().nullable(),
-      totalCents: z.int().nullable(),
-      lines: z.array(z.object({ name: z.string(), priceCents: z.int() })),
-    })
-    .nullable(),
+  /** New at each Submit. The server answers a known id with what it stored, so an id never carries two contents. */
+  submissionId: text,
+  delivery: deliverySchema,
+  storeName: entered,
+  purchaseDate: entered,
+  total: entered,
   items: z.array(itemSchema),
-  /** The server's key for each photo that has been uploaded. */
-  photoKeys: z.record(z.string(), z.string()),
-  /** The shopper pressed Submit, and the outbox holds the draft. */
-  isQueued: z.boolean(),
-  /** The claim was posted and no answer came, so the server may have it. */
-  isUnanswered: z.boolean(),
-  /** The server's last reason for not taking it. */
-  refusal: z.string().nullable(),
-  /** The day on which it met the daily limit. */
-  heldOn: z.string().nullable(),
+  photos: z.array(photoSchema),
 });
-
-export const storedDraftSchema = z
-  .object({ version: z.literal(DRAFT_FORMAT_VERSION), draft: draftSchema })
-  .transform(({ draft }) => draft);
 
 export type Draft = z.infer<typeof draftSchema>;
+export type DraftKind = Draft['kind'];
 export type DraftItem = z.infer<typeof itemSchema>;
+export type DraftPhoto = z.infer<typeof photoSchema>;
+export type Delivery = z.infer<typeof deliverySchema>;
 
-export function blankDraft(id: string, createdAt: string): Draft {
-  return {
-    id,
-    createdAt,
-    receipt: { photoId: null, storeName: null, purchaseDate: null, total: null },
-    reading: null,
-    items: [],
-    photoKeys: {},
-    isQueued: false,
-    isUnanswered: false,
-    refusal: null,
-    heldOn: null,
-  };
-}
-
-function blankItem(id: string): DraftItem {
-  return {
-    id,
-    barcode: '',
-    upcPhotoId: null,
-    productName: null,
-    product: null,
-    price: '',
-    lineIndex: null,
-    datePhotoId: null,
-    bestByDate: null,
-  };
+export function blankDraft(start: Pick<Draft, 'id' | 'kind' | 'createdAt'>): Draft {
+  const entries = { storeName: null, purchaseDate: null, total: null };
+  return { ...start, submissionId: null, delivery: { state: 'editing' }, ...entries, items: [], photos: [] };
 }
 
 /** An item that nothing has been entered for is not in the draft yet, and reads as blank. */
-export function itemOf(draft: Draft, itemId: string): DraftItem {
-  return draft.items.find((item) => item.id === itemId) ?? blankItem(itemId);
+export function itemOf(draft: Draft, id: string): DraftItem {
+  const entries = { barcode: null, productName: null, price: null, bestByDate: null, line: null };
+  return draft.items.find((item) => item.id === id) ?? { id, ...entries, describedUpc: null, product: null };
 }
 
-export function isUntouched(item: DraftItem): boolean {
-  return Object.entries(blankItem(item.id)).every(([name, blank]) => item[name as keyof DraftItem] === blank);
+/** A Shelfie's one item has the id of its draft. */
+export function shelfieItem(draft: Draft): DraftItem {
+  return itemOf(draft, draft.id);
 }
 
-export function isBlank({ receipt, items }: Draft): boolean {
-  return items.length === 0 && Object.values(receipt).every((value) => !value?.trim());
-}
-
-/** Each photo of the draft, with the field of the claim request that carries its key. */
-export function draftPhotos({ receipt, items }: Draft): { photoId: PhotoId; path: string }[] {
-  return [
-    { photoId: receipt.photoId, path: 'receipt.photoKey' },
-    ...items.flatMap((item, index) => [
-      { photoId: item.upcPhotoId, path: `items.${index}.upcPhotoKey` },
-      { photoId: item.datePhotoId, path: `items.${index}.datePhotoKey` },
-    ]),
-  ].flatMap(({ photoId, path }) => (photoId ? [{ photoId, path }] : []));
+export function isBlank({ storeName, purchaseDate, total, items, photos }: Draft): boolean {
+  return items.length + photos.length === 0 && [storeName, purchaseDate, total].every((entry) => !entry?.trim());
 }

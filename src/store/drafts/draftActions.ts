@@ -1,50 +1,21 @@
 import { newId } from '../../utils/device/newId';
-import type { PhotoId } from '../../utils/photos/photoFiles';
-import { sessionClient } from '../api/http';
-import { readReceiptPhoto } from '../api/readReceiptPhoto';
-import type { Recall } from '../outbox/Outbox';
 import type { AppThunk } from '../types';
-import { draftQueued, draftRemoved, draftStarted, readingEnded, readingStarted } from './draftsSlice';
+import type { DraftKind } from './draft';
+import { draftStarted } from './draftsSlice';
 
 /** Gives the new draft's id. Nothing is stored until the shopper enters something. */
-export function startDraft(): AppThunk<string> {
+export function startDraft(kind: DraftKind): AppThunk<string> {
   return (dispatch) =>
-    dispatch(draftStarted({ draftId: newId(), createdAt: new Date().toISOString() })).payload.draftId;
+    dispatch(draftStarted({ draftId: newId(), kind, createdAt: new Date().toISOString() })).payload.draftId;
 }
 
-/** Asks the server what the receipt says. When that fails the fields stay empty, for the shopper to type. */
-export function readReceipt(draftId: string, photoId: PhotoId): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { uploads }) => {
-    if (getState().drafts.photosBeingRead.includes(photoId)) return;
-    const client = sessionClient({ dispatch, getState });
-    dispatch(readingStarted(photoId));
-    const { data: photoKey } = await uploads.keyFor(client, draftId, photoId);
-    const reply = photoKey ? await readReceiptPhoto(client, photoKey) : null;
-    if (client.isCurrent()) dispatch(readingEnded({ draftId, photoId, reading: reply?.data ?? null }));
-  };
+/** Tries again to store whatever the device failed to. */
+export function saveDraftsAgain(): AppThunk<Promise<unknown>> {
+  return (_dispatch, getState, { keeper }) =>
+    Promise.all(Object.keys(getState().drafts.unsaved).map((draftId) => keeper.save(draftId)));
 }
 
-export function saveDraftAgain(draftId: string): AppThunk<Promise<boolean>> {
-  return (_dispatch, _getState, { keeper }) => keeper.save(draftId);
-}
-
-/** Hands the draft to the outbox. */
-export function submitDraft(draftId: string): AppThunk {
-  return (dispatch, _getState, { outbox }) => {
-    dispatch(draftQueued({ draftId }));
-    outbox.wake();
-  };
-}
-
-/** Takes a draft back from the outbox so that it can be edited. */
-export function recallDraft(draftId: string): AppThunk<Promise<Recall>> {
-  return (_dispatch, _getState, { outbox }) => outbox.recall(draftId);
-}
-
-export function deleteDraft(draftId: string): AppThunk<Promise<Recall>> {
-  return async (dispatch) => {
-    const recall = await dispatch(recallDraft(draftId));
-    if (recall === 'recalled') dispatch(draftRemoved({ draftId }));
-    return recall;
-  };
+/** Resolves, once that is known, to whether the device holds the draft's last change. */
+export function untilSaved(draftId: string): AppThunk<Promise<boolean>> {
+  return async (_dispatch, getState, { keeper }) => !getState().drafts.unsaved[draftId] || keeper.save(draftId);
 }

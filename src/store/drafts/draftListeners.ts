@@ -1,9 +1,10 @@
 import { api } from '../api/api';
 import { submissionsApi } from '../api/submissionsApi';
 import { isSessionChange } from '../rootReducer';
-import { resumeWork } from '../session/sessionActions';
 import type { StartListening } from '../types';
 import { draftRemoved, draftsLoaded } from './draftsSlice';
+import { readNextPhoto } from './readings';
+import { readingsRenewed } from './readingsSlice';
 
 export function listenToDrafts(startListening: StartListening): void {
   // Drafts that leave memory with their account, or arrive from the device, are not changes to store.
@@ -20,11 +21,9 @@ export function listenToDrafts(startListening: StartListening): void {
   });
 
   startListening({
-    matcher: isSessionChange,
-    effect: (_action, { dispatch, extra: { outbox } }) => {
-      outbox.stop();
-      dispatch(resumeWork());
-    },
+    predicate: (_action, { drafts, readings, connection }, before) =>
+      drafts.byId !== before.drafts.byId || readings !== before.readings || connection !== before.connection,
+    effect: (_action, { dispatch }) => dispatch(readNextPhoto()),
   });
 
   // Another tab has sent or deleted a draft.
@@ -35,14 +34,13 @@ export function listenToDrafts(startListening: StartListening): void {
     },
   });
 
-  // A claim whose reply was lost must not be listed twice, once as sent and once as waiting.
+  // The deleted submission may still have its draft here, waiting for a reply, and its receipt is free again.
   startListening({
-    matcher: submissionsApi.endpoints.getHome.matchFulfilled,
+    matcher: submissionsApi.endpoints.deleteSubmission.matchFulfilled,
     effect: ({ payload }, { dispatch, getState }) => {
-      const { drafts, outbox } = getState();
-      for (const { id } of payload.latest) {
-        if (drafts.byId[id] && id !== outbox.sendingId) dispatch(draftRemoved({ draftId: id }));
-      }
+      const draft = Object.values(getState().drafts.byId).find(({ submissionId }) => submissionId === payload.id);
+      if (draft?.delivery.state === 'posted') dispatch(draftRemoved({ draftId: draft.id }));
+      dispatch(readingsRenewed());
     },
   });
 }

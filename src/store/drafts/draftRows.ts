@@ -1,46 +1,72 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { storeKey } from '../../utils/domain/storeName';
 import { selectProgram } from '../programSlice';
 import type { RootState } from '../rootReducer';
+import { selectLatest } from '../session/sessionSlice';
+import { isInOutbox } from './delivery';
 import { type Draft, isBlank } from './draft';
-import { estimatedRewardCents, productNameOf, receiptValues } from './draftValues';
+import { estimatedRewardCents, itemValues, receiptValues } from './draftValues';
 
-type DraftStatus = 'draft' | 'waiting' | 'sending' | 'refused';
+type DraftStatus = 'draft' | 'waiting' | 'sending' | 'refused' | 'unsaved';
 
 /** A draft as Home and History list it. The names are empty until they are entered. */
-export type DraftRow = {
-  kind: 'draft';
-  id: string;
+export type DraftRow = Pick<Draft, 'id' | 'kind' | 'submissionId' | 'createdAt'> & {
   status: DraftStatus;
   rewardCents: number;
   storeName: string;
   productName: string;
   itemCount: number;
-  createdAt: string;
-  /** The server's reason, for a refused draft or one that waits for tomorrow. */
+  /** What keeps it from being sent. */
   message: string | null;
 };
 
-function draftStatus(draft: Draft, sendingId: string | null): DraftStatus {
-  if (draft.isQueued) return draft.id === sendingId ? 'sending' : 'waiting';
-  return draft.refusal ? 'refused' : 'draft';
+export const NOT_SAVED = 'Free up some space on this device, or this is lost when the app closes.';
+export const NOT_SUBMITTED = 'It will not be sent until you submit it again.';
+
+const RECENT_STORES = 3;
+
+function standingOf(draft: Draft, sendingId: string | null): Pick<DraftRow, 'status' | 'message'> {
+  const { delivery } = draft;
+  const message = 'message' in delivery ? delivery.message : null;
+  if (isInOutbox(draft)) return { status: draft.id === sendingId ? 'sending' : 'waiting', message };
+  if (delivery.state === 'refused') return { status: 'refused', message };
+  return { status: 'draft', message: delivery.state === 'reopened' ? NOT_SUBMITTED : null };
 }
 
 /** Newest first. */
 export const selectDraftRows = createSelector(
-  [(state: RootState) => state.drafts.byId, (state: RootState) => state.outbox.sendingId, selectProgram],
-  (drafts, sendingId, program): DraftRow[] =>
-    Object.values(drafts)
+  [(state: RootState) => state.drafts, (state: RootState) => state.outbox.sendingId, selectProgram],
+  ({ byId, unsaved }, sendingId, program): DraftRow[] =>
+    Object.values(byId)
       .filter((draft) => !isBlank(draft))
       .sort((one, other) => other.createdAt.localeCompare(one.createdAt))
       .map((draft) => ({
-        kind: 'draft',
         id: draft.id,
-        status: draftStatus(draft, sendingId),
+        kind: draft.kind,
+        submissionId: draft.submissionId,
+        createdAt: draft.createdAt,
+        ...(unsaved[draft.id] === 'failed' ? { status: 'unsaved', message: NOT_SAVED } : standingOf(draft, sendingId)),
         rewardCents: program ? estimatedRewardCents(draft, program) : 0,
         storeName: receiptValues(draft).storeName.trim(),
-        productName: draft.items[0] ? productNameOf(draft.items[0]).trim() : '',
+        productName: draft.items[0] ? itemValues(draft, draft.items[0]).productName.trim() : '',
         itemCount: draft.items.length,
-        createdAt: draft.createdAt,
-        message: draft.refusal,
       })),
+);
+
+/** The server may list a submission while its reply is still on the way to the draft, which is then the same thing. */
+export function notListedIn(submissions: readonly { id: string }[], drafts: DraftRow[]): DraftRow[] {
+  return drafts.filter(
+    ({ submissionId, status }) => status === 'draft' || !submissions.some(({ id }) => id === submissionId),
+  );
+}
+
+/** Where the shopper has been lately, by what this device knows, so that it works offline. Newest first. */
+export const selectRecentStores = createSelector(
+  [selectDraftRows, selectLatest, (_state: RootState, exceptDraftId: string) => exceptDraftId],
+  (drafts, latest, exceptDraftId): string[] => {
+    const others = drafts.filter(({ id, itemCount }) => id !== exceptDraftId && itemCount > 0);
+    const names = [...others, ...(latest ?? [])].map(({ storeName }) => storeName);
+    const keys = names.map(storeKey);
+    return names.filter((name, index) => name && keys.indexOf(storeKey(name)) === index).slice(0, RECENT_STORES);
+  },
 );

@@ -1,44 +1,19 @@
-import { type Gtin, parseBarcode } from '../../utils/domain/barcode';
-import type { CalendarDate } from '../../utils/domain/calendarDate';
+import { formatBarcode, type Gtin, parseBarcode } from '../../utils/domain/barcode';
 import { checkEligibility, type Eligibility } from '../../utils/domain/eligibility';
+import { matchingLine } from '../../utils/domain/lineMatching';
 import { centsToDecimal, parsePrice } from '../../utils/domain/money';
 import { claimRewardCents } from '../../utils/domain/rewards';
 import type { ProgramTerms } from '../../utils/domain/schemas/program';
-import type { ClaimRequest } from '../../utils/domain/schemas/submissions';
-import type { PhotoId } from '../../utils/photos/photoFiles';
 import type { Draft, DraftItem } from './draft';
+import { photoOf } from './draftPhotos';
 
-type ReceiptValues = {
-  photoId: PhotoId | null;
-  storeName: string;
-  purchaseDate: CalendarDate | null;
-  total: string;
-};
-
-/** What the receipt's fields show: the shopper's entry, or else what the reader found. */
-export function receiptValues({ receipt, reading }: Draft): ReceiptValues {
-  return {
-    photoId: receipt.photoId,
-    storeName: receipt.storeName ?? reading?.storeName ?? '',
-    purchaseDate: (receipt.purchaseDate ?? reading?.purchaseDate) || null,
-    total: receipt.total ?? (reading?.totalCents ? centsToDecimal(reading.totalCents) : ''),
-  };
-}
+// What each field shows: the shopper's entry, or else what was read or looked up. A field with neither is empty text.
+export type ReceiptValues = Record<'storeName' | 'purchaseDate' | 'total', string>;
+export type ItemValues = Record<'barcode' | 'productName' | 'price' | 'bestByDate', string>;
 
 export function gtinOf(typed: string): Gtin | null {
   const upc = parseBarcode(typed);
   return upc.ok ? upc.value : null;
-}
-
-export type ProductEntry = Pick<DraftItem, 'barcode' | 'upcPhotoId' | 'productName' | 'product'>;
-
-/** The look-up's answer, as long as the barcode is still the one that was looked up. */
-export function productOf({ barcode, product }: ProductEntry): DraftItem['product'] {
-  return product?.upc === gtinOf(barcode) ? product : null;
-}
-
-export function productNameOf(item: ProductEntry): string {
-  return item.productName ?? productOf(item)?.name ?? '';
 }
 
 /** Zero while the text is not a price. */
@@ -47,37 +22,102 @@ export function centsOf(typed: string): number {
   return price.ok ? price.value : 0;
 }
 
+export function receiptAsRead(draft: Draft): ReceiptValues {
+  const { storeName, purchaseDate, totalCents } = photoOf(draft, 'receipt')?.reading ?? {};
+  return {
+    storeName: storeName ?? '',
+    purchaseDate: purchaseDate ?? '',
+    total: totalCents ? centsToDecimal(totalCents) : '',
+  };
+}
+
+export function receiptValues(draft: Draft): ReceiptValues {
+  const read = receiptAsRead(draft);
+  return {
+    storeName: draft.storeName ?? read.storeName,
+    purchaseDate: draft.purchaseDate ?? read.purchaseDate,
+    total: draft.total ?? read.total,
+  };
+}
+
+export function barcodeOf(draft: Draft, item: DraftItem): string {
+  const upc = photoOf(draft, 'barcode', item.id)?.reading?.upc;
+  return item.barcode ?? (upc ? formatBarcode(upc) : '');
+}
+
+/** The look-up's answer, as long as the barcode is still the one that was looked up. */
+export function productOf(draft: Draft, item: DraftItem): DraftItem['product'] {
+  return item.product?.upc === gtinOf(barcodeOf(draft, item)) ? item.product : null;
+}
+
+export type ReceiptLine = { index: number; name: string; priceCents: number };
+
+export function receiptLines(draft: Draft): ReceiptLine[] {
+  const lines = photoOf(draft, 'receipt')?.reading?.lines ?? [];
+  return lines.map(({ name, priceCents }, index) => ({ index, name, priceCents }));
+}
+
+/** The line that the shopper picked or confirmed, while the price is still that line's. */
+function heldLine(draft: Draft, { line, price }: DraftItem): ReceiptLine | undefined {
+  const held = typeof line === 'number' ? receiptLines(draft)[line] : undefined;
+  return held?.priceCents === centsOf(price ?? '') ? held : undefined;
+}
+
+export function linesOfOthers(draft: Draft, item: DraftItem): number[] {
+  return draft.items.flatMap((other) => (other.id === item.id ? [] : (heldLine(draft, other)?.index ?? [])));
+}
+
+/** The item, less what was entered for a product other than its barcode's. */
+export function withoutStaleEntries(draft: Draft, item: DraftItem): DraftItem {
+  const upc = gtinOf(barcodeOf(draft, item));
+  if (!upc || !item.describedUpc || upc === item.describedUpc) return item;
+  const price = heldLine(draft, item) ? null : item.price;
+  return { ...item, productName: null, line: null, price, describedUpc: null };
+}
+
+/** The line that the shopper picked, or else the one that matches the product. */
+export function lineOf(draft: Draft, stored: DraftItem): ReceiptLine | undefined {
+  const item = withoutStaleEntries(draft, stored);
+  if (item.line !== null) return item.line === 'none' ? undefined : receiptLines(draft)[item.line];
+  const upc = gtinOf(barcodeOf(draft, item));
+  const reading = photoOf(draft, 'receipt')?.reading;
+  if (!upc || !reading) return undefined;
+  const found = productOf(draft, item);
+  const product = { upc, name: item.productName || found?.name || '', brand: found?.brand ?? null };
+  const index = matchingLine(product, reading, linesOfOthers(draft, item));
+  return index === null ? undefined : receiptLines(draft)[index];
+}
+
+/** A claim's date comes from its date photo alone, which the reviewer checks it against. */
+export function bestByAsRead(draft: Draft, { id }: DraftItem): string {
+  const roles = draft.kind === 'claim' ? (['date'] as const) : (['barcode', 'shelf'] as const);
+  return roles.map((role) => photoOf(draft, role, id)?.reading?.bestByDate).find(Boolean) ?? '';
+}
+
+export function itemValues(draft: Draft, stored: DraftItem): ItemValues {
+  const item = withoutStaleEntries(draft, stored);
+  const line = item.productName === null || item.price === null ? lineOf(draft, item) : undefined;
+  return {
+    barcode: barcodeOf(draft, item),
+    productName: item.productName ?? productOf(draft, item)?.name ?? line?.name ?? '',
+    price: item.price ?? (line ? centsToDecimal(line.priceCents) : ''),
+    bestByDate: item.bestByDate ?? bestByAsRead(draft, item),
+  };
+}
+
 /** Null until both dates are known. */
-export function eligibilityOf(draft: Draft, { bestByDate }: DraftItem, program: ProgramTerms): Eligibility | null {
+export function eligibilityOf(draft: Draft, item: DraftItem, program: ProgramTerms): Eligibility | null {
   const { purchaseDate } = receiptValues(draft);
+  const { bestByDate } = itemValues(draft, item);
   return purchaseDate && bestByDate ? checkEligibility(purchaseDate, bestByDate, program) : null;
 }
 
 /** Of the whole draft, or of the given items. One that is known to be ineligible earns nothing. */
 export function estimatedRewardCents(draft: Draft, program: ProgramTerms, items = draft.items): number {
+  if (draft.kind === 'shelfie') return program.shelfieRewardCents;
   const earning = items.filter((item) => eligibilityOf(draft, item, program)?.isEligible !== false);
   return claimRewardCents(
-    earning.map((item) => ({ priceCents: centsOf(item.price) })),
+    earning.map((item) => ({ priceCents: centsOf(itemValues(draft, item).price) })),
     program,
   );
-}
-
-/** Whatever is missing goes as an empty value, which the server refuses by name. */
-export function claimRequestOf(draft: Draft): ClaimRequest {
-  const keyOf = (photoId: PhotoId | null): string => draft.photoKeys[photoId ?? ''] ?? '';
-  const { photoId, storeName, purchaseDate, total } = receiptValues(draft);
-  return {
-    id: draft.id,
-    receipt: { photoKey: keyOf(photoId), storeName, purchaseDate: purchaseDate ?? '', totalCents: centsOf(total) },
-    items: draft.items.map((item) => ({
-      upc: item.barcode,
-      productName: productNameOf(item),
-      brand: productOf(item)?.brand,
-      imageUrl: productOf(item)?.imageUrl,
-      priceCents: centsOf(item.price),
-      bestByDate: item.bestByDate ?? '',
-      upcPhotoKey: keyOf(item.upcPhotoId),
-      datePhotoKey: keyOf(item.datePhotoId),
-    })),
-  };
 }

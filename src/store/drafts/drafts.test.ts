@@ -2,32 +2,20 @@ import { describe, expect, test } from 'vitest';
 import {
   api,
   deleteDraft,
+  detailsEdited,
   device,
   eventually,
+  ITEM,
   itemEdited,
   itemRemoved,
-  lineChosen,
   OTHER,
-  productNameOf,
-  readReceipt,
-  receiptEdited,
-  receiptValues,
-  saveDraftAgain,
+  saveDraftsAgain,
+  selectSaveState,
   signOut,
   startDraft,
   submitDraft,
   useApp,
 } from '../testing/testApp';
-
-const READING = {
-  storeName: 'Corner Market',
-  purchaseDate: '2027-01-04',
-  totalCents: 4107,
-  lines: [
-    { name: 'GREEK YOGURT', priceCents: 400 },
-    { name: 'BABY SPINACH', priceCents: 349 },
-  ],
-};
 
 // As release 0.1.0 stores it. Such drafts are on people's phones, so this text must never be edited.
 const FORMAT_1 = `{"version":1,"draft":{"id":"old","createdAt":"2027-01-04T10:00:00.000Z",
@@ -43,13 +31,6 @@ const FORMAT_1 = `{"version":1,"draft":{"id":"old","createdAt":"2027-01-04T10:00
       "lineIndex":null,"datePhotoId":null,"bestByDate":null}],
   "photoKeys":{"r.jpg":"key"},"isQueued":true,"isUnanswered":true,
   "refusal":"You have reached today's limit.","heldOn":"2027-01-04"}}`;
-
-async function draftWithReceipt(app) {
-  const draftId = app.dispatch(startDraft());
-  const photoId = await device.takePhoto();
-  app.dispatch(receiptEdited({ draftId, changes: { photoId } }));
-  return { draftId, photoId };
-}
 
 describe('saving', () => {
   test('half-typed text and photos survive closing the app, and the draft is listed', async () => {
@@ -69,14 +50,31 @@ describe('saving', () => {
     const { app, shopper, openApp } = await useApp();
     await app.close();
     const key = (id) => `draft:${shopper.user.id}:${id}`;
-    const newer = '{"version":2,"draft":{"id":"newer"}}';
+    const newer = '{"version":3,"draft":{"id":"newer"}}';
     device.records.set(key('damaged'), '{"version":1,"dra');
     device.records.set(key('newer'), newer);
     device.records.set(key('old'), FORMAT_1);
     device.setOnline(false);
 
     const reopened = await openApp();
-    expect(reopened.draft('old')).toMatchObject(JSON.parse(FORMAT_1).draft);
+    const { draft: old } = JSON.parse(FORMAT_1);
+    expect(reopened.draft('old')).toMatchObject({
+      kind: 'claim',
+      submissionId: 'old',
+      delivery: { state: 'posted' },
+      storeName: null,
+      purchaseDate: '2027-01-03',
+      total: '14.07',
+      items: [
+        { barcode: '036000291452', productName: null, price: '4.00', line: 0, product: old.items[0].product },
+        { barcode: '0500', productName: 'Spin', price: null, bestByDate: null },
+      ],
+      photos: [
+        { role: 'receipt', id: 'r.jpg', key: 'key', reading: old.reading },
+        { role: 'barcode', id: 'u.jpg', itemId: 'first', key: null },
+        { role: 'date', id: 'd.jpg', itemId: 'first', key: null },
+      ],
+    });
     expect(reopened.rows()).toMatchObject([{ id: 'old', status: 'waiting', productName: 'Yogurt', rewardCents: 80 }]);
     await reopened.fillDraft();
     expect(device.records.get(key('damaged'))).toBe('{"version":1,"dra');
@@ -86,29 +84,46 @@ describe('saving', () => {
   test('a failed save is flagged, keeps the entry and the stored photo, and can be tried again', async () => {
     const { app } = await useApp();
     const draftId = await app.fillDraft();
-    const oldPhotoId = app.draft(draftId).receipt.photoId;
+    const oldPhotoId = app.draft(draftId).photos[0].id;
 
     device.isFull = true;
-    app.dispatch(receiptEdited({ draftId, changes: { photoId: await device.takePhoto(), total: '12' } }));
+    await app.addPhoto(draftId, 'receipt');
+    app.dispatch(detailsEdited({ draftId, changes: { total: '12' } }));
     await app.saved();
     await app.saved();
-    expect(app.getState().drafts.unsavedIds).toEqual([draftId]);
-    expect(app.draft(draftId).receipt.total).toBe('12');
+    expect(app.rows()).toMatchObject([{ status: 'unsaved', message: expect.stringContaining('Free up some space') }]);
+    expect(app.draft(draftId).total).toBe('12');
     expect(device.photos.has(oldPhotoId)).toBe(true);
 
     device.isFull = false;
-    await app.dispatch(saveDraftAgain(draftId));
-    expect(app.getState().drafts.unsavedIds).toEqual([]);
-    expect(device.storedDrafts()).toMatchObject([{ receipt: { total: '12' } }]);
+    await app.dispatch(saveDraftsAgain());
+    expect(app.rows()).toMatchObject([{ status: 'draft' }]);
+    expect(device.storedDrafts()).toMatchObject([{ total: '12' }]);
     expect(device.photos.has(oldPhotoId)).toBe(false);
+  });
+
+  test('a draft counts as saved only once the device holds its last change', async () => {
+    const { app } = await useApp();
+    device.setOnline(false);
+    const draftId = await app.fillDraft();
+    const storedWhenSaved = [];
+    app.submit(draftId);
+    const stopWatching = app.subscribe(() => {
+      if (selectSaveState(app.getState(), draftId) === 'saved')
+        storedWhenSaved.push(device.storedDrafts()[0].delivery.state);
+    });
+    expect(selectSaveState(app.getState(), draftId)).toBe('saving');
+    await app.saved();
+    stopWatching();
+    expect(new Set(storedWhenSaved)).toEqual(new Set(['queued']));
   });
 
   test('a draft with nothing in it is neither stored nor listed', async () => {
     const { app } = await useApp();
-    app.dispatch(startDraft());
-    const draftId = app.dispatch(startDraft());
-    app.dispatch(receiptEdited({ draftId, changes: { storeName: 'C' } }));
-    app.dispatch(receiptEdited({ draftId, changes: { storeName: '' } }));
+    app.dispatch(startDraft('claim'));
+    const draftId = app.dispatch(startDraft('claim'));
+    app.dispatch(detailsEdited({ draftId, changes: { storeName: 'C' } }));
+    app.dispatch(detailsEdited({ draftId, changes: { storeName: '' } }));
     await app.saved();
     expect(device.storedDrafts()).toEqual([]);
     expect(app.rows()).toEqual([]);
@@ -119,7 +134,7 @@ describe('saving', () => {
     await app.fillDraft();
     await app.dispatch(signOut());
     await app.close();
-    device.records.set('draft:other:newer', `{"version":2,"pictures":["${await device.takePhoto()}"]}`);
+    device.records.set('draft:other:newer', `{"version":3,"pictures":["${await device.takePhoto()}"]}`);
     const named = [...device.photos.keys()];
     await device.takePhoto();
 
@@ -130,11 +145,11 @@ describe('saving', () => {
   test('photos leave the device with their item or their draft', async () => {
     const { app } = await useApp();
     const draftId = await app.fillDraft();
-    const { receipt, items } = app.draft(draftId);
+    const [receipt] = app.draft(draftId).photos;
 
-    app.dispatch(itemRemoved({ draftId, itemId: items[0].id }));
+    app.dispatch(itemRemoved({ draftId, itemId: ITEM }));
     await app.saved();
-    expect([...device.photos.keys()]).toEqual([receipt.photoId]);
+    expect([...device.photos.keys()]).toEqual([receipt.id]);
 
     await app.dispatch(deleteDraft(draftId));
     await app.saved();
@@ -182,62 +197,5 @@ describe('two browser tabs', () => {
     await Promise.all([app.saved(), otherTab.saved()]);
     expect((await shopper.balances()).pendingCents).toBe(80);
     expect(device.storedDrafts()).toEqual([]);
-  });
-});
-
-describe('answers that come by themselves', () => {
-  async function receiptAfterLateReading(changeMeanwhile) {
-    const { app, server, network } = await useApp();
-    server.bedrock.answerWith({ input: READING });
-    const reply = network.holdReply('POST /receipts/read');
-    const { draftId, photoId } = await draftWithReceipt(app);
-    const reading = app.dispatch(readReceipt(draftId, photoId));
-    await reply.isHeld;
-    app.dispatch(receiptEdited({ draftId, changes: await changeMeanwhile() }));
-    reply.release();
-    await reading;
-    return receiptValues(app.draft(draftId));
-  }
-
-  test('a late reading fills only untouched fields: typed 14.07 stays', async () => {
-    expect(await receiptAfterLateReading(async () => ({ total: '14.07' }))).toMatchObject({
-      storeName: 'Corner Market',
-      total: '14.07',
-    });
-  });
-
-  test('the reading of a photo that has since been replaced is dropped', async () => {
-    const retake = async () => ({ photoId: await device.takePhoto() });
-    expect(await receiptAfterLateReading(retake)).toMatchObject({ storeName: '', total: '' });
-  });
-
-  test('a looked-up name shows only for its own barcode, and never over a typed one', async () => {
-    const { app } = await useApp();
-    const draftId = app.dispatch(startDraft());
-    const nameAfter = (changes) => {
-      app.dispatch(itemEdited({ draftId, itemId: 'item', changes }));
-      return productNameOf(app.draft(draftId).items[0]);
-    };
-    const product = { upc: '00036000291452', name: 'Yogurt', brand: null, imageUrl: null };
-    expect(nameAfter({ barcode: '0 36000 29145 2', product })).toBe('Yogurt');
-    expect(nameAfter({ barcode: '04963406' })).toBe('');
-    nameAfter({ barcode: '036000291452', productName: 'Plain yogurt' });
-    expect(nameAfter({ product })).toBe('Plain yogurt');
-  });
-
-  test('a receipt line gives its price and serves one item at a time', async () => {
-    const { app, server } = await useApp();
-    server.bedrock.answerWith({ input: READING });
-    const { draftId, photoId } = await draftWithReceipt(app);
-    await app.dispatch(readReceipt(draftId, photoId));
-    const choose = (itemId, lineIndex) => app.dispatch(lineChosen({ draftId, itemId, lineIndex }));
-
-    choose('first', 0);
-    choose('second', 1);
-    choose('second', 0);
-    expect(app.draft(draftId).items).toMatchObject([{ price: '4.00' }, { price: '3.49', lineIndex: 1 }]);
-    choose('first', null);
-    choose('second', 0);
-    expect(app.draft(draftId).items).toMatchObject([{ lineIndex: null }, { price: '4.00', lineIndex: 0 }]);
   });
 });

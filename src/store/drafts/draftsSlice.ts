@@ -1,107 +1,97 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { CalendarDate } from '../../utils/domain/calendarDate';
-import { centsToDecimal } from '../../utils/domain/money';
-import type { ReceiptReading } from '../../utils/domain/schemas/photos';
 import type { PhotoId } from '../../utils/photos/photoFiles';
-import { blankDraft, type Draft, type DraftItem, draftPhotos, isUntouched, itemOf } from './draft';
+import { isInOutbox, outboxMayMove } from './delivery';
+import { blankDraft, type Delivery, type Draft, type DraftItem, type DraftKind, type DraftPhoto } from './draft';
+import {
+  addPhoto,
+  chooseLine,
+  confirmAll,
+  confirmItem,
+  confirmReceipt,
+  editItem,
+  removeItem,
+  reuseBarcodePhoto,
+} from './draftEdits';
+import { type PhotoPlace, photoOf } from './draftPhotos';
+import type { ItemValues, ReceiptValues } from './draftValues';
 
-type DraftsState = {
-  byId: Record<string, Draft>;
-  /** Drafts whose last change the device failed to store. */
-  unsavedIds: string[];
-  photosBeingRead: PhotoId[];
-};
+/** Whether the device holds the draft's last change. */
+export type SaveState = 'saving' | 'saved' | 'failed';
+
+type DraftsState = { byId: Record<string, Draft>; unsaved: Record<string, Exclude<SaveState, 'saved'>> };
 
 type About<Details = unknown> = PayloadAction<{ draftId: string } & Details>;
+type Reducer<Details> = (state: DraftsState, action: About<Details>) => void;
+type OfItem<Details = unknown> = { itemId: string } & Details;
 
-export type ItemChanges = Partial<Omit<DraftItem, 'id' | 'lineIndex'>>;
+const initialState: DraftsState = { byId: {}, unsaved: {} };
 
-const initialState: DraftsState = { byId: {}, unsavedIds: [], photosBeingRead: [] };
-
-/** A queued draft is frozen: what the server may already hold must be what the shopper sees. */
-function editable(state: DraftsState, draftId: string): Draft | undefined {
-  const draft = state.byId[draftId];
-  return draft?.isQueued ? undefined : draft;
+/** Does nothing to a draft that is gone or in the outbox. */
+function whileEditable<Details>(change: (draft: Draft, details: Details) => void): Reducer<Details> {
+  return (state, { payload }) => {
+    const draft = state.byId[payload.draftId];
+    if (draft && !isInOutbox(draft)) change(draft, payload);
+  };
 }
 
-/** An item joins the draft with its first entry, so backing out of "Add another item" leaves nothing behind. */
-function itemIn(draft: Draft, itemId: string): DraftItem {
-  const item = itemOf(draft, itemId);
-  if (!draft.items.includes(item)) draft.items.push(item);
-  return item;
-}
-
-function update(state: DraftsState, draftId: string, changes: Partial<Draft>): void {
-  const draft = state.byId[draftId];
-  if (draft) Object.assign(draft, changes);
+/** A change by the shopper. A refusal was of what stood before it, unless it names a photo that is still there. */
+function edit<Details>(change: (draft: Draft, details: Details) => void): Reducer<Details> {
+  return whileEditable((draft, details) => {
+    change(draft, details);
+    const { delivery, photos } = draft;
+    const isMended = delivery.state === 'refused' && !photos.some(({ id }) => id === delivery.photoId);
+    if (isMended) draft.delivery = { state: 'reopened' };
+  });
 }
 
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
   reducers: {
-    draftStarted(state, { payload }: About<{ createdAt: string }>) {
-      state.byId[payload.draftId] = blankDraft(payload.draftId, payload.createdAt);
+    draftStarted(state, { payload: { draftId, ...start } }: About<{ kind: DraftKind; createdAt: string }>) {
+      state.byId[draftId] = blankDraft({ id: draftId, ...start });
     },
-    receiptEdited(state, { payload: { draftId, changes } }: About<{ changes: Partial<Draft['receipt']> }>) {
-      const draft = editable(state, draftId);
-      if (!draft) return;
-      if (changes.photoId) {
-        draft.reading = null;
-        for (const item of draft.items) item.lineIndex = null;
+    detailsEdited: edit<{ changes: Partial<ReceiptValues> }>((draft, { changes }) => Object.assign(draft, changes)),
+    itemEdited: edit<OfItem<{ changes: Partial<ItemValues> }>>((draft, { itemId, changes }) =>
+      editItem(draft, itemId, changes),
+    ),
+    lineChosen: edit<OfItem<{ index: number | null }>>((draft, { itemId, index }) => chooseLine(draft, itemId, index)),
+    itemRemoved: edit<OfItem>((draft, { itemId }) => removeItem(draft, itemId)),
+    photoAdded: edit<PhotoPlace & { photoId: PhotoId }>((draft, added) => addPhoto(draft, added, added.photoId)),
+    barcodePhotoReused: edit<OfItem>((draft, { itemId }) => reuseBarcodePhoto(draft, itemId)),
+    /** The shopper went on from the receipt's step, or from a step of the item that is named. */
+    stepConfirmed: whileEditable<{ itemId?: string }>((draft, { itemId }) => {
+      const item = draft.items.find(({ id }) => id === itemId);
+      if (item) confirmItem(draft, item);
+      else if (!itemId) confirmReceipt(draft);
+    }),
+
+    photoRead: whileEditable<{ photo: DraftPhoto; reading: DraftPhoto['reading'] }>((draft, { photo, reading }) => {
+      const placed = photoOf(draft, photo.role, photo.itemId);
+      if (placed?.id === photo.id) placed.reading = reading;
+    }),
+    productFound: whileEditable<OfItem<Pick<DraftItem, 'product'>>>((draft, { itemId, product }) => {
+      const item = draft.items.find(({ id }) => id === itemId);
+      if (item) item.product = product;
+    }),
+    /** A null key is for photos that the server no longer has. */
+    uploadsChanged(state, { payload }: About<{ photoIds: PhotoId[]; key: string | null }>) {
+      for (const photo of state.byId[payload.draftId]?.photos ?? []) {
+        if (payload.photoIds.includes(photo.id)) photo.key = payload.key;
       }
-      Object.assign(draft.receipt, changes);
-    },
-    readingStarted(state, { payload }: PayloadAction<PhotoId>) {
-      state.photosBeingRead.push(payload);
-    },
-    readingEnded(state, { payload }: About<{ photoId: PhotoId; reading: ReceiptReading | null }>) {
-      state.photosBeingRead = state.photosBeingRead.filter((photoId) => photoId !== payload.photoId);
-      const draft = editable(state, payload.draftId);
-      if (draft?.receipt.photoId === payload.photoId) draft.reading = payload.reading;
-    },
-    itemEdited(state, { payload }: About<{ itemId: string; changes: ItemChanges }>) {
-      const draft = editable(state, payload.draftId);
-      if (!draft) return;
-      Object.assign(itemIn(draft, payload.itemId), payload.changes);
-      draft.items = draft.items.filter((item) => !isUntouched(item));
-    },
-    lineChosen(
-      state,
-      { payload: { draftId, itemId, lineIndex } }: About<{ itemId: string; lineIndex: number | null }>,
-    ) {
-      const draft = editable(state, draftId);
-      if (!draft || (lineIndex !== null && draft.items.some((item) => item.lineIndex === lineIndex))) return;
-      const item = itemIn(draft, itemId);
-      const line = draft.reading?.lines[lineIndex ?? -1];
-      item.lineIndex = line ? lineIndex : null;
-      if (line) item.price = centsToDecimal(line.priceCents);
-    },
-    itemRemoved(state, { payload }: About<{ itemId: string }>) {
-      const draft = editable(state, payload.draftId);
-      if (draft) draft.items = draft.items.filter((item) => item.id !== payload.itemId);
     },
 
-    draftQueued: (state, { payload }: About) =>
-      update(state, payload.draftId, { isQueued: true, refusal: null, heldOn: null }),
-    photoUploaded(state, { payload: { draftId, photoId, photoKey } }: About<{ photoId: PhotoId; photoKey: string }>) {
-      const draft = state.byId[draftId];
-      if (draft && draftPhotos(draft).some((photo) => photo.photoId === photoId)) draft.photoKeys[photoId] = photoKey;
-    },
-    uploadsExpired(state, { payload }: About<{ photoIds: PhotoId[] }>) {
+    draftSubmitted: whileEditable<{ submissionId: string }>((draft, { submissionId }) => {
+      confirmAll(draft);
+      draft.submissionId = submissionId;
+      draft.delivery = { state: 'queued' };
+    }),
+    /** News of an earlier submission of the draft, or of one that has left the outbox, moves nothing. */
+    deliveryMoved(state, { payload }: About<Pick<Draft, 'submissionId'> & { to: Delivery }>) {
       const draft = state.byId[payload.draftId];
-      if (!draft) return;
-      draft.isUnanswered = false;
-      for (const photoId of payload.photoIds) delete draft.photoKeys[photoId];
+      if (draft?.submissionId !== payload.submissionId) return;
+      if (outboxMayMove(draft, payload.to.state)) draft.delivery = payload.to;
     },
-    draftPosted: (state, { payload }: About) =>
-      update(state, payload.draftId, { isUnanswered: true, refusal: null, heldOn: null }),
-    draftRefused: (state, { payload }: About<{ message: string }>) =>
-      update(state, payload.draftId, { isQueued: false, isUnanswered: false, refusal: payload.message, heldOn: null }),
-    draftHeld: (state, { payload }: About<{ message: string; today: CalendarDate }>) =>
-      update(state, payload.draftId, { isUnanswered: false, refusal: payload.message, heldOn: payload.today }),
-    draftRecalled: (state, { payload }: About) =>
-      update(state, payload.draftId, { isQueued: false, isUnanswered: false, refusal: null, heldOn: null }),
     draftRemoved(state, { payload }: About) {
       delete state.byId[payload.draftId];
     },
@@ -111,35 +101,34 @@ export const draftsSlice = createSlice({
       for (const draft of payload.drafts) state.byId[draft.id] = draft;
       for (const id of payload.goneIds) delete state.byId[id];
     },
-    saveEnded(state, { payload: { draftId, isSaved } }: About<{ isSaved: boolean }>) {
-      state.unsavedIds = state.unsavedIds.filter((id) => id !== draftId).concat(isSaved ? [] : draftId);
+    saveStateChanged(state, { payload: { draftId, saveState } }: About<{ saveState: SaveState }>) {
+      if (saveState === 'saved') delete state.unsaved[draftId];
+      else state.unsaved[draftId] = saveState;
     },
   },
   selectors: {
     selectDraft: (state, draftId: string): Draft | undefined => state.byId[draftId],
-    selectIsUnsaved: (state, draftId: string): boolean => state.unsavedIds.includes(draftId),
-    selectIsBeingRead: (state, photoId: PhotoId | null): boolean => state.photosBeingRead.includes(photoId ?? ''),
+    selectSaveState: (state, draftId: string): SaveState => state.unsaved[draftId] ?? 'saved',
   },
 });
 
 export const {
   draftStarted,
-  receiptEdited,
-  readingStarted,
-  readingEnded,
+  detailsEdited,
   itemEdited,
   lineChosen,
   itemRemoved,
-  draftQueued,
-  photoUploaded,
-  uploadsExpired,
-  draftPosted,
-  draftRefused,
-  draftHeld,
-  draftRecalled,
+  photoAdded,
+  barcodePhotoReused,
+  stepConfirmed,
+  photoRead,
+  productFound,
+  uploadsChanged,
+  draftSubmitted,
+  deliveryMoved,
   draftRemoved,
   draftsLoaded,
-  saveEnded,
+  saveStateChanged,
 } = draftsSlice.actions;
 
-export const { selectDraft, selectIsUnsaved, selectIsBeingRead } = draftsSlice.selectors;
+export const { selectDraft, selectSaveState } = draftsSlice.selectors;

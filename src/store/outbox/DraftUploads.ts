@@ -1,46 +1,38 @@
 import type { PhotoId } from '../../utils/photos/photoFiles';
 import type { Result } from '../api/failure';
-import type { SessionClient } from '../api/http';
-import { type UploadOptions, uploadPhoto } from '../api/uploadPhoto';
-import type { DraftKeeper } from '../drafts/DraftKeeper';
-import { photoUploaded } from '../drafts/draftsSlice';
-import type { StoreAccess } from '../types';
+import { sessionClient } from '../api/http';
+import { uploadsChanged } from '../drafts/draftsSlice';
+import type { KeeperService, StoreAccess } from '../types';
+import { type UploadOptions, uploadPhoto } from './uploadPhoto';
 
-/** Sends each photo of a draft once, though the receipt reader and the outbox both need the receipt. */
+type Upload = { key: Promise<Result<string>>; signal?: AbortSignal };
+
+/** Sends each photo of a draft once, though both its reading and its submission need it. */
 export class DraftUploads {
-  private readonly underWay = new Map<PhotoId, Promise<Result<string>>>();
+  private readonly underWay = new Map<PhotoId, Upload>();
 
   constructor(
     private readonly store: StoreAccess,
-    private readonly keeper: DraftKeeper,
+    private readonly keeper: KeeperService,
   ) {}
 
-  async keyFor(
-    client: SessionClient,
-    draftId: string,
-    photoId: PhotoId,
-    options?: UploadOptions,
-  ): Promise<Result<string>> {
-    const known = this.store.getState().drafts.byId[draftId]?.photoKeys[photoId];
+  async keyFor(draftId: string, photoId: PhotoId, options: UploadOptions = {}): Promise<Result<string>> {
+    const known = this.store.getState().drafts.byId[draftId]?.photos.find(({ id }) => id === photoId)?.key;
     if (known) return { data: known };
-    const upload =
-      this.underWay.get(photoId) ??
-      this.upload(client, draftId, photoId, options).finally(() => this.underWay.delete(photoId));
+    const running = this.underWay.get(photoId);
+    if (running && !running.signal?.aborted) return running.key;
+
+    const upload = { key: this.upload(draftId, photoId, options), signal: options.signal };
     this.underWay.set(photoId, upload);
-    return upload;
+    return upload.key.finally(() => this.underWay.get(photoId) === upload && this.underWay.delete(photoId));
   }
 
-  private async upload(
-    client: SessionClient,
-    draftId: string,
-    photoId: PhotoId,
-    options?: UploadOptions,
-  ): Promise<Result<string>> {
-    const { data, error } = await uploadPhoto(client, photoId, options);
+  private async upload(draftId: string, photoId: PhotoId, options: UploadOptions): Promise<Result<string>> {
+    const { data, error } = await uploadPhoto(sessionClient(this.store), photoId, options);
     // Another tab may have sent or changed the draft meanwhile, and saving this tab's copy would undo that.
     await this.keeper.load();
     if (error) return { error };
-    this.store.dispatch(photoUploaded({ draftId, photoId, photoKey: data.photoKey }));
+    this.store.dispatch(uploadsChanged({ draftId, photoIds: [photoId], key: data.photoKey }));
     return { data: data.photoKey };
   }
 }

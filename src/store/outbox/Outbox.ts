@@ -1,39 +1,37 @@
 import { deviceToday } from '../../utils/device/deviceDate';
-import type { Claim } from '../../utils/domain/schemas/submissions';
-import type { Failure } from '../api/failure';
+import type { PhotoId } from '../../utils/photos/photoFiles';
+import type { Failure, Result } from '../api/failure';
 import { type SessionClient, sessionClient } from '../api/http';
-import type { DraftKeeper } from '../drafts/DraftKeeper';
+import { isInOutbox } from '../drafts/delivery';
 import type { Draft } from '../drafts/draft';
-import { draftRecalled } from '../drafts/draftsSlice';
 import { syncTimeZone } from '../session/sessionActions';
-import type { StoreAccess } from '../types';
+import type { KeeperService, OutboxService, Recall, StoreAccess } from '../types';
 import { backOffMs } from './backOff';
-import { claimArrived, postClaim, settleFailure, uploadPhotos } from './delivery';
+import { DraftUploads } from './DraftUploads';
 import { sendingEnded, sendingStarted } from './outboxSlice';
+import { send } from './sending';
+import { takeBack } from './takingBack';
 
 // How often a draft that is held until tomorrow looks at the calendar.
 const CALENDAR_CHECK_MS = 60_000;
 
-/** `unknown`: the server may have the claim and cannot be asked now, so the draft stays in the outbox. */
-export type Recall = 'recalled' | 'sent' | 'unknown';
-
-type Attempt = { draftId: string; cancel: AbortController; posted?: Promise<unknown> };
-
-/** Sends the signed-in account's queued drafts, one at a time. */
-export class Outbox {
+/** The only sender of photos, claims and Shelfies. It sends the signed-in account's submitted drafts one at a time. */
+export class Outbox implements OutboxService {
   /** The sign-in that is being worked for, or null while idle. */
   private client: SessionClient | null = null;
-  private attempt: Attempt | null = null;
+  private attempt: { draftId: string; cancel: AbortController } | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private isWokenAgain = false;
-  private readonly recalling = new Set<string>();
+  private readonly recalls = new Map<string, Promise<Recall>>();
+  private readonly uploads: DraftUploads;
 
   constructor(
     private readonly store: StoreAccess,
-    private readonly keeper: DraftKeeper,
-  ) {}
+    private readonly keeper: KeeperService,
+  ) {
+    this.uploads = new DraftUploads(store, keeper);
+  }
 
-  /** Sends whatever is due, cutting short any back-off. */
   wake(): void {
     clearTimeout(this.timer);
     this.isWokenAgain = this.client !== null;
@@ -49,31 +47,21 @@ export class Outbox {
     this.client = null;
   }
 
-  async recall(draftId: string): Promise<Recall> {
-    this.recalling.add(draftId);
-    const recall = await this.takeBack(sessionClient(this.store), draftId);
-    this.recalling.delete(draftId);
-    if (recall === 'unknown') this.wake();
+  recall(draftId: string): Promise<Recall> {
+    if (this.attempt?.draftId === draftId) this.attempt.cancel.abort();
+    const recall =
+      this.recalls.get(draftId) ??
+      this.store.dispatch(takeBack(draftId)).then((outcome) => {
+        this.recalls.delete(draftId);
+        if (outcome === 'unknown') this.wake();
+        return outcome;
+      });
+    this.recalls.set(draftId, recall);
     return recall;
   }
 
-  private async takeBack(client: SessionClient, draftId: string): Promise<Recall> {
-    if (this.attempt?.draftId === draftId) {
-      this.attempt.cancel.abort();
-      // Cutting off a posted claim would not stop the server from storing it.
-      await this.attempt.posted;
-    }
-    await this.keeper.load();
-    if (!client.isCurrent()) return 'unknown';
-    const draft = this.store.getState().drafts.byId[draftId];
-    if (!draft) return 'sent';
-    if (draft.isUnanswered) {
-      const { data, error } = await client.call<Claim>({ url: `/claims/${draftId}` });
-      if (data) this.store.dispatch(claimArrived(data));
-      if (error?.code !== 'not_found') return data ? 'sent' : 'unknown';
-    }
-    if (draft.isQueued) this.store.dispatch(draftRecalled({ draftId }));
-    return 'recalled';
+  keyFor(draftId: string, photoId: PhotoId): Promise<Result<string>> {
+    return this.uploads.keyFor(draftId, photoId);
   }
 
   private async drain(client: SessionClient): Promise<void> {
@@ -83,44 +71,27 @@ export class Outbox {
       if (this.client !== client) return;
       const draft = this.nextDue();
       if (!draft) break;
-      const failure = await this.send(client, draft);
+      const failure = await this.tryToSend(client, draft);
       if (this.client !== client) return;
       this.store.dispatch(sendingEnded({ draftId: draft.id, failure }));
       if (failure && !this.isWokenAgain) pauseMs = backOffMs(this.failuresOf(draft), failure.retryAfterMs);
       this.isWokenAgain = false;
     }
     this.client = null;
-    if (this.queued().length > 0) this.timer = setTimeout(() => this.wake(), pauseMs ?? CALENDAR_CHECK_MS);
+    if (this.waiting().length > 0) this.timer = setTimeout(() => this.wake(), pauseMs ?? CALENDAR_CHECK_MS);
   }
 
-  /** Resolves to the failure to back off from, or null when the draft needs no further try for now. */
-  private async send(client: SessionClient, { id: draftId }: Draft): Promise<Failure | null> {
-    const { dispatch, getState } = this.store;
-    const attempt: Attempt = { draftId, cancel: new AbortController() };
-    const { signal } = attempt.cancel;
-    const stillQueued = (): Draft | undefined => {
-      const draft = getState().drafts.byId[draftId];
-      return !signal.aborted && draft?.isQueued ? draft : undefined;
-    };
-    this.attempt = attempt;
-    dispatch(sendingStarted(draftId));
+  private async tryToSend(client: SessionClient, draft: Draft): Promise<Failure | null> {
+    const { dispatch } = this.store;
+    const cancel = new AbortController();
+    this.attempt = { draftId: draft.id, cancel };
+    dispatch(sendingStarted(draft.id));
     await dispatch(syncTimeZone());
-
-    const toUpload = stillQueued();
-    const uploadFailure = toUpload && (await dispatch(uploadPhotos(client, toUpload, signal)));
-    const toPost = stillQueued();
-    if (!toPost) return null;
-    if (uploadFailure) return dispatch(settleFailure(draftId, uploadFailure));
-
-    const posted = dispatch(postClaim(client, toPost)).then((failure) =>
-      failure && client.isCurrent() ? dispatch(settleFailure(draftId, failure)) : null,
-    );
-    attempt.posted = posted;
-    return posted;
+    return dispatch(send({ client, uploads: this.uploads, draft, signal: cancel.signal }));
   }
 
-  private queued(): Draft[] {
-    return Object.values(this.store.getState().drafts.byId).filter((draft) => draft.isQueued);
+  private waiting(): Draft[] {
+    return Object.values(this.store.getState().drafts.byId).filter(isInOutbox);
   }
 
   private failuresOf(draft: Draft): number {
@@ -131,8 +102,8 @@ export class Outbox {
   private nextDue(): Draft | undefined {
     if (!this.store.getState().connection.isOnline) return undefined;
     const today = deviceToday();
-    return this.queued()
-      .filter((draft) => draft.heldOn !== today && !this.recalling.has(draft.id))
+    return this.waiting()
+      .filter(({ id, delivery }) => !(delivery.state === 'held' && delivery.day === today) && !this.recalls.has(id))
       .sort(
         (one, other) => this.failuresOf(one) - this.failuresOf(other) || one.createdAt.localeCompare(other.createdAt),
       )

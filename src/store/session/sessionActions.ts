@@ -50,11 +50,3 @@ export function syncTimeZone(): AppThunk<Promise<void>> {
     await dispatch(accountApi.endpoints.saveProfile.initiate({ timeZone }, { track: false }));
   };
 }
-
-/** What is due at sign-in, at launch, on reconnecting and on return to the foreground. */
-export function resumeWork(): AppThunk {
-  return (dispatch, _getState, { outbox }) => {
-    dispatch(syncTimeZone());
-    outbox.wake();
-  };
-}

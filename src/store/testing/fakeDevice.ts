@@ -89,6 +89,7 @@ vi.mock('../../utils/device/deviceDate', () => ({
 vi.mock('../../utils/device/newId', () => ({ newId: () => randomUUID() }));
 
 vi.mock('../../utils/device/settings', () => ({
+  APP_CONTACT: 'support@example.com',
   get API_URL() {
     return device.apiUrl;
   },

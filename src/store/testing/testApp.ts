@@ -1,6 +1,5 @@
 // biome-ignore-all assist/source/organizeImports: the fake device must be in place before the store loads.
 import { device } from './fakeDevice';
-import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, vi } from 'vitest';
 import type { Account } from '../../../server/testing/account';
 import { upcNumber } from '../../../server/testing/fixtures';
@@ -11,9 +10,12 @@ import { addDays } from '../../utils/domain/calendarDate';
 import { api } from '../api/api';
 import { signInApi } from '../api/signInApi';
 import { submissionsApi } from '../api/submissionsApi';
+import type { PhotoRole } from '../../utils/domain/submissionPhotos';
 import { startDraft } from '../drafts/draftActions';
 import { selectDraftRows } from '../drafts/draftRows';
-import { itemEdited, receiptEdited } from '../drafts/draftsSlice';
+import { detailsEdited, itemEdited, photoAdded } from '../drafts/draftsSlice';
+import { draftOpened } from '../drafts/readingsSlice';
+import { submitDraft } from '../outbox/outboxActions';
 import { startApp } from '../startApp';
 import { createAppStore } from '../store';
 import { startFlakyNetwork } from './flakyNetwork';
@@ -22,12 +24,18 @@ export { device };
 export { api };
 export * from '../drafts/draftActions';
 export * from '../drafts/draftsSlice';
-export { receiptValues, productNameOf } from '../drafts/draftValues';
+export { notListedIn } from '../drafts/draftRows';
+export * from '../drafts/readingsSlice';
+export * from '../outbox/outboxActions';
 export { signOut } from '../session/sessionActions';
 
 export const SHOPPER = 'shopper@example.com';
 export const OTHER = 'other@example.com';
 export const DAY_MS = 86_400_000;
+export const ITEM = 'item';
+
+const YOGURT = { productName: 'Greek yogurt', price: '4' };
+let draftsFilled = 0;
 
 export function eventually(check: () => unknown) {
   return vi.waitFor(check, { timeout: 30_000, interval: 10 });
@@ -40,7 +48,7 @@ export async function submissionsOf(account: Account) {
 /** Launches the app on the fake device. Two at once are two browser tabs. */
 async function openApp(server: TestServer) {
   const store = createAppStore();
-  const { dispatch, getState } = store;
+  const { dispatch, getState, subscribe } = store;
   const close = dispatch(startApp());
   onTestFinished(close);
   /** Resolves once every save asked for so far is done. */
@@ -49,9 +57,25 @@ async function openApp(server: TestServer) {
   await saved();
 
   const rows = () => selectDraftRows(getState());
+
+  async function addPhoto(draftId: string, role: PhotoRole, itemId: string | null = null, bytes?: Buffer) {
+    const photoId = await device.takePhoto(bytes);
+    dispatch(photoAdded({ draftId, role, itemId, photoId }));
+    return photoId;
+  }
+
+  /** Opening another draft keeps this one's photos from being read, as when it was made offline. */
+  function startUnread(kind: 'claim' | 'shelfie') {
+    const draftId = dispatch(startDraft(kind));
+    dispatch(draftOpened('another'));
+    return draftId;
+  }
+
   return {
+    addPhoto,
     dispatch,
     getState,
+    subscribe,
     saved,
     rows,
     draft: (draftId: string) => getState().drafts.byId[draftId],
@@ -67,24 +91,33 @@ async function openApp(server: TestServer) {
     },
     /** Subscribes as the Home screen does. */
     showHome: () => dispatch(submissionsApi.endpoints.getHome.initiate()),
-    /** A finished draft for one $4.00 item, two days before its best-by date. */
-    async fillDraft({ receiptBytes }: { receiptBytes?: Buffer } = {}) {
-      const draftId = dispatch(startDraft());
-      const today = deviceToday();
-      const photoId = await device.takePhoto(receiptBytes);
-      const receipt = { photoId, storeName: 'Corner Market', purchaseDate: today, total: '10.48' };
-      const item = {
-        barcode: upcNumber(1),
-        productName: 'Greek yogurt',
-        price: '4',
-        bestByDate: addDays(today, 2),
-        upcPhotoId: await device.takePhoto(),
-        datePhotoId: await device.takePhoto(),
-      };
-      dispatch(receiptEdited({ draftId, changes: receipt }));
-      dispatch(itemEdited({ draftId, itemId: randomUUID(), changes: item }));
+    /** A finished draft for one $4.00 item, two days before its best-by date. The item's id is ITEM. */
+    async fillDraft({ receiptBytes, daysAgo = 0 }: { receiptBytes?: Buffer; daysAgo?: number } = {}) {
+      const draftId = startUnread('claim');
+      const purchaseDate = addDays(deviceToday(), -daysAgo);
+      await addPhoto(draftId, 'receipt', null, receiptBytes);
+      // Two claims with one store, date, total and barcode would be one receipt.
+      const changes = { ...YOGURT, barcode: upcNumber(++draftsFilled), bestByDate: addDays(purchaseDate, 2) };
+      dispatch(detailsEdited({ draftId, changes: { storeName: 'Corner Market', purchaseDate, total: '10.48' } }));
+      dispatch(itemEdited({ draftId, itemId: ITEM, changes }));
+      for (const role of ['barcode', 'date'] as const) await addPhoto(draftId, role, ITEM);
       await saved();
       return draftId;
+    },
+    /** A finished Shelfie of an item whose best-by date is tomorrow. */
+    async fillShelfie() {
+      const draftId = startUnread('shelfie');
+      for (const role of ['shelf', 'barcode'] as const) await addPhoto(draftId, role, draftId);
+      const changes = { ...YOGURT, barcode: upcNumber(0), bestByDate: addDays(deviceToday(), 1) };
+      dispatch(itemEdited({ draftId, itemId: draftId, changes }));
+      dispatch(detailsEdited({ draftId, changes: { storeName: 'Corner Market' } }));
+      await saved();
+      return draftId;
+    },
+    /** Gives the id under which the server will store it. */
+    submit(draftId: string) {
+      dispatch(submitDraft(draftId));
+      return getState().drafts.byId[draftId].submissionId;
     },
     hasFailedToSend: (draftId: string) => eventually(() => expect(getState().outbox.setbacks[draftId]).toBeDefined()),
     hasNoDrafts: () => eventually(() => expect(rows()).toEqual([])),

@@ -28,7 +28,7 @@ it('asks for three fields under its own name, and gives the name, first brand an
   expect(url.pathname + url.search).toBe(
     '/api/v2/product/050000463916.json?fields=product_name,brands,image_front_url',
   );
-  expect(headers['user-agent']).toMatch(/^FoodWasteRewards\/\d/);
+  expect(headers['user-agent']).toMatch(/^FoodWasteRewards\/[\d.]+ \(\S+\)$/);
 });
 
 it.each([[{}], [{ product_name: ' ', brands: '' }], [{ product_name: null, brands: 7 }]])(
@@ -50,13 +50,15 @@ it.each(['https://example.com/front.jpg', IMAGE.replace('https', 'http')])('drop
 });
 
 it.each([
-  ['404', { status: 404, body: { status: 0, status_verbose: 'product not found' } }],
-  ['status 0', { body: { status: 0, product: { product_name: 'Stale' } } }],
-  ['429 as HTML', { status: 429, body: '<html>Too many requests</html>' }],
-  ["a store's Wi-Fi sign-in page", { body: '<html>Accept the terms</html>' }],
-])('finds nothing on %s', async (_name, reply) => {
+  ['404', 'unknown', { status: 404, body: { status: 0, status_verbose: 'product not found' } }],
+  ['status 0', 'unknown', { body: { status: 0, product: { product_name: 'Stale' } } }],
+  ['503', 'unavailable', { status: 503, body: { status: 0 } }],
+  ["a proxy's 404", 'unavailable', { status: 404, body: '<html>Not found</html>' }],
+  ['429 as HTML', 'unavailable', { status: 429, body: '<html>Too many requests</html>' }],
+  ["a store's Wi-Fi sign-in page", 'unavailable', { body: '<html>Accept the terms</html>' }],
+])('takes %s for %s', async (_name, outcome, reply) => {
   standIn.replyTo(GTIN, reply);
-  expect(await lookUpProduct(GTIN)).toBeNull();
+  expect(await lookUpProduct(GTIN)).toBe(outcome);
   expect(standIn.requests).toHaveLength(1);
 });
 
@@ -70,11 +72,11 @@ it('gives up after 5 seconds without a reply', async () => {
   await vi.advanceTimersByTimeAsync(4_999);
   expect(settled).not.toHaveBeenCalled();
   await vi.advanceTimersByTimeAsync(1);
-  expect(await lookUp).toBeNull();
+  expect(await lookUp).toBe('unavailable');
 });
 
 it("does not look up a store's own label", async () => {
   standIn.add('201234504993', { product_name: 'Something else entirely' });
-  expect(await lookUpProduct('00201234504993')).toBeNull();
+  expect(await lookUpProduct('00201234504993')).toBe('unknown');
   expect(standIn.requests).toEqual([]);
 });

@@ -4,14 +4,17 @@ import appConfig from '../../../app.json';
 import { formatBarcode, type Gtin, isStoreLabel } from '../domain/barcode';
 import { LIMITS } from '../domain/limits';
 import { trustedImageUrl } from '../domain/productImage';
-import { tidyLine } from '../domain/schemas/fields';
-import { PRODUCT_API_URL } from './settings';
+import { tidyLine } from '../domain/typedText';
+import { APP_CONTACT, PRODUCT_API_URL } from './settings';
 
 export type Product = { name: string | null; brand: string | null; imageUrl: string | null };
 
+/** `unknown`: Open Food Facts has no such product. `unavailable`: it gave no usable answer. */
+export type Lookup = Product | 'unknown' | 'unavailable';
+
 const TIMEOUT_MS = 5_000;
 const FIELDS = 'product_name,brands,image_front_url';
-const IDENTITY = { 'User-Agent': `FoodWasteRewards/${appConfig.expo.version}` };
+const IDENTITY = { 'User-Agent': `FoodWasteRewards/${appConfig.expo.version} (${APP_CONTACT})` };
 // A browser will not let a page set that header, so Open Food Facts takes it as a parameter too.
 const IS_BROWSER = process.env.EXPO_OS === 'web';
 
@@ -26,14 +29,16 @@ function asName(text: string): string | null {
   return tidyLine(text.trim().slice(0, LIMITS.nameLength)) || null;
 }
 
-/** Null when the product is unknown or the look-up fails in any way: the shopper then types the name. */
-export async function lookUpProduct(gtin: Gtin): Promise<Product | null> {
-  if (isStoreLabel(gtin)) return null;
+/** Never rejects: without a product, the shopper types the name. */
+export async function lookUpProduct(gtin: Gtin): Promise<Lookup> {
+  if (isStoreLabel(gtin)) return 'unknown';
   try {
     const reply = await axios.get(`${PRODUCT_API_URL}/api/v2/product/${formatBarcode(gtin)}.json?fields=${FIELDS}`, {
       timeout: TIMEOUT_MS,
+      validateStatus: (status) => status === 200 || status === 404,
       ...(IS_BROWSER ? { params: IDENTITY } : { headers: IDENTITY }),
     });
+    if (reply.data.status === 0) return 'unknown';
     const { product } = foundSchema.parse(reply.data);
     return {
       name: asName(product.product_name),
@@ -41,6 +46,6 @@ export async function lookUpProduct(gtin: Gtin): Promise<Product | null> {
       imageUrl: trustedImageUrl(product.image_front_url),
     };
   } catch {
-    return null;
+    return 'unavailable';
   }
 }

@@ -19,3 +19,8 @@ export function daysLeft(program: ProgramDates, today: CalendarDate): number {
 export function lastDayToClaim(program: ProgramDates): CalendarDate {
   return addDays(program.endDate, LIMITS.daysToSubmitAfterEnd);
 }
+
+/** The program is over, and a purchase made within it can still be claimed. */
+export function isClosing(program: ProgramDates, today: CalendarDate): boolean {
+  return today > program.endDate && today <= lastDayToClaim(program);
+}

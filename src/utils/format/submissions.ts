@@ -1,6 +1,9 @@
 import type { Submission } from '../domain/schemas/submissions';
+import { type PhotoRole, submissionPhotos } from '../domain/submissionPhotos';
 
 export const KIND_NAMES: Record<Submission['kind'], string> = { claim: 'Claim', shelfie: 'Shelfie' };
+/** Inside a sentence. */
+export const KIND_NOUNS: Record<Submission['kind'], string> = { claim: 'claim', shelfie: 'Shelfie' };
 
 export function sentAt(submission: Submission): string {
   return submission.kind === 'claim' ? submission.submittedAt : submission.createdAt;
@@ -8,17 +11,22 @@ export function sentAt(submission: Submission): string {
 
 export type LabelledPhotoKey = { photoKey: string; label: string };
 
+const PHOTO_LABELS: Record<PhotoRole, string> = {
+  receipt: 'Receipt',
+  barcode: 'Barcode',
+  date: 'Best-by date',
+  shelf: 'Shelf photo',
+};
+
+/** " of item 2", where there are several to tell apart. */
+export function ofItem(itemIndex: number | null, itemCount: number): string {
+  return itemIndex === null || itemCount < 2 ? '' : ` of item ${itemIndex + 1}`;
+}
+
 export function photosOf(submission: Submission): LabelledPhotoKey[] {
-  if (submission.kind === 'shelfie') return [{ photoKey: submission.photoKey, label: 'Shelf photo' }];
-  const { receipt, items } = submission;
-  return [
-    { photoKey: receipt.photoKey, label: 'Receipt' },
-    ...items.flatMap((item, index) => {
-      const suffix = items.length === 1 ? '' : ` of item ${index + 1}`;
-      return [
-        { photoKey: item.upcPhotoKey, label: `Barcode${suffix}` },
-        { photoKey: item.datePhotoKey, label: `Best-by date${suffix}` },
-      ];
-    }),
-  ];
+  const itemCount = submission.kind === 'claim' ? submission.items.length : 1;
+  return submissionPhotos(submission).map(({ key, role, itemIndex }) => ({
+    photoKey: key,
+    label: PHOTO_LABELS[role] + ofItem(itemIndex, itemCount),
+  }));
 }

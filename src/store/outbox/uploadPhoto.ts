@@ -1,14 +1,14 @@
 import type { UploadedPhoto } from '../../utils/domain/schemas/photos';
 import { type PhotoId, photoFormData } from '../../utils/photos/photoFiles';
-import type { Failure, Result } from './failure';
-import type { SessionClient } from './http';
+import type { Failure, Result } from '../api/failure';
+import type { SessionClient } from '../api/http';
 
 // A receipt of about a megabyte, over one bar of signal.
 const UPLOAD_TIMEOUT_MS = 180_000;
 
 const PHOTO_LOST: Failure = {
   code: 'device',
-  message: 'A photo is no longer on this device. Take it again.',
+  message: 'It is no longer on this device. Take it again.',
   fields: [],
   isTemporary: false,
 };

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { Screen } from '../../components/ui/Screen';
+import { isInOutbox } from '../../store/drafts/delivery';
+import { shelfieItem } from '../../store/drafts/draft';
+import { itemValues } from '../../store/drafts/draftValues';
+import { deviceToday } from '../../utils/device/deviceDate';
+import type { ScreenProps } from '../routes';
+import { DraftGate } from './DraftGate';
+import { DraftScreen } from './DraftScreen';
+import { OutboxFooter } from './OutboxFooter';
+import type { OpenDraft } from './openDraft';
+import { RewardEstimate } from './RewardEstimate';
+import { ShelfieForm } from './ShelfieForm';
+import { ShelfieGroup } from './SubmitRows';
+
+function SubmittedShelfie({ open }: { open: OpenDraft }): ReactElement {
+  return (
+    <DraftScreen open={open} footer={<OutboxFooter draft={open.draft} />}>
+      <RewardEstimate open={open} />
+      <ShelfieGroup open={open} />
+    </DraftScreen>
+  );
+}
+
+/** Nothing can mend it, so it offers no form. */
+function ExpiredShelfie({ open, message }: { open: OpenDraft; message: string }): ReactElement {
+  return (
+    <Screen footer={<Button label="Delete draft" onPress={open.askToDelete} />}>
+      <Banner tone="amber" icon="clock" title="Too late to count" message={message} />
+      <ShelfieGroup open={open} />
+    </Screen>
+  );
+}
+
+function Shelfie({ open }: { open: OpenDraft }): ReactElement {
+  const { draft } = open;
+  if (isInOutbox(draft)) return <SubmittedShelfie open={open} />;
+  if (draft.delivery.state === 'refused' && itemValues(draft, shelfieItem(draft)).bestByDate < deviceToday()) {
+    return <ExpiredShelfie open={open} message={draft.delivery.message} />;
+  }
+  return <ShelfieForm open={open} />;
+}
+
+export function ShelfieScreen({ route }: ScreenProps<'NewShelfie'>): ReactElement {
+  return <DraftGate draftId={route.params.draftId}>{(open) => <Shelfie open={open} />}</DraftGate>;
+}

@@ -1,0 +1,143 @@
+import { z } from 'zod';
+import { type Draft, type DraftItem, type DraftPhoto, shelfieItem } from '../../store/drafts/draft';
+import { photoOf } from '../../store/drafts/draftPhotos';
+import { barcodeOf, centsOf, gtinOf, itemValues, receiptValues } from '../../store/drafts/draftValues';
+import { deviceDateAt, deviceToday } from '../../utils/device/deviceDate';
+import { checkEligibility } from '../../utils/domain/eligibility';
+import { barcodeField, productNameField, storeNameField, typedPriceField } from '../../utils/domain/schemas/fields';
+import type { ProgramTerms } from '../../utils/domain/schemas/program';
+import { DUPLICATE_ITEM_MESSAGE, priceProblem, purchaseDateProblem } from '../../utils/domain/submissionRules';
+
+/** What the footer calls each field when it lists the ones to check. */
+export const FIELD_NAMES = {
+  photo: 'photo',
+  storeName: 'store',
+  purchaseDate: 'purchase date',
+  total: 'total',
+  barcode: 'barcode',
+  productName: 'product name',
+  price: 'price',
+  bestByDate: 'best-by date',
+} as const;
+
+export type FieldName = keyof typeof FIELD_NAMES;
+export type EntryValues = Partial<Record<FieldName, string>>;
+
+/** One screen's part of a draft, as a form. */
+export type EntryForm = {
+  /** In the order of the fields on the screen. */
+  fields: Partial<Record<FieldName, z.ZodType>>;
+  values: EntryValues;
+  /** The photos whose readings may fill each field. */
+  sources: Partial<Record<FieldName, (DraftPhoto | undefined)[]>>;
+};
+
+export const ALREADY_CLAIMED = 'This receipt has already been claimed.';
+const BEST_BY_MISSING = 'Choose the date printed on the package.';
+
+function required(message: string): z.ZodString {
+  return z.string().min(1, { error: message, abort: true });
+}
+
+/** Adds one of the domain's rules, which gives a message where it is broken. */
+function ruled<Value>(field: z.ZodType<Value>, problemWith: (value: Value) => string | null): z.ZodType<Value> {
+  return field.superRefine((value, context) => {
+    const message = problemWith(value);
+    if (message) context.addIssue({ code: 'custom', message });
+  });
+}
+
+export function receiptForm(draft: Draft, program: ProgramTerms): EntryForm {
+  const photo = photoOf(draft, 'receipt');
+  const begunOn = deviceDateAt(new Date(draft.createdAt));
+  return {
+    fields: {
+      photo: ruled(required('Add a photo of the receipt.'), () =>
+        photo?.reading?.alreadyClaimed ? ALREADY_CLAIMED : null,
+      ),
+      storeName: storeNameField,
+      // A date that passed when the draft was begun is left to the server, whose clock decides.
+      purchaseDate: ruled(
+        required('Choose the purchase date.'),
+        (date) => purchaseDateProblem(date, program, begunOn) && purchaseDateProblem(date, program, deviceToday()),
+      ),
+      total: typedPriceField,
+    },
+    values: { photo: photo?.id ?? '', ...receiptValues(draft) },
+    sources: { storeName: [photo], purchaseDate: [photo], total: [photo] },
+  };
+}
+
+/** Of two items with one barcode, the later is the repeat. */
+export function isRepeat(draft: Draft, item: DraftItem): boolean {
+  const upc = gtinOf(barcodeOf(draft, item));
+  const first = draft.items.find((other) => gtinOf(barcodeOf(draft, other)) === upc);
+  return upc !== null && first !== undefined && first.id !== item.id;
+}
+
+export function barcodeForm(draft: Draft, item: DraftItem): EntryForm {
+  const photo = photoOf(draft, 'barcode', item.id);
+  const { barcode, productName, price } = itemValues(draft, item);
+  const totalCents = centsOf(receiptValues(draft).total);
+  const ofProduct = [barcode ? undefined : photo, photoOf(draft, 'receipt')];
+  return {
+    fields: {
+      photo: required('Add a photo of the barcode.'),
+      barcode: ruled(barcodeField, () => (isRepeat(draft, item) ? DUPLICATE_ITEM_MESSAGE : null)),
+      productName: productNameField,
+      price: ruled(typedPriceField, (cents) => (totalCents > 0 ? priceProblem(cents, totalCents) : null)),
+    },
+    values: { photo: photo?.id ?? '', barcode, productName, price },
+    sources: { barcode: [photo], productName: ofProduct, price: ofProduct },
+  };
+}
+
+/** An ineligible date is no error here: the item may go on to Review & submit. */
+export function dateForm(draft: Draft, item: DraftItem): EntryForm {
+  const photo = photoOf(draft, 'date', item.id);
+  return {
+    fields: { photo: required('Add a photo of the printed date.'), bestByDate: required(BEST_BY_MISSING) },
+    values: { photo: photo?.id ?? '', bestByDate: itemValues(draft, item).bestByDate },
+    sources: { bestByDate: [photo] },
+  };
+}
+
+export function shelfieForm(draft: Draft, program: ProgramTerms): EntryForm {
+  const item = shelfieItem(draft);
+  const [shelf, label] = [photoOf(draft, 'shelf', item.id), photoOf(draft, 'barcode', item.id)];
+  const values = itemValues(draft, item);
+  return {
+    fields: {
+      photo: required('Add a photo of the item on the shelf.'),
+      barcode: barcodeField,
+      productName: productNameField,
+      bestByDate: ruled(required(BEST_BY_MISSING), (date) => {
+        const { isEligible, message } = checkEligibility(deviceToday(), date, program);
+        return isEligible ? null : message;
+      }),
+      storeName: storeNameField,
+      price: typedPriceField,
+    },
+    values: { photo: shelf?.id ?? '', ...values, storeName: receiptValues(draft).storeName },
+    sources: { barcode: [label], productName: values.barcode ? [] : [label], bestByDate: [label, shelf] },
+  };
+}
+
+export function fieldNamesOf({ fields }: EntryForm): FieldName[] {
+  return Object.keys(fields) as FieldName[];
+}
+
+/** The empty fields that a reading under way may still fill. */
+export function awaitedFields(form: EntryForm, isBeingRead: (photo: DraftPhoto) => boolean): FieldName[] {
+  return fieldNamesOf(form).filter(
+    (name) => form.values[name] === '' && form.sources[name]?.some((photo) => photo && isBeingRead(photo)),
+  );
+}
+
+export function schemaOf({ fields }: EntryForm, excused: FieldName[] = []): z.ZodObject {
+  return z.object(Object.fromEntries(Object.entries(fields).filter(([name]) => !excused.includes(name as FieldName))));
+}
+
+export function firstProblem(form: EntryForm, excused?: FieldName[]): string | undefined {
+  return schemaOf(form, excused).safeParse(form.values).error?.issues[0]?.message;
+}

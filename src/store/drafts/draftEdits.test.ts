@@ -1,0 +1,205 @@
+import { describe, expect, test } from 'vitest';
+import { itemOf } from './draft';
+import { listedPhotos } from './draftPhotos';
+import { draftsSlice } from './draftsSlice';
+import { itemValues, lineOf, receiptValues } from './draftValues';
+
+const YOGURT = '036000291452';
+const SPINACH = '050000463916';
+const line = (name, priceCents, upc = null) => ({ name, priceCents, quantity: 1, upc });
+const READING = {
+  storeName: 'Corner Market',
+  purchaseDate: '2027-01-04',
+  totalCents: 1048,
+  lines: [line('GRK YOGURT', 400), line('BABY SPINACH', 349, `00${SPINACH}`), line('WHEAT BREAD', 299)],
+  alreadyClaimed: false,
+  ownClaimId: null,
+};
+
+/** A draft whose actions are methods. Those about an item take `item` unless another is named. */
+function newDraft(kind = 'claim') {
+  let state = draftsSlice.getInitialState();
+  let photosTaken = 0;
+  const act = (name, details = {}) => {
+    state = draftsSlice.reducer(state, draftsSlice.actions[name]({ draftId: 'item', itemId: 'item', ...details }));
+  };
+  act('draftStarted', { kind, createdAt: '2027-01-04T10:00:00Z' });
+  const draft = () => state.byId.item;
+  const takePhoto = (role) => {
+    const photo = { id: `${++photosTaken}.jpg`, role, itemId: role === 'receipt' ? null : 'item' };
+    act('photoAdded', { role, itemId: photo.itemId, photoId: photo.id });
+    return { read: (reading) => act('photoRead', { photo, reading }) };
+  };
+  return {
+    act,
+    draft,
+    takePhoto,
+    type: (changes, itemId = 'item') => act('itemEdited', { itemId, changes }),
+    lookUp: (code, name) => act('productFound', { product: { upc: `00${code}`, name, brand: null, imageUrl: null } }),
+    receipt: () => receiptValues(draft()),
+    item: (id = 'item') => itemValues(draft(), itemOf(draft(), id)),
+    line: () => lineOf(draft(), itemOf(draft(), 'item'))?.name,
+  };
+}
+
+function withReceipt() {
+  const entry = newDraft();
+  entry.takePhoto('receipt').read(READING);
+  return entry;
+}
+
+describe("the receipt's fields", () => {
+  test('take a late reading only where nothing was typed', () => {
+    const { takePhoto, act, receipt } = newDraft();
+    const photo = takePhoto('receipt');
+    act('detailsEdited', { changes: { total: '14.07' } });
+    photo.read(READING);
+    expect(receipt()).toEqual({ storeName: 'Corner Market', purchaseDate: '2027-01-04', total: '14.07' });
+  });
+
+  test('ignore the reading of a photo that has since been replaced', () => {
+    const { takePhoto, receipt } = newDraft();
+    const first = takePhoto('receipt');
+    takePhoto('receipt');
+    first.read(READING);
+    expect(receipt().storeName).toBe('');
+  });
+
+  test.each([
+    ['Next', ({ act }) => act('stepConfirmed', { itemId: undefined })],
+    ['going on to an item', ({ type }) => type({ barcode: YOGURT })],
+  ])('confirmed by %s outlast a retake and its reading', (_how, confirm) => {
+    const entry = withReceipt();
+    confirm(entry);
+    const retake = entry.takePhoto('receipt');
+    const confirmed = { storeName: 'Corner Market', purchaseDate: '2027-01-04', total: '10.48' };
+    expect(entry.receipt()).toEqual(confirmed);
+    retake.read({ ...READING, storeName: 'Other', totalCents: 1 });
+    expect(entry.receipt()).toEqual(confirmed);
+  });
+
+  test('left empty at Next are still filled by the reading', () => {
+    const { takePhoto, act, receipt } = newDraft();
+    const photo = takePhoto('receipt');
+    act('stepConfirmed', { itemId: undefined });
+    photo.read(READING);
+    expect(receipt().storeName).toBe('Corner Market');
+  });
+});
+
+describe("an item's name", () => {
+  test('comes from the shopper, else the look-up, else its line', () => {
+    const { type, lookUp, item } = withReceipt();
+    type({ barcode: SPINACH });
+    expect(item()).toMatchObject({ productName: 'BABY SPINACH', price: '3.49' });
+    lookUp(SPINACH, 'Spinach');
+    expect(item().productName).toBe('Spinach');
+    type({ productName: 'Greens' });
+    expect(item().productName).toBe('Greens');
+  });
+
+  test.each([
+    ['after', [{ barcode: YOGURT }, { productName: 'Yogurt' }]],
+    ['before', [{ productName: 'Yogurt' }, { barcode: YOGURT }]],
+  ])('typed %s the barcode does not pass to another product, and outlasts retyping the same code', (_when, entries) => {
+    const { type, item } = newDraft();
+    for (const changes of entries) type(changes);
+    type({ barcode: YOGURT.slice(0, -1) });
+    type({ barcode: YOGURT });
+    expect(item().productName).toBe('Yogurt');
+    type({ barcode: SPINACH });
+    expect(item().productName).toBe('');
+  });
+
+  test('typed first outlasts a code whose first eight digits are a code too', () => {
+    const { type, item } = newDraft();
+    type({ productName: 'Yogurt' });
+    const code = '963850740000';
+    for (let length = 1; length <= code.length; length++) type({ barcode: code.slice(0, length) });
+    expect(item().productName).toBe('Yogurt');
+  });
+
+  test('does not pass to the product of a retaken photo', () => {
+    const { takePhoto, type, item } = newDraft();
+    takePhoto('barcode').read({ upc: `00${YOGURT}`, bestByDate: null });
+    type({ productName: 'Yogurt' });
+    takePhoto('barcode').read({ upc: `00${SPINACH}`, bestByDate: null });
+    expect(item()).toMatchObject({ barcode: SPINACH, productName: '' });
+  });
+});
+
+describe("an item's line", () => {
+  test("is found by the looked-up name, and goes with its price when the barcode becomes another's", () => {
+    const { type, lookUp, act, item, line } = withReceipt();
+    type({ barcode: YOGURT });
+    lookUp(YOGURT, 'Greek yogurt');
+    act('stepConfirmed');
+    expect([line(), item().price]).toEqual(['GRK YOGURT', '4.00']);
+    type({ barcode: SPINACH });
+    expect(item()).toMatchObject({ productName: 'BABY SPINACH', price: '3.49' });
+  });
+
+  test('never replaces a typed price, and stays away once declined', () => {
+    const { type, act, item, line } = withReceipt();
+    type({ price: '2', barcode: SPINACH });
+    expect(item().price).toBe('2');
+    act('lineChosen', { index: null });
+    expect(line()).toBeUndefined();
+  });
+
+  test('serves one item, and is free again once that item has another price', () => {
+    const { type, act, item } = withReceipt();
+    act('lineChosen', { index: 0 });
+    act('lineChosen', { itemId: 'second', index: 0 });
+    expect(item('second').price).toBe('');
+    type({ price: '3' });
+    act('lineChosen', { itemId: 'second', index: 0 });
+    expect(item('second').price).toBe('4.00');
+  });
+
+  test('leaves its name and price behind when the receipt is retaken', () => {
+    const { type, takePhoto, item } = withReceipt();
+    type({ barcode: SPINACH });
+    takePhoto('receipt');
+    expect(item()).toMatchObject({ productName: 'BABY SPINACH', price: '3.49' });
+  });
+});
+
+describe('a label that shows the barcode and the date', () => {
+  const LABEL = { upc: `00${YOGURT}`, bestByDate: '2027-01-06' };
+
+  test("gives a claim's date once it is taken as the date photo, and stays so when the barcode is retaken", () => {
+    const { takePhoto, act, item, draft } = newDraft();
+    takePhoto('barcode').read(LABEL);
+    expect(item().bestByDate).toBe('');
+    act('barcodePhotoReused');
+    takePhoto('barcode');
+    expect(item().bestByDate).toBe('2027-01-06');
+    expect(listedPhotos(draft()).map(({ path, photo }) => [path, photo.id])).toEqual([
+      ['items.0.upcPhotoKey', '2.jpg'],
+      ['items.0.datePhotoKey', '1.jpg'],
+    ]);
+  });
+
+  test("fills a Shelfie's barcode and date at once", () => {
+    const { takePhoto, item } = newDraft('shelfie');
+    takePhoto('barcode').read(LABEL);
+    expect(item()).toMatchObject({ barcode: YOGURT, bestByDate: '2027-01-06' });
+  });
+});
+
+test('a submitted draft takes no reading, and none changes it once it is taken back', () => {
+  const { takePhoto, act, draft, item } = withReceipt();
+  takePhoto('date').read({ bestByDate: '2027-01-06', printed: null });
+  const unread = takePhoto('barcode');
+  act('draftSubmitted', { submissionId: 'first' });
+  const frozen = draft();
+  unread.read({ upc: `00${YOGURT}`, bestByDate: null });
+  act('deliveryMoved', { submissionId: 'earlier', to: { state: 'reopened' } });
+  act('deliveryMoved', { submissionId: 'first', to: { state: 'held', day: '2027-01-04', message: '' } });
+  expect(draft()).toBe(frozen);
+
+  act('deliveryMoved', { submissionId: 'first', to: { state: 'reopened' } });
+  takePhoto('date').read({ bestByDate: '2027-01-09', printed: null });
+  expect(item().bestByDate).toBe('2027-01-06');
+});

@@ -1,0 +1,111 @@
+import { centsToDecimal } from '../../utils/domain/money';
+import type { PhotoId } from '../../utils/photos/photoFiles';
+import { type Draft, type DraftItem, itemOf } from './draft';
+import { type PhotoPlace, photoOf } from './draftPhotos';
+import {
+  barcodeOf,
+  gtinOf,
+  type ItemValues,
+  itemValues,
+  lineOf,
+  linesOfOthers,
+  receiptLines,
+  receiptValues,
+  withoutStaleEntries,
+} from './draftValues';
+
+// These change the draft that they are given, and are for reducers alone.
+
+/** An item joins the draft with its first entry, so backing out of "Add another item" leaves nothing behind. */
+function itemIn(draft: Draft, itemId: string): DraftItem {
+  const item = itemOf(draft, itemId);
+  if (!draft.items.includes(item)) draft.items.push(item);
+  return item;
+}
+
+function isEmpty(draft: Draft, { id, barcode, productName, price, bestByDate }: DraftItem): boolean {
+  return !(barcode || productName || price || bestByDate || draft.photos.some(({ itemId }) => itemId === id));
+}
+
+/** Ties what is about to be entered to the product that the barcode names now. */
+function describe(draft: Draft, item: DraftItem): void {
+  Object.assign(item, withoutStaleEntries(draft, item));
+  item.describedUpc = gtinOf(barcodeOf(draft, item));
+}
+
+/** A name that was typed before any barcode belongs to the first one that follows it. */
+function leaveBarcode(draft: Draft, item: DraftItem): void {
+  item.describedUpc ??= gtinOf(barcodeOf(draft, item));
+}
+
+export function editItem(draft: Draft, itemId: string, changes: Partial<ItemValues>): void {
+  const item = itemIn(draft, itemId);
+  // The first digits of a code can be a valid code themselves, so typing on leaves no product.
+  if (changes.barcode !== undefined && !changes.barcode.startsWith(barcodeOf(draft, item))) leaveBarcode(draft, item);
+  if (changes.price !== undefined) Object.assign(item, withoutStaleEntries(draft, item));
+  if (changes.productName !== undefined) describe(draft, item);
+  Object.assign(item, changes);
+  if (isEmpty(draft, item)) removeItem(draft, itemId);
+}
+
+/** A line serves one item at a time, and gives it its price. */
+export function chooseLine(draft: Draft, itemId: string, index: number | null): void {
+  const line = index === null ? undefined : receiptLines(draft)[index];
+  if (line && linesOfOthers(draft, itemOf(draft, itemId)).includes(line.index)) return;
+  const item = itemIn(draft, itemId);
+  describe(draft, item);
+  item.line = line?.index ?? 'none';
+  if (line) item.price = centsToDecimal(line.priceCents);
+}
+
+export function removeItem(draft: Draft, itemId: string): void {
+  draft.items = draft.items.filter(({ id }) => id !== itemId);
+  draft.photos = draft.photos.filter((photo) => photo.itemId !== itemId);
+}
+
+/** What shows becomes the shopper's own entry, which no later reading changes. An empty field stays open to one. */
+export function confirmReceipt(draft: Draft): void {
+  const { storeName, purchaseDate, total } = receiptValues(draft);
+  Object.assign(draft, { storeName: storeName || null, purchaseDate: purchaseDate || null, total: total || null });
+}
+
+export function confirmItem(draft: Draft, item: DraftItem): void {
+  const [line, values] = [lineOf(draft, item), itemValues(draft, item)];
+  describe(draft, item);
+  item.line ??= line?.index ?? null;
+  item.barcode = values.barcode || null;
+  item.productName = values.productName || null;
+  item.price = values.price || null;
+  item.bestByDate = values.bestByDate || null;
+}
+
+export function confirmAll(draft: Draft): void {
+  confirmReceipt(draft);
+  for (const item of draft.items) confirmItem(draft, item);
+}
+
+/** A new photo takes the old one's place and its reading with it, and may fill the fields that are empty. */
+export function addPhoto(draft: Draft, { role, itemId }: PhotoPlace, id: PhotoId): void {
+  if (itemId === null) {
+    // Whoever has gone on to the items has accepted the receipt's details.
+    if (draft.items.length > 0) confirmAll(draft);
+    for (const item of draft.items) item.line = null;
+    for (const field of ['storeName', 'purchaseDate', 'total'] as const) draft[field] ||= null;
+  } else {
+    const item = itemIn(draft, itemId);
+    if (role === 'barcode') leaveBarcode(draft, item);
+    for (const field of ['barcode', 'productName', 'price', 'bestByDate'] as const) item[field] ||= null;
+  }
+  const old = photoOf(draft, role, itemId);
+  draft.photos = [...draft.photos.filter((photo) => photo !== old), { id, key: null, itemId, role, reading: null }];
+}
+
+/** One label often shows both, and then needs no second photo. */
+export function reuseBarcodePhoto(draft: Draft, itemId: string): void {
+  const barcode = photoOf(draft, 'barcode', itemId);
+  const bestByDate = barcode?.reading?.bestByDate;
+  if (!barcode || !bestByDate) return;
+  addPhoto(draft, { role: 'date', itemId }, barcode.id);
+  const date = photoOf(draft, 'date', itemId);
+  if (date) Object.assign(date, { key: barcode.key, reading: { bestByDate, printed: null } });
+}

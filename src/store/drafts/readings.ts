@@ -1,0 +1,86 @@
+import { deviceToday } from '../../utils/device/deviceDate';
+import type { BarcodeReading, DateReading, ReceiptReading } from '../../utils/domain/schemas/photos';
+import type { PhotoRole } from '../../utils/domain/submissionPhotos';
+import { type SessionClient, sessionClient } from '../api/http';
+import type { RootState } from '../rootReducer';
+import type { AppThunk } from '../types';
+import { isInOutbox } from './delivery';
+import type { Draft, DraftPhoto } from './draft';
+import { photoRead, uploadsChanged } from './draftsSlice';
+import { receiptValues } from './draftValues';
+import { type Asking, askingChanged, askingKey } from './readingsSlice';
+
+const ROUTES: Record<PhotoRole, string> = {
+  receipt: '/receipts/read',
+  barcode: '/barcodes/read',
+  date: '/dates/read',
+  shelf: '/dates/read',
+};
+
+// One item's photos. A draft that was made offline may have a hundred, which would starve the one on the screen.
+const MOST_AT_ONCE = 3;
+
+export type ReadingStatus = Asking | { state: 'offline' };
+
+const READING: Asking = { state: 'reading' };
+const READ: Asking = { state: 'read' };
+const FAILED: Asking = { state: 'failed' };
+const OFFLINE: ReadingStatus = { state: 'offline' };
+
+export function readingStatus(
+  { readings, connection }: Pick<RootState, 'readings' | 'connection'>,
+  photo: DraftPhoto,
+): ReadingStatus {
+  if (photo.reading) return READ;
+  if (!connection.isOnline) return OFFLINE;
+  const asking = readings.asked[askingKey(photo)] ?? READING;
+  // Another tab may have stored its unread copy over the answer.
+  return asking.state === 'read' ? FAILED : asking;
+}
+
+function ask(client: SessionClient, draft: Draft, photo: DraftPhoto): AppThunk<Promise<Asking>> {
+  return async (dispatch, _getState, { outbox }) => {
+    const { data: photoKey, error: uploadFailure } = await outbox.keyFor(draft.id, photo.id);
+    if (uploadFailure) {
+      return uploadFailure.isTemporary ? FAILED : { state: 'refused', message: uploadFailure.message };
+    }
+    const url = ROUTES[photo.role];
+    const near = url === ROUTES.date ? receiptValues(draft).purchaseDate || deviceToday() : undefined;
+    const { data, error } = await client.call<ReceiptReading | BarcodeReading | DateReading>({
+      method: 'POST',
+      url,
+      data: { photoKey, near },
+    });
+    if (error?.code === 'photo_missing' && photo.key) {
+      dispatch(uploadsChanged({ draftId: draft.id, photoIds: [photo.id], key: null }));
+      return dispatch(ask(client, draft, { ...photo, key: null }));
+    }
+    if (!data || data.unavailable) return FAILED;
+    const { unavailable: _unavailable, ...reading } = data;
+    dispatch(photoRead({ draftId: draft.id, photo, reading }));
+    return READ;
+  };
+}
+
+/** The claim that holds a receipt may be deleted or rejected, so that answer is never final. */
+function needsReading(photo: DraftPhoto): boolean {
+  return photo.reading === null || (photo.role === 'receipt' && photo.reading.alreadyClaimed);
+}
+
+/** Starts on the open draft's next unread photo: the receipt, and then the newest. Nothing waits for the answer. */
+export function readNextPhoto(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { drafts, readings, connection } = getState();
+    const draft = drafts.byId[readings.openDraftId ?? ''];
+    if (!draft || isInOutbox(draft) || !connection.isOnline) return;
+    const underWay = draft.photos.filter((photo) => readings.asked[askingKey(photo)]?.state === 'reading');
+    const due = draft.photos.filter((photo) => needsReading(photo) && !readings.asked[askingKey(photo)]);
+    const photo = due.find(({ role }) => role === 'receipt') ?? due.at(-1);
+    if (!photo || underWay.length >= MOST_AT_ONCE) return;
+
+    const client = sessionClient({ dispatch, getState });
+    dispatch(askingChanged({ photo, asking: READING }));
+    const asking = await dispatch(ask(client, draft, photo));
+    if (client.isCurrent()) dispatch(askingChanged({ photo, asking }));
+  };
+}

@@ -1,0 +1,44 @@
+import { newId } from '../../utils/device/newId';
+import { saveDraftsAgain } from '../drafts/draftActions';
+import { draftRemoved, draftSubmitted } from '../drafts/draftsSlice';
+import { draftOpened, readingsRenewed } from '../drafts/readingsSlice';
+import { syncTimeZone } from '../session/sessionActions';
+import { toastDismissed } from '../toastSlice';
+import type { AppThunk, Recall } from '../types';
+
+/** What is due at sign-in, at launch, on reconnecting and on return to the foreground. */
+export function resumeWork(): AppThunk {
+  return (dispatch, _getState, { outbox }) => {
+    dispatch(syncTimeZone());
+    dispatch(saveDraftsAgain());
+    dispatch(readingsRenewed());
+    outbox.wake();
+  };
+}
+
+/** Hands the draft to the outbox. */
+export function submitDraft(draftId: string): AppThunk {
+  return (dispatch, _getState, { outbox }) => {
+    // It may still be saying that this draft will not be sent.
+    dispatch(toastDismissed());
+    dispatch(draftSubmitted({ draftId, submissionId: newId() }));
+    outbox.wake();
+  };
+}
+
+/** Takes a draft back from the outbox so that it can be edited. */
+export function recallDraft(draftId: string): AppThunk<Promise<Recall>> {
+  return (dispatch, _getState, { outbox }) => {
+    dispatch(draftOpened(draftId));
+    return outbox.recall(draftId);
+  };
+}
+
+/** Deletes the draft if it can be taken back, and with it whatever the server had stored of it. */
+export function deleteDraft(draftId: string): AppThunk<Promise<Recall>> {
+  return async (dispatch, _getState, { outbox }) => {
+    const recall = await outbox.recall(draftId);
+    if (recall === 'recalled') dispatch(draftRemoved({ draftId }));
+    return recall;
+  };
+}

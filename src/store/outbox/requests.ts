@@ -1,0 +1,50 @@
+import type { ClaimRequest, ShelfieRequest, Submission } from '../../utils/domain/schemas/submissions';
+import type { PhotoRole } from '../../utils/domain/submissionPhotos';
+import { type Result, UNREACHABLE } from '../api/failure';
+import type { SessionClient } from '../api/http';
+import { SUBMISSION_ROUTES } from '../api/submissionsApi';
+import { type Draft, shelfieItem } from '../drafts/draft';
+import { photoOf } from '../drafts/draftPhotos';
+import { centsOf, itemValues, productOf, receiptValues } from '../drafts/draftValues';
+
+// Whatever is missing from a draft goes as an empty value, which the server refuses by name.
+
+function keyOf(draft: Draft, role: PhotoRole, itemId?: string): string {
+  return photoOf(draft, role, itemId)?.key ?? '';
+}
+
+function claimRequestOf(draft: Draft): ClaimRequest {
+  const { storeName, purchaseDate, total } = receiptValues(draft);
+  return {
+    id: draft.submissionId ?? '',
+    receipt: { photoKey: keyOf(draft, 'receipt'), storeName, purchaseDate, totalCents: centsOf(total) },
+    items: draft.items.map((item) => {
+      const { barcode, productName, price, bestByDate } = itemValues(draft, item);
+      const { brand, imageUrl } = productOf(draft, item) ?? {};
+      const photos = { upcPhotoKey: keyOf(draft, 'barcode', item.id), datePhotoKey: keyOf(draft, 'date', item.id) };
+      return { upc: barcode, productName, brand, imageUrl, priceCents: centsOf(price), bestByDate, ...photos };
+    }),
+  };
+}
+
+function shelfieRequestOf(draft: Draft): ShelfieRequest {
+  const item = shelfieItem(draft);
+  const { barcode, productName, price, bestByDate } = itemValues(draft, item);
+  return {
+    id: draft.submissionId ?? '',
+    upc: barcode,
+    productName,
+    storeName: receiptValues(draft).storeName,
+    bestByDate,
+    shelfPriceCents: centsOf(price),
+    photoKey: keyOf(draft, 'shelf', item.id),
+    upcPhotoKey: keyOf(draft, 'barcode', item.id) || undefined,
+  };
+}
+
+/** Posting again is safe: the server answers an id that it has stored with that submission, as it now stands. */
+export async function post(client: SessionClient, draft: Draft, signal?: AbortSignal): Promise<Result<Submission>> {
+  const data = draft.kind === 'claim' ? claimRequestOf(draft) : shelfieRequestOf(draft);
+  const result = await client.call<Submission>({ method: 'POST', url: SUBMISSION_ROUTES[draft.kind], data, signal });
+  return result.error || result.data?.id === draft.submissionId ? result : { error: UNREACHABLE };
+}

@@ -1,0 +1,113 @@
+import { deviceToday } from '../../utils/device/deviceDate';
+import type { Submission } from '../../utils/domain/schemas/submissions';
+import { KIND_NAMES } from '../../utils/format/submissions';
+import { api } from '../api/api';
+import { type Failure, STORAGE_FAILED } from '../api/failure';
+import type { SessionClient } from '../api/http';
+import { submissionsApi } from '../api/submissionsApi';
+import { isInOutbox } from '../drafts/delivery';
+import type { Delivery, Draft } from '../drafts/draft';
+import { listedPhotos } from '../drafts/draftPhotos';
+import { deliveryMoved, draftRemoved, uploadsChanged } from '../drafts/draftsSlice';
+import { toastShown } from '../toastSlice';
+import type { AppThunk } from '../types';
+import type { DraftUploads } from './DraftUploads';
+import { sendingProgressed } from './outboxSlice';
+import { afterRefusal, photoRefusal } from './refusals';
+import { post } from './requests';
+
+/** One try at one submission of a draft. It records nothing more once `signal` aborts. */
+export type Attempt = { client: SessionClient; uploads: DraftUploads; draft: Draft; signal: AbortSignal };
+
+/** Resolves to the failure to try again after, or null when there is none. */
+type Step = AppThunk<Promise<Failure | null>>;
+
+export function move({ id, submissionId }: Draft, to: Delivery): ReturnType<typeof deliveryMoved> {
+  return deliveryMoved({ draftId: id, submissionId, to });
+}
+
+/** The draft as it now stands, unless the attempt was called off or another tab has dealt with it. */
+function stillDue({ draft, signal }: Attempt): AppThunk<Draft | undefined> {
+  return (_dispatch, getState) => {
+    const now = getState().drafts.byId[draft.id];
+    return !signal.aborted && now?.submissionId === draft.submissionId && isInOutbox(now) ? now : undefined;
+  };
+}
+
+/** Records the server's copy of a draft. One that was deleted there stays a draft, so that nothing is lost. */
+export function settleAsStored(draft: Draft, stored: Submission): AppThunk {
+  return (dispatch) => {
+    if (stored.status === 'deleted') {
+      dispatch(move(draft, { state: 'reopened' }));
+      dispatch(uploadsChanged({ draftId: draft.id, photoIds: draft.photos.map(({ id }) => id), key: null }));
+    } else {
+      const arg = { kind: stored.kind, id: stored.id };
+      dispatch(submissionsApi.util.upsertQueryEntries([{ endpointName: 'getSubmission', arg, value: stored }]));
+      dispatch(draftRemoved({ draftId: draft.id }));
+    }
+    dispatch(api.util.invalidateTags(['Account', 'Lists']));
+  };
+}
+
+function uploadPhotos(attempt: Attempt): Step {
+  return async (dispatch) => {
+    const { uploads, draft, signal } = attempt;
+    const photos = listedPhotos(draft);
+    for (const [index, listed] of photos.entries()) {
+      if (!dispatch(stillDue(attempt))) break;
+      const onProgress = (fraction: number): void => {
+        if (!signal.aborted) dispatch(sendingProgressed((index + fraction) / photos.length));
+      };
+      const { error } = await uploads.keyFor(draft.id, listed.photo.id, { signal, onProgress });
+      if (signal.aborted) break;
+      if (error?.isTemporary) return error;
+      if (error) dispatch(move(draft, photoRefusal(draft, listed, error)));
+      onProgress(1);
+    }
+    return null;
+  };
+}
+
+function settleFailure(draft: Draft, failure: Failure): AppThunk<Failure | null> {
+  return (dispatch, getState) => {
+    if (failure.isTemporary) return failure;
+    if (failure.code === 'photo_missing') {
+      const missing = listedPhotos(draft).filter(({ path }) => failure.fields.some((field) => field.path === path));
+      dispatch(move(draft, { state: 'queued' }));
+      dispatch(uploadsChanged({ draftId: draft.id, photoIds: missing.map(({ photo }) => photo.id), key: null }));
+      return failure;
+    }
+    dispatch(move(draft, afterRefusal(draft, failure, getState().program, deviceToday())));
+    // The refusal may come from terms that changed since the app last saw them.
+    dispatch(api.util.invalidateTags(['Account']));
+    return null;
+  };
+}
+
+function postDraft(attempt: Attempt): Step {
+  return async (dispatch, _getState, { keeper }) => {
+    const draft = dispatch(stillDue(attempt));
+    if (!draft) return null;
+    // The device must know that the request may have left before it does.
+    dispatch(move(draft, { state: 'posted' }));
+    if (!(await keeper.save(draft.id))) {
+      if (draft.delivery.state === 'queued') dispatch(move(draft, { state: 'queued' }));
+      return STORAGE_FAILED;
+    }
+
+    const { data, error } = await post(attempt.client, draft, attempt.signal);
+    if (!dispatch(stillDue(attempt))) return null;
+    if (error) return dispatch(settleFailure(draft, error));
+    dispatch(settleAsStored(draft, data));
+    if (data.status !== 'deleted') dispatch(toastShown(`${KIND_NAMES[draft.kind]} submitted`));
+    return null;
+  };
+}
+
+export function send(attempt: Attempt): Step {
+  return async (dispatch) => {
+    const { draft } = attempt;
+    if (draft.delivery.state === 'held') dispatch(move(draft, { state: 'queued' }));
+    return (await dispatch(uploadPhotos(attempt))) ?? dispatch(postDraft(attempt));
+  };
+}

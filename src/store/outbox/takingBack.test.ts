@@ -1,0 +1,117 @@
+import { describe, expect, test } from 'vitest';
+import {
+  api,
+  deleteDraft,
+  detailsEdited,
+  device,
+  eventually,
+  recallDraft,
+  submissionsOf,
+  useApp,
+} from '../testing/testApp';
+
+describe.each([
+  ['claim', 'POST /claims', 'fillDraft', 80],
+  ['Shelfie', 'POST /shelfies', 'fillShelfie', 25],
+] as const)('a %s', (_kind, route, fill, rewardCents) => {
+  /** Its one try has failed, and it is not tried again until it is woken. */
+  async function unanswered(fault: 'request' | 'reply' | 'late') {
+    const world = await useApp();
+    const { app, network } = world;
+    network.lose(fault, route, Infinity);
+    const draftId = await app[fill]();
+    const id = app.submit(draftId);
+    await app.hasFailedToSend(draftId);
+    app.dispatch((_dispatch, _getState, { outbox }) => outbox.stop());
+    network.mend();
+    return { ...world, draftId, id };
+  }
+
+  test.each(['request', 'reply', 'late'] as const)(
+    'corrected after a %s fault is stored once, as corrected',
+    async (fault) => {
+      const { app, network, shopper, draftId } = await unanswered(fault);
+      expect(await app.dispatch(recallDraft(draftId))).toBe('recalled');
+      await network.deliverLate();
+      expect(await submissionsOf(shopper)).toEqual([]);
+
+      app.dispatch(detailsEdited({ draftId, changes: { storeName: 'Hillside Foods' } }));
+      const id = app.submit(draftId);
+      await app.hasNoDrafts();
+      expect(await submissionsOf(shopper)).toMatchObject([{ id, storeName: 'Hillside Foods' }]);
+      expect((await shopper.balances()).pendingCents).toBe(rewardCents);
+    },
+  );
+
+  test('deleted while its request is still on its way never appears', async () => {
+    const { app, network, shopper, draftId } = await unanswered('late');
+    expect(await app.dispatch(deleteDraft(draftId))).toBe('recalled');
+    await network.deliverLate();
+    expect(await submissionsOf(shopper)).toEqual([]);
+    expect((await shopper.balances()).pendingCents).toBe(0);
+  });
+
+  test('deleted during its send is deleted, on the server too', async () => {
+    const { app, network, shopper } = await useApp();
+    const reply = network.holdReply(route);
+    const draftId = await app[fill]();
+    app.submit(draftId);
+    await reply.isHeld;
+    expect(await app.dispatch(deleteDraft(draftId))).toBe('recalled');
+    reply.release();
+    await eventually(() => expect(app.getState().outbox.sendingId).toBeNull());
+    expect([app.rows(), await submissionsOf(shopper), app.getState().toast]).toEqual([[], [], null]);
+  });
+
+  test('that was approved meanwhile is not taken back, and is shown as it stands', async () => {
+    const { app, server, draftId, id } = await unanswered('reply');
+    const { kind } = await (await server.reviewer()).ok('POST', `/review/${id}/approve`, {});
+    expect(await app.dispatch(recallDraft(draftId))).toBe('sent');
+    expect(api.endpoints.getSubmission.select({ kind, id })(app.getState()).data).toMatchObject({ status: 'approved' });
+    expect(app.rows()).toEqual([]);
+  });
+
+  test('whose deletion got no reply comes back as a draft, and is not sent', async () => {
+    const { app, network, shopper, draftId } = await unanswered('reply');
+    network.lose('reply', 'DELETE');
+    expect(await app.dispatch(recallDraft(draftId))).toBe('unknown');
+    await eventually(() => expect(app.rows()).toMatchObject([{ id: draftId, status: 'draft' }]));
+    expect(await submissionsOf(shopper)).toEqual([]);
+  });
+
+  test('with no answer stays in the outbox while the server cannot be asked', async () => {
+    const { app, openApp, draftId } = await unanswered('request');
+    device.setOnline(false);
+    await app.close();
+    const reopened = await openApp();
+    expect(await reopened.dispatch(deleteDraft(draftId))).toBe('unknown');
+    expect(reopened.rows()).toMatchObject([{ status: 'waiting' }]);
+  });
+});
+
+test('a draft submitted offline can be edited offline, not before it is taken back, and says that it left', async () => {
+  const { app } = await useApp();
+  device.setOnline(false);
+  const draftId = await app.fillDraft();
+  app.submit(draftId);
+  const totalAfterTyping = () => {
+    app.dispatch(detailsEdited({ draftId, changes: { total: '12' } }));
+    return app.draft(draftId).total;
+  };
+  expect(totalAfterTyping()).toBe('10.48');
+  expect(await app.dispatch(recallDraft(draftId))).toBe('recalled');
+  expect(totalAfterTyping()).toBe('12');
+  expect(app.rows()).toMatchObject([{ status: 'draft', message: 'It will not be sent until you submit it again.' }]);
+});
+
+test('a draft that is uploading stops, and makes no claim', async () => {
+  const { app, network } = await useApp();
+  const upload = network.holdReply('POST /photos');
+  const draftId = await app.fillDraft();
+  app.submit(draftId);
+  await upload.isHeld;
+  expect(await app.dispatch(deleteDraft(draftId))).toBe('recalled');
+  upload.release();
+  await eventually(() => expect(app.getState().outbox.sendingId).toBeNull());
+  expect(network.count('POST /claims')).toBe(0);
+});

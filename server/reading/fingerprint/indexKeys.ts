@@ -36,7 +36,7 @@ export function indexKeys(fingerprint: Fingerprint): number[] {
     minute === undefined
       ? ['day and number', date, total, numbers[0] ?? marks.store[0]]
       : ['day and numbers', date, total, numbers.toSorted().join() || marks.store[0]],
-    ['serials', serials[0], serials[1], minute ?? total],
+    ['serials', serials[0], serials[1], serials[2] ?? total ?? minute],
     ['day and basket', date, total, basket[0]],
     // Popular prices are in many baskets, so amounts alone are no key.
     ['total and basket', total, basket[0], basket[1], basket[2]],

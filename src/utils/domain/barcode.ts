@@ -1,4 +1,5 @@
 import { accepted, type Parsed, refused } from './parsed';
+import { plainCharacters } from './typedText';
 
 /** A product code padded to 14 digits, the one form in which codes are stored and compared. */
 export type Gtin = string;
@@ -36,7 +37,7 @@ function readingsOf(digits: string, symbology?: Symbology): string[] {
 
 /** Reads a typed code, or a scanned one when the scanner's `symbology` is given. */
 export function parseBarcode(text: string, symbology?: Symbology): Parsed<Gtin> {
-  const digits = text.normalize('NFKC').replace(/[\s\-\u2010-\u2015\u200b-\u200f]/g, '');
+  const digits = plainCharacters(text).replace(/[\s\-\u2010-\u2015]/g, '');
   if (digits === '') return refused('Enter the digits under the barcode.');
   if (!/^\d+$/.test(digits)) return refused('A barcode has digits only.');
   if (!CODE_LENGTHS.includes(digits.length)) {

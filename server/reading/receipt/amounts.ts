@@ -12,9 +12,12 @@ export type Amount = {
   chance: number;
 };
 
-const AMOUNT = /(?<![\d.,])(?:\d{1,2},(?=\d{3}\.))?\d{0,4}(?:\. {0,2}|(?<=\d),|(?<=\d) \.)\d\d(?!\d|[.,/]\d)/g;
+const AMOUNT =
+  /(?<![\d.,]|\d\/\d\d\/)(?:\d{1,2},(?=\d{3}\.))?\d{0,4}(?:\.|(?<=\d)(?:, ?| \.|\. {1,2}))\d\d(?!\d|[.,:]\d)/g;
 /** At the end of a row, a colon is a misread point, and O a misread zero. */
 const WORN_AMOUNT = /(?<=\$| {2}S?)[\dOoCIl]{0,4} ?[.,:;] ?[\dOoCIl]{2}(?= {0,2}-? ?[A-Z]{0,2}$)/g;
+/** Faint print loses its points first. A tax letter shows that the digits before it are a price. */
+const POINTLESS_AMOUNT = /(?<= {2}\$?)\d{2,4}(?= ?(?:[FTNBX]|F[SW])$)/g;
 /** What makes a number a rate, a size or a time. */
 const UNIT = /^ ?(%|\/|(?:[O0]?Z|[Ll1I][Bb]S?|KG|FL|GAL|ML|[AP]M)\b)/i;
 /** Tax letters and other marks that follow a price. */
@@ -40,9 +43,11 @@ function amountsMatching(pattern: RegExp, row: Row): Amount[] {
 /** The sums of money in a row, from left to right. */
 export function amountsIn(row: Row): Amount[] {
   const clean = amountsMatching(AMOUNT, row).filter(({ end }) => !UNIT.test(row.text.slice(end)));
-  const worn = amountsMatching(WORN_AMOUNT, row)
+  const worn = [WORN_AMOUNT, POINTLESS_AMOUNT]
+    .flatMap((pattern) => amountsMatching(pattern, row))
     .filter(({ start, end }) => /\d/.test(row.text.slice(start, end)) && !UNIT.test(row.text.slice(end)))
     .filter(({ start }) => clean.every(({ end }) => end <= start))
+    .slice(0, 1)
     .map((amount) => ({ ...amount, chance: amount.chance / 2 }));
   return [...clean, ...worn];
 }

@@ -20,13 +20,18 @@ function fold(squashed: string): string {
   return squashed.replace(/[L1]/g, 'I').replace(/0/g, 'O').replace(/5/g, 'S');
 }
 
+const CHAINS = CHAIN_FORMS.map((chain) => ({
+  ...chain,
+  form: fold(chain.form),
+}));
+
 function errorsAllowed({ form, isAmbiguous }: ChainForm, isHeading: boolean): number {
   if (isAmbiguous || form.length < 6) return 0;
   return Math.floor((form.length + (isHeading ? 3 : 0)) / 8.5);
 }
 
 function pointsIn(text: string, chain: ChainForm, isHeader: boolean): number {
-  const [match] = search(fold(text), fold(chain.form), errorsAllowed(chain, isHeader));
+  const [match] = search(fold(text), chain.form, errorsAllowed(chain, isHeader));
   if (!match) return 0;
   const [before, after] = [text.slice(0, match.start), text.slice(match.end)];
   if (STREET.test(after)) return 0;
@@ -52,9 +57,14 @@ export function findChain(header: Row[], footer: Row[]): Found<string> | null {
       .map((row, at) => ({ row, text: squash(`${header[at]?.text}${row.text}`), isHeader: true, isPair: true })),
     ...footer.map((row) => ({ row, text: squash(row.text), isHeader: false })),
   ];
+  const whole = fold(texts.map(({ text }) => text).join(' '));
+  const present = CHAINS.filter((chain) => {
+    const errors = errorsAllowed(chain, true);
+    return errors === 0 ? whole.includes(chain.form) : search(whole, chain.form, errors).length > 0;
+  });
   const mentions = texts
     .flatMap((place) =>
-      CHAIN_FORMS.map((chain) => ({ ...place, name: chain.name, points: pointsIn(place.text, chain, place.isHeader) })),
+      present.map((chain) => ({ ...place, name: chain.name, points: pointsIn(place.text, chain, place.isHeader) })),
     )
     .filter((one) => one.points > ('isPair' in one ? POINTS.inHeader : 0))
     .sort((a, b) => b.points - a.points);

@@ -5,11 +5,11 @@ import { squash } from './words';
 
 /** Names that mean nothing else, wherever they stand. */
 const DISTINCTIVE = `
-  Walmart = Save money live better; Sam's Club; Costco; BJ's Wholesale Club = BJs Wholesale, bjs.com; Kroger; Ralphs; Fred Meyer;
+  Walmart = Save money live better, Walmart Supercenter; Sam's Club; Costco = Costco Wholesale; BJ's Wholesale Club = BJs Wholesale, bjs.com; Kroger; Ralphs; Fred Meyer;
   King Soopers;
-  Dillons; Harris Teeter; Mariano's; Pick 'n Save; Food 4 Less; Ruler Foods; Safeway; Albertsons; Jewel-Osco; Randalls; Tom Thumb;
+  Dillons; Harris Teeter; Mariano's; Pick 'n Save; Food 4 Less; Ruler Foods; Safeway = Ingredients for life; Albertsons; Jewel-Osco; Randalls; Tom Thumb;
   Pavilions; Haggen; Andronico's; United Supermarkets; Balducci's; Kings Food Markets; Publix = Where shopping is a pleasure;
-  Wegmans; Hy-Vee; Meijer; Whole Foods Market = Whole Foods, wfm.com; Trader Joe's;
+  Wegmans; Hy-Vee; Meijer; Whole Foods Market = Whole Foods, wfm.com, Americas healthiest grocery; Trader Joe's;
   WinCo Foods = WinCo; Stop & Shop = Stop and Shop; Food Lion; Hannaford; Giant Eagle; Market District; ShopRite; Price Rite;
   Price Chopper; Market Basket; Winn-Dixie; Harveys Supermarket; Fresco y Mas; Piggly Wiggly; Save A Lot; Grocery Outlet;
   Smart & Final = Smart and Final; Stater Bros.; Save Mart; FoodMaxx; Raley's; Nob Hill Foods; Gelson's; Bristol Farms; Erewhon;

@@ -21,7 +21,7 @@ export function isPriced(entry: Entry): entry is PricedEntry {
 
 /** Times, rates and counts that share a row with a sum's label. */
 const ASIDES = /\d\d?:\d\d ?[AP]M|\d*\.?\d+ ?%|^items?:? ?\d+|^\d+ ?items?/gi;
-const SUMS: Role[] = ['subtotal', 'tax', 'total'];
+export const SUMS: Role[] = ['subtotal', 'tax', 'total'];
 
 function labelOf(text: string, amounts: Amount[]): string {
   const rest = amounts.reduceRight((left, { start, end }) => `${left.slice(0, start)} ${left.slice(end)}`, text);
@@ -40,8 +40,19 @@ function toEntry(row: Row): Entry {
     return { row, role, label, amounts, amount: amount ?? amounts.at(-1) ?? null };
   // Whatever lies beside the paper, or is printed in the margin, comes before the label in a box of its own.
   const nearest = labelOf(before.split('  ').findLast((part) => countLetters(part) > 2) ?? '', []);
-  const isSum = !/\d{5}/.test(label) && !/[A-Z]$/.test(row.text) && SUMS.includes(roleOf(nearest));
+  const isSum = amount && !/\d{5}/.test(label) && !/[A-Z]$/.test(row.text) && SUMS.includes(roleOf(nearest));
   return { row, role: isSum ? roleOf(nearest) : role, label, amounts, amount };
+}
+
+/** "TAX .93 BAL 45.44" is two sums on one row. */
+function splitSums(entry: Entry): Entry[] {
+  const [first, last, ...others] = entry.amounts;
+  if (!first || !last || others.length > 0) return [entry];
+  const parts = [first, last].map((amount): Entry => {
+    const label = labelOf(entry.row.text.slice(amount === last ? first.end : 0, amount.start), []);
+    return { row: entry.row, role: roleOf(label), label, amounts: [amount], amount };
+  });
+  return parts.every(({ role }) => SUMS.includes(role)) ? parts : [entry];
 }
 
 /** On curled paper, or in large print, a sum's amount may fall on a row of its own. */
@@ -56,7 +67,10 @@ function withStrayAmount(entry: Entry, neighbours: (Entry | undefined)[]): Entry
 }
 
 export function entriesOf(rows: Row[]): Entry[] {
-  const entries = rows.map(toEntry).map((entry, at, all) => withStrayAmount(entry, [all[at - 1], all[at + 1]]));
+  const entries = rows
+    .map(toEntry)
+    .flatMap(splitSums)
+    .map((entry, at, all) => withStrayAmount(entry, [all[at - 1], all[at + 1]]));
   return entries.filter(
     (entry) => entry.role !== 'plain' || !entries.some((other) => other !== entry && other.row === entry.row),
   );

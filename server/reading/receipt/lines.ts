@@ -2,7 +2,7 @@ import type { ReceiptLine } from '../findings';
 import { regionAround } from '../text/geometry';
 import type { Charge } from './discounts';
 import type { Entry } from './entries';
-import { isPersonal } from './personal';
+import { isOfCardOrMember } from './personal';
 import { printedCode, toGtins } from './productCodes';
 import type { Purchase } from './purchases';
 import { countFor, isNameless, statedCount } from './quantities';
@@ -23,7 +23,10 @@ function quantityOf({ priced, named, details, above }: Purchase, hasCounts: bool
   // A row's own amount cannot be the price of one unit.
   const own = { ...priced, amounts: priced.amounts.filter((amount) => amount !== priced.amount) };
   const stated = statedCount(named.row.text) ?? (hasCounts ? Number(LEADING_COUNT.exec(named.row.text)?.[1]) : null);
-  return [own, ...beside].map((entry) => countFor(entry, cents)).find(Boolean) ?? (stated || 1);
+  return (
+    [own, ...beside].map((entry) => countFor(entry, cents)).find(Boolean) ??
+    (stated && (cents % stated === 0 || !hasCounts) ? stated : 1)
+  );
 }
 
 /** The words of a row, without its counts, codes, prices and tax letters. */
@@ -42,7 +45,7 @@ function nameOf({ row, amount, amounts }: Entry, hasCounts: boolean): string {
 
 export function toLines(charges: Charge[]): ReceiptLine[] {
   const items = charges.filter(
-    ({ purchase, cents }) => !purchase.isFee && cents > 0 && !isPersonal(purchase.named.row.text),
+    ({ purchase, cents }) => !purchase.isFee && cents > 0 && !isOfCardOrMember(purchase.named.row.text),
   );
   const hasCounts = startsWithCounts(items.map(({ purchase }) => purchase));
   const upcs = toGtins(items.map(({ purchase }) => printedCode([purchase.priced.row, purchase.named.row])));

@@ -4,7 +4,7 @@ import type { Page, TextBox } from '../text/page';
 import { rowsOf } from '../text/rows';
 import { usesDecimalCommas } from './amounts';
 import { chargesFor, DISCOUNT_POLICIES } from './discounts';
-import { entriesOf } from './entries';
+import { type Entry, entriesOf } from './entries';
 import { toLines } from './lines';
 import { findPurchaseDate } from './purchaseDate';
 import { purchasesIn } from './purchases';
@@ -17,8 +17,16 @@ export type ParsedReceipt = {
   isTotalConfirmed: boolean;
   /** The lines come to the subtotal, or to the total less tax. */
   linesAddUp: boolean;
-  dateBoxes: TextBox[];
+  /** Boxes that a field depends on and nothing confirms, the most important first. */
+  unconfirmed: TextBox[];
 };
+
+const LIKE_A_DATE =
+  /\d[-/.]\S{1,2}[-/.]\d|\d\/\d{3}|\d{3}\/\d|\d:\d\d|\b(jan|feb|mar|apr|may|ju[nl1]|aug|sep|[o0]ct|nov|dec)[a-z]*\W*\d/i;
+
+function boxesOf(entries: Entry[], like: RegExp): TextBox[] {
+  return entries.flatMap(({ row }) => row.boxes).filter(({ text }) => like.test(text));
+}
 
 /** What the lines should come to, by each sum that is printed. */
 function printedSums({ sums }: Sections, totalCents: number | undefined): number[] {
@@ -35,7 +43,7 @@ export function parseReceipt(page: Page): ParsedReceipt {
   const entries = entriesOf(rows);
   const sections = sectionsOf(isForeign ? [] : entries);
 
-  const purchases = purchasesIn(sections.purchases);
+  const purchases = purchasesIn(sections);
   const bills = DISCOUNT_POLICIES.map((policy) => chargesFor(purchases, policy));
   const total = findTotal(
     sections,
@@ -44,10 +52,11 @@ export function parseReceipt(page: Page): ParsedReceipt {
   const expected = printedSums(sections, total?.entry.amount.cents);
   const balanced = bills.find(({ sum }) => expected.includes(sum));
   const date = findPurchaseDate(rows, isForeign);
+  const storeName = findStore(entries, [...sections.sums, ...sections.payment]);
 
   return {
     findings: {
-      storeName: findStore(entries, [...sections.sums, ...sections.payment]),
+      storeName,
       purchaseDate: date && { value: date.date, region: regionAround(date.boxes.map(({ region }) => region)) },
       totalCents: total && { value: total.entry.amount.cents, region: total.entry.row.region },
       minuteOfDay: date?.minuteOfDay ?? null,
@@ -55,6 +64,11 @@ export function parseReceipt(page: Page): ParsedReceipt {
     },
     isTotalConfirmed: total?.isConfirmed ?? false,
     linesAddUp: balanced !== undefined,
-    dateBoxes: date?.boxes ?? [],
+    unconfirmed: [
+      ...(date?.boxes ?? boxesOf(entries, LIKE_A_DATE)),
+      ...(total?.isConfirmed ? [] : boxesOf([...sections.sums.slice(0, 8), ...sections.payment.slice(0, 4)], /./)),
+      ...(storeName ? [] : boxesOf(entries.slice(0, 4), /[a-z]{3}/i)),
+      ...(balanced ? [] : boxesOf(sections.purchases, /\d[.,:]\d|\.\d\d|^\W*\d{2,4}\D{0,3}$/)),
+    ],
   };
 }

@@ -1,14 +1,24 @@
 import { squash, words } from './words';
 
-const PERSONAL = words`
-  MEMBER(?!S?MARK) | MBR | CARD(HOLDER|NO|NUM|ENDING|\d) | ACCT | ACCOUNT | LOYALTY | REWARDS?(ID|NO|NUM|CARD|\d) | CUSTOMER | CASHIER
-  | (CLUB|PLUS|BONUS|ADVANTAGE|VIC|MVP|EXTRACARE)CARD | ^(NAME|HELLO|DEAR|GUEST|SERVER|SERVED|HELPED|OPERATOR) | WELCOMEBACK
-  | ^(VISA|MASTERCARD|AMEX|DEBIT|CREDIT) | ^AUTH(\d|NO|CODE|ORIZ) | APPROVAL | ^(PATIENT|RX\d)`;
-/** A hidden number, a card holder as SURNAME/NAME with nothing else, a greeting, or a mail address. */
-const PERSONAL_SHAPE =
-  /[*x#]{4,} ?\d|^[A-Z]{3,} ?\/ ?[A-Z]{3,}( [A-Z])?$|^(hi|hey|thanks|thank you|welcome),? (?!to|for)\w+\W*$|\w@[a-z]{3,}\./i;
+const CARD_OR_MEMBER = words`
+  MEMBER(?!S?MARK) | ^MBR | CARD(HOLDER|NO|NUM|ENDING|\d{4}) | ACCT | ACCOUNT | LOYALTY | REWARDS?(ID|NO|NUM|CARD|\d) | ^CUST(OMER|\d)
+  | (CLUB|PLUS|BONUS|ADVANTAGE|VIC|MVP|EXTRACARE)CARD | VISA(\d|$|CARD|CREDIT|DEBIT) | MASTERCARD | ^AMEX | DEBIT | CREDIT | ENDINGIN
+  | ^AUTH(\d|NO|CODE|ORIZ) | APPROVAL | ^PATIENT | ^RX\d`;
+const HIDDEN_NUMBER = /[*x#]{4,}[ -]*\d|\*\d{4}\b/i;
+const PERSON = words`CASHIER | WELCOMEBACK | ^(NAME|HELLO|DEAR|GUEST|SERVER|SERVED|HELPED|OPERATOR|SOLDTO|BILLTO)`;
+/** A card's holder as SURNAME/NAME, a greeting by name, or a mail address. */
+const PERSON_SHAPES = [
+  /^[A-Z]{3,} ?\/ ?[A-Z]{3,}( [A-Z])?$/,
+  /^(hi|hey|thanks|thank you|welcome),? (?!to|for)/i,
+  /\w@[a-z]{3,}\./i,
+];
 
-/** Whether text tells of a card or a person. Such a row gives no name to a line or a store. */
+/** Such a row is no purchase, even with an amount on it. */
+export function isOfCardOrMember(text: string): boolean {
+  return CARD_OR_MEMBER.test(squash(text)) || HIDDEN_NUMBER.test(text);
+}
+
+/** Such a row lends its words to neither a line nor the store. */
 export function isPersonal(text: string): boolean {
-  return PERSONAL.test(squash(text)) || PERSONAL_SHAPE.test(text);
+  return isOfCardOrMember(text) || PERSON.test(squash(text)) || PERSON_SHAPES.some((shape) => shape.test(text));
 }

@@ -2,6 +2,7 @@ import { median } from '../text/geometry';
 import { type Entry, isPriced, type PricedEntry } from './entries';
 import { isPersonal } from './personal';
 import { countFor, endsInUnitPrice, isNameless, isWeight } from './quantities';
+import type { Sections } from './sections';
 import { countLetters, words } from './words';
 
 /** One thing bought, with the rows that tell of it. */
@@ -50,9 +51,9 @@ function canName(entry: Entry | undefined, charges: Entry[]): entry is Entry {
 }
 
 /** Groups the rows above the sums into purchases. */
-export function purchasesIn(entries: Entry[]): Purchase[] {
+export function purchasesIn({ purchases: entries, sums }: Sections): Purchase[] {
   const priced = entries.filter(isPriced);
-  const charges = priced.filter((entry) => isCharge(entry, priced));
+  const charges = priced.filter((entry) => isCharge(entry, [...priced, ...sums.filter(isPriced)]));
   const at = (entry: Entry, offset: number): Entry | undefined => entries[entries.indexOf(entry) + offset];
   const isCountOfNeighbour = (entry: PricedEntry): boolean =>
     isNameless(entry) &&

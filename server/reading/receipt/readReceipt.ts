@@ -1,14 +1,74 @@
 import type { ReceiptFindings } from '../findings';
+import { cornersOf, frameAround, median, regionOf } from '../text/geometry';
 import type { Page } from '../text/page';
-import { openPhoto } from '../text/photo';
-import type { TextReader } from '../text/textReader';
-import { parseReceipt } from './parseReceipt';
+import { openPhoto, type Photo } from '../text/photo';
+import type { Look, TextReader } from '../text/textReader';
+import { type ParsedReceipt, parseReceipt } from './parseReceipt';
+import { withSecondLook } from './secondLook';
+
+const QUICK: Look = { lineHeight: 32, isOneFont: true };
+/** The height of a line, in the detector's pixels, in a closer look. */
+const CLOSE_LINE_HEIGHT = 26;
+const MOST_CLOSE_PIXELS = 1_200_000;
+/** A page with more boxes has had its share of time. */
+const MOST_BOXES = 300;
+const WELL_READ = 0.9;
+
+type Attempt = ParsedReceipt & { page: Page };
+
+async function attempt(reader: TextReader, photo: Photo, look: Look): Promise<Attempt> {
+  const first = await reader.read(photo, look);
+  const unconfirmed = parseReceipt(first).unconfirmed.filter((box) => !look.known?.includes(box));
+  const page = await withSecondLook(reader, photo, first, unconfirmed);
+  return { ...parseReceipt(page), page };
+}
+
+/** Finds the lines again, larger and with more contrast, and reads those that are new or were hard to read. */
+function closerLook({ boxes, angle, width, height }: Page): Look {
+  const lineHeight = median(boxes.map(({ frame }) => frame.height));
+  const text = frameAround(
+    boxes.flatMap(({ corners }) => corners),
+    angle,
+    3 * lineHeight,
+  );
+  return {
+    angle,
+    region: regionOf(cornersOf(text), { width, height }),
+    pixels: Math.min(MOST_CLOSE_PIXELS, text.width * text.height * (CLOSE_LINE_HEIGHT / lineHeight) ** 2),
+    contrast: true,
+    isOneFont: true,
+    known: boxes.filter(({ confidence }) => confidence >= WELL_READ),
+  };
+}
+
+function merge(first: Attempt, second: Attempt): Attempt {
+  const [one, other] = [first.findings, second.findings];
+  const dated = one.purchaseDate ? one : other;
+  const totalled = second.isTotalConfirmed && !first.isTotalConfirmed ? other : one;
+  const hasBetterLines = !first.linesAddUp && (second.linesAddUp || other.lines.length > one.lines.length);
+  return {
+    ...second,
+    findings: {
+      storeName: one.storeName ?? other.storeName,
+      purchaseDate: dated.purchaseDate,
+      minuteOfDay: dated.minuteOfDay,
+      totalCents: totalled.totalCents ?? other.totalCents,
+      lines: hasBetterLines ? other.lines : one.lines,
+    },
+  };
+}
 
 /** `page` holds all that the receipt prints, a card's and a member's details included, and must never be stored. */
 export async function readReceipt(
   reader: TextReader,
   jpeg: Uint8Array,
 ): Promise<{ findings: ReceiptFindings; page: Page }> {
-  const page = await reader.read(await openPhoto(jpeg));
-  return { findings: parseReceipt(page).findings, page };
+  const photo = await openPhoto(jpeg, 'b-w');
+  const first = await attempt(reader, photo, QUICK);
+  const { purchaseDate, totalCents, lines } = first.findings;
+  const isComplete = purchaseDate && totalCents && (first.linesAddUp || (first.isTotalConfirmed && lines.length === 0));
+  const mayLookCloser = first.page.boxes.length > 0 && first.page.boxes.length <= MOST_BOXES;
+  const { findings, page } =
+    isComplete || !mayLookCloser ? first : merge(first, await attempt(reader, photo, closerLook(first.page)));
+  return { findings, page };
 }

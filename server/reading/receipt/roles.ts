@@ -23,8 +23,8 @@ export type Role =
   /** Anything else. With an amount and above the total, it is an item. */
   | 'plain';
 
-const TOTAL = words`TOTAL | T.TAL | TO.AL | TOT.L | .?OTAL | TOTA.? | TOAL | TTL`;
-const BALANCE = words`BALANCE | .?ALANCE | B.LANCE | BA.ANCE | BAL.NCE | BALA.CE | BALAN.E | BALANC.? | BAL`;
+const TOTAL = words`TOTAL | T.TAL | TO.AL | TOT.L | .?OTAL | TOTA.? | TOAL`;
+const BALANCE = words`BALANCE | .?ALANCE | B.LANCE | BA.ANCE | BAL.NCE | BALA.CE | BALAN.E | BALANC.? | BAL(?=DUE|$)`;
 const BEFORE_TOTAL = words`
   GRAND | ORDER | SALES? | PURCHASE | TRANSACTION | CHECK | TICKET | INVOICE | RECEIPT | BILL | YOUR | FINAL | NEW | NET
   | TAKE(OUT|AWAY) | CARRYOUT | TOGO | (DINE|EAT)IN | (FOR)?HERE | DRIVETHRU | DELIVERY | PICKUP | IN | OUT | FUEL | USD`;
@@ -32,11 +32,11 @@ const AFTER_TOTAL = words`
   DUE | AMOUNT | AMT | SALES? | PURCHASE | ORDER | TOPAY | OWED | PRICE | BILL | CHARGES? | USD? | TAKEOUT | TOGO | DINEIN
   | (WITH|INCL?|INCLUDING|AFTER)TAX | (FOR)?\d+ITEMS? | TRANSACTION`;
 const CARD = words`
-  VISA | MASTER(CARD)? | MCARD | MC | AMEX | AMERICANEXPRESS | DISCOVER | DISCV | DEBIT | CREDIT | EFT | EBT | SNAP | WIC
+  VISA | UISA | MASTER(CARD)? | MCARD | MC | AMEX | AMERICANEXPRESS | DISCOVER | DISCV | DEBIT | CREDIT | EFT | EBT | SNAP | WIC
   | FOODSTAMPS? | (GIFT|BANK|SHOP)(CARD|CRD) | (APPLE|GOOGLE|WALMART)PAY | PAYPAL | ATM`;
 const PAYMENT = words`
   ${CARD} | CASH | CHECK | CHARGE | CARDS? | TEND(ER(ED)?)? | PAID | PD | PAYMENT | RECEIVED | ACCT | ACCOUNT | AMOUNT | AMT
-  | PURCHASE | SALE | USD? | CHIP | CONTACTLESS | TOTAL | FS | FOOD | BY | X{2,}`;
+  | PURCHASE | SALE | USD? | CHIP | CONTACTLESS | TOTAL | FS | FOOD | BY | X`;
 const PAYS = words`${CARD} | CASH | CHECK | CHARGE | CARD | TEND | PAID | PAYMENT`;
 
 /** The first that fits wins. The rules for sums match a whole label, since products are called Total and Balance too. */
@@ -51,8 +51,8 @@ const RULES: [Role, RegExp][] = [
   [
     'note',
     words`
-      RETU.{1,3}VA | ^TARE | TAXABLE | NONTAX | ELIGIBLE | REMAINING | (BEGIN|BEG|END|PREVIOUS|AVAILABLE|CARD|EBT|FS)(N?ING)?BAL
-      | ${TOTAL}(OF)?(YOUR?)?(SAV|DISC|COUPON|NUMBER|ITEMS|QTY|POINTS) | (SAVINGS?|DISCOUNTS?|COUPONS?)${TOTAL} | YEARTODATE | YTD
+      RETU.{1,3}VA | TURN.?VALU | ^TARE | TAXABLE | NONTAX | ELIGIBLE | REMAINING | (BEGIN|BEG|END|PREVIOUS|AVAILABLE|CARD|EBT|FS)(N?ING)?BAL(ANCE|$)
+      | ${TOTAL}(OF)?(YOUR?)?(SAV|DISC|COUPON|NUMBER|ITEMS|QTY|POINTS) | (SAVINGS?|DISCOUNTS?|COUPONS?)${TOTAL} | YEARTODATE | ^YTD
       | POINTS | SUGGESTED | PERPERSON | EVENSPLIT | ^(FSA|HEALTH(CARE)?|RX|EBT|SNAP|FS|FOODSTAMPS?)(SUB)?${TOTAL}`,
   ],
   [
@@ -61,7 +61,7 @@ const RULES: [Role, RegExp][] = [
   ],
   [
     'total',
-    words`^.{0,2}? (TAX\d*)? ${BEFORE_TOTAL}* (${TOTAL}|${BALANCE}) ${AFTER_TOTAL}* .?$ | ^.{0,2}(AMOUNT|AMT|PAYMENT|NET)DUE.?$ | ^(PLEASEPAY|TOPAY|DUE|TOT)$`,
+    words`^.{0,2}? ${BEFORE_TOTAL}* (${TOTAL}|${BALANCE}) ${AFTER_TOTAL}* .?$ | ^.{0,2}(AMOUNT|AMT|PAYMENT|NET)DUE.?$ | ^(PLEASEPAY|TOPAY|DUE|TOT|TTL)$`,
   ],
   [
     'tax',
@@ -72,12 +72,12 @@ const RULES: [Role, RegExp][] = [
     'charged',
     words`^(APPROVED|AUTH(ORIZED)?|SALE|PAYMENT|PURCHASE|TRANS(ACTION)?|BASE)?(AMOUNT|AMT)(USD?)?$ | ^(PURCHASE|SALE|USD)$`,
   ],
-  ['tender', words`^(?=.*${PAYS}) .{0,2}? (${PAYMENT}\d*)+ .?$ | ^(VISA|MASTERCARD|AMEX|DEBIT) | ^X{4,}\d*`],
+  ['tender', words`^(?=.*${PAYS}) .{0,2}? (${PAYMENT}\d*)+ .?$ | ^(VISA|MASTERCARD|AMEX|DEBIT) | ^X{4} | TEND(ERED)?$`],
   [
     'fee',
     words`
-      ^.?(CA)?CRV | CRV$ | DEPOSIT | (BTL|BOTTLE|CAN|CONTAINER)DEP | ^DEP\d*$ | REDE?MP | BAG(FEE|CHARGE|CHG|TAX) | FEES?\d*$ | SURCHARGE
-      | (PAPER|PLASTIC|CARRYOUT|CHECKOUT|SINGLEUSE|STORE|SHOPPING|REUSABLE)BAGS?\d*$ | ^\d*BAGS?$ | DONATION | ROUND(ING|UP|$)`,
+      ^.?(CA)?CRV | CRV$ | DEPOSIT | (BTL|BOTTLE|CAN|CONTAINER)DEP | ^DEP\d*$ | REDE?MP | BAG(FEE|CHARGE|CHG|TAX) | (?<!OF)FEES?\d*$ | SURCHARGE
+      | (PAPER|PLASTIC|CARRYOUT|CHECKOUT|SINGLEUSE|STORE|SHOPPING|REUSABLE)BAGS?\d*$ | ^\d*BAGS?$ | DONATION | ^ROUND(ING|UP|$)`,
   ],
   [
     'discount',

@@ -1,4 +1,4 @@
-import { type Entry, isPriced } from './entries';
+import { type Entry, isPriced, SUMS } from './entries';
 import type { Role } from './roles';
 
 /** A receipt from the top down. Where no sum was read, all its rows are `purchases`. */
@@ -10,7 +10,6 @@ export type Sections = {
   payment: Entry[];
 };
 
-const SUMS: Role[] = ['subtotal', 'tax', 'total'];
 const PAYMENTS: Role[] = ['tender', 'change', 'charged', 'cashBack'];
 
 function indexOrEnd(entries: Entry[], from: number, test: (entry: Entry, at: number) => boolean): number {

@@ -12,7 +12,11 @@ const ROWS_ABOVE_ADDRESS = 3;
 
 const GREETING =
   /^\W*(?:welcome\s*to|thanks?\s*(?:you)?\s*for\s*(?:(?:shopping|dining)\s*at|visiting|choosing))\W*(?!us\b|our\b)(.{3,})/i;
-const ADDRESS = /^\W*\d{1,6}\s*[a-z].*[a-z]{2}|\(?\d{3}\)?[-. ]{0,2}\d{3}[-. ]\d{4}|[A-Z]{2}[ ,]*\d{5}$|^www\./i;
+/** A street, a telephone number, a state and postcode, or a web address. */
+const ADDRESS = [
+  /^\W*\d{1,6}.*\b(st|street|ave?|avenue|rd|road|dr|drive|b[l1]vd|boulevard|way|hwy|highway|pkwy|ln|lane|p[l1]|plaza|pike|route|broadway)\b/i,
+  /\(?\d{3}\)?[-. ]{0,2}\d{3}[-. ]\d{4}|\b[A-Z]{2}[ ,.]*\d{5}(-\d{4})?$|^www\./,
+];
 const NOT_A_NAME = words`
   WELCOME | THANK | RECEIPT | COPY | DUPLICATE | REPRINT | SURVEY | FEEDBACK | ORDER | INVOICE | ^STORE | MANAGER | DIRECTOR | ^OPEN
   | HOURS | ^TABLE | ^CHECK | ^SALE | ^DATE | ^(TEL|PHONE) | WWW | COM$ | YOU | EVERYDAY | PRICES`;
@@ -27,11 +31,13 @@ function cleanName(text: string): string {
     .replace(/\s+/g, ' ');
 }
 
+/** A name has few digits and signs, and unlike a slogan it has a capital for each longer word. */
 function mayBeName(row: Row): boolean {
   const name = cleanName(row.text);
   return (
     countLetters(name) >= Math.max(3, 0.7 * name.length) &&
-    !/\d{3}|:/.test(name) &&
+    !/\d{3}|[^\w &'.,-]/.test(name) &&
+    !/[a-z]{2} [a-z]{4,}/.test(name) &&
     !isPersonal(row.text) &&
     !NOT_A_NAME.test(squash(name)) &&
     !KIND_OF_STORE.test(squash(name))
@@ -39,7 +45,9 @@ function mayBeName(row: Row): boolean {
 }
 
 function isLegible(row: Row): boolean {
-  return leastChance(row, 0, row.text.length) >= LEAST_CHANCE;
+  const { x, y, width, height } = row.region;
+  const isCutOff = Math.min(x, y, 1 - x - width, 1 - y - height) <= 0;
+  return !isCutOff && leastChance(row, 0, row.text.length) >= LEAST_CHANCE;
 }
 
 /** "Welcome to …", or "Thank you for shopping at …". */
@@ -53,7 +61,7 @@ function greetedName(rows: Row[]): Found<string> | null {
 
 /** A store's name stands just above its address, and in the largest print there. */
 function headingName(header: Row[]): Found<string> | null {
-  const address = header.findIndex(({ text }, at) => at > 0 && ADDRESS.test(text));
+  const address = header.findIndex(({ text }, at) => at > 0 && ADDRESS.some((form) => form.test(text)));
   const above = header.slice(Math.max(0, address - ROWS_ABOVE_ADDRESS), Math.max(0, address));
   const tallest = Math.max(...above.map(({ height }) => height));
   const row = above.find((one) => one.height > 0.75 * tallest && mayBeName(one));

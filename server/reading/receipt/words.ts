@@ -7,7 +7,6 @@ const LOOKALIKES: Record<string, string> = {
   B: 'B8',
   G: 'G9',
   T: 'TI1',
-  V: 'VU',
 };
 
 /** Capitals and digits alone. The model drops and adds spaces, so no rule may count on them. */

@@ -42,6 +42,12 @@ export function upsideDown(frame: Frame): Frame {
   return { ...frame, angle: frame.angle + Math.PI, sag: -frame.sag };
 }
 
+/** Whether two frames hold the same letters. */
+export function coincide(one: Frame, other: Frame): boolean {
+  const apart = Math.hypot(one.centre.x - other.centre.x, one.centre.y - other.centre.y);
+  return Math.max(2 * apart, Math.abs(one.width - other.width), Math.abs(one.height - other.height)) < 0.6 * one.height;
+}
+
 function boundsOf(points: Point[]): Region {
   const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
   const [x, y] = [Math.min(...xs), Math.min(...ys)];

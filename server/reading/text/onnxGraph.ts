@@ -2,7 +2,7 @@ import protobuf from 'protobufjs';
 
 /**
  * The fields of ONNX's file format that the bundled models need, with the numbers that onnx.proto gives them. The
- * shapes of inputs are left out, so that the runtime takes pictures of any size.
+ * fixed lengths of an input's sides are left out, so that the runtime takes pictures of any size.
  */
 const SCHEMA = `
   syntax = "proto2";
@@ -10,7 +10,9 @@ const SCHEMA = `
   message Graph { repeated Node nodes = 1; optional string name = 2; repeated Value inputs = 11; repeated Value outputs = 12; }
   message Value { optional string name = 1; optional Type type = 2; }
   message Type { optional TensorType tensor = 1; }
-  message TensorType { optional int32 element = 1; }
+  message TensorType { optional int32 element = 1; optional Shape shape = 2; }
+  message Shape { repeated Length lengths = 1; }
+  message Length { optional string name = 2; }
   message Node { repeated string inputs = 1; repeated string outputs = 2; optional string op = 4; repeated Attribute attributes = 5; }
   message Attribute {
     optional string name = 1; optional float f = 2; optional int64 i = 3; optional bytes s = 4; optional Tensor t = 5;

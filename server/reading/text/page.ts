@@ -1,6 +1,6 @@
 import type { Region } from '../findings';
+import type { Reading } from './decode';
 import type { Corners, Frame, Size } from './geometry';
-import type { Reading } from './recognise';
 
 /** A run of text on one line. A wide gap, as between a name and its price, usually starts another box. */
 export type TextBox = Reading & {

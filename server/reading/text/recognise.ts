@@ -1,3 +1,4 @@
+import { decode, type Reading } from './decode';
 import type { Frame } from './geometry';
 import type { Models } from './models';
 import { cutOut, type Photo, stretchContrast } from './photo';
@@ -8,14 +9,6 @@ const STEP = 8;
 const MOST_COLUMNS = 1600;
 /** The model's cost goes with a line's width, and it reads narrow letters as well as wide ones. */
 const USUAL_STRETCH = 0.7;
-
-export type Reading = {
-  text: string;
-  /** The mean chance of the letters, from 0 to 1. */
-  confidence: number;
-  /** The chance of each letter of `text`. */
-  chances: number[];
-};
 
 export type LineLook = {
   /** The width at which a line is read, as a share of its own. More costs more, and separates crowded letters. */
@@ -28,33 +21,15 @@ export type LineLook = {
   contrast?: boolean;
 };
 
-export function columnsFor(line: Frame, { stretch = USUAL_STRETCH }: LineLook): number {
-  const natural = (LINE_HEIGHT * line.width) / line.height;
-  const columns = Math.max(natural * stretch, Math.min(natural, 2 * LINE_HEIGHT), 2 * STEP);
-  return Math.min(MOST_COLUMNS, Math.ceil(columns / STEP) * STEP);
+/** The stretch that gives the model `steps` for each letter of a line. Under two, it reads "22" as "2". */
+export function stretchFor(line: Frame, letters: number, steps: number): number {
+  return ((letters * steps + 1) * STEP * line.height) / (LINE_HEIGHT * line.width);
 }
 
-/** The likeliest letter at each step. A letter that lasts for several steps counts once. */
-function decode(steps: Float32Array, alphabet: string[]): Reading {
-  let text = '';
-  const chances: number[] = [];
-  let previous = 0;
-  for (let start = 0; start < steps.length; start += alphabet.length) {
-    let best = 0;
-    for (let letter = 1; letter < alphabet.length; letter++) {
-      if ((steps[start + letter] as number) > (steps[start + best] as number)) best = letter;
-    }
-    const chance = steps[start + best] as number;
-    if (best !== 0 && best === previous) chances.push(Math.max(chance, chances.pop() ?? 0));
-    else if (best !== 0) {
-      text += alphabet[best];
-      chances.push(chance);
-    }
-    previous = best;
-  }
-  const kept = chances.slice(text.length - text.trimStart().length, text.trimEnd().length);
-  const confidence = kept.reduce((sum, chance) => sum + chance, 0) / Math.max(1, kept.length);
-  return { text: text.trim(), confidence, chances: kept };
+export function columnsFor(line: Frame, { stretch = USUAL_STRETCH }: LineLook): number {
+  const natural = (LINE_HEIGHT * line.width) / line.height;
+  const columns = Math.max(natural * stretch, Math.min(natural, 1.5 * LINE_HEIGHT), 2 * STEP);
+  return Math.min(MOST_COLUMNS, Math.ceil(columns / STEP) * STEP);
 }
 
 export async function recogniseLine(models: Models, photo: Photo, line: Frame, look: LineLook): Promise<Reading> {

@@ -49,12 +49,13 @@ function overlap(a: Placed, b: Placed): boolean {
 
 /** Pairs of boxes that may share a line, the surest first. */
 function links(all: Placed[]): { a: Placed; b: Placed; cost: number }[] {
+  const slopes = new Map(all.map((one) => [one, slopeNear(all, one.x, one.y, one.height)]));
   return all
     .flatMap((a, index) =>
       all.slice(index + 1).flatMap((b) => {
         const [across, down, height] = [b.x - a.x, b.y - a.y, (a.height + b.height) / 2];
         if (Math.abs(down) > height + (STEEPEST * Math.abs(across)) / 2 || overlap(a, b)) return [];
-        const offset = Math.abs(down - across * slopeNear(all, a.x + across / 2, a.y + down / 2, height)) / height;
+        const offset = Math.abs(down - (across * ((slopes.get(a) ?? 0) + (slopes.get(b) ?? 0))) / 2) / height;
         const gap = (Math.abs(across) - (a.width + b.width) / 2) / height;
         return offset > MOST_OFFSET ? [] : [{ a, b, cost: offset + gap / 100 }];
       }),
@@ -93,9 +94,9 @@ export function rowsOf(page: Page): Row[] {
     .sort((a, b) => a.middle - b.middle);
 }
 
-/** The chance of the least sure letter from `start` up to `end` of a row's text. */
+/** The chance of the least sure letter or digit from `start` up to `end` of a row's text. */
 export function leastChance({ text, chances }: Row, start: number, end: number): number {
-  return Math.min(...chances.slice(start, end).filter((_, at) => text[start + at] !== ' '));
+  return Math.min(1, ...chances.slice(start, end).filter((_, at) => /[a-z\d]/i.test(text.charAt(start + at))));
 }
 
 /** The boxes that hold a row's text from `start` up to `end`. */

@@ -1,21 +1,29 @@
 import { findLines, type PageLook } from './findLines';
-import { cornersOf, type Frame, regionOf, rotate, upsideDown } from './geometry';
+import { coincide, cornersOf, type Frame, median, regionOf, rotate, upsideDown } from './geometry';
 import { loadModels, type Models } from './models';
 import type { Page, TextBox } from './page';
 import type { Photo } from './photo';
-import { columnsFor, type LineLook, recogniseLine } from './recognise';
+import { columnsFor, type LineLook, recogniseLine, stretchFor } from './recognise';
 
 /** The work for one page: about 150 full rows of a receipt. */
 const MOST_COLUMNS = 80_000;
 /** What a run of the model costs before its first column. */
 const COLUMNS_FOR_A_RUN = 24;
+const MOST_LINES = 600;
+const STEPS_FOR_A_LETTER = 1.9;
 const LEAST_CONFIDENCE = 0.5;
 const SURE = 0.93;
 const TRIAL_LINES = 5;
 /** A line is cut to this many times its height to try which way up it reads. */
 const TRIAL_LENGTH = 7;
 
-export type Look = PageLook & LineLook;
+export type Look = PageLook &
+  LineLook & {
+    /** The page is printed in one font, so each line's stretch can follow the letters that have been read. */
+    isOneFont?: boolean;
+    /** Boxes of an earlier look. A line found in the place of one is not read again. */
+    known?: TextBox[];
+  };
 
 export type TextReader = {
   /** All the text of a photo, whichever way up it is. Another `look` often reads what the first missed. */
@@ -53,6 +61,7 @@ function withinBudget(lines: Frame[], look: LineLook): Frame[] {
   let columns = 0;
   return lines
     .toSorted((a, b) => b.height - a.height)
+    .slice(0, MOST_LINES)
     .filter((line) => {
       columns += columnsFor(line, look) + COLUMNS_FOR_A_RUN;
       return columns <= MOST_COLUMNS;
@@ -65,9 +74,16 @@ async function read(models: Models, photo: Photo, look: Look = {}): Promise<Page
   const turnsOver = look.angle === undefined && (await isUpsideDown(models, photo, lines, look));
   const angle = found.angle + (turnsOver ? Math.PI : 0);
   const boxes: TextBox[] = [];
+  const stretches: number[] = [];
   for (const line of lines) {
-    const box = await readLine(models, photo, turnsOver ? upsideDown(line) : line, look);
+    const stretch = look.isOneFont && stretches.length > 2 ? median(stretches) : look.stretch;
+    const box =
+      look.known?.find(({ frame }) => coincide(frame, line)) ??
+      (await readLine(models, photo, turnsOver ? upsideDown(line) : line, { ...look, stretch }));
     if (box.confidence >= LEAST_CONFIDENCE) boxes.push(box);
+    if (box.confidence >= SURE && box.text.length > 7) {
+      stretches.push(Math.min(1.1, Math.max(0.5, stretchFor(line, box.text.length, STEPS_FOR_A_LETTER))));
+    }
   }
   const depth = ({ frame }: TextBox): number => rotate(frame.centre, -angle).y;
   return { width: photo.width, height: photo.height, angle, boxes: boxes.sort((a, b) => depth(a) - depth(b)) };

@@ -48,7 +48,10 @@ export function amountsIn(row: Row): Amount[] {
     .filter(({ start, end }) => /\d/.test(row.text.slice(start, end)) && !UNIT.test(row.text.slice(end)))
     .filter(({ start }) => clean.every(({ end }) => end <= start))
     .slice(0, 1)
-    .map((amount) => ({ ...amount, chance: amount.chance / 2 }));
+    .map((amount) => ({
+      ...amount,
+      chance: amount.chance * (/^\d+:\d\d$/.test(row.text.slice(amount.start, amount.end)) ? 0.9 : 0.5),
+    }));
   return [...clean, ...worn];
 }
 

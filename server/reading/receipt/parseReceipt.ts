@@ -1,7 +1,7 @@
 import type { ReceiptFindings } from '../findings';
 import { regionAround } from '../text/geometry';
 import type { Page, TextBox } from '../text/page';
-import { rowsOf } from '../text/rows';
+import { type Row, rowsOf } from '../text/rows';
 import { usesDecimalCommas } from './amounts';
 import { chargesFor, DISCOUNT_POLICIES } from './discounts';
 import { type Entry, entriesOf } from './entries';
@@ -37,8 +37,7 @@ function printedSums({ sums }: Sections, totalCents: number | undefined): number
   return [...centsOf('subtotal'), ...(totalCents ? [allTaxes, ...taxes].map((tax) => totalCents - tax) : [])];
 }
 
-export function parseReceipt(page: Page): ParsedReceipt {
-  const rows = rowsOf(page);
+function parseRows(rows: Row[]): ParsedReceipt {
   const isForeign = usesDecimalCommas(rows);
   const entries = entriesOf(rows);
   const sections = sectionsOf(isForeign ? [] : entries);
@@ -71,4 +70,22 @@ export function parseReceipt(page: Page): ParsedReceipt {
       ...(balanced ? [] : boxesOf(sections.purchases, /\d[.,:]\d|\.\d\d|^\W*\d{2,4}\D{0,3}$/)),
     ],
   };
+}
+
+/** How far the prices may have slipped from their names, in heights of a line. */
+const LEANS = [0.4, -0.4, 0.8, -0.8];
+
+function proofOf({ isTotalConfirmed, linesAddUp }: ParsedReceipt): number {
+  return 2 * Number(isTotalConfirmed) + Number(linesAddUp);
+}
+
+/** On creased paper, the right way to pair prices with names is the one in which the sums come out. */
+export function parseReceipt(page: Page): ParsedReceipt {
+  let best = parseRows(rowsOf(page));
+  for (const lean of LEANS) {
+    if (best.isTotalConfirmed && best.linesAddUp) break;
+    const other = parseRows(rowsOf(page, lean));
+    if (other.isTotalConfirmed && proofOf(other) > proofOf(best)) best = other;
+  }
+  return best;
 }

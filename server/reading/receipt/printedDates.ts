@@ -40,6 +40,10 @@ const FORMS = [
   String.raw`${MONTH}[. ]{0,2}(?<day>[0-3]\d)${YEAR}`,
 ].map((source) => new RegExp(source, 'g'));
 
+/** A zero with a slash or a dot in it reads as 6, 8 or 9. These are the places of a date where none of them can stand. */
+const SLASHED_ZERO =
+  /(?<!\d)[689](?=\d\/\d\d\/\d\d)|(?<=(?<![\d/])\d\d?\/)[689](?=\d\/\d\d)|(?<=(?<!\d)1)[68](?=\/(?:1[3-9]|[23]\d)\/)|(?<=\d\/\d\d?\/2)[689](?=[0-3]\d(?![\d:]))/g;
+
 function calendarDate(printedYear: number, month: number, day: number): CalendarDate | null {
   const fullYear = printedYear > 99 ? printedYear : printedYear + (printedYear < 90 ? 2000 : 1900);
   const date = new Date(Date.UTC(fullYear, month - 1, day));
@@ -54,13 +58,19 @@ function toDate(match: RegExpExecArray, isDayFirst: boolean): PrintedDate | null
   const [ofMonth, ofDay] = turned ? [second, first] : [named || month || first, day ?? second];
   const date = calendarDate(Number(printedYear), Number(ofMonth), Number(ofDay));
   const runsOn = /\d/.test(match.input.charAt(start - 1)) && !name;
-  const isDoubtful = (runsOn && first?.length !== 2) || (!isDayFirst && (turned || mark === '.'));
+  // Where the day has its zero, so would the month: "2/07" is more often "12/07" with a faint 1.
+  const lacksDigit = first?.length === 1 && (runsOn || (Number(first) <= 2 && second?.startsWith('0') === true));
+  const mayBeDayFirst = !isDayFirst && mark === '.' && Number(first) <= 12 && Number(second) <= 12;
+  const isDoubtful = lacksDigit || mayBeDayFirst;
   return date && !(runsOn && (turned || mark !== '/')) ? { date, start, end, isDoubtful } : null;
 }
 
 /** The dates in a row's text. Where two forms fit the same letters, the earlier form wins. */
 export function datesIn(printed: string, isDayFirst: boolean): PrintedDate[] {
-  const text = printed.replace(/(?<=[\d/])[OoIl](?=[\d/])|\b[OoIl](?=\d\/)/g, asDigits).toUpperCase();
+  const text = printed
+    .replace(/(?<=[\d/])[OoIl](?=[\d/])|\b[OoIl](?=\d\/)/g, asDigits)
+    .replace(SLASHED_ZERO, '0')
+    .toUpperCase();
   return FORMS.flatMap((form) => [...text.matchAll(form)])
     .flatMap((match) => toDate(match, isDayFirst) ?? [])
     .filter((date, at, all) => all.slice(0, at).every(({ start, end }) => end <= date.start || start >= date.end));

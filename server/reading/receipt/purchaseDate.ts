@@ -11,7 +11,7 @@ const POINTS = {
   label: 1,
   otherPurpose: -5,
   warningAbove: -1.5,
-  doubtful: -2,
+  doubtful: -2.7,
 };
 const ENOUGH = 1.5;
 const CLEAR_LEAD = 0.9;

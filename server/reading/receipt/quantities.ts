@@ -14,7 +14,14 @@ export function isWeight({ row }: Entry): boolean {
 
 /** A row of counts, weights, codes and prices, which belongs to a name on another row. */
 export function isNameless({ row, amount }: Entry): boolean {
-  return countLetters(row.text.slice(0, amount?.start).replace(UNIT_WORDS, '')) < 3;
+  return (
+    countLetters(
+      row.text
+        .slice(0, amount?.start)
+        .replace(/\S*\d{6}\S{0,2}(?!\S)/g, (code) => (countLetters(code) > 4 ? code : ''))
+        .replace(UNIT_WORDS, ''),
+    ) < 3
+  );
 }
 
 /** A row that ends in the price of one unit, and not in what the units come to. */

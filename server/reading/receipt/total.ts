@@ -5,12 +5,23 @@ import type { Sections } from './sections';
 
 // Every amount from the subtotal down may be the total. Each gets points for what speaks for it, and the best is
 // taken if it has enough and leads clearly.
-const POINTS = { label: 4, laterLabel: 3, vagueLabel: 1.5, arithmetic: 3.5, lines: 2.5, payment: 2.5, repeat: 1 };
+const POINTS = {
+  label: 4,
+  laterLabel: 3,
+  vagueLabel: 1.5,
+  arithmetic: 3.5,
+  lines: 2.5,
+  payment: 2.5,
+  repeat: 1,
+  tooLow: -2.5,
+};
 const ENOUGH = 2.9;
 const CLEAR_LEAD = 0.9;
 /** A total with this many points has been confirmed by something besides its label. */
 const CONFIRMED = 6;
-const SURE_CHANCE = 0.8;
+const SURE_CHANCE = 0.75;
+const ILLEGIBLE_SHARE = 0.6;
+const MOST_CANDIDATES = 30;
 const MOST_ADJUSTMENTS = 6;
 
 export type Total = { entry: PricedEntry; isConfirmed: boolean };
@@ -41,58 +52,69 @@ function amountsPaid(payment: Entry[]): number[] {
 }
 
 function labelPoints(entry: PricedEntry, { sums }: Sections): number {
-  const legibility = entry.amount.chance < SURE_CHANCE ? 0.6 : 1;
-  if (entry.role === 'otherTotal') return POINTS.vagueLabel * legibility;
-  if (entry.role === 'charged') return POINTS.laterLabel * legibility;
+  if (entry.role === 'otherTotal') return POINTS.vagueLabel;
+  if (entry.role === 'charged') return POINTS.laterLabel;
   if (entry.role !== 'total') return 0;
+  if (sums.includes(entry)) return POINTS.label;
   // After the payment, a balance is what is left on a card or still to pay.
-  if (!sums.includes(entry)) return entry.label.includes('BAL') ? 0 : POINTS.laterLabel * legibility;
-  return POINTS.label * legibility;
+  return entry.label.includes('BAL') ? 0 : POINTS.laterLabel;
 }
 
-function pointsFor(cents: number, sections: Sections, lineSums: number[]): number {
-  const { sums, payment } = sections;
-  const closing = [...sums, ...payment];
-  const printed = closing.filter(isPriced).filter((entry) => entry.amount.cents === cents && entry.role !== 'subtotal');
-  const bases = withRole(sums, 'subtotal', 'total');
-  const upTo = (entry: Entry, from: number): Entry[] =>
-    sums.slice(from, sums.includes(entry) ? sums.indexOf(entry) : undefined);
-  const follows = (base: PricedEntry, entry: PricedEntry): boolean =>
-    closing.indexOf(base) < closing.indexOf(entry) &&
-    sumsFrom(base.amount.cents, upTo(entry, sums.indexOf(base) + 1)).includes(entry.amount.cents);
+/** Whether `base`, which stands above the sums unless it is one of them, comes to `entry` by the rows between. */
+function leadsTo(base: PricedEntry | number, entry: PricedEntry, { sums }: Sections): boolean {
+  const [cents, from] = typeof base === 'number' ? [base, 0] : [base.amount.cents, sums.indexOf(base) + 1];
+  const to = sums.includes(entry) ? sums.indexOf(entry) : sums.length;
+  return from <= to && sumsFrom(cents, sums.slice(from, to)).includes(entry.amount.cents);
+}
 
-  // A total that tax or cash back is then added to, or that has cash back in it, is not what the goods cost.
-  const later = withRole(sums, 'total').filter(({ amount }) => amount.cents !== cents);
-  if (printed.some((entry) => bases.includes(entry) && later.some((other) => follows(entry, other)))) return 0;
-  const others = centsOf(withRole(closing, 'total', 'charged', 'tender'));
-  if (centsOf(withRole(closing, 'cashBack')).some((cashBack) => others.includes(cents - cashBack))) return 0;
-
-  const addsUp = printed.some((entry) =>
-    bases.some((base) => (base.role === 'subtotal' || base.amount.cents !== cents) && follows(base, entry)),
-  );
-  const linesAddUp = lineSums.some((sum) => printed.some((entry) => sumsFrom(sum, upTo(entry, 0)).includes(cents)));
-  const repeats = withRole(printed, 'total', 'charged', 'tender').length - 1;
+/** A total that tax is then added to, or that has cash back in it, is not what the goods cost. */
+function isSuperseded(printed: PricedEntry[], cents: number, sections: Sections): boolean {
+  const closing = [...sections.sums, ...sections.payment];
+  const totals = withRole(sections.sums, 'total');
+  const others = totals.filter((entry) => !printed.includes(entry));
+  const amounts = centsOf(withRole(closing, 'total', 'charged', 'tender'));
   return (
-    Math.max(...printed.map((entry) => labelPoints(entry, sections))) +
-    (addsUp ? POINTS.arithmetic : linesAddUp ? POINTS.lines : 0) +
-    (amountsPaid(payment).includes(cents) ? POINTS.payment : 0) +
-    POINTS.repeat * Math.max(0, Math.min(2, repeats))
+    totals.some((entry) => printed.includes(entry) && others.some((other) => leadsTo(entry, other, sections))) ||
+    centsOf(withRole(closing, 'cashBack')).some((cashBack) => amounts.includes(cents - cashBack))
   );
+}
+
+/** With nothing taken off, a total under the subtotal or under one price has lost a digit, or is another row's. */
+function isTooLow(cents: number, { purchases, sums }: Sections): boolean {
+  const subtotals = withRole(sums, 'subtotal');
+  const rows = subtotals.length > 0 ? sums : [...purchases, ...sums];
+  if (rows.some(({ role, amount }) => role === 'discount' || amount?.isNegative)) return false;
+  return centsOf(subtotals.length > 0 ? subtotals.slice(-1) : withRole(purchases, 'plain')).some(
+    (part) => part > cents,
+  );
+}
+
+/** `printed` are the rows that give one amount. */
+function pointsFor(printed: PricedEntry[], cents: number, sections: Sections, lineSums: number[]): number {
+  if (isSuperseded(printed, cents, sections)) return 0;
+  const comesFrom = (bases: (PricedEntry | number)[]): boolean =>
+    bases.some((base) => printed.some((entry) => leadsTo(base, entry, sections)));
+  const earlier = withRole(sections.sums, 'subtotal', 'total').filter((entry) => !printed.includes(entry));
+  const arithmetic = comesFrom(earlier) ? POINTS.arithmetic : comesFrom(lineSums) ? POINTS.lines : 0;
+  const repeats = Math.max(0, Math.min(2, withRole(printed, 'total', 'charged', 'tender').length - 1));
+  const asPrinted =
+    Math.max(...printed.map((entry) => labelPoints(entry, sections))) +
+    (amountsPaid(sections.payment).includes(cents) ? POINTS.payment : 0) +
+    POINTS.repeat * repeats;
+  if (arithmetic > 0) return asPrinted + arithmetic;
+  const isLegible = printed.some(({ amount }) => amount.chance >= SURE_CHANCE);
+  return asPrinted * (isLegible ? 1 : ILLEGIBLE_SHARE) + (isTooLow(cents, sections) ? POINTS.tooLow : 0);
 }
 
 /** `lineSums` are what the purchases may add up to. */
 export function findTotal(sections: Sections, lineSums: number[]): Total | null {
-  const candidates = withRole(
-    [...sections.sums, ...sections.payment],
-    'total',
-    'otherTotal',
-    'charged',
-    'tender',
-    'plain',
-  );
-  const [best, second] = candidates
-    .filter((entry, at) => centsOf(candidates).indexOf(entry.amount.cents) === at)
-    .map((entry) => ({ entry, points: pointsFor(entry.amount.cents, sections, lineSums) }))
+  const closing = [...sections.sums, ...sections.payment];
+  const candidates = withRole(closing, 'total', 'otherTotal', 'charged', 'tender', 'plain').slice(0, MOST_CANDIDATES);
+  const [best, second] = [...new Set(centsOf(candidates))]
+    .map((cents) => {
+      const printed = candidates.filter(({ amount }) => amount.cents === cents);
+      return { entry: printed[0] as PricedEntry, points: pointsFor(printed, cents, sections, lineSums) };
+    })
     .sort((a, b) => b.points - a.points);
   if (!best || best.points < ENOUGH || best.points - (second?.points ?? 0) < CLEAR_LEAD) return null;
   return { entry: best.entry, isConfirmed: best.points >= CONFIRMED };

@@ -1,5 +1,5 @@
-import { linesIn } from './blobs';
 import { type Frame, pointIn, type Size } from './geometry';
+import { linesIn } from './lineFrames';
 import type { Models } from './models';
 import { cutOut, type Photo, stretchContrast } from './photo';
 
@@ -33,24 +33,27 @@ async function mapOf(models: Models, photo: Photo, view: Frame, size: Size, cont
   return chances;
 }
 
-/** The lines of text in a part of the photo, which the detector sees at `wantedScale`, or as near as its limits allow. */
-export async function detectLines(
-  models: Models,
-  photo: Photo,
-  part: Frame,
-  wantedScale: number,
-  contrast: boolean,
-): Promise<Detection> {
-  const scale = Math.min(wantedScale, Math.sqrt(MOST_PIXELS / (part.width * part.height)), LONGEST_WIDTH / part.width);
+/** How the detector sees a part of the photo. */
+export type Lens = {
+  /** Its pixels for one of the photo's, down the page. The limits above may lower it. */
+  scale: number;
+  /** The scale along the lines, as a share of that. Narrower words are told better from the lines above and below. */
+  squeeze: number;
+  contrast: boolean;
+};
+
+export async function detectLines(models: Models, photo: Photo, part: Frame, lens: Lens): Promise<Detection> {
+  const squeezed = part.width * lens.squeeze;
+  const scale = Math.min(lens.scale, Math.sqrt(MOST_PIXELS / (squeezed * part.height)), LONGEST_WIDTH / squeezed);
   const onGrid = (length: number): number => Math.max(1, Math.ceil((length * scale) / GRID - 0.01)) * GRID;
-  const size = { width: onGrid(part.width), height: onGrid(part.height) };
-  const view = { ...part, width: size.width / scale, height: size.height / scale };
-  const { lines, angle } = linesIn(await mapOf(models, photo, view, size, contrast), size);
+  const size = { width: onGrid(squeezed), height: onGrid(part.height) };
+  const view = { ...part, width: size.width / scale / lens.squeeze, height: size.height / scale };
+  const { lines, angle } = linesIn(await mapOf(models, photo, view, size, lens.contrast), size.width, 1 / lens.squeeze);
   return {
     scale,
     angle: view.angle + angle,
     lines: lines.map((line) => ({
-      centre: pointIn(view, (line.centre.x - size.width / 2) / scale, (line.centre.y - size.height / 2) / scale),
+      centre: pointIn(view, line.centre.x / scale - view.width / 2, line.centre.y / scale - view.height / 2),
       width: line.width / scale,
       height: line.height / scale,
       sag: line.sag / scale,

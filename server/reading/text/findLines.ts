@@ -1,6 +1,6 @@
 import type { Region } from '../findings';
 import { type Detection, detectLines } from './detect';
-import { cornersOf, cornersOfRegion, frameAround, median } from './geometry';
+import { cornersOf, cornersOfRegion, type Frame, frameAround, median } from './geometry';
 import type { Models } from './models';
 import type { Photo } from './photo';
 
@@ -9,7 +9,7 @@ const FIRST_PIXELS = 400_000;
 const MOST_ENLARGEMENT = 2;
 /** Heights of a line in the detector's pixels. Under the least, it drops words and runs lines together. */
 const LEAST_LINE_HEIGHT = 13;
-const GOOD_LINE_HEIGHT = 19;
+const GOOD_LINE_HEIGHT = 21;
 const MOST_TILT = Math.PI / 12;
 
 export type PageLook = {
@@ -19,22 +19,35 @@ export type PageLook = {
   pixels?: number;
   /** The direction of the text, as `Page.angle` gives it. Left out, it is found. */
   angle?: number;
+  /** For tight rows in one direction: once that is known, the detector sees the lines at this share of their length. */
+  squeeze?: number;
   /** For faded print. */
   contrast?: boolean;
 };
 
+/** The height of the ordinary print. Lines that have run together, and headings, are taller. */
+function lineHeightOf(lines: Frame[]): number {
+  const heights = lines.map(({ height }) => height);
+  return median(heights.filter((height) => height <= 1.25 * median(heights)));
+}
+
 /** Looks over the photo, and then closer and straighter where its print turns out small or turned. */
 export async function findLines(models: Models, photo: Photo, look: PageLook): Promise<Detection> {
-  const { region = WHOLE, pixels, angle, contrast = false } = look;
+  const { region = WHOLE, pixels, angle, squeeze = 1, contrast = false } = look;
   const part = frameAround(cornersOfRegion(region, photo), angle ?? 0, 0.5);
-  const fitted = Math.sqrt((pixels ?? FIRST_PIXELS) / (part.width * part.height));
-  const first = await detectLines(models, photo, part, pixels ? fitted : Math.min(fitted, MOST_ENLARGEMENT), contrast);
+  const firstSqueeze = angle === undefined ? 1 : squeeze;
+  const fitted = Math.sqrt((pixels ?? FIRST_PIXELS) / (part.width * firstSqueeze * part.height));
+  const scale = pixels ? fitted : Math.min(fitted, MOST_ENLARGEMENT);
+  const first = await detectLines(models, photo, part, { scale, squeeze: firstSqueeze, contrast });
   if (first.lines.length === 0) return first;
 
-  const lineHeight = median(first.lines.map(({ height }) => height));
+  const lineHeight = lineHeightOf(first.lines);
   const isSmall = !pixels && lineHeight * first.scale < LEAST_LINE_HEIGHT;
   const isTurned = angle === undefined && Math.abs(first.angle) > MOST_TILT;
   if (!isSmall && !isTurned) return first;
-  const text = frameAround(first.lines.flatMap(cornersOf), angle ?? first.angle, 3 * lineHeight);
-  return detectLines(models, photo, text, isSmall ? GOOD_LINE_HEIGHT / lineHeight : first.scale, contrast);
+  // Print that is too small is found only in patches, so more of the photo is taken around it.
+  const margin = (isSmall ? 8 : 3) * lineHeight;
+  const text = frameAround(first.lines.flatMap(cornersOf), angle ?? first.angle, margin);
+  const closer = pixels ? first.scale : Math.max(first.scale, GOOD_LINE_HEIGHT / lineHeight);
+  return detectLines(models, photo, text, { scale: closer, squeeze, contrast });
 }

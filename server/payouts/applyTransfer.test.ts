@@ -37,3 +37,13 @@ test('paid and then returned: the money goes back to available', async () => {
   scene.moveTransfer('FAILED');
   await scene.expectEnding('back in the balance');
 });
+
+test('a closing account is kept while its paid transfer is on the way back', async () => {
+  const scene = await PayoutScene.sent();
+  await scene.shopper.ok('DELETE', '/me', { confirm: 'DELETE' });
+  await scene.pay();
+  scene.moveTransfer('CANCELLATION_REQUESTED');
+  await scene.pass(8 * DAY_MS);
+  scene.moveTransfer('CANCELLED');
+  await scene.expectEnding('back in the balance');
+});

@@ -21,9 +21,9 @@ function shopperSafeReason({ failureReason, status }: Transfer): string {
 }
 
 function progressOf(payout: PayoutRow, transfer: Transfer, now: Date): Partial<PayoutRow> {
+  if (transfer.status === 'PAID') return stillPaid(payout, now);
   // Reads can finish out of order, so nothing but a failure takes a payout back from paid.
-  if (transfer.status === 'PAID' || payout.status === 'paid') return stillPaid(payout, now);
-  if (payout.status === 'processing' || transfer.status.startsWith('CANCEL')) return {};
+  if (payout.status !== 'requested' || transfer.status.startsWith('CANCEL')) return {};
   return { status: 'processing', checkCount: 1, nextCheckAt: nextCheckAfter(0, now) };
 }
 

@@ -22,12 +22,13 @@ export function isInFuture(instant: Timestamp, now: Date): boolean {
   return instant > shifted(now, CLOCK_MARGIN_MS);
 }
 
-/** What is recorded each time that Airwallex calls a payout paid. Times that a wrong clock set ahead are taken again. */
+/** What is recorded each time that Airwallex calls a payout paid. Times that a wrong clock set are taken again. */
 export function stillPaid(payout: PayoutRow, now: Date): Partial<PayoutRow> {
   const checkedAt = now.toISOString();
   const isClockBehind = isInFuture(payout.createdAt, now);
-  const believed = (instant: Timestamp | null): Timestamp | null =>
-    instant && (isClockBehind || !isInFuture(instant, now)) ? instant : null;
+  const isPossible = (instant: Timestamp): boolean =>
+    !isInFuture(payout.createdAt, new Date(instant)) && (isClockBehind || !isInFuture(instant, now));
+  const believed = (instant: Timestamp | null): Timestamp | null => (instant && isPossible(instant) ? instant : null);
 
   const paidAt = believed(payout.paidAt) ?? checkedAt;
   const standsAt = shifted(paidAt, STANDS_PAID_AFTER_MS);

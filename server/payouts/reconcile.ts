@@ -78,7 +78,7 @@ export async function reconcile(context: PayoutContext, onProgress: () => void =
   const seen = new Set<string>();
   const differences: Differences = { unaccounted: [], behind: [], problems: [] };
 
-  for await (const page of airwallex.listTransfers(await firstPossibleTransfer(db, now()), now().toISOString())) {
+  for await (const page of airwallex.listTransfers(await firstPossibleTransfer(db, now()))) {
     const transfers = page.filter(({ id }) => !seen.has(id));
     const payouts = await payoutsNamedBy(db, transfers);
     for (const transfer of transfers) {

@@ -17,11 +17,9 @@ const OUR_FAULT_REASON = 'The transfer could not be made, because of a fault on 
 
 /** Searches the payout's whole life, since a database restored from a backup does not know of every attempt. */
 async function lookUp({ db, airwallex, now }: Context, payout: PayoutRow): Promise<Transfer | undefined> {
-  const times = [payout.createdAt, now().toISOString()];
   // A wrong clock dated it, or is the one in use, so its life may have begun at any time since its owner's.
-  if (isInFuture(payout.createdAt, now())) times.push((await readUser(db, payout.userId)).createdAt);
-  times.sort();
-  return airwallex.findTransfer(payout.id, times[0] as string, times.at(-1) as string);
+  const { createdAt } = isInFuture(payout.createdAt, now()) ? await readUser(db, payout.userId) : payout;
+  return airwallex.findTransfer(payout.id, createdAt);
 }
 
 /** Undefined when the payout has moved on, or when another process has made an attempt that our look-up predates. */

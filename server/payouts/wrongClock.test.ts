@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { ANSWERS } from '../testing/airwallexAnswers';
 import { PayoutScene } from '../testing/payoutScene';
+import { restoreSnapshot, takeSnapshot } from '../testing/snapshot';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../time';
 
 const YEAR_MS = 365 * DAY_MS;
@@ -82,4 +83,28 @@ test('the daily reconciliation goes on', async () => {
   scene.moveTransfer('FAILED');
   await scene.pass(DAY_MS);
   await scene.expectStatus('failed');
+});
+
+test('a restored server that starts with its clock behind still finds the latest transfers', async () => {
+  const scene = await PayoutScene.ready();
+  const backup = await takeSnapshot(scene.server.context);
+  await scene.pass(5 * DAY_MS);
+  await scene.withdraw();
+  await restoreSnapshot(scene.server.context, backup);
+  await scene.shopper.withdraw();
+  await whileClockIsOff(scene, -YEAR_MS);
+  expect(scene.airwallex.books.transfers()).toHaveLength(1);
+  expect(await scene.shopper.balances()).toMatchObject({ availableCents: 0 });
+});
+
+test('a payout first seen paid while the clock was behind keeps its closing account for 7 days', async () => {
+  const scene = await PayoutScene.sent();
+  await scene.shopper.ok('DELETE', '/me', { confirm: 'DELETE' });
+  scene.moveTransfer('PAID');
+  await whileClockIsOff(scene, -YEAR_MS);
+  await scene.pass(3 * SECOND_MS);
+  const [{ createdAt, paidAt }] = await scene.shopper.payouts();
+  expect(Date.parse(paidAt)).toBeGreaterThan(Date.parse(createdAt));
+  await scene.pass(8 * DAY_MS);
+  expect((await scene.shopper.send('GET', '/me')).status).toBe(401);
 });

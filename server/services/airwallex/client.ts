@@ -15,9 +15,9 @@ export type AirwallexClient = {
   createTransfer(order: TransferOrder): Promise<Transfer>;
   getTransfer(id: string): Promise<Transfer>;
   /** Undefined only when there is certainly no such transfer. Any doubt rejects. */
-  findTransfer(requestId: string, from: Timestamp, to: Timestamp): Promise<Transfer | undefined>;
+  findTransfer(requestId: string, since: Timestamp): Promise<Transfer | undefined>;
   /** The program's transfers, a page at a time. One may come twice. It rejects rather than leave any out. */
-  listTransfers(from: Timestamp, to: Timestamp): AsyncIterable<Transfer[]>;
+  listTransfers(since: Timestamp): AsyncIterable<Transfer[]>;
   isGenuineWebhook(timestamp: string, body: Buffer, signature: string): boolean;
 };
 
@@ -47,7 +47,8 @@ function toBeneficiary({ firstName, lastName, address, ...bank }: PayoutAccountR
 }
 
 export function createAirwallexClient(settings: AirwallexSettings, now: () => Date): AirwallexClient {
-  const call = createTransport(settings, now);
+  const transport = createTransport(settings, now);
+  const { call } = transport;
 
   return {
     async createBeneficiary(account) {
@@ -88,9 +89,9 @@ export function createAirwallexClient(settings: AirwallexSettings, now: () => Da
       return transferSchema.parse(await call('GET', `/transfers/${encodeURIComponent(id)}`));
     },
 
-    findTransfer: (requestId, from, to) => findTransfer(call, requestId, from, to),
+    findTransfer: (requestId, since) => findTransfer(transport, requestId, since),
 
-    listTransfers: (from, to) => listTransfers(call, from, to),
+    listTransfers: (since) => listTransfers(transport, since),
 
     isGenuineWebhook: (timestamp, body, signature) =>
       isSignedWebhook(settings.webhookSecret, timestamp, body, signature),

@@ -1,12 +1,15 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
-import { DAY_MS, type Timestamp } from '../../time';
-import type { Call } from './transport';
+import { DAY_MS, SECOND_MS, type Timestamp } from '../../time';
+import type { Transport } from './transport';
 
 /** Airwallex searches at most 30 days at a time. */
 const SEARCH_SPAN_MS = 28 * DAY_MS;
 /** Covers any difference between our clock and theirs. */
 const SEARCH_MARGIN_MS = DAY_MS;
 const PAGE_SIZE = 100;
+const RETRIES_PER_PAGE = 2;
+const RETRY_AFTER_MS = SECOND_MS;
 
 export const TRANSFER_REFERENCE = 'Rewards';
 
@@ -48,34 +51,39 @@ const pageSchema = z.object({
   page_after: z.string().nullish(),
 });
 
+type Query = Record<string, string>;
+
 function toWholeSeconds(instantMs: number): string {
   return new Date(instantMs).toISOString().replace(/\.\d+Z$/, 'Z');
 }
 
-/** Spans overlap, in case their ends are exclusive. */
-function* spansBetween(one: Timestamp, other: Timestamp): Generator<Record<string, string>> {
-  const startMs = Math.min(Date.parse(one), Date.parse(other)) - SEARCH_MARGIN_MS;
-  const endMs = Math.max(Date.parse(one), Date.parse(other)) + SEARCH_MARGIN_MS;
-  for (let fromMs = startMs; fromMs < endMs; fromMs += SEARCH_SPAN_MS - SEARCH_MARGIN_MS) {
-    yield {
-      from_created_at: toWholeSeconds(fromMs),
-      to_created_at: toWholeSeconds(Math.min(fromMs + SEARCH_SPAN_MS, endMs)),
-    };
+/** Spans overlap, in case their ends are exclusive. Each answer can show that the present is later than was thought. */
+function* spansSince(since: Timestamp, { latestMs }: Transport): Generator<Query> {
+  let toMs = Math.min(Date.parse(since), latestMs());
+  do {
+    const fromMs = toMs - SEARCH_MARGIN_MS;
+    toMs = Math.min(fromMs + SEARCH_SPAN_MS, Math.max(toMs, latestMs()) + SEARCH_MARGIN_MS);
+    yield { from_created_at: toWholeSeconds(fromMs), to_created_at: toWholeSeconds(toMs) };
+  } while (toMs < latestMs());
+}
+
+async function getPage(transport: Transport, query: Query, retries = 0): Promise<z.infer<typeof pageSchema>> {
+  try {
+    return pageSchema.parse(await transport.call('GET', `/transfers?${new URLSearchParams(query)}`));
+  } catch (error) {
+    if (retries === 0) throw error;
+    await sleep(RETRY_AFTER_MS);
+    return getPage(transport, query, retries - 1);
   }
 }
 
-async function getPage(call: Call, query: Record<string, string>): Promise<z.infer<typeof pageSchema>> {
-  return pageSchema.parse(await call('GET', `/transfers?${new URLSearchParams(query)}`));
-}
-
 export async function findTransfer(
-  call: Call,
+  transport: Transport,
   requestId: string,
-  from: Timestamp,
-  to: Timestamp,
+  since: Timestamp,
 ): Promise<Transfer | undefined> {
-  for (const span of spansBetween(from, to)) {
-    const page = await getPage(call, { request_id: requestId, ...span });
+  for (const span of spansSince(since, transport)) {
+    const page = await getPage(transport, { request_id: requestId, ...span });
     const match = page.items.map((item) => transferSchema.parse(item)).find((found) => found.requestId === requestId);
     if (match) return match;
     if (page.items.length > 0 && (page.has_more || page.page_after)) {
@@ -85,11 +93,15 @@ export async function findTransfer(
   return undefined;
 }
 
-export async function* listTransfers(call: Call, from: Timestamp, to: Timestamp): AsyncGenerator<Transfer[]> {
-  for (const span of spansBetween(from, to)) {
+export async function* listTransfers(transport: Transport, since: Timestamp): AsyncGenerator<Transfer[]> {
+  let retries = 0;
+  for (const span of spansSince(since, transport)) {
     const bookmarks = new Set<string>();
     for (let query = span; ; ) {
-      const { items, has_more, page_after } = await getPage(call, { ...query, page_size: String(PAGE_SIZE) });
+      const page = await getPage(transport, { ...query, page_size: String(PAGE_SIZE) }, retries);
+      const { items, has_more, page_after } = page;
+      // There is progress to lose from here, and a thousand pages seldom pass without one error.
+      retries = RETRIES_PER_PAGE;
       yield items.filter((item) => oursSchema.safeParse(item).success).map((item) => transferSchema.parse(item));
       if (!page_after && !has_more) break;
       if (!page_after || bookmarks.has(page_after)) throw new Error('Airwallex has more transfers, but no next page');

@@ -46,9 +46,16 @@ export class AirwallexRefusal extends Error {
   }
 }
 
-export type Call = (method: 'GET' | 'POST', path: string, body?: object) => Promise<unknown>;
+type Call = (method: 'GET' | 'POST', path: string, body?: object) => Promise<unknown>;
 
-export function createTransport(settings: AirwallexSettings, now: () => Date): Call {
+export type Transport = {
+  call: Call;
+  /** The later of our clock and the date of Airwallex's last answer, so that a slow clock hides no transfer. */
+  latestMs(): number;
+};
+
+export function createTransport(settings: AirwallexSettings, now: () => Date): Transport {
+  let answeredAtMs = 0;
   let login: { token: Promise<string>; expiresAtMs: number } | undefined;
 
   async function send(method: string, path: string, headers: Record<string, string>, body?: object): Promise<unknown> {
@@ -59,6 +66,7 @@ export function createTransport(settings: AirwallexSettings, now: () => Date): C
       redirect: 'error',
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });
+    answeredAtMs = Date.parse(response.headers.get('date') ?? '') || answeredAtMs;
     // A parse error would quote the reply. Callers check its shape anyway.
     const reply = await response.json().catch(() => undefined);
     if (!response.ok) throw new AirwallexRefusal(response.status, reply);
@@ -86,10 +94,12 @@ export function createTransport(settings: AirwallexSettings, now: () => Date): C
     return send(method, path, { authorization: `Bearer ${await login.token}` }, body);
   };
 
-  return (method, path, body) =>
+  const call: Call = (method, path, body) =>
     sendWithToken(method, path, body).catch((error: unknown) => {
       if (!(error instanceof AirwallexRefusal && error.status === 401)) throw error;
       login = undefined;
       return sendWithToken(method, path, body);
     });
+
+  return { call, latestMs: () => Math.max(now().getTime(), answeredAtMs) };
 }

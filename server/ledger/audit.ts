@@ -85,9 +85,15 @@ const findOwedToErased = sql<Unsettled>`
   select id, email, "availableCents" as "amountCents", ${lastTransfer(sql`status = 'failed'`)} as "transferId"
   from users where "deletedAt" is not null and "availableCents" > 0`;
 
-const findAdvances = sql<Unsettled>`
-  select id, email, "amountCents", ${lastTransfer(sql`status <> 'failed'`)} as "transferId"
-  from advances join users on users.id = advances."userId"`;
+/** Leaves out unsent payouts: while there is an advance they are called off, and their money pays it off. */
+export const findAdvances = sql<Unsettled>`
+  select * from (
+    select id, email, ${lastTransfer(sql`status <> 'failed'`)} as "transferId", advances."amountCents" - (
+      select coalesce(sum(payouts."amountCents"), 0) from payouts
+      where payouts."userId" = users.id and status = 'requested' and "providerRef" is null
+    ) as "amountCents"
+    from advances join users on users.id = advances."userId"
+  ) as sent where "amountCents" > 0`;
 
 function findStuckPayouts(db: Db, now: Date): Promise<StuckPayout[]> {
   return db

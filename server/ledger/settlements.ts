@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Db, Row } from '../database/tables';
 import { OperatorError } from '../operatorError';
 import { withUserLocked } from '../users/users';
-import { advanceCentsOf, ledger } from './ledger';
+import { findAdvances } from './audit';
+import { ledger } from './ledger';
 
 /**
  * Records that the operator has squared what the program cannot: money owed to an erased account,
@@ -13,7 +14,8 @@ export async function settleAccount(db: Db, userId: string, note: string, now: D
   if (!isKnown) throw new OperatorError(`There is no account ${userId}. Copy its id from the line in the audit.`);
 
   return withUserLocked(db, userId, async (trx, user) => {
-    const amountCents = (await advanceCentsOf(trx, userId)) - (user.deletedAt ? user.availableCents : 0);
+    const advance = (await findAdvances.execute(trx)).rows.find(({ id }) => id === userId);
+    const amountCents = (advance?.amountCents ?? 0) - (user.deletedAt ? user.availableCents : 0);
     if (amountCents === 0) throw new OperatorError(`Account ${userId} has nothing to settle.`);
     const settlement = { id: randomUUID(), userId, amountCents, note, createdAt: now.toISOString() };
     await trx.insertInto('settlements').values(settlement).execute();

@@ -79,6 +79,21 @@ describe('after a restore', () => {
     expect(await scene.audit()).toMatchObject({ mismatches: [], advances: [], stuckPayouts: [] });
   });
 
+  test('money that an unsent payout is about to give back is neither named by the audit nor written off', async () => {
+    const scene = await PayoutScene.ready();
+    await forgetting(scene, async () => {
+      await scene.shopper.earn(300, await scene.server.reviewer());
+      await scene.withdraw();
+    });
+    await scene.shopper.withdraw();
+    expect((await command(scene, 'reconcile')).output).toMatch(/Paid beyond its rewards.*: \$3\.00/);
+    const settled = await command(scene, 'settle', scene.shopper.user.id, '--note', 'Lost with the disk');
+    expect(settled.output).toContain('$3.00');
+    await scene.server.sweep();
+    expect(sentDollars(scene)).toEqual(['15.00']);
+    expect(await scene.audit()).toMatchObject({ mismatches: [], advances: [], totals: { availableCents: 0 } });
+  });
+
   test('rewards that were paid and are approved a second time only pay off what was sent', async () => {
     const scene = await PayoutScene.ready();
     const reviewer = await scene.server.reviewer();
@@ -149,6 +164,16 @@ test("every page is read, and other business's transfers are left alone", async 
   for (const metadata of ['{}', '{"user_id":"42"}', 'null']) addTransfer(scene, { metadata, request_id: null });
   await scene.server.sweep();
   expect(await scene.shopper.balances()).toMatchObject({ availableCents: 1200 - 130 });
+});
+
+test('a page that fails is asked for again, without starting the listing over', async () => {
+  const scene = await PayoutScene.ready();
+  for (let count = 0; count < 101; count++) addTransfer(scene);
+  scene.airwallex.injectFault('listTransfers', async () => {});
+  scene.airwallex.injectFault('listTransfers', ANSWERS.rateLimit);
+  await scene.server.sweep();
+  expect(await scene.shopper.balances()).toMatchObject({ availableCents: 1200 - 101 });
+  expect(scene.airwallex.callCount('listTransfers')).toBe(3);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { invalid } from '../services/airwallex/standIn/operations';
 import { ANSWERS } from '../testing/airwallexAnswers';
 import { BANK_DETAILS } from '../testing/fixtures';
@@ -7,6 +7,7 @@ import { everythingKeptBy } from '../testing/storedText';
 import { useServer } from '../testing/useServer';
 import { deliverWebhook, transferEvent } from '../testing/webhooks';
 import { HOUR_MS } from '../time';
+import { deleteRetiredBeneficiaries } from './payoutAccounts';
 
 const OTHER_ACCOUNT = { ...BANK_DETAILS, accountNumber: '5555 0000-4321', accountType: 'savings' };
 
@@ -88,6 +89,15 @@ test('a payout goes to the beneficiary of its moment, which is deleted only once
   for (let sweeps = 0; sweeps < 4; sweeps++) await scene.pass(HOUR_MS);
   expect(airwallex.books.hasBeneficiary(first)).toBe(false);
   expect(airwallex.callCount('deleteBeneficiary')).toBe(3);
+});
+
+test('deleting beneficiaries through an outage at Airwallex is no stalled sweep', async () => {
+  const scene = await PayoutScene.ready();
+  for (let changes = 0; changes < 2; changes++) await scene.shopper.addBankDetails();
+  scene.airwallex.injectFault('deleteBeneficiary', 'unreachable', Infinity);
+  const progressed = vi.fn();
+  await deleteRetiredBeneficiaries(scene.server.context, undefined, progressed);
+  expect(progressed).toHaveBeenCalledTimes(2);
 });
 
 test('no bank number or address reaches the database, its files or the log, even when Airwallex quotes them', async () => {

@@ -85,6 +85,7 @@ export async function savePayoutAccount(
 export async function deleteRetiredBeneficiaries(
   { db, airwallex, log }: Context,
   stopping?: AbortSignal,
+  progressed?: () => void,
 ): Promise<void> {
   const unused = await db
     .selectFrom('retiredBeneficiaries as retired')
@@ -110,5 +111,6 @@ export async function deleteRetiredBeneficiaries(
     } catch (error) {
       log.warn({ err: error }, 'A beneficiary could not be deleted and will be tried again');
     }
+    progressed?.();
   }
 }

@@ -45,11 +45,13 @@ async function post(
   { pendingCents = 0, availableCents = 0, shortfallCents = 0 }: Change & { shortfallCents?: number },
   now: Date,
 ): Promise<void> {
-  await insertEntry(trx, { subjectId: id, event, userId, pendingCents, availableCents, createdAt: now.toISOString() });
   const advanceCents = availableCents > 0 || shortfallCents > 0 ? await advanceCentsOf(trx, userId) : 0;
   const advanceChange = shortfallCents - Math.min(advanceCents, Math.max(availableCents, 0));
   if (advanceChange !== 0) await setAdvance(trx, userId, advanceCents + advanceChange);
-  await moveBalances(trx, { userId, pendingCents, availableCents: availableCents + advanceChange });
+  await Promise.all([
+    insertEntry(trx, { subjectId: id, event, userId, pendingCents, availableCents, createdAt: now.toISOString() }),
+    moveBalances(trx, { userId, pendingCents, availableCents: availableCents + advanceChange }),
+  ]);
 }
 
 /** The only writer of balances. Each call belongs in the transaction that changes its subject's status. */

@@ -85,11 +85,11 @@ export class ModelShopper {
     const today = this.submissions.filter((sent) => sent.path === path && sent.day === day);
     if (path === '/shelfies')
       return today.some((sent) => sent.subject === subject && isStanding(sent)) ? 'duplicate_shelfie' : 'ok';
-    if (today.length >= TERMS.maxClaimsPerDay) return 'daily_limit';
     const isClaimed = everyone
       .flatMap(({ submissions }) => submissions)
       .some((sent) => sent.path === path && sent.subject === subject && isStanding(sent));
-    return isClaimed ? 'duplicate_receipt' : 'ok';
+    if (isClaimed) return 'duplicate_receipt';
+    return today.length >= TERMS.maxClaimsPerDay ? 'daily_limit' : 'ok';
   }
 
   get withdrawalVerdict(): Verdict {

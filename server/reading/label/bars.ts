@@ -1,7 +1,7 @@
 import { regionOf, rotate } from '../text/geometry';
 import type { Photo } from '../text/photo';
 import type { FoundBarcode } from './findings';
-import { edit } from './retouch';
+import { edit, unsharpMask } from './retouch';
 import { type Scan, scan } from './scan';
 
 /** `side` is the longer side in pixels, `sharpen` a radius in them, and `turn` in degrees. */
@@ -30,7 +30,7 @@ async function scanView(photo: Photo, { side, sharpen, turn = 0 }: View): Promis
     .greyscale()
     .resize(Math.ceil(photo.width * scale))
     .rotate(turn, { background: 'white' });
-  if (sharpen) image.sharpen({ sigma: sharpen, m1: 3, m2: 3, y2: 100, y3: 100 });
+  if (sharpen) image.sharpen(unsharpMask(sharpen));
   const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
   const scans = await scan({ levels: data, width: info.width, height: info.height });
   return scans.map((found) => ({

@@ -6,13 +6,13 @@ import type { TextReader } from '../text/textReader';
 import { fit, likeness, rank } from './barMatch';
 import type { FoundBarcode } from './findings';
 import { codesNear, codesWith, type InnerDigits, innerDigitsIn } from './retailCodes';
-import { grown } from './retouch';
+import { grown, lineAlone, sharpened, wholeFrame } from './retouch';
 
 const MOST_LINES = 4;
 /** Outer digits stand apart, so a line is also read longer by these shares of its height. */
 const EXTENSIONS = [0, 0.8, 1.5, 2.5];
 const PROFILE_LENGTH = 600;
-const SURE_READING = 0.85;
+const FAIR_READING = 0.8;
 /** The bars must match this well when a check digit was read too, and this well when they have to supply it. */
 const [FAIR_MATCH, GOOD_MATCH] = [0.78, 0.86];
 const LEAD = 0.012;
@@ -63,7 +63,22 @@ function barsAbove(photo: Photo, line: Frame): { strip: Frame; profile: Float32A
   }).reduce((best, other) => (other.steadiness > best.steadiness + 0.1 ? other : best));
 }
 
-/** The code with these digits that the bars above them bear out. `runs` are the line's sure readings. */
+async function runsOfDigits(reader: TextReader, photo: Photo, line: Frame): Promise<string[]> {
+  const runs: string[] = [];
+  for (const [index, extension] of EXTENSIONS.entries()) {
+    const frame = grown(line, extension);
+    const crisp = await sharpened(lineAlone(photo, frame, 48), 3);
+    for (const box of [
+      await reader.readLine(photo, frame, { stretch: index % 2 ? 1 : 0.75, contrast: true }),
+      await reader.readLine(crisp, wholeFrame(crisp), { stretch: 1 }),
+    ]) {
+      if (box.confidence >= FAIR_READING && isMostlyDigits(box)) runs.push(digitsOf(box));
+    }
+  }
+  return runs;
+}
+
+/** The code with these digits that the bars above them bear out. `runs` are the line's readings. */
 function confirmed(inner: InnerDigits, runs: string[], profile: Float32Array): string | null {
   const codes = codesWith(inner);
   const whole = codes.find(({ printed }) => runs.includes(printed));
@@ -88,11 +103,7 @@ export async function readDigitsUnderBars(reader: TextReader, photo: Photo, page
   for (const line of digitLines(page).flatMap((frame) => [frame, upsideDown(frame)])) {
     const { strip, profile, steadiness } = barsAbove(photo, line);
     if (steadiness < LEAST_STEADINESS) continue;
-    const runs: string[] = [];
-    for (const extension of EXTENSIONS) {
-      const box = await reader.readLine(photo, grown(line, extension), { stretch: 1, contrast: true });
-      if (box.confidence >= SURE_READING && isMostlyDigits(box)) runs.push(digitsOf(box));
-    }
+    const runs = await runsOfDigits(reader, photo, line);
     const guesses = new Map(runs.flatMap(innerDigitsIn).map((inner) => [inner.digits, inner]));
     for (const inner of guesses.values()) {
       const upc = confirmed(inner, runs, profile);

@@ -49,9 +49,12 @@ export type InnerDigits = { symbology: Symbology; digits: string };
 export function innerDigitsIn(run: string): InnerDigits[] {
   return (Object.keys(LAYOUTS) as Symbology[]).flatMap((symbology) => {
     const { inner } = LAYOUTS[symbology];
-    return [0, 1]
+    const ways = [0, 1]
       .filter((start) => [0, 1].includes(run.length - inner - start))
-      .map((start) => ({ symbology, digits: run.slice(start, start + inner) }));
+      .map((start) => run.slice(start, start + inner));
+    // The long bars in the middle can be read as a digit.
+    if (run.length === inner + 1 && inner >= 10) ways.push(run.slice(0, inner / 2) + run.slice(inner / 2 + 1));
+    return ways.map((digits) => ({ symbology, digits }));
   });
 }
 

@@ -1,4 +1,4 @@
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Sharp, type SharpenOptions } from 'sharp';
 import type { Frame } from '../text/geometry';
 import { cutOut, type Photo, stretchContrast } from '../text/photo';
 
@@ -28,6 +28,15 @@ export function thickened(photo: Photo, reach: number): Photo {
 
 export async function blurred(photo: Photo, sigma: number): Promise<Photo> {
   return { ...photo, pixels: await edit(photo).blur(sigma).raw().toBuffer() };
+}
+
+/** Far stronger than sharp's default, which is meant to please the eye. */
+export function unsharpMask(sigma: number): SharpenOptions {
+  return { sigma, m1: 3, m2: 3, y2: 100, y3: 100 };
+}
+
+export async function sharpened(photo: Photo, sigma: number): Promise<Photo> {
+  return { ...photo, pixels: await edit(photo).sharpen(unsharpMask(sigma)).raw().toBuffer() };
 }
 
 const BACKGROUND_PIXELS = 48;

@@ -1,6 +1,6 @@
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { LIMITS } from '../../src/utils/domain/limits';
 import { accountRoutes } from '../accounts/routes';
 import { guardRoutes } from '../auth/guard';
@@ -37,7 +37,8 @@ const FEATURES = [
 
 /** Writes only the fields that a reply's schema names, so that a column cannot leak by accident. */
 function serializerFor(schema: z.ZodType): (reply: unknown) => string {
-  return (reply) => JSON.stringify(schema.parse(reply));
+  const compiled = z.compile(schema);
+  return (reply) => JSON.stringify(compiled.parse(reply));
 }
 
 /** Clients often name JSON as the type of a request that has no body. */
@@ -50,8 +51,9 @@ function acceptEmptyJson(api: Api): void {
 
 /** One line for each change and each failure. It names the route, never the address asked for or the body. */
 function logRequests(api: Api): void {
-  api.addHook('onResponse', ({ method, routeOptions, caller, log }, { statusCode, elapsedTime }, done) => {
-    if (method !== 'GET' || statusCode >= 400) {
+  api.addHook('onResponse', (request, reply, done) => {
+    if (request.method !== 'GET' || reply.statusCode >= 400) {
+      const [{ method, routeOptions, caller, log }, { statusCode, elapsedTime }] = [request, reply];
       log.info({ method, route: routeOptions.url, statusCode, userId: caller?.user.id, ms: Math.round(elapsedTime) });
     }
     done();
@@ -64,7 +66,7 @@ async function serveApi(api: Api, context: Context): Promise<void> {
     reply.headers(headers);
     done();
   });
-  api.setValidatorCompiler(validatorCompiler);
+  api.setValidatorCompiler<z.ZodType>((route) => validatorCompiler({ ...route, schema: z.compile(route.schema) }));
   api.setSerializerCompiler<z.ZodType>(({ schema }) => serializerFor(schema));
   acceptEmptyJson(api);
   guardRoutes(api, context);

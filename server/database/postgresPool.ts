@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { DatabaseUnavailable, type Deadlines } from './deadlines';
+import { returnsEveryColumn } from './everyColumn';
 
 const POOL_SIZE = 16;
 /** Connection trouble, a deadlock, too many connections, a lock, statement or idle timeout, and a shutdown. */
@@ -29,7 +30,7 @@ const statementNames = new Map<string, string | undefined>();
 /** A named statement is planned once per connection. One that returns `*` would fail once a column is added. */
 function nameOf(text: string): string | undefined {
   if (!statementNames.has(text))
-    statementNames.set(text, /\*(?!\))/.test(text) ? undefined : `s${statementNames.size}`);
+    statementNames.set(text, returnsEveryColumn(text) ? undefined : `s${statementNames.size}`);
   return statementNames.get(text);
 }
 

@@ -4,8 +4,9 @@ import type { Db } from './tables';
 type Params = Record<string, unknown>;
 type Build<Given, Result> = (db: Db, params: Given) => Compilable<Result>;
 
-/** `slots` has the form of the parameters, with a slot in place of each value. */
-type Template<Result> = { slots: unknown; query: CompiledQuery<Result> };
+/** The parameters' keys, with a slot in place of each value. */
+type Form = Slot | Map<string, Form>;
+type Template<Result> = { form: Form; query: CompiledQuery<Result> };
 
 function misuse(problem: string): Error {
   return new Error(`A prepared query cannot ${problem}`);
@@ -21,7 +22,7 @@ class Slot {
 }
 
 function isGroup(value: unknown): value is Params {
-  return Array.isArray(value) || (typeof value === 'object' && value?.constructor === Object);
+  return typeof value === 'object' && (Array.isArray(value) || value?.constructor === Object);
 }
 
 function replaceValues(given: unknown, replacement: () => unknown, depth = 0): unknown {
@@ -32,23 +33,25 @@ function replaceValues(given: unknown, replacement: () => unknown, depth = 0): u
   return given.map(replace);
 }
 
-/** Lists the values of a call in the order of the slots. */
-function valuesOf(given: unknown, slots: unknown, values: unknown[] = []): unknown[] {
+function formOf(slots: unknown): Form {
+  return isGroup(slots) ? new Map(Object.keys(slots).map((key) => [key, formOf(slots[key])])) : (slots as Slot);
+}
+
+/** Puts each value of a call at the index of its slot. */
+function fill(values: unknown[], given: unknown, form: Form | undefined): void {
   if (given === undefined) throw misuse('take a missing or undefined parameter');
-  if (slots instanceof Slot && !isGroup(given)) {
-    values.push(given);
-    return values;
+  if (form instanceof Slot && !isGroup(given)) {
+    values[form.index] = given;
+    return;
   }
-  const keys = Object.keys(slots as Params);
-  if (slots instanceof Slot || !isGroup(given) || Object.keys(given).length !== keys.length) {
-    throw misuse('take other keys than it first did');
-  }
-  for (const key of keys) valuesOf(given[key], (slots as Params)[key], values);
-  return values;
+  const keys = isGroup(given) && Object.keys(given);
+  if (!keys || !(form instanceof Map) || keys.length !== form.size) throw misuse('take other keys than it first did');
+  for (const key of keys) fill(values, (given as Params)[key], form.get(key));
 }
 
 function bind<Result>(template: Template<Result>, params: unknown): CompiledQuery<Result> {
-  const values = valuesOf(params, template.slots);
+  const values: unknown[] = [];
+  fill(values, params, template.form);
   const { sql, query, queryId, parameters } = template.query;
   return {
     sql,
@@ -63,7 +66,9 @@ function toTemplate<Given, Result>(build: Build<Given, Result>, db: Db, params: 
   if (/\.\$if\b/.test(String(build))) throw misuse('use $if');
   let count = 0;
   const slots = replaceValues(params, () => new Slot(count++));
-  const template = { slots, query: build(db, slots as Given).compile() };
+  const query = build(db, slots as Given).compile();
+  // Kysely freezes its list of parameters, and a frozen array is slow to go through.
+  const template = { form: formOf(slots), query: { ...query, parameters: [...query.parameters] } };
 
   // Slots are truthy, so a branch on one shows when the query is built from nulls.
   for (const sample of [params, replaceValues(params, () => null) as Given]) {
@@ -97,13 +102,14 @@ export function prepared<Given extends Params, Result>(
   const templates = new Map<string, Template<Result>>();
 
   return async (db, params) => {
-    const isPostgres = db.getExecutor().adapter instanceof PostgresAdapter;
+    const executor = db.getExecutor();
+    const isPostgres = executor.adapter instanceof PostgresAdapter;
     let shape = isPostgres ? 'postgres' : 'sqlite';
-    for (const value of Object.values(params)) if (Array.isArray(value)) shape += `,${value.length}`;
+    for (const key in params) if (Array.isArray(params[key])) shape += `,${params[key].length}`;
 
     const template = templates.get(shape) ?? toTemplate(build, db, params);
     templates.set(shape, template);
     const query = bind(template, params);
-    return (await (isPostgres && db.isTransaction ? pipelined(db, query) : db.executeQuery<Result>(query))).rows;
+    return (await (isPostgres && db.isTransaction ? pipelined(db, query) : executor.executeQuery<Result>(query))).rows;
   };
 }

@@ -1,8 +1,17 @@
 import Sqlite from 'better-sqlite3';
-import { type Dialect, SqliteAdapter, type SqliteDatabase, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import {
+  type Dialect,
+  SqliteAdapter,
+  type SqliteDatabase,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type SqliteStatement,
+} from 'kysely';
 import { MINUTE_MS } from '../time';
 import type { Deadlines } from './deadlines';
-import { GroupCommitDriver, isBusy } from './groupCommit';
+import { returnsEveryColumn } from './everyColumn';
+import { isBusy } from './groupCommit';
+import { SharedReadsDriver } from './sqliteReads';
 
 const WAIT_TO_OPEN_MS = 15_000;
 
@@ -40,13 +49,36 @@ function emptyLog(database: Sqlite.Database): void {
   }
 }
 
+/** Makes rows from arrays, since better-sqlite3 takes longer to make an object than SQLite takes to find its row. */
+function prepare(database: Sqlite.Database, sql: string): SqliteStatement {
+  const statement = database.prepare<unknown[], unknown[]>(sql);
+  if (!statement.reader || returnsEveryColumn(sql)) return statement;
+
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name): [string, unknown] => [name, null]));
+  const toRow = (values: unknown[]): object => {
+    const row = { ...blank };
+    for (let index = 0; index < names.length; index++) row[names[index] as string] = values[index];
+    return row;
+  };
+  statement.raw();
+  return {
+    reader: true,
+    run: (parameters) => statement.run(parameters),
+    all: (parameters) => statement.all(parameters).map(toRow),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values);
+    },
+  };
+}
+
 function open(file: string): SqliteDatabase {
   const database = new Sqlite(file, { timeout: WAIT_TO_OPEN_MS });
   switchToWal(database);
   for (const pragma of PRAGMAS) database.pragma(pragma);
   const emptying = setInterval(emptyLog, MINUTE_MS, database).unref();
 
-  const statements = new Map<string, Sqlite.Statement>();
+  const statements = new Map<string, SqliteStatement>();
   return {
     get inTransaction() {
       return database.inTransaction;
@@ -56,7 +88,7 @@ function open(file: string): SqliteDatabase {
       database.close();
     },
     prepare(sql) {
-      const statement = statements.get(sql) ?? database.prepare(sql);
+      const statement = statements.get(sql) ?? prepare(database, sql);
       statements.set(sql, statement);
       return statement;
     },
@@ -72,7 +104,7 @@ class AtomicMigrationAdapter extends SqliteAdapter {
 
 export function sqliteDialect(file: string, deadlines: Deadlines): Dialect {
   return {
-    createDriver: () => new GroupCommitDriver(open(file), deadlines),
+    createDriver: () => new SharedReadsDriver(open(file), deadlines),
     createAdapter: () => new AtomicMigrationAdapter(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: (db) => new SqliteIntrospector(db),

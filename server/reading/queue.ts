@@ -11,8 +11,9 @@ export const PAID_TURN = -1;
 export const BACKLOG_TURN = 1_000_000;
 
 const MOST_TRIES = 3;
-/** For one photo. After a failure it is also the pause before the next try. */
+/** How long a dead server keeps a submission, and the pause after a failure. */
 const LEASE_MS = MINUTE_MS;
+export const RENEW_LEASE_EVERY_MS = LEASE_MS / 3;
 
 /** A lease that ends far later than a new one would was taken by a wrong clock. */
 function isFree(now: Date): Expression<SqlBool> {

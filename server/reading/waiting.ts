@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { LIMITS } from '../../src/utils/domain/limits';
 import { Turnstile } from '../database/turns';
 import { SECOND_MS } from '../time';
@@ -15,8 +14,12 @@ export function startWait(): Wait {
 
 /** Says whether `work` ended in time. If not it goes on, and what it stores serves whoever asks next. */
 export function endsWithin(wait: Wait, work: Promise<unknown>): Promise<boolean> {
-  const over = wait.aborted ? Promise.resolve() : once(wait, 'abort');
-  return Promise.race([work.then(() => true), over.then(() => false)]);
+  return new Promise((resolve, reject) => {
+    const giveUp = (): void => resolve(false);
+    if (wait.aborted) giveUp();
+    wait.addEventListener('abort', giveUp);
+    work.then(() => resolve(true), reject).finally(() => wait.removeEventListener('abort', giveUp));
+  });
 }
 
 type Line = { turnstile: Turnstile; members: Set<{ wait?: Wait }> };

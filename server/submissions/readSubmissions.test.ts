@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { BACKLOG_TURN, leaseNext } from '../reading/queue';
+import { BACKLOG_TURN, leaseNext, RENEW_LEASE_EVERY_MS } from '../reading/queue';
 import { readers } from '../reading/readers';
 import { drawLabel } from '../reading/testing/labelPicture';
 import { uniquePhoto } from '../testing/fixtures';
@@ -123,12 +123,25 @@ test('a clock that was a year ahead for a moment delays no reading', async () =>
   expect(await queuedIds(server)).toEqual([]);
 });
 
-test('a stop leaves the rest of a submission for any server to take at once', async () => {
+test('a reading that waits behind shoppers keeps its lease and shows progress, and a stop frees it at once', async () => {
   const { server, first } = await useScene();
-  const { id } = await first.claim();
-  const stop = new AbortController();
-  await readQueuedSubmissions(server.context, stop.signal, () => stop.abort());
-  expect(await leaseNext(server.context.db, server.clock.now())).toBe(id);
+  const { id } = await claimPaper(first, morning);
+  const gate = useGate();
+  vi.spyOn(readers, 'run').mockImplementation(() => gate.hold().then(() => Promise.reject(new Error('Too late'))));
+  const timers = vi.spyOn(globalThis, 'setInterval');
+  const [stop, progressed] = [new AbortController(), vi.fn()];
+  const sweep = readQueuedSubmissions(server.context, stop.signal, progressed);
+  await gate.reached;
+  const leaseElsewhere = () => leaseNext(server.context.db, server.clock.now());
+
+  server.clock.advance(5 * MINUTE_MS);
+  await timers.mock.calls.find(([, everyMs]) => everyMs === RENEW_LEASE_EVERY_MS)[0]();
+  expect(progressed).toHaveBeenCalledOnce();
+  expect(await leaseElsewhere()).toBeUndefined();
+
+  stop.abort();
+  await sweep;
+  expect(await leaseElsewhere()).toBe(id);
 });
 
 test('a file that cannot be read is given up after three tries, and holds up neither the others nor its approval', async () => {

@@ -2,11 +2,19 @@ import { type PhotoRole, submissionPhotos } from '../../src/utils/domain/submiss
 import type { Context } from '../context';
 import type { Db, Row } from '../database/tables';
 import { askBedrock } from '../reading/bedrockReadings';
-import { BACKLOG_TURN, countFailure, endLease, leaseNext, leaveQueue, renewLease } from '../reading/queue';
+import {
+  BACKLOG_TURN,
+  countFailure,
+  endLease,
+  leaseNext,
+  leaveQueue,
+  RENEW_LEASE_EVERY_MS,
+  renewLease,
+} from '../reading/queue';
 import { canRead } from '../reading/readers';
 import { type ReadOutcome, readPhoto } from '../reading/readPhoto';
 import { findReadPhoto, type Sought } from '../reading/storedReadings';
-import type { Wait } from '../reading/waiting';
+import { endsWithin, type Wait } from '../reading/waiting';
 import { findRecord, isStanding, type SubmissionRecord, toSubmission } from './records';
 
 const SOUGHT_IN: Record<PhotoRole, Sought> = { receipt: 'receipt', barcode: 'barcode', date: 'date', shelf: 'date' };
@@ -35,12 +43,12 @@ async function copyPictureHash(db: Db, { id, receiptPhotoKey, pictureHash }: Row
     .execute();
 }
 
-type Pace = { wait?: Wait; goesOn?: () => Promise<boolean> };
+type Pace = { wait?: Wait; stopping?: AbortSignal };
 
-async function readEach(context: Context, record: SubmissionRecord, { wait, goesOn }: Pace): Promise<ReadOutcome> {
+async function readEach(context: Context, record: SubmissionRecord, { wait, stopping }: Pace): Promise<ReadOutcome> {
   let outcome: ReadOutcome = 'done';
   for (const { key, role } of photosToRead(record)) {
-    const ofPhoto = goesOn && !(await goesOn()) ? 'postponed' : await readPhoto(context, key, SOUGHT_IN[role], wait);
+    const ofPhoto = stopping?.aborted ? 'postponed' : await readPhoto(context, key, SOUGHT_IN[role], wait);
     if (ofPhoto === 'postponed') return ofPhoto;
     if (ofPhoto === 'failed') outcome = ofPhoto;
   }
@@ -62,25 +70,41 @@ export async function readSubmission(context: Context, record: SubmissionRecord,
   return outcome;
 }
 
-/** One at a time, which leaves a reader free for shoppers. A failure ends the pass, so a lost disk empties no queue at once. */
+/** The background rightly waits for as long as shoppers keep the readers busy, so time alone shows that it is alive. */
+async function readUnderLease(
+  context: Context,
+  record: SubmissionRecord,
+  stopping: AbortSignal,
+  progressed: () => void,
+): Promise<ReadOutcome> {
+  const { db, log, now } = context;
+  const renew = (): Promise<void> =>
+    renewLease(db, record.submission.id, now()).then(progressed, (error: unknown) =>
+      log.warn({ err: error }, "A reading's lease could not be renewed"),
+    );
+  const renewing = setInterval(renew, RENEW_LEASE_EVERY_MS);
+  const reading = readSubmission(context, record, { stopping });
+  try {
+    return (await endsWithin(stopping, reading)) ? await reading : 'postponed';
+  } finally {
+    clearInterval(renewing);
+  }
+}
+
+/** One at a time, which leaves a reader for shoppers. A failure ends the pass, so a lost disk empties no queue at once. */
 export async function readQueuedSubmissions(
   context: Context,
-  stopping?: AbortSignal,
-  progressed?: () => void,
+  stopping: AbortSignal = new AbortController().signal,
+  progressed: () => void = () => {},
 ): Promise<void> {
   const { db, log, now } = context;
-  while (canRead() && !stopping?.aborted) {
+  while (canRead() && !stopping.aborted) {
     const id = await leaseNext(db, now());
     const record = id && (await findRecord(db, id));
     if (!record) return;
 
-    const goesOn = async (): Promise<boolean> => {
-      progressed?.();
-      await renewLease(db, id, now());
-      return !stopping?.aborted;
-    };
-    const outcome = await readSubmission(context, record, { goesOn });
-    progressed?.();
+    const outcome = await readUnderLease(context, record, stopping, progressed);
+    progressed();
     if (outcome === 'postponed') await endLease(db, id);
     if (outcome === 'failed' && (await countFailure(db, id))) {
       log.warn({ submissionId: id }, 'Gave up reading a submission. Its reviewer will see "not read"');

@@ -109,7 +109,7 @@ test('no step waits for a reading, and Submit shows what it found', async ({ pag
   await chooseFromLibrary(page, drawLabel({ barcode: YOGURT }));
   await button(page, 'Next').click();
   await enterBestBy(page, shopper.today(2));
-  await expect(shown(page, 'Still filling this in')).toBeVisible();
+  await expect(shown(page, 'Still reading')).toBeVisible();
   await expect(button(page, 'Submit')).toBeDisabled();
   await expect(page.getByRole('alert')).toHaveCount(0);
   await expectAccessible(page);

@@ -13,7 +13,7 @@ import {
 } from './entryForms';
 import type { OpenDraft } from './openDraft';
 
-export const STILL_READING = 'Still filling this in. Wait a moment, or type the details.';
+export const STILL_READING = 'Still reading. Wait a moment, or type it in.';
 
 export type ShownForm = {
   control: Control<EntryValues, unknown, unknown>;

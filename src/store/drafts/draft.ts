@@ -61,8 +61,8 @@ const deliverySchema = z.discriminatedUnion('state', [
   z.object({ state: z.literal('posted') }),
   /** In the outbox until the day after it met the daily limit. */
   z.object({ state: z.literal('held'), day: z.string(), message: z.string() }),
-  /** `photoId` names the photo that was refused, where one was. */
-  z.object({ state: z.literal('refused'), message: z.string(), photoId: text }),
+  /** `code` is the server's, where it is known. `photoId` names the photo that was refused, where one was. */
+  z.object({ state: z.literal('refused'), message: z.string(), code: text, photoId: text }),
   /** Submitted once, and out of the outbox until it is submitted again. */
   z.object({ state: z.literal('reopened') }),
 ]);

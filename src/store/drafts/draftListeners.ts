@@ -2,7 +2,7 @@ import { api } from '../api/api';
 import { submissionsApi } from '../api/submissionsApi';
 import { isSessionChange } from '../rootReducer';
 import type { StartListening } from '../types';
-import { draftRemoved, draftsLoaded } from './draftsSlice';
+import { draftsLoaded, submissionDeleted } from './draftsSlice';
 import { readNextPhoto } from './readings';
 import { readingsRenewed } from './readingsSlice';
 
@@ -34,12 +34,11 @@ export function listenToDrafts(startListening: StartListening): void {
     },
   });
 
-  // The deleted submission may still have its draft here, waiting for a reply, and its receipt is free again.
   startListening({
     matcher: submissionsApi.endpoints.deleteSubmission.matchFulfilled,
-    effect: ({ payload }, { dispatch, getState }) => {
-      const draft = Object.values(getState().drafts.byId).find(({ submissionId }) => submissionId === payload.id);
-      if (draft?.delivery.state === 'posted') dispatch(draftRemoved({ draftId: draft.id }));
+    effect: ({ payload: { id, kind } }, { dispatch }) => {
+      dispatch(submissionDeleted({ id, kind }));
+      // Its receipt is free again.
       dispatch(readingsRenewed());
     },
   });

@@ -24,6 +24,8 @@ type About<Details = unknown> = PayloadAction<{ draftId: string } & Details>;
 type Reducer<Details> = (state: DraftsState, action: About<Details>) => void;
 type OfItem<Details = unknown> = { itemId: string } & Details;
 
+const REPEAT_CODES: (string | null)[] = ['duplicate_receipt', 'duplicate_shelfie'];
+
 const initialState: DraftsState = { byId: {}, unsaved: {} };
 
 /** Does nothing to a draft that is gone or in the outbox. */
@@ -92,6 +94,15 @@ export const draftsSlice = createSlice({
       if (draft?.submissionId !== payload.submissionId) return;
       if (outboxMayMove(draft, payload.to.state)) draft.delivery = payload.to;
     },
+    /** It may have a draft that still waits for its reply, or one that was refused for repeating it. */
+    submissionDeleted(state, { payload }: PayloadAction<{ id: string; kind: DraftKind }>) {
+      for (const draft of Object.values(state.byId).filter(({ kind }) => kind === payload.kind)) {
+        const { delivery } = draft;
+        if (delivery.state === 'posted' && draft.submissionId === payload.id) delete state.byId[draft.id];
+        if (delivery.state === 'refused' && REPEAT_CODES.includes(delivery.code))
+          draft.delivery = { state: 'reopened' };
+      }
+    },
     draftRemoved(state, { payload }: About) {
       delete state.byId[payload.draftId];
     },
@@ -126,6 +137,7 @@ export const {
   uploadsChanged,
   draftSubmitted,
   deliveryMoved,
+  submissionDeleted,
   draftRemoved,
   draftsLoaded,
   saveStateChanged,

@@ -42,7 +42,7 @@ type Version1 = z.infer<typeof version1Schema>;
 function deliveryOf({ isQueued, isUnanswered, refusal, heldOn }: Version1): Delivery {
   if (isUnanswered) return { state: 'posted' };
   if (isQueued) return heldOn ? { state: 'held', day: heldOn, message: refusal ?? '' } : { state: 'queued' };
-  return refusal ? { state: 'refused', message: refusal, photoId: null } : { state: 'editing' };
+  return refusal ? { state: 'refused', message: refusal, code: null, photoId: null } : { state: 'editing' };
 }
 
 /** An empty reading is dropped, since a server of that release may have had no reader. */

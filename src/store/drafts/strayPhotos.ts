@@ -2,11 +2,11 @@ import { readRecordTexts } from '../../utils/device/deviceStorage';
 import { photosKeptBefore, removePhotos } from '../../utils/photos/photoFiles';
 import { DRAFT_KEY_PREFIX } from './DraftKeeper';
 
-// A newer photo may belong to a Shelfie that is open in another browser tab.
+// A newer photo may belong to a draft that another browser tab has not been able to store.
 const STRAY_AFTER_MS = 24 * 60 * 60_000;
 
 /**
- * Removes what a killed app left behind, such as a Shelfie's photos. The stored drafts of every account are searched
+ * Removes what a killed app left behind. The stored drafts of every account are searched
  * as text, so that one in a damaged or newer format keeps its photos too.
  */
 export async function removeStrayPhotos(): Promise<void> {

@@ -39,6 +39,15 @@ test("a refused draft keeps the server's message, blocks no other, and stops bei
   expect(await submissionsOf(shopper)).toHaveLength(3);
 });
 
+test('a Shelfie refused as a repeat stops being refused once the first is deleted', async () => {
+  const { app, shopper } = await useApp();
+  const { kind, id } = await shopper.shelfie();
+  app.submit(await app.fillShelfie());
+  await isRefused(app, /already reported/);
+  await app.dispatch(api.endpoints.deleteSubmission.initiate({ kind, id }));
+  expect(app.rows()).toMatchObject([{ status: 'draft' }]);
+});
+
 test("a newer server's refusal is shown in its own words and not tried again", async () => {
   const { app, network } = await useApp();
   network.answer('POST /claims', 409, { code: 'budget_gone', message: 'The budget is spent.' });

@@ -2,24 +2,21 @@ import { addDays, type CalendarDate, formatDate } from '../../utils/domain/calen
 import type { ProgramTerms } from '../../utils/domain/schemas/program';
 import { purchaseDateProblem, shelfieProblems } from '../../utils/domain/submissionRules';
 import { KIND_NOUNS, ofItem } from '../../utils/format/submissions';
+import type { PhotoId } from '../../utils/photos/photoFiles';
 import type { Failure } from '../api/failure';
 import { type Delivery, type Draft, shelfieItem } from '../drafts/draft';
 import { type ListedPhoto, PHOTO_NAMES } from '../drafts/draftPhotos';
 import { itemValues, receiptValues } from '../drafts/draftValues';
 
-function refused(message: string): Delivery {
-  return { state: 'refused', message, photoId: null };
+function refused({ code }: Failure, message: string, photoId: PhotoId | null = null): Delivery {
+  return { state: 'refused', message, code, photoId };
 }
 
-export function photoRefusal(
-  draft: Draft,
-  { role, itemIndex, photo }: ListedPhoto,
-  { status, message }: Failure,
-): Delivery {
+export function photoRefusal(draft: Draft, { role, itemIndex, photo }: ListedPhoto, failure: Failure): Delivery {
   // A refusal of the account is no fault of the photo.
-  if (status === 403) return refused(message);
+  if (failure.status === 403) return refused(failure, failure.message);
   const name = PHOTO_NAMES[role] + ofItem(itemIndex, draft.items.length);
-  return { state: 'refused', message: `${name}: ${message}`, photoId: photo.id };
+  return refused(failure, `${name}: ${failure.message}`, photo.id);
 }
 
 /** A Shelfie counts on the day that it reaches the server, which is no fault of a shopper who had no signal. */
@@ -44,9 +41,13 @@ export function afterRefusal(
   const { code, message, fields } = failure;
   if (code === 'daily_limit') {
     if (!program || !problemOn(addDays(today, 1), draft, program)) return { state: 'held', day: today, message };
-    return refused(`You have reached today's limit, and tomorrow will be too late for this ${KIND_NOUNS[draft.kind]}.`);
+    return refused(
+      failure,
+      `You have reached today's limit, and tomorrow will be too late for this ${KIND_NOUNS[draft.kind]}.`,
+    );
   }
-  if (code === 'not_eligible' && draft.kind === 'shelfie') return refused(lateShelfieMessage(draft, today) ?? message);
+  if (code === 'not_eligible' && draft.kind === 'shelfie')
+    return refused(failure, lateShelfieMessage(draft, today) ?? message);
   const [, itemIndex] = /^items\.(\d+)\./.exec(fields[0]?.path ?? '') ?? [];
-  return refused(itemIndex && draft.items.length > 1 ? `Item ${Number(itemIndex) + 1}: ${message}` : message);
+  return refused(failure, itemIndex && draft.items.length > 1 ? `Item ${Number(itemIndex) + 1}: ${message}` : message);
 }

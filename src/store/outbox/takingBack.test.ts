@@ -79,6 +79,18 @@ describe.each([
     expect(await submissionsOf(shopper)).toEqual([]);
   });
 
+  test('is not called deleted when the sign-in has ended', async () => {
+    const { app, network, draftId } = await unanswered('reply');
+    network.answer(route, 401, { code: 'unauthorized', message: 'Sign in again.' });
+    expect(await app.dispatch(deleteDraft(draftId))).toBe('unknown');
+  });
+
+  test('deleted from its listing before its reply came does not come back', async () => {
+    const { app, draftId, id } = await unanswered('reply');
+    await app.dispatch(api.endpoints.deleteSubmission.initiate({ kind: app.draft(draftId).kind, id }));
+    expect(app.rows()).toEqual([]);
+  });
+
   test('with no answer stays in the outbox while the server cannot be asked', async () => {
     const { app, openApp, draftId } = await unanswered('request');
     device.setOnline(false);

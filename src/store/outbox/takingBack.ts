@@ -29,6 +29,7 @@ export function takeBack(draftId: string): AppThunk<Promise<Recall>> {
     if (!draft) return 'sent';
 
     const outcome = draft.delivery.state === 'posted' ? await finishAndDelete(client, draft) : null;
+    if (!client.isCurrent()) return 'unknown';
     if (outcome === null || outcome === 'refused') {
       dispatch(move(draft, { state: 'reopened' }));
       return 'recalled';

@@ -25,6 +25,7 @@ export { api };
 export * from '../drafts/draftActions';
 export * from '../drafts/draftsSlice';
 export { notListedIn } from '../drafts/draftRows';
+export { readingStatus } from '../drafts/readings';
 export * from '../drafts/readingsSlice';
 export * from '../outbox/outboxActions';
 export { signOut } from '../session/sessionActions';

@@ -1,0 +1,58 @@
+import { expect, test } from 'vitest';
+import { DAY_MS, device, draftOpened, eventually, readingStatus, startDraft, useApp } from '../testing/testApp';
+
+function hasStatuses(app, draftId: string, statuses: object[]) {
+  return eventually(() =>
+    expect(app.draft(draftId).photos.map((photo) => readingStatus(app.getState(), photo))).toMatchObject(statuses),
+  );
+}
+
+const READ = { state: 'read' };
+
+test('photos taken offline are read on reconnecting, those of the open draft alone, and uploaded once', async () => {
+  const { app, network } = await useApp();
+  device.setOnline(false);
+  await app.fillDraft();
+  const draftId = await app.fillDraft();
+  app.dispatch(draftOpened(draftId));
+  await hasStatuses(app, draftId, Array(3).fill({ state: 'offline' }));
+
+  device.setOnline(true);
+  await hasStatuses(app, draftId, [READ, READ, READ]);
+  app.submit(draftId);
+  await eventually(() => expect(app.rows()).toHaveLength(1));
+  const routes = ['photos', 'receipts/read', 'barcodes/read', 'dates/read'];
+  expect(routes.map((route) => network.count(`POST /${route}`))).toEqual([3, 1, 1, 1]);
+});
+
+test('a reading that failed is asked for again on return to the app, and not before', async () => {
+  const { app, network } = await useApp();
+  network.lose('reply', 'POST /receipts/read');
+  const draftId = app.dispatch(startDraft('claim'));
+  await app.addPhoto(draftId, 'receipt');
+  await hasStatuses(app, draftId, [{ state: 'failed' }]);
+  expect(network.count('POST /receipts/read')).toBe(1);
+  device.comeToForeground();
+  await hasStatuses(app, draftId, [READ]);
+});
+
+test('a photo that the server will not take says why as soon as it is added', async () => {
+  const { app } = await useApp();
+  const draftId = app.dispatch(startDraft('claim'));
+  await app.addPhoto(draftId, 'receipt', null, Buffer.from('not a picture'));
+  await hasStatuses(app, draftId, [{ state: 'refused', message: expect.stringContaining('JPEG') }]);
+});
+
+test('a photo whose upload has expired is uploaded again to be read', async () => {
+  const { app, server, network } = await useApp();
+  network.lose('request', 'POST /receipts/read');
+  const draftId = app.dispatch(startDraft('claim'));
+  await app.addPhoto(draftId, 'receipt');
+  await hasStatuses(app, draftId, [{ state: 'failed' }]);
+  server.clock.advance(8 * DAY_MS);
+  await server.sweep();
+
+  app.dispatch(draftOpened(draftId));
+  await hasStatuses(app, draftId, [READ]);
+  expect(network.count('POST /photos')).toBe(2);
+});

@@ -1,4 +1,5 @@
 import { combineSlices, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
+import { latestSlice } from './account/latestSlice';
 import { api } from './api/api';
 import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './drafts/draftsSlice';
@@ -12,6 +13,7 @@ import { toastSlice } from './toastSlice';
 const slices = combineSlices(
   api,
   sessionSlice,
+  latestSlice,
   programSlice,
   connectionSlice,
   draftsSlice,

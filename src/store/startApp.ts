@@ -1,5 +1,6 @@
 import { watchConnection, watchForeground } from '../utils/device/connectivity';
 import { watchOtherTabs } from '../utils/device/textStorage';
+import { restoreProgram } from './account/accountActions';
 import { api } from './api/api';
 import { connectionChanged } from './connectionSlice';
 import { DRAFT_KEY_PREFIX } from './drafts/DraftKeeper';
@@ -22,6 +23,7 @@ export function startApp(): AppThunk<() => void> {
       dispatch(resumeWork());
     });
     const stopWatchingTabs = watchOtherTabs((key) => key.startsWith(DRAFT_KEY_PREFIX) && keeper.load());
+    dispatch(restoreProgram());
     dispatch(restoreSession());
     removeStrayPhotos();
 

@@ -1,4 +1,5 @@
 import { configureStore, createListenerMiddleware, type Store, type UnknownAction } from '@reduxjs/toolkit';
+import { listenToAccount } from './account/accountListeners';
 import { api } from './api/api';
 import { DraftKeeper } from './drafts/DraftKeeper';
 import { listenToDrafts } from './drafts/draftListeners';
@@ -21,6 +22,7 @@ export function createAppStore(): AppStore {
 
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
   listenToSession(listeners.startListening);
+  listenToAccount(listeners.startListening);
   listenToDrafts(listeners.startListening);
   listenToOutbox(listeners.startListening);
 

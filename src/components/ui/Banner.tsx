@@ -54,8 +54,12 @@ export function Banner({
 }
 
 /** A banner's own button, in line with its text. */
-export function BannerAction(button: { label: string; onPress: () => void }): ReactElement {
-  return <Button {...button} variant="plain" style={styles.action} />;
+export function BannerAction(button: {
+  label: string;
+  accessibilityLabel?: string;
+  onPress: () => void;
+}): ReactElement {
+  return <Button {...button} variant="link" style={styles.action} />;
 }
 
 const styles = StyleSheet.create({
@@ -68,5 +72,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.group,
   },
   text: { flex: 1, gap: 2 },
-  action: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.sm },
+  action: { marginBottom: -spacing.sm },
 });

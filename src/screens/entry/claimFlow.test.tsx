@@ -4,7 +4,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { App } from '../../App';
 import { settle, waitOutDoubleTap } from '../../components/testing/renderOnScreen';
-import { saveAccount, saveProgram } from '../../store/lastKnown';
+import { saveAccount, saveProgram } from '../../store/account/lastKnown';
 import { saveCredential } from '../../store/session/sessionStorage';
 import { deviceTimeZone, deviceToday } from '../../utils/device/deviceDate';
 import { addDays } from '../../utils/domain/calendarDate';

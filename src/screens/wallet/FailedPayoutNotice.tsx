@@ -1,8 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../components/theme/theme';
-import { Banner } from '../../components/ui/Banner';
-import { Button } from '../../components/ui/Button';
+import { Banner, BannerAction } from '../../components/ui/Banner';
 import { useGetPayoutsInfiniteQuery } from '../../store/api/payoutsApi';
 import { formatCents } from '../../utils/domain/money';
 import type { User } from '../../utils/domain/schemas/account';
@@ -33,13 +30,7 @@ function FetchedNotice({ onOpenWallet }: { onOpenWallet: () => void }): ReactEle
   const { data } = useGetPayoutsInfiniteQuery();
   return (
     <FailedPayoutBanner payouts={data?.pages[0]?.items}>
-      <Button
-        label="See why"
-        accessibilityLabel="See why it failed"
-        variant="link"
-        onPress={onOpenWallet}
-        style={styles.link}
-      />
+      <BannerAction label="See why" accessibilityLabel="See why it failed" onPress={onOpenWallet} />
     </FailedPayoutBanner>
   );
 }
@@ -55,7 +46,3 @@ export function FailedPayoutNotice({
   if (!user.payoutAccount || user.availableCents === 0) return null;
   return <FetchedNotice key={user.availableCents} onOpenWallet={onOpenWallet} />;
 }
-
-const styles = StyleSheet.create({
-  link: { marginBottom: -spacing.sm },
-});

@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { storeKey } from '../../utils/domain/storeName';
+import { selectLatest } from '../account/latestSlice';
 import { selectProgram } from '../programSlice';
 import type { RootState } from '../rootReducer';
-import { selectLatest } from '../session/sessionSlice';
 import { isInOutbox } from './delivery';
 import { type Draft, isBlank } from './draft';
 import { estimatedRewardCents, itemValues, receiptValues } from './draftValues';

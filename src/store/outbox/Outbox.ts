@@ -1,10 +1,10 @@
 import { deviceToday } from '../../utils/device/deviceDate';
 import type { PhotoId } from '../../utils/photos/photoFiles';
+import { syncTimeZone } from '../account/accountActions';
 import type { Failure, Result } from '../api/failure';
 import { type SessionClient, sessionClient } from '../api/http';
 import { isInOutbox } from '../drafts/delivery';
 import type { Draft } from '../drafts/draft';
-import { syncTimeZone } from '../session/sessionActions';
 import type { KeeperService, OutboxService, Recall, StoreAccess } from '../types';
 import { backOffMs } from './backOff';
 import { DraftUploads } from './DraftUploads';

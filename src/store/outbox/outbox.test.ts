@@ -85,7 +85,7 @@ describe('sending', () => {
     const id = app.submit(await app.fillDraft());
     await reply.isHeld;
     await app.dispatch(api.endpoints.getHome.initiate(undefined, { forceRefetch: true }));
-    const { latest } = app.getState().session;
+    const { latest } = app.getState();
     expect([...latest, ...notListedIn(latest, app.rows())]).toMatchObject([{ id, status: 'pending' }]);
   });
 
@@ -204,7 +204,7 @@ test.each(['POST /photos', 'POST /claims'])('switching accounts during %s mixes 
   reply.release();
 
   await app.showHome();
-  expect(app.getState()).toMatchObject({ toast: null, session: { latest: [], user: { pendingCents: 0 } } });
+  expect(app.getState()).toMatchObject({ toast: null, latest: [], session: { user: { pendingCents: 0 } } });
   expect(api.endpoints.getSubmission.select({ kind: 'claim', id })(app.getState()).data).toBeUndefined();
   expect(network.requests('POST').filter(({ authorization }) => authorization === otherBearer)).toEqual([]);
 

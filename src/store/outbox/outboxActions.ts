@@ -1,8 +1,8 @@
 import { newId } from '../../utils/device/newId';
+import { syncTimeZone } from '../account/accountActions';
 import { saveDraftsAgain } from '../drafts/draftActions';
 import { draftRemoved, draftSubmitted } from '../drafts/draftsSlice';
 import { draftOpened, readingsRenewed } from '../drafts/readingsSlice';
-import { syncTimeZone } from '../session/sessionActions';
 import { toastDismissed } from '../toastSlice';
 import type { AppThunk, Recall } from '../types';
 

@@ -14,7 +14,8 @@ describe('the session', () => {
     const reopened = await openApp();
     await reopened.showHome();
     expect(reopened.getState()).toMatchObject({
-      session: { user: { email: SHOPPER, pendingCents: 80 }, latest: [{ id }] },
+      session: { user: { email: SHOPPER, pendingCents: 80 } },
+      latest: [{ id }],
       program: { rewardPercent: 20 },
     });
   });

@@ -1,8 +1,5 @@
-import { deviceTimeZone } from '../../utils/device/deviceDate';
-import { accountApi } from '../api/accountApi';
+import { loadAccount } from '../account/lastKnown';
 import { callServer } from '../api/http';
-import { loadAccount, loadProgram } from '../lastKnown';
-import { programRestored } from '../programSlice';
 import type { AppThunk } from '../types';
 import { signedIn, signedOut } from './sessionEvents';
 import { codeAwaited } from './sessionSlice';
@@ -11,8 +8,7 @@ import { forgetSession, loadAwaitedCode, loadCredential, saveAwaitedCode } from 
 /** Needs no connection: the app opens on what the device last knew. */
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const [program, credential, codeSentTo] = await Promise.all([loadProgram(), loadCredential(), loadAwaitedCode()]);
-    if (program) dispatch(programRestored(program));
+    const [credential, codeSentTo] = await Promise.all([loadCredential(), loadAwaitedCode()]);
     if (credential) {
       dispatch(signedIn({ token: credential.token, ...(await loadAccount(credential.userId)) }));
     } else {
@@ -38,15 +34,5 @@ export function signOut(): AppThunk<Promise<void>> {
     if (token) await forgetSession(token).catch(() => {});
     dispatch(signedOut());
     await callServer({ method: 'POST', url: '/auth/sign-out', data: {} }, token);
-  };
-}
-
-/** The server judges "today" in the profile's zone. It is sent alone, so that an unknown zone blocks nothing else. */
-export function syncTimeZone(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const { user } = getState().session;
-    const timeZone = deviceTimeZone();
-    if (!user || user.timeZone === timeZone) return;
-    await dispatch(accountApi.endpoints.saveProfile.initiate({ timeZone }, { track: false }));
   };
 }

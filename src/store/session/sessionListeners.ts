@@ -1,17 +1,14 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { listenToAccount } from '../accountListeners';
+import { saveAccount } from '../account/lastKnown';
 import { accountApi } from '../api/accountApi';
 import { api } from '../api/api';
 import { signInApi } from '../api/signInApi';
-import { saveAccount } from '../lastKnown';
 import { toastShown } from '../toastSlice';
 import type { StartListening } from '../types';
 import { signedIn, signedOut, tokenRefused } from './sessionEvents';
 import { forgetSession, saveAwaitedCode, saveCredential } from './sessionStorage';
 
 export function listenToSession(startListening: StartListening): void {
-  listenToAccount(startListening);
-
   // The sign-in is stored first, so that Home never shows for one that a restart would lose.
   startListening({
     matcher: signInApi.endpoints.verifyCode.matchFulfilled,

@@ -1,6 +1,5 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { User } from '../../utils/domain/schemas/account';
-import type { SubmissionRow } from '../../utils/domain/schemas/submissions';
 import { accountApi } from '../api/accountApi';
 import { payoutsApi } from '../api/payoutsApi';
 import { submissionsApi } from '../api/submissionsApi';
@@ -14,8 +13,6 @@ export type SessionState = {
   token: string | null;
   /** The last known profile and balances. */
   user: User | null;
-  /** The last known rows of Home, or null before the first answer. */
-  latest: SubmissionRow[] | null;
   /** How the server ended the last sign-in, so that Welcome can say so. */
   ending: Ending | null;
   /** The address whose code is yet to be entered. */
@@ -26,7 +23,6 @@ const SIGNED_OUT: SessionState = {
   isStarting: false,
   token: null,
   user: null,
-  latest: null,
   ending: null,
   codeSentTo: null,
 };
@@ -43,14 +39,14 @@ export const sessionSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(signedIn, (_state, { payload }) => ({ ...SIGNED_OUT, ...payload }))
+      .addCase(signedIn, (_state, { payload }) => ({ ...SIGNED_OUT, token: payload.token, user: payload.user }))
       .addCase(signedOut, () => SIGNED_OUT)
       .addCase(tokenRefused, ({ user }, { payload }) => ({
         ...SIGNED_OUT,
         ending: { email: user?.email ?? '', ...payload },
       }))
-      .addMatcher(getHome.matchFulfilled, (state, { payload: { user, latest } }) =>
-        state.user?.id === user.id ? { ...state, user, latest } : state,
+      .addMatcher(getHome.matchFulfilled, (state, { payload: { user } }) =>
+        state.user?.id === user.id ? { ...state, user } : state,
       )
       .addMatcher(
         isAnyOf(getMe.matchFulfilled, saveProfile.matchFulfilled, savePayoutAccount.matchFulfilled),
@@ -60,12 +56,10 @@ export const sessionSlice = createSlice({
     selectIsStarting: (state): boolean => state.isStarting,
     selectToken: (state): string | null => state.token,
     selectUser: (state): User | null => state.user,
-    selectLatest: (state): SubmissionRow[] | null => state.latest,
     selectEnding: (state): Ending | null => state.ending,
     selectCodeSentTo: (state): string | null => state.codeSentTo,
   },
 });
 
 export const { codeAwaited } = sessionSlice.actions;
-export const { selectIsStarting, selectToken, selectUser, selectLatest, selectEnding, selectCodeSentTo } =
-  sessionSlice.selectors;
+export const { selectIsStarting, selectToken, selectUser, selectEnding, selectCodeSentTo } = sessionSlice.selectors;

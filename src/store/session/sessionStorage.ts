@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { readRecord, removeRecord, writeRecord } from '../../utils/device/deviceStorage';
 import { clearToken, loadToken, saveToken } from '../../utils/device/sessionToken';
-import { forgetAccountsExcept } from '../lastKnown';
+import { forgetAccountsExcept } from '../account/lastKnown';
 
 const AWAITED_CODE_KEY = 'awaitedCode';
 // As long as the server honours a code.

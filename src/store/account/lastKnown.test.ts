@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { api, device, eventually, SHOPPER, useApp } from './testing/testApp';
+import { api, device, eventually, SHOPPER, useApp } from '../testing/testApp';
 
 /** A device as release 0.1.0 left it. These shapes never change: a new field needs a default in lastKnown.ts. */
 async function useOldDevice({ user = {}, row = {}, account = {} } = {}) {
@@ -57,17 +57,17 @@ async function useOldDevice({ user = {}, row = {}, account = {} } = {}) {
 
 test('what release 0.1.0 stored opens whole, offline', async () => {
   const { app, record, program } = await useOldDevice();
-  expect(app.getState()).toMatchObject({ session: record, program });
+  expect(app.getState()).toMatchObject({ session: { user: record.user }, latest: record.latest, program });
 });
 
 test("a newer server's role and status are kept", async () => {
   const { app, record } = await useOldDevice({ user: { role: 'operator' }, row: { status: 'on_hold' } });
-  expect(app.getState().session).toMatchObject(record);
+  expect(app.getState()).toMatchObject({ session: { user: record.user }, latest: record.latest });
 });
 
 test("Home's rows lacking a field cost nothing else", async () => {
   const { app, record } = await useOldDevice({ row: { itemCount: undefined } });
-  expect(app.getState().session).toMatchObject({ user: record.user, latest: null });
+  expect(app.getState()).toMatchObject({ session: { user: record.user }, latest: null });
 });
 
 test.each([

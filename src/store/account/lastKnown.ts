@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { readRecord, removeRecord, writeRecord } from '../utils/device/deviceStorage';
-import { textKeys } from '../utils/device/textStorage';
-import { type User, userSchema } from '../utils/domain/schemas/account';
-import { type Program, programSchema } from '../utils/domain/schemas/program';
-import { type SubmissionRow, submissionRowSchema } from '../utils/domain/schemas/submissions';
+import { readRecord, removeRecord, writeRecord } from '../../utils/device/deviceStorage';
+import { textKeys } from '../../utils/device/textStorage';
+import { type User, userSchema } from '../../utils/domain/schemas/account';
+import { type Program, programSchema } from '../../utils/domain/schemas/program';
+import { type SubmissionRow, submissionRowSchema } from '../../utils/domain/schemas/submissions';
 
 /**
  * The device's copies of what the server last said, on which the app opens offline. A copy that does not fit is asked

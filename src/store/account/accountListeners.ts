@@ -1,20 +1,23 @@
 import { isAnyOf, isRejectedWithValue } from '@reduxjs/toolkit';
-import { removeTemporaryPhotos } from '../utils/photos/photoFiles';
-import { accountApi } from './api/accountApi';
-import { toFailure } from './api/failure';
-import { draftRemoved } from './drafts/draftsSlice';
+import { removeTemporaryPhotos } from '../../utils/photos/photoFiles';
+import { accountApi } from '../api/accountApi';
+import { toFailure } from '../api/failure';
+import { draftRemoved } from '../drafts/draftsSlice';
+import { accountClosed, signedIn, signedOut, tokenRefused } from '../session/sessionEvents';
+import type { StartListening } from '../types';
 import { saveAccount, saveProgram } from './lastKnown';
-import { accountClosed, signedIn, signedOut, tokenRefused } from './session/sessionEvents';
-import type { StartListening } from './types';
 
 const { deleteAccount, getMe } = accountApi.endpoints;
 
 /** Keeps the device's copy of the account in step with the server's, up to its deletion. */
 export function listenToAccount(startListening: StartListening): void {
   startListening({
-    predicate: (_action, state, before) => state.session !== before.session,
+    predicate: (_action, state, before) => state.session.user !== before.session.user || state.latest !== before.latest,
     effect: async (_action, { getState }) => {
-      const { user, latest } = getState().session;
+      const {
+        session: { user },
+        latest,
+      } = getState();
       if (user) await saveAccount({ user, latest });
     },
   });

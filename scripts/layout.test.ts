@@ -9,20 +9,36 @@ test('src holds App.tsx and the four folders', () => {
   expect(entries.sort()).toEqual(['App.tsx', 'components', 'screens', 'store', 'utils']);
 });
 
-/** Lints one import, in a scratch project with this project's rules. */
-function isRefused(file, imported) {
+/** Lints these files in a scratch project with this project's rules, and gives the linter's report. */
+function lint(files) {
   const project = mkdtempSync(join(tmpdir(), 'layout-'));
   onTestFinished(() => rmSync(project, { recursive: true }));
   copyFileSync('biome.json', join(project, 'biome.json'));
-  mkdirSync(dirname(join(project, file)), { recursive: true });
-  writeFileSync(join(project, file), `import { thing } from '${imported}';\n\nexport const same = thing;\n`);
+  for (const [file, source] of Object.entries(files)) {
+    mkdirSync(dirname(join(project, file)), { recursive: true });
+    writeFileSync(join(project, file), source);
+  }
   const { stderr } = spawnSync(resolve('node_modules/.bin/biome'), ['lint', '--vcs-enabled=false'], {
     cwd: project,
     encoding: 'utf8',
   });
   expect(stderr).toContain('Checked');
-  return stderr.includes('noRestrictedImports');
+  return stderr;
 }
+
+function isRefused(file, imported) {
+  const source = `import { thing } from '${imported}';\n\nexport const same = thing;\n`;
+  return lint({ [file]: source }).includes('noRestrictedImports');
+}
+
+test.each(['src/store', 'server/ledger'])('in %s an import circle is refused, even one of types alone', (folder) => {
+  const outer = { [`${folder}/outer.ts`]: "import type { Inner } from './inner';\n\nexport type Outer = Inner[];\n" };
+  const withInner = (source) => lint({ ...outer, [`${folder}/inner.ts`]: source });
+  expect(withInner('export type Inner = string;\n')).not.toContain('noImportCycles');
+  expect(withInner("import type { Outer } from './outer';\n\nexport type Inner = { outer: Outer };\n")).toContain(
+    'noImportCycles',
+  );
+});
 
 test.each([
   ['src/App.tsx', './screens/HomeScreen', '../server/settings'],

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../src/utils/domain/limits';
-import { tidyLine } from '../../src/utils/domain/schemas/fields';
+import { tidyLine } from '../../src/utils/domain/typedText';
 import type { Trx } from '../database/tables';
 import type { Transfer } from '../services/airwallex/transfers';
 import { type PayoutContext, type PayoutRow, withPayoutLocked } from './records';

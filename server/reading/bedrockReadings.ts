@@ -1,5 +1,5 @@
-import { tidyLine } from '../../src/utils/domain/schemas/fields';
 import type { ReceiptFields } from '../../src/utils/domain/schemas/photos';
+import { tidyLine } from '../../src/utils/domain/typedText';
 import type { Context } from '../context';
 import { isPersonal } from './receipt/personal';
 import { findReadPhoto, type ReadPhoto } from './storedReadings';

@@ -13,6 +13,12 @@ export function addDays(date: CalendarDate, days: number): CalendarDate {
   return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
+/** Null if the calendar has no such day. */
+export function calendarDay(year: number, month: number, day: number): CalendarDate | null {
+  const date = new Date(Date.UTC(year, month - 1, day));
+  return date.getUTCMonth() === month - 1 && date.getUTCDate() === day ? date.toISOString().slice(0, 10) : null;
+}
+
 /** "Mar 13, 2027". */
 export function formatDate(date: CalendarDate): string {
   const [year, month, day] = date.split('-').map(Number);

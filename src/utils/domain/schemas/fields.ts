@@ -16,8 +16,6 @@ export function parsedText<Value>(parse: (typed: string) => Parsed<Value>, missi
   });
 }
 
-export { tidyLine };
-
 // Accents with no letter under them are not text.
 const VISIBLE = /[^\s\p{M}\p{Cf}]/u;
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { trustedImageUrl } from '../productImage';
+import { tidyLine } from '../typedText';
 import {
   barcodeField,
   calendarDate,
@@ -11,7 +12,6 @@ import {
   priceCentsField,
   productNameField,
   storeNameField,
-  tidyLine,
   timestamp,
 } from './fields';
 

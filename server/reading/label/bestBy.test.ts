@@ -38,6 +38,13 @@ test.each([
   'BEST BY\n010627',
   'SELL BY   01/06',
   'USE BY 6 JAN',
+  'SELL BY JAN 06 21-450',
+  'USE BY JAN06 1432',
+  'SELL BY JAN 06 14 32',
+  'PACKED IN USA\n01/06/27',
+  'LOT CODE / BEST BY\n01/06/27',
+  'REV 03/12/19\nJAN 06',
+  '27.01.06',
 ])('%j is January 6, 2027', (pack) => {
   expect(bestBy(pack)).toBe('2027-01-06');
 });
@@ -126,6 +133,7 @@ test.each([
   '10:12:27',
   'BEST BY 10:12',
   'BEST BY 02/30/27',
+  'EXP 31.02.2027',
   '1-800-12-10-27',
   'SERVING 1/2 CUP',
   'BEST BY: SEE CAP\nFat 10.12 g',

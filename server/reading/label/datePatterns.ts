@@ -34,13 +34,15 @@ const dayFirst: Read = (day, month, year) => parts(year, month, day);
 const shortYearFirst: Read = (year, month, day) =>
   Number(year) >= FIRST_SHORT_YEAR && day.length === 2 ? parts(year, month, day) : null;
 
-/** The pack's own order where that gives a date, else the first of `usual` that does. */
+/** The pack's own order where that gives a date, else the first of `usual` that gives a recent one. */
 function inOrder(...usual: DateOrder[]): Read {
   const readers = { MDY: monthFirst, DMY: dayFirst, YMD: shortYearFirst };
-  return (a, b, c, context) =>
-    [...usual.filter((order) => order === context.order), ...usual]
-      .map((order) => readers[order](a, b, c, context))
-      .find(Boolean) ?? null;
+  return (a, b, c, context) => {
+    const given = usual.find((order) => order === context.order);
+    const dates = usual.flatMap((order) => readers[order](a, b, c, context) ?? []);
+    const recent = dates.find(({ year }) => Number(year) >= 2000 + FIRST_SHORT_YEAR);
+    return (given && readers[given](a, b, c, context)) ?? recent ?? dates[0] ?? null;
+  };
 }
 
 const threeNumbers = inOrder('MDY', 'DMY', 'YMD');
@@ -74,24 +76,25 @@ const FORMS: [string, Read][] = [
   [`${START}${DAY}${GAP}${MONTH}${GAP}${YEAR}`, dayFirst],
   // "JAN2027" may be a month, or the 20th with its space lost.
   [`${MONTH}${GAP}${YEAR}${END}`, (month, year) => parts(year, month, null)],
-  [`${MONTH}${GAP}${DAY}${GAP}${TWO}${END}`, monthFirst],
+  // After the day, milk has its plant's code, such as 39-112, or a time that may have lost its colon.
+  [`${MONTH}${GAP}${DAY}${GAP}(?!\\d\\d-\\d|1[0-7] [0-5]\\d${END})${TWO}${END}`, monthFirst],
   [`${START}${DAY}${GAP}${MONTH}${GAP}${TWO}${END}`, inOrder('DMY', 'YMD')],
   [`${START}${TWO} ?(${MONTH_SYMBOL}) ?${TWO}${END}`, whenLabelled(yearFirst)],
   [`${YEAR}${BREAK}${NUMBER}${BREAK}${DAY}`, yearFirst],
   [`${START}${NUMBER}${BREAK}${NUMBER}${BREAK}${YEAR}`, threeNumbers],
   [`${ALONE_START}${NUMBER} ?/ ?${NUMBER} ?/ ?${TWO}${END}`, threeNumbers],
   [`${ALONE_START}${TWO}${MARK}${TWO}${MARK}${TWO}${ALONE_END}`, threeNumbers],
+  [`${MONTH}${GAP}(?!\\d[BOQDIZ])${DAY}${END}`, (month, day) => parts(null, month, day) ?? parts(day, month, null)],
   [`(?<!\\d ?)${TWO} ${TWO} ${TWO}(?! ?\\d)`, threeNumbers],
   [`${ALONE_START}${YEAR}${GAP}${TWO}${GAP}${TWO}${ALONE_END}`, yearFirst],
   [`${ALONE_START}${TWO}(?:${MARK}${TWO}|${TWO}${MARK})${YEAR}${END}`, threeNumbers],
   [`${ALONE_START}${NUMBER}${BREAK}${YEAR}${END}`, (month, year) => parts(year, month, null)],
   [`${ALONE_START}${YEAR}${MARK}${TWO}${ALONE_END}`, (year, month) => parts(year, month, null)],
+  [`${START}${DAY}${GAP}${MONTH}(?![A-Z]|${GAP}\\d| [A-Z]{3})`, (day, month) => parts(null, month, day)],
   [`${START}${NUMBER}${BREAK}${NUMBER}${BREAK}${TWO}${END}`, whenLabelled(threeNumbers)],
   // A year with a lot code run on to it.
-  [`${START}${TWO}${MARK}${TWO}${MARK}(2\\d)`, whenLabelled(threeNumbers)],
+  [`${START}${TWO}${MARK}${TWO}${MARK}(?!20[1-4]\\d)(2\\d)`, whenLabelled(threeNumbers)],
   [`${START}${TWO}${GAP}${TWO}${GAP}(20[1-4]\\d|\\d\\d)${END}`, whenLabelled(threeNumbers)],
-  [`${MONTH}${GAP}(?!\\d[BOQDIZ])${DAY}${END}`, (month, day) => parts(null, month, day) ?? parts(day, month, null)],
-  [`${START}${DAY}${GAP}${MONTH}(?![A-Z]|${GAP}\\d| [A-Z]{3})`, (day, month) => parts(null, month, day)],
   [`${ALONE_START}${NUMBER} ?[/-] ?${NUMBER}(?![\\d./-])`, whenLabelled(twoNumbers)],
   [`${ALONE_START}${TWO}\\.${TWO}${ALONE_END}`, whenLabelled(twoNumbers)],
 ];

@@ -3,7 +3,7 @@ import { rotate } from '../text/geometry';
 import type { TextBox } from '../text/page';
 import { datesInLine, type LineDate, tidy } from './datesInLine';
 import type { PackDate } from './findings';
-import { type LabelKind, labelsIn, orderGivenIn } from './packWords';
+import { type Label, type LabelKind, labelsIn, orderGivenIn } from './packWords';
 
 type Line = Pick<TextBox, 'text' | 'frame'>;
 type Span = { line: Line; start: number; end: number };
@@ -38,15 +38,20 @@ function distance(label: Span, date: Span): number {
   return isAbove ? down + along + Math.abs(from.left + from.right - to.left - to.right) / (20 * unit) : Infinity;
 }
 
+/** The labels of a line that may go with a date on another. */
+function openLabelsOf(line: Line): (Span & Label)[] {
+  const text = tidy(line.text);
+  // A label with a number after it has been used up.
+  const open = labelsIn(text).filter(({ end }) => !/\d\d/.test(text.slice(end)));
+  // "LOT / BEST BY" heads one field that holds both.
+  const isSharedLot = ({ start }: Label): boolean => open.length > 1 && /^(LOT|BATCH)/.test(text.slice(start));
+  return open.filter((label) => !isSharedLot(label)).map((label) => ({ ...label, line }));
+}
+
 /** `isYearFirst` applies where the pack's words give no order. */
 export function packText(lines: Line[], isYearFirst = false): PackText {
   const order = orderGivenIn(lines.map(({ text }) => tidy(text)).join('\n')) ?? (isYearFirst ? 'YMD' : null);
-  // A label with a number after it has been used up.
-  const openLabels = lines.flatMap((line) =>
-    labelsIn(tidy(line.text))
-      .filter(({ end }) => !/\d\d/.test(line.text.slice(end)))
-      .map((label) => ({ ...label, line })),
-  );
+  const openLabels = lines.flatMap(openLabelsOf);
   const labelNear = (date: Span): LabelKind | null =>
     openLabels
       .map((label) => ({ kind: label.kind, distance: distance(label, date) }))

@@ -50,14 +50,16 @@ export function amountsIn(row: Row): Amount[] {
     .slice(0, 1)
     .map((amount) => ({
       ...amount,
-      chance: amount.chance * (/^\d+:\d\d$/.test(row.text.slice(amount.start, amount.end)) ? 0.9 : 0.5),
+      chance: amount.chance * (/^\d+:\d\d$/.test(row.text.slice(amount.start, amount.end)) ? 0.8 : 0.5),
     }));
   return [...clean, ...worn];
 }
 
 /** The amount that ends a row, where a receipt prints what the row costs. */
 export function closingAmount(row: Row, amounts: Amount[]): Amount | null {
-  return amounts.findLast(({ end }) => FLAGS.test(row.text.slice(end).replace(/SAVED\s*\$?\d*\.\d\d$/, ''))) ?? null;
+  // "2.49F SAVED .50" costs 2.49.
+  const text = row.text.replace(/(?<=\.\d\d\s*[A-Z]{1,2}\s+)SAVED\s*\$?\d*\.\d\d$/, '');
+  return amounts.findLast(({ end }) => end <= text.length && FLAGS.test(text.slice(end))) ?? null;
 }
 
 export function signed({ cents, isNegative }: Amount): number {
@@ -67,5 +69,5 @@ export function signed({ cents, isNegative }: Amount): number {
 /** Amounts like 1,99 are not dollars, and the dates beside them put the day first. */
 export function usesDecimalCommas(rows: Row[]): boolean {
   const count = (pattern: RegExp): number => rows.filter(({ text }) => pattern.test(text)).length;
-  return count(/\d,\d\d(?!\d)/) > 2 * count(/\d\.\d\d(?![\d.])/) + 1;
+  return count(/\d,\d\d(?!\d)/) > 2 * count(/(?<![\d.])\d+\.\d\d(?![\d.])/) + 1;
 }

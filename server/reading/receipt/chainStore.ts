@@ -30,43 +30,57 @@ function errorsAllowed({ form, isAmbiguous }: ChainForm, isHeading: boolean): nu
   return Math.floor((form.length + (isHeading ? 3 : 0)) / 8.5);
 }
 
-function pointsIn(text: string, chain: ChainForm, isHeader: boolean): number {
+/** Text in which a chain may be named. */
+type Place = {
+  row: Row;
+  text: string;
+  /** Where in `text`, which is squashed, a word ends. */
+  wordEnds: number[];
+  kind: 'header' | 'twoHeaderRows' | 'footer';
+};
+
+function placeOf(kind: Place['kind'], row: Row, printed = row.text): Place {
+  const wordEnds = [...printed.matchAll(/[a-z\d](?![a-z\d])/gi)].map(
+    ({ index }) => squash(printed.slice(0, index + 1)).length,
+  );
+  return { row, kind, text: squash(printed), wordEnds };
+}
+
+function pointsIn({ text, kind, wordEnds }: Place, chain: ChainForm): number {
+  const isHeader = kind !== 'footer';
   const [match] = search(fold(text), chain.form, errorsAllowed(chain, isHeader));
   if (!match) return 0;
   const [before, after] = [text.slice(0, match.start), text.slice(match.end)];
   if (STREET.test(after)) return 0;
   const exactness = 1 - match.errors / 4;
-  if (isHeader && before.length <= (chain.isAmbiguous ? 0 : 1) && AFTER_HEADING.test(after))
-    return POINTS.heading * exactness;
-  const signs = [BEFORE_NAME.test(before), AFTER_NAME.test(after)];
+  const isHeading = isHeader && before.length <= (chain.isAmbiguous ? 0 : 1) && AFTER_HEADING.test(after);
+  if (isHeading || kind === 'twoHeaderRows') return isHeading ? POINTS.heading * exactness : 0;
+
+  const [isIntroduced, isFollowed] = [BEFORE_NAME.test(before), AFTER_NAME.test(after)];
   if (chain.isAmbiguous) {
-    const isWhole = (signs[0] || before === '' || signs[1]) && (signs[1] || AFTER_HEADING.test(after));
-    return isWhole && signs.includes(true) ? POINTS.signature : 0;
+    const startsWord = before === '' || wordEnds.includes(match.start);
+    const isSigned = isIntroduced ? isFollowed || AFTER_HEADING.test(after) : isFollowed && startsWord;
+    return isSigned ? POINTS.signature : 0;
   }
-  if (signs.includes(true)) return POINTS.signature * exactness;
-  return match.errors > 0 && chain.form.length < 9 ? 0 : (isHeader ? POINTS.inHeader : POINTS.mentioned) * exactness;
+  if (isIntroduced || isFollowed) return POINTS.signature * exactness;
+  if (chain.form.length < 10 && (match.errors > 0 || !wordEnds.includes(match.end))) return 0;
+  return (isHeader ? POINTS.inHeader : POINTS.mentioned) * exactness;
 }
 
 /** The chain that the header and footer name most plainly. Purchases are left out, since stores sell each other's brands. */
 export function findChain(header: Row[], footer: Row[]): Found<string> | null {
-  const texts = [
-    ...header.map((row) => ({ row, text: squash(row.text), isHeader: true })),
-    // A logo may take two rows, or have a slogan beside it.
-    ...header
-      .slice(1)
-      .map((row, at) => ({ row, text: squash(`${header[at]?.text}${row.text}`), isHeader: true, isPair: true })),
-    ...footer.map((row) => ({ row, text: squash(row.text), isHeader: false })),
+  const places = [
+    ...header.map((row) => placeOf('header', row)),
+    ...header.slice(1).map((row, at) => placeOf('twoHeaderRows', row, `${header[at]?.text} ${row.text}`)),
+    ...footer.map((row) => placeOf('footer', row)),
   ];
-  const whole = fold(texts.map(({ text }) => text).join(' '));
-  const present = CHAINS.filter((chain) => {
+  const whole = fold(places.map(({ text }) => text).join(' '));
+  const mentions = CHAINS.filter((chain) => {
     const errors = errorsAllowed(chain, true);
     return errors === 0 ? whole.includes(chain.form) : search(whole, chain.form, errors).length > 0;
-  });
-  const mentions = texts
-    .flatMap((place) =>
-      present.map((chain) => ({ ...place, name: chain.name, points: pointsIn(place.text, chain, place.isHeader) })),
-    )
-    .filter((one) => one.points > ('isPair' in one ? POINTS.inHeader : 0))
+  })
+    .flatMap((chain) => places.map((place) => ({ row: place.row, name: chain.name, points: pointsIn(place, chain) })))
+    .filter(({ points }) => points > 0)
     .sort((a, b) => b.points - a.points);
   const [best] = mentions
     .map((one) => {

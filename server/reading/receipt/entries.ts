@@ -32,16 +32,19 @@ function labelOf(text: string, amounts: Amount[]): string {
 
 function toEntry(row: Row): Entry {
   const amounts = amountsIn(row);
-  const amount = closingAmount(row, amounts) ?? null;
+  const amount = closingAmount(row, amounts);
   const before = amount ? row.text.slice(0, amount.start) : row.text;
   const label = labelOf(countLetters(before) > 1 ? before : row.text, amounts);
-  const role = roleOf(label);
-  if (role !== 'plain' && role !== 'otherTotal')
-    return { row, role, label, amounts, amount: amount ?? amounts.at(-1) ?? null };
+  const entry = { row, role: roleOf(label), label, amounts, amount };
+  const hasTaxLetter = /\d\s*[FNTBXS]{1,2}$/.test(row.text);
+  if (hasTaxLetter && ['tender', 'otherTotal', 'tip'].includes(entry.role)) return { ...entry, role: 'plain' };
+  if (entry.role !== 'plain' && entry.role !== 'otherTotal')
+    return { ...entry, amount: amount ?? amounts.at(-1) ?? null };
   // Whatever lies beside the paper, or is printed in the margin, comes before the label in a box of its own.
-  const nearest = labelOf(before.split('  ').findLast((part) => countLetters(part) > 2) ?? '', []);
-  const isSum = amount && !/\d{5}/.test(label) && !/[A-Z]$/.test(row.text) && SUMS.includes(roleOf(nearest));
-  return { row, role: isSum ? roleOf(nearest) : role, label, amounts, amount };
+  const nearest = roleOf(labelOf(before.split('  ').findLast((part) => countLetters(part) > 2) ?? '', []));
+  return amount && !hasTaxLetter && !/\d{5}/.test(label) && SUMS.includes(nearest)
+    ? { ...entry, role: nearest }
+    : entry;
 }
 
 /** "TAX .93 BAL 45.44" is two sums on one row. */

@@ -10,11 +10,13 @@ import { countLetters } from './words';
 
 const LEADING_COUNT = /^(\d\d?) +(?=\D)/;
 
+type LeadingNumbers = 'counts' | 'rowNumbers' | 'partOfName';
+
 /** Where nearly every row starts with a number, it is a count, unless the store numbers its rows. */
-function startsWithCounts(purchases: Purchase[]): boolean {
+function leadingNumbersOf(purchases: Purchase[]): LeadingNumbers {
   const numbers = purchases.flatMap(({ named }) => /^\d\d?(?= *[a-z])/i.exec(named.row.text) ?? []).map(Number);
-  const isNumbering = numbers.length > 1 && numbers.every((number, at) => number > (numbers[at - 1] ?? 0));
-  return numbers.length > 0.6 * purchases.length && numbers.includes(1) && !isNumbering;
+  if (numbers.length <= 0.6 * purchases.length || !numbers.includes(1)) return 'partOfName';
+  return numbers.length > 2 && numbers.every((number, at) => number > (numbers[at - 1] ?? 0)) ? 'rowNumbers' : 'counts';
 }
 
 function quantityOf({ priced, named, details, above }: Purchase, hasCounts: boolean): number {
@@ -30,7 +32,7 @@ function quantityOf({ priced, named, details, above }: Purchase, hasCounts: bool
 }
 
 /** The words of a row, without its counts, codes, prices and tax letters. */
-function nameOf({ row, amount, amounts }: Entry, hasCounts: boolean): string {
+function nameOf({ row, amount, amounts }: Entry, startsWithNumber: boolean): string {
   const first = amounts.find(({ start }) => countLetters(row.text.slice(0, start)) >= 3) ?? amount;
   return row.text
     .slice(0, first?.start)
@@ -38,7 +40,7 @@ function nameOf({ row, amount, amounts }: Entry, hasCounts: boolean): string {
     .split('  ')
     .filter((part) => countLetters(part) > 2 || (countLetters(part) > 0 && /\d/.test(part)))
     .join(' ')
-    .replace(hasCounts ? /^\d\d?/ : /^(WT|SC|E) /, '')
+    .replace(startsWithNumber ? /^\d\d?/ : /^(WT|SC|E|1) /, '')
     .replace(/[_\s]+/g, ' ')
     .replace(/^[^a-z\d]+|[^a-z\d%)]+$/gi, '');
 }
@@ -47,13 +49,13 @@ export function toLines(charges: Charge[]): ReceiptLine[] {
   const items = charges.filter(
     ({ purchase, cents }) => !purchase.isFee && cents > 0 && !isOfCardOrMember(purchase.named.row.text),
   );
-  const hasCounts = startsWithCounts(items.map(({ purchase }) => purchase));
+  const leading = leadingNumbersOf(items.map(({ purchase }) => purchase));
   const upcs = toGtins(items.map(({ purchase }) => printedCode([purchase.priced.row, purchase.named.row])));
   return items
     .map(({ purchase, cents }, at) => {
-      const quantity = quantityOf(purchase, hasCounts);
+      const quantity = quantityOf(purchase, leading === 'counts');
       return {
-        name: nameOf(purchase.named, hasCounts),
+        name: nameOf(purchase.named, leading !== 'partOfName'),
         priceCents: Math.round(cents / quantity),
         quantity,
         upc: upcs[at] ?? null,

@@ -34,6 +34,9 @@ const YEAR = year(String.raw`${LONG_YEAR}|[0-49]\d`);
 const FORMS = [
   String.raw`(?<![\d/-])(?<year>${LONG_YEAR})(?<mark>[-/.])(?<month>\d\d?)\k<mark>(?<day>\d\d?)(?=${CLOCK}|(?!\d))`,
   String.raw`(?<![/]|\d[-.])(?<first>[0-3]?\d) ?(?<mark>[-/.]) ?(?<second>[0-3]?\d) ?\k<mark> ?${YEAR}`,
+  // One stroke is misread.
+  String.raw`(?<![\d/])(?<first>[01]\d)[71,.](?<second>[0-3]\d)/(?<year>${LONG_YEAR})(?![\d:])`,
+  String.raw`(?<![\d/])(?<first>[01]\d)/(?<second>[0-3]\d)[71,.](?<year>${LONG_YEAR})(?![\d:])`,
   String.raw`(?<first>[01]?\d)(?<mark>/)(?<second>[0-3]?\d)/(?<year>${LONG_YEAR})(?!:)`,
   String.raw`(?<![\d:])(?<day>[0-3]?\d)[- /]?${MONTH}[-., /']{0,2}(?<!\d)${YEAR}(?![,.' ]{1,3}(?:${LONG_YEAR}))`,
   String.raw`${MONTH}[-./ ]{0,3}(?<day>[0-3]?\d)(?:ST|ND|RD|TH)?[-,.'"*/ ]{1,3}${YEAR}`,
@@ -54,7 +57,7 @@ function toDate(match: RegExpExecArray, isDayFirst: boolean): PrintedDate | null
   const { name, mark, first, second, month, day, year: printedYear } = match.groups ?? {};
   const [start, end] = [match.index, match.index + match[0].length];
   const named = name && MONTHS.findIndex((pattern) => pattern.test(name)) + 1;
-  const turned = first !== undefined && (isDayFirst || Number(first) > 12);
+  const turned = first !== undefined && (isDayFirst || (Number(first) > 12 && !!mark));
   const [ofMonth, ofDay] = turned ? [second, first] : [named || month || first, day ?? second];
   const date = calendarDate(Number(printedYear), Number(ofMonth), Number(ofDay));
   const runsOn = /\d/.test(match.input.charAt(start - 1)) && !name;

@@ -23,18 +23,25 @@ const OTHER_PURPOSE = words`
   EXP(IR|\d|$|DATE) | THRU | THROUGH | UNTIL | VALID | BEFORE | AFTER | RETURN | REFUND | EXCHANGE | REDEEM | ENDS | ENDING | SINCE
   | ASOF | BETWEEN | RENEW | BIRTH | DOB | BORN | OFFER | COUPON | SWEEPSTAKE | DEADLINE | STARTS | STARTING | BEGIN | EFFECTIVE
   | (BY|FROM|DUE|DUEDATE)$`;
+const OPENING_HOURS = /hours|daily|(\d|[AP]M) ?(-|T[O0]) ?\d\d?(:|\s?[AP]M)/i;
 const LABEL = words`DATE`;
 
 export type PurchaseDate = { date: CalendarDate; boxes: TextBox[]; minuteOfDay: number | null };
 
 type Mention = PurchaseDate & { points: number; chance: number };
 
+function timeOf(row: Row | undefined): number | null {
+  return row && !OPENING_HOURS.test(row.text) ? timeIn(row.text) : null;
+}
+
 function mention(rows: Row[], at: number, printed: PrintedDate, isAlone: boolean): Mention {
   const [above, row, below] = [rows[at - 1], rows[at] as Row, rows[at + 1]];
   const [before, after] = [row.text.slice(0, printed.start), row.text.slice(printed.end)];
   const timeOnRow = timeIn(after) ?? timeIn(before);
-  const timeNearby = timeIn(below?.text ?? '') ?? timeIn(above?.text ?? '');
-  const chance = leastChance(row, printed.start, printed.end);
+  const timeNearby = timeOf(below) ?? timeOf(above);
+  // A month that starts with 0 can start with nothing else, unless it is one of the first two.
+  const start = printed.start + Number(/^[0689][3-9]\//.test(row.text.slice(printed.start)));
+  const chance = leastChance(row, start, printed.end);
   const points =
     POINTS.printed +
     (timeOnRow !== null ? POINTS.timeOnRow : timeNearby !== null ? POINTS.timeNearby : 0) +
@@ -43,7 +50,13 @@ function mention(rows: Row[], at: number, printed: PrintedDate, isAlone: boolean
     (timeOnRow === null && OTHER_PURPOSE.test(squash(above?.text ?? '')) ? POINTS.warningAbove : 0) +
     (printed.isDoubtful ? POINTS.doubtful : 0);
   const boxes = boxesAt(row, printed.start, printed.end);
-  return { date: printed.date, boxes, minuteOfDay: timeOnRow ?? timeNearby, points: points * chance, chance };
+  return {
+    date: printed.date,
+    boxes,
+    minuteOfDay: timeOnRow ?? timeNearby,
+    points: (points * (1 + chance)) / 2,
+    chance,
+  };
 }
 
 export function findPurchaseDate(rows: Row[], isDayFirst: boolean): PurchaseDate | null {

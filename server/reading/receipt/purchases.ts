@@ -20,7 +20,7 @@ export type Purchase = {
 /** Prices stand at the right. An amount that ends this many line heights short of them is a detail. */
 const MOST_INDENT = 4;
 const DEPARTMENT = words`
-  ^(GROCERY|PRODUCE|DAIRY|MEAT|SEAFOOD|DELI|BAKERY|BAKEDGOODS|FROZEN|REFRIG|FOODS?|LIQUOR|GENMERCHANDISE|MISCELLANEOUS|NONEDIBLE|BULK)+$`;
+  ^(GROCERY|PRODUCE|DAIRY|MEAT|SEAFOOD|DELI|BAKERY|BAKEDGOODS|FROZEN|REFRIG|FOODS?|LIQUOR|GENMERCHANDISE|MISCELLANEOUS|NONEDIBLE|BULK|HOME|APPAREL|HEALTH|BEAUTY|AND)+$`;
 
 function standsInPriceColumn(entry: PricedEntry, priced: PricedEntry[]): boolean {
   const at = priced.indexOf(entry);
@@ -30,8 +30,7 @@ function standsInPriceColumn(entry: PricedEntry, priced: PricedEntry[]): boolean
 }
 
 function isCharge(entry: PricedEntry, priced: PricedEntry[]): boolean {
-  if (entry.amount.isNegative || !['plain', 'fee', 'otherTotal'].includes(entry.role)) return false;
-  if (entry.role === 'otherTotal' && !/[A-Z]$/.test(entry.row.text)) return false;
+  if (entry.amount.isNegative || !['plain', 'fee'].includes(entry.role)) return false;
   if (isNameless(entry) && endsInUnitPrice(entry)) return false;
   // The price of a pound, with its unit misread.
   if (
@@ -41,6 +40,15 @@ function isCharge(entry: PricedEntry, priced: PricedEntry[]): boolean {
   )
     return !isNameless(entry);
   return standsInPriceColumn(entry, priced);
+}
+
+/** A department's heading may carry the sum of the items under it. */
+function isDepartmentSum(entry: PricedEntry, following: PricedEntry[]): boolean {
+  const end = following.findIndex(({ label }) => DEPARTMENT.test(label));
+  const items = following.slice(0, end < 0 ? undefined : end);
+  return (
+    DEPARTMENT.test(entry.label) && items.reduce((sum, { amount }) => sum + amount.cents, 0) === entry.amount.cents
+  );
 }
 
 function canName(entry: Entry | undefined, charges: Entry[]): entry is Entry {
@@ -59,7 +67,9 @@ export function purchasesIn({ purchases: entries, sums }: Sections): Purchase[] 
     isNameless(entry) &&
     entry.amounts.length === 1 &&
     [at(entry, -1), at(entry, 1)].some((other) => other?.amount && countFor(entry, other.amount.cents));
-  const kept = charges.filter((entry) => !isCountOfNeighbour(entry));
+  const kept = charges.filter(
+    (entry, index) => !isCountOfNeighbour(entry) && !isDepartmentSum(entry, charges.slice(index + 1)),
+  );
   // Most stores print a name above a row of numbers, and some below it.
   const last = kept.findLast(isNameless);
   const namesFollow = kept.every(isNameless) && last && canName(at(last, 1), kept) && !at(last, 2) && kept.length > 1;

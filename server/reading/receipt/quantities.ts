@@ -4,8 +4,9 @@ import { countLetters } from './words';
 /** "2 @ 3.99", "3 AT 1 FOR 0.98", "1 @ 2/5.00", "2 Ea. @ 1/ 1.48" and "4 x $0.89". The @ is often misread. */
 const COUNT_AT_PRICE =
   /(?<![\d.])(\d\d?)\s*(?:EA\.?|QTY)?\s*(?:@|AT|[xX*aeQ&])\s*(?:(\d\d?)\s*(?:\/|F[O0]R)\s*)?[$S]?\s*(\d*\.\d\d)/i;
-const WEIGHT = /\d\s*([l1I]bs?|kg|oz)\b.*(@|\/|\bAT\b)|\/\s*([l1I]b?|kg)\b|\d\.\d+\s*[l1I]bs?\s+\W*\d*\.\d\d/i;
-const UNIT_WORDS = /[l1I]bs?|kg|oz|each|ea|qty|quantity|for|at|or|wt|net|per|manual|scale|sale|tare|price/gi;
+const WEIGHT = /\d\s*([l1I]bs?|kg|oz)\b.*(@|\/|\bAT\b)|\/\s*([l1I]b?|kg)\b(?!\.\d)|\d\.\d+\s*[l1I]bs?\s+\W*\d*\.\d\d/i;
+const UNIT_WORDS =
+  /[l1I]bs?|kg|oz|each|ea|qty|quantity|for|at|or|wt|net|per|manual|scale|sale|tare|price|was|now|reg/gi;
 const MOST_UNITS = 48;
 
 export function isWeight({ row }: Entry): boolean {
@@ -67,8 +68,9 @@ export function countFor(entry: Entry, cents: number): number | null {
   return fits?.count ?? null;
 }
 
-/** "2 QTY", "QTY 2" or "x2" on an item's row, with no price for one. */
+/** "2 QTY", "2@", "QTY 2" or "x2" on an item's row, with no price for one. */
 export function statedCount(text: string): number | null {
-  const [, before, after, times] = /(?<![\d.])(\d\d?)\s*QTY|QTY\W*(\d\d?)(?![\d.])|\s[xX](\d\d?)\s/i.exec(text) ?? [];
+  const [, before, after, times] =
+    /(?<![\d.])(\d\d?)\s*(?:QTY|@(?=\s*[a-z]{3}))|QTY\W*(\d\d?)(?![\d.])|\s[xX](\d\d?)\s/i.exec(text) ?? [];
   return Number(before ?? after ?? times) || null;
 }

@@ -43,6 +43,7 @@ const PAYS = words`${CARD} | CASH | CHECK | CHARGE | CARD | TEND | PAID | PAYMEN
 const RULES: [Role, RegExp][] = [
   ['cashBack', words`CASHBA?CK`],
   ['change', words`^.?(YOUR|CASH|TOTAL)? CHAN.E (DUE|BACK)? .?$`],
+  ['plain', words`^(WAS|REG)(NOW|SALE)$`],
   ['pricePaid', words`^(PRICE)?YOU(PAY|PAID)$ | ^(SALE|YOUR|NEW|NET|FINAL|MEMBER|CLUB|CARD)PRICE$`],
   [
     'regularPrice',

@@ -1,5 +1,6 @@
 import type { Found } from '../findings';
 import { leastChance, type Row } from '../text/rows';
+import type { Bill } from './bill';
 import { findChain } from './chainStore';
 import { type Entry, isPriced } from './entries';
 import { isPersonal } from './personal';
@@ -71,16 +72,17 @@ function headingName(header: Row[]): Found<string> | null {
   return { value: cleanName(row.text + kind), region: row.region };
 }
 
-export function findStore(entries: Entry[], closing: Entry[]): Found<string> | null {
-  const firstPrice = entries.findIndex(isPriced);
+export function findStore({ entries, sections, charges }: Bill): Found<string> | null {
+  const bought = charges.flatMap(({ purchase }) => [purchase.named, purchase.priced]);
+  const first = entries.findIndex((entry) => isPriced(entry) || bought.includes(entry));
   const rowsOf = (some: Entry[]): Row[] => some.map(({ row }) => row);
-  const header = rowsOf(entries.slice(0, firstPrice < 0 ? undefined : firstPrice).slice(0, MOST_HEADER_ROWS));
-  const footer = rowsOf(entries.filter((entry) => closing.includes(entry) || !isPriced(entry))).filter(
-    (row) => !header.includes(row),
-  );
+  const header = rowsOf(entries.slice(0, first < 0 ? undefined : first).slice(0, MOST_HEADER_ROWS));
+  const isPurchase = (entry: Entry): boolean =>
+    bought.includes(entry) || (isPriced(entry) && sections.purchases.includes(entry));
+  const footer = rowsOf(entries.slice(header.length).filter((entry) => !isPurchase(entry)));
   // Text with no price in it is not a receipt, and its first row is not a store.
   return (
     findChain(header, footer) ??
-    (firstPrice < 0 ? null : (greetedName(header) ?? headingName(header) ?? greetedName(footer)))
+    (first < 0 ? null : (greetedName(header) ?? headingName(header) ?? greetedName(footer)))
   );
 }

@@ -102,7 +102,9 @@ function pointsFor(printed: PricedEntry[], cents: number, sections: Sections, li
     (amountsPaid(sections.payment).includes(cents) ? POINTS.payment : 0) +
     POINTS.repeat * repeats;
   if (arithmetic > 0) return asPrinted + arithmetic;
-  const isLegible = printed.some(({ amount }) => amount.chance >= SURE_CHANCE);
+  const isLegible = printed.some(
+    ({ amount }) => amount.chance >= SURE_CHANCE && amount.end - amount.start > '.99'.length,
+  );
   return asPrinted * (isLegible ? 1 : ILLEGIBLE_SHARE) + (isTooLow(cents, sections) ? POINTS.tooLow : 0);
 }
 

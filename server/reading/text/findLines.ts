@@ -10,16 +10,18 @@ const MOST_ENLARGEMENT = 2;
 /** Heights of a line in the detector's pixels. Under the least, it drops words and runs lines together. */
 const LEAST_LINE_HEIGHT = 13;
 const GOOD_LINE_HEIGHT = 21;
-const MOST_TILT = Math.PI / 12;
+const MOST_TILT = Math.PI / 20;
 
 export type PageLook = {
   /** Only this part of the photo is read. */
   region?: Region;
+  /** The same, for a part that is turned. */
+  within?: Frame;
   /** How many pixels the detector sees, up to 3 million. Left out, it follows the size of the print. */
   pixels?: number;
   /** The direction of the text, as `Page.angle` gives it. Left out, it is found. */
   angle?: number;
-  /** For tight rows in one direction: once that is known, the detector sees the lines at this share of their length. */
+  /** For tight rows in one direction: the detector sees the lines at this share of their length. */
   squeeze?: number;
   /** For faded print. */
   contrast?: boolean;
@@ -34,9 +36,10 @@ function lineHeightOf(lines: Frame[]): number {
 /** Looks over the photo, and then closer and straighter where its print turns out small or turned. */
 export async function findLines(models: Models, photo: Photo, look: PageLook): Promise<Detection> {
   const { region = WHOLE, pixels, angle, squeeze = 1, contrast = false } = look;
-  const part = frameAround(cornersOfRegion(region, photo), angle ?? 0, 0.5);
-  const firstSqueeze = angle === undefined ? 1 : squeeze;
-  const fitted = Math.sqrt((pixels ?? FIRST_PIXELS) / (part.width * firstSqueeze * part.height));
+  const part = look.within ?? frameAround(cornersOfRegion(region, photo), angle ?? 0, 0.5);
+  // A photo that is wider than tall is often a receipt on its side.
+  const firstSqueeze = angle === undefined && part.width > part.height ? 1 : squeeze;
+  const fitted = Math.sqrt((pixels ? pixels / firstSqueeze : FIRST_PIXELS) / (part.width * part.height));
   const scale = pixels ? fitted : Math.min(fitted, MOST_ENLARGEMENT);
   const first = await detectLines(models, photo, part, { scale, squeeze: firstSqueeze, contrast });
   if (first.lines.length === 0) return first;

@@ -40,6 +40,13 @@ function endOf({ x, y, width, slope, sag }: Piece, side: number): Point {
   return { x: x + (side * width) / 2, y: y + (side * width * slope) / 2 + sag };
 }
 
+/** Whether two boxes cannot be on one line, whatever links them through others. */
+function clash(a: Piece, b: Piece): boolean {
+  const [from, to] = a.x < b.x ? [endOf(a, 1), endOf(b, -1)] : [endOf(b, 1), endOf(a, -1)];
+  const height = Math.max(a.height, b.height);
+  return overlap(a, b) || (to.x - from.x < 2 * height && Math.abs(to.y - from.y) > 0.75 * height);
+}
+
 /** Pairs of boxes that may share a line, the surest first. */
 function links(all: Piece[], field: SlopeField, lean: number): { a: Piece; b: Piece; cost: number }[] {
   const found: ReturnType<typeof links> = [];
@@ -80,7 +87,7 @@ export function rowsOf(page: Page, lean = 0): Row[] {
   const groupOf = new Map(all.map((piece) => [piece, [piece]]));
   for (const { a, b } of links(all, field, lean)) {
     const [one = [], other = []] = [groupOf.get(a), groupOf.get(b)];
-    if (one === other || one.some((first) => other.some((second) => overlap(first, second)))) continue;
+    if (one === other || one.some((first) => other.some((second) => clash(first, second)))) continue;
     const joined = [...one, ...other];
     for (const member of joined) groupOf.set(member, joined);
   }

@@ -13,6 +13,7 @@ const MOST_LINES = 600;
 const STEPS_FOR_A_LETTER = 1.9;
 const LEAST_CONFIDENCE = 0.5;
 const SURE = 0.93;
+const CLEAR_LEAD = 9;
 const TRIAL_LINES = 5;
 /** A line is cut to this many times its height to try which way up it reads. */
 const TRIAL_LENGTH = 7;
@@ -41,17 +42,19 @@ async function readLine(models: Models, photo: Photo, frame: Frame, look: LineLo
 async function isUpsideDown(models: Models, photo: Photo, lines: Frame[], look: LineLook): Promise<boolean> {
   const long = lines.toSorted((a, b) => b.width / b.height - a.width / a.height).slice(0, 3 * TRIAL_LINES);
   const spread = long.filter((_, index) => long.length <= TRIAL_LINES || index % 3 === 2);
+  const sureLetters = async (piece: Frame): Promise<number> => {
+    const { text, chances } = await recogniseLine(models, photo, piece, look);
+    // Turned over, these are still letters or digits, and rows of them are common.
+    return chances.filter((chance, at) => chance > SURE && /[^\W_xos0869]/i.test(text.charAt(at))).length;
+  };
   let lead = 0;
   for (const line of spread) {
     const piece = { ...line, width: Math.min(line.width, TRIAL_LENGTH * line.height), sag: 0 };
-    for (const [sign, frame] of [
-      [1, piece],
-      [-1, upsideDown(piece)],
-    ] as const) {
-      const { text, chances } = await recogniseLine(models, photo, frame, look);
-      lead += sign * chances.filter((chance, at) => chance > SURE && /[a-z\d]/i.test(text.charAt(at))).length;
-    }
-    if (Math.abs(lead) >= 12) break;
+    const upright = await sureLetters(piece);
+    // No line reads as well as this upside down.
+    if (upright >= CLEAR_LEAD && lead >= 0) return false;
+    lead += upright - (await sureLetters(upsideDown(piece)));
+    if (Math.abs(lead) >= CLEAR_LEAD) break;
   }
   return lead < 0;
 }

@@ -1,4 +1,5 @@
 import type { ReceiptFindings } from '../findings';
+import type { Allowance } from '../text/allowance';
 import { frameAround, median, QUARTER_TURN } from '../text/geometry';
 import type { Page, TextBox } from '../text/page';
 import { openPhoto, type Photo } from '../text/photo';
@@ -12,8 +13,11 @@ const QUICK: Look = { lineHeight: 32, isOneFont: true, squeeze: SQUEEZE };
 /** The height of a line, in the detector's pixels, in a closer look. */
 const CLOSE_LINE_HEIGHT = 25;
 const MOST_CLOSE_PIXELS = 1_000_000;
-/** A page with more boxes than this has had its share of time, and gets no look of that kind. */
-const MOST_BOXES = { anotherTurn: 80, closer: 300 };
+/** The work for one receipt. The first look may use nearly all of it, and another starts only while enough is left. */
+const ALLOWANCE_MS = 4500;
+const LEFT_FOR_ANOTHER = { turn: 3000, closerLook: 1500 };
+/** A page with this many letters in words has been seen the right way. */
+const ENOUGH_LETTERS = 80;
 const WELL_READ = 0.9;
 
 /** Reads the page, and then those lines and places of it that the fields leave in doubt. */
@@ -35,12 +39,12 @@ function lettersInWords({ page }: ParsedReceipt): number {
 }
 
 /** Print that is tiny, or spaced so widely that its columns look like lines, shows only at the right size and turn. */
-async function firstAttempt(reader: TextReader, photo: Photo): Promise<ParsedReceipt> {
+async function firstAttempt(reader: TextReader, photo: Photo, allowance: Allowance): Promise<ParsedReceipt> {
   let best = await attempt(reader, photo, {});
   const turns = [1, -1].map((turn) => ({ angle: best.page.angle + turn * QUARTER_TURN }));
   for (const look of [{ pixels: MOST_CLOSE_PIXELS }, ...turns]) {
-    if (best.findings.purchaseDate || best.findings.totalCents || best.page.boxes.length > MOST_BOXES.anotherTurn)
-      break;
+    const isSeen = best.findings.purchaseDate || best.findings.totalCents || lettersInWords(best) >= ENOUGH_LETTERS;
+    if (isSeen || allowance.ms < LEFT_FOR_ANOTHER.turn) break;
     const other = await attempt(reader, photo, look);
     if (lettersInWords(other) > lettersInWords(best)) best = other;
   }
@@ -48,7 +52,7 @@ async function firstAttempt(reader: TextReader, photo: Photo): Promise<ParsedRec
 }
 
 function needsCloserLook({ findings, page, bill }: ParsedReceipt): boolean {
-  if (wellRead(page).length === 0 || page.boxes.length > MOST_BOXES.closer || bill.isForeign) return false;
+  if (wellRead(page).length === 0 || bill.isForeign) return false;
   const hasItsLines = bill.addsUp || (bill.total?.isConfirmed && findings.lines.length === 0);
   return !(findings.purchaseDate && findings.totalCents && hasItsLines);
 }
@@ -84,12 +88,15 @@ function merge(first: ParsedReceipt, second: ParsedReceipt): ReceiptFindings {
 
 /** `page` holds all that the receipt prints, a card's and a member's details included, and must never be stored. */
 export async function readReceipt(
-  reader: TextReader,
+  textReader: TextReader,
   jpeg: Uint8Array,
 ): Promise<{ findings: ReceiptFindings; page: Page }> {
   const photo = await openPhoto(jpeg, 'b-w');
-  const first = await firstAttempt(reader, photo);
-  if (!needsCloserLook(first)) return { findings: first.findings, page: first.page };
+  const allowance = { ms: ALLOWANCE_MS };
+  const reader = textReader.chargingTo(allowance);
+  const first = await firstAttempt(reader, photo, allowance);
+  if (allowance.ms < LEFT_FOR_ANOTHER.closerLook || !needsCloserLook(first))
+    return { findings: first.findings, page: first.page };
   const second = await attempt(reader, photo, closerLook(first.page));
   return {
     findings: merge(first, second),

@@ -8,8 +8,9 @@ import { asDigits, squash } from './words';
 
 const SURE_CHANCE = 0.93;
 /** A name is only shown to the shopper, so it is read again only when it looks garbled. */
-const SURE_NAME = 0.88;
-const MOST_BOXES = 30;
+const SURE_NAME = 0.85;
+/** At most half a second of work. */
+const MOST_LETTERS = 200;
 /** What is left of a reading's chances when two others each saw something else. */
 const DISPUTED = 0.75;
 
@@ -68,9 +69,15 @@ export async function withDoubtsReread(
   parsed: ParsedReceipt,
   settled: TextBox[] = [],
 ): Promise<Page> {
-  const doubtful = [...new Set(doubtfulBoxes(parsed))].filter((box) => !settled.includes(box));
+  let letters = 0;
+  const doubtful = [...new Set(doubtfulBoxes(parsed))]
+    .filter((box) => !settled.includes(box))
+    .filter(({ text }) => {
+      letters += text.length + 2;
+      return letters <= MOST_LETTERS;
+    });
   const better = new Map<TextBox, TextBox>();
-  for (const box of doubtful.slice(0, MOST_BOXES)) better.set(box, await readAgain(reader, photo, box));
+  for (const box of doubtful) better.set(box, await readAgain(reader, photo, box));
   const { page } = parsed;
   return better.size === 0 ? page : { ...page, boxes: page.boxes.map((box) => better.get(box) ?? box) };
 }

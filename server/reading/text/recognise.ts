@@ -1,5 +1,5 @@
 import { decode, type Reading } from './decode';
-import type { Frame } from './geometry';
+import type { Frame, Size } from './geometry';
 import type { Models } from './models';
 import { cutOut, type Photo, stretchContrast } from './photo';
 
@@ -26,14 +26,14 @@ export function stretchFor(line: Frame, letters: number, steps: number): number 
   return ((letters * steps + 1) * STEP * line.height) / (LINE_HEIGHT * line.width);
 }
 
-export function columnsFor(line: Frame, { stretch = USUAL_STRETCH }: LineLook): number {
+export function sizeFor(line: Frame, { stretch = USUAL_STRETCH, lineHeight = LINE_HEIGHT }: LineLook): Size {
   const natural = (LINE_HEIGHT * line.width) / line.height;
   const columns = Math.max(natural * stretch, Math.min(natural, 1.5 * LINE_HEIGHT), 2 * STEP);
-  return Math.min(MOST_COLUMNS, Math.ceil(columns / STEP) * STEP);
+  return { width: Math.min(MOST_COLUMNS, Math.round(columns / STEP) * STEP), height: lineHeight };
 }
 
 export async function recogniseLine(models: Models, photo: Photo, line: Frame, look: LineLook): Promise<Reading> {
-  const size = { width: columnsFor(line, look), height: look.lineHeight ?? LINE_HEIGHT };
+  const size = sizeFor(line, look);
   const planes = cutOut(photo, line, size);
   if (look.contrast) stretchContrast(planes);
   const { recognise, alphabet } = look.anyScript ? await models.anyScript() : models.ascii;

@@ -49,10 +49,13 @@ function weightOf(evidence: Evidence): number {
 export function compareFingerprints(a: Fingerprint, b: Fingerprint): Likeness {
   const evidence = evidenceOf(unpackMarks(a), unpackMarks(b));
   if (isBeyondDoubt(evidence)) return 'same';
-  const { date, time, changedNumbers, changedSerials } = evidence;
+  const { date, time, total, changedNumbers, changedSerials } = evidence;
   // However alike the baskets are, this takes two misreadings to be one paper.
   if (time === 'differs' && changedNumbers > 0) return 'different';
   const weight = weightOf(evidence);
   if (weight >= 4) return 'likely';
-  return date === 'differs' || time === 'differs' || changedSerials >= 2 || weight <= -2 ? 'different' : 'unknown';
+  const mayBeMisreadDate = time === 'agrees' && total === 'agrees';
+  if (time === 'differs' || (date === 'differs' && !mayBeMisreadDate)) return 'different';
+  // The top and the bottom of one long paper share nothing, so that counts only when both photos show a total.
+  return total !== 'unread' && (changedSerials >= 2 || weight <= -2) ? 'different' : 'unknown';
 }

@@ -46,6 +46,23 @@ describe('one paper', () => {
   });
 });
 
+describe('one paper is never called different', () => {
+  test('for its top and its bottom', () => {
+    const long = {
+      ...MILK,
+      lines: Array.from({ length: 30 }, (_, line) => ({ name: 'ITEM', priceCents: 101 + line })),
+    };
+    const part = (from, to) => read(long, (text) => text.split('\n').slice(from, to).join('\n'));
+    expect(compareFingerprints(part(0, 22), part(20))).toBe('unknown');
+  });
+
+  test('for a misread date, where it prints no number of its own', () => {
+    const cash = without(/^(AUTH|STORE|VISA).*/gm);
+    const misread = read(MILK, (text) => cash(text).replace('01/05', '01/06'));
+    expect(compareFingerprints(read(MILK, cash), misread)).not.toBe('different');
+  });
+});
+
 describe('two papers', () => {
   test('the same milk at 09:10 and 17:45, with one store, register, day and card, is different', () => {
     expect(compareFingerprints(read(MILK), read({ ...MILK, time: '17:45' }))).toBe('different');

@@ -1,5 +1,4 @@
-import { type CalendarDate, daysBetween, formatDate } from '../../../src/utils/domain/calendarDate';
-import { calendarDay } from '../../../src/utils/domain/gs1';
+import { type CalendarDate, calendarDay, daysBetween, formatDate } from '../../../src/utils/domain/calendarDate';
 import type { Region } from '../findings';
 import type { LabelFindings, PackDate } from './findings';
 

@@ -1,4 +1,4 @@
-import { calendarDay } from '../../../src/utils/domain/gs1';
+import { calendarDay } from '../../../src/utils/domain/calendarDate';
 import type { DateParts } from './findings';
 import { MONTH_NAME, MONTH_SYMBOL, monthNamed } from './monthNames';
 

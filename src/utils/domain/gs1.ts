@@ -1,5 +1,5 @@
 import { type Gtin, parseBarcode } from './barcode';
-import { addDays, type CalendarDate } from './calendarDate';
+import { addDays, type CalendarDate, calendarDay } from './calendarDate';
 
 export type Gs1Product = { upc: Gtin; bestByDate: CalendarDate | null };
 
@@ -17,12 +17,6 @@ const FIXED_LENGTHS: [RegExp, number][] = [
   [/^20/, 4],
   [/^3[1-6]/, 10],
 ];
-
-/** Null if the calendar has no such day. */
-export function calendarDay(year: number, month: number, day: number): CalendarDate | null {
-  const date = new Date(Date.UTC(year, month - 1, day));
-  return date.getUTCMonth() === month - 1 && date.getUTCDate() === day ? date.toISOString().slice(0, 10) : null;
-}
 
 /** `YYMMDD`, where day 00 is the month's last. */
 function dateOf(field = ''): CalendarDate | null {

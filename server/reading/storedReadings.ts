@@ -1,4 +1,5 @@
 import type { ReceiptFields } from '../../src/utils/domain/schemas/photos';
+import { prepared } from '../database/prepared';
 import type { Db, Row } from '../database/tables';
 import type { ReceiptFindings } from './findings';
 import type { Fingerprint } from './fingerprint/fingerprint';
@@ -23,23 +24,26 @@ function withWholeLines(fields: ReceiptFields | null): ReceiptFields | null {
   return fields && { ...fields, lines: fields.lines.map((line) => Object.assign({ quantity: 1, upc: null }, line)) };
 }
 
-export async function findReadPhotos(db: Db, keys: string[]): Promise<Map<string, ReadPhoto>> {
-  const rows = await db
+const selectPhotos = prepared((db, { keys }: { keys: string[] }) =>
+  db
     .selectFrom('photos')
     .select(['key', 'userId', 'imageHash', 'pictureHash', 'fingerprint', 'ocrRaw', 'reading'])
     .select(['receiptFindings', 'barcodeFindings', 'dateFindings'])
-    .where('key', 'in', keys)
-    .execute();
+    .where('key', 'in', keys),
+);
+
+export async function findReadPhotos(db: Db, keys: string[]): Promise<Map<string, ReadPhoto>> {
+  const rows = await selectPhotos(db, { keys });
   return new Map(
     rows.map(({ ocrRaw, reading, receiptFindings, barcodeFindings, dateFindings, ...photo }) => [
       photo.key,
       {
-        ...photo,
         receipt: parsed(receiptFindings),
         barcode: parsed(barcodeFindings),
         date: parsed(dateFindings),
         bedrock: withWholeLines(parsed(reading)),
         hasBedrockAnswered: ocrRaw !== null,
+        ...photo,
       },
     ]),
   );

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Warning } from '../../src/utils/domain/schemas/review';
 import { submissionPhotos } from '../../src/utils/domain/submissionPhotos';
+import { prepared } from '../database/prepared';
 import type { Db } from '../database/tables';
 import { isOnePicture } from '../reading/paper';
 import { isStanding } from '../submissions/records';
@@ -21,37 +22,39 @@ function receiptAsItemPhoto({ submission, photos }: Evidence): Warning[] {
   return [{ code: 'reused_photo', message, photoKey: copy.key, blocksApproval: false }];
 }
 
-async function usesElsewhere(db: Db, { submission }: Evidence): Promise<Warning[]> {
-  const photos = submissionPhotos(submission);
-  const copiesOf = (own: typeof photos) =>
+type Search = { submissionId: string; keys: string[]; labelKeys: string[] };
+
+const selectUses = prepared((db, { submissionId, keys, labelKeys }: Search) => {
+  const copiesOf = (own: string[]) =>
     db
       .selectFrom('photos as own')
       .innerJoin('photos as copy', 'copy.imageHash', 'own.imageHash')
-      .where(
-        'own.key',
-        'in',
-        own.map(({ key }) => key),
-      )
+      .where('own.key', 'in', own)
       .select(['own.key as photoKey', 'copy.key as copyKey', 'copy.userId as copyOwnerId']);
   // One receipt photo in two claims makes them twins, which have warnings of their own.
-  const asReceipt = copiesOf(photos.filter(({ role }) => role !== 'receipt'))
+  const asReceipt = copiesOf(labelKeys)
     .innerJoin('submissions', 'receiptHash', 'own.imageHash')
     .whereRef('receiptPhotoKey', '=', 'copy.key');
   const asItemPhoto = ITEM_PHOTO_COLUMNS.map((column) =>
-    copiesOf(photos).innerJoin('items', column, 'copy.key').innerJoin('submissions', 'submissions.id', 'submissionId'),
+    copiesOf(keys).innerJoin('items', column, 'copy.key').innerJoin('submissions', 'submissions.id', 'submissionId'),
   );
 
-  const uses = await Promise.all(
-    [asReceipt as (typeof asItemPhoto)[number], ...asItemPhoto].map((query) =>
-      query
-        .select(['id', 'status'])
-        .where('id', '<>', submission.id)
-        .where(isStanding)
-        .limit(sql.lit(MOST_USES))
-        .execute(),
-    ),
-  );
-  const bySubmission = new Map(uses.flat().map((use) => [use.id, use]));
+  return [asReceipt as (typeof asItemPhoto)[number], ...asItemPhoto]
+    .map((query) =>
+      query.select(['id', 'status']).where('id', '<>', submissionId).where(isStanding).limit(sql.lit(MOST_USES)),
+    )
+    .map((uses) => db.selectFrom(uses.as('uses')).select(['id', 'status', 'photoKey', 'copyKey', 'copyOwnerId']))
+    .reduce((earlier, next) => earlier.unionAll(next));
+});
+
+async function usesElsewhere(db: Db, { submission }: Evidence): Promise<Warning[]> {
+  const photos = submissionPhotos(submission);
+  const uses = await selectUses(db, {
+    submissionId: submission.id,
+    keys: photos.map(({ key }) => key),
+    labelKeys: photos.filter(({ role }) => role !== 'receipt').map(({ key }) => key),
+  });
+  const bySubmission = new Map(uses.map((use) => [use.id, use]));
   return [...bySubmission.values()].map(({ id, status, photoKey, copyKey, copyOwnerId }) => ({
     code: 'reused_photo',
     message: `This photo is also in another ${status} submission.`,

@@ -25,12 +25,11 @@ type Claimant = { userId: string; claim: CheckedClaim; paper: Paper; triedKeys: 
 export async function refuseTwins(trx: Trx, { userId, claim, paper, triedKeys }: Claimant): Promise<void> {
   const { receipt, items } = claim;
   const sought = {
-    photo: { ...paper, key: receipt.photoKey },
+    photo: { key: receipt.photoKey, ...paper },
     purchases: [receipt],
     upcs: items.map(({ upc }) => upc),
   };
-  await lockTwins(trx, sought);
-  const others = await findLookAlikes(trx, sought);
+  const [, others] = await Promise.all([lockTwins(trx, sought), findLookAlikes(trx, sought)]);
   if (others.some(isCertainTwin)) throw duplicateReceipt();
 
   const repeats = others.filter(

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Claim, Shelfie, Submission } from '../../src/utils/domain/schemas/submissions';
+import type { Claim, ClaimItem, Shelfie, Submission } from '../../src/utils/domain/schemas/submissions';
 import { prepared } from '../database/prepared';
 import type { Db, Row } from '../database/tables';
 import { notFound } from '../http/apiError';
@@ -14,8 +14,16 @@ export const isRejected = sql<boolean>`status = 'rejected'`;
 // The casts below are of columns that are null for a Shelfie only.
 function toClaim({ submission, items }: SubmissionRecord): Claim {
   return {
-    ...submission,
     kind: 'claim',
+    id: submission.id,
+    userId: submission.userId,
+    status: submission.status,
+    rewardCents: submission.rewardCents,
+    submittedAt: submission.submittedAt,
+    reviewedAt: submission.reviewedAt,
+    reviewerId: submission.reviewerId,
+    rejectReason: submission.rejectReason,
+    rejectNote: submission.rejectNote,
     receipt: {
       photoKey: submission.receiptPhotoKey as string,
       imageHash: submission.receiptHash as string,
@@ -23,7 +31,7 @@ function toClaim({ submission, items }: SubmissionRecord): Claim {
       purchaseDate: submission.purchaseDate as string,
       totalCents: submission.totalCents as number,
     },
-    items: items.map((item) => ({ ...item, upcPhotoKey: item.photoKey, datePhotoKey: item.datePhotoKey as string })),
+    items: items.map((item) => ({ upcPhotoKey: item.photoKey, ...item }) as ClaimItem),
   };
 }
 

@@ -17,7 +17,13 @@ export type Standing = {
   samePurchases: number;
 };
 
-type Given = Sender & { today: UserDay; since: Timestamp; purchaseDate: string | null; totalCents: number | null };
+type Given = {
+  sender: Sender;
+  today: UserDay;
+  since: Timestamp;
+  purchaseDate: string | null;
+  totalCents: number | null;
+};
 
 const selectStanding = prepared((db, given: Given) => {
   const countWhere = (condition: Expression<SqlBool>) => sql<number>`count(*) filter (where ${condition})`;
@@ -25,14 +31,14 @@ const selectStanding = prepared((db, given: Given) => {
   return db
     .selectFrom('submissions')
     .select([
-      db.selectFrom('submissions').select('id').where('id', '=', given.id).as('storedId'),
-      countWhere(sql`kind = ${given.kind} and ${countsToward(given.today, 'submissions', 'submittedAt')}`).as(
+      db.selectFrom('submissions').select('id').where('id', '=', given.sender.id).as('storedId'),
+      countWhere(sql`kind = ${given.sender.kind} and ${countsToward(given.today, 'submissions', 'submittedAt')}`).as(
         'sentToday',
       ),
       sql<number>`count("readTurn")`.as('queued'),
       countWhere(sql`${isSamePurchase} and ${isStanding}`).as('samePurchases'),
     ])
-    .where('userId', '=', given.userId)
+    .where('userId', '=', given.sender.userId)
     .where('submittedAt', '>=', given.since);
 });
 
@@ -41,6 +47,6 @@ export async function findStanding(trx: Trx, sender: Sender, today: UserDay, pur
   const { purchaseDate = null, totalCents = null } = purchase ?? {};
   // No zone is a whole day ahead of UTC, so no claim for a purchase was sent before the day before.
   const since = purchaseDate && purchaseDate < today.date ? addDays(purchaseDate, -1) : today.earliest;
-  const [standing] = await selectStanding(trx, { ...sender, today, since, purchaseDate, totalCents });
+  const [standing] = await selectStanding(trx, { sender, today, since, purchaseDate, totalCents });
   return standing as Standing;
 }

@@ -7,10 +7,11 @@ import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import { prepared } from '../database/prepared';
 import type { Row, Trx } from '../database/tables';
+import { isUniqueViolation } from '../database/uniqueViolation';
 import { ApiError, notFound } from '../http/apiError';
 import { ledger } from '../ledger/ledger';
 import { type UserDay, userDay } from '../usage/userDay';
-import { requireOpenAccount, withUserLocked } from '../users/users';
+import { inUsersTurn, lockUser, requireOpenAccount } from '../users/users';
 import { duplicateReceipt } from './duplicateReceipts';
 import { findOwn, findRecord, type Sender, toSubmission } from './records';
 import { findStanding, type Standing } from './standing';
@@ -46,11 +47,7 @@ export type Candidate = {
 };
 
 const insertSubmission = prepared((db, submission: NewRecord['submission']) =>
-  db
-    .insertInto('submissions')
-    .values(submission)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id'),
+  db.insertInto('submissions').values(submission),
 );
 
 const insertItems = prepared((db, { items }: { items: Row<'items'>[] }) => db.insertInto('items').values(items));
@@ -76,8 +73,12 @@ async function toRecord(
   const { receipt, items } = await candidate.assemble(trx, today, standing);
   return {
     submission: {
-      ...sender,
-      ...receipt,
+      id: sender.id,
+      kind: sender.kind,
+      userId: sender.userId,
+      receiptPhotoKey: receipt.receiptPhotoKey,
+      receiptHash: receipt.receiptHash,
+      pictureHash: receipt.pictureHash,
       status: 'pending',
       rewardCents: items.reduce((sum, item) => sum + item.rewardCents, 0),
       submittedAt: today.now,
@@ -91,33 +92,39 @@ async function toRecord(
       itemCount: items.length,
       readTurn: standing.queued,
     },
-    items: items.map((item, position) => ({ ...item, submissionId: sender.id, position })),
+    items: items.map((item, position) => ({ submissionId: sender.id, position, ...item })),
   };
 }
 
-export function submit(context: Context, { user }: Caller, candidate: Candidate): Promise<Submission> {
+async function store(trx: Trx, candidate: Candidate, user: Caller['user'], now: Date): Promise<Submission> {
   const sender = { id: candidate.id, kind: candidate.kind, userId: user.id };
+  const today = userDay(now, user.timeZone);
+  const [lockedUser, standing] = await Promise.all([
+    lockUser(trx, user.id),
+    findStanding(trx, sender, today, candidate.purchase),
+  ]);
+  requireOpenAccount(lockedUser);
+  const resent = standing.storedId && (await findOwn(trx, sender));
+  if (resent) return resent;
 
-  return withUserLocked(context.db, user.id, async (trx, lockedUser) => {
-    requireOpenAccount(lockedUser);
-    const now = context.now();
-    const today = userDay(now, user.timeZone);
-    const standing = await findStanding(trx, sender, today, candidate.purchase);
-    const resent = standing.storedId && (await findOwn(trx, sender));
-    if (resent) return resent;
+  refuseProblems(candidate.problems(today.date));
+  const { submission, items } = await toRecord(trx, candidate, sender, today, standing);
+  await Promise.all([
+    insertSubmission(trx, submission),
+    insertItems(trx, { items }),
+    ledger.reserve(trx, { id: sender.id, userId: user.id, amountCents: submission.rewardCents }, now),
+  ]);
+  // Last, because this refusal promises that tomorrow will do.
+  refusePastLimit(candidate.dailyLimit, standing.sentToday);
+  return toSubmission({ submission: Object.assign(submission, UNTOUCHED), items });
+}
 
-    refuseProblems(candidate.problems(today.date));
-    const { submission, items } = await toRecord(trx, candidate, sender, today, standing);
-    // The unique indexes on the receipt's hashes decide between shoppers, whose locks do not exclude each other.
-    const [inserted] = await insertSubmission(trx, submission);
-    if (!inserted) throw (await findRecord(trx, sender.id)) ? notFound() : duplicateReceipt();
-    // Last, because this refusal promises that tomorrow will do.
-    refusePastLimit(candidate.dailyLimit, standing.sentToday);
-
-    await Promise.all([
-      insertItems(trx, { items }),
-      ledger.reserve(trx, { ...sender, amountCents: submission.rewardCents }, now),
-    ]);
-    return toSubmission({ submission: { ...submission, ...UNTOUCHED }, items });
-  });
+export async function submit({ db, now }: Context, { user }: Caller, candidate: Candidate): Promise<Submission> {
+  try {
+    return await inUsersTurn(db, user.id, (trx) => store(trx, candidate, user, now()));
+  } catch (error) {
+    // The unique indexes on the id and the receipt's hashes decide between shoppers, whose locks do not exclude each other.
+    if (!isUniqueViolation(error)) throw error;
+    throw (await findRecord(db, candidate.id)) ? notFound() : duplicateReceipt();
+  }
 }

@@ -1,8 +1,10 @@
 import { type Expression, PostgresAdapter, type SqlBool, sql } from 'kysely';
 import type { CalendarDate } from '../../src/utils/domain/calendarDate';
+import { prepared } from '../database/prepared';
 import type { Db, Row, Trx } from '../database/tables';
 import { sha256 } from '../hash';
 import type { Likeness } from '../reading/fingerprint/compare';
+import { MOST_INDEX_KEYS } from '../reading/fingerprint/indexKeys';
 import { comparePapers, keyOfHash, type Paper, paperKeys } from '../reading/paper';
 import { isRejected, isStanding } from './records';
 
@@ -27,45 +29,29 @@ export type LookAlike = Pick<Row<'submissions'>, 'id' | 'userId' | 'status' | 's
   sharesItem: boolean;
 };
 
-function claimsWhere(db: Db, { claimId = '', upcs = [] }: SoughtReceipt, conditions: Expression<SqlBool>[]) {
+type Search = { claimId: string; photoKey: string; pictureHash: string | null; keys: number[]; purchases: Purchase[] };
+
+function claimsWhere(db: Db, claimId: string, conditions: Expression<SqlBool>[]) {
   return db
     .selectFrom('submissions')
     .leftJoin('photos', 'photos.key', 'receiptPhotoKey')
-    .select(['id', 'submissions.userId', 'status', 'storeName', 'storeKey', 'purchaseDate', 'totalCents'])
-    .select([
-      'receiptPhotoKey',
-      'receiptHash',
-      'photos.pictureHash',
-      'fingerprint',
-      'readTurn',
-      'photos.userId as photoOwnerId',
-    ])
-    .select((claim) =>
-      claim
-        .selectFrom('items')
-        .select((items) => items.fn.countAll<number>().as('count'))
-        .whereRef('submissionId', '=', 'submissions.id')
-        .where('upc', 'in', ['', ...upcs])
-        .as('sharedItems'),
-    )
+    .select(['id', 'submissions.userId', 'status', 'storeName', 'storeKey', 'purchaseDate', 'totalCents', 'readTurn'])
+    .select(['receiptPhotoKey', 'receiptHash', 'photos.pictureHash', 'fingerprint', 'photos.userId as photoOwnerId'])
+    .select(sql<string>`(select string_agg(upc, ' ') from items where "submissionId" = submissions.id)`.as('upcs'))
     .where('id', '<>', claimId)
-    .where(({ and }) => and(conditions))
-    .execute();
+    .where(({ and }) => and(conditions));
 }
 
 /** Each of these searches is one that an index serves. */
-function searchesFor(db: Db, { photo, purchases = [] }: SoughtReceipt): Expression<SqlBool>[][] {
+function searchesFor(db: Db, { photoKey, pictureHash, keys, purchases }: Search): Expression<SqlBool>[][] {
   const uploads = db.selectFrom('photos').select('imageHash');
-  const keyed = db
-    .selectFrom('paperKeys')
-    .select('photoKey')
-    .where('paperKey', 'in', [-1, ...paperKeys(photo)]);
-  const hashes = uploads.where('key', 'in', keyed).unionAll(uploads.where('key', '=', photo.key));
+  const keyed = db.selectFrom('paperKeys').select('photoKey').where('paperKey', 'in', keys);
+  const hashes = uploads.where('key', 'in', keyed).unionAll(uploads.where('key', '=', photoKey));
   const byPaper = sql<SqlBool>`"receiptHash" in ${hashes}`;
   return [
     [byPaper, isStanding],
     [byPaper, isRejected],
-    [sql`submissions."pictureHash" = ${photo.pictureHash}`, isStanding],
+    [sql`submissions."pictureHash" = ${pictureHash}`, isStanding],
     ...purchases.map(({ purchaseDate, totalCents }) => [
       sql<SqlBool>`"purchaseDate" = ${purchaseDate} and "totalCents" = ${totalCents}`,
       isStanding,
@@ -73,39 +59,53 @@ function searchesFor(db: Db, { photo, purchases = [] }: SoughtReceipt): Expressi
   ];
 }
 
+const selectLookAlikes = prepared((db, search: Search) =>
+  searchesFor(db, search)
+    .map((conditions) => claimsWhere(db, search.claimId, conditions))
+    .reduce((earlier, next) => earlier.unionAll(next)),
+);
+
 /** Pending, approved and rejected claims, approved ones first. A rejected one is found by its photo alone. */
 export async function findLookAlikes(db: Db, sought: SoughtReceipt): Promise<LookAlike[]> {
-  const found = await Promise.all(searchesFor(db, sought).map((conditions) => claimsWhere(db, sought, conditions)));
-  const claims = new Map(found.flat().map((claim) => [claim.id, claim]));
-  return [...claims.values()]
+  const { photo, claimId = '', purchases = [], upcs = [] } = sought;
+  const keys = paperKeys(photo);
+  // Filled up with a key that no paper has, so that one statement serves every receipt.
+  while (keys.length <= MOST_INDEX_KEYS) keys.push(-1);
+  const found = await selectLookAlikes(db, {
+    claimId,
+    photoKey: photo.key,
+    pictureHash: photo.pictureHash,
+    keys,
+    purchases: purchases.map(({ purchaseDate, totalCents }) => ({ purchaseDate, totalCents })),
+  });
+  return [...new Map(found.map((claim) => [claim.id, claim])).values()]
     .sort((a, b) => a.status.localeCompare(b.status) || a.id.localeCompare(b.id))
-    .map(
-      ({
-        receiptPhotoKey,
-        receiptHash,
-        pictureHash,
-        fingerprint,
-        purchaseDate,
-        totalCents,
-        sharedItems,
-        ...claim
-      }) => ({
-        ...claim,
-        // The casts are of columns that are null for a Shelfie only.
-        photoKey: receiptPhotoKey as string,
-        likeness: comparePapers(sought.photo, { imageHash: receiptHash as string, pictureHash, fingerprint }),
-        hasFingerprint: fingerprint !== null,
-        sharesPurchase: (sought.purchases ?? []).some(
-          (purchase) => purchase.purchaseDate === purchaseDate && purchase.totalCents === totalCents,
-        ),
-        sharesItem: Boolean(sharedItems),
-      }),
-    );
+    .map(({ id, userId, status, storeName, storeKey, readTurn, photoOwnerId, pictureHash, fingerprint, ...claim }) => ({
+      id,
+      userId,
+      status,
+      storeName,
+      storeKey,
+      readTurn,
+      photoOwnerId,
+      // The casts are of columns that are null for a Shelfie only.
+      photoKey: claim.receiptPhotoKey as string,
+      likeness: comparePapers(photo, { imageHash: claim.receiptHash as string, pictureHash, fingerprint }),
+      hasFingerprint: fingerprint !== null,
+      sharesPurchase: purchases.some(
+        ({ purchaseDate, totalCents }) => purchaseDate === claim.purchaseDate && totalCents === claim.totalCents,
+      ),
+      sharesItem: claim.upcs.split(' ').some((upc) => upcs.includes(upc)),
+    }));
 }
 
 export function isCertainTwin({ status, likeness }: LookAlike): boolean {
   return likeness === 'same' && status !== 'rejected';
 }
+
+const lockKeys = prepared((db, { keys }: { keys: string }) =>
+  db.selectFrom(sql`unnest(${keys}::bigint[])`.as('key')).select(sql`pg_advisory_xact_lock(key)`.as('locked')),
+);
 
 /**
  * Until the transaction ends, no other gets past this for a receipt that could be a twin of this one, whoever's it is.
@@ -116,5 +116,5 @@ export async function lockTwins(trx: Trx, { photo, purchases = [] }: SoughtRecei
   const typed = purchases.map(({ purchaseDate, totalCents }) => keyOfHash(sha256(`${purchaseDate} ${totalCents}`)));
   // In one order everywhere, so that two transactions cannot wait for each other.
   const keys = [...paperKeys(photo), ...typed].sort((a, b) => a - b);
-  await sql`select pg_advisory_xact_lock(key) from unnest(${keys}::bigint[]) as key`.execute(trx);
+  await lockKeys(trx, { keys: `{${keys}}` });
 }

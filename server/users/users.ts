@@ -80,22 +80,25 @@ const lockRow = prepared((db, { userId }: { userId: string }) =>
     .returning(['id', 'availableCents', 'payoutAccountId', 'deletionRequestedAt', 'deletedAt']),
 );
 
-/**
- * Runs `work` in a transaction that no other change to this user's money can overlap, in any process.
- * It opens with an UPDATE of the user's row, which locks on both databases.
- */
+/** An UPDATE of the user's row, which locks on both databases. It must be the first statement of `inUsersTurn`. */
+export async function lockUser(trx: Trx, userId: string): Promise<LockedUser> {
+  const [user] = await lockRow(trx, { userId });
+  if (!user) throw new Error(`There is no user ${userId}`);
+  return user;
+}
+
+/** `withUserLocked` for work that calls `lockUser` itself, so that its first query can travel with the lock. */
+export function inUsersTurn<Result>(db: Db, userId: string, work: (trx: Trx) => Promise<Result>): Promise<Result> {
+  return inTurn(db, `user ${userId}`, () => db.transaction().execute(work));
+}
+
+/** Runs `work` in a transaction that no other change to this user's money can overlap, in any process. */
 export function withUserLocked<Result>(
   db: Db,
   userId: string,
   work: (trx: Trx, user: LockedUser) => Promise<Result>,
 ): Promise<Result> {
-  return inTurn(db, `user ${userId}`, () =>
-    db.transaction().execute(async (trx) => {
-      const [user] = await lockRow(trx, { userId });
-      if (!user) throw new Error(`There is no user ${userId}`);
-      return work(trx, user);
-    }),
-  );
+  return inUsersTurn(db, userId, async (trx) => work(trx, await lockUser(trx, userId)));
 }
 
 /** The guard has checked this already, but a deletion may have won the lock since. */

@@ -48,6 +48,12 @@ test('a typed name does not pass to another barcode, and another price unticks t
   await expect(field(page, 'Product name')).toHaveValue('BABY SPINACH');
   await field(page, 'Price paid').fill('2.49');
   await expect(line).not.toBeChecked();
+
+  await button(page, 'Change the line').click();
+  await page.getByRole('checkbox', { name: /WHEAT BREAD/ }).click();
+  await expect(field(page, 'Price paid')).toHaveValue('2.99');
+  await expect(page.getByRole('checkbox')).toHaveCount(1);
+  await expectAccessible(page);
 });
 
 test('prices above the total are pointed out, and a repeated barcode is blamed on the later item', async ({

@@ -32,7 +32,12 @@ function OutboxStatus({ draft: { id, kind, delivery } }: { draft: Draft }): Reac
   }
   if (delivery.state === 'held' && delivery.day === today) {
     return (
-      <Banner tone="amber" icon="clock" title="We will try when you open the app tomorrow" message={delivery.message} />
+      <Banner
+        tone="amber"
+        icon="clock"
+        title="Waiting for tomorrow"
+        message="You have reached today's limit. We will try again when you open the app tomorrow."
+      />
     );
   }
 

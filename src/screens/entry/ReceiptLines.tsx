@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../components/theme/theme';
+import { Button } from '../../components/ui/Button';
 import { Group } from '../../components/ui/Group';
 import { Icon } from '../../components/ui/Icon';
 import { Row } from '../../components/ui/Row';
@@ -20,18 +19,26 @@ export function ReceiptLines({ draft, item }: { draft: Draft; item: DraftItem })
   const taken = linesOfOthers(draft, item);
   const free = receiptLines(draft).filter(({ index, priceCents }) => priceCents > 0 && !taken.includes(index));
   const own = lineOf(draft, item);
-  const isTicked = own?.priceCents === centsOf(itemValues(draft, item).price);
+  const tickedIndex = own?.priceCents === centsOf(itemValues(draft, item).price) ? own.index : null;
   // A line whose price is being typed over stays alone, so that the field does not move from under the keys.
-  const shown = own && (isTicked || !showsAll) ? [own] : free.slice(0, showsAll ? undefined : LINES_SHOWN_AT_FIRST);
+  const folded = own ? [own] : free.slice(0, LINES_SHOWN_AT_FIRST);
+  const shown = showsAll ? free : folded;
   if (shown.length === 0) return null;
+  const hasMore = shown.length < free.length;
 
+  function toggle(index: number): void {
+    setShowsAll(false);
+    dispatch(lineChosen({ draftId: draft.id, itemId: item.id, index: index === tickedIndex ? null : index }));
+  }
+
+  const change = (
+    <Button label="Change" accessibilityLabel="Change the line" variant="plain" onPress={() => setShowsAll(true)} />
+  );
   return (
-    <View style={styles.lines}>
-      <Text role="heading" aria-level={2} variant="subhead" isBold>
-        Its line on the receipt (optional)
-      </Text>
-      <Group>
-        {shown.map(({ name, priceCents, index }) => (
+    <Group title="Its line on the receipt" action={own && hasMore && change}>
+      {shown.map(({ name, priceCents, index }) => {
+        const isTicked = index === tickedIndex;
+        return (
           <Row
             key={index}
             role="checkbox"
@@ -40,22 +47,18 @@ export function ReceiptLines({ draft, item }: { draft: Draft; item: DraftItem })
             title={name}
             numberOfLines={2}
             trailing={<Text isTabular>{formatCents(priceCents)}</Text>}
-            onPress={() => dispatch(lineChosen({ draftId: draft.id, itemId: item.id, index: isTicked ? null : index }))}
+            onPress={() => toggle(index)}
           />
-        ))}
-        {!isTicked && shown.length < free.length && (
-          <Row
-            title={`Show all ${free.length} lines`}
-            titleColor="tint"
-            trailing={<Icon name="chevron-down" color="tint" />}
-            onPress={() => setShowsAll(true)}
-          />
-        )}
-      </Group>
-    </View>
+        );
+      })}
+      {!own && hasMore && (
+        <Row
+          title={`Show all ${free.length} lines`}
+          titleColor="tint"
+          trailing={<Icon name="chevron-down" color="tint" />}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </Group>
   );
 }
-
-const styles = StyleSheet.create({
-  lines: { gap: spacing.sm },
-});

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { SubmissionFacts } from '../../components/submissions/SubmissionFacts';
 import { SubmissionSummary } from '../../components/submissions/SubmissionSummary';
 import { Button } from '../../components/ui/Button';
@@ -6,13 +7,12 @@ import { Dialog } from '../../components/ui/Dialog';
 import { Section } from '../../components/ui/Group';
 import { Screen } from '../../components/ui/Screen';
 import { useDeleteSubmissionMutation, useGetSubmissionQuery } from '../../store/api/submissionsApi';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, usePhotoSource } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 import { formatCents } from '../../utils/domain/money';
 import { KIND_NAMES, KIND_NOUNS, photosOf } from '../../utils/format/submissions';
 import type { ScreenProps } from '../routes';
 import { hasCode, messageOf } from '../shared/failures';
-import { SubmissionPhotos } from '../shared/SubmissionPhotos';
 import { recordOf, UnloadedRecord } from '../shared/UnloadedRecord';
 
 /** A shopper's own claim or Shelfie. */
@@ -21,13 +21,14 @@ export function SubmissionDetailScreen({
   route: { params },
 }: ScreenProps<'SubmissionDetail'>): ReactElement {
   const dispatch = useAppDispatch();
+  const sourceOf = usePhotoSource();
   const query = useGetSubmissionQuery(params);
   const [deleteSubmission, deletion] = useDeleteSubmissionMutation();
   const [isAsking, setIsAsking] = useState(false);
   const submission = recordOf(query);
   if (!submission) return <UnloadedRecord query={query} />;
   const noun = KIND_NOUNS[params.kind];
-  const photos = photosOf(submission);
+  const photos = photosOf(submission).map(({ photoKey, label }) => ({ source: sourceOf(photoKey), label }));
 
   function askToDelete(): void {
     deletion.reset();
@@ -47,7 +48,7 @@ export function SubmissionDetailScreen({
       <Screen onRefresh={query.refetch}>
         <SubmissionSummary submission={submission} />
         <Section title={photos.length > 1 ? 'Photos' : 'Photo'}>
-          <SubmissionPhotos photos={photos} />
+          <PhotoGallery photos={photos} />
         </Section>
         <SubmissionFacts submission={submission} />
         {submission.status === 'pending' && (

@@ -51,6 +51,27 @@ test.describe('a double tap', () => {
     expect(await shopper.balances()).toEqual({ pendingCents: 80, availableCents: 0 });
   });
 
+  test("on a dialog's Cancel does not press Approve, which lies under it", async ({ page, server }) => {
+    const shopper = await server.signIn();
+    await shopper.claim();
+    await openAs(page, server, await server.reviewer());
+    await button(page, /^Reviewer queue/).click();
+    await button(page, 'Review the oldest').click();
+    const { x, y, width, height } = await button(page, /^Approve/).boundingBox();
+    await button(page, 'Reject').click();
+    await button(page, 'Cancel').click({ trial: true });
+
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5_000);
+    for (const pauseMs of [300, 1_000]) {
+      await page.mouse.click(x + width / 2, y + height / 2);
+      await page.clock.runFor(pauseMs);
+    }
+    await page.clock.resume();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await button(page, 'Reject').click();
+    expect(await shopper.balances()).toEqual({ pendingCents: 80, availableCents: 0 });
+  });
+
   test('on Withdraw leaves its question open', async ({ page, server, shopper }) => {
     await shopper.earn(1200, await server.reviewer());
     await shopper.addBankDetails();

@@ -63,7 +63,7 @@ test('deleting with enough pays it out first, and leaves only the Wallet open', 
 
   await button(page, 'Delete account').click();
   await expect(shown(page, 'We will pay out $12.00 first')).toBeVisible();
-  await expect(shown(page, 'stays until a week after its last one is paid')).toBeVisible();
+  await expect(shown(page, 'stays until a week after it is paid')).toBeVisible();
   await field(page, CONFIRMATION).fill('DELETE');
   await button(page, 'Delete my account').click();
   await expect(shown(page, 'Your account is closing')).toBeVisible();

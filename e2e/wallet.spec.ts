@@ -202,7 +202,7 @@ test('a payout names its own account, day and reference, and Home tells of its r
   server.clock.advance(2 * 86_400_000);
   await server.sweep();
   await button(page, 'Back').click();
-  const notice = shown(page, 'Your withdrawal of $12.00 did not go through');
+  const notice = shown(page, 'Your $12.00 withdrawal failed');
   await expect(notice).toBeVisible();
   await expectAccessible(page);
 

@@ -9,7 +9,7 @@ import { Banner } from './Banner';
 import { Button } from './Button';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { Text } from './Text';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
+import { DOUBLE_TAP_MS, useDoubleTapGuard } from './useDoubleTapGuard';
 
 type DialogProps = {
   isVisible: boolean;
@@ -28,6 +28,8 @@ type DialogProps = {
 };
 
 const FADE_MS = 150;
+// Its buttons lie over the screen's own, so it stays, unseen, to catch the second tap of a double tap.
+const FADE_AND_LINGER = { 0: { opacity: 1 }, [FADE_MS / DOUBLE_TAP_MS]: { opacity: 0 }, 1: { opacity: 0 } };
 
 // react-native-modal listens for Android's Back button everywhere, which react-native-web logs as an error.
 if (Platform.OS === 'web') BackHandler.addEventListener = () => ({ remove() {} });
@@ -58,9 +60,9 @@ export function Dialog({
       isVisible={isVisible}
       aria-label={title}
       animationIn="fadeIn"
-      animationOut="fadeOut"
+      animationOut={FADE_AND_LINGER}
       animationInTiming={FADE_MS}
-      animationOutTiming={FADE_MS}
+      animationOutTiming={DOUBLE_TAP_MS}
       backdropTransitionInTiming={FADE_MS}
       backdropTransitionOutTiming={FADE_MS}
       backdropOpacity={0.4}

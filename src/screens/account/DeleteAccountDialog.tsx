@@ -40,7 +40,7 @@ function whatGoes({ user: { pendingCents, payoutAccount } }: Standing, draftCoun
     'Your profile and photos will be erased.',
     // Only an account with bank details can have had a payout.
     payoutAccount &&
-      'A bank can return a payout, so your account stays until a week after its last one is paid, with only the Wallet open.',
+      'If a payout is due or under a week old, your account stays until a week after it is paid, in case the bank returns it. Only the Wallet is open meanwhile.',
     pendingCents > 0 && `Submissions worth ${formatCents(pendingCents)} that are still pending will be cancelled.`,
     draftCount > 0 && `${countOf(draftCount, 'unsent draft')} will be removed.`,
     'This cannot be undone.',
@@ -83,7 +83,7 @@ export function DeleteAccountDialog({
   };
 
   const changesNote = shown.changes ? (
-    <Banner tone="amber" isAlert title="Something has changed. Please check again" message={shown.changes} />
+    <Banner tone="amber" isAlert title="Something has changed" message={shown.changes} />
   ) : null;
   const problem = withdrawalProblem(shown.user.availableCents, shown.user.payoutAccount !== null, shown.program);
   if (problem?.code === 'payout_account_missing') {

@@ -18,7 +18,7 @@ export function FailedPayoutBanner({ payouts = [], children }: FailedPayoutProps
   return (
     <Banner
       tone="amber"
-      title={`Your withdrawal of ${formatCents(failed.amountCents)} did not go through`}
+      title={`Your ${formatCents(failed.amountCents)} withdrawal failed`}
       message="The money is back in your balance. Check your bank details, then try again."
     >
       {children}

@@ -1,9 +1,12 @@
 import { expect, test } from './support/fixtures';
 import { BUDGETS, claimBytes, drawnPhonePhotos, firstScreenBytes } from './support/measurements';
 
-for (const encoding of ['br', 'gzip']) {
-  test(`the first screen needs under 650 KB of JavaScript, with ${encoding}`, async ({ page, server }) => {
-    expect(await firstScreenBytes(page, server, encoding)).toBeLessThan(BUDGETS.firstScreenBytes);
+for (const [encoding, budget] of Object.entries({
+  br: BUDGETS.firstScreenBrotliBytes,
+  gzip: BUDGETS.firstScreenBytes,
+})) {
+  test(`the first screen needs under ${budget / 1000} KB of JavaScript, with ${encoding}`, async ({ page, server }) => {
+    expect(await firstScreenBytes(page, server, encoding)).toBeLessThan(budget);
   });
 }
 

@@ -12,7 +12,12 @@ import { takePhoto } from './photoSteps';
 import { asPhonePhoto, barcodePicture, labelPicture, receiptPicture } from './pictures';
 import { button, field, shown } from './screenParts';
 
-export const BUDGETS = { firstScreenBytes: 650_000, claimBytes: 1_500_000, claimTaps: 7 };
+export const BUDGETS = {
+  firstScreenBytes: 650_000,
+  firstScreenBrotliBytes: 450_000,
+  claimBytes: 1_500_000,
+  claimTaps: 7,
+};
 
 const SERVER_REQUESTS = 'http.server.request.start';
 

@@ -52,7 +52,7 @@ test('a waiting draft can be edited, says that it has left the outbox, and shows
   await button(page, 'Save and close').click();
   await expect(page.getByRole('status')).toContainText('It will not be sent until you submit it again.');
   await button(page, /^Greek yogurt.*Draft, It will not be sent until/).click();
-  await button(page, 'Submit again').click();
+  await button(page, 'Submit').click();
 
   const post = new Promise<() => Promise<void>>((resolve) =>
     page.route('/claims', (route) => resolve(() => route.continue())),
@@ -115,9 +115,9 @@ test('the same receipt photo is refused the second time, and the draft is mended
   await button(page, 'Retake').click();
   await chooseFromLibrary(page, receiptPicture('ANOTHER RECEIPT'));
   await button(page, 'Next').click();
-  await expect(button(page, 'Submit again')).toBeEnabled();
+  await expect(button(page, 'Submit')).toBeEnabled();
   await expect(shown(page, 'Refused')).toBeHidden();
-  await button(page, 'Submit again').click();
+  await button(page, 'Submit').click();
   await expectPending(page, '$0.80');
   expect(await submissionsOf(shopper)).toHaveLength(2);
 });

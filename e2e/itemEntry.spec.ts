@@ -25,7 +25,7 @@ test("a double tap on a second item's Next, or on Edit, submits nothing", async 
   await button(page, 'Submit').click();
 
   await button(page, 'Edit').dblclick({ delay: 60 });
-  await button(page, 'Submit again').click({ trial: true });
+  await button(page, 'Submit').click({ trial: true });
   expect(await submissionsOf(shopper)).toEqual([]);
 });
 

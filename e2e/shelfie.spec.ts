@@ -83,7 +83,7 @@ test('a Shelfie corrected after its reply was lost is stored as corrected', asyn
   await button(page, 'Edit').click();
   await field(page, 'Store').fill('Right Store');
   await field(page, 'Shelf price').fill('2.50');
-  await button(page, 'Submit again').click();
+  await button(page, 'Submit').click();
   await expectPending(page, '$0.25');
   await expect(shown(page, '$2.50')).toBeVisible();
   expect(await submissionsOf(shopper)).toMatchObject([{ storeName: 'Right Store' }]);

@@ -23,7 +23,7 @@ export function SubmitFooter({ draft: { delivery }, disabled, onSubmit, children
       {delivery.state === 'refused' && <Banner tone="red" title="Refused" message={delivery.message} />}
       {delivery.state === 'reopened' && <Banner tone="grey" icon="edit-2" message={NOT_SUBMITTED} />}
       {children}
-      <Button label={delivery.state === 'editing' ? 'Submit' : 'Submit again'} disabled={disabled} onPress={onSubmit} />
+      <Button label={delivery.state === 'refused' ? 'Submit again' : 'Submit'} disabled={disabled} onPress={onSubmit} />
     </View>
   );
 }

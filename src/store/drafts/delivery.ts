@@ -5,7 +5,8 @@ type State = Delivery['state'];
 /** Where the outbox may move a draft from each of its states. In the other states the draft is the shopper's. */
 const OUTBOX_MOVES: Partial<Record<State, State[]>> = {
   queued: ['posted', 'refused', 'reopened'],
-  posted: ['queued', 'held', 'refused', 'reopened'],
+  posted: ['queued', 'held', 'refused', 'reopened', 'recalling'],
+  recalling: ['posted', 'reopened'],
   held: ['queued', 'reopened'],
 };
 

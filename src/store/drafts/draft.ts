@@ -59,6 +59,8 @@ const deliverySchema = z.discriminatedUnion('state', [
   z.object({ state: z.literal('queued') }),
   /** In the outbox. Its request has left and no answer has come, so the server may have it. */
   z.object({ state: z.literal('posted') }),
+  /** As `posted`, and being taken back. Whichever tab or launch finds it so finishes that. */
+  z.object({ state: z.literal('recalling') }),
   /** In the outbox until the day after it met the daily limit. */
   z.object({ state: z.literal('held'), day: z.string(), message: z.string() }),
   /** `code` is the server's, where it is known. `photoId` names the photo that was refused, where one was. */

@@ -1,7 +1,7 @@
 import { deviceToday } from '../../utils/device/deviceDate';
 import type { PhotoId } from '../../utils/photos/photoFiles';
 import { syncTimeZone } from '../account/accountActions';
-import type { Failure, Result } from '../api/failure';
+import { type Failure, type Result, UNREACHABLE } from '../api/failure';
 import { type SessionClient, sessionClient } from '../api/http';
 import { isInOutbox } from '../drafts/delivery';
 import type { Draft } from '../drafts/draft';
@@ -83,6 +83,7 @@ export class Outbox implements OutboxService {
 
   private async tryToSend(client: SessionClient, draft: Draft): Promise<Failure | null> {
     const { dispatch } = this.store;
+    if (draft.delivery.state === 'recalling') return (await this.recall(draft.id)) === 'unknown' ? UNREACHABLE : null;
     const cancel = new AbortController();
     this.attempt = { draftId: draft.id, cancel };
     dispatch(sendingStarted(draft.id));

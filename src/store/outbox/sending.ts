@@ -5,7 +5,6 @@ import { api } from '../api/api';
 import { type Failure, STORAGE_FAILED } from '../api/failure';
 import type { SessionClient } from '../api/http';
 import { submissionsApi } from '../api/submissionsApi';
-import { isInOutbox } from '../drafts/delivery';
 import type { Delivery, Draft } from '../drafts/draft';
 import { listedPhotos } from '../drafts/draftPhotos';
 import { deliveryMoved, draftRemoved, uploadsChanged } from '../drafts/draftsSlice';
@@ -30,7 +29,8 @@ export function move({ id, submissionId }: Draft, to: Delivery): ReturnType<type
 function stillDue({ draft, signal }: Attempt): AppThunk<Draft | undefined> {
   return (_dispatch, getState) => {
     const now = getState().drafts.byId[draft.id];
-    return !signal.aborted && now?.submissionId === draft.submissionId && isInOutbox(now) ? now : undefined;
+    if (signal.aborted || now?.submissionId !== draft.submissionId) return undefined;
+    return now.delivery.state === 'queued' || now.delivery.state === 'posted' ? now : undefined;
   };
 }
 
@@ -96,6 +96,7 @@ function postDraft(attempt: Attempt): Step {
     }
 
     const { data, error } = await post(attempt.client, draft, attempt.signal);
+    await keeper.load();
     if (!dispatch(stillDue(attempt))) return null;
     if (error) return dispatch(settleFailure(draft, error));
     dispatch(settleAsStored(draft, data));

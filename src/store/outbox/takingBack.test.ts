@@ -127,3 +127,41 @@ test('a draft that is uploading stops, and makes no claim', async () => {
   await eventually(() => expect(app.getState().outbox.sendingId).toBeNull());
   expect(network.count('POST /claims')).toBe(0);
 });
+
+test('a draft being taken back in one tab is kept, though another tab gets its reply meanwhile', async () => {
+  const { app, openApp, network, shopper } = await useApp();
+  const draftId = await app.fillDraft();
+  const otherTab = await openApp();
+  const reply = network.holdReply('POST /claims');
+  otherTab.submit(draftId);
+  await reply.isHeld;
+
+  const deletion = network.holdReply('DELETE');
+  const recall = app.dispatch(recallDraft(draftId));
+  await deletion.isHeld;
+  reply.release();
+  await eventually(() => expect(otherTab.getState().outbox.sendingId).toBeNull());
+  await otherTab.saved();
+  deletion.release();
+
+  expect(await recall).toBe('recalled');
+  await app.saved();
+  expect(device.storedDrafts()).toMatchObject([{ delivery: { state: 'reopened' } }]);
+  expect([device.photos.size, await submissionsOf(shopper)]).toEqual([3, []]);
+});
+
+test('taking back that a closed app left half done is finished at the next launch', async () => {
+  const { app, openApp, network, shopper } = await useApp();
+  const draftId = await app.fillDraft();
+  const first = network.holdReply('POST /claims');
+  app.submit(draftId);
+  await first.isHeld;
+  const second = network.holdReply('POST /claims');
+  app.dispatch(recallDraft(draftId));
+  await second.isHeld;
+  await app.close();
+
+  const reopened = await openApp();
+  await eventually(() => expect(reopened.rows()).toMatchObject([{ status: 'draft' }]));
+  expect(await submissionsOf(shopper)).toEqual([]);
+});

@@ -4,7 +4,7 @@ import type { Db, Row } from '../database/tables';
 import type { ReceiptFindings } from './findings';
 import type { Fingerprint } from './fingerprint/fingerprint';
 import type { LabelFindings } from './label/findings';
-import { paperKeys } from './paper';
+import { paperKeys, printedPurchases } from './paper';
 
 export type Sought = 'receipt' | 'barcode' | 'date';
 
@@ -68,24 +68,26 @@ export function storeReading(
   db: Db,
   key: string,
   sought: Sought,
-  { findings, fingerprint }: { findings: object; fingerprint?: Fingerprint },
+  reading: { findings: ReceiptFindings; fingerprint: Fingerprint } | { findings: LabelFindings },
 ): Promise<void> {
   const column = `${sought}Findings` as const;
   return db.transaction().execute(async (trx) => {
     const photo = trx.updateTable('photos').where('key', '=', key);
     await photo
-      .set(column, JSON.stringify(findings))
+      .set(column, JSON.stringify(reading.findings))
       .where(column, 'is', null)
       .where('userId', 'is not', null)
       .execute();
-    if (!fingerprint) return;
+    if (!('fingerprint' in reading)) return;
 
-    const paper = await photo
+    const { findings, fingerprint } = reading;
+    const isFirst = await photo
       .set({ fingerprint })
       .where('fingerprint', 'is', null)
-      .returning(['pictureHash', 'fingerprint'])
+      .returning('key')
       .executeTakeFirst();
-    const rows = paper ? paperKeys(paper).map((paperKey) => ({ paperKey, photoKey: key })) : [];
+    const keys = isFirst ? paperKeys(fingerprint, printedPurchases(findings)) : [];
+    const rows = keys.map((paperKey) => ({ paperKey, photoKey: key }));
     if (rows.length > 0) await trx.insertInto('paperKeys').values(rows).execute();
   });
 }

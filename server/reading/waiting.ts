@@ -8,8 +8,11 @@ export type Wait = AbortSignal;
 /** Leaves a moment for the reply, which is promised within the limit. */
 export const WAIT_MS = (LIMITS.secondsPerPhoto - 0.5) * SECOND_MS;
 
-export function startWait(): Wait {
-  return AbortSignal.timeout(WAIT_MS);
+/** Outlasts a reader's deadline, for a caller that must learn whether a photo can be read at all. */
+export const LONG_WAIT_MS = (LIMITS.secondsPerPhoto + 4) * SECOND_MS;
+
+export function startWait(ms: number = WAIT_MS): Wait {
+  return AbortSignal.timeout(ms);
 }
 
 /** Says whether `work` ended in time. If not it goes on, and what it stores serves whoever asks next. */

@@ -9,6 +9,7 @@ import type { Evidence } from './evidence';
 
 const ITEM_PHOTO_COLUMNS = ['items.photoKey', 'items.datePhotoKey', 'items.shelfieUpcPhotoKey'] as const;
 const MOST_USES = 100;
+const IS_COPY = sql<boolean>`(copy."imageHash" = own."imageHash" or copy."pictureHash" = own."pictureHash")`;
 
 /** One label may be both the barcode photo and the date photo, but a receipt is neither. */
 function receiptAsItemPhoto({ submission, photos }: Evidence): Warning[] {
@@ -28,12 +29,12 @@ const selectUses = prepared((db, { submissionId, keys, labelKeys }: Search) => {
   const copiesOf = (own: string[]) =>
     db
       .selectFrom('photos as own')
-      .innerJoin('photos as copy', 'copy.imageHash', 'own.imageHash')
+      .innerJoin('photos as copy', (join) => join.on(IS_COPY))
       .where('own.key', 'in', own)
       .select(['own.key as photoKey', 'copy.key as copyKey', 'copy.userId as copyOwnerId']);
   // One receipt photo in two claims makes them twins, which have warnings of their own.
   const asReceipt = copiesOf(labelKeys)
-    .innerJoin('submissions', 'receiptHash', 'own.imageHash')
+    .innerJoin('submissions', 'receiptHash', 'copy.imageHash')
     .whereRef('receiptPhotoKey', '=', 'copy.key');
   const asItemPhoto = ITEM_PHOTO_COLUMNS.map((column) =>
     copiesOf(keys).innerJoin('items', column, 'copy.key').innerJoin('submissions', 'submissions.id', 'submissionId'),

@@ -2,6 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { readers } from '../reading/readers';
 import {
   AS_PRINTED,
+  asBeforeUpgrade,
   claimPaper,
   drawPapers,
   RETYPED,
@@ -9,7 +10,7 @@ import {
   useReaders,
   useScene,
 } from '../submissions/testing/papers';
-import { upcNumber } from '../testing/fixtures';
+import { uniquePhoto, upcNumber } from '../testing/fixtures';
 import { needsSamples, readSample } from '../testing/samples';
 
 useReaders();
@@ -80,6 +81,28 @@ test('a claim that could not be read is found by the date and total that its twi
   await approve(reviewer, blurred);
   const twin = await claimPaper(second, morning, { ...RETYPED, items: [{ upc: upcNumber(2) }] });
   expect(await twinsOf(reviewer, twin)).toMatchObject([{ code: 'similar_receipt', submissionId: blurred.id }]);
+});
+
+test('a mistyped claim is found by the date and total that it prints, when its twin could not be read', async () => {
+  const { first, second, reviewer } = await useScene();
+  await approve(reviewer, await claimPaper(first, morning, { receipt: { ...AS_PRINTED.receipt, totalCents: 1084 } }));
+  expect(await approve(reviewer, await second.claim(AS_PRINTED))).toMatchObject(BLOCKED);
+});
+
+test.each([
+  ['older', [0, 1]],
+  ['newer', [1, 0]],
+])('of two unreadable copies of a picture that 0.1.0 took, only the %s is paid if it comes first', async (_, order) => {
+  const { server, first, second, reviewer } = await useScene();
+  const picture = await uniquePhoto();
+  const claims = [];
+  for (const [extraBytes, shopper] of [first, second].entries()) {
+    claims.push(await claimPaper(shopper, Buffer.concat([picture, Buffer.alloc(extraBytes)]), {}));
+    await asBeforeUpgrade(server);
+  }
+  await server.sweep();
+  expect((await approve(reviewer, claims[order[0]])).status).toBe(200);
+  expect(await approve(reviewer, claims[order[1]])).toMatchObject(BLOCKED);
 });
 
 test('another photo of a rejected receipt is taken, flagged, and can be approved', async () => {

@@ -2,6 +2,7 @@ import type { Warning } from '../../src/utils/domain/schemas/review';
 import type { Claim } from '../../src/utils/domain/schemas/submissions';
 import { isSameStore } from '../../src/utils/domain/storeName';
 import type { Db } from '../database/tables';
+import { printedPurchases } from '../reading/paper';
 import { receiptFields } from '../reading/receiptReading';
 import type { ReadPhoto } from '../reading/storedReadings';
 import { findLookAlikes, type LookAlike, type SoughtReceipt } from '../submissions/twins';
@@ -10,7 +11,12 @@ import { findLookAlikes, type LookAlike, type SoughtReceipt } from '../submissio
 export function soughtReceipt({ id, receipt, items }: Claim, photo: ReadPhoto): SoughtReceipt {
   const { purchaseDate, totalCents } = receiptFields(photo);
   const read = purchaseDate && totalCents ? [{ purchaseDate, totalCents }] : [];
-  return { photo, claimId: id, purchases: [receipt, ...read], upcs: items.map(({ upc }) => upc) };
+  return {
+    photo,
+    claimId: id,
+    purchases: [receipt, ...read, ...(photo.bedrock ? printedPurchases(photo.receipt) : [])],
+    upcs: items.map(({ upc }) => upc),
+  };
 }
 
 function describe(claim: Claim, storeNames: string[], other: LookAlike): Pick<Warning, 'code' | 'message'> | null {
@@ -23,7 +29,7 @@ function describe(claim: Claim, storeNames: string[], other: LookAlike): Pick<Wa
   const isSimilar =
     other.likeness === 'unknown' &&
     other.status !== 'rejected' &&
-    other.sharesPurchase &&
+    (other.sharesPurchase || other.printsPurchase) &&
     (other.sharesItem || storeNames.some((name) => isSameStore(name, other.storeName)));
   const message = `${whose} claim, ${other.status}, with this date and total, and the same store or an item in common.`;
   return isSimilar ? { code: 'similar_receipt', message } : null;

@@ -85,6 +85,14 @@ test.each([
   expect(await warningsOn(shelfie)).toEqual([]);
 });
 
+test("an item's photo with a byte appended is still flagged", async () => {
+  const { first, second, warningsOn } = await useReview();
+  const bytes = await uniquePhoto();
+  const earlier = await first.shelfie({ photoKey: await first.upload(bytes) });
+  const again = await second.shelfie({ photoKey: await second.upload(Buffer.concat([bytes, Buffer.alloc(1)])) });
+  expect(await warningsOn(again)).toMatchObject([{ code: 'reused_photo', submissionId: earlier.id }]);
+});
+
 test('a photo from an erased account is still known by its hash', async () => {
   const { server, first, second, reviewer, warningsOn } = await useReview();
   const bytes = await uniquePhoto();

@@ -1,6 +1,9 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
+import { LIMITS } from '../../src/utils/domain/limits';
+import { readers } from '../reading/readers';
 import { uniquePhoto, upcNumber } from '../testing/fixtures';
 import { DAY_MS } from '../time';
+import { WorkerError } from '../workers/jobs';
 import { AS_PRINTED, claimPaper, drawPapers, RETYPED, runOutOfTime, useReaders, useScene } from './testing/papers';
 
 useReaders();
@@ -107,6 +110,17 @@ describe("the store, date, total and a barcode of the shopper's own claim", () =
       await reviewer.ok('POST', `/review/${id}/approve`);
     }
     expect(await first.balances()).toEqual({ pendingCents: 0, availableCents: 160 });
+  });
+
+  test('are refused, and not put off for ever, when a receipt cannot be read in time', async () => {
+    const { server, first } = await useScene();
+    await claimPaper(first, morning);
+    await server.context.db.updateTable('submissions').set({ readTurn: null }).execute();
+    const run = vi.spyOn(readers, 'run').mockRejectedValue(new WorkerError('deadline', 'It ran too long.'));
+    const waits = vi.spyOn(AbortSignal, 'timeout');
+    expect(await send(first, await first.upload(evening))).toMatchObject(DUPLICATE);
+    expect(run).toHaveBeenCalledOnce();
+    expect(Math.max(...waits.mock.calls.flat())).toBeGreaterThan(LIMITS.secondsPerPhoto * 1000);
   });
 
   test('get an answer that can be retried while the reader is too busy, and a resend gets the stored claim', async () => {

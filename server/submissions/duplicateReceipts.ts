@@ -5,7 +5,7 @@ import type { Trx } from '../database/tables';
 import { ApiError, fieldError } from '../http/apiError';
 import type { Paper } from '../reading/paper';
 import { readPhoto } from '../reading/readPhoto';
-import { endsWithin, startWait, type Wait } from '../reading/waiting';
+import { endsWithin, LONG_WAIT_MS, startWait, type Wait } from '../reading/waiting';
 import { findLookAlikes, isCertainTwin, lockTwins } from './twins';
 
 export function duplicateReceipt(message = 'This receipt has already been claimed.'): ApiError {
@@ -43,7 +43,9 @@ export async function refuseTwins(trx: Trx, { userId, claim, paper, triedKeys }:
   );
   if (repeats.length === 0) return;
 
-  const unread = [{ photoKey: receipt.photoKey, hasFingerprint: paper.fingerprint !== null }, ...repeats]
+  // One that left the queue with no fingerprint has been tried enough.
+  const queued = repeats.filter(({ readTurn }) => readTurn !== null);
+  const unread = [{ photoKey: receipt.photoKey, hasFingerprint: paper.fingerprint !== null }, ...queued]
     .filter(({ photoKey, hasFingerprint }) => !hasFingerprint && !triedKeys.has(photoKey))
     .map(({ photoKey }) => photoKey);
   if (unread.length > 0) throw new UnreadReceipts(unread);
@@ -62,7 +64,7 @@ export async function withReceiptsRead<Result>(
       return await submit(triedKeys);
     } catch (error) {
       if (!(error instanceof UnreadReceipts)) throw error;
-      wait ??= startWait();
+      wait ??= startWait(LONG_WAIT_MS);
       const reading = Promise.all(error.keys.map((key) => readPhoto(context, key, 'receipt', wait)));
       // A busy reader must not turn an honest second trip into a refusal.
       if (!(await endsWithin(wait, reading))) {

@@ -1,12 +1,12 @@
 import { expect, test, vi } from 'vitest';
-import { BACKLOG_TURN, leaseNext, RENEW_LEASE_EVERY_MS } from '../reading/queue';
+import { leaseNext, RENEW_LEASE_EVERY_MS } from '../reading/queue';
 import { readers } from '../reading/readers';
 import { drawLabel } from '../reading/testing/labelPicture';
 import { uniquePhoto } from '../testing/fixtures';
 import { useGate } from '../testing/gate';
 import { DAY_MS, MINUTE_MS } from '../time';
 import { readQueuedSubmissions } from './readSubmissions';
-import { claimPaper, drawPapers, RETYPED, useReaders, useScene } from './testing/papers';
+import { asBeforeUpgrade, claimPaper, drawPapers, RETYPED, useReaders, useScene } from './testing/papers';
 
 useReaders();
 const { morning, morningAgain } = await drawPapers();
@@ -21,12 +21,6 @@ function watchOrder({ context }, claims) {
   const read = vi.spyOn(context.photoStore, 'read');
   const placeOf = ([key]) => claims.findIndex(({ receipt }) => receipt.photoKey === key);
   return () => [...new Set(read.mock.calls.map(placeOf))].filter((place) => place >= 0);
-}
-
-/** Leaves the rows as the migration leaves those of 0.1.0. */
-async function asBeforeUpgrade({ context: { db } }) {
-  await db.updateTable('submissions').set({ readTurn: BACKLOG_TURN, pictureHash: null, dayEndsAt: null }).execute();
-  await db.updateTable('photos').set({ pictureHash: null }).execute();
 }
 
 test('every photo of a submission is read once, in the background, unless the app asked first', async () => {

@@ -1,6 +1,7 @@
 import { type PhotoRole, submissionPhotos } from '../../src/utils/domain/submissionPhotos';
 import type { Context } from '../context';
 import type { Db, Row } from '../database/tables';
+import { isUniqueViolation } from '../database/uniqueViolation';
 import { askBedrock } from '../reading/bedrockReadings';
 import {
   BACKLOG_TURN,
@@ -15,7 +16,7 @@ import { canRead } from '../reading/readers';
 import { type ReadOutcome, readPhoto } from '../reading/readPhoto';
 import { findReadPhoto, type Sought } from '../reading/storedReadings';
 import { endsWithin, type Wait } from '../reading/waiting';
-import { findRecord, isStanding, type SubmissionRecord, toSubmission } from './records';
+import { findRecord, type SubmissionRecord, toSubmission } from './records';
 
 const SOUGHT_IN: Record<PhotoRole, Sought> = { receipt: 'receipt', barcode: 'barcode', date: 'date', shelf: 'date' };
 
@@ -30,17 +31,14 @@ function photosToRead(record: SubmissionRecord): { key: string; role: PhotoRole 
 async function copyPictureHash(db: Db, { id, receiptPhotoKey, pictureHash }: Row<'submissions'>): Promise<void> {
   const photo = receiptPhotoKey && !pictureHash ? await findReadPhoto(db, receiptPhotoKey) : undefined;
   if (!photo?.pictureHash) return;
-  const holder = db
-    .selectFrom('submissions')
-    .select('id')
-    .where('pictureHash', '=', photo.pictureHash)
-    .where(isStanding);
   await db
     .updateTable('submissions')
     .set({ pictureHash: photo.pictureHash })
     .where('id', '=', id)
-    .where(({ exists, not }) => not(exists(holder)))
-    .execute();
+    .execute()
+    .catch((error: unknown) => {
+      if (!isUniqueViolation(error)) throw error;
+    });
 }
 
 type Pace = { wait?: Wait; stopping?: AbortSignal };

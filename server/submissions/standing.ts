@@ -2,10 +2,10 @@ import { type Expression, type SqlBool, sql } from 'kysely';
 import { addDays } from '../../src/utils/domain/calendarDate';
 import { prepared } from '../database/prepared';
 import type { Trx } from '../database/tables';
+import type { Purchase } from '../reading/paper';
 import type { Timestamp } from '../time';
 import { countsToward, type UserDay } from '../usage/userDay';
 import { isStanding, type Sender } from './records';
-import type { Purchase } from './twins';
 
 export type Standing = {
   /** Set when a submission has this id already. */

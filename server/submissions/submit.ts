@@ -10,12 +10,12 @@ import type { Row, Trx } from '../database/tables';
 import { isUniqueViolation } from '../database/uniqueViolation';
 import { ApiError, notFound } from '../http/apiError';
 import { ledger } from '../ledger/ledger';
+import type { Purchase } from '../reading/paper';
 import { type UserDay, userDay } from '../usage/userDay';
 import { inUsersTurn, lockUser, requireOpenAccount } from '../users/users';
 import { duplicateReceipt } from './duplicateReceipts';
 import { findOwn, findRecord, type Sender, toSubmission } from './records';
 import { findStanding, type Standing } from './standing';
-import type { Purchase } from './twins';
 
 type Parts = {
   receipt: Pick<Row<'submissions'>, 'receiptPhotoKey' | 'receiptHash' | 'pictureHash'>;

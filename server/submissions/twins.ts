@@ -1,14 +1,10 @@
 import { type Expression, PostgresAdapter, type SqlBool, sql } from 'kysely';
-import type { CalendarDate } from '../../src/utils/domain/calendarDate';
 import { prepared } from '../database/prepared';
 import type { Db, Row, Trx } from '../database/tables';
-import { sha256 } from '../hash';
 import type { Likeness } from '../reading/fingerprint/compare';
 import { MOST_INDEX_KEYS } from '../reading/fingerprint/indexKeys';
-import { comparePapers, keyOfHash, type Paper, paperKeys } from '../reading/paper';
+import { comparePapers, keyOfHash, type Paper, type Purchase, paperKeys, purchaseKey } from '../reading/paper';
 import { isRejected, isStanding } from './records';
-
-export type Purchase = { purchaseDate: CalendarDate; totalCents: number };
 
 /** A receipt's photo, and what is known of the claim that it is for. */
 export type SoughtReceipt = {
@@ -25,19 +21,36 @@ export type LookAlike = Pick<Row<'submissions'>, 'id' | 'userId' | 'status' | 's
   photoOwnerId: string | null;
   hasFingerprint: boolean;
   likeness: Likeness;
+  /** Whether one of the sought purchases is what was typed for it, and whether one is what was read. */
   sharesPurchase: boolean;
+  printsPurchase: boolean;
   sharesItem: boolean;
 };
 
-type Search = { claimId: string; photoKey: string; pictureHash: string | null; keys: number[]; purchases: Purchase[] };
+type Search = {
+  claimId: string;
+  photoKey: string;
+  pictureHash: string | null;
+  keys: number[];
+  purchases: Purchase[];
+  purchaseKeys: number[];
+};
 
-function claimsWhere(db: Db, claimId: string, conditions: Expression<SqlBool>[]) {
+function claimsWhere(db: Db, { claimId, purchaseKeys }: Search, conditions: Expression<SqlBool>[]) {
   return db
     .selectFrom('submissions')
     .leftJoin('photos', 'photos.key', 'receiptPhotoKey')
     .select(['id', 'submissions.userId', 'status', 'storeName', 'storeKey', 'purchaseDate', 'totalCents', 'readTurn'])
     .select(['receiptPhotoKey', 'receiptHash', 'photos.pictureHash', 'fingerprint', 'photos.userId as photoOwnerId'])
     .select(sql<string>`(select string_agg(upc, ' ') from items where "submissionId" = submissions.id)`.as('upcs'))
+    .select((claim) =>
+      claim
+        .selectFrom('paperKeys')
+        .select((keys) => keys.fn.countAll<number>().as('count'))
+        .where('paperKey', 'in', purchaseKeys)
+        .whereRef('photoKey', '=', 'receiptPhotoKey')
+        .as('printedPurchases'),
+    )
     .where('id', '<>', claimId)
     .where(({ and }) => and(conditions));
 }
@@ -46,12 +59,14 @@ function claimsWhere(db: Db, claimId: string, conditions: Expression<SqlBool>[])
 function searchesFor(db: Db, { photoKey, pictureHash, keys, purchases }: Search): Expression<SqlBool>[][] {
   const uploads = db.selectFrom('photos').select('imageHash');
   const keyed = db.selectFrom('paperKeys').select('photoKey').where('paperKey', 'in', keys);
-  const hashes = uploads.where('key', 'in', keyed).unionAll(uploads.where('key', '=', photoKey));
+  const hashes = uploads
+    .where('key', 'in', keyed)
+    .unionAll(uploads.where('key', '=', photoKey))
+    .unionAll(uploads.where('pictureHash', '=', pictureHash));
   const byPaper = sql<SqlBool>`"receiptHash" in ${hashes}`;
   return [
     [byPaper, isStanding],
     [byPaper, isRejected],
-    [sql`submissions."pictureHash" = ${pictureHash}`, isStanding],
     ...purchases.map(({ purchaseDate, totalCents }) => [
       sql<SqlBool>`"purchaseDate" = ${purchaseDate} and "totalCents" = ${totalCents}`,
       isStanding,
@@ -61,21 +76,24 @@ function searchesFor(db: Db, { photoKey, pictureHash, keys, purchases }: Search)
 
 const selectLookAlikes = prepared((db, search: Search) =>
   searchesFor(db, search)
-    .map((conditions) => claimsWhere(db, search.claimId, conditions))
+    .map((conditions) => claimsWhere(db, search, conditions))
     .reduce((earlier, next) => earlier.unionAll(next)),
 );
+
+/** With a key that no paper has, so that one statement serves every receipt. */
+function filledUp(keys: number[], length: number): number[] {
+  return Array.from({ length: Math.max(length, keys.length) }, (_, index) => keys[index] ?? -1);
+}
 
 /** Pending, approved and rejected claims, approved ones first. A rejected one is found by its photo alone. */
 export async function findLookAlikes(db: Db, sought: SoughtReceipt): Promise<LookAlike[]> {
   const { photo, claimId = '', purchases = [], upcs = [] } = sought;
-  const keys = paperKeys(photo);
-  // Filled up with a key that no paper has, so that one statement serves every receipt.
-  while (keys.length <= MOST_INDEX_KEYS) keys.push(-1);
   const found = await selectLookAlikes(db, {
     claimId,
     photoKey: photo.key,
     pictureHash: photo.pictureHash,
-    keys,
+    keys: filledUp(paperKeys(photo.fingerprint, purchases), MOST_INDEX_KEYS + purchases.length),
+    purchaseKeys: filledUp(purchases.map(purchaseKey), 1),
     purchases: purchases.map(({ purchaseDate, totalCents }) => ({ purchaseDate, totalCents })),
   });
   return [...new Map(found.map((claim) => [claim.id, claim])).values()]
@@ -95,6 +113,7 @@ export async function findLookAlikes(db: Db, sought: SoughtReceipt): Promise<Loo
       sharesPurchase: purchases.some(
         ({ purchaseDate, totalCents }) => purchaseDate === claim.purchaseDate && totalCents === claim.totalCents,
       ),
+      printsPurchase: Boolean(claim.printedPurchases),
       sharesItem: claim.upcs.split(' ').some((upc) => upcs.includes(upc)),
     }));
 }
@@ -113,8 +132,8 @@ const lockKeys = prepared((db, { keys }: { keys: string }) =>
  */
 export async function lockTwins(trx: Trx, { photo, purchases = [] }: SoughtReceipt): Promise<void> {
   if (!(trx.getExecutor().adapter instanceof PostgresAdapter)) return;
-  const typed = purchases.map(({ purchaseDate, totalCents }) => keyOfHash(sha256(`${purchaseDate} ${totalCents}`)));
+  const pictureKey = keyOfHash(photo.pictureHash ?? photo.imageHash);
   // In one order everywhere, so that two transactions cannot wait for each other.
-  const keys = [...paperKeys(photo), ...typed].sort((a, b) => a - b);
+  const keys = [pictureKey, ...paperKeys(photo.fingerprint, purchases)].sort((a, b) => a - b);
   await lockKeys(trx, { keys: `{${keys}}` });
 }

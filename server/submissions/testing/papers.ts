@@ -1,9 +1,10 @@
-import { afterEach, beforeAll, vi } from 'vitest';
+import { afterEach, beforeAll, beforeEach, vi } from 'vitest';
 import type { Claim } from '../../../src/utils/domain/schemas/submissions';
+import { BACKLOG_TURN } from '../../reading/queue';
 import { readers } from '../../reading/readers';
 import { anotherPhoto } from '../../reading/testing/anotherPhoto';
 import { drawReceipt } from '../../reading/testing/receiptPicture';
-import { WAIT_MS } from '../../reading/waiting';
+import { LONG_WAIT_MS, WAIT_MS } from '../../reading/waiting';
 import type { Account, ClaimChanges } from '../../testing/account';
 import type { TestServer, TestServerOptions } from '../../testing/testServer';
 import { useServer } from '../../testing/useServer';
@@ -28,9 +29,21 @@ export async function drawPapers(): Promise<Papers> {
   return { morning, morningAgain: await anotherPhoto(morning), evening };
 }
 
-/** Loads the models before the file's tests, so that no wait for a reading is spent on that. */
+const realTimeout = AbortSignal.timeout.bind(AbortSignal);
+
+function replaceWaits(wait: () => AbortSignal): void {
+  vi.spyOn(AbortSignal, 'timeout').mockImplementation((ms) =>
+    [WAIT_MS, LONG_WAIT_MS].includes(ms) ? wait() : realTimeout(ms),
+  );
+}
+
+const waitWithoutEnd = (): void => replaceWaits(() => new AbortController().signal);
+
+/** Loads the models, and lets a wait for a reading run out only when a test says so, however busy the machine is. */
 export function useReaders(): void {
+  vi.setConfig({ testTimeout: 2 * MINUTE_MS });
   beforeAll(() => readers.start(), MINUTE_MS);
+  beforeEach(waitWithoutEnd);
   afterEach(() => void vi.restoreAllMocks());
 }
 
@@ -52,11 +65,14 @@ export async function claimPaper(shopper: Account, photo: Buffer, changes: Claim
   return shopper.claim({ ...changes, receipt: { ...changes.receipt, photoKey: await shopper.upload(photo) } });
 }
 
+/** Leaves the rows as the migration leaves those of 0.1.0. */
+export async function asBeforeUpgrade({ context: { db } }: TestServer): Promise<void> {
+  await db.updateTable('submissions').set({ readTurn: BACKLOG_TURN, pictureHash: null, dayEndsAt: null }).execute();
+  await db.updateTable('photos').set({ pictureHash: null }).execute();
+}
+
 /** Ends every wait for a reading at once, as if its time had run out, until the function that it gives is called. */
 export function runOutOfTime(): () => void {
-  const { timeout } = AbortSignal;
-  const spy = vi
-    .spyOn(AbortSignal, 'timeout')
-    .mockImplementation((ms) => (ms === WAIT_MS ? AbortSignal.abort() : timeout(ms)));
-  return () => spy.mockRestore();
+  replaceWaits(() => AbortSignal.abort());
+  return waitWithoutEnd;
 }

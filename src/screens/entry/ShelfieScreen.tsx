@@ -37,8 +37,10 @@ function ExpiredShelfie({ open, message }: { open: OpenDraft; message: string })
 function Shelfie({ open }: { open: OpenDraft }): ReactElement {
   const { draft } = open;
   if (isInOutbox(draft)) return <SubmittedShelfie open={open} />;
-  if (draft.delivery.state === 'refused' && itemValues(draft, shelfieItem(draft)).bestByDate < deviceToday()) {
-    return <ExpiredShelfie open={open} message={draft.delivery.message} />;
+  const { delivery } = draft;
+  const isPast = itemValues(draft, shelfieItem(draft)).bestByDate < deviceToday();
+  if (delivery.state === 'refused' && delivery.code === 'not_eligible' && isPast) {
+    return <ExpiredShelfie open={open} message={delivery.message} />;
   }
   return <ShelfieForm open={open} />;
 }

@@ -50,9 +50,11 @@ export class DraftKeeper implements KeeperService {
   }
 
   async load(): Promise<void> {
-    const { session, drafts: before } = this.store.getState();
+    const { session } = this.store.getState();
     const userId = session.user?.id;
     if (!userId) return;
+    this.resumeUnsaved(userId);
+    const before = this.store.getState().drafts;
     const stored = await this.inTurn(() => readRecords(keyOf(userId), storedDraftSchema).catch(() => null));
     const { session: sessionNow, drafts: now } = this.store.getState();
     if (!stored || sessionNow.token !== session.token) return;
@@ -65,6 +67,17 @@ export class DraftKeeper implements KeeperService {
       .filter((draft) => isSettled(draft.id) && !isBlank(draft) && !stored.some(({ id }) => id === draft.id))
       .map(({ id }) => id);
     if (drafts.length + goneIds.length > 0) this.store.dispatch(draftsLoaded({ drafts, goneIds }));
+  }
+
+  /** Changes that the device failed to store left memory when their account signed out, and are newer than its copy. */
+  private resumeUnsaved(userId: string): void {
+    const prefix = keyOf(userId);
+    for (const [key, { draft }] of [...this.due]) {
+      const draftId = key.slice(prefix.length);
+      if (!key.startsWith(prefix) || this.store.getState().drafts.unsaved[draftId]) continue;
+      if (draft) this.store.dispatch(draftsLoaded({ drafts: [draft], goneIds: [] }));
+      this.save(draftId);
+    }
   }
 
   private async write(key: string): Promise<boolean> {

@@ -32,7 +32,7 @@ const receiptReadingSchema = z.object({
 const barcodeReadingSchema = z.object({ upc: text, bestByDate: text });
 const dateReadingSchema = z.object({ bestByDate: text, printed: text });
 
-const photoSchema = z.discriminatedUnion('role', [
+export const photoSchema = z.discriminatedUnion('role', [
   z.object({ ...photoFields, role: z.literal('receipt'), reading: receiptReadingSchema.nullable() }),
   z.object({ ...photoFields, role: z.literal('barcode'), reading: barcodeReadingSchema.nullable() }),
   z.object({ ...photoFields, role: z.literal('date'), reading: dateReadingSchema.nullable() }),

@@ -9,6 +9,7 @@ import {
   itemEdited,
   itemRemoved,
   OTHER,
+  recallDraft,
   saveDraftsAgain,
   selectSaveState,
   signOut,
@@ -100,6 +101,28 @@ describe('saving', () => {
     expect(app.rows()).toMatchObject([{ status: 'draft' }]);
     expect(device.storedDrafts()).toMatchObject([{ total: '12' }]);
     expect(device.photos.has(oldPhotoId)).toBe(false);
+  });
+
+  test('changes that a full device could not store outlast a sign-out, and a draft taken back is not sent', async () => {
+    const { app, network } = await useApp();
+    device.setOnline(false);
+    const recalledId = await app.fillDraft();
+    app.submit(recalledId);
+    await app.saved();
+    device.isFull = true;
+    await app.dispatch(recallDraft(recalledId));
+    const neverStoredId = await app.fillDraft();
+    await app.dispatch(signOut());
+
+    device.isFull = false;
+    device.setOnline(true);
+    await app.signIn();
+    await app.saved();
+    expect(device.storedDrafts()).toMatchObject([
+      { id: recalledId, delivery: { state: 'reopened' } },
+      { id: neverStoredId },
+    ]);
+    expect([app.rows().length, network.count('POST /photos')]).toEqual([2, 0]);
   });
 
   test('a draft counts as saved only once the device holds its last change', async () => {

@@ -43,6 +43,22 @@ test('a photo that the server will not take says why as soon as it is added', as
   await hasStatuses(app, draftId, [{ state: 'refused', message: expect.stringContaining('JPEG') }]);
 });
 
+test.each([
+  ['POST /receipts/read', { storeName: 'Corner Market', lines: [{ name: 'PEARS', priceCents: 99, quantity: 1.4 }] }],
+  ['POST /photos', { key: 'under another name' }],
+])(
+  'a reply to %s that the stored format cannot hold counts as a failure, and the draft stays',
+  async (route, reply) => {
+    const { app, network } = await useApp();
+    network.answer(route, 200, reply);
+    const draftId = app.dispatch(startDraft('claim'));
+    await app.addPhoto(draftId, 'receipt');
+    await hasStatuses(app, draftId, [{ state: 'failed' }]);
+    await app.saved();
+    expect(app.rows()).toMatchObject([{ id: draftId }]);
+  },
+);
+
 test('a photo whose upload has expired is uploaded again to be read', async () => {
   const { app, server, network } = await useApp();
   network.lose('request', 'POST /receipts/read');

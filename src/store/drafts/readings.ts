@@ -5,7 +5,7 @@ import { type SessionClient, sessionClient } from '../api/http';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../types';
 import { isInOutbox } from './delivery';
-import type { Draft, DraftPhoto } from './draft';
+import { type Draft, type DraftPhoto, photoSchema } from './draft';
 import { photoRead, uploadsChanged } from './draftsSlice';
 import { receiptValues } from './draftValues';
 import { type Asking, askingChanged, askingKey } from './readingsSlice';
@@ -55,8 +55,9 @@ function ask(client: SessionClient, draft: Draft, photo: DraftPhoto): AppThunk<P
       dispatch(uploadsChanged({ draftId: draft.id, photoIds: [photo.id], key: null }));
       return dispatch(ask(client, draft, { ...photo, key: null }));
     }
-    if (!data || data.unavailable) return FAILED;
-    const { unavailable: _unavailable, ...reading } = data;
+    // An answer that does not fit the stored format would make the whole draft unreadable.
+    const reading = photoSchema.safeParse({ ...photo, reading: data }).data?.reading;
+    if (!reading || data?.unavailable) return FAILED;
     dispatch(photoRead({ draftId: draft.id, photo, reading }));
     return READ;
   };

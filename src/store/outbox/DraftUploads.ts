@@ -1,5 +1,5 @@
 import type { PhotoId } from '../../utils/photos/photoFiles';
-import type { Result } from '../api/failure';
+import { type Result, UNREACHABLE } from '../api/failure';
 import { sessionClient } from '../api/http';
 import { uploadsChanged } from '../drafts/draftsSlice';
 import type { KeeperService, StoreAccess } from '../types';
@@ -32,6 +32,7 @@ export class DraftUploads {
     // Another tab may have sent or changed the draft meanwhile, and saving this tab's copy would undo that.
     await this.keeper.load();
     if (error) return { error };
+    if (typeof data?.photoKey !== 'string') return { error: UNREACHABLE };
     this.store.dispatch(uploadsChanged({ draftId, photoIds: [photoId], key: data.photoKey }));
     return { data: data.photoKey };
   }

@@ -21,7 +21,7 @@ const POINTLESS_AMOUNT = /(?<= {2}\$?)\d{2,4}(?= ?(?:[FTNBX]|F[SW])$)/g;
 /** What makes a number a rate, a size or a time. */
 const UNIT = /^ ?(%|\/|(?:[O0]?Z|[Ll1I][Bb]S?|KG|FL|GAL|ML|[AP]M)\b)/i;
 /** Tax letters and other marks that follow a price. */
-const FLAGS = /^[-)\s]*(?:[A-Z\d*#<>^+.,:'_-]{1,3}\s*){0,2}$|^\s*[A-Z]?\s*(?:SALE|USD)$/i;
+const FLAGS = /^[-)\s]*(?:(?!\d\d)[A-Z\d*#<>^+.,:'_-]{1,3}\s*){0,2}$|^\s*[A-Z]?\s*(?:SALE|USD)$/i;
 
 function amountsMatching(pattern: RegExp, row: Row): Amount[] {
   return [...row.text.matchAll(pattern)].map(({ 0: printed, index: start }) => {

@@ -20,15 +20,19 @@ function fold(squashed: string): string {
   return squashed.replace(/[L1]/g, 'I').replace(/0/g, 'O').replace(/5/g, 'S');
 }
 
-const CHAINS = CHAIN_FORMS.map((chain) => ({
-  ...chain,
-  form: fold(chain.form),
-}));
-
 function errorsAllowed({ form, isAmbiguous }: ChainForm, isHeading: boolean): number {
   if (isAmbiguous || form.length < 6) return 0;
   return Math.floor((form.length + (isHeading ? 3 : 0)) / 8.5);
 }
+
+/** A name with n errors has one of n + 1 pieces whole, and looking for those first rules out most chains quickly. */
+const CHAINS = CHAIN_FORMS.map((chain) => {
+  const [form, count] = [fold(chain.form), errorsAllowed(chain, true) + 1];
+  const pieces = Array.from({ length: count }, (_, at) =>
+    form.slice((at * form.length) / count, ((at + 1) * form.length) / count),
+  );
+  return { ...chain, form, pieces };
+});
 
 /** Text in which a chain may be named. */
 type Place = {
@@ -75,10 +79,7 @@ export function findChain(header: Row[], footer: Row[]): Found<string> | null {
     ...footer.map((row) => placeOf('footer', row)),
   ];
   const whole = fold(places.map(({ text }) => text).join(' '));
-  const mentions = CHAINS.filter((chain) => {
-    const errors = errorsAllowed(chain, true);
-    return errors === 0 ? whole.includes(chain.form) : search(whole, chain.form, errors).length > 0;
-  })
+  const mentions = CHAINS.filter(({ pieces }) => pieces.some((piece) => whole.includes(piece)))
     .flatMap((chain) => places.map((place) => ({ row: place.row, name: chain.name, points: pointsIn(place, chain) })))
     .filter(({ points }) => points > 0)
     .sort((a, b) => b.points - a.points);

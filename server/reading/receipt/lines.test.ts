@@ -70,6 +70,14 @@ test.each([
     ['TORTILLAS 248', 'QUESO DIP 400', 'ROMA TOMATO 150'],
   ],
   [
+    'a count too faint to read, beside the price of one',
+    `
+    SELTZER                         1.98
+        0.99
+    TOTAL                           1.98`,
+    ['SELTZER 2x99'],
+  ],
+  [
     'a misread @',
     `
     SELTZER                         1.98

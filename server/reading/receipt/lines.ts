@@ -5,7 +5,7 @@ import type { Entry } from './entries';
 import { isOfCardOrMember } from './personal';
 import { printedCode, toGtins } from './productCodes';
 import type { Purchase } from './purchases';
-import { countFor, isNameless, statedCount } from './quantities';
+import { countFor, impliedCount, isNameless, statedCount } from './quantities';
 import { countLetters } from './words';
 
 const LEADING_COUNT = /^(\d\d?) +(?=\D)/;
@@ -27,6 +27,7 @@ function quantityOf({ priced, named, details, above }: Purchase, hasCounts: bool
   const stated = statedCount(named.row.text) ?? (hasCounts ? Number(LEADING_COUNT.exec(named.row.text)?.[1]) : null);
   return (
     [own, ...beside].map((entry) => countFor(entry, cents)).find(Boolean) ??
+    (details[0] && impliedCount(details[0], cents)) ??
     (stated && (cents % stated === 0 || !hasCounts) ? stated : 1)
   );
 }

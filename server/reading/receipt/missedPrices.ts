@@ -1,4 +1,4 @@
-import { type Frame, pointIn, rotate } from '../text/geometry';
+import { type Frame, holds, pointIn, rotate } from '../text/geometry';
 import type { Page, TextBox } from '../text/page';
 import type { Photo } from '../text/photo';
 import type { TextReader } from '../text/textReader';
@@ -25,11 +25,6 @@ function placeOfPrice(entry: Entry, entries: Entry[], { angle }: Page): Frame | 
   return { ...model, centre: { x: start.x + shift.x, y: start.y + shift.y }, width: model.width + model.height / 2 };
 }
 
-function holds(frame: Frame, { frame: { centre } }: TextBox): boolean {
-  const { x, y } = rotate({ x: centre.x - frame.centre.x, y: centre.y - frame.centre.y }, -frame.angle);
-  return Math.abs(x) < frame.width / 2 && Math.abs(y) < 0.6 * frame.height;
-}
-
 /** The detector often misses a faint price, or finds half of it. The page with those read where they should stand. */
 export async function withMissedPrices(reader: TextReader, photo: Photo, { page, bill }: ParsedReceipt): Promise<Page> {
   const { purchases, sums, payment } = bill.sections;
@@ -40,10 +35,11 @@ export async function withMissedPrices(reader: TextReader, photo: Photo, { page,
   const frames = lacking.flatMap((entry) => placeOfPrice(entry, [...purchases, ...sums, ...payment], page) ?? []);
   let { boxes } = page;
   for (const frame of frames.slice(0, MOST_ROWS)) {
-    if (boxes.some((box) => holds(frame, box) && (WHOLE_PRICE.test(box.text) || box.text.length > 8))) continue;
-    const price = await reader.readLine(photo, frame, { stretch: 0.9, contrast: true });
+    if (boxes.some((box) => holds(frame, box.frame.centre) && (WHOLE_PRICE.test(box.text) || box.text.length > 8)))
+      continue;
+    const price = await reader.readLine(photo, frame, { stretch: 0.75, contrast: true });
     if (WHOLE_PRICE.test(price.text) && Math.min(...price.chances) >= LEAST_CHANCE) {
-      boxes = [...boxes.filter((box) => !holds(frame, box)), price];
+      boxes = [...boxes.filter((box) => !holds(frame, box.frame.centre)), price];
     }
   }
   return boxes === page.boxes ? page : { ...page, boxes };

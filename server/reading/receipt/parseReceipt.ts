@@ -1,13 +1,13 @@
 import type { ReceiptFindings } from '../findings';
 import { regionAround } from '../text/geometry';
-import type { Page, TextBox } from '../text/page';
+import type { Page } from '../text/page';
 import { type Bill, findBill } from './bill';
 import { toLines } from './lines';
-import { findPurchaseDate } from './purchaseDate';
+import { findPurchaseDate, type PurchaseDate } from './purchaseDate';
 import { findStore } from './store';
 
 /** The findings, with what they rest on. */
-export type ParsedReceipt = { findings: ReceiptFindings; page: Page; bill: Bill; dateBoxes: TextBox[] | null };
+export type ParsedReceipt = { findings: ReceiptFindings; page: Page; bill: Bill; date: PurchaseDate | null };
 
 export function parseReceipt(page: Page): ParsedReceipt {
   const bill = findBill(page);
@@ -23,5 +23,5 @@ export function parseReceipt(page: Page): ParsedReceipt {
     minuteOfDay: date?.minuteOfDay ?? null,
     lines: toLines(bill.charges),
   };
-  return { findings, page, bill, dateBoxes: date?.boxes ?? null };
+  return { findings, page, bill, date };
 }

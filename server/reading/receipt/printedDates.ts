@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../../../src/utils/domain/calendarDate';
+import { type CalendarDate, calendarDay } from '../../../src/utils/domain/calendarDate';
 import { asDigits, words } from './words';
 
 export type PrintedDate = {
@@ -8,6 +8,8 @@ export type PrintedDate = {
   end: number;
   /** It runs into other digits, or has an unusual form, so that it may be something else. */
   isDoubtful: boolean;
+  /** What it would be with a faint 1 before its month. */
+  orElse: CalendarDate | null;
 };
 
 const MONTHS = [
@@ -49,8 +51,7 @@ const SLASHED_ZERO =
 
 function calendarDate(printedYear: number, month: number, day: number): CalendarDate | null {
   const fullYear = printedYear > 99 ? printedYear : printedYear + (printedYear < 90 ? 2000 : 1900);
-  const date = new Date(Date.UTC(fullYear, month - 1, day));
-  return date.getUTCMonth() === month - 1 && date.getUTCDate() === day ? date.toISOString().slice(0, 10) : null;
+  return calendarDay(fullYear, month, day);
 }
 
 function toDate(match: RegExpExecArray, isDayFirst: boolean): PrintedDate | null {
@@ -65,7 +66,8 @@ function toDate(match: RegExpExecArray, isDayFirst: boolean): PrintedDate | null
   const lacksDigit = first?.length === 1 && (runsOn || (Number(first) <= 2 && second?.startsWith('0') === true));
   const mayBeDayFirst = !isDayFirst && mark === '.' && Number(first) <= 12 && Number(second) <= 12;
   const isDoubtful = lacksDigit || mayBeDayFirst;
-  return date && !(runsOn && (turned || mark !== '/')) ? { date, start, end, isDoubtful } : null;
+  const orElse = lacksDigit ? calendarDate(Number(printedYear), Number(`1${first}`), Number(second)) : null;
+  return date && !(runsOn && (turned || mark !== '/')) ? { date, start, end, isDoubtful, orElse } : null;
 }
 
 /** The dates in a row's text. Where two forms fit the same letters, the earlier form wins. */

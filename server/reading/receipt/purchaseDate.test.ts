@@ -48,6 +48,13 @@ test('of two unexplained dates, the one with a time is taken, and otherwise neit
   expect(dateIn('02/14/27\nMILK\nEGGS\n01/15/27')).toBeNull();
 });
 
+test('a reference number that holds the date settles a doubt', () => {
+  expect(dateIn('2/07/2027 3:04 PM')).toBeNull();
+  expect(dateIn('2/07/2027 3:04 PM\nREF 4410-2271-2712-0755')).toBe('2027-12-07');
+  expect(dateIn('2/07/2027 3:04 PM\nREF 4410-2271-2702-0755')).toBe('2027-02-07');
+  expect(dateIn('05/06/27 21:15\n05/08/27 21:15\n900412050827331')).toBe('2027-05-08');
+});
+
 test('beside decimal commas, the day comes first', () => {
   expect(dateIn('MILCH  1,09\nBROT  2,49\nSUMME  3,58\n04.05.27 09:10')).toBe('2027-05-04');
 });

@@ -12,6 +12,7 @@ const POINTS = {
   otherPurpose: -5,
   warningAbove: -1.5,
   doubtful: -2.7,
+  echo: 2,
 };
 const ENOUGH = 1.5;
 const CLEAR_LEAD = 0.9;
@@ -26,12 +27,28 @@ const OTHER_PURPOSE = words`
 const OPENING_HOURS = /hours|daily|(\d|[AP]M) ?(-|T[O0]) ?\d\d?(:|\s?[AP]M)/i;
 const LABEL = words`DATE`;
 
-export type PurchaseDate = { date: CalendarDate; boxes: TextBox[]; minuteOfDay: number | null };
+export type PurchaseDate = {
+  date: CalendarDate;
+  boxes: TextBox[];
+  minuteOfDay: number | null;
+  /** The chance of its least sure digit. */
+  chance: number;
+};
 
-type Mention = PurchaseDate & { points: number; chance: number };
+type Mention = PurchaseDate & { points: number };
 
 function timeOf(row: Row | undefined): number | null {
   return row && !OPENING_HOURS.test(row.text) ? timeIn(row.text) : null;
+}
+
+/** Many tills put the date into the receipt's long reference number. */
+function isEchoed(date: CalendarDate, rows: Row[]): boolean {
+  const [year = '', month, day] = date.split('-');
+  const forms = [`${year.slice(2)}${month}${day}`, `${month}${day}${year.slice(2)}`, `${month}${day}${year}`];
+  const numbers = rows.flatMap(({ text }) =>
+    text.includes('/') ? [] : (text.replace(/[- ]/g, '').match(/\d{10,}/g) ?? []),
+  );
+  return numbers.some((number) => forms.some((form) => number.includes(form)));
 }
 
 function mention(rows: Row[], at: number, printed: PrintedDate, isAlone: boolean): Mention {
@@ -50,13 +67,8 @@ function mention(rows: Row[], at: number, printed: PrintedDate, isAlone: boolean
     (timeOnRow === null && OTHER_PURPOSE.test(squash(above?.text ?? '')) ? POINTS.warningAbove : 0) +
     (printed.isDoubtful ? POINTS.doubtful : 0);
   const boxes = boxesAt(row, printed.start, printed.end);
-  return {
-    date: printed.date,
-    boxes,
-    minuteOfDay: timeOnRow ?? timeNearby,
-    points: (points * (1 + chance)) / 2,
-    chance,
-  };
+  const date = printed.orElse && isEchoed(printed.orElse, rows) ? printed.orElse : printed.date;
+  return { date, boxes, minuteOfDay: timeOnRow ?? timeNearby, points: (points * (1 + chance)) / 2, chance };
 }
 
 export function findPurchaseDate(rows: Row[], isDayFirst: boolean): PurchaseDate | null {
@@ -79,8 +91,9 @@ export function findPurchaseDate(rows: Row[], isDayFirst: boolean): PurchaseDate
     .filter((one, at) => mentions.findIndex(({ date }) => date === one.date) === at)
     .map((one) => {
       const same = mentions.filter(({ date }) => date === one.date);
-      const points = same.reduce((sum, other) => sum + other.points, 0);
-      return { ...one, points, isLegible: same.length > 1 || one.chance >= LEAST_CHANCE };
+      const hasEcho = isEchoed(one.date, rows);
+      const points = same.reduce((sum, other) => sum + other.points, hasEcho ? POINTS.echo : 0);
+      return { ...one, points, isLegible: hasEcho || same.length > 1 || one.chance >= LEAST_CHANCE };
     })
     .sort((a, b) => b.points - a.points);
   if (!best?.isLegible || best.points < ENOUGH || best.points - (second?.points ?? 0) < CLEAR_LEAD) return null;

@@ -59,6 +59,13 @@ function readingsOf({ row, amounts }: Entry): { count: number; cents: number }[]
   return readings;
 }
 
+/** A price by itself under an item, whose count was too faint to read, and which goes into `cents` a few times. */
+export function impliedCount({ role, amounts: [only, ...others], label }: Entry, cents: number): number | null {
+  const count =
+    only && !only.isNegative && others.length === 0 && role === 'plain' && label.length < 3 ? cents / only.cents : 0;
+  return Number.isInteger(count) && count > 1 && count < 10 ? count : null;
+}
+
 /** How many units a row says there are, where its count and price come to `cents`. */
 export function countFor(entry: Entry, cents: number): number | null {
   if (isWeight(entry)) return null;

@@ -5,7 +5,7 @@ import { needsSamples, readSample } from '../../testing/samples';
 import { anotherPhoto } from '../testing/anotherPhoto';
 import { drawJpeg, MONOSPACE, svgText } from '../testing/drawing';
 import { seededRandom } from '../testing/random';
-import { drawReceipt, USUAL_LINES } from '../testing/receiptPicture';
+import { drawPaper, drawReceipt, receiptRows, USUAL_LINES } from '../testing/receiptPicture';
 import { loadTextReader, type TextReader } from '../text/textReader';
 import { readReceipt } from './readReceipt';
 import { linesOf } from './testing/typedPage';
@@ -56,6 +56,20 @@ test('a price that the detector misses is read where its row and column meet', a
     return { ...page, boxes: page.boxes.filter(({ text }) => !text.startsWith('3.49')) };
   };
   await expectTheDrawnReceipt(await drawn(), { ...reader, chargingTo: () => ({ ...reader, read }) });
+});
+
+test("of a chain's footer the figures are read, and the prose is passed over", async () => {
+  const footer = [
+    'PLEASE KEEP THIS FOR YOUR RECORDS',
+    'WE HOPE TO SEE YOU AGAIN VERY SOON',
+    'YOUR SURVEY NUMBER IS 4815 1623',
+  ];
+  const rows = [...receiptRows({ date: '2027-01-05', store: 'SAFEWAY' }), ...footer];
+  const { findings, page } = await readReceipt(reader, await drawPaper(rows));
+  expect(findings).toMatchObject({ storeName: { value: 'Safeway' }, purchaseDate: { value: '2027-01-05' } });
+  const text = page.boxes.map((box) => box.text).join(' ');
+  expect(text).toMatch(/4815 ?1623/);
+  expect(text).not.toMatch(/AGAIN/);
 });
 
 test('a picture with no receipt in it gives nothing', async () => {

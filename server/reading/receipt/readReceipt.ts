@@ -1,9 +1,11 @@
 import type { ReceiptFindings } from '../findings';
 import type { Allowance } from '../text/allowance';
-import { frameAround, median, QUARTER_TURN } from '../text/geometry';
+import { frameAround, holds, median, QUARTER_TURN } from '../text/geometry';
 import type { Page, TextBox } from '../text/page';
 import { openPhoto, type Photo } from '../text/photo';
 import type { Look, TextReader } from '../text/textReader';
+import { isPriced } from './entries';
+import { footerWatch } from './footer';
 import { withMissedPrices } from './missedPrices';
 import { type ParsedReceipt, parseReceipt } from './parseReceipt';
 import { withDoubtsReread } from './rereading';
@@ -40,7 +42,7 @@ function lettersInWords({ page }: ParsedReceipt): number {
 
 /** Print that is tiny, or spaced so widely that its columns look like lines, shows only at the right size and turn. */
 async function firstAttempt(reader: TextReader, photo: Photo, allowance: Allowance): Promise<ParsedReceipt> {
-  let best = await attempt(reader, photo, {});
+  let best = await attempt(reader, photo, { wantsOnlyFigures: footerWatch() });
   const turns = [1, -1].map((turn) => ({ angle: best.page.angle + turn * QUARTER_TURN }));
   for (const look of [{ pixels: MOST_CLOSE_PIXELS }, ...turns]) {
     const isSeen = best.findings.purchaseDate || best.findings.totalCents || lettersInWords(best) >= ENOUGH_LETTERS;
@@ -58,11 +60,18 @@ function needsCloserLook({ findings, page, bill }: ParsedReceipt): boolean {
 }
 
 /** Finds the lines again, straight, larger and with more contrast, and reads those that are new or were hard to read. */
-function closerLook(page: Page): Look {
+function closerLook({ page, findings, bill }: ParsedReceipt): Look {
   const known = wellRead(page);
   const lineHeight = median(known.map(({ frame }) => frame.height));
+  const lacksOnlyLines = findings.purchaseDate && bill.total?.isConfirmed;
+  const { purchases, sums, payment } = bill.sections;
+  const itemRows = [
+    ...purchases.slice(Math.max(0, purchases.findIndex(isPriced) - 3)),
+    ...sums,
+    ...payment.slice(0, 2),
+  ];
   const within = frameAround(
-    page.boxes.flatMap(({ corners }) => corners),
+    (lacksOnlyLines ? itemRows.flatMap(({ row }) => row.boxes) : page.boxes).flatMap(({ corners }) => corners),
     page.angle,
     3 * lineHeight,
   );
@@ -86,6 +95,13 @@ function merge(first: ParsedReceipt, second: ParsedReceipt): ReceiptFindings {
   };
 }
 
+/** The first page, with what a closer look found where it had nothing. */
+function withNewBoxes(first: Page, second: Page): Page {
+  const isNew = (box: TextBox): boolean =>
+    first.boxes.every(({ frame }) => !holds(frame, box.frame.centre) && !holds(box.frame, frame.centre));
+  return { ...first, boxes: [...first.boxes, ...second.boxes.filter(isNew)] };
+}
+
 /** `page` holds all that the receipt prints, a card's and a member's details included, and must never be stored. */
 export async function readReceipt(
   textReader: TextReader,
@@ -97,9 +113,9 @@ export async function readReceipt(
   const first = await firstAttempt(reader, photo, allowance);
   if (allowance.ms < LEFT_FOR_ANOTHER.closerLook || !needsCloserLook(first))
     return { findings: first.findings, page: first.page };
-  const second = await attempt(reader, photo, closerLook(first.page));
+  const second = await attempt(reader, photo, closerLook(first));
   return {
     findings: merge(first, second),
-    page: (lettersInWords(second) > lettersInWords(first) ? second : first).page,
+    page: withNewBoxes(first.page, second.page),
   };
 }

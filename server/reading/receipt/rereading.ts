@@ -23,10 +23,10 @@ function boxesOf(entries: Entry[], like: RegExp): TextBox[] {
 }
 
 /** Boxes with a letter in doubt, on which a field rests that nothing confirms. The most important come first. */
-function doubtfulBoxes({ findings, bill, dateBoxes }: ParsedReceipt): TextBox[] {
+function doubtfulBoxes({ findings, bill, date }: ParsedReceipt): TextBox[] {
   const { entries, sections, total } = bill;
   const unconfirmed = [
-    ...(dateBoxes ?? boxesOf(entries, LIKE_A_DATE)),
+    ...(date ? date.boxes.filter(() => date.chance < SURE_CHANCE) : boxesOf(entries, LIKE_A_DATE)),
     ...(total?.isConfirmed
       ? []
       : boxesOf([...sections.sums.slice(0, 8), ...sections.payment.slice(0, 4)], total ? LIKE_A_PRICE : /./)),

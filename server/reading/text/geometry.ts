@@ -42,6 +42,11 @@ export function upsideDown(frame: Frame): Frame {
   return { ...frame, angle: frame.angle + Math.PI, sag: -frame.sag };
 }
 
+export function holds(frame: Frame, point: Point): boolean {
+  const { x, y } = rotate({ x: point.x - frame.centre.x, y: point.y - frame.centre.y }, -frame.angle);
+  return Math.abs(x) < frame.width / 2 && Math.abs(y) < frame.height / 2;
+}
+
 /** Whether two frames hold the same letters. */
 export function coincide(one: Frame, other: Frame): boolean {
   const apart = Math.hypot(one.centre.x - other.centre.x, one.centre.y - other.centre.y);

@@ -10,7 +10,7 @@ export type TextBox = Reading & {
   region: Region;
 };
 
-/** The text of a photo, whose size this gives, from the top down as it is read. */
+/** The text of a photo, whose size this gives. */
 export type Page = Size & {
   boxes: TextBox[];
   /** The direction of most of the text, in radians clockwise: about π in a photo that is upside down. */

@@ -37,7 +37,7 @@ export async function withMissedPrices(reader: TextReader, photo: Photo, { page,
   for (const frame of frames.slice(0, MOST_ROWS)) {
     if (boxes.some((box) => holds(frame, box.frame.centre) && (WHOLE_PRICE.test(box.text) || box.text.length > 8)))
       continue;
-    const price = await reader.readLine(photo, frame, { stretch: 0.75, contrast: true });
+    const price = await reader.readLine(photo, frame, { lineHeight: 32, stretch: 0.75, contrast: true });
     if (WHOLE_PRICE.test(price.text) && Math.min(...price.chances) >= LEAST_CHANCE) {
       boxes = [...boxes.filter((box) => !holds(frame, box.frame.centre)), price];
     }

@@ -39,9 +39,11 @@ const FORMS = [
   // One stroke is misread.
   String.raw`(?<![\d/])(?<first>[01]\d)[71,.](?<second>[0-3]\d)/(?<year>${LONG_YEAR})(?![\d:])`,
   String.raw`(?<![\d/])(?<first>[01]\d)/(?<second>[0-3]\d)[71,.](?<year>${LONG_YEAR})(?![\d:])`,
+  // The year runs into the next number.
   String.raw`(?<first>[01]?\d)(?<mark>/)(?<second>[0-3]?\d)/(?<year>${LONG_YEAR})(?!:)`,
-  String.raw`(?<![\d:])(?<day>[0-3]?\d)[- /]?${MONTH}[-., /']{0,2}(?<!\d)${YEAR}(?![,.' ]{1,3}(?:${LONG_YEAR}))`,
+  // The month has its name.
   String.raw`${MONTH}[-./ ]{0,3}(?<day>[0-3]?\d)(?:ST|ND|RD|TH)?[-,.'"*/ ]{1,3}${YEAR}`,
+  String.raw`(?<![\d:])(?<day>[0-3]?\d)[- /]?${MONTH}[-., /']{0,2}(?<!\d)${YEAR}(?![,.' ]{1,3}(?:${LONG_YEAR}))`,
   String.raw`${MONTH}[. ]{0,2}(?<day>[0-3]\d)${YEAR}`,
 ].map((source) => new RegExp(source, 'g'));
 

@@ -1,3 +1,4 @@
+import { median } from '../text/geometry';
 import { signed } from './amounts';
 import { type Entry, isPriced, type PricedEntry } from './entries';
 import type { Role } from './roles';
@@ -79,14 +80,12 @@ function isSuperseded(printed: PricedEntry[], cents: number, sections: Sections)
   );
 }
 
-/** With nothing taken off, a total under the subtotal or under one price has lost a digit, or is another row's. */
+/** With nothing taken off, a total under the subtotal or under most prices has lost a digit, or is another row's. */
 function isTooLow(cents: number, { purchases, sums }: Sections): boolean {
   const subtotals = withRole(sums, 'subtotal');
   const rows = subtotals.length > 0 ? sums : [...purchases, ...sums];
   if (rows.some(({ role, amount }) => role === 'discount' || amount?.isNegative)) return false;
-  return centsOf(subtotals.length > 0 ? subtotals.slice(-1) : withRole(purchases, 'plain')).some(
-    (part) => part > cents,
-  );
+  return cents < median(centsOf(subtotals.length > 0 ? subtotals.slice(-1) : withRole(purchases, 'plain')));
 }
 
 /** `printed` are the rows that give one amount. */

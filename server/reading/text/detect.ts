@@ -5,7 +5,7 @@ import { cutOut, type Photo, stretchContrast } from './photo';
 
 /** The model halves its input five times. */
 const GRID = 32;
-/** The runtime keeps the memory of its largest run, at about 250 bytes a pixel. */
+/** The runtime keeps the memory of its largest run. */
 const PIECE_PIXELS = 520_000;
 const OVERLAP = GRID;
 const LONGEST_WIDTH = 2560;

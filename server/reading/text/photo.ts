@@ -20,7 +20,7 @@ export async function openPhoto(jpeg: Uint8Array, colours: 'srgb' | 'b-w' = 'srg
 
 /** How many samples across one output pixel keep thin strokes when it covers `step` of the photo's. */
 function samplesFor(step: number): number {
-  return Math.min(4, Math.ceil(step / 1.7));
+  return Math.min(4, Math.ceil(step / 2));
 }
 
 function clamp(value: number, most: number): number {

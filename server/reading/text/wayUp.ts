@@ -4,10 +4,10 @@ import type { Photo } from './photo';
 import { type LineLook, recogniseLine } from './recognise';
 
 const SURE = 0.93;
-const CLEAR_LEAD = 9;
+const CLEAR_LEAD = 7;
 const TRIAL_LINES = 5;
 /** A line is cut to this many times its height. */
-const TRIAL_LENGTH = 7;
+const TRIAL_LENGTH = 6;
 
 /** Reads a few long lines both ways up. Upside down, the model finds fewer letters and is less sure of them. */
 export async function isUpsideDown(models: Models, photo: Photo, lines: Frame[], look: LineLook): Promise<boolean> {

@@ -30,7 +30,7 @@ const BEFORE_TOTAL = words`
   | TAKE(OUT|AWAY) | CARRYOUT | TOGO | (DINE|EAT)IN | (FOR)?HERE | DRIVETHRU | DELIVERY | PICKUP | IN | OUT | FUEL | USD`;
 const AFTER_TOTAL = words`
   DUE | AMOUNT | AMT | SALES? | PURCHASE | ORDER | TOPAY | OWED | PRICE | BILL | CHARGES? | USD? | TAKEOUT | TOGO | DINEIN
-  | (WITH|INCL?|INCLUDING|AFTER)TAX | (FOR)?\d+ITEMS? | TRANSACTION`;
+  | (W|WITH|INCL?|INCLUDING|AFTER)(TAX|GST|VAT) | (FOR)?\d+ITEMS? | TRANSACTION`;
 const CARD = words`
   VISA | UISA | MASTER(CARD)? | MCARD | MC | AMEX | AMERICANEXPRESS | DISCOVER | DISCV | DEBIT | CREDIT | EFT | EBT | SNAP | WIC
   | FOODSTAMPS? | (GIFT|BANK|SHOP)(CARD|CRD) | (APPLE|GOOGLE|WALMART)PAY | PAYPAL | ATM`;
@@ -84,7 +84,7 @@ const RULES: [Role, RegExp][] = [
     'discount',
     words`SAVINGS? | SAVED | YOUSAVE | SVNGS | SVGS | DISCOUNT | COUPON | CPN | PROMO(TION)?$ | \dOFF | MARKDOWN | REDCARD`,
   ],
-  ['otherTotal', words`${TOTAL}$`],
+  ['otherTotal', words`${TOTAL}$ | ^TOTAL`],
 ];
 
 /** What a row is for, from its squashed words without its amounts. */

@@ -41,7 +41,11 @@ export function sectionsOf(entries: Entry[]): Sections {
       ? subtotal
       : Math.min(
           total,
-          indexOrEnd(entries, lastPlain, ({ role }) => role === 'tax'),
+          indexOrEnd(
+            entries,
+            lastPlain,
+            (entry) => entry.role === 'tax' || (entry.role === 'otherTotal' && isPriced(entry)),
+          ),
         );
   return { purchases: entries.slice(0, sums), sums: entries.slice(sums, payment), payment: entries.slice(payment) };
 }

@@ -9,6 +9,9 @@ test.each([
   'T O T A L',
   'T0TA1',
   'Balance to pay',
+  'Total w/Tax',
+  'Counter Total',
+  'Total for this visit',
   'Total (3 items)',
 ])('%s is the total', (label) => {
   expect(findingsIn(`MILK             3.00\n${label}   3.21`).totalCents?.value).toBe(321);

@@ -9,14 +9,14 @@ import type { Sections } from './sections';
 const POINTS = {
   label: 4,
   laterLabel: 3,
-  vagueLabel: 1.5,
+  vagueLabel: 2.4,
   arithmetic: 3.5,
   lines: 2.5,
   payment: 2.5,
   repeat: 1,
   tooLow: -2.5,
 };
-const ENOUGH = 2.9;
+const ENOUGH = 2.3;
 const CLEAR_LEAD = 0.9;
 /** A total with this many points has been confirmed by something besides its label. */
 const CONFIRMED = 6;
@@ -48,6 +48,13 @@ function sumsFrom(base: number, rows: Entry[]): number[] {
 function amountsPaid(payment: Entry[]): number[] {
   const tenders = centsOf(withRole(payment, 'tender'));
   const [change = 0] = centsOf(withRole(payment, 'change', 'cashBack'));
+  // Cash is handed over in round sums, so without the change it tells nothing.
+  if (
+    change === 0 &&
+    withRole(payment, 'tender').some(({ label, amount }) => label.includes('CASH') && amount.cents % 100 === 0)
+  ) {
+    return [];
+  }
   const running = tenders.map((_, at) => tenders.slice(0, at + 1).reduce((sum, cents) => sum + cents));
   return [...running, ...tenders.slice(-1)].map((cents) => cents - change);
 }

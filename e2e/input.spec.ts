@@ -38,7 +38,7 @@ test.describe('a double tap', () => {
     await doubleTap(button(page, 'Next'), button(page, 'Submit'));
     await doubleTap(button(page, 'Submit'), button(page, 'Done'));
     await button(page, 'Edit').click();
-    await expect(page.getByText('It will not be sent until you submit it again.')).toBeVisible();
+    await expect(button(page, 'Submit')).toBeVisible();
   });
 
   test('on "Review the oldest" approves nothing', async ({ page, server }) => {

@@ -23,6 +23,7 @@ export function accountRoutes(api: Api, context: Context): void {
       user,
       program,
       latest: await latestSubmissions(db, { userId: user.id }),
+      budgetSpent: false,
     }),
   );
 
@@ -39,11 +40,12 @@ export function accountRoutes(api: Api, context: Context): void {
       schema: { summary: 'Change the name or time zone', body: profileRequestSchema, response: { 200: userSchema } },
     },
     async ({ caller: { user }, body }) => {
-      if (!body.displayName && !body.timeZone) return user;
+      if (Object.keys(body).length === 0) return user;
+      const { mailsDecisions, ...texts } = body;
       const row = await withUserLocked(db, user.id, (trx) =>
         trx
           .updateTable('users')
-          .set(body)
+          .set({ ...texts, ...(mailsDecisions !== undefined && { mailsDecisions: mailsDecisions ? 1 : 0 }) })
           .where('id', '=', user.id)
           .where('deletedAt', 'is', null)
           .returningAll()

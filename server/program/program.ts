@@ -13,6 +13,10 @@ const DEFAULT_TERMS = {
   eligibilityDays: 3,
   minPayoutCents: 1000,
   maxClaimsPerDay: 10,
+  maxUnitsPerItem: 1,
+  supportEmail: null,
+  termsUrl: null,
+  privacyUrl: null,
 };
 
 export const TERM_COLUMNS = [
@@ -24,6 +28,10 @@ export const TERM_COLUMNS = [
   'eligibilityDays',
   'minPayoutCents',
   'maxClaimsPerDay',
+  'maxUnitsPerItem',
+  'supportEmail',
+  'termsUrl',
+  'privacyUrl',
 ] as const satisfies (keyof ProgramTerms)[];
 
 export function toProgram(terms: ProgramTerms, mode: Mode): Program {
@@ -38,6 +46,10 @@ export function toProgram(terms: ProgramTerms, mode: Mode): Program {
     eligibilityDays: terms.eligibilityDays,
     minPayoutCents: terms.minPayoutCents,
     maxClaimsPerDay: terms.maxClaimsPerDay,
+    maxUnitsPerItem: terms.maxUnitsPerItem,
+    supportEmail: terms.supportEmail,
+    termsUrl: terms.termsUrl,
+    privacyUrl: terms.privacyUrl,
   };
 }
 

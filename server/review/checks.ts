@@ -61,12 +61,16 @@ function claimChecks({ receipt, items }: Claim, photos: Photos): Check[] {
     check(onReceipt('totalCents'), receipt.totalCents, read?.totalCents, formatCents),
     ...items.flatMap((item, itemIndex) => [
       priceCheck(onReceipt('priceCents', itemIndex), item, read),
-      check(
-        { field: 'upc', itemIndex, photoKey: item.upcPhotoKey },
-        item.upc,
-        barcodeIn(photos.get(item.upcPhotoKey)),
-        formatBarcode,
-      ),
+      ...(item.upc
+        ? [
+            check(
+              { field: 'upc', itemIndex, photoKey: item.upcPhotoKey },
+              item.upc,
+              barcodeIn(photos.get(item.upcPhotoKey)),
+              formatBarcode,
+            ),
+          ]
+        : []),
       dateCheck(photos, item.datePhotoKey, itemIndex, item),
     ]),
   ];

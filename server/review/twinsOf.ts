@@ -15,7 +15,7 @@ export function soughtReceipt({ id, receipt, items }: Claim, photo: ReadPhoto): 
     photo,
     claimId: id,
     purchases: [receipt, ...read, ...(photo.bedrock ? printedPurchases(photo.receipt) : [])],
-    upcs: items.map(({ upc }) => upc),
+    upcs: items.flatMap(({ upc }) => upc ?? []),
   };
 }
 

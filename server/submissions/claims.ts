@@ -30,6 +30,8 @@ function candidateFor({ user, program }: Caller, claim: CheckedClaim, triedKeys:
           brand: item.brand,
           imageUrl: item.imageUrl,
           priceCents: item.priceCents,
+          quantity: item.quantity,
+          declined: 0,
           bestByDate: item.bestByDate,
           daysBefore: daysBetween(receipt.purchaseDate, item.bestByDate),
           rewardCents: itemRewardCents(item.priceCents, program),

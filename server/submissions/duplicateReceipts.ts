@@ -27,7 +27,7 @@ export async function refuseTwins(trx: Trx, { userId, claim, paper, triedKeys }:
   const sought = {
     photo: { key: receipt.photoKey, ...paper },
     purchases: [receipt],
-    upcs: items.map(({ upc }) => upc),
+    upcs: items.flatMap(({ upc }) => upc ?? []),
   };
   const [, others] = await Promise.all([lockTwins(trx, sought), findLookAlikes(trx, sought)]);
   if (others.some(isCertainTwin)) throw duplicateReceipt();

@@ -13,6 +13,7 @@ const ROW_COLUMNS = [
   'rewardCents',
   'storeName',
   'productName',
+  'imageUrl',
   'itemCount',
   'submittedAt',
 ] as const;

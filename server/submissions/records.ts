@@ -24,14 +24,19 @@ function toClaim({ submission, items }: SubmissionRecord): Claim {
     reviewerId: submission.reviewerId,
     rejectReason: submission.rejectReason,
     rejectNote: submission.rejectNote,
+    rejectPhotoKey: submission.rejectPhotoKey,
+    approvalNote: submission.approvalNote,
+    replaces: submission.replaces,
+    replacedBy: submission.replacedBy,
     receipt: {
       photoKey: submission.receiptPhotoKey as string,
+      morePhotoKeys: [],
       imageHash: submission.receiptHash as string,
       storeName: submission.storeName,
       purchaseDate: submission.purchaseDate as string,
       totalCents: submission.totalCents as number,
     },
-    items: items.map((item) => ({ upcPhotoKey: item.photoKey, ...item }) as ClaimItem),
+    items: items.map((item) => ({ upcPhotoKey: item.photoKey, ...item, declined: item.declined === 1 }) as ClaimItem),
   };
 }
 
@@ -41,6 +46,7 @@ function toShelfie({ submission, items }: SubmissionRecord): Shelfie {
     ...item,
     ...submission,
     kind: 'shelfie',
+    upc: item.upc as string,
     createdAt: submission.submittedAt,
     shelfPriceCents: item.priceCents,
     upcPhotoKey: item.shelfieUpcPhotoKey,

@@ -25,7 +25,7 @@ async function refuseRepeat(trx: Trx, userId: string, shelfie: CheckedShelfie, t
     .where(isStanding)
     .where('storeKey', '=', storeKey(shelfie.storeName))
     .execute();
-  if (reported.some(({ upc }) => productKey(upc) === productKey(shelfie.upc))) {
+  if (reported.some(({ upc }) => upc && productKey(upc) === productKey(shelfie.upc))) {
     throw new ApiError('duplicate_shelfie', 'You have already reported this item at this store today.');
   }
 }
@@ -51,6 +51,8 @@ export function submitShelfie(context: Context, caller: Caller, shelfie: Checked
             brand: null,
             imageUrl: null,
             priceCents: shelfie.shelfPriceCents,
+            quantity: 1,
+            declined: 0,
             bestByDate: shelfie.bestByDate,
             daysBefore: daysBetween(today.date, shelfie.bestByDate),
             rewardCents: program.shelfieRewardCents,

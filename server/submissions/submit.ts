@@ -28,6 +28,10 @@ const UNTOUCHED = {
   reviewerId: null,
   rejectReason: null,
   rejectNote: null,
+  rejectPhotoKey: null,
+  approvalNote: null,
+  replaces: null,
+  replacedBy: null,
   readLeaseEndsAt: null,
   readFailures: 0,
 };
@@ -89,6 +93,7 @@ async function toRecord(
       purchaseDate: candidate.purchase?.purchaseDate ?? null,
       totalCents: candidate.purchase?.totalCents ?? null,
       productName: items[0]?.productName ?? '',
+      imageUrl: items[0]?.imageUrl ?? null,
       itemCount: items.length,
       readTurn: standing.queued,
     },

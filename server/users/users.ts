@@ -17,6 +17,8 @@ export const USER_COLUMNS = [
   'payoutAccountType',
   'createdAt',
   'deletionRequestedAt',
+  'suspendedAt',
+  'mailsDecisions',
 ] as const;
 
 export function toUser(row: Omit<Row<'users'>, 'payoutAccountId' | 'deletedAt'>): User {
@@ -34,6 +36,8 @@ export function toUser(row: Omit<Row<'users'>, 'payoutAccountId' | 'deletedAt'>)
     payoutAccount: last4 && accountType ? { last4, accountType } : null,
     createdAt: row.createdAt,
     deletionRequestedAt: row.deletionRequestedAt,
+    suspendedAt: row.suspendedAt,
+    mailsDecisions: row.mailsDecisions === 1,
   };
 }
 

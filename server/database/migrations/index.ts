@@ -3,6 +3,11 @@ import { reconciliation } from './0002-reconciliation';
 import { signIn } from './0003-sign-in';
 import { photos } from './0004-photos';
 import { reading } from './0005-reading';
+import { corrections } from './0006-corrections';
+import { reviewDesk } from './0007-review-desk';
+import { budgetAndNotices } from './0008-budget-and-notices';
+import { passkeys } from './0009-passkeys';
+import { figures } from './0010-figures';
 
 export const MIGRATIONS = {
   '0001-first-release': firstRelease,
@@ -10,4 +15,9 @@ export const MIGRATIONS = {
   '0003-sign-in': signIn,
   '0004-photos': photos,
   '0005-reading': reading,
+  '0006-corrections': corrections,
+  '0007-review-desk': reviewDesk,
+  '0008-budget-and-notices': budgetAndNotices,
+  '0009-passkeys': passkeys,
+  '0010-figures': figures,
 };

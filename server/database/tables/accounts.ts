@@ -19,6 +19,8 @@ type UsersTable = {
   createdAt: Timestamp;
   deletionRequestedAt: Timestamp | null;
   deletedAt: Timestamp | null;
+  suspendedAt: Timestamp | null;
+  mailsDecisions: Generated<0 | 1>;
 };
 
 type PasscodesTable = {

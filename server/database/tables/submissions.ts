@@ -17,8 +17,9 @@ type SubmissionsTable = {
   dayEndsAt: Timestamp | null;
   storeName: string;
   storeKey: string;
-  /** The first item's name and the number of items, so that a list reads this table alone. */
+  /** The first item's name and picture, and the number of items, so that a list reads this table alone. */
   productName: string;
+  imageUrl: string | null;
   itemCount: number;
   receiptPhotoKey: string | null;
   /** The receipt photo's `imageHash` and `pictureHash`. No two pending or approved claims share either. */
@@ -30,6 +31,10 @@ type SubmissionsTable = {
   reviewerId: string | null;
   rejectReason: RejectReason | null;
   rejectNote: string | null;
+  rejectPhotoKey: string | null;
+  approvalNote: string | null;
+  replaces: string | null;
+  replacedBy: string | null;
   /** Its place in the queue of `reading/queue.ts`, or null once it has left that. */
   readTurn: Generated<number | null>;
   readLeaseEndsAt: Timestamp | null;
@@ -39,11 +44,13 @@ type SubmissionsTable = {
 type ItemsTable = {
   submissionId: string;
   position: number;
-  upc: string;
+  upc: string | null;
   productName: string;
   brand: string | null;
   imageUrl: string | null;
   priceCents: number;
+  quantity: number;
+  declined: 0 | 1;
   bestByDate: CalendarDate;
   daysBefore: number;
   rewardCents: number;

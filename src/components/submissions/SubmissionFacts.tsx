@@ -26,7 +26,12 @@ function ProductRows({ product, itemIndex, renderFact }: ProductRowsProps): Reac
   return (
     <>
       <Row title={product.productName} subtitle={('brand' in product && product.brand) || undefined} />
-      {renderFact({ field: 'upc', itemIndex, label: 'Barcode', value: formatBarcode(product.upc) })}
+      {renderFact({
+        field: 'upc',
+        itemIndex,
+        label: 'Barcode',
+        value: product.upc ? formatBarcode(product.upc) : 'None',
+      })}
       {renderFact({ field: 'bestByDate', itemIndex, label: 'Best-by date', value: formatDate(product.bestByDate) })}
     </>
   );

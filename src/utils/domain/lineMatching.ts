@@ -1,7 +1,7 @@
 import { type Gtin, productKey } from './barcode';
 
 type Line = { name: string; priceCents: number; quantity: number; upc: Gtin | null };
-type Product = { upc: Gtin; name: string; brand: string | null };
+type Product = { upc: Gtin | null; name: string; brand: string | null };
 type Receipt = { lines: readonly Line[]; totalCents: number | null };
 
 // Sizes and small words, which receipts and packages print or leave out at will.
@@ -82,8 +82,8 @@ export function matchingLine(product: Product, receipt: Receipt, taken: readonly
   const scores = uncoded.map((line) => likeness(line, product));
   const bestScore = Math.max(1, ...scores);
   const candidates = [
-    free.filter(({ upc }) => upc === product.upc),
-    free.filter(({ upc }) => upc !== null && productKey(upc) === productKey(product.upc)),
+    free.filter(({ upc }) => upc !== null && upc === product.upc),
+    free.filter(({ upc }) => upc !== null && product.upc !== null && productKey(upc) === productKey(product.upc)),
     uncoded.filter((_line, index) => scores[index] === bestScore),
     uncoded.filter((line) => isWholePurchase(line, receipt)),
   ].find((lines) => lines.length > 0);

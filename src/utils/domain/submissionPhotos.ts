@@ -11,7 +11,10 @@ export type SubmissionPhoto<Key = string> = {
 
 /** A request, a stored submission, or anything else of their shape. */
 export type WithPhotos<Key = string> =
-  | { receipt: { photoKey: Key }; items: readonly { upcPhotoKey: Key; datePhotoKey: Key }[] }
+  | {
+      receipt: { photoKey: Key; morePhotoKeys?: readonly Key[] };
+      items: readonly { upcPhotoKey: Key; datePhotoKey: Key }[];
+    }
   | { photoKey: Key; upcPhotoKey?: Key | null };
 
 /** Every photo of a claim or a Shelfie, in the order in which they are taken. One key may fill several roles. */
@@ -19,6 +22,14 @@ export function submissionPhotos<Key = string>(submission: WithPhotos<Key>): Sub
   if ('receipt' in submission) {
     return [
       { role: 'receipt', itemIndex: null, path: 'receipt.photoKey', key: submission.receipt.photoKey },
+      ...(submission.receipt.morePhotoKeys ?? []).map(
+        (key, index): SubmissionPhoto<Key> => ({
+          role: 'receipt',
+          itemIndex: null,
+          path: `receipt.morePhotoKeys.${index}`,
+          key,
+        }),
+      ),
       ...submission.items.flatMap((item, itemIndex): SubmissionPhoto<Key>[] => [
         { role: 'barcode', itemIndex, path: `items.${itemIndex}.upcPhotoKey`, key: item.upcPhotoKey },
         { role: 'date', itemIndex, path: `items.${itemIndex}.datePhotoKey`, key: item.datePhotoKey },

@@ -12,7 +12,7 @@ export type Problem = FieldError & { code: ErrorCode };
 
 type ClaimFacts = {
   receipt: { purchaseDate: CalendarDate; totalCents: number };
-  items: readonly { upc: Gtin; priceCents: number; bestByDate: CalendarDate }[];
+  items: readonly { upc: Gtin | null; priceCents: number; bestByDate: CalendarDate }[];
 };
 
 export const DUPLICATE_ITEM_MESSAGE = 'This item is already in the claim. One unit per barcode earns on each receipt.';
@@ -47,10 +47,10 @@ export function claimProblems({ receipt, items }: ClaimFacts, program: ProgramTe
   };
 
   note('not_eligible', 'receipt.purchaseDate', purchaseDateProblem(receipt.purchaseDate, program, today));
-  const seen = new Set<Gtin>();
+  const seen = new Set<Gtin | null>();
   items.forEach((item, index) => {
     const { isEligible, message } = checkEligibility(receipt.purchaseDate, item.bestByDate, program);
-    note('duplicate_item', `items.${index}.upc`, seen.has(item.upc) ? DUPLICATE_ITEM_MESSAGE : null);
+    note('duplicate_item', `items.${index}.upc`, item.upc && seen.has(item.upc) ? DUPLICATE_ITEM_MESSAGE : null);
     note('invalid', `items.${index}.priceCents`, priceProblem(item.priceCents, receipt.totalCents));
     note('not_eligible', `items.${index}.bestByDate`, isEligible ? null : `${message}.`);
     seen.add(item.upc);

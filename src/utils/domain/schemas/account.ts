@@ -29,6 +29,7 @@ export const displayNameField = nameField('Enter your name.');
 export const profileRequestSchema = z.object({
   displayName: displayNameField.optional(),
   timeZone: z.string(ZONE_MESSAGE).refine(isTimeZone, ZONE_MESSAGE).optional(),
+  mailsDecisions: z.boolean('Use true or false.').optional(),
 });
 
 /** What deleting an account does with its money. `last4` is null when nothing is paid out. */
@@ -61,6 +62,9 @@ export const userSchema = z.object({
   payoutAccount: payoutAccountSchema.nullable(),
   createdAt: timestamp,
   deletionRequestedAt: timestamp.nullable(),
+  suspendedAt: timestamp.nullable().default(null),
+  /** Whether decisions on submissions are told by mail. */
+  mailsDecisions: z.boolean().default(true),
 });
 
 export const signInSchema = z.object({ token: z.string(), user: userSchema });

@@ -68,3 +68,9 @@ export function pageOf<Item extends z.ZodType>(item: Item) {
 }
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
+
+/** The sections of a long receipt after its first, top to bottom. */
+export const morePhotoKeysField = z
+  .array(photoKeyField, 'Give the other photos of the receipt as a list.')
+  .max(LIMITS.photosPerReceipt - 1, `A receipt can have at most ${LIMITS.photosPerReceipt} photos.`)
+  .default([]);

@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import { calendarDate, dateField, photoKeyField } from './fields';
+import { calendarDate, dateField, morePhotoKeysField, photoKeyField } from './fields';
 
 export const uploadedPhotoSchema = z.object({ photoKey: z.string(), imageHash: z.string() });
 
 export const photoKeySchema = z.object({ photoKey: photoKeyField });
+
+export const receiptRequestSchema = photoKeySchema.extend({ morePhotoKeys: morePhotoKeysField });
 
 /** `near` is the purchase date. It supplies a year that the pack leaves out, and nothing else. */
 export const dateRequestSchema = photoKeySchema.extend({ near: dateField });

@@ -12,6 +12,11 @@ export const programSchema = z.object({
   eligibilityDays: z.int(),
   minPayoutCents: z.int(),
   maxClaimsPerDay: z.int(),
+  // The defaults let a copy that an earlier release kept on the device open offline.
+  maxUnitsPerItem: z.int().default(1),
+  supportEmail: z.string().nullable().default(null),
+  termsUrl: z.string().nullable().default(null),
+  privacyUrl: z.string().nullable().default(null),
 });
 
 export type Program = z.infer<typeof programSchema>;

@@ -7,6 +7,7 @@ import {
   calendarDate,
   dateField,
   idField,
+  morePhotoKeysField,
   pageQuerySchema,
   photoKeyField,
   priceCentsField,
@@ -26,7 +27,8 @@ const statusField = z.enum([...listedStatusField.options, 'deleted']);
 
 const claimItemRequestSchema = z.object(
   {
-    upc: barcodeField,
+    /** Null for an item with no usable barcode, whose `upcPhotoKey` shows its label. */
+    upc: barcodeField.nullable(),
     productName: productNameField,
     brand: z
       .string('The brand must be text.')
@@ -35,7 +37,9 @@ const claimItemRequestSchema = z.object(
       .nullish()
       .transform((brand) => brand || null),
     imageUrl: z.string("The image's address must be text.").nullish().transform(trustedImageUrl),
+    /** Of one unit. */
     priceCents: priceCentsField,
+    quantity: z.int('The quantity must be a whole number.').min(1, 'The quantity must be at least 1.').default(1),
     bestByDate: dateField,
     upcPhotoKey: photoKeyField,
     datePhotoKey: photoKeyField,
@@ -45,8 +49,15 @@ const claimItemRequestSchema = z.object(
 
 export const claimRequestSchema = z.object({
   id: idField,
+  replaces: idField.nullish(),
   receipt: z.object(
-    { photoKey: photoKeyField, storeName: storeNameField, purchaseDate: dateField, totalCents: priceCentsField },
+    {
+      photoKey: photoKeyField,
+      morePhotoKeys: morePhotoKeysField,
+      storeName: storeNameField,
+      purchaseDate: dateField,
+      totalCents: priceCentsField,
+    },
     'Add the receipt.',
   ),
   items: z
@@ -57,6 +68,7 @@ export const claimRequestSchema = z.object({
 
 export const shelfieRequestSchema = z.object({
   id: idField,
+  replaces: idField.nullish(),
   upc: barcodeField,
   productName: productNameField,
   storeName: storeNameField,
@@ -75,19 +87,28 @@ const decisionFields = {
   reviewerId: z.string().nullable(),
   rejectReason: rejectReasonField.nullable(),
   rejectNote: z.string().nullable(),
+  /** The photo that the reviewer could not read. */
+  rejectPhotoKey: z.string().nullable(),
+  /** Why the reward was lowered. */
+  approvalNote: z.string().nullable(),
+  replaces: z.string().nullable(),
+  replacedBy: z.string().nullable(),
 };
 
 const claimItemSchema = z.object({
-  upc: z.string(),
+  upc: z.string().nullable(),
   productName: z.string(),
   brand: z.string().nullable(),
   imageUrl: z.string().nullable(),
   priceCents: z.int(),
+  quantity: z.int(),
   bestByDate: calendarDate,
   upcPhotoKey: z.string(),
   datePhotoKey: z.string(),
   daysBefore: z.int(),
+  /** For all its units, as submitted. */
   rewardCents: z.int(),
+  declined: z.boolean(),
 });
 
 export const claimSchema = z.object({
@@ -96,6 +117,7 @@ export const claimSchema = z.object({
   submittedAt: timestamp,
   receipt: z.object({
     photoKey: z.string(),
+    morePhotoKeys: z.array(z.string()),
     storeName: z.string(),
     purchaseDate: calendarDate,
     totalCents: z.int(),
@@ -120,7 +142,7 @@ export const shelfieSchema = z.object({
 
 export const submissionSchema = z.discriminatedUnion('kind', [claimSchema, shelfieSchema]);
 
-/** One row of Home, History or the review queue. `productName` is the first item's. */
+/** One row of Home, History or the review queue. `productName` and `imageUrl` are the first item's. */
 export const submissionRowSchema = z.object({
   kind: z.enum(['claim', 'shelfie']),
   id: z.string(),
@@ -128,6 +150,7 @@ export const submissionRowSchema = z.object({
   rewardCents: z.int(),
   storeName: z.string(),
   productName: z.string(),
+  imageUrl: z.string().nullable().default(null),
   itemCount: z.int(),
   submittedAt: timestamp,
 });

@@ -1,0 +1,3 @@
+import { migration } from './migration';
+
+export const figures = migration(() => []);

@@ -11,6 +11,8 @@ import type { Timestamp } from './time';
 /** Everything outside the process's own memory that a feature can reach. */
 export type Context = {
   settings: Settings;
+  /** Where people open the app, with no slash at its end. Null in live mode without PUBLIC_URL. */
+  publicUrl: string | null;
   db: Db;
   log: Logger;
   now: () => Date;

@@ -22,6 +22,7 @@ test('with nothing set, or blanks, it is a trial on loopback with no outside ser
     host: '127.0.0.1',
     port: 3000,
     dataDir: resolve('data'),
+    androidCertificates: [],
     trustedProxies: [],
     productApiUrl: 'https://world.openfoodfacts.org',
   });
@@ -33,6 +34,17 @@ test('complete live settings are accepted', () => {
     airwallex: { baseUrl: 'https://api.airwallex.com', apiKey: 'key' },
     trustedProxies: ['127.0.0.1', '10.0.0.0/8'],
   });
+});
+
+test('the public address and the certificates are taken as people paste them', () => {
+  const fingerprint = Array(32).fill('A5').join(':');
+  expect(
+    readSettings({
+      ...LIVE,
+      PUBLIC_URL: 'HTTPS://Rewards.Example.com:443/',
+      ANDROID_CERT_SHA256: `${fingerprint}, ${'a5'.repeat(32)}`,
+    }),
+  ).toMatchObject({ publicUrl: 'https://rewards.example.com', androidCertificates: [fingerprint, fingerprint] });
 });
 
 test.each(['none', 'None'])('TRUST_PROXY=%s trusts no one', (word) => {
@@ -57,6 +69,12 @@ test.each([
   [{ ...LIVE, AIRWALLEX_BASE_URL: 'http://api.airwallex.com' }, 'must use https'],
   [{ ...LIVE, AIRWALLEX_BASE_URL: 'https://api-demo.airwallex.com' }, 'live mode refuses'],
   [{ ...LIVE, AIRWALLEX_BASE_URL: 'https://api.sandbox.airwallex.com' }, 'live mode refuses'],
+  [{ PUBLIC_URL: 'rewards.example.com' }, 'PUBLIC_URL must be an address'],
+  [{ PUBLIC_URL: 'https://example.com/rewards' }, 'PUBLIC_URL must have nothing after'],
+  [{ ...LIVE, PUBLIC_URL: 'http://rewards.example.com' }, 'PUBLIC_URL must use https'],
+  [{ APPLE_APP_ID: 'org.foodwasterewards.app' }, 'APPLE_APP_ID must be the team id'],
+  [{ APPLE_APP_ID: 'ABCDE12345.org.foodwasterewards.app' }, 'PUBLIC_URL is needed'],
+  [{ ANDROID_CERT_SHA256: 'A5:A5' }, 'ANDROID_CERT_SHA256 must list'],
   [{ DATA_DIR: '~/rewards' }, 'DATA_DIR must be written out'],
   [AIRWALLEX, 'trial mode refuses'],
   [{ ...AIRWALLEX, AIRWALLEX_BASE_URL: 'https://API.Airwallex.com.:443/' }, 'trial mode refuses'],

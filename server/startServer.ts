@@ -43,6 +43,7 @@ async function createContext(settings: Settings, options: ServerOptions, onStop:
   onStop(stop);
   return {
     settings,
+    publicUrl: settings.publicUrl ?? null,
     db,
     log,
     now,
@@ -66,12 +67,19 @@ async function drain(app: FastifyInstance): Promise<void> {
   clearTimeout(endAll);
 }
 
+/** Passkeys refuse an IP address. A server that is bound to one outside address has no other name. */
+function onLocalhost(url: string): string {
+  return url.replace(/\/\/(127\.0\.0\.1|\[::1?\]|0\.0\.0\.0):/, '//localhost:');
+}
+
 async function listen(context: Context, options: ServerOptions, onStop: OnStop): Promise<string> {
-  const { host, port } = context.settings;
+  const { host, port, mode } = context.settings;
   const app = await buildApp(context, options.webDir);
   const url = await app.listen({ host, port }).catch((error: Error) => {
     throw new OperatorError(`Cannot listen on HOST ${host}, PORT ${port}: ${error.message}`);
   });
+  // Known only now, since PORT may be 0.
+  if (mode === 'trial') context.publicUrl ??= onLocalhost(url);
   const stopSweeps = options.manualSweeps ? undefined : startSweeps(context);
   onStop(async () => {
     await Promise.all([drain(app), stopSweeps?.()]);

@@ -4,13 +4,21 @@ import { createLog } from '../log';
 import { converters } from '../photos/converters';
 import { TRIAL_REVIEWER } from '../program/trial';
 import { readers, startReaders } from '../reading/readers';
-import { readSettings, type Settings } from '../settings';
-import { startServer } from '../startServer';
+import { readSettings } from '../settings';
+import { type RunningServer, startServer } from '../startServer';
 
-function welcome(url: string, { mode, mail }: Settings): string[] {
-  if (mode === 'live') return [`Food Waste Rewards is live at ${url}`];
+function welcome({ url, context }: RunningServer): string[] {
+  const { mode, mail, publicUrl } = context.settings;
+  const forShoppers = publicUrl && `Shoppers open it at ${publicUrl}`;
+  if (mode === 'live') {
+    return [
+      `Food Waste Rewards is live at ${url}`,
+      forShoppers ?? 'PUBLIC_URL is not set, so there are no passkeys, and no links in mail.',
+    ];
+  }
   return [
-    `Food Waste Rewards is running at ${url}`,
+    `Food Waste Rewards is running at ${publicUrl ? url : context.publicUrl}`,
+    ...(forShoppers ? [forShoppers] : []),
     'This is a trial: no real money moves.',
     `Sign in with any e-mail address to shop, and as ${TRIAL_REVIEWER} to review.`,
     mail ? 'Sign-in codes are sent by e-mail.' : 'Sign-in codes appear here.',
@@ -29,7 +37,7 @@ export async function serve(webDir: string): Promise<void> {
   startReaders(log);
   // `on`, not `once`: a terminal and npm each pass on the same Ctrl-C, and the second must not cut the stop short.
   const signalled = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
-  console.log(welcome(server.url, settings).join('\n'));
+  console.log(welcome(server).join('\n'));
   await signalled;
   await server.stop();
   await Promise.all([converters.stop(), readers.stop()]);

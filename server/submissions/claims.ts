@@ -34,7 +34,7 @@ function candidateFor({ user, program }: Caller, claim: CheckedClaim, triedKeys:
           declined: 0,
           bestByDate: item.bestByDate,
           daysBefore: daysBetween(receipt.purchaseDate, item.bestByDate),
-          rewardCents: itemRewardCents(item.priceCents, program),
+          rewardCents: itemRewardCents(item.priceCents, program, item.quantity),
           photoKey: item.upcPhotoKey,
           datePhotoKey: item.datePhotoKey,
           shelfieUpcPhotoKey: null,

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { LIMITS } from '../../src/utils/domain/limits';
 import type { Claim, ClaimItem, Shelfie, Submission } from '../../src/utils/domain/schemas/submissions';
 import { prepared } from '../database/prepared';
 import type { Db, Row } from '../database/tables';
@@ -10,6 +11,10 @@ export type SubmissionRecord = { submission: Row<'submissions'>; items: Row<'ite
 // Spelled as in the partial indexes on a receipt's hashes, which are used only when the two match.
 export const isStanding = sql<boolean>`status in ('pending', 'approved')`;
 export const isRejected = sql<boolean>`status = 'rejected'`;
+
+function replacementsLeft({ replacementNumber }: Row<'submissions'>): number {
+  return LIMITS.replacementsInARow - (replacementNumber ?? 0);
+}
 
 // The casts below are of columns that are null for a Shelfie only.
 function toClaim({ submission, items }: SubmissionRecord): Claim {
@@ -28,6 +33,8 @@ function toClaim({ submission, items }: SubmissionRecord): Claim {
     approvalNote: submission.approvalNote,
     replaces: submission.replaces,
     replacedBy: submission.replacedBy,
+    firstSentOn: submission.firstSentOn ?? submission.localDate,
+    replacementsLeft: replacementsLeft(submission),
     receipt: {
       photoKey: submission.receiptPhotoKey as string,
       morePhotoKeys: [],
@@ -48,6 +55,8 @@ function toShelfie({ submission, items }: SubmissionRecord): Shelfie {
     kind: 'shelfie',
     upc: item.upc as string,
     createdAt: submission.submittedAt,
+    firstSentOn: submission.firstSentOn ?? submission.localDate,
+    replacementsLeft: replacementsLeft(submission),
     shelfPriceCents: item.priceCents,
     upcPhotoKey: item.shelfieUpcPhotoKey,
   };

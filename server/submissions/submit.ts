@@ -32,6 +32,8 @@ const UNTOUCHED = {
   approvalNote: null,
   replaces: null,
   replacedBy: null,
+  replacementNumber: null,
+  firstSentOn: null,
   readLeaseEndsAt: null,
   readFailures: 0,
 };

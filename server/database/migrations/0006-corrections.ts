@@ -17,4 +17,6 @@ export const corrections = migration(({ isPostgres, text }) => [
     where items."submissionId" = submissions.id and position = 0 and items."imageUrl" is not null`,
   `alter table submissions add column replaces ${text}`,
   `alter table submissions add column "replacedBy" ${text}`,
+  'alter table submissions add column "replacementNumber" integer',
+  `alter table submissions add column "firstSentOn" ${text}`,
 ]);

@@ -35,6 +35,9 @@ type SubmissionsTable = {
   approvalNote: string | null;
   replaces: string | null;
   replacedBy: string | null;
+  /** How many came before it in its row of corrections, and the `localDate` of the first. Null for the first itself. */
+  replacementNumber: number | null;
+  firstSentOn: CalendarDate | null;
   /** Its place in the queue of `reading/queue.ts`, or null once it has left that. */
   readTurn: Generated<number | null>;
   readLeaseEndsAt: Timestamp | null;

@@ -93,6 +93,9 @@ const decisionFields = {
   approvalNote: z.string().nullable(),
   replaces: z.string().nullable(),
   replacedBy: z.string().nullable(),
+  /** The shopper's date when it was sent, or when the first of those that it replaces was. */
+  firstSentOn: calendarDate,
+  replacementsLeft: z.int(),
 };
 
 const claimItemSchema = z.object({

@@ -7,11 +7,12 @@ import { untilSaved } from '../../store/drafts/draftActions';
 import { NOT_SUBMITTED } from '../../store/drafts/draftRows';
 import { selectDraft } from '../../store/drafts/draftsSlice';
 import { readingStatus } from '../../store/drafts/readings';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, usePhotoSource } from '../../store/hooks';
 import { deleteDraft } from '../../store/outbox/outboxActions';
 import { selectProgram } from '../../store/programSlice';
 import { toastShown } from '../../store/toastSlice';
 import { KIND_NOUNS } from '../../utils/format/submissions';
+import { canPreviewPhoto } from '../../utils/photos/photoFiles';
 import type { RootNavigation } from '../routes';
 import { DepartedDraft } from './DepartedDraft';
 import { replaceFlow } from './flowNavigation';
@@ -32,6 +33,7 @@ export function DraftGate({ draftId, children }: DraftGateProps): ReactNode {
   const program = useAppSelector(selectProgram);
   const readings = useAppSelector((state) => state.readings);
   const connection = useAppSelector((state) => state.connection);
+  const storedSource = usePhotoSource();
   const [deletion, setDeletion] = useState<'asked' | 'running' | 'blocked' | null>(null);
   const [lastSeen, setLastSeen] = useState(draft);
   if (draft && draft !== lastSeen) setLastSeen(draft);
@@ -64,7 +66,7 @@ export function DraftGate({ draftId, children }: DraftGateProps): ReactNode {
   }
 
   if (!draft || !program) return isFocused && deletion !== 'running' && <DepartedDraft lastSeen={lastSeen} />;
-  const statusOf: OpenDraft['statusOf'] = (photo) => readingStatus({ readings, connection }, photo);
+  const statusOf: OpenDraft['statusOf'] = (photo) => readingStatus({ readings, connection }, draft, photo);
   return (
     <>
       {children({
@@ -72,6 +74,8 @@ export function DraftGate({ draftId, children }: DraftGateProps): ReactNode {
         program,
         statusOf,
         isBeingRead: (photo) => statusOf(photo).state === 'reading',
+        sourceOf: ({ id, key, isOnDevice }) =>
+          key && !(isOnDevice && canPreviewPhoto(id)) ? storedSource(key) : { photoId: id },
         askToDelete: () => setDeletion('asked'),
       })}
       <Dialog

@@ -59,7 +59,7 @@ function StepRow(props: StepRowProps): ReactElement {
   const verdict = verdictOn(props);
   return (
     <Row
-      leading={<Thumbnail source={photo ? { photoId: photo.id } : null} label={PHOTO_NAMES[of]} icon={ICONS[of]} />}
+      leading={<Thumbnail source={photo ? open.sourceOf(photo) : null} label={PHOTO_NAMES[of]} icon={ICONS[of]} />}
       title={title}
       subtitle={facts.filter(Boolean).join(' · ')}
       numberOfLines={2}

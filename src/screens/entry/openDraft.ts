@@ -1,3 +1,4 @@
+import type { PhotoSource } from '../../components/photos/Photo';
 import type { Draft, DraftPhoto } from '../../store/drafts/draft';
 import type { ReadingStatus } from '../../store/drafts/readings';
 import type { Program } from '../../utils/domain/schemas/program';
@@ -8,5 +9,7 @@ export type OpenDraft = {
   program: Program;
   statusOf: (photo: DraftPhoto) => ReadingStatus;
   isBeingRead: (photo: DraftPhoto) => boolean;
+  /** The device's copy, or the server's where the device has none that it can show. */
+  sourceOf: (photo: DraftPhoto) => PhotoSource;
   askToDelete: () => void;
 };

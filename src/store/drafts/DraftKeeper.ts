@@ -13,7 +13,7 @@ function keyOf(userId: string, draftId = ''): string {
 }
 
 function photoIdsOf(draft: Draft | undefined): PhotoId[] {
-  return draft?.photos.map(({ id }) => id) ?? [];
+  return draft?.photos.filter(({ isOnDevice }) => isOnDevice).map(({ id }) => id) ?? [];
 }
 
 /** What a record should hold, and the photos that can go once it does. */

@@ -17,6 +17,8 @@ const photoFields = {
   id: z.string(),
   /** Its name on the server, once it is uploaded. */
   key: text,
+  /** False for a photo of a sent submission that is being corrected, which only the server holds. */
+  isOnDevice: z.boolean().default(true),
   /** Null for a photo of the receipt. */
   itemId: text,
 };
@@ -42,6 +44,9 @@ export const photoSchema = z.discriminatedUnion('role', [
 const itemSchema = z.object({
   id: z.string(),
   barcode: entered,
+  /** Its barcode photo then shows the label. */
+  hasNoBarcode: z.boolean().default(false),
+  quantity: z.int().default(1),
   productName: entered,
   price: entered,
   bestByDate: entered,
@@ -69,6 +74,13 @@ const deliverySchema = z.discriminatedUnion('state', [
   z.object({ state: z.literal('reopened') }),
 ]);
 
+/** The submission that a draft will replace, as the server last showed it. */
+const originalSchema = z.object({
+  id: z.string(),
+  /** Null while it waits for review. */
+  rejection: z.object({ reason: text, note: text, photoKey: text }).nullable(),
+});
+
 /** A Shelfie has one item, and no receipt, purchase date or total. */
 export const draftSchema = z.object({
   id: z.string(),
@@ -77,10 +89,12 @@ export const draftSchema = z.object({
   /** New at each Submit. The server answers a known id with what it stored, so an id never carries two contents. */
   submissionId: text,
   delivery: deliverySchema,
+  replaces: originalSchema.nullable().default(null),
   storeName: entered,
   purchaseDate: entered,
   total: entered,
   items: z.array(itemSchema),
+  /** The receipt's sections are in order from top to bottom. The first holds the reading of them all. */
   photos: z.array(photoSchema),
 });
 
@@ -92,13 +106,18 @@ export type Delivery = z.infer<typeof deliverySchema>;
 
 export function blankDraft(start: Pick<Draft, 'id' | 'kind' | 'createdAt'>): Draft {
   const entries = { storeName: null, purchaseDate: null, total: null };
-  return { ...start, submissionId: null, delivery: { state: 'editing' }, ...entries, items: [], photos: [] };
+  const unsent = { submissionId: null, delivery: { state: 'editing' as const }, replaces: null };
+  return { ...start, ...unsent, ...entries, items: [], photos: [] };
+}
+
+export function blankItem(id: string): DraftItem {
+  const entries = { barcode: null, productName: null, price: null, bestByDate: null, line: null };
+  return { id, ...entries, hasNoBarcode: false, quantity: 1, describedUpc: null, product: null };
 }
 
 /** An item that nothing has been entered for is not in the draft yet, and reads as blank. */
 export function itemOf(draft: Draft, id: string): DraftItem {
-  const entries = { barcode: null, productName: null, price: null, bestByDate: null, line: null };
-  return draft.items.find((item) => item.id === id) ?? { id, ...entries, describedUpc: null, product: null };
+  return draft.items.find((item) => item.id === id) ?? blankItem(id);
 }
 
 /** A Shelfie's one item has the id of its draft. */

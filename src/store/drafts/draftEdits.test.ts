@@ -28,7 +28,7 @@ function newDraft(kind = 'claim') {
   const takePhoto = (role) => {
     const photo = { id: `${++photosTaken}.jpg`, role, itemId: role === 'receipt' ? null : 'item' };
     act('photoAdded', { role, itemId: photo.itemId, photoId: photo.id });
-    return { read: (reading) => act('photoRead', { photo, reading }) };
+    return { read: (reading) => act('photoRead', { photo, photoIds: [photo.id], reading }) };
   };
   return {
     act,

@@ -1,7 +1,8 @@
+import { LIMITS } from '../../utils/domain/limits';
 import { centsToDecimal } from '../../utils/domain/money';
 import type { PhotoId } from '../../utils/photos/photoFiles';
-import { type Draft, type DraftItem, itemOf } from './draft';
-import { type PhotoPlace, photoOf } from './draftPhotos';
+import { type Draft, type DraftItem, type DraftPhoto, itemOf } from './draft';
+import { type PhotoPlace, photoOf, receiptSections } from './draftPhotos';
 import {
   barcodeOf,
   gtinOf,
@@ -11,6 +12,7 @@ import {
   linesOfOthers,
   receiptLines,
   receiptValues,
+  repeatedItem,
   withoutStaleEntries,
 } from './draftValues';
 
@@ -23,8 +25,9 @@ function itemIn(draft: Draft, itemId: string): DraftItem {
   return item;
 }
 
-function isEmpty(draft: Draft, { id, barcode, productName, price, bestByDate }: DraftItem): boolean {
-  return !(barcode || productName || price || bestByDate || draft.photos.some(({ itemId }) => itemId === id));
+function isEmpty(draft: Draft, { id, barcode, hasNoBarcode, productName, price, bestByDate }: DraftItem): boolean {
+  const hasPhoto = draft.photos.some(({ itemId }) => itemId === id);
+  return !(barcode || hasNoBarcode || productName || price || bestByDate || hasPhoto);
 }
 
 /** Ties what is about to be entered to the product that the barcode names now. */
@@ -44,8 +47,27 @@ export function editItem(draft: Draft, itemId: string, changes: Partial<ItemValu
   if (changes.barcode !== undefined && !changes.barcode.startsWith(barcodeOf(draft, item))) leaveBarcode(draft, item);
   if (changes.price !== undefined) Object.assign(item, withoutStaleEntries(draft, item));
   if (changes.productName !== undefined) describe(draft, item);
+  if (changes.barcode) item.hasNoBarcode = false;
   Object.assign(item, changes);
   if (isEmpty(draft, item)) removeItem(draft, itemId);
+}
+
+export function chooseNoBarcode(draft: Draft, itemId: string, hasNoBarcode: boolean): void {
+  const item = itemIn(draft, itemId);
+  Object.assign(item, withoutStaleEntries(draft, item), { hasNoBarcode, barcode: null, describedUpc: null });
+  if (isEmpty(draft, item)) removeItem(draft, itemId);
+}
+
+export function chooseQuantity(draft: Draft, itemId: string, quantity: number): void {
+  itemIn(draft, itemId).quantity = Math.max(1, quantity);
+}
+
+/** Makes a repeat of a barcode one more unit of the item that has it, while that has room. */
+export function mergeRepeat(draft: Draft, itemId: string, maxUnits: number): void {
+  const first = repeatedItem(draft, itemOf(draft, itemId));
+  if (!first || first.quantity >= maxUnits) return;
+  first.quantity += 1;
+  removeItem(draft, itemId);
 }
 
 /** A line serves one item at a time, and gives it its price. */
@@ -84,20 +106,35 @@ export function confirmAll(draft: Draft): void {
   for (const item of draft.items) confirmItem(draft, item);
 }
 
+/** The receipt is read again as a whole, so its lines lose their places. */
+function setSections(draft: Draft, sections: DraftPhoto[]): void {
+  // Whoever has gone on to the items has accepted the receipt's details.
+  if (draft.items.length > 0) confirmAll(draft);
+  for (const item of draft.items) item.line = null;
+  for (const field of ['storeName', 'purchaseDate', 'total'] as const) draft[field] ||= null;
+  for (const section of sections) section.reading = null;
+  draft.photos = [...draft.photos.filter(({ role }) => role !== 'receipt'), ...sections];
+}
+
+export function removeSection(draft: Draft, section: number): void {
+  const sections = receiptSections(draft);
+  if (sections.splice(section, 1).length > 0) setSections(draft, sections);
+}
+
 /** A new photo takes the old one's place and its reading with it, and may fill the fields that are empty. */
-export function addPhoto(draft: Draft, { role, itemId }: PhotoPlace, id: PhotoId): void {
+export function addPhoto(draft: Draft, { role, itemId, section = 0 }: PhotoPlace, id: PhotoId): void {
+  const added = { id, key: null, isOnDevice: true, itemId, role, reading: null };
   if (itemId === null) {
-    // Whoever has gone on to the items has accepted the receipt's details.
-    if (draft.items.length > 0) confirmAll(draft);
-    for (const item of draft.items) item.line = null;
-    for (const field of ['storeName', 'purchaseDate', 'total'] as const) draft[field] ||= null;
-  } else {
-    const item = itemIn(draft, itemId);
-    if (role === 'barcode') leaveBarcode(draft, item);
-    for (const field of ['barcode', 'productName', 'price', 'bestByDate'] as const) item[field] ||= null;
+    const sections = receiptSections(draft);
+    sections.splice(section, 1, added);
+    if (sections.length <= LIMITS.photosPerReceipt) setSections(draft, sections);
+    return;
   }
+  const item = itemIn(draft, itemId);
+  if (role === 'barcode') leaveBarcode(draft, item);
+  for (const field of ['barcode', 'productName', 'price', 'bestByDate'] as const) item[field] ||= null;
   const old = photoOf(draft, role, itemId);
-  draft.photos = [...draft.photos.filter((photo) => photo !== old), { id, key: null, itemId, role, reading: null }];
+  draft.photos = [...draft.photos.filter((photo) => photo !== old), added];
 }
 
 /** One label often shows both, and then needs no second photo. */
@@ -107,5 +144,5 @@ export function reuseBarcodePhoto(draft: Draft, itemId: string): void {
   if (!barcode || !bestByDate) return;
   addPhoto(draft, { role: 'date', itemId }, barcode.id);
   const date = photoOf(draft, 'date', itemId);
-  if (date) Object.assign(date, { key: barcode.key, reading: { bestByDate, printed: null } });
+  if (date) Object.assign(date, barcode, { role: 'date', reading: { bestByDate, printed: null } });
 }

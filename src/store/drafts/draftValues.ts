@@ -40,9 +40,23 @@ export function receiptValues(draft: Draft): ReceiptValues {
   };
 }
 
+/** Set when another claim holds the receipt. The claim that the draft corrects is no obstacle to it. */
+export function claimOnReceipt(draft: Draft): { ownClaimId: string | null } | null {
+  const { alreadyClaimed, ownClaimId = null } = photoOf(draft, 'receipt')?.reading ?? {};
+  return alreadyClaimed && ownClaimId !== draft.replaces?.id ? { ownClaimId } : null;
+}
+
 export function barcodeOf(draft: Draft, item: DraftItem): string {
+  if (item.hasNoBarcode) return '';
   const upc = photoOf(draft, 'barcode', item.id)?.reading?.upc;
   return item.barcode ?? (upc ? formatBarcode(upc) : '');
+}
+
+/** The earlier item that has this one's barcode. */
+export function repeatedItem(draft: Draft, item: DraftItem): DraftItem | undefined {
+  const upc = gtinOf(barcodeOf(draft, item));
+  const first = upc ? draft.items.find((other) => gtinOf(barcodeOf(draft, other)) === upc) : undefined;
+  return first?.id === item.id ? undefined : first;
 }
 
 /** The look-up's answer, as long as the barcode is still the one that was looked up. */
@@ -50,11 +64,11 @@ export function productOf(draft: Draft, item: DraftItem): DraftItem['product'] {
   return item.product?.upc === gtinOf(barcodeOf(draft, item)) ? item.product : null;
 }
 
-export type ReceiptLine = { index: number; name: string; priceCents: number };
+export type ReceiptLine = { index: number; name: string; priceCents: number; quantity: number };
 
 export function receiptLines(draft: Draft): ReceiptLine[] {
   const lines = photoOf(draft, 'receipt')?.reading?.lines ?? [];
-  return lines.map(({ name, priceCents }, index) => ({ index, name, priceCents }));
+  return lines.map(({ name, priceCents, quantity }, index) => ({ index, name, priceCents, quantity }));
 }
 
 /** The line that the shopper picked or confirmed, while the price is still that line's. */
@@ -81,7 +95,7 @@ export function lineOf(draft: Draft, stored: DraftItem): ReceiptLine | undefined
   if (item.line !== null) return item.line === 'none' ? undefined : receiptLines(draft)[item.line];
   const upc = gtinOf(barcodeOf(draft, item));
   const reading = photoOf(draft, 'receipt')?.reading;
-  if (!upc || !reading) return undefined;
+  if (!(upc || item.hasNoBarcode) || !reading) return undefined;
   const found = productOf(draft, item);
   const product = { upc, name: item.productName || found?.name || '', brand: found?.brand ?? null };
   const index = matchingLine(product, reading, linesOfOthers(draft, item));
@@ -117,7 +131,7 @@ export function estimatedRewardCents(draft: Draft, program: ProgramTerms, items 
   if (draft.kind === 'shelfie') return program.shelfieRewardCents;
   const earning = items.filter((item) => eligibilityOf(draft, item, program)?.isEligible !== false);
   return claimRewardCents(
-    earning.map((item) => ({ priceCents: centsOf(itemValues(draft, item).price) })),
+    earning.map((item) => ({ priceCents: centsOf(itemValues(draft, item).price), quantity: item.quantity })),
     program,
   );
 }

@@ -5,14 +5,18 @@ import { blankDraft, type Delivery, type Draft, type DraftItem, type DraftKind, 
 import {
   addPhoto,
   chooseLine,
+  chooseNoBarcode,
+  chooseQuantity,
   confirmAll,
   confirmItem,
   confirmReceipt,
   editItem,
+  mergeRepeat,
   removeItem,
+  removeSection,
   reuseBarcodePhoto,
 } from './draftEdits';
-import { type PhotoPlace, photoOf } from './draftPhotos';
+import { type PhotoPlace, photoOf, readTogether } from './draftPhotos';
 import type { ItemValues, ReceiptValues } from './draftValues';
 
 /** Whether the device holds the draft's last change. */
@@ -23,6 +27,8 @@ type DraftsState = { byId: Record<string, Draft>; unsaved: Record<string, Exclud
 type About<Details = unknown> = PayloadAction<{ draftId: string } & Details>;
 type Reducer<Details> = (state: DraftsState, action: About<Details>) => void;
 type OfItem<Details = unknown> = { itemId: string } & Details;
+/** `photoIds` are all that were read for it. */
+type Answer = { photo: DraftPhoto; photoIds: PhotoId[]; reading: DraftPhoto['reading'] };
 
 const REPEAT_CODES: (string | null)[] = ['duplicate_receipt', 'duplicate_shelfie'];
 
@@ -58,6 +64,16 @@ export const draftsSlice = createSlice({
       editItem(draft, itemId, changes),
     ),
     lineChosen: edit<OfItem<{ index: number | null }>>((draft, { itemId, index }) => chooseLine(draft, itemId, index)),
+    noBarcodeChosen: edit<OfItem<{ hasNoBarcode: boolean }>>((draft, { itemId, hasNoBarcode }) =>
+      chooseNoBarcode(draft, itemId, hasNoBarcode),
+    ),
+    quantityChosen: edit<OfItem<{ quantity: number }>>((draft, { itemId, quantity }) =>
+      chooseQuantity(draft, itemId, quantity),
+    ),
+    repeatMerged: edit<OfItem<{ maxUnits: number }>>((draft, { itemId, maxUnits }) =>
+      mergeRepeat(draft, itemId, maxUnits),
+    ),
+    sectionRemoved: edit<{ section: number }>((draft, { section }) => removeSection(draft, section)),
     itemRemoved: edit<OfItem>((draft, { itemId }) => removeItem(draft, itemId)),
     photoAdded: edit<PhotoPlace & { photoId: PhotoId }>((draft, added) => addPhoto(draft, added, added.photoId)),
     barcodePhotoReused: edit<OfItem>((draft, { itemId }) => reuseBarcodePhoto(draft, itemId)),
@@ -68,9 +84,10 @@ export const draftsSlice = createSlice({
       else if (!itemId) confirmReceipt(draft);
     }),
 
-    photoRead: whileEditable<{ photo: DraftPhoto; reading: DraftPhoto['reading'] }>((draft, { photo, reading }) => {
+    photoRead: whileEditable<Answer>((draft, { photo, photoIds, reading }) => {
       const placed = photoOf(draft, photo.role, photo.itemId);
-      if (placed?.id === photo.id) placed.reading = reading;
+      const placedIds = placed && readTogether(draft, placed).map(({ id }) => id);
+      if (placed && placedIds?.join() === photoIds.join()) placed.reading = reading;
     }),
     productFound: whileEditable<OfItem<Pick<DraftItem, 'product'>>>((draft, { itemId, product }) => {
       const item = draft.items.find(({ id }) => id === itemId);
@@ -128,6 +145,10 @@ export const {
   detailsEdited,
   itemEdited,
   lineChosen,
+  noBarcodeChosen,
+  quantityChosen,
+  repeatMerged,
+  sectionRemoved,
   itemRemoved,
   photoAdded,
   barcodePhotoReused,

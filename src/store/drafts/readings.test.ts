@@ -3,7 +3,9 @@ import { DAY_MS, device, draftOpened, eventually, readingStatus, startDraft, use
 
 function hasStatuses(app, draftId: string, statuses: object[]) {
   return eventually(() =>
-    expect(app.draft(draftId).photos.map((photo) => readingStatus(app.getState(), photo))).toMatchObject(statuses),
+    expect(
+      app.draft(draftId).photos.map((photo) => readingStatus(app.getState(), app.draft(draftId), photo)),
+    ).toMatchObject(statuses),
   );
 }
 

@@ -6,8 +6,9 @@ import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../types';
 import { isInOutbox } from './delivery';
 import { type Draft, type DraftPhoto, photoSchema } from './draft';
+import { photoName, readTogether } from './draftPhotos';
 import { photoRead, uploadsChanged } from './draftsSlice';
-import { receiptValues } from './draftValues';
+import { claimOnReceipt, receiptValues } from './draftValues';
 import { type Asking, askingChanged, askingKey } from './readingsSlice';
 
 const ROUTES: Record<PhotoRole, string> = {
@@ -29,43 +30,52 @@ const OFFLINE: ReadingStatus = { state: 'offline' };
 
 export function readingStatus(
   { readings, connection }: Pick<RootState, 'readings' | 'connection'>,
+  draft: Draft,
   photo: DraftPhoto,
 ): ReadingStatus {
-  if (photo.reading) return READ;
+  if (readTogether(draft, photo)[0]?.reading) return READ;
   if (!connection.isOnline) return OFFLINE;
-  const asking = readings.asked[askingKey(photo)] ?? READING;
+  const asking = readings.asked[askingKey(draft, photo)] ?? READING;
   // Another tab may have stored its unread copy over the answer.
   return asking.state === 'read' ? FAILED : asking;
 }
 
-function ask(client: SessionClient, draft: Draft, photo: DraftPhoto): AppThunk<Promise<Asking>> {
+function ask(client: SessionClient, draft: Draft, photo: DraftPhoto, isRepeat = false): AppThunk<Promise<Asking>> {
   return async (dispatch, _getState, { outbox }) => {
-    const { data: photoKey, error: uploadFailure } = await outbox.keyFor(draft.id, photo.id);
-    if (uploadFailure) {
-      return uploadFailure.isTemporary ? FAILED : { state: 'refused', message: uploadFailure.message };
+    const photos = readTogether(draft, photo);
+    const photoIds = photos.map(({ id }) => id);
+    const keys: string[] = [];
+    for (const part of photos) {
+      const { data: key, error } = await outbox.keyFor(draft.id, part.id);
+      if (error?.isTemporary) return FAILED;
+      const prefix = photos.length > 1 ? `${photoName(draft, part)}: ` : '';
+      if (error) return { state: 'refused', message: prefix + error.message };
+      keys.push(key);
     }
+    const [photoKey, ...more] = keys;
     const url = ROUTES[photo.role];
     const near = url === ROUTES.date ? receiptValues(draft).purchaseDate || deviceToday() : undefined;
     const { data, error } = await client.call<ReceiptReading | BarcodeReading | DateReading>({
       method: 'POST',
       url,
-      data: { photoKey, near },
+      data: { photoKey, morePhotoKeys: more.length > 0 ? more : undefined, near },
     });
-    if (error?.code === 'photo_missing' && photo.key) {
-      dispatch(uploadsChanged({ draftId: draft.id, photoIds: [photo.id], key: null }));
-      return dispatch(ask(client, draft, { ...photo, key: null }));
+    if (error?.code === 'photo_missing' && !isRepeat) {
+      const ownIds = photos.filter(({ isOnDevice }) => isOnDevice).map(({ id }) => id);
+      dispatch(uploadsChanged({ draftId: draft.id, photoIds: ownIds, key: null }));
+      return dispatch(ask(client, draft, photo, true));
     }
     // An answer that does not fit the stored format would make the whole draft unreadable.
     const reading = photoSchema.safeParse({ ...photo, reading: data }).data?.reading;
     if (!reading || data?.unavailable) return FAILED;
-    dispatch(photoRead({ draftId: draft.id, photo, reading }));
+    dispatch(photoRead({ draftId: draft.id, photo, photoIds, reading }));
     return READ;
   };
 }
 
 /** The claim that holds a receipt may be deleted or rejected, so that answer is never final. */
-function needsReading(photo: DraftPhoto): boolean {
-  return photo.reading === null || (photo.role === 'receipt' && photo.reading.alreadyClaimed);
+function needsReading(draft: Draft, photo: DraftPhoto): boolean {
+  return photo.reading === null || (photo.role === 'receipt' && claimOnReceipt(draft) !== null);
 }
 
 /** Starts on the open draft's next unread photo: the receipt, and then the newest. Nothing waits for the answer. */
@@ -74,14 +84,16 @@ export function readNextPhoto(): AppThunk<Promise<void>> {
     const { drafts, readings, connection } = getState();
     const draft = drafts.byId[readings.openDraftId ?? ''];
     if (!draft || isInOutbox(draft) || !connection.isOnline) return;
-    const underWay = draft.photos.filter((photo) => readings.asked[askingKey(photo)]?.state === 'reading');
-    const due = draft.photos.filter((photo) => needsReading(photo) && !readings.asked[askingKey(photo)]);
+    const holders = draft.photos.filter((photo) => readTogether(draft, photo)[0] === photo);
+    const underWay = holders.filter((photo) => readings.asked[askingKey(draft, photo)]?.state === 'reading');
+    const due = holders.filter((photo) => needsReading(draft, photo) && !readings.asked[askingKey(draft, photo)]);
     const photo = due.find(({ role }) => role === 'receipt') ?? due.at(-1);
     if (!photo || underWay.length >= MOST_AT_ONCE) return;
 
     const client = sessionClient({ dispatch, getState });
-    dispatch(askingChanged({ photo, asking: READING }));
+    const key = askingKey(draft, photo);
+    dispatch(askingChanged({ key, asking: READING }));
     const asking = await dispatch(ask(client, draft, photo));
-    if (client.isCurrent()) dispatch(askingChanged({ photo, asking }));
+    if (client.isCurrent()) dispatch(askingChanged({ key, asking }));
   };
 }

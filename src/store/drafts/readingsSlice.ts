@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { DraftPhoto } from './draft';
+import type { Draft, DraftPhoto } from './draft';
+import { readTogether } from './draftPhotos';
 import { deliveryMoved, draftStarted } from './draftsSlice';
 
 /** `failed` says nothing about the photo. `refused`: the server will never take it, for the reason given. */
@@ -13,8 +14,8 @@ type ReadingsState = {
 
 const initialState: ReadingsState = { openDraftId: null, asked: {} };
 
-export function askingKey({ role, id }: DraftPhoto): string {
-  return `${role} ${id}`;
+export function askingKey(draft: Draft, photo: DraftPhoto): string {
+  return [photo.role, ...readTogether(draft, photo).map(({ id }) => id)].join(' ');
 }
 
 function forgetEnded(state: ReadingsState): void {
@@ -29,8 +30,8 @@ export const readingsSlice = createSlice({
       state.openDraftId = draftId;
       forgetEnded(state);
     },
-    askingChanged(state, { payload }: PayloadAction<{ photo: DraftPhoto; asking: Asking }>) {
-      state.asked[askingKey(payload.photo)] = payload.asking;
+    askingChanged(state, { payload }: PayloadAction<{ key: string; asking: Asking }>) {
+      state.asked[payload.key] = payload.asking;
     },
     /** What could not be read, or may have changed since, is asked for again. */
     readingsRenewed: forgetEnded,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Delivery, DRAFT_FORMAT_VERSION, type Draft, type DraftPhoto, draftSchema } from './draft';
+import { blankItem, type Delivery, DRAFT_FORMAT_VERSION, type Draft, type DraftPhoto, draftSchema } from './draft';
 import { gtinOf } from './draftValues';
 
 const text = z.string().nullable();
@@ -61,7 +61,9 @@ function photosOf(old: Version1): DraftPhoto[] {
       { id: datePhotoId, itemId, role: 'date' as const, reading: null },
     ]),
   ];
-  return places.flatMap(({ id, ...place }) => (id ? [{ id, key: old.photoKeys[id] ?? null, ...place }] : []));
+  return places.flatMap(({ id, ...place }) =>
+    id ? [{ id, key: old.photoKeys[id] ?? null, isOnDevice: true, ...place }] : [],
+  );
 }
 
 function fromVersion1(old: Version1): Draft {
@@ -73,11 +75,12 @@ function fromVersion1(old: Version1): Draft {
     // That release sends a draft under the draft's own id.
     submissionId: id,
     delivery: deliveryOf(old),
+    replaces: null,
     storeName: receipt.storeName || null,
     purchaseDate: receipt.purchaseDate || null,
     total: receipt.total || null,
     items: old.items.map((item) => ({
-      id: item.id,
+      ...blankItem(item.id),
       barcode: item.barcode || null,
       productName: item.productName || null,
       price: item.price || null,

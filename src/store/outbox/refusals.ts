@@ -5,17 +5,17 @@ import { KIND_NOUNS, ofItem } from '../../utils/format/submissions';
 import type { PhotoId } from '../../utils/photos/photoFiles';
 import type { Failure } from '../api/failure';
 import { type Delivery, type Draft, shelfieItem } from '../drafts/draft';
-import { type ListedPhoto, PHOTO_NAMES } from '../drafts/draftPhotos';
+import { type ListedPhoto, photoName } from '../drafts/draftPhotos';
 import { itemValues, receiptValues } from '../drafts/draftValues';
 
 function refused({ code }: Failure, message: string, photoId: PhotoId | null = null): Delivery {
   return { state: 'refused', message, code, photoId };
 }
 
-export function photoRefusal(draft: Draft, { role, itemIndex, photo }: ListedPhoto, failure: Failure): Delivery {
+export function photoRefusal(draft: Draft, { itemIndex, photo }: ListedPhoto, failure: Failure): Delivery {
   // A refusal of the account is no fault of the photo.
   if (failure.status === 403) return refused(failure, failure.message);
-  const name = PHOTO_NAMES[role] + ofItem(itemIndex, draft.items.length);
+  const name = photoName(draft, photo) + ofItem(itemIndex, draft.items.length);
   return refused(failure, `${name}: ${failure.message}`, photo.id);
 }
 

@@ -4,7 +4,7 @@ import { type Result, UNREACHABLE } from '../api/failure';
 import type { SessionClient } from '../api/http';
 import { SUBMISSION_ROUTES } from '../api/submissionsApi';
 import { type Draft, shelfieItem } from '../drafts/draft';
-import { photoOf } from '../drafts/draftPhotos';
+import { photoOf, receiptSections } from '../drafts/draftPhotos';
 import { centsOf, itemValues, productOf, receiptValues } from '../drafts/draftValues';
 
 // Whatever is missing from a draft goes as an empty value, which the server refuses by name.
@@ -15,14 +15,17 @@ function keyOf(draft: Draft, role: PhotoRole, itemId?: string): string {
 
 function claimRequestOf(draft: Draft): ClaimRequest {
   const { storeName, purchaseDate, total } = receiptValues(draft);
+  const [photoKey = '', ...morePhotoKeys] = receiptSections(draft).map(({ key }) => key ?? '');
   return {
     id: draft.submissionId ?? '',
-    receipt: { photoKey: keyOf(draft, 'receipt'), storeName, purchaseDate, totalCents: centsOf(total) },
+    replaces: draft.replaces?.id,
+    receipt: { photoKey, morePhotoKeys, storeName, purchaseDate, totalCents: centsOf(total) },
     items: draft.items.map((item) => {
       const { barcode, productName, price, bestByDate } = itemValues(draft, item);
       const { brand, imageUrl } = productOf(draft, item) ?? {};
       const photos = { upcPhotoKey: keyOf(draft, 'barcode', item.id), datePhotoKey: keyOf(draft, 'date', item.id) };
-      return { upc: barcode, productName, brand, imageUrl, priceCents: centsOf(price), bestByDate, ...photos };
+      const product = { upc: item.hasNoBarcode ? null : barcode, productName, brand, imageUrl };
+      return { ...product, priceCents: centsOf(price), quantity: item.quantity, bestByDate, ...photos };
     }),
   };
 }
@@ -32,6 +35,7 @@ function shelfieRequestOf(draft: Draft): ShelfieRequest {
   const { barcode, productName, price, bestByDate } = itemValues(draft, item);
   return {
     id: draft.submissionId ?? '',
+    replaces: draft.replaces?.id,
     upc: barcode,
     productName,
     storeName: receiptValues(draft).storeName,

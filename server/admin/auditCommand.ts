@@ -1,8 +1,11 @@
+import type { Command } from 'commander';
 import { formatCents } from '../../src/utils/domain/money';
+import { idField, noteField } from '../../src/utils/domain/schemas/fields';
 import { countOf } from '../../src/utils/domain/wording';
 import type { Db } from '../database/tables';
 import { type Audit, audit, type Mismatch, type Unsettled } from '../ledger/audit';
 import { settleAccount } from '../ledger/settlements';
+import { checked, withDatabase } from './command';
 
 function describeMismatch(mismatch: Mismatch): string {
   const balances = (['pending', 'available'] as const).map((name) => {
@@ -52,8 +55,28 @@ export async function runAudit(db: Db): Promise<void> {
   if (unsettledCount + result.mismatches.length > 0) process.exitCode = 1;
 }
 
-export async function runSettle(db: Db, userId: string, note: string): Promise<void> {
+async function runSettle(db: Db, userId: string, note: string): Promise<void> {
   const { amountCents } = await settleAccount(db, userId, note, new Date());
   const what = amountCents < 0 ? 'that it was owed is recorded as settled' : 'that it was paid is written off';
   console.log(`Account ${userId}: the ${formatCents(Math.abs(amountCents))} ${what}.`);
+}
+
+export function auditCommand(cli: Command): void {
+  cli
+    .command('audit')
+    .description('check every balance against the ledger; exits with 1 on a mismatch or an account to settle')
+    .action(() => withDatabase(runAudit));
+}
+
+export function settleCommand(cli: Command): void {
+  cli
+    .command('settle')
+    .description('record how an account that the audit names was settled')
+    .argument('<account>', 'its id, as the audit prints it', checked(idField))
+    .requiredOption(
+      '--note <text>',
+      'how it was settled, such as the reference of a payment',
+      checked(noteField('Say how it was settled.')),
+    )
+    .action((userId: string, { note }: { note: string }) => withDatabase((db) => runSettle(db, userId, note)));
 }

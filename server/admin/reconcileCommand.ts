@@ -1,14 +1,18 @@
+import type { Command } from 'commander';
 import { countOf } from '../../src/utils/domain/wording';
-import { connectAirwallex } from '../app/connectAirwallex';
 import type { Db } from '../database/tables';
-import { createLog } from '../log';
 import { OperatorError } from '../operatorError';
-import { reconcile } from '../payouts/reconcile';
 import { readSettings } from '../settings';
 import { runAudit } from './auditCommand';
+import { withDatabase } from './command';
 
 /** Ends with an audit, which names any account that has been paid beyond its rewards. */
-export async function runReconcile(db: Db): Promise<void> {
+async function runReconcile(db: Db): Promise<void> {
+  const [{ connectAirwallex }, { createLog }, { reconcile }] = await Promise.all([
+    import('../app/connectAirwallex'),
+    import('../log'),
+    import('../payouts/reconcile'),
+  ]);
   const now = (): Date => new Date();
   const { airwallex, stop } = await connectAirwallex(readSettings(process.env), now);
   const result = await reconcile({ db, now, airwallex, log: createLog('warn', process.stderr) })
@@ -24,4 +28,11 @@ export async function runReconcile(db: Db): Promise<void> {
   for (const problem of problems) console.log(`CANNOT MEND: ${problem}`);
   if (problems.length > 0) process.exitCode = 1;
   await runAudit(db);
+}
+
+export function reconcileCommand(cli: Command): void {
+  cli
+    .command('reconcile')
+    .description("compare every payout with Airwallex's transfers, then audit; exits with 1 on what it cannot mend")
+    .action(() => withDatabase(runReconcile));
 }

@@ -1,0 +1,25 @@
+import type { Command } from 'commander';
+import { emailField } from '../../src/utils/domain/schemas/account';
+import { addReviewer, removeReviewer } from '../users/users';
+import { checked, withDatabase } from './command';
+
+export function reviewerCommand(cli: Command): void {
+  const reviewer = cli.command('reviewer').description('choose who reviews submissions');
+  reviewer
+    .command('add')
+    .argument('<email>', 'the address need not have an account yet', checked(emailField))
+    .action((address: string) =>
+      withDatabase(async (db) => {
+        await addReviewer(db, address, new Date());
+        console.log(`${address} is a reviewer.`);
+      }),
+    );
+  reviewer
+    .command('remove')
+    .argument('<email>', 'the account stays, as a shopper', checked(emailField))
+    .action((address: string) =>
+      withDatabase(async (db) => {
+        console.log(`${address} ${(await removeReviewer(db, address)) ? 'is no longer' : 'was not'} a reviewer.`);
+      }),
+    );
+}

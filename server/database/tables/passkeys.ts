@@ -1,0 +1,22 @@
+import type { Timestamp } from '../../time';
+
+type PasskeysTable = {
+  id: string;
+  userId: string;
+  /** The authenticator's own id for it, and its key in COSE form, both in base64url. */
+  credentialId: string;
+  publicKey: string;
+  /** Rises at each use where the authenticator counts, which shows up a copied key. PostgreSQL may give it as text. */
+  useCounter: number | string;
+  /** Where it was made, such as "Chrome on Android". */
+  name: string;
+  createdAt: Timestamp;
+  lastUsedAt: Timestamp | null;
+};
+
+export type PasskeyTables = {
+  passkeys: PasskeysTable;
+  /** One row, with which every process signs its challenges. */
+  challengeKey: { secret: string };
+  spentChallenges: { challenge: string; expiresAt: Timestamp };
+};

@@ -1,0 +1,22 @@
+import { rescuedSchema, usualWaitsSchema } from '../../src/utils/domain/schemas/progress';
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+import { rescuedBy } from './rescued';
+import { usualWaits } from './usualWaits';
+
+export function figureRoutes(api: Api, { db, now }: Context): void {
+  api.get(
+    '/rescued',
+    { schema: { summary: 'What the caller has rescued and earned so far', response: { 200: rescuedSchema } } },
+    ({ caller }) => rescuedBy(db, caller.user.id),
+  );
+
+  api.get(
+    '/usual-waits',
+    {
+      config: { access: 'any account' },
+      schema: { summary: 'How long review and payment usually take', response: { 200: usualWaitsSchema } },
+    },
+    () => usualWaits(db, now()),
+  );
+}

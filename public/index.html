@@ -6,8 +6,9 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
-    <meta name="color-scheme" content="only light" />
-    <meta name="theme-color" content="#F2F2F7" />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#FFF6E5" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#1C1410" media="(prefers-color-scheme: dark)" />
     <meta name="description" content="Earn money for buying groceries close to their best-by date." />
     <title>%WEB_TITLE%</title>
     <style>
@@ -18,7 +19,12 @@
       }
       body {
         overflow: hidden;
-        background: #f2f2f7;
+        background: #fff6e5;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #1c1410;
+        }
       }
       #root {
         display: flex;

@@ -1,29 +1,37 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
+import { LIGHT_COLORS } from '../src/components/theme/colors';
 import { PROJECT_ROOT } from './expoCli';
 
 const SIDE = 1024;
-const TINT = '#0060D6';
+const ANDROID_DENSITIES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
 
-// A price tag with a leaf cut out of it, drawn around the origin.
-const TAG = `
-  <mask id="cutouts">
-    <rect x="-400" y="-400" width="800" height="800" fill="#fff"/>
-    <circle cy="-222" r="36"/>
-    <path d="M0-112C128-22 150 128 0 208C-150 128-128-22 0-112Z"/>
-    <path d="M0 190V252" stroke="#000" stroke-width="22" stroke-linecap="round"/>
-    <path d="M0 168V10M0 112L48 64" stroke="#fff" stroke-width="18" stroke-linecap="round"/>
-  </mask>
-  <path d="M0-320L170-160V280H-170V-160Z" fill="#fff" stroke="#fff" stroke-width="72" stroke-linejoin="round"
-    mask="url(#cutouts)"/>`;
+const inProject = (file: string): string => path.join(PROJECT_ROOT, file);
+const drawing = readFileSync(inProject('assets/food/groceries.svg'), 'utf8').replace(/<\/?svg[^>]*>/g, '');
 
-function tagAtScale(scale: number): Sharp {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${SIDE}" height="${SIDE}" viewBox="-512 -512 1024 1024">
-    <g transform="scale(${scale}) rotate(40)">${TAG}</g></svg>`;
+/** The bag of groceries, filling `share` of the side. `ground` is drawn behind it, on a canvas 64 wide. */
+function icon(side: number, share: number, ground = ''): Sharp {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${side}" height="${side}" viewBox="-32 -32 64 64">
+    <g fill="${LIGHT_COLORS.sticker}">${ground}</g>
+    <g transform="scale(${share}) rotate(-6) translate(-32 -32)">${drawing}</g></svg>`;
   return sharp(Buffer.from(svg));
 }
 
-const assets = path.join(PROJECT_ROOT, 'assets');
 // The App Store refuses an icon with transparency, and Android shows only the middle two thirds of a foreground.
-void tagAtScale(1.08).flatten({ background: TINT }).toFile(path.join(assets, 'icon.png'));
-void tagAtScale(0.68).toFile(path.join(assets, 'icon-foreground.png'));
+const square = (side: number): Sharp => icon(side, 0.76).flatten({ background: LIGHT_COLORS.sticker });
+const foreground = (side: number): Sharp => icon(side, 0.52);
+
+void square(SIDE).toFile(inProject('assets/icon.png'));
+void square(SIDE).toFile(
+  inProject('ios/FoodWasteRewards/Images.xcassets/AppIcon.appiconset/App-Icon-1024x1024@1x.png'),
+);
+void foreground(SIDE).toFile(inProject('assets/icon-foreground.png'));
+for (const [density, scale] of Object.entries(ANDROID_DENSITIES)) {
+  const launcher = (ending: string): string =>
+    inProject(`android/app/src/main/res/mipmap-${density}/ic_launcher${ending}.webp`);
+  void square(48 * scale).toFile(launcher(''));
+  void icon(48 * scale, 0.7, '<circle r="32"/>').toFile(launcher('_round'));
+  void foreground(108 * scale).toFile(launcher('_foreground'));
+  void foreground(108 * scale).toFile(launcher('_monochrome'));
+}

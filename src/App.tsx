@@ -3,6 +3,7 @@ import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { DISPLAY_FONT } from './components/theme/theme';
 import { useTheme } from './components/theme/useTheme';
 import { Toast } from './components/ui/Toast';
 import { Navigator } from './screens/Navigator';
@@ -11,7 +12,10 @@ import { startApp } from './store/startApp';
 import { createAppStore } from './store/store';
 import { selectToast, toastDismissed } from './store/toastSlice';
 
-const FONTS = { Feather: require('@react-native-vector-icons/feather/fonts/Feather.ttf') };
+const FONTS = {
+  Feather: require('@react-native-vector-icons/feather/fonts/Feather.ttf'),
+  [DISPLAY_FONT]: require('@expo-google-fonts/bricolage-grotesque/800ExtraBold/BricolageGrotesque_800ExtraBold.ttf'),
+};
 
 function AppToast(): ReactElement {
   const dispatch = useAppDispatch();
@@ -23,12 +27,12 @@ export function App(): ReactElement {
   const [store] = useState(createAppStore);
   useEffect(() => store.dispatch(startApp()), [store]);
   const { statusBar } = useTheme();
-  const [hasIcons, iconError] = useFonts(FONTS);
+  const [hasFonts, fontError] = useFonts(FONTS);
   return (
     <Provider store={store}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle={statusBar} />
-        {hasIcons || iconError ? <Navigator /> : null}
+        {hasFonts || fontError ? <Navigator /> : null}
         <AppToast />
       </SafeAreaProvider>
     </Provider>

@@ -49,7 +49,7 @@ export function FieldError({ message, id }: { message: string | undefined; id?: 
   );
 }
 
-/** The white box of a field. Its border marks focus and errors. */
+/** The box of a field. Its border marks focus and errors. */
 export function useFieldBox({ hasError = false, isFocused = false }): ViewStyle {
   const { colors } = useTheme();
   const accent = hasError ? colors.red : colors.tint;
@@ -59,9 +59,9 @@ export function useFieldBox({ hasError = false, isFocused = false }): ViewStyle 
     alignItems: 'center',
     paddingHorizontal: spacing.lg - 1,
     backgroundColor: colors.surface,
-    borderRadius: radius.group,
+    borderRadius: radius.tile,
     borderWidth: 1,
-    borderColor: hasError || isFocused ? accent : colors.separator,
+    borderColor: hasError || isFocused ? accent : colors.outline,
     ...(isFocused && { outlineStyle: 'solid', outlineWidth: 1, outlineColor: accent }),
   };
 }

@@ -12,10 +12,14 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
+/** Loaded by the app in one weight, so a style that names it sets no `fontWeight`. */
+export const DISPLAY_FONT = 'BricolageGrotesque';
+
 export const typography = {
-  balance: { fontSize: 48, lineHeight: 54, fontWeight: '700', letterSpacing: -1, fontVariant: ['tabular-nums'] },
-  largeTitle: { fontSize: 32, lineHeight: 38, fontWeight: '700', letterSpacing: -0.5 },
-  title: { fontSize: 22, lineHeight: 28, fontWeight: '700', letterSpacing: -0.2 },
+  balance: { fontFamily: DISPLAY_FONT, fontSize: 52, lineHeight: 58, letterSpacing: -1.5 },
+  largeTitle: { fontFamily: DISPLAY_FONT, fontSize: 34, lineHeight: 38, letterSpacing: -0.8 },
+  title: { fontFamily: DISPLAY_FONT, fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
+  heading: { fontFamily: DISPLAY_FONT, fontSize: 19, lineHeight: 24, letterSpacing: -0.2 },
   headline: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
   body: { fontSize: 17, lineHeight: 22, fontWeight: '400' },
   subhead: { fontSize: 15, lineHeight: 20, fontWeight: '400' },
@@ -26,9 +30,9 @@ export type TextVariant = keyof typeof typography;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
-export const radius = { tile: 8, group: 12, sheet: 20, round: 999 } as const;
+export const radius = { tile: 12, group: 16, sheet: 24, round: 999 } as const;
 
-export const sizes = { touchTarget: 44, control: 52, iconTile: 32, column: 560, wideScreen: 900 } as const;
+export const sizes = { touchTarget: 44, control: 52, iconTile: 36, picture: 48, column: 560, wideScreen: 900 } as const;
 
 export const PRESSED_OPACITY = 0.6;
 

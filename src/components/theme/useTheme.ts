@@ -1,36 +1,16 @@
-import { type StatusBarStyle, StyleSheet } from 'react-native';
+import { type StatusBarStyle, StyleSheet, useColorScheme } from 'react-native';
+import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors';
 
-const LIGHT_COLORS = {
-  ground: '#F2F2F7',
-  surface: '#FFFFFF',
-  separator: '#D1D1D6',
-  pressed: '#E5E5EA',
-  ink: '#111114',
-  secondaryInk: '#5F5F66',
-  tint: '#0060D6',
-  tintWash: '#E3EEFC',
-  green: '#16733A',
-  greenWash: '#E2F4E7',
-  amber: '#8A5200',
-  amberWash: '#FFF1D6',
-  red: '#C4221A',
-  redWash: '#FDE9E7',
-  viewfinder: '#000000',
-  onViewfinder: '#FFFFFF',
-  shade: '#00000059',
-  scrim: '#111114B3',
-};
+export type { ColorName, Colors } from './colors';
 
-export type Colors = typeof LIGHT_COLORS;
-export type ColorName = keyof Colors;
+type Theme = { colors: Colors; isDark: boolean; statusBar: StatusBarStyle };
 
-type Theme = { colors: Colors; statusBar: StatusBarStyle };
+const LIGHT: Theme = { colors: LIGHT_COLORS, isDark: false, statusBar: 'dark-content' };
+const DARK: Theme = { colors: DARK_COLORS, isDark: true, statusBar: 'light-content' };
 
-const LIGHT: Theme = { colors: LIGHT_COLORS, statusBar: 'dark-content' };
-
-/** The only source of colours. */
+/** The only source of colours. It follows the system's appearance. */
 export function useTheme(): Theme {
-  return LIGHT;
+  return useColorScheme() === 'dark' ? DARK : LIGHT;
 }
 
 /** A style sheet that needs colours, as a hook. The sheet is made once for each palette. */

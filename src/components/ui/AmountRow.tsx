@@ -1,13 +1,11 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { formatCents } from '../../utils/domain/money';
-import { spacing, type Tone, tones } from '../theme/theme';
-import type { IconName } from './Icon';
+import { spacing, tones } from '../theme/theme';
 import { Row } from './Row';
 import { lookOf, type Status, StatusBadge } from './StatusBadge';
 import { Text } from './Text';
-
-const LARGE_FONT_SCALE = 1.3;
+import { useIsTextLarge } from './useIsTextLarge';
 
 type AmountProps = { cents: number; status: Status; variant?: 'headline' | 'balance' };
 
@@ -23,8 +21,7 @@ export function Amount({ cents, status, variant = 'headline' }: AmountProps): Re
 }
 
 type AmountRowProps = {
-  icon: IconName;
-  tone?: Tone;
+  picture: ReactNode;
   title: string;
   subtitle: string;
   /** Left out for a draft with no priced item. */
@@ -38,10 +35,10 @@ type AmountRowProps = {
 };
 
 /** A draft, a submission or a payout in a list. */
-export function AmountRow({ cents, status, problem, details, ...row }: AmountRowProps): ReactElement {
+export function AmountRow({ picture, cents, status, problem, details, ...row }: AmountRowProps): ReactElement {
   const amount = cents === undefined ? undefined : formatCents(cents);
   // Large text leaves no room for the name beside the amount.
-  const isTextLarge = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  const isTextLarge = useIsTextLarge();
   const outcome = (
     <View style={isTextLarge ? styles.below : styles.trailing}>
       {cents === undefined ? null : <Amount cents={cents} status={status} />}
@@ -51,7 +48,8 @@ export function AmountRow({ cents, status, problem, details, ...row }: AmountRow
   return (
     <Row
       {...row}
-      numberOfLines={isTextLarge ? 3 : 1}
+      leading={picture}
+      numberOfLines={3}
       accessibilityLabel={[row.title, row.subtitle, amount, lookOf(status).label, problem].filter(Boolean).join(', ')}
       footer={
         details ? (

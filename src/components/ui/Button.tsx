@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    borderRadius: radius.group,
+    borderRadius: sizes.control / 2,
     outlineOffset: 2,
   },
   plain: { minHeight: sizes.touchTarget, outlineOffset: 0 },

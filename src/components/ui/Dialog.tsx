@@ -4,7 +4,7 @@ import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from '../forms/FormScrollView';
 import { radius, sizes, spacing } from '../theme/theme';
-import { themedStyles } from '../theme/useTheme';
+import { themedStyles, useTheme } from '../theme/useTheme';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { KeyboardSafeView } from './KeyboardSafeView';
@@ -49,6 +49,7 @@ export function Dialog({
   onCancel,
 }: DialogProps): ReactElement {
   const styles = useStyles();
+  const { isDark } = useTheme();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const guard = useDoubleTapGuard(isVisible, `${title} ${message}`);
@@ -65,7 +66,7 @@ export function Dialog({
       animationOutTiming={DOUBLE_TAP_MS}
       backdropTransitionInTiming={FADE_MS}
       backdropTransitionOutTiming={FADE_MS}
-      backdropOpacity={0.4}
+      backdropOpacity={isDark ? 0.7 : 0.4}
       // The library's own backdrop would be a keyboard stop with no name.
       customBackdrop={
         <View style={styles.backdrop} onStartShouldSetResponder={() => !guard} onResponderRelease={dismiss} />

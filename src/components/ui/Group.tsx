@@ -19,7 +19,7 @@ export function Section({ title, action, footnote, children }: SectionProps): Re
     <View style={styles.section}>
       {title ? (
         <View style={styles.heading}>
-          <Text role="heading" aria-level={2} variant="headline" style={styles.title}>
+          <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
             {title}
           </Text>
           {action ? <View style={styles.action}>{action}</View> : null}
@@ -40,7 +40,7 @@ type GroupProps = SectionProps & {
   isPadded?: boolean;
 };
 
-/** A white card of rows. */
+/** A card of rows. */
 export function Group({ isPadded = false, children, ...section }: GroupProps): ReactElement {
   const styles = useStyles();
   return (

@@ -20,7 +20,7 @@ export function IconTile({ name, tone = 'tint', size = sizes.iconTile }: IconTil
   const { colors } = useTheme();
   const { ink, wash } = tones[tone];
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius: size / 4, backgroundColor: colors[wash] }]}>
+    <View style={[styles.tile, { width: size, height: size, borderRadius: size / 2, backgroundColor: colors[wash] }]}>
       <Icon name={name} size={Math.round(size * 0.55)} color={ink} />
     </View>
   );

@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { radius, spacing } from '../theme/theme';
+import { themedStyles } from '../theme/useTheme';
+import { FoodSpread } from './Food';
 import { Text } from './Text';
-
-const APP_ICON = require('../../../assets/icon.png');
 
 /** Opens a screen that has no header. */
 export function Intro({ title, message }: { title: string; message: string }): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.intro}>
-      <Image aria-hidden source={APP_ICON} style={styles.icon} />
+      <View style={styles.counter}>
+        <FoodSpread kinds={['bread', 'milk', 'fruit', 'cheese', 'vegetable']} size={68} />
+      </View>
       <Text role="heading" aria-level={1} variant="largeTitle">
         {title}
       </Text>
@@ -18,7 +21,13 @@ export function Intro({ title, message }: { title: string; message: string }): R
   );
 }
 
-const styles = StyleSheet.create({
-  intro: { gap: spacing.sm, paddingTop: spacing.lg },
-  icon: { width: 56, height: 56, borderRadius: radius.group, marginBottom: spacing.sm },
-});
+const useStyles = themedStyles((colors) => ({
+  intro: { gap: spacing.sm },
+  counter: {
+    marginBottom: spacing.sm,
+    paddingVertical: spacing.lg,
+    backgroundColor: colors.sticker,
+    borderRadius: radius.sheet,
+    overflow: 'hidden',
+  },
+}));

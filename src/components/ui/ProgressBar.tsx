@@ -49,6 +49,6 @@ const useStyles = themedStyles((colors) => ({
   progress: { gap: spacing.sm, marginBottom: spacing.xs },
   caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
   bar: { flexDirection: 'row', gap: spacing.xs },
-  track: { flex: 1, height: 4, borderRadius: radius.round, backgroundColor: colors.separator, overflow: 'hidden' },
+  track: { flex: 1, height: 6, borderRadius: radius.round, backgroundColor: colors.separator, overflow: 'hidden' },
   fill: { height: '100%', backgroundColor: colors.tint },
 }));

@@ -32,7 +32,7 @@ export function Text({
       style={[
         typography[variant],
         { color: colors[color] },
-        isBold && styles.bold,
+        isBold && !('fontFamily' in typography[variant]) && styles.bold,
         isCentered && styles.centered,
         isTabular && styles.tabular,
         style,

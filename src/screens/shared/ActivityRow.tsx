@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AmountRow } from '../../components/ui/AmountRow';
+import { ProductPicture } from '../../components/ui/ProductPicture';
 import type { DraftRow } from '../../store/drafts/draftRows';
 import { deviceToday, formatDay } from '../../utils/device/deviceDate';
 import type { SubmissionRow } from '../../utils/domain/schemas/submissions';
@@ -12,6 +13,10 @@ export type Activity = DraftRow | SubmissionRow;
 
 function isDraft(row: Activity): row is DraftRow {
   return 'submissionId' in row;
+}
+
+export function imageOf(row: Activity): string | null {
+  return 'imageUrl' in row ? row.imageUrl : null;
 }
 
 function titleOf({ kind, productName, itemCount }: Activity): string {
@@ -28,8 +33,7 @@ function subtitleOf(row: Activity): string {
 export function ActivityRow({ row, onPress }: { row: Activity; onPress: () => void }): ReactElement {
   return (
     <AmountRow
-      icon={row.kind === 'shelfie' ? 'tag' : 'shopping-bag'}
-      tone={isDraft(row) ? 'grey' : 'tint'}
+      picture={<ProductPicture name={row.productName} imageUrl={imageOf(row)} />}
       title={titleOf(row)}
       subtitle={subtitleOf(row)}
       cents={isDraft(row) && row.rewardCents === 0 ? undefined : row.rewardCents}

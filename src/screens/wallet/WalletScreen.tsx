@@ -5,10 +5,12 @@ import { AmountRow } from '../../components/ui/AmountRow';
 import { Balance } from '../../components/ui/Balance';
 import { Banner } from '../../components/ui/Banner';
 import { Group, Section } from '../../components/ui/Group';
+import { IconTile } from '../../components/ui/Icon';
 import { MinimumMeter } from '../../components/ui/MinimumMeter';
 import { PagedList } from '../../components/ui/PagedList';
 import { Row } from '../../components/ui/Row';
 import { ScreenFrame } from '../../components/ui/Screen';
+import { lookOf } from '../../components/ui/StatusBadge';
 import { useGetProgramQuery } from '../../store/api/programApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectProgram } from '../../store/programSlice';
@@ -32,7 +34,7 @@ function PayoutRow({ payout }: { payout: Payout }): ReactElement {
   ];
   return (
     <AmountRow
-      icon="arrow-up-right"
+      picture={<IconTile name={status === 'paid' ? 'check' : 'arrow-up-right'} tone={lookOf(status).tone} />}
       title="Withdrawal"
       subtitle={formatDay(payout.createdAt)}
       cents={payout.amountCents}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { Group } from '../../components/ui/Group';
+import { ProgramLinks } from '../../components/ui/ProgramLinks';
+import { Row } from '../../components/ui/Row';
+import { Screen } from '../../components/ui/Screen';
+import { ErrorState, LoadingState } from '../../components/ui/States';
+import { useGetProgramQuery } from '../../store/api/programApi';
+import { useAppSelector } from '../../store/hooks';
+import { selectProgram } from '../../store/programSlice';
+import { helpTopics } from '../../utils/format/help';
+import { messageOf } from '../shared/failures';
+import { useToday } from '../shared/useToday';
+
+/** Written from the device's copy of the program, so it needs no connection. */
+export function HelpScreen(): ReactElement {
+  const { error, isFetching, refetch } = useGetProgramQuery();
+  const program = useAppSelector(selectProgram);
+  const today = useToday();
+  if (!program) {
+    const message = isFetching ? undefined : messageOf(error);
+    return <Screen>{message ? <ErrorState message={message} onRetry={refetch} /> : <LoadingState />}</Screen>;
+  }
+  return (
+    <Screen>
+      {helpTopics(program, today).map(({ title, points }) => (
+        <Group key={title} title={title}>
+          {points.map(([point, detail]) => (
+            <Row key={point} title={point} subtitle={detail} />
+          ))}
+        </Group>
+      ))}
+      <ProgramLinks program={program} title="More" />
+    </Screen>
+  );
+}

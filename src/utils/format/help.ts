@@ -1,0 +1,75 @@
+import { addDays, type CalendarDate, formatDate } from '../domain/calendarDate';
+import { LIMITS } from '../domain/limits';
+import { formatCents } from '../domain/money';
+import { lastDayToClaim, programPhase } from '../domain/programWindow';
+import { itemRewardCents } from '../domain/rewards';
+import type { ProgramTerms } from '../domain/schemas/program';
+import { countOf } from '../domain/wording';
+
+type Topic = { title: string; points: [point: string, detail: string][] };
+
+const EXAMPLE_PRICE_CENTS = 400;
+
+/** The best-by dates that qualify on something bought today: "Jan 5 to Jan 8". */
+export function qualifyingDates({ eligibilityDays }: ProgramTerms, today: CalendarDate): string {
+  const days = new Set([today, addDays(today, eligibilityDays)]);
+  return [...days].map((day) => formatDate(day).replace(/,.*/, '')).join(' to ');
+}
+
+function whatQualifies(program: ProgramTerms, today: CalendarDate): Topic {
+  const { eligibilityDays, startDate, endDate, maxUnitsPerItem } = program;
+  const when = eligibilityDays === 0 ? 'on' : `within ${countOf(eligibilityDays, 'day')} of`;
+  const dates = programPhase(program, today) === 'open' ? `Today that means ${qualifyingDates(program, today)}. ` : '';
+  return {
+    title: 'What qualifies',
+    points: [
+      [
+        `Food bought ${when} its best-by date`,
+        `${dates}Sell-by and use-by dates count too. Food past its date does not.`,
+      ],
+      [
+        `From any grocery store, ${formatDate(startDate)} to ${formatDate(endDate)}`,
+        `Claim within ${LIMITS.receiptAgeDays} days of buying, and by ${formatDate(lastDayToClaim(program))}.`,
+      ],
+      [
+        `${maxUnitsPerItem === 1 ? 'One unit' : `Up to ${maxUnitsPerItem} units`} of each item on a receipt`,
+        `Put all of a receipt's items in one claim. You can send ${countOf(program.maxClaimsPerDay, 'claim')} a day.`,
+      ],
+    ],
+  };
+}
+
+function whatYouEarn(program: ProgramTerms): Topic {
+  const example = `${formatCents(EXAMPLE_PRICE_CENTS)} item earns ${formatCents(itemRewardCents(EXAMPLE_PRICE_CENTS, program))}`;
+  return {
+    title: 'What you earn',
+    points: [
+      [
+        `${program.rewardPercent}% of what you paid, up to ${formatCents(program.rewardCapCents)} an item`,
+        `A ${example}. You can still use coupons and store deals.`,
+      ],
+      [
+        `${formatCents(program.shelfieRewardCents)} for a Shelfie`,
+        'Photograph qualifying food on the shelf, without buying it. It needs a barcode.',
+      ],
+      [
+        `Withdraw to your bank from ${formatCents(program.minPayoutCents)}`,
+        'A reward is pending until a reviewer approves it. There is no fee, and no minimum once claims have closed.',
+      ],
+    ],
+  };
+}
+
+const WHEN_STUCK: Topic = {
+  title: 'If you get stuck',
+  points: [
+    ['No barcode, or it will not scan', 'Type its digits, or photograph the label and give the name.'],
+    ['A long or e-mailed receipt', `Take up to ${LIMITS.photosPerReceipt} photos, top to bottom, or choose its PDF.`],
+    ['A mistake, or a rejection', 'Open the claim, correct it and send it again. Your photos are kept.'],
+    ['No signal', 'Carry on. Your claim is saved, and is sent once the app is open and online.'],
+  ],
+};
+
+export function helpTopics(program: ProgramTerms, today: CalendarDate): Topic[] {
+  return [whatQualifies(program, today), whatYouEarn(program), WHEN_STUCK];
+}

@@ -10,7 +10,7 @@ import { ApiError } from '../http/apiError';
 import { ledger } from '../ledger/ledger';
 import { retireBeneficiary } from '../payouts/payoutAccounts';
 import { OPEN_STATUSES } from '../payouts/records';
-import { debitForPayout } from '../payouts/withdraw';
+import { debitForPayout, termsNow } from '../payouts/withdraw';
 import { condemnPhotosOf } from '../photos/photoRecords';
 import { settleSubmission } from '../submissions/settle';
 import { readUser } from '../users/readUser';
@@ -84,7 +84,7 @@ export async function requestDeletion(
     const user = await readUser(trx, id);
     if (user.deletionRequestedAt) return { status: user.deletedAt ? 'deleted' : 'closing' };
 
-    const terms = deletionTerms(toUser(user), program);
+    const terms = deletionTerms(toUser(user), termsNow(user, program, now()));
     if (shown && !isDeepStrictEqual({ ...shown }, terms)) {
       throw new ApiError('terms_changed', 'What would happen to your money has changed, so nothing was deleted.');
     }

@@ -1,7 +1,8 @@
+import { dateInZone } from '../../src/utils/domain/calendarDate';
 import { formatCents } from '../../src/utils/domain/money';
 import type { Payout, PayoutRequest } from '../../src/utils/domain/schemas/payouts';
 import type { ProgramTerms } from '../../src/utils/domain/schemas/program';
-import { payoutTermsFor, withdrawalProblem } from '../../src/utils/domain/withdrawal';
+import { type PayoutTerms, withdrawalProblem, withdrawalTerms } from '../../src/utils/domain/withdrawal';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Row, Trx } from '../database/tables';
@@ -11,15 +12,19 @@ import { readUser } from '../users/readUser';
 import { withUserLocked } from '../users/users';
 import { findPayout, type PayoutRow, toPayout } from './records';
 
+export function termsNow(user: Row<'users'>, program: ProgramTerms, now: Date): PayoutTerms {
+  return withdrawalTerms(user, program, dateInZone(now, user.timeZone));
+}
+
 /** Takes the whole available balance. The payout is due at once, and the sweep sends it after the commit. */
 export async function debitForPayout(
   trx: Trx,
   id: string,
   user: Row<'users'>,
-  terms: ProgramTerms,
+  program: ProgramTerms,
   now: Date,
 ): Promise<PayoutRow> {
-  const problem = withdrawalProblem(user.availableCents, user.payoutAccountId !== null, payoutTermsFor(user, terms));
+  const problem = withdrawalProblem(user.availableCents, user.payoutAccountId !== null, termsNow(user, program, now));
   if (problem) throw new ApiError(problem.code, problem.message);
 
   const createdAt = now.toISOString();

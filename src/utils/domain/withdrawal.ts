@@ -1,8 +1,10 @@
+import type { CalendarDate } from './calendarDate';
 import { formatCents } from './money';
+import { lastDayToClaim } from './programWindow';
 import type { DeletionTerms, User } from './schemas/account';
 import type { ProgramTerms } from './schemas/program';
 
-type PayoutTerms = Pick<ProgramTerms, 'minPayoutCents'>;
+export type PayoutTerms = Pick<ProgramTerms, 'minPayoutCents'>;
 
 export type WithdrawalProblem = { code: 'below_minimum' | 'payout_account_missing'; message: string };
 
@@ -16,7 +18,10 @@ export function withdrawalProblem(
   terms: PayoutTerms,
 ): WithdrawalProblem | null {
   if (!reachesMinimum(availableCents, terms)) {
-    const message = `The minimum withdrawal is ${formatCents(terms.minPayoutCents)}. You have ${formatCents(availableCents)} available.`;
+    const message =
+      terms.minPayoutCents > 1
+        ? `The minimum withdrawal is ${formatCents(terms.minPayoutCents)}. You have ${formatCents(availableCents)} available.`
+        : 'You have nothing available to withdraw.';
     return { code: 'below_minimum', message };
   }
   if (!hasPayoutAccount) {
@@ -29,6 +34,22 @@ export function withdrawalProblem(
 /** An account that is closing cannot earn its way back to the minimum, so it may withdraw whatever it has. */
 export function payoutTermsFor(user: { deletionRequestedAt: string | null }, program: PayoutTerms): PayoutTerms {
   return user.deletionRequestedAt ? { minPayoutCents: 1 } : program;
+}
+
+type ClosingTerms = Pick<ProgramTerms, 'startDate' | 'endDate' | 'minPayoutCents'>;
+
+export function haveClaimsClosed(program: Pick<ProgramTerms, 'startDate' | 'endDate'>, today: CalendarDate): boolean {
+  return today > lastDayToClaim(program);
+}
+
+/** Whoever can no longer earn their way to the minimum has none: once claims have closed, or the account is closing. */
+export function withdrawalTerms(
+  user: Pick<User, 'deletionRequestedAt'>,
+  program: ClosingTerms,
+  today: CalendarDate,
+): PayoutTerms {
+  const canEarn = !user.deletionRequestedAt && !haveClaimsClosed(program, today);
+  return { minPayoutCents: canEarn ? program.minPayoutCents : 1 };
 }
 
 /** A balance of at least the minimum is paid out, a smaller one is lost, and pending rewards are cancelled. */

@@ -7,7 +7,7 @@ export const homeSchema = z.object({
   user: userSchema,
   program: programSchema,
   latest: z.array(submissionRowSchema),
-  /** True while the budget has no room for another submission. */
+  /** True while the budget has no room for another submission of the smallest usual size, a Shelfie. */
   budgetSpent: z.boolean(),
 });
 

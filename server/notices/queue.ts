@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+import type { Trx } from '../database/tables';
+import type { BudgetAlert } from '../database/tables/money';
+import { SECOND_MS, shifted } from '../time';
+
+export type NewNotice =
+  /** `subject` is the id of the submission or payout, the bank account's last four digits, or the passkey's name. */
+  | { kind: 'decision' | 'payout_paid' | 'payout_failed' | 'bank_account' | 'passkey'; userId: string; subject: string }
+  | { kind: BudgetAlert };
+
+/** A decision that its reviewer undoes at once is never mailed. */
+const TIME_TO_UNDO_MS = 15 * SECOND_MS;
+
+/** Belongs in the transaction of the event that it tells of. A sweep sends it. */
+export async function queueNotice(trx: Trx, notice: NewNotice, now: Date): Promise<void> {
+  const dueAt = shifted(now, notice.kind === 'decision' ? TIME_TO_UNDO_MS : 0);
+  await trx
+    .insertInto('notices')
+    .values({ id: randomUUID(), ...notice, createdAt: now.toISOString(), dueAt })
+    .execute();
+}
+
+export async function forgetNotices(trx: Trx, userId: string): Promise<void> {
+  await trx.deleteFrom('notices').where('userId', '=', userId).execute();
+  await trx.deleteFrom('decisionMails').where('userId', '=', userId).execute();
+}

@@ -30,6 +30,8 @@ const RULES = {
   'POST /payouts': { statuses: [401, 404, 404, 404], body: ({ payout }) => ({ id: payout.id }) },
   'GET /home': { statuses: SIGNED_IN },
   'GET /submissions': { statuses: SIGNED_IN },
+  'GET /rescued': { statuses: SIGNED_IN },
+  'GET /usual-waits': { statuses: WALLET },
   'POST /photos': { statuses: SIGNED_IN, body: async () => photoForm(await uniquePhoto()) },
   'GET /photos/{photoKey}': { statuses: OWNER_OR_REVIEWER, aim: ({ claim }) => claim.receipt.photoKey },
   'POST /receipts/read': {

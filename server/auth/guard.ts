@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { ApiError, accountClosing, signedOut } from '../http/apiError';
+import { requireNotSuspended } from '../users/users';
 import { type Caller, findCaller } from './sessions';
 
 /** `any account` lets in one that is being deleted, which `open account` and `reviewer` do not. */
@@ -33,5 +34,6 @@ export function guardRoutes(api: Api, context: Context): void {
     if (access === 'reviewer' && caller.user.role !== 'reviewer') {
       throw new ApiError('reviewers_only', 'Only reviewers can do that.');
     }
+    if (access === 'reviewer') requireNotSuspended(caller.user, caller.program);
   });
 }

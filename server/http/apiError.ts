@@ -26,6 +26,11 @@ export function accountClosing(): ApiError {
   return new ApiError('account_closing', 'This account is being deleted. Only its Wallet is still open.');
 }
 
+export function accountSuspended(supportEmail: string | null): ApiError {
+  const whom = supportEmail ? `write to ${supportEmail}` : 'contact the people who run the program';
+  return new ApiError('suspended', `This account is suspended. To ask about it, ${whom}.`);
+}
+
 export function accountDeleted(): ApiError {
   return new ApiError('unauthorized', 'This account has been deleted.', { reason: 'account_deleted' });
 }

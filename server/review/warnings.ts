@@ -13,6 +13,7 @@ const DIFFERENCES: Partial<Record<Check['field'], [code: Warning['code'], noun: 
   purchaseDate: ['differs_from_receipt', 'the date'],
   totalCents: ['differs_from_receipt', 'the total'],
   priceCents: ['differs_from_receipt', 'the price'],
+  quantity: ['differs_from_receipt', 'the quantity'],
   upc: ['differs_from_barcode', 'the barcode'],
   bestByDate: ['differs_from_date', 'the best-by date'],
 };
@@ -32,7 +33,7 @@ function differences(checks: Check[]): Warning[] {
 function excessOverTotal(submission: Submission): Warning[] {
   if (submission.kind !== 'claim') return [];
   const { photoKey, totalCents } = submission.receipt;
-  const sumCents = submission.items.reduce((sum, item) => sum + item.priceCents, 0);
+  const sumCents = submission.items.reduce((sum, item) => sum + item.priceCents * item.quantity, 0);
   if (sumCents <= totalCents) return [];
   const message = `The prices add up to ${formatCents(sumCents)}, more than the total of ${formatCents(totalCents)}.`;
   return [{ code: 'items_exceed_total', message, photoKey, blocksApproval: false }];

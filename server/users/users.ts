@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '../../src/utils/domain/schemas/account';
+import type { ProgramTerms } from '../../src/utils/domain/schemas/program';
 import { prepared } from '../database/prepared';
 import type { Db, Row, Trx } from '../database/tables';
 import { inTurn } from '../database/turns';
-import { accountClosing, accountDeleted } from '../http/apiError';
+import { accountClosing, accountDeleted, accountSuspended } from '../http/apiError';
+import { addMailboxKey } from './links';
 
 export const USER_COLUMNS = [
   'users.id',
@@ -42,18 +44,20 @@ export function toUser(row: Omit<Row<'users'>, 'payoutAccountId' | 'deletedAt'>)
 }
 
 /** Makes the account if the address has none, and applies `changes` either way. */
-export function upsertUser(
+export async function upsertUser(
   db: Db,
   email: string,
   now: Date,
   changes: { role?: User['role'] } = {},
 ): Promise<Row<'users'>> {
-  return db
+  const user = await db
     .insertInto('users')
     .values({ id: randomUUID(), email, createdAt: now.toISOString(), ...changes })
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ email, ...changes }))
     .returningAll()
     .executeTakeFirstOrThrow();
+  await addMailboxKey(db, user.id, email);
+  return user;
 }
 
 export async function addReviewer(db: Db, email: string, now: Date): Promise<void> {
@@ -73,7 +77,7 @@ export async function removeReviewer(db: Db, email: string): Promise<boolean> {
 
 export type LockedUser = Pick<
   Row<'users'>,
-  'id' | 'availableCents' | 'payoutAccountId' | 'deletionRequestedAt' | 'deletedAt'
+  'id' | 'availableCents' | 'payoutAccountId' | 'deletionRequestedAt' | 'deletedAt' | 'suspendedAt'
 >;
 
 const lockRow = prepared((db, { userId }: { userId: string }) =>
@@ -81,7 +85,7 @@ const lockRow = prepared((db, { userId }: { userId: string }) =>
     .updateTable('users')
     .set((row) => ({ pendingCents: row.ref('pendingCents') }))
     .where('id', '=', userId)
-    .returning(['id', 'availableCents', 'payoutAccountId', 'deletionRequestedAt', 'deletedAt']),
+    .returning(['id', 'availableCents', 'payoutAccountId', 'deletionRequestedAt', 'deletedAt', 'suspendedAt']),
 );
 
 /** An UPDATE of the user's row, which locks on both databases. It must be the first statement of `inUsersTurn`. */
@@ -108,4 +112,12 @@ export function withUserLocked<Result>(
 /** The guard has checked this already, but a deletion may have won the lock since. */
 export function requireOpenAccount(user: LockedUser): void {
   if (user.deletionRequestedAt) throw accountClosing();
+}
+
+/** Comes after the look-up of a repeated id, so that what was taken before the suspension is still answered. */
+export function requireNotSuspended(
+  user: Pick<User, 'suspendedAt'>,
+  program: Pick<ProgramTerms, 'supportEmail'>,
+): void {
+  if (user.suspendedAt) throw accountSuspended(program.supportEmail);
 }

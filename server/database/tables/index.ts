@@ -5,6 +5,7 @@ import type { Timestamp } from '../../time';
 import type { AccountTables } from './accounts';
 import type { MoneyTables } from './money';
 import type { PhotoTables } from './photos';
+import type { StaffTables } from './staff';
 import type { SubmissionTables } from './submissions';
 
 type ProgramTables = { installation: { id: string; mode: Mode }; program: ProgramTerms & { id: string } };
@@ -20,7 +21,13 @@ type UsageTables = {
   };
 };
 
-export type Tables = ProgramTables & UsageTables & AccountTables & PhotoTables & SubmissionTables & MoneyTables;
+export type Tables = ProgramTables &
+  UsageTables &
+  AccountTables &
+  PhotoTables &
+  SubmissionTables &
+  MoneyTables &
+  StaffTables;
 
 export type Db = Kysely<Tables>;
 export type Trx = Transaction<Tables>;

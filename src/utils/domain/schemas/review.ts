@@ -1,50 +1,69 @@
 import { z } from 'zod';
-import { idField, noteField } from './fields';
+import { idField, noteField, photoKeyField, timestamp } from './fields';
 import { receiptFieldsSchema } from './photos';
-import { rejectReasonField, submissionSchema } from './submissions';
+import { personSchema, warningCodeField } from './staff';
+import { claimSchema, rejectReasonField, shelfieSchema, submissionSchema } from './submissions';
 
-// Strict, because a misspelt reward would otherwise approve the full one, which cannot be undone.
+const REVISION_MESSAGE = 'Give the revision that was shown, as a whole number.';
+const ITEMS_MESSAGE = "Give the declined items' indexes as a list of whole numbers, counted from 0.";
+
+/** What the reviewer was looking at. The request is refused if a decision or a reopening has come since. */
+const shownRevisionField = z.int(REVISION_MESSAGE).min(0, REVISION_MESSAGE).optional();
+
+// Strict, because a misspelt reward would otherwise approve the full one.
 export const approvalSchema = z.strictObject(
   {
+    /** If left out, what the items that are not declined earn. */
     rewardCents: z
       .int('The reward must be a whole number of cents.')
       .min(0, 'The reward cannot be negative.')
       .optional(),
+    declinedItems: z.array(z.int(ITEMS_MESSAGE).min(0, ITEMS_MESSAGE), ITEMS_MESSAGE).optional(),
+    /** For the shopper. A lowered reward without one gets a standard note. */
+    note: noteField('Add a note that tells the shopper why.').optional(),
     /** Approved twins that the reviewer has seen beside this claim, and found to be other receipts. */
     distinctFrom: z.array(idField, 'Give the ids of the other claims as a list.').optional(),
+    revision: shownRevisionField,
   },
-  'An approval takes rewardCents, distinctFrom and nothing else.',
+  'An approval takes rewardCents, declinedItems, note, distinctFrom, revision and nothing else.',
 );
 
 export const rejectionSchema = z.object({
   reason: rejectReasonField,
   note: noteField('Add a note that tells the shopper why.'),
+  /** The photo that could not be read. */
+  photoKey: photoKeyField.nullish(),
+  revision: shownRevisionField,
 });
 
+export const reopeningSchema = z.strictObject(
+  { revision: shownRevisionField },
+  'A reopening takes revision and nothing else.',
+);
+
+/** `revision` counts a submission's decisions and reopenings. */
+export const revisedSchema = z.discriminatedUnion('kind', [
+  claimSchema.extend({ revision: z.int() }),
+  shelfieSchema.extend({ revision: z.int() }),
+]);
+
 const warningSchema = z.object({
-  code: z.enum([
-    'same_receipt',
-    'similar_receipt',
-    'rejected_before',
-    'reused_photo',
-    'differs_from_receipt',
-    'differs_from_barcode',
-    'differs_from_date',
-    'items_exceed_total',
-  ]),
+  code: warningCodeField,
   message: z.string(),
-  /** The photo of this submission that the warning is about. */
+  /** The photo of this submission that the warning is about. For one about the account, its first photo. */
   photoKey: z.string(),
   /** The other submission, where there is one, and its photo. That is left out once it has gone with its account. */
   submissionId: z.string().optional(),
   otherPhotoKey: z.string().optional(),
+  /** Whose the other submission is, and whether it was sent before this one. */
+  other: z.object({ shopper: personSchema, submittedAt: timestamp, cameFirst: z.boolean() }).optional(),
   /** True for an approved twin: approval is refused unless `distinctFrom` holds `submissionId`. */
   blocksApproval: z.boolean(),
 });
 
 /** One thing that the shopper entered, beside what its photo shows. Both are worded for display. */
 const checkSchema = z.object({
-  field: z.enum(['storeName', 'purchaseDate', 'totalCents', 'priceCents', 'upc', 'bestByDate']),
+  field: z.enum(['storeName', 'purchaseDate', 'totalCents', 'priceCents', 'quantity', 'upc', 'bestByDate']),
   /** Null for the receipt's own fields. */
   itemIndex: z.int().nullable(),
   result: z.enum(['agrees', 'differs', 'not_read']),
@@ -69,6 +88,8 @@ export const reviewSchema = z.object({
 
 export type Approval = z.infer<typeof approvalSchema>;
 export type Rejection = z.infer<typeof rejectionSchema>;
+export type Reopening = z.infer<typeof reopeningSchema>;
+export type Revised = z.infer<typeof revisedSchema>;
 export type Warning = z.infer<typeof warningSchema>;
 export type Check = z.infer<typeof checkSchema>;
 export type Review = z.infer<typeof reviewSchema>;

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { userInfo } from 'node:os';
+import { sql } from 'kysely';
+import type { Db, Row, Trx } from '../database/tables';
+
+/** A signed-in reviewer, or whoever ran a command. */
+export type Actor = { userId: string } | { login: string };
+
+type Entry = Pick<Row<'records'>, 'action'> &
+  Partial<Pick<Row<'records'>, 'userId' | 'submissionId' | 'detail' | 'note'>>;
+
+export type ShownRecord = Row<'records'> & { actorEmail: string | null };
+
+const isSuspension = sql<boolean>`action = 'suspended'`;
+
+export function commandActor(): Actor {
+  try {
+    return { login: process.env.SUDO_USER || userInfo().username };
+  } catch {
+    // A container may run under a number that has no name.
+    return { login: `uid ${process.getuid?.()}` };
+  }
+}
+
+/** Belongs in the transaction that makes the change. */
+export async function addRecord(trx: Db, actor: Actor, entry: Entry, now: Date): Promise<void> {
+  const by = 'userId' in actor ? { actorId: actor.userId } : { actorLogin: actor.login };
+  await trx
+    .insertInto('records')
+    .values({ id: randomUUID(), at: now.toISOString(), ...by, ...entry })
+    .execute();
+}
+
+/** Newest first. Those about no one are the changes of terms. */
+export function recordsAbout(db: Db, userId: string | null, most: number): Promise<ShownRecord[]> {
+  return db
+    .selectFrom('records')
+    .leftJoin('users as actor', 'actor.id', 'actorId')
+    .selectAll('records')
+    .select('actor.email as actorEmail')
+    .where('userId', userId === null ? 'is' : '=', userId)
+    .orderBy('at', 'desc')
+    .limit(most)
+    .execute();
+}
+
+export async function lastSuspensionNote(db: Db, userId: string): Promise<string | null> {
+  const record = await db
+    .selectFrom('records')
+    .select('note')
+    .where('userId', '=', userId)
+    .where(isSuspension)
+    .orderBy('at', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return record?.note ?? null;
+}
+
+function wholeWords(names: string[]): RegExp {
+  const choices = names.map((name) => name.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')).join('|');
+  return new RegExp(`(?<![\\p{L}\\p{N}])(?:${choices})(?![\\p{L}\\p{N}])`, 'giu');
+}
+
+/** For an account that is being erased. A note on another's suspension may name it too, as in "the same person as". */
+export async function eraseNotesAbout(trx: Trx, userId: string, names: string[]): Promise<void> {
+  await trx.updateTable('records').set({ note: null }).where('userId', '=', userId).execute();
+  if (names.length === 0) return;
+
+  const mentions = wholeWords(names);
+  const others = await trx.selectFrom('records').select(['id', 'note']).where(isSuspension).orderBy('at').execute();
+  for (const { id, note } of others) {
+    const cleared = note?.replace(mentions, '[erased]') ?? null;
+    if (cleared !== note) await trx.updateTable('records').set({ note: cleared }).where('id', '=', id).execute();
+  }
+}

@@ -1,19 +1,16 @@
-import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { buffer } from 'node:stream/consumers';
 import sharp, { type Sharp } from 'sharp';
 import { photoSizeProblem } from '../../src/utils/domain/limits';
 import {
+  DAMAGED_PDF_MESSAGE,
   DAMAGED_PHOTO_MESSAGE,
   NOT_A_PHOTO_MESSAGE,
   type PhotoFormat,
-  photoFormatOf,
 } from '../../src/utils/domain/photoFormats';
+import { type Conversion, formatOfFile, type Size, storedLongSide } from './conversion';
 import { openHeic } from './heic';
+import { drawPdf } from './pdf';
 
-const STORED_PIXELS = 4_000_000;
-/** The most that the receipt reader takes. */
-const LONGEST_SIDE = 8000;
 /** Optimised coding would hold each whole photo in memory, to save a few percent of its size. */
 const JPEG_OPTIONS = { quality: 80, optimiseCoding: false };
 /** A phone's ordinary photo, which takes a second or two in any format. */
@@ -26,20 +23,11 @@ sharp.cache(false);
 // Each further thread holds rows of its own, so memory would grow with the machine's cores.
 sharp.concurrency(1);
 
-type Size = { width: number; height: number };
-
 type Picture = Size & { isHeavy: boolean; decode(): Promise<Sharp> };
 
-export type Conversion =
-  | { outcome: 'converted'; jpeg: Buffer }
-  | { outcome: 'heavy' }
-  | { outcome: 'too_large' | 'photo_unreadable'; message: string };
-
-/** Shrinks by area, not by the long side, so that a long receipt stays legible. Picture hashes rest on these bytes. */
+/** Picture hashes rest on these bytes. */
 export function encodeForStorage(image: Sharp, size: Size): Promise<Buffer> {
-  const longSide = Math.max(size.width, size.height);
-  const scale = Math.min(1, Math.sqrt(STORED_PIXELS / (size.width * size.height)));
-  const bound = Math.min(LONGEST_SIDE, Math.floor(longSide * scale));
+  const bound = storedLongSide(size, 1);
   return image
     .autoOrient()
     .resize(bound, bound, { fit: 'inside' })
@@ -75,9 +63,13 @@ async function openPicture(path: string, format: PhotoFormat): Promise<Picture> 
 /** Makes an upright JPEG with no metadata. It runs in a worker. */
 export async function convert({ path, mayBeHeavy }: { path: string; mayBeHeavy: boolean }): Promise<Conversion> {
   // Judged here, because sharp would also parse SVG, TIFF and GIF just to name their type.
-  const format = photoFormatOf(await buffer(createReadStream(path, { end: 11 })));
+  const format = await formatOfFile(path);
   if (!format) return { outcome: 'photo_unreadable', message: NOT_A_PHOTO_MESSAGE };
   try {
+    if (format === 'pdf') {
+      const drawn = await drawPdf(await readFile(path));
+      return 'outcome' in drawn ? drawn : { outcome: 'converted', jpeg: await encodeForStorage(drawn.image, drawn) };
+    }
     const picture = await openPicture(path, format);
     const problem = photoSizeProblem(picture);
     if (problem) return { outcome: 'too_large', message: problem };
@@ -86,6 +78,6 @@ export async function convert({ path, mayBeHeavy }: { path: string; mayBeHeavy: 
   } catch (error) {
     // A failure of our own disk or installation is not the photo's fault.
     if (error instanceof Error && 'code' in error) throw error;
-    return { outcome: 'photo_unreadable', message: DAMAGED_PHOTO_MESSAGE };
+    return { outcome: 'photo_unreadable', message: format === 'pdf' ? DAMAGED_PDF_MESSAGE : DAMAGED_PHOTO_MESSAGE };
   }
 }

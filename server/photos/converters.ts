@@ -4,7 +4,8 @@ import { fieldError } from '../http/apiError';
 import { SECOND_MS } from '../time';
 import { WorkerError } from '../workers/jobs';
 import { WorkerPool } from '../workers/pool';
-import type { Conversion, convert } from './convert';
+import { type Conversion, formatOfFile } from './conversion';
+import type { convert } from './convert';
 
 /** One heavy job runs at a time, so the two children never hold more than the sum of these. */
 const MOST_BYTES = { light: 280e6, heavy: 670e6 };
@@ -16,8 +17,15 @@ export const converters = new WorkerPool<{ convert: typeof convert }>({
   keptBytes: 180e6,
 });
 
-function refusal(cause: string): Conversion {
-  return { outcome: 'photo_unreadable', message: `${cause} Take it again, or choose a smaller one.` };
+async function givenUp(path: string, isOutOfTime: boolean): Promise<Conversion> {
+  const [noun, advice] =
+    (await formatOfFile(path)) === 'pdf'
+      ? ['PDF', 'Use a screenshot of the receipt.']
+      : ['photo', 'Take it again, or choose a smaller one.'];
+  const cause = isOutOfTime
+    ? `That ${noun} took more than ${LIMITS.secondsPerPhoto} seconds to convert.`
+    : `We could not convert that ${noun}.`;
+  return { outcome: 'photo_unreadable', message: `${cause} ${advice}` };
 }
 
 /** Every file starts as a light job. It comes back as a heavy one if its header says so, or if it outgrows the first. */
@@ -34,9 +42,7 @@ export async function toStoredJpeg(
       if (!(error instanceof WorkerError) || (error.reason !== 'crashed' && error.reason !== 'deadline')) throw error;
       if (error.reason === 'crashed' && !isHeavy) return { outcome: 'heavy' };
       log.warn({ err: error, userId: sender.userId }, 'A photo could not be converted');
-      return error.reason === 'deadline'
-        ? refusal(`That photo took more than ${LIMITS.secondsPerPhoto} seconds to convert.`)
-        : refusal('We could not convert that photo.');
+      return givenUp(path, error.reason === 'deadline');
     }
   }
 

@@ -16,7 +16,7 @@ import { storePhoto } from './storePhoto';
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 
 function tooLarge(): ApiError {
-  return fieldError('too_large', 'photo', `A photo can be at most ${megabytes(LIMITS.photoBytes)}.`);
+  return fieldError('too_large', 'photo', `A photo or a PDF can be at most ${megabytes(LIMITS.photoBytes)}.`);
 }
 
 async function receivePhoto(context: Context, request: FastifyRequest, hangUp: AbortSignal): Promise<UploadedPhoto> {
@@ -41,7 +41,7 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
     '/photos',
     {
       config: { documented: { consumes: ['multipart/form-data'], body: z.object({ photo: z.file() }) } },
-      schema: { summary: 'Upload a photo', response: { 200: uploadedPhotoSchema } },
+      schema: { summary: 'Upload a photo, or a PDF receipt', response: { 200: uploadedPhotoSchema } },
     },
     async (request, reply) => {
       // An upload that does not announce its length may be as long as any.

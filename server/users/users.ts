@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '../../src/utils/domain/schemas/account';
 import type { ProgramTerms } from '../../src/utils/domain/schemas/program';
+import { withLastStep } from '../database/lastStep';
 import { prepared } from '../database/prepared';
 import type { Db, Row, Trx } from '../database/tables';
 import { inTurn } from '../database/turns';
@@ -97,7 +98,7 @@ export async function lockUser(trx: Trx, userId: string): Promise<LockedUser> {
 
 /** `withUserLocked` for work that calls `lockUser` itself, so that its first query can travel with the lock. */
 export function inUsersTurn<Result>(db: Db, userId: string, work: (trx: Trx) => Promise<Result>): Promise<Result> {
-  return inTurn(db, `user ${userId}`, () => db.transaction().execute(work));
+  return inTurn(db, `user ${userId}`, () => db.transaction().execute((trx) => withLastStep(trx, work)));
 }
 
 /** Runs `work` in a transaction that no other change to this user's money can overlap, in any process. */

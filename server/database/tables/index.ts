@@ -3,12 +3,15 @@ import type { CalendarDate } from '../../../src/utils/domain/calendarDate';
 import type { Mode, ProgramTerms } from '../../../src/utils/domain/schemas/program';
 import type { Timestamp } from '../../time';
 import type { AccountTables } from './accounts';
-import type { MoneyTables } from './money';
+import type { MoneyTables, ProgramFunds } from './money';
 import type { PhotoTables } from './photos';
 import type { StaffTables } from './staff';
 import type { SubmissionTables } from './submissions';
 
-type ProgramTables = { installation: { id: string; mode: Mode }; program: ProgramTerms & { id: string } };
+type ProgramTables = {
+  installation: { id: string; mode: Mode };
+  program: ProgramTerms & ProgramFunds & { id: string };
+};
 
 type UsageTables = {
   dailyUsage: {

@@ -14,4 +14,6 @@ export async function serveWebApp(scope: FastifyInstance, settings: Settings, we
     setHeaders: (reply, path) =>
       reply.header('cache-control', NAMED_BY_CONTENT.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache'),
   });
+  // The app finds the screen that an address names.
+  scope.get('/app/*', (_request, reply) => reply.sendFile('index.html'));
 }

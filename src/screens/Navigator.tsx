@@ -1,4 +1,4 @@
-import { DefaultTheme, type LinkingOptions, NavigationContainer, type Theme } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 import { Platform } from 'react-native';
@@ -18,11 +18,13 @@ import { DateScreen } from './entry/DateScreen';
 import { ReceiptScreen } from './entry/ReceiptScreen';
 import { ShelfieScreen } from './entry/ShelfieScreen';
 import { SubmitScreen } from './entry/SubmitScreen';
+import { HelpScreen } from './home/HelpScreen';
 import { HomeScreen } from './home/HomeScreen';
 import type { RootStackParams } from './routes';
-import { ReviewDetailScreen, ReviewQueueScreen } from './staff/onDemand';
+import { staffScreen } from './staff/onDemand';
 import { HistoryScreen } from './submissions/HistoryScreen';
 import { SubmissionDetailScreen } from './submissions/SubmissionDetailScreen';
+import { useAwaitedAddress, useBrowserHistory } from './useBrowserHistory';
 import { BankDetailsScreen } from './wallet/BankDetailsScreen';
 import { WalletScreen } from './wallet/WalletScreen';
 
@@ -40,14 +42,6 @@ function navigationTheme(colors: Colors): Theme {
     },
   };
 }
-
-// The API owns every other path. A query per depth of the stack keeps the browser's history in step with it.
-const BROWSER_HISTORY: LinkingOptions<RootStackParams> = {
-  enabled: Platform.OS === 'web',
-  prefixes: [],
-  getPathFromState: ({ routes }) => (routes.length > 1 ? `/?screen=${routes.length}` : '/'),
-  getStateFromPath: () => undefined,
-};
 
 function headerOptions(colors: Colors, navigation: { goBack: () => void }): NativeStackNavigationOptions {
   return {
@@ -70,6 +64,17 @@ const WALLET_SCREENS = (
   <>
     <Stack.Screen name="Wallet" component={WalletScreen} />
     <Stack.Screen name="BankDetails" component={BankDetailsScreen} options={{ title: 'Bank details' }} />
+  </>
+);
+
+const STAFF_SCREENS = (
+  <>
+    <Stack.Screen
+      name="ReviewQueue"
+      component={staffScreen('ReviewQueueScreen')}
+      options={{ title: 'Reviewer queue' }}
+    />
+    <Stack.Screen name="ReviewDetail" component={staffScreen('ReviewDetailScreen')} options={{ title: 'Review' }} />
   </>
 );
 
@@ -97,32 +102,35 @@ function screensFor(user: User | null): ReactElement {
       <Stack.Screen name="History" component={HistoryScreen} />
       {WALLET_SCREENS}
       <Stack.Screen name="Settings" component={SettingsScreen} />
-      {user.role === 'reviewer' ? (
-        <>
-          <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} options={{ title: 'Reviewer queue' }} />
-          <Stack.Screen name="ReviewDetail" component={ReviewDetailScreen} options={{ title: 'Review' }} />
-        </>
-      ) : null}
+      {user.role === 'reviewer' ? STAFF_SCREENS : null}
     </>
   );
 }
 
-export function Navigator(): ReactElement | null {
+function Stacked({ user, rootAddress }: { user: User | null; rootAddress: string }): ReactElement {
   const { colors } = useTheme();
-  const isStarting = useAppSelector(selectIsStarting);
-  const user = useAppSelector(selectUser);
   const theme = useMemo(() => navigationTheme(colors), [colors]);
-  if (isStarting) return null;
   return (
     <NavigationContainer
+      {...useBrowserHistory(rootAddress)}
       theme={theme}
       onReady={preloadParts}
-      linking={BROWSER_HISTORY}
       documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · Food Waste Rewards` }}
     >
       <Stack.Navigator screenOptions={({ navigation }) => headerOptions(colors, navigation)}>
         {screensFor(user)}
+        <Stack.Screen name="Help" component={HelpScreen} navigationKey={user?.deletionRequestedAt ?? user?.id} />
       </Stack.Navigator>
     </NavigationContainer>
   );
+}
+
+export function Navigator(): ReactElement | null {
+  const isStarting = useAppSelector(selectIsStarting);
+  const user = useAppSelector(selectUser);
+  const isAdmitted = Boolean(user?.displayName);
+  const { awaited, isReadingDraft } = useAwaitedAddress(isAdmitted);
+  if (isStarting || isReadingDraft) return null;
+  // A new stack reads the browser's address again, which takes a link through sign-in.
+  return <Stacked key={String(isAdmitted)} user={user} rootAddress={isAdmitted ? '/' : awaited} />;
 }

@@ -5,6 +5,7 @@ export type RootStackParams = {
   Welcome: undefined;
   ProfileSetup: undefined;
   Home: undefined;
+  Help: undefined;
   History: undefined;
   ClaimReceipt: { draftId: string };
   ClaimBarcode: { draftId: string; itemId: string };
@@ -15,7 +16,7 @@ export type RootStackParams = {
   Wallet: undefined;
   BankDetails: undefined;
   Settings: undefined;
-  ReviewQueue: undefined;
+  ReviewQueue: { filter?: 'clean' | 'flagged' } | undefined;
   ReviewDetail: { id: string };
 };
 

@@ -1,10 +1,7 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ComponentType, createElement, type ReactElement, useEffect, useState } from 'react';
 import { Screen } from '../../components/ui/Screen';
 import { ErrorState, LoadingState } from '../../components/ui/States';
-import type { ScreenProps } from '../routes';
-import type * as staffScreens from './staffScreens';
-
-type StaffScreens = typeof staffScreens;
+import type { StaffScreens } from './onDemand';
 
 // A tab that was open during an upgrade asks for a file that the server has replaced.
 const FAILURE = 'Check your connection and try again. If that does not help, reload the page.';
@@ -33,10 +30,6 @@ function Downloaded({ children }: { children: (screens: StaffScreens) => ReactEl
   );
 }
 
-export function ReviewQueueScreen(props: ScreenProps<'ReviewQueue'>): ReactElement {
-  return <Downloaded>{(screens) => <screens.ReviewQueueScreen {...props} />}</Downloaded>;
-}
-
-export function ReviewDetailScreen(props: ScreenProps<'ReviewDetail'>): ReactElement {
-  return <Downloaded>{(screens) => <screens.ReviewDetailScreen {...props} />}</Downloaded>;
+export function staffScreen(name: keyof StaffScreens): ComponentType {
+  return (props) => <Downloaded>{(screens) => createElement(screens[name] as ComponentType, props)}</Downloaded>;
 }

@@ -31,7 +31,7 @@ test('a photo may be 20 MB', async () => {
   expect((await shopper.send('POST', '/photos', await paddedTo(20 * MB))).status).toBe(200);
   expect(await shopper.send('POST', '/photos', await paddedTo(20 * MB + 1))).toMatchObject({
     status: 413,
-    body: { message: 'A photo can be at most 20 MB.' },
+    body: { message: 'A photo or a PDF can be at most 20 MB.' },
   });
   expect(await statusBeforeBody(shopper, '/photos', 'multipart/form-data; boundary=x', 21 * MB)).toBe(413);
 });

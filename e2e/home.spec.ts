@@ -79,7 +79,7 @@ test('Home keeps its balances while the server is away, and catches up by itself
   await expect(shown(page, 'We cannot reach the server')).toBeHidden();
 });
 
-test("the browser's Back button closes one screen, and a reload opens Home", async ({ page, shopper }) => {
+test("the browser's Back button closes one screen, and a reload stays on it", async ({ page, shopper }) => {
   await shopper.claim();
   await button(page, 'History').click();
   await button(page, /^Whole milk/).click();
@@ -88,5 +88,6 @@ test("the browser's Back button closes one screen, and a reload opens Home", asy
   await page.goBack();
   await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
   await page.reload();
+  await button(page, 'Back').click();
   await expect(button(page, 'New claim')).toBeVisible();
 });

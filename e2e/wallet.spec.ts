@@ -21,7 +21,7 @@ test('check 9: with $6.00 a withdrawal is refused, and the minimum is shown', as
   await shopper.earn(600, await server.reviewer());
   await shopper.addBankDetails();
   await button(page, /^Wallet/).click();
-  await expect(shown(page, '$4.00 to go')).toBeVisible();
+  await expect(shown(page, 'Earn $4.00 more to withdraw')).toBeVisible();
   await expect(shown(page, 'No real money moves.')).toBeVisible();
 
   await button(page, 'Withdraw').click();

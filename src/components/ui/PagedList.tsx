@@ -22,6 +22,8 @@ type PagedListProps<Item> = Pages<Item> & {
   keyOf: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
   header?: ReactElement;
+  /** Small print under the last row. */
+  footnote?: ReactElement;
   empty: ReactElement;
 };
 
@@ -35,6 +37,7 @@ export function PagedList<Item>({
   keyOf,
   renderRow,
   header,
+  footnote,
   empty,
 }: PagedListProps<Item>): ReactElement {
   const { colors } = useTheme();
@@ -66,6 +69,7 @@ export function PagedList<Item>({
       ListEmptyComponent={error && !items ? <ErrorState message={error} onRetry={refresh} /> : placeholder}
       ListFooterComponent={
         <View style={styles.footer}>
+          {footnote}
           {isLoadingMore ? <ActivityIndicator aria-label="Loading more" color={colors.secondaryInk} /> : null}
           {error && items ? (
             <>

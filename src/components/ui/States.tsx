@@ -17,7 +17,9 @@ export function LoadingState(): ReactElement {
 }
 
 type EmptyStateProps = {
-  icon: IconName;
+  icon?: IconName;
+  /** In place of the icon. */
+  picture?: ReactNode;
   tone?: Tone;
   title: string;
   message: string;
@@ -25,10 +27,10 @@ type EmptyStateProps = {
   children?: ReactNode;
 };
 
-export function EmptyState({ icon, tone = 'tint', title, message, children }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, picture, tone = 'tint', title, message, children }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.state}>
-      <IconTile name={icon} tone={tone} size={56} />
+      {icon ? <IconTile name={icon} tone={tone} size={56} /> : picture}
       <View style={styles.text}>
         <Text role="heading" aria-level={2} variant="title" isCentered>
           {title}

@@ -16,10 +16,12 @@ import { selectUser } from '../../store/session/sessionSlice';
 import { programPhase } from '../../utils/domain/programWindow';
 import { useDraftFlow } from '../entry/useDraftFlow';
 import type { ScreenProps } from '../routes';
+import { AccountBalance, useIsBudgetSpent } from '../shared/AccountBalance';
+import { SuspensionBanner } from '../shared/SuspensionBanner';
 import { useRefreshOnReturn } from '../shared/useRefreshOnReturn';
 import { useToday } from '../shared/useToday';
 import { FailedPayoutNotice } from '../wallet/FailedPayoutNotice';
-import { BalanceCard } from './BalanceCard';
+import { HomeTiles } from './HomeTiles';
 import { LatestActivity } from './LatestActivity';
 import { ProgramBanner } from './ProgramBanner';
 
@@ -39,9 +41,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement | 
   useRefreshOnReturn(refetch);
   const today = useToday();
   const { startClaim, startShelfie } = useDraftFlow();
+  const isBudgetSpent = useIsBudgetSpent();
   if (!user) return null;
 
-  const isOpen = program !== null && programPhase(program, today) === 'open';
+  const open = (screen: 'Help' | 'History' | 'Settings' | 'Wallet') => (): void => navigation.navigate(screen);
+  const isOpen = program !== null && !user.suspendedAt && programPhase(program, today) === 'open';
   const isCutOff = !isOnline || error !== undefined;
   const footer = (
     <ButtonRow
@@ -57,7 +61,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement | 
           <Text role="heading" aria-level={1} variant="title" numberOfLines={1} style={styles.name}>
             Hi, {user.displayName}
           </Text>
-          <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
+          <IconButton icon="help-circle" label="Help" onPress={open('Help')} />
+          <IconButton icon="settings" label="Settings" onPress={open('Settings')} />
         </View>
         {isCutOff ? (
           <Banner
@@ -67,9 +72,22 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement | 
             message="These are your last known balances. Claims and Shelfies that you make now are saved and sent later."
           />
         ) : null}
-        {program ? <ProgramBanner program={program} today={today} onClaim={startClaim} /> : null}
-        <FailedPayoutNotice user={user} onOpenWallet={() => navigation.navigate('Wallet')} />
-        <BalanceCard user={user} program={program} today={today} onOpenWallet={() => navigation.navigate('Wallet')} />
+        <SuspensionBanner />
+        {program && !user.suspendedAt ? (
+          <ProgramBanner program={program} today={today} isBudgetSpent={isBudgetSpent} onClaim={startClaim} />
+        ) : null}
+        <FailedPayoutNotice user={user} onOpenWallet={open('Wallet')} />
+        <Group>
+          <AccountBalance user={user} />
+          <Row icon="credit-card" title="Wallet" onPress={open('Wallet')} />
+        </Group>
+        <HomeTiles
+          user={user}
+          program={program}
+          today={today}
+          onOpenHelp={open('Help')}
+          onOpenHistory={open('History')}
+        />
         {user.role === 'reviewer' ? (
           <Group>
             <Row
@@ -81,7 +99,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement | 
           </Group>
         ) : null}
       </View>
-      <LatestActivity program={program} isCutOff={isCutOff} onOpenHistory={() => navigation.navigate('History')} />
+      <LatestActivity program={program} isCutOff={isCutOff} onOpenHistory={open('History')} />
     </Screen>
   );
 }

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ProductCredit } from '../../components/submissions/ProductCredit';
 import { Button } from '../../components/ui/Button';
 import { Group } from '../../components/ui/Group';
 import { Row } from '../../components/ui/Row';
@@ -9,7 +11,7 @@ import { useAppSelector } from '../../store/hooks';
 import { formatCents } from '../../utils/domain/money';
 import type { Program } from '../../utils/domain/schemas/program';
 import { countOf } from '../../utils/domain/wording';
-import { type Activity, ActivityRow, useOpenActivity } from '../shared/ActivityRow';
+import { type Activity, ActivityRow, imageOf, useOpenActivity } from '../shared/ActivityRow';
 
 function HowItWorks({ program, action }: { program: Program; action: ReactElement }): ReactElement {
   return (
@@ -43,9 +45,12 @@ export function LatestActivity({ program, isCutOff, onOpenHistory }: LatestActiv
       {latest === null && !isCutOff ? <LoadingState /> : null}
       {latest?.length === 0 && program ? <HowItWorks program={program} action={history} /> : null}
       {latest?.length ? (
-        <Group title="Latest" action={history}>
-          {latest.map(rowOf)}
-        </Group>
+        <View>
+          <Group title="Latest" action={history}>
+            {latest.map(rowOf)}
+          </Group>
+          {[...drafts, ...latest].some(imageOf) ? <ProductCredit /> : null}
+        </View>
       ) : null}
     </>
   );

@@ -4,11 +4,16 @@ import { type CalendarDate, formatDate } from '../../utils/domain/calendarDate';
 import { isClosing, lastDayToClaim, programPhase } from '../../utils/domain/programWindow';
 import type { Program } from '../../utils/domain/schemas/program';
 
-type ProgramBannerProps = { program: Program; today: CalendarDate; onClaim: () => void };
+type ProgramBannerProps = { program: Program; today: CalendarDate; isBudgetSpent: boolean; onClaim: () => void };
 
-/** Says why the "New" buttons are off, and offers what can still be done. */
-export function ProgramBanner({ program, today, onClaim }: ProgramBannerProps): ReactElement | null {
+/** Says why nothing new can be sent, and offers what can still be done. */
+export function ProgramBanner({ program, today, isBudgetSpent, onClaim }: ProgramBannerProps): ReactElement | null {
   const phase = programPhase(program, today);
+  if (isBudgetSpent && (phase === 'open' || isClosing(program, today))) {
+    const message =
+      'A new claim stays on this device as a draft, which you can submit if more money is added. What you have earned is safe.';
+    return <Banner tone="amber" title="The program's budget is spent" message={message} />;
+  }
   if (phase === 'open') return null;
   if (phase === 'upcoming') {
     const title = `The program starts on ${formatDate(program.startDate)}`;

@@ -1,8 +1,10 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Choice, Choices } from '../../components/forms/Choices';
+import { ProductCredit } from '../../components/submissions/ProductCredit';
 import { column, spacing } from '../../components/theme/theme';
 import { Button } from '../../components/ui/Button';
+import { Food } from '../../components/ui/Food';
 import { PagedList } from '../../components/ui/PagedList';
 import { ScreenFrame } from '../../components/ui/Screen';
 import { EmptyState } from '../../components/ui/States';
@@ -13,7 +15,7 @@ import { selectProgram } from '../../store/programSlice';
 import { programPhase } from '../../utils/domain/programWindow';
 import type { ListedStatus } from '../../utils/domain/schemas/submissions';
 import { useDraftFlow } from '../entry/useDraftFlow';
-import { type Activity, ActivityRow, useOpenActivity } from '../shared/ActivityRow';
+import { type Activity, ActivityRow, imageOf, useOpenActivity } from '../shared/ActivityRow';
 import { usePages } from '../shared/usePages';
 import { useToday } from '../shared/useToday';
 
@@ -31,7 +33,11 @@ function NoSubmissions(): ReactElement {
   const today = useToday();
   const { startClaim } = useDraftFlow();
   return (
-    <EmptyState icon="shopping-bag" title="No submissions yet" message="Your claims and Shelfies will be listed here.">
+    <EmptyState
+      picture={<Food kind="groceries" size={96} />}
+      title="No submissions yet"
+      message="Your claims and Shelfies will be listed here."
+    >
       <Button
         label="Start a claim"
         disabled={!program || programPhase(program, today) !== 'open'}
@@ -69,6 +75,7 @@ export function HistoryScreen(): ReactElement {
         items={items}
         keyOf={(row) => row.id}
         renderRow={(row) => <ActivityRow row={row} onPress={() => open(row)} />}
+        footnote={items?.some(imageOf) ? <ProductCredit /> : undefined}
         empty={status ? noMatches : <NoSubmissions />}
       />
     </ScreenFrame>

@@ -2,26 +2,32 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../components/theme/theme';
 import { AmountRow } from '../../components/ui/AmountRow';
-import { Balance } from '../../components/ui/Balance';
 import { Banner } from '../../components/ui/Banner';
 import { Group, Section } from '../../components/ui/Group';
 import { IconTile } from '../../components/ui/Icon';
-import { MinimumMeter } from '../../components/ui/MinimumMeter';
 import { PagedList } from '../../components/ui/PagedList';
 import { Row } from '../../components/ui/Row';
 import { ScreenFrame } from '../../components/ui/Screen';
 import { lookOf } from '../../components/ui/StatusBadge';
 import { useGetProgramQuery } from '../../store/api/programApi';
+import { useGetUsualWaitsQuery } from '../../store/api/progressApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectProgram } from '../../store/programSlice';
 import { selectUser } from '../../store/session/sessionSlice';
 import { formatDay } from '../../utils/device/deviceDate';
+import { formatCents } from '../../utils/domain/money';
 import type { User } from '../../utils/domain/schemas/account';
 import type { Payout } from '../../utils/domain/schemas/payouts';
+import { withdrawalTerms } from '../../utils/domain/withdrawal';
 import { accountTypeName, describeAccount } from '../../utils/format/payoutAccount';
+import { usualPaymentWait, usualReviewWait } from '../../utils/format/progress';
 import { SignOutButton } from '../account/SignOutButton';
 import type { ScreenProps } from '../routes';
+import { AccountBalance } from '../shared/AccountBalance';
+import { SuspensionBanner } from '../shared/SuspensionBanner';
+import { useToday } from '../shared/useToday';
 import { FailedPayoutBanner } from './FailedPayoutNotice';
+import { PaidNews } from './PaidNews';
 import { usePayouts } from './usePayouts';
 import { WithdrawButton } from './WithdrawButton';
 
@@ -62,22 +68,28 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactElemen
   const user = useAppSelector(selectUser);
   const program = useAppSelector(selectProgram);
   const payouts = usePayouts();
+  const { data: waits } = useGetUsualWaitsQuery();
+  const today = useToday();
   if (!user) return null;
 
   const isClosing = user.deletionRequestedAt !== null;
   const hasBalance = user.availableCents > 0;
   const openBankDetails = (): void => navigation.navigate('BankDetails');
+  const minimumCents = program ? withdrawalTerms(user, program, today).minPayoutCents : 0;
+  const smallPrint = [
+    minimumCents > 1 && `Minimum ${formatCents(minimumCents)}.`,
+    usualReviewWait(waits),
+    usualPaymentWait(waits),
+  ];
   const header = (
     <View style={styles.header}>
       <View style={styles.cards}>
+        <PaidNews newest={payouts.items?.[0]} />
+        <SuspensionBanner />
         {isClosing ? <ClosingNote hasBalance={hasBalance} /> : null}
         {hasBalance && !isClosing ? <FailedPayoutBanner payouts={payouts.items} /> : null}
-        <Group>
-          <Balance cents={user.availableCents}>
-            {program && !isClosing ? (
-              <MinimumMeter cents={user.availableCents} minimumCents={program.minPayoutCents} />
-            ) : null}
-          </Balance>
+        <Group footnote={smallPrint.filter(Boolean).join(' ')}>
+          <AccountBalance user={user} />
           <PayoutMethod account={user.payoutAccount} onPress={openBankDetails} />
         </Group>
         {program?.mode === 'trial' ? <Banner title="Trial mode" message="No real money moves." /> : null}
@@ -87,7 +99,7 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactElemen
   );
   const footer = (
     <>
-      {program ? (
+      {program && !user.suspendedAt ? (
         <WithdrawButton user={user} program={program} payouts={payouts.items} onAddBankDetails={openBankDetails} />
       ) : null}
       {isClosing ? <SignOutButton /> : null}

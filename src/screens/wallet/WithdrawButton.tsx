@@ -6,8 +6,9 @@ import { formatCents } from '../../utils/domain/money';
 import type { User } from '../../utils/domain/schemas/account';
 import type { Payout } from '../../utils/domain/schemas/payouts';
 import type { Program } from '../../utils/domain/schemas/program';
-import { payoutTermsFor, withdrawalProblem } from '../../utils/domain/withdrawal';
+import { withdrawalProblem, withdrawalTerms } from '../../utils/domain/withdrawal';
 import { describeAccount } from '../../utils/format/payoutAccount';
+import { useToday } from '../shared/useToday';
 import { useWithdrawal } from './useWithdrawal';
 
 type WithdrawButtonProps = {
@@ -19,7 +20,8 @@ type WithdrawButtonProps = {
 
 export function WithdrawButton({ user, program, payouts, onAddBankDetails }: WithdrawButtonProps): ReactElement {
   const { availableCents, payoutAccount, deletionRequestedAt } = user;
-  const problem = withdrawalProblem(availableCents, payoutAccount !== null, payoutTermsFor(user, program));
+  const today = useToday();
+  const problem = withdrawalProblem(availableCents, payoutAccount !== null, withdrawalTerms(user, program, today));
   const { question, ...withdrawal } = useWithdrawal(user, !problem, payouts);
   const [isRefused, setIsRefused] = useState(false);
 

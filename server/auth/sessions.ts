@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { prepared } from '../database/prepared';
 import type { Db } from '../database/tables';
 import { sha256 } from '../hash';
+import { BUDGET_COLUMNS, isBudgetSpent } from '../ledger/budget';
 import { TERM_COLUMNS, toProgram } from '../program/program';
 import { DAY_MS, HOUR_MS, shifted, type Timestamp } from '../time';
 import { toUser, USER_COLUMNS } from '../users/users';
@@ -12,7 +13,7 @@ import { toUser, USER_COLUMNS } from '../users/users';
 const SESSION_LASTS_MS = 180 * DAY_MS;
 
 /** Who is asking, and the program as it stands now. */
-export type Caller = { user: User; program: Program; tokenHash: string };
+export type Caller = { user: User; program: Program; isBudgetSpent: boolean; tokenHash: string };
 
 export async function startSession(db: Db, userId: string, now: Date): Promise<string> {
   const token = randomBytes(32).toString('base64url');
@@ -29,7 +30,7 @@ const selectCaller = prepared((db, { tokenHash, at }: { tokenHash: string; at: T
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .crossJoin('program')
-    .select([...USER_COLUMNS, ...TERM_COLUMNS])
+    .select([...USER_COLUMNS, ...TERM_COLUMNS, ...BUDGET_COLUMNS])
     .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', at),
 );
@@ -37,7 +38,9 @@ const selectCaller = prepared((db, { tokenHash, at }: { tokenHash: string; at: T
 export async function findCaller({ db, settings, now }: Context, token: string): Promise<Caller | undefined> {
   const tokenHash = sha256(token);
   const [row] = await selectCaller(db, { tokenHash, at: now().toISOString() });
-  return row && { user: toUser(row), program: toProgram(row, settings.mode), tokenHash };
+  return (
+    row && { user: toUser(row), program: toProgram(row, settings.mode), isBudgetSpent: isBudgetSpent(row), tokenHash }
+  );
 }
 
 export async function endSession(db: Db, { tokenHash }: Caller): Promise<void> {

@@ -13,6 +13,7 @@ import { replyWithError } from '../http/errorReply';
 import { describeApi } from '../http/openApi';
 import { apiHeaders } from '../http/securityHeaders';
 import { serveWebApp } from '../http/webApp';
+import { figureRoutes } from '../operator/routes';
 import { payoutRoutes } from '../payouts/routes';
 import { webhookRoutes } from '../payouts/webhook';
 import { photoRoutes } from '../photos/routes';
@@ -31,6 +32,7 @@ const FEATURES = [
   readingRoutes,
   submissionRoutes,
   reviewRoutes,
+  figureRoutes,
   payoutRoutes,
   webhookRoutes,
 ];

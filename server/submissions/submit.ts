@@ -36,7 +36,14 @@ const UNTOUCHED = {
   firstSentOn: null,
   readLeaseEndsAt: null,
   readFailures: 0,
-};
+  revision: 0,
+  heldBy: null,
+  holdEndsAt: null,
+  marks: null,
+  isClean: 0,
+  marksDue: 1,
+  marksVersion: 0,
+} as const;
 
 type NewRecord = { submission: Omit<Row<'submissions'>, keyof typeof UNTOUCHED>; items: Row<'items'>[] };
 

@@ -2,9 +2,10 @@ import type { Generated } from 'kysely';
 import type { CalendarDate } from '../../../src/utils/domain/calendarDate';
 import type { RejectReason, Submission, SubmissionStatus } from '../../../src/utils/domain/schemas/submissions';
 import type { Timestamp } from '../../time';
+import type { DeskColumns } from './staff';
 
 /** Claims and Shelfies. A Shelfie has one item and no receipt. */
-type SubmissionsTable = {
+type SubmissionsTable = DeskColumns & {
   id: string;
   kind: Submission['kind'];
   userId: string;

@@ -68,7 +68,7 @@ test('one library photo picked twice is sent as the same bytes', async ({ page }
     .resize(3024, 4032)
     .toBuffer();
   const first = await uploadAsReceipt(page, receipt);
-  await page.reload();
+  await page.goto('/');
   const second = await uploadAsReceipt(page, receipt);
   expect(second.imageHash).toBe(first.imageHash);
 });
@@ -76,7 +76,7 @@ test('one library photo picked twice is sent as the same bytes', async ({ page }
 test('a transparent, sideways or very long picture is stored as it looks', async ({ page, shopper }) => {
   const blank = (width, height) => sharp({ create: { width, height, channels: 4, background: '#0000' } });
   async function stored(picture) {
-    await page.reload();
+    await page.goto('/');
     const { photoKey } = await uploadAsReceipt(page, await picture.toBuffer());
     return sharp(await shopper.ok('GET', `/photos/${photoKey}`));
   }

@@ -70,7 +70,7 @@ async function openUpright(bytes, format) {
 test('every library photo is stored upright', async ({ page, shopper }) => {
   const thumbnail = (image) => image.resize(24, 24, { fit: 'fill' }).removeAlpha().greyscale().raw().toBuffer();
   for (const { file, format } of expectations('photos')) {
-    await page.reload();
+    await page.goto('/');
     const { photoKey } = await uploadAsReceipt(page, path.join(SAMPLES_DIR, 'photos', file));
     const stored = sharp(await shopper.ok('GET', `/photos/${photoKey}`));
     const { format: storedFormat, orientation } = await stored.metadata();

@@ -5,6 +5,7 @@ import type { Db } from '../database/tables';
 import { printedPurchases } from '../reading/paper';
 import { receiptFields } from '../reading/receiptReading';
 import type { ReadPhoto } from '../reading/storedReadings';
+import { findReplaced } from '../submissions/replacing';
 import { findLookAlikes, type LookAlike, type SoughtReceipt } from '../submissions/twins';
 
 /** What was read counts as well as what was typed, since whoever sends a receipt twice types something else. */
@@ -38,7 +39,9 @@ function describe(claim: Claim, storeNames: string[], other: LookAlike): Pick<Wa
 /** One for each other claim that may show this claim's paper, approved ones first. */
 export async function twinWarnings(db: Db, claim: Claim, photo: ReadPhoto): Promise<Warning[]> {
   const storeNames = [claim.receipt.storeName, receiptFields(photo).storeName].filter((name) => name !== null);
+  const replacedIds = (await findReplaced(db, claim)).map(({ id }) => id);
   return (await findLookAlikes(db, soughtReceipt(claim, photo))).flatMap((other) => {
+    if (other.status === 'rejected' && replacedIds.includes(other.id)) return [];
     const described = describe(claim, storeNames, other);
     const about = {
       photoKey: photo.key,

@@ -14,14 +14,17 @@ function candidateFor({ user, program }: Caller, claim: CheckedClaim, triedKeys:
   return {
     id: claim.id,
     kind: 'claim',
+    replaces: claim.replaces ?? null,
     storeName: receipt.storeName,
     purchase: receipt,
     dailyLimit: { most: program.maxClaimsPerDay, noun: 'claim' },
-    problems: (today) => claimProblems(claim, program, today),
+    problems: (today, countsFrom) => claimProblems(claim, program, today, countsFrom),
     async assemble(trx, _today, { samePurchases }) {
       const paper = (await retainPhotos(trx, user.id, submissionPhotos(claim)))(receipt.photoKey);
       // Otherwise only a copy of a picture could be refused, and the insert does that.
-      if (paper.fingerprint || samePurchases > 0) await refuseTwins(trx, { userId: user.id, claim, paper, triedKeys });
+      // A correction asks first, since two that swap receipts would wait for each other there.
+      if (paper.fingerprint || samePurchases > 0 || claim.replaces)
+        await refuseTwins(trx, { userId: user.id, claim, paper, exceptId: claim.replaces ?? undefined }, triedKeys);
       return {
         receipt: { receiptPhotoKey: receipt.photoKey, receiptHash: paper.imageHash, pictureHash: paper.pictureHash },
         items: items.map((item) => ({

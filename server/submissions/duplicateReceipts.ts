@@ -1,4 +1,4 @@
-import type { CheckedClaim } from '../../src/utils/domain/schemas/submissions';
+import type { CheckedClaim, Claim } from '../../src/utils/domain/schemas/submissions';
 import { storeKey } from '../../src/utils/domain/storeName';
 import type { Context } from '../context';
 import type { Trx } from '../database/tables';
@@ -6,7 +6,7 @@ import { ApiError, fieldError } from '../http/apiError';
 import type { Paper } from '../reading/paper';
 import { readPhoto } from '../reading/readPhoto';
 import { endsWithin, LONG_WAIT_MS, startWait, type Wait } from '../reading/waiting';
-import { findLookAlikes, isCertainTwin, lockTwins } from './twins';
+import { findLookAlikes, isCertainTwin, type LookAlike, lockTwins } from './twins';
 
 export function duplicateReceipt(message = 'This receipt has already been claimed.'): ApiError {
   return fieldError('duplicate_receipt', 'receipt.photoKey', message);
@@ -19,19 +19,26 @@ class UnreadReceipts extends Error {
   }
 }
 
-type Claimant = { userId: string; claim: CheckedClaim; paper: Paper; triedKeys: Set<string> };
+type Claimant = {
+  userId: string;
+  claim: Pick<Claim, 'receipt' | 'items'> | CheckedClaim;
+  paper: Paper;
+  /** The claim itself, or the one that it replaces. */
+  exceptId?: string;
+};
 
-/** Refuses anyone's paper, when that is certain, and a repeat of the shopper's own purchase that shows no second paper. */
-export async function refuseTwins(trx: Trx, { userId, claim, paper, triedKeys }: Claimant): Promise<void> {
-  const { receipt, items } = claim;
+/** Standing claims of anyone's that are certainly this paper, and the shopper's own of this purchase that may be. */
+export async function findRivals(
+  trx: Trx,
+  { userId, claim: { receipt, items }, paper, exceptId }: Claimant,
+): Promise<{ twins: LookAlike[]; repeats: LookAlike[] }> {
   const sought = {
     photo: { key: receipt.photoKey, ...paper },
+    claimId: exceptId,
     purchases: [receipt],
     upcs: items.flatMap(({ upc }) => upc ?? []),
   };
   const [, others] = await Promise.all([lockTwins(trx, sought), findLookAlikes(trx, sought)]);
-  if (others.some(isCertainTwin)) throw duplicateReceipt();
-
   const repeats = others.filter(
     (other) =>
       other.userId === userId &&
@@ -41,6 +48,15 @@ export async function refuseTwins(trx: Trx, { userId, claim, paper, triedKeys }:
       other.sharesItem &&
       other.likeness !== 'different',
   );
+  return { twins: others.filter(isCertainTwin), repeats };
+}
+
+/** A repeat is refused only once both receipts have been read, since the readings may show two papers. */
+export async function refuseTwins(trx: Trx, claimant: Claimant, triedKeys: Set<string>): Promise<void> {
+  const { claim, paper } = claimant;
+  const { receipt } = claim;
+  const { twins, repeats } = await findRivals(trx, claimant);
+  if (twins.length > 0) throw duplicateReceipt();
   if (repeats.length === 0) return;
 
   // One that left the queue with no fingerprint has been tried enough.

@@ -1,8 +1,6 @@
-import { productKey } from '../../src/utils/domain/barcode';
 import { daysBetween } from '../../src/utils/domain/calendarDate';
 import { LIMITS } from '../../src/utils/domain/limits';
 import type { CheckedShelfie, Submission } from '../../src/utils/domain/schemas/submissions';
-import { storeKey } from '../../src/utils/domain/storeName';
 import { submissionPhotos } from '../../src/utils/domain/submissionPhotos';
 import { shelfieProblems } from '../../src/utils/domain/submissionRules';
 import type { Caller } from '../auth/sessions';
@@ -11,21 +9,12 @@ import type { Trx } from '../database/tables';
 import { ApiError } from '../http/apiError';
 import { retainPhotos } from '../photos/uses';
 import { countsToward, type UserDay } from '../usage/userDay';
-import { isStanding } from './records';
+import { isReported } from './repeatedShelfies';
 import { submit } from './submit';
 
 async function refuseRepeat(trx: Trx, userId: string, shelfie: CheckedShelfie, today: UserDay): Promise<void> {
-  const reported = await trx
-    .selectFrom('submissions')
-    .innerJoin('items', 'items.submissionId', 'submissions.id')
-    .select('upc')
-    .where('userId', '=', userId)
-    .where(countsToward(today, 'submissions', 'submittedAt'))
-    .where('kind', '=', 'shelfie')
-    .where(isStanding)
-    .where('storeKey', '=', storeKey(shelfie.storeName))
-    .execute();
-  if (reported.some(({ upc }) => upc && productKey(upc) === productKey(shelfie.upc))) {
+  const report = { ...shelfie, userId, exceptId: shelfie.replaces ?? null };
+  if (await isReported(trx, report, countsToward(today, 'submissions', 'submittedAt'))) {
     throw new ApiError('duplicate_shelfie', 'You have already reported this item at this store today.');
   }
 }
@@ -36,6 +25,7 @@ export function submitShelfie(context: Context, caller: Caller, shelfie: Checked
   return submit(context, caller, {
     id: shelfie.id,
     kind: 'shelfie',
+    replaces: shelfie.replaces ?? null,
     storeName: shelfie.storeName,
     dailyLimit: { most: LIMITS.shelfiesPerDay, noun: 'Shelfie' },
     problems: (today) => shelfieProblems(shelfie.bestByDate, program, today),

@@ -10,7 +10,7 @@ import { isStanding, type Sender } from './records';
 export type Standing = {
   /** Set when a submission has this id already. */
   storedId: string | null;
-  /** Of this kind. */
+  /** Of this kind, corrections aside. */
   sentToday: number;
   queued: number;
   /** Pending and approved claims with this date and total. */
@@ -27,14 +27,13 @@ type Given = {
 
 const selectStanding = prepared((db, given: Given) => {
   const countWhere = (condition: Expression<SqlBool>) => sql<number>`count(*) filter (where ${condition})`;
+  const isOfToday = countsToward(given.today, 'submissions', 'submittedAt');
   const isSamePurchase = sql`"purchaseDate" = ${given.purchaseDate} and "totalCents" = ${given.totalCents}`;
   return db
     .selectFrom('submissions')
     .select([
       db.selectFrom('submissions').select('id').where('id', '=', given.sender.id).as('storedId'),
-      countWhere(sql`kind = ${given.sender.kind} and ${countsToward(given.today, 'submissions', 'submittedAt')}`).as(
-        'sentToday',
-      ),
+      countWhere(sql`kind = ${given.sender.kind} and replaces is null and ${isOfToday}`).as('sentToday'),
       sql<number>`count("readTurn")`.as('queued'),
       countWhere(sql`${isSamePurchase} and ${isStanding}`).as('samePurchases'),
     ])

@@ -10,6 +10,7 @@ import { BANK_DETAILS, photoForm, uniquePhoto, upcNumber } from './fixtures';
 
 export type ClaimChanges = {
   id?: string;
+  replaces?: string;
   receipt?: Partial<ClaimRequest['receipt']>;
   items?: Partial<ClaimRequest['items'][number]>[];
 };
@@ -46,10 +47,16 @@ export class Account extends Client {
   }
 
   /** A claim for one $4.00 item bought today, two days before its best-by date, with its photos uploaded. */
-  async claimRequest({ id = randomUUID(), receipt = {}, items = [{}] }: ClaimChanges = {}): Promise<ClaimRequest> {
+  async claimRequest({
+    id = randomUUID(),
+    replaces,
+    receipt = {},
+    items = [{}],
+  }: ClaimChanges = {}): Promise<ClaimRequest> {
     const { purchaseDate = this.today() } = receipt;
     return {
       id,
+      replaces,
       receipt: {
         storeName: 'Corner Market',
         purchaseDate,
@@ -74,6 +81,20 @@ export class Account extends Client {
 
   async claim(changes?: ClaimChanges): Promise<Claim> {
     return this.ok('POST', '/claims', await this.claimRequest(changes));
+  }
+
+  /** The same claim with the same photos, as a correction of it. `item` changes the first item. */
+  correctionRequest({ id, receipt, items }: Claim, item: Partial<ClaimRequest['items'][number]> = {}): ClaimRequest {
+    return {
+      id: randomUUID(),
+      replaces: id,
+      receipt,
+      items: items.map((old, index) => (index ? old : { ...old, ...item })),
+    };
+  }
+
+  correct(claim: Claim, item?: Partial<ClaimRequest['items'][number]>): Promise<Claim> {
+    return this.ok('POST', '/claims', this.correctionRequest(claim, item));
   }
 
   async shelfieRequest(changes: Partial<ShelfieRequest> = {}): Promise<ShelfieRequest> {

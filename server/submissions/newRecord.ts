@@ -1,0 +1,87 @@
+import { LIMITS } from '../../src/utils/domain/limits';
+import type { Submission } from '../../src/utils/domain/schemas/submissions';
+import { storeKey } from '../../src/utils/domain/storeName';
+import { prepared } from '../database/prepared';
+import type { Row, Trx } from '../database/tables';
+import type { Purchase } from '../reading/paper';
+import type { UserDay } from '../usage/userDay';
+import { toSubmission } from './records';
+
+export type Heading = { id: string; kind: Submission['kind']; storeName: string; purchase?: Purchase };
+
+export type Parts = {
+  receipt: Pick<Row<'submissions'>, 'receiptPhotoKey' | 'receiptHash' | 'pictureHash'>;
+  items: Omit<Row<'items'>, 'submissionId' | 'position'>[];
+};
+
+type Occasion = { userId: string; today: UserDay; readTurn: number; replaced: Submission | null };
+
+/** What a new submission's row is left to hold by default. */
+const UNTOUCHED = {
+  reviewedAt: null,
+  reviewerId: null,
+  rejectReason: null,
+  rejectNote: null,
+  rejectPhotoKey: null,
+  approvalNote: null,
+  replacedBy: null,
+  readLeaseEndsAt: null,
+  readFailures: 0,
+  revision: 0,
+  heldBy: null,
+  holdEndsAt: null,
+  marks: null,
+  isClean: 0,
+  marksDue: 1,
+  marksVersion: 0,
+} as const;
+
+type NewRecord = { submission: Omit<Row<'submissions'>, keyof typeof UNTOUCHED>; items: Row<'items'>[] };
+
+export function newRecord(
+  { id, kind, storeName, purchase }: Heading,
+  { receipt, items }: Parts,
+  { userId, today, readTurn, replaced }: Occasion,
+): NewRecord {
+  return {
+    submission: {
+      id,
+      kind,
+      userId,
+      receiptPhotoKey: receipt.receiptPhotoKey,
+      receiptHash: receipt.receiptHash,
+      pictureHash: receipt.pictureHash,
+      status: 'pending',
+      rewardCents: items.reduce((sum, item) => sum + item.rewardCents, 0),
+      submittedAt: today.now,
+      localDate: today.date,
+      dayEndsAt: today.endsAt,
+      storeName,
+      storeKey: storeKey(storeName),
+      purchaseDate: purchase?.purchaseDate ?? null,
+      totalCents: purchase?.totalCents ?? null,
+      productName: items[0]?.productName ?? '',
+      imageUrl: items[0]?.imageUrl ?? null,
+      itemCount: items.length,
+      readTurn,
+      replaces: replaced?.id ?? null,
+      replacementNumber: replaced && LIMITS.replacementsInARow - replaced.replacementsLeft + 1,
+      firstSentOn: replaced?.firstSentOn ?? null,
+    },
+    items: items.map((item, position) => ({ submissionId: id, position, ...item })),
+  };
+}
+
+const insertSubmission = prepared((db, submission: NewRecord['submission']) =>
+  db.insertInto('submissions').values(submission),
+);
+
+const insertItems = prepared((db, { items }: { items: Row<'items'>[] }) => db.insertInto('items').values(items));
+
+export async function insertRecord(trx: Trx, { submission, items }: NewRecord): Promise<void> {
+  await Promise.all([insertSubmission(trx, submission), insertItems(trx, { items })]);
+}
+
+export function asStored({ submission, items }: NewRecord): Submission {
+  return toSubmission({ submission: Object.assign(submission, UNTOUCHED), items });
+}

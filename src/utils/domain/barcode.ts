@@ -6,6 +6,8 @@ export type Gtin = string;
 
 export type Symbology = 'upc_a' | 'upc_e' | 'ean_13' | 'ean_8';
 
+export const COUPON_MESSAGE = "That barcode is a coupon. Use the one on the item's package.";
+
 const CODE_LENGTHS = [8, 12, 13, 14];
 // Prefixes are tested on the 14-digit form, where a UPC-A starts at the third digit.
 const COUPON = /^0(05|99|98[1-4])/;
@@ -35,9 +37,14 @@ function readingsOf(digits: string, symbology?: Symbology): string[] {
   return digits.startsWith('0') ? [expandUpcE(digits), digits] : [digits];
 }
 
+/** Digits are printed and pasted with spaces or hyphens between them. */
+export function withoutSeparators(typed: string): string {
+  return plainCharacters(typed).replace(/[\s\-\u2010-\u2015]/g, '');
+}
+
 /** Reads a typed code, or a scanned one when the scanner's `symbology` is given. */
 export function parseBarcode(text: string, symbology?: Symbology): Parsed<Gtin> {
-  const digits = plainCharacters(text).replace(/[\s\-\u2010-\u2015]/g, '');
+  const digits = withoutSeparators(text);
   if (digits === '') return refused('Enter the digits under the barcode.');
   if (!/^\d+$/.test(digits)) return refused('A barcode has digits only.');
   if (!CODE_LENGTHS.includes(digits.length)) {
@@ -45,7 +52,7 @@ export function parseBarcode(text: string, symbology?: Symbology): Parsed<Gtin> 
   }
   const gtin = readingsOf(digits, symbology).find(hasValidCheckDigit)?.padStart(14, '0');
   if (!gtin) return refused('Those digits are not a valid barcode. Check them against the package.');
-  if (COUPON.test(gtin)) return refused("That barcode is a coupon. Use the one on the item's package.");
+  if (COUPON.test(gtin)) return refused(COUPON_MESSAGE);
   return accepted(gtin);
 }
 

@@ -43,6 +43,10 @@ function scannedFields(text: string): Fields {
   return fields;
 }
 
+export function isLink(text: string): boolean {
+  return /^https?:\/\//i.test(text);
+}
+
 function linkFields(link: string): Fields {
   const fields: Fields = new Map(
     [...link.matchAll(/[?&](\d\d)=(\d+)/g)].map(([, name = '', value = '']) => [name, value]),
@@ -56,8 +60,7 @@ function linkFields(link: string): Fields {
  * scanner gives it, or in a Digital Link. Null if it names no product.
  */
 export function parseGs1(text: string): Gs1Product | null {
-  const isLink = /^https?:\/\//i.test(text);
-  const fields = isLink ? linkFields(text) : text.startsWith('(') ? bracketedFields(text) : scannedFields(text);
+  const fields = isLink(text) ? linkFields(text) : text.startsWith('(') ? bracketedFields(text) : scannedFields(text);
   const gtin = fields.get('01') ?? '';
   const upc = parseBarcode(gtin);
   if (gtin.length !== 14 || !upc.ok) return null;

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { parseBarcode } from '../barcode';
+import { withoutSeparators } from '../barcode';
 import { LIMITS } from '../limits';
 import { formatCents, parseAmount, parsePrice } from '../money';
 import type { Parsed } from '../parsed';
+import { parseProductCode } from '../productCode';
 import { plainCharacters, tidyLine, tidyParagraphs } from '../typedText';
 import { groupThousands } from '../wording';
 
@@ -38,13 +39,15 @@ export function noteField(missing: string) {
 
 /** Digits as they are printed or pasted, with spaces or hyphens between them. */
 export function digitsField(missing: string) {
-  return z.string(missing).overwrite((typed) => plainCharacters(typed).replace(/[\s\-\u2010-\u2015]/g, ''));
+  return z.string(missing).overwrite(withoutSeparators);
 }
 
 export const idField = z.uuid('The id must be a UUID.').toLowerCase();
 export const dateField = z.iso.date('Enter a real date.');
 export const photoKeyField = z.string('Add the photo.').regex(/^[\w-]{1,64}$/, 'Add the photo.');
-export const barcodeField = parsedText((typed) => parseBarcode(typed), 'Enter the digits under the barcode.');
+export const barcodeField = parsedText(parseProductCode, 'Enter the digits under the barcode.').transform(
+  ({ upc }) => upc,
+);
 export const storeNameField = nameField("Enter the store's name.");
 export const productNameField = nameField("Enter the product's name.");
 

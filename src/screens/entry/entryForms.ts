@@ -1,12 +1,20 @@
 import { z } from 'zod';
 import { type Draft, type DraftItem, type DraftPhoto, shelfieItem } from '../../store/drafts/draft';
 import { photoOf } from '../../store/drafts/draftPhotos';
-import { barcodeOf, centsOf, gtinOf, itemValues, receiptValues } from '../../store/drafts/draftValues';
+import {
+  centsOf,
+  claimOnReceipt,
+  gtinOf,
+  itemValues,
+  receiptValues,
+  repeatedItem,
+} from '../../store/drafts/draftValues';
 import { deviceDateAt, deviceToday } from '../../utils/device/deviceDate';
+import type { Gtin } from '../../utils/domain/barcode';
 import { checkEligibility } from '../../utils/domain/eligibility';
 import { barcodeField, productNameField, storeNameField, typedPriceField } from '../../utils/domain/schemas/fields';
 import type { ProgramTerms } from '../../utils/domain/schemas/program';
-import { DUPLICATE_ITEM_MESSAGE, priceProblem, purchaseDateProblem } from '../../utils/domain/submissionRules';
+import { priceProblem, purchaseDateProblem, quantityProblem, repeatProblem } from '../../utils/domain/submissionRules';
 
 /** What the footer calls each field when it lists the ones to check. */
 export const FIELD_NAMES = {
@@ -17,6 +25,7 @@ export const FIELD_NAMES = {
   barcode: 'barcode',
   productName: 'product name',
   price: 'price',
+  quantity: 'quantity',
   bestByDate: 'best-by date',
 } as const;
 
@@ -31,6 +40,8 @@ export type EntryForm = {
   /** The photos whose readings may fill each field. */
   sources: Partial<Record<FieldName, (DraftPhoto | undefined)[]>>;
 };
+
+type UnitTerms = Pick<ProgramTerms, 'maxUnitsPerItem'>;
 
 export const ALREADY_CLAIMED = 'This receipt has already been claimed.';
 const BEST_BY_MISSING = 'Choose the date printed on the package.';
@@ -52,9 +63,7 @@ export function receiptForm(draft: Draft, program: ProgramTerms): EntryForm {
   const begunOn = deviceDateAt(new Date(draft.createdAt));
   return {
     fields: {
-      photo: ruled(required('Add a photo of the receipt.'), () =>
-        photo?.reading?.alreadyClaimed ? ALREADY_CLAIMED : null,
-      ),
+      photo: ruled(required('Add a photo of the receipt.'), () => (claimOnReceipt(draft) ? ALREADY_CLAIMED : null)),
       storeName: storeNameField,
       // A date that passed when the draft was begun is left to the server, whose clock decides.
       purchaseDate: ruled(
@@ -70,25 +79,41 @@ export function receiptForm(draft: Draft, program: ProgramTerms): EntryForm {
 
 /** Of two items with one barcode, the later is the repeat. */
 export function isRepeat(draft: Draft, item: DraftItem): boolean {
-  const upc = gtinOf(barcodeOf(draft, item));
-  const first = draft.items.find((other) => gtinOf(barcodeOf(draft, other)) === upc);
-  return upc !== null && first !== undefined && first.id !== item.id;
+  return repeatedItem(draft, item) !== undefined;
 }
 
-export function barcodeForm(draft: Draft, item: DraftItem): EntryForm {
+function repeatOf(draft: Draft, item: DraftItem, program: UnitTerms): string | null {
+  const units = repeatedItem(draft, item)?.quantity ?? 0;
+  if (units > 1 && units >= program.maxUnitsPerItem) {
+    return `This item is already in the claim with ${units} units, and no more can earn on one receipt.`;
+  }
+  const asProduct = (each: DraftItem): { upc: Gtin | null; productName: string } => {
+    const { barcode, productName } = itemValues(draft, each);
+    return { upc: gtinOf(barcode), productName };
+  };
+  const place = draft.items.findIndex(({ id }) => id === item.id);
+  return repeatProblem(asProduct(item), draft.items.slice(0, Math.max(0, place)).map(asProduct), program);
+}
+
+export function barcodeForm(draft: Draft, item: DraftItem, program: UnitTerms = { maxUnitsPerItem: 1 }): EntryForm {
   const photo = photoOf(draft, 'barcode', item.id);
   const { barcode, productName, price } = itemValues(draft, item);
+  const { hasNoBarcode, quantity } = item;
   const totalCents = centsOf(receiptValues(draft).total);
-  const ofProduct = [barcode ? undefined : photo, photoOf(draft, 'receipt')];
+  const ofProduct = [barcode || hasNoBarcode ? undefined : photo, photoOf(draft, 'receipt')];
+  const repeat = repeatOf(draft, item, program);
+  const isSameBarcode = repeatedItem(draft, item) !== undefined;
   return {
     fields: {
-      photo: required('Add a photo of the barcode.'),
-      barcode: ruled(barcodeField, () => (isRepeat(draft, item) ? DUPLICATE_ITEM_MESSAGE : null)),
-      productName: productNameField,
-      price: ruled(typedPriceField, (cents) => (totalCents > 0 ? priceProblem(cents, totalCents) : null)),
+      photo: required(hasNoBarcode ? 'Add a photo of the label.' : 'Add a photo of the barcode.'),
+      ...(!hasNoBarcode && { barcode: ruled(barcodeField, () => (isSameBarcode ? repeat : null)) }),
+      productName: ruled(productNameField, () => (isSameBarcode ? null : repeat)),
+      price: ruled(typedPriceField, (cents) => (totalCents > 0 ? priceProblem(cents, totalCents, quantity) : null)),
+      quantity: ruled(z.string(), () => quantityProblem(quantity, program)),
     },
-    values: { photo: photo?.id ?? '', barcode, productName, price },
-    sources: { barcode: [photo], productName: ofProduct, price: ofProduct },
+    // A produce or markdown code stays in its field, where it can be corrected.
+    values: { photo: photo?.id ?? '', barcode: item.barcode ?? barcode, productName, price, quantity: `${quantity}` },
+    sources: { ...(!hasNoBarcode && { barcode: [photo] }), productName: ofProduct, price: ofProduct },
   };
 }
 

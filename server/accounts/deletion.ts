@@ -8,13 +8,15 @@ import type { Context } from '../context';
 import type { Trx } from '../database/tables';
 import { ApiError } from '../http/apiError';
 import { ledger } from '../ledger/ledger';
+import { forgetNotices } from '../notices/queue';
 import { retireBeneficiary } from '../payouts/payoutAccounts';
 import { OPEN_STATUSES } from '../payouts/records';
 import { debitForPayout, termsNow } from '../payouts/withdraw';
 import { condemnPhotosOf } from '../photos/photoRecords';
 import { settleSubmission } from '../submissions/settle';
+import { forgetStaffNotes } from '../users/forget';
 import { readUser } from '../users/readUser';
-import { toUser, withUserLocked } from '../users/users';
+import { requireNotSuspended, toUser, withUserLocked } from '../users/users';
 
 async function isOwedNothing(trx: Trx, userId: string, now: Date): Promise<boolean> {
   const { availableCents } = await readUser(trx, userId);
@@ -42,6 +44,8 @@ async function erase(trx: Trx, userId: string, now: Date): Promise<void> {
   await retireBeneficiary(trx, user);
   await trx.deleteFrom('dailyUsage').where('userId', '=', userId).execute();
   await forgetSignIns(trx, user.email);
+  await forgetStaffNotes(trx, user);
+  await forgetNotices(trx, userId);
   await trx
     .updateTable('payouts')
     .set({ beneficiaryId: null, accountLast4: null, accountType: null, failureReason: null })
@@ -83,6 +87,7 @@ export async function requestDeletion(
   return withUserLocked(db, id, async (trx) => {
     const user = await readUser(trx, id);
     if (user.deletionRequestedAt) return { status: user.deletedAt ? 'deleted' : 'closing' };
+    requireNotSuspended(user, program);
 
     const terms = deletionTerms(toUser(user), termsNow(user, program, now()));
     if (shown && !isDeepStrictEqual({ ...shown }, terms)) {

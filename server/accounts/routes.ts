@@ -19,11 +19,11 @@ export function accountRoutes(api: Api, context: Context): void {
   api.get(
     '/home',
     { schema: { summary: 'Balances, the program and the latest submissions', response: { 200: homeSchema } } },
-    async ({ caller: { user, program } }) => ({
+    async ({ caller: { user, program, isBudgetSpent } }) => ({
       user,
       program,
       latest: await latestSubmissions(db, { userId: user.id }),
-      budgetSpent: false,
+      budgetSpent: isBudgetSpent,
     }),
   );
 

@@ -1,6 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Db, Row } from '../database/tables';
 import { DAY_MS, HOUR_MS, shifted } from '../time';
+import { rewardsStanding } from './budget';
 
 // A transfer is normally made within seconds, and paid within two business days.
 const STUCK_REQUESTED_MS = HOUR_MS;
@@ -25,7 +26,7 @@ type Totals = {
   paidCents: number;
 };
 
-type StuckPayout = Row<'payouts'> & { lastFault: string | null };
+type StuckPayout = Row<'payouts'> & { lastFault: string | null; ownerSuspendedAt: string | null };
 
 /** An account that needs the operator, and the transfer by which Airwallex can say whose it is. */
 export type Unsettled = { id: string; email: string | null; amountCents: number; transferId: string | null };
@@ -33,6 +34,8 @@ export type Unsettled = { id: string; email: string | null; amountCents: number;
 export type Audit = {
   totals: Totals;
   mismatches: Mismatch[];
+  /** The budget's running total, if it is not what the submissions add up to. */
+  budgetMismatch: { storedCents: number | null; countedCents: number } | null;
   stuckPayouts: StuckPayout[];
   /** Payments that a bank returned after their account was erased. */
   owedToErased: Unsettled[];
@@ -67,6 +70,10 @@ const findMismatches = sql<Mismatch>`
   ) as balances
   where "pendingStored" <> "pendingInLedger" or "pendingStored" <> "pendingInRecords"
     or "availableStored" <> "availableInLedger" or "availableStored" <> "availableInRecords"`;
+
+const findBudgetMismatch = sql<NonNullable<Audit['budgetMismatch']>>`
+  select "budgetUsedCents" as "storedCents", ${rewardsStanding} as "countedCents" from program
+  where case when "budgetCents" is null then false else "budgetUsedCents" is distinct from ${rewardsStanding} end`;
 
 const addUp = sql<Totals>`
   select count(*) as users,
@@ -108,6 +115,13 @@ function findStuckPayouts(db: Db, now: Date): Promise<StuckPayout[]> {
         .limit(1)
         .as('lastFault'),
     )
+    .select((payout) =>
+      payout
+        .selectFrom('users')
+        .select('suspendedAt')
+        .whereRef('users.id', '=', 'payouts.userId')
+        .as('ownerSuspendedAt'),
+    )
     .where((payout) =>
       payout.or([
         payout('status', '=', 'requested').and('createdAt', '<', shifted(now, -STUCK_REQUESTED_MS)),
@@ -124,6 +138,7 @@ export async function audit(db: Db, now: Date): Promise<Audit> {
   return {
     totals: (await addUp.execute(db)).rows[0] as Totals,
     mismatches: (await findMismatches.execute(db)).rows,
+    budgetMismatch: (await findBudgetMismatch.execute(db)).rows[0] ?? null,
     stuckPayouts: await findStuckPayouts(db, now),
     owedToErased: (await findOwedToErased.execute(db)).rows,
     advances: (await findAdvances.execute(db)).rows,

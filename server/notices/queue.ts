@@ -6,9 +6,10 @@ import { SECOND_MS, shifted } from '../time';
 export type NewNotice =
   /** `subject` is the id of the submission or payout, the bank account's last four digits, or the passkey's name. */
   | { kind: 'decision' | 'payout_paid' | 'payout_failed' | 'bank_account' | 'passkey'; userId: string; subject: string }
+  | { kind: 'money_left'; userId: string }
   | { kind: BudgetAlert };
 
-/** A decision that its reviewer undoes at once is never mailed. */
+/** Gives a reviewer time to undo a slip before it is mailed. */
 const TIME_TO_UNDO_MS = 15 * SECOND_MS;
 
 /** Belongs in the transaction of the event that it tells of. A sweep sends it. */

@@ -1,6 +1,7 @@
 import { LIMITS } from '../../src/utils/domain/limits';
 import { tidyLine } from '../../src/utils/domain/typedText';
 import type { Trx } from '../database/tables';
+import { queueNotice } from '../notices/queue';
 import type { Transfer } from '../services/airwallex/transfers';
 import { type PayoutContext, type PayoutRow, withPayoutLocked } from './records';
 import { refundPayout } from './refund';
@@ -36,6 +37,9 @@ export async function followTransfer(trx: Trx, payout: PayoutRow, transfer: Tran
     .set({ ...progress, createdAt, providerRef: transfer.id })
     .where('id', '=', payout.id)
     .execute();
+  if (progress.status === 'paid' && payout.status !== 'paid') {
+    await queueNotice(trx, { kind: 'payout_paid', userId: payout.userId, subject: payout.id }, now);
+  }
   // A bank's wording may name the shopper, and erasing an account takes the beneficiary off its payouts.
   if (hasFailed(transfer)) await refundPayout(trx, payout, payout.beneficiaryId && shopperSafeReason(transfer), now);
 }

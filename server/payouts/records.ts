@@ -1,7 +1,7 @@
 import type { Payout, PayoutStatus } from '../../src/utils/domain/schemas/payouts';
 import type { Context } from '../context';
 import type { Db, Row, Trx } from '../database/tables';
-import { withUserLocked } from '../users/users';
+import { type LockedUser, withUserLocked } from '../users/users';
 
 export type PayoutRow = Row<'payouts'>;
 
@@ -39,11 +39,11 @@ export async function payoutsNamedBy(db: Db, transfers: { id: string; requestId:
 export async function withPayoutLocked<Result>(
   { db, log }: PayoutContext,
   { id, userId }: PayoutRow,
-  work: (trx: Trx, current: PayoutRow) => Promise<Result>,
+  work: (trx: Trx, current: PayoutRow, owner: LockedUser) => Promise<Result>,
 ): Promise<Result> {
-  const { before, result, after } = await withUserLocked(db, userId, async (trx) => {
+  const { before, result, after } = await withUserLocked(db, userId, async (trx, owner) => {
     const before = (await findPayout(trx, id)) as PayoutRow;
-    return { before, result: await work(trx, before), after: (await findPayout(trx, id)) as PayoutRow };
+    return { before, result: await work(trx, before, owner), after: (await findPayout(trx, id)) as PayoutRow };
   });
   if (after.status !== before.status) {
     log.info(

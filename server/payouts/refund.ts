@@ -1,5 +1,6 @@
 import type { Trx } from '../database/tables';
 import { ledger } from '../ledger/ledger';
+import { queueNotice } from '../notices/queue';
 import type { PayoutRow } from './records';
 
 export const ALREADY_PAID_REASON = 'An earlier payout had already sent this money, or part of it.';
@@ -18,4 +19,5 @@ export async function refundPayout(
     .where('id', '=', payout.id)
     .execute();
   await ledger.refund(trx, payout, now);
+  await queueNotice(trx, { kind: 'payout_failed', userId: payout.userId, subject: payout.id }, now);
 }

@@ -22,10 +22,13 @@ async function lookUp({ db, airwallex, now }: Context, payout: PayoutRow): Promi
   return airwallex.findTransfer(payout.id, createdAt);
 }
 
-/** Undefined when the payout has moved on, or when another process has made an attempt that our look-up predates. */
+/**
+ * Undefined when the payout has moved on, or when another process has made an attempt that our look-up predates.
+ * Also while its owner is suspended: it then keeps its turns, and goes out at the first one after they are restored.
+ */
 function recordAttempt(context: Context, payout: PayoutRow, number: number): Promise<Attempt | undefined> {
-  return withPayoutLocked(context, payout, async (trx, current) => {
-    if (current.status !== 'requested' || current.providerRef) return undefined;
+  return withPayoutLocked(context, payout, async (trx, current, owner) => {
+    if (current.status !== 'requested' || current.providerRef || owner.suspendedAt) return undefined;
     if ((await advanceCentsOf(trx, payout.userId)) > 0) return undefined;
     return trx
       .insertInto('payoutAttempts')

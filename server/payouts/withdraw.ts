@@ -9,7 +9,7 @@ import type { Row, Trx } from '../database/tables';
 import { ApiError, notFound, signedOut } from '../http/apiError';
 import { ledger } from '../ledger/ledger';
 import { readUser } from '../users/readUser';
-import { withUserLocked } from '../users/users';
+import { requireNotSuspended, withUserLocked } from '../users/users';
 import { findPayout, type PayoutRow, toPayout } from './records';
 
 export function termsNow(user: Row<'users'>, program: ProgramTerms, now: Date): PayoutTerms {
@@ -66,6 +66,7 @@ export function withdraw({ db, now }: Context, caller: Caller, { id, shown }: Pa
     const stored = await findPayout(trx, id);
     if (stored && stored.userId !== user.id) throw notFound();
     if (stored) return toPayout(stored);
+    requireNotSuspended(user, caller.program);
     requireAsShown(user, shown);
     return toPayout(await debitForPayout(trx, id, user, caller.program, now()));
   });

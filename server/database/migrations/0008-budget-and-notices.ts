@@ -42,10 +42,11 @@ export const budgetAndNotices = migration(({ isPostgres, text, clustered }) => [
   'alter table program add column "budgetUsedCents" bigint',
   `alter table program add column "budgetAlert" ${text}`,
 
+  // No foreign keys: on PostgreSQL they would lock a user's row out of order.
   `create table notices (
     id ${text} primary key,
     kind ${text} not null,
-    "userId" ${text} references users,
+    "userId" ${text},
     subject ${text},
     "createdAt" ${text} not null,
     "dueAt" ${text} not null,
@@ -54,7 +55,7 @@ export const budgetAndNotices = migration(({ isPostgres, text, clustered }) => [
   ) ${clustered}`,
   'create index notices_due on notices ("dueAt")',
   'create index notices_by_user on notices ("userId")',
-  `create table "decisionMails" ("userId" ${text} primary key references users, "nextAt" ${text} not null) ${clustered}`,
+  `create table "decisionMails" ("userId" ${text} primary key, "nextAt" ${text} not null) ${clustered}`,
   `alter table program add column "closingToldFor" ${text}`,
   // Claims that closed before the upgrade are no news.
   `update program set "closingToldFor" = "endDate" where "endDate" < '${addDays(new Date().toISOString().slice(0, 10), -8)}'`,

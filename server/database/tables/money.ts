@@ -78,6 +78,7 @@ type NoticesTable = {
   subject: string | null;
   createdAt: Timestamp;
   dueAt: Timestamp;
+  /** Tries that met an outage, or were put off. */
   tries: Generated<number>;
   /** Tries that the mail server answered with a refusal of this mail, or took without an answer. */
   refusals: Generated<number>;

@@ -31,11 +31,6 @@ export function withdrawalProblem(
   return null;
 }
 
-/** An account that is closing cannot earn its way back to the minimum, so it may withdraw whatever it has. */
-export function payoutTermsFor(user: { deletionRequestedAt: string | null }, program: PayoutTerms): PayoutTerms {
-  return user.deletionRequestedAt ? { minPayoutCents: 1 } : program;
-}
-
 type ClosingTerms = Pick<ProgramTerms, 'startDate' | 'endDate' | 'minPayoutCents'>;
 
 export function haveClaimsClosed(program: Pick<ProgramTerms, 'startDate' | 'endDate'>, today: CalendarDate): boolean {

@@ -4,8 +4,10 @@ import { Command } from 'commander';
 import { version } from '../package.json';
 import { auditCommand, settleCommand } from './admin/auditCommand';
 import { withDatabase } from './admin/command';
+import { exportCommand } from './admin/exportCommand';
 import { canBeginDatabase, setProgram, withTermFlags } from './admin/programCommand';
 import { reconcileCommand } from './admin/reconcileCommand';
+import { reportCommand } from './admin/reportCommand';
 import { reviewerCommand } from './admin/reviewerCommand';
 import { loadDotEnv } from './dotEnv';
 import { OperatorError } from './operatorError';
@@ -29,6 +31,8 @@ reviewerCommand(cli);
 auditCommand(cli);
 reconcileCommand(cli);
 settleCommand(cli);
+reportCommand(cli);
+exportCommand(cli);
 
 cli.hook('preAction', loadDotEnv);
 cli.parseAsync().catch((error: unknown) => {

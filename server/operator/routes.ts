@@ -1,6 +1,9 @@
+import { dateInZone } from '../../src/utils/domain/calendarDate';
+import { figuresSchema } from '../../src/utils/domain/schemas/figures';
 import { rescuedSchema, usualWaitsSchema } from '../../src/utils/domain/schemas/progress';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
+import { currentFigures } from './figures';
 import { rescuedBy } from './rescued';
 import { usualWaits } from './usualWaits';
 
@@ -18,5 +21,11 @@ export function figureRoutes(api: Api, { db, now }: Context): void {
       schema: { summary: 'How long review and payment usually take', response: { 200: usualWaitsSchema } },
     },
     () => usualWaits(db, now()),
+  );
+
+  api.get(
+    '/figures',
+    { config: { access: 'reviewer' }, schema: { summary: "The program's figures", response: { 200: figuresSchema } } },
+    ({ caller }) => currentFigures(db, dateInZone(now(), caller.user.timeZone)),
   );
 }

@@ -1,0 +1,68 @@
+import { PostgresAdapter, type SelectQueryBuilder, sql } from 'kysely';
+import type { Db } from './tables';
+
+const ROWS_PER_BATCH = 1000;
+
+export function isPostgres(db: Db): boolean {
+  return db.getExecutor().adapter instanceof PostgresAdapter;
+}
+
+async function inPostgresSnapshot<Result>(trx: Db, work: (snapshot: Db) => Promise<Result>): Promise<Result> {
+  // Whoever takes the output may pause for as long as they like. A scan begins at the table's start, not at another's place.
+  await sql`set local idle_in_transaction_session_timeout = 0; set local synchronize_seqscans = off`.execute(trx);
+  return work(trx);
+}
+
+/** Kysely's own transactions take SQLite's write lock. */
+async function inSqliteSnapshot<Result>(connection: Db, work: (snapshot: Db) => Promise<Result>): Promise<Result> {
+  await sql`begin`.execute(connection);
+  try {
+    return await work(connection);
+  } finally {
+    await sql`rollback`.execute(connection);
+  }
+}
+
+/** For a command that reads one moment of the database, for any length of time, and holds up no server. */
+export function inSnapshot<Result>(db: Db, work: (snapshot: Db) => Promise<Result>): Promise<Result> {
+  if (!isPostgres(db)) return db.connection().execute((connection) => inSqliteSnapshot(connection, work));
+  return db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only')
+    .execute((trx) => inPostgresSnapshot(trx, work));
+}
+
+type Query<Row> = SelectQueryBuilder<never, never, Row>;
+
+async function* fetchBatches<Row>(snapshot: Db, query: Query<Row>): AsyncGenerator<Row[]> {
+  await sql`declare batches no scroll cursor for ${query}`.execute(snapshot);
+  const fetch = (): Promise<{ rows: Row[] }> => {
+    const fetched = sql<Row>`fetch ${sql.lit(ROWS_PER_BATCH)} from batches`.execute(snapshot);
+    // Its failure is met when it is awaited, which may be much later.
+    fetched.catch(() => {});
+    return fetched;
+  };
+  for (let { rows } = await fetch(); rows.length > 0; ) {
+    // PostgreSQL finds the next batch while this one is used.
+    const next = fetch();
+    yield rows;
+    ({ rows } = await next);
+  }
+  await sql`close batches`.execute(snapshot);
+}
+
+async function* stepThrough<Row>(query: Query<Row>): AsyncGenerator<Row[]> {
+  let batch: Row[] = [];
+  for await (const row of query.stream()) {
+    if (batch.push(row) < ROWS_PER_BATCH) continue;
+    yield batch;
+    batch = [];
+  }
+  yield batch;
+}
+
+/** Reads no faster than the batches are taken. The query must be built on `snapshot`. */
+export function inBatches<Row>(snapshot: Db, query: Query<Row>): AsyncGenerator<Row[]> {
+  return isPostgres(snapshot) ? fetchBatches(snapshot, query) : stepThrough(query);
+}

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { ActivityIndicator, FlatList, View } from 'react-native';
-import { column, radius, spacing } from '../theme/theme';
+import { column, radius, sizes, spacing } from '../theme/theme';
 import { themedStyles, useTheme } from '../theme/useTheme';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -25,6 +25,8 @@ type PagedListProps<Item> = Pages<Item> & {
   /** Small print under the last row. */
   footnote?: ReactElement;
   empty: ReactElement;
+  /** For rows that spread into columns at a desk. */
+  maxWidth?: number;
 };
 
 /** A Group of any length: it draws only the rows near the screen and asks for more at its end. */
@@ -39,6 +41,7 @@ export function PagedList<Item>({
   header,
   footnote,
   empty,
+  maxWidth = sizes.column,
 }: PagedListProps<Item>): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
@@ -64,7 +67,7 @@ export function PagedList<Item>({
       initialNumToRender={12}
       onEndReached={() => setCountAtEnd(count)}
       onEndReachedThreshold={1}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { maxWidth }]}
       ListHeaderComponent={header}
       ListEmptyComponent={error && !items ? <ErrorState message={error} onRetry={refresh} /> : placeholder}
       ListFooterComponent={

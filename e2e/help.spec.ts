@@ -21,10 +21,10 @@ test("Home says which dates qualify, and Help gives the program's own numbers, o
   await shopper.claim();
   await page.reload();
   const dates = `${dayOf(shopper.today())} to ${dayOf(shopper.today(5))}`;
-  await expect(button(page, /^Dates that qualify/)).toContainText(dates);
+  await expect(button(page, /^Qualifies today/)).toContainText(dates);
 
   await page.context().setOffline(true);
-  await button(page, /^Dates that qualify/).click();
+  await button(page, /^Qualifies today/).click();
   for (const fact of [
     `Today that means ${dates}`,
     '35% of what you paid, up to $1.25',

@@ -58,7 +58,8 @@ export function Balance({ availableCents, pendingCents, goal }: BalanceProps): R
 }
 
 const useStyles = themedStyles((colors) => ({
-  sticker: { gap: spacing.sm, padding: spacing.lg, backgroundColor: colors.sticker },
+  // It covers the separator of the row below.
+  sticker: { zIndex: 1, marginBottom: -1, gap: spacing.sm, padding: spacing.lg, backgroundColor: colors.sticker },
   top: { flexDirection: 'row', alignItems: 'center' },
   amount: { flex: 1 },
   track: {

@@ -58,7 +58,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement | 
     <Screen hasHeader={false} onRefresh={refetch} footer={footer}>
       <View style={styles.top}>
         <View style={styles.greeting}>
-          <Text role="heading" aria-level={1} variant="title" numberOfLines={1} style={styles.name}>
+          <Text role="heading" aria-level={1} variant="title" numberOfLines={2} style={styles.name}>
             Hi, {user.displayName}
           </Text>
           <IconButton icon="help-circle" label="Help" onPress={open('Help')} />

@@ -61,8 +61,8 @@ export function HomeTiles({ user, program, today, onOpenHelp, onOpenHistory }: H
     <View style={[styles.tiles, !useIsTextLarge() && styles.sideBySide]}>
       {program && programPhase(program, today) === 'open' ? (
         <Tile
-          label="Dates that qualify"
-          value={qualifyingDates(program, today)}
+          label="Qualifies today"
+          value={`Best by ${qualifyingDates(program, today)}`}
           detail={`Program: ${countOf(daysLeft(program, today), 'day')} left`}
           onPress={onOpenHelp}
         />

@@ -3,9 +3,8 @@ import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import { version } from '../package.json';
 import { auditCommand, settleCommand } from './admin/auditCommand';
-import { withDatabase } from './admin/command';
 import { exportCommand } from './admin/exportCommand';
-import { canBeginDatabase, setProgram, withTermFlags } from './admin/programCommand';
+import { programCommand } from './admin/programCommand';
 import { reconcileCommand } from './admin/reconcileCommand';
 import { reportCommand } from './admin/reportCommand';
 import { reviewerCommand } from './admin/reviewerCommand';
@@ -23,10 +22,7 @@ cli
     await serve(fileURLToPath(new URL('../web', import.meta.url)));
   });
 
-withTermFlags(cli.command('program').description("set the program's dates and terms").command('set'))
-  .description('change the given terms, and print them all')
-  .action((flags) => withDatabase((db) => setProgram(db, flags), { mustExist: !canBeginDatabase(flags) }));
-
+programCommand(cli);
 reviewerCommand(cli);
 auditCommand(cli);
 reconcileCommand(cli);

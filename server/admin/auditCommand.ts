@@ -22,12 +22,19 @@ function describeAdvance({ id, email, amountCents, transferId }: Unsettled): str
   return `Paid beyond its rewards, account ${id} (${whose}): ${formatCents(amountCents)}, by transfer ${transferId}`;
 }
 
-function describeStuck({ id, amountCents, status, createdAt, lastFault }: Audit['stuckPayouts'][number]): string {
-  const cause = status === 'requested' && lastFault ? ` (${lastFault})` : '';
+function describeStuck(payout: Audit['stuckPayouts'][number]): string {
+  const { id, amountCents, status, createdAt, lastFault, ownerSuspendedAt } = payout;
+  const obstacle = ownerSuspendedAt ? 'it waits while its account is suspended' : lastFault;
+  const cause = status === 'requested' && obstacle ? ` (${obstacle})` : '';
   return `Stuck payout ${id}: ${formatCents(amountCents)}, ${status}, made ${createdAt}${cause}`;
 }
 
-function report({ totals, mismatches, stuckPayouts, owedToErased, advances }: Audit): string[] {
+function describeBudget({ storedCents, countedCents }: NonNullable<Audit['budgetMismatch']>): string {
+  const figures = `${formatCents(storedCents ?? 0)} is recorded as used, and rewards add up to ${formatCents(countedCents)}`;
+  return `MISMATCH in the budget: ${figures}. Setting it again with --budget-cents counts afresh.`;
+}
+
+function report({ totals, mismatches, budgetMismatch, stuckPayouts, owedToErased, advances }: Audit): string[] {
   return [
     `Pending: ${formatCents(totals.pendingCents)}`,
     `Owed:    ${formatCents(totals.availableCents + totals.onItsWayCents)} (${formatCents(totals.availableCents)} available, ${formatCents(totals.onItsWayCents)} on its way)`,
@@ -39,6 +46,7 @@ function report({ totals, mismatches, stuckPayouts, owedToErased, advances }: Au
     ...advances.map(describeAdvance),
     ...stuckPayouts.map(describeStuck),
     ...mismatches.map(describeMismatch),
+    ...(budgetMismatch ? [describeBudget(budgetMismatch)] : []),
     mismatches.length === 0
       ? `Every balance agrees with the ledger (${countOf(totals.users, 'account')}).`
       : `Balances do not agree for ${countOf(mismatches.length, 'account')}.`,
@@ -52,7 +60,7 @@ export async function runAudit(db: Db): Promise<void> {
   if (unsettledCount > 0) {
     console.log(`To be settled: ${countOf(unsettledCount, 'account')}. Record each with: settle ACCOUNT --note "HOW"`);
   }
-  if (unsettledCount + result.mismatches.length > 0) process.exitCode = 1;
+  if (unsettledCount + result.mismatches.length > 0 || result.budgetMismatch) process.exitCode = 1;
 }
 
 async function runSettle(db: Db, userId: string, note: string): Promise<void> {

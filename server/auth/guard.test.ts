@@ -32,6 +32,7 @@ const RULES = {
   'GET /submissions': { statuses: SIGNED_IN },
   'GET /rescued': { statuses: SIGNED_IN },
   'GET /usual-waits': { statuses: WALLET },
+  'GET /figures': { statuses: REVIEWER },
   'POST /photos': { statuses: SIGNED_IN, body: async () => photoForm(await uniquePhoto()) },
   'GET /photos/{photoKey}': { statuses: OWNER_OR_REVIEWER, aim: ({ claim }) => claim.receipt.photoKey },
   'POST /receipts/read': {

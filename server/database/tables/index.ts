@@ -4,6 +4,7 @@ import type { Mode, ProgramTerms } from '../../../src/utils/domain/schemas/progr
 import type { Timestamp } from '../../time';
 import type { AccountTables } from './accounts';
 import type { MoneyTables, ProgramFunds } from './money';
+import type { PasskeyTables } from './passkeys';
 import type { PhotoTables } from './photos';
 import type { StaffTables } from './staff';
 import type { SubmissionTables } from './submissions';
@@ -27,6 +28,7 @@ type UsageTables = {
 export type Tables = ProgramTables &
   UsageTables &
   AccountTables &
+  PasskeyTables &
   PhotoTables &
   SubmissionTables &
   MoneyTables &

@@ -1,7 +1,18 @@
-import { photoSizeProblem } from '../domain/limits';
-import { DAMAGED_PHOTO_MESSAGE, isHeicCutShort, type PhotoFormat, photoFormatOf } from '../domain/photoFormats';
+import { LIMITS, megabytes, photoSizeProblem } from '../domain/limits';
+import {
+  DAMAGED_PDF_MESSAGE,
+  DAMAGED_PHOTO_MESSAGE,
+  isHeicCutShort,
+  isPdf,
+  isPdfCutShort,
+  type PhotoFormat,
+  photoFormatOf,
+} from '../domain/photoFormats';
 
 export type Size = { width: number; height: number };
+
+/** What the document picker gives: a temporary file's URI, and in a browser the file itself. */
+export type PickedFile = { uri: string; file?: Blob };
 
 /** Why a photo is not taken, in words for the shopper. */
 export class PhotoRefusal extends Error {}
@@ -42,6 +53,16 @@ export function requireWhole(bytes: Uint8Array): void {
   const format = photoFormatOf(bytes);
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   if (format && IS_CUT_SHORT[format](bytes, view)) throw new PhotoRefusal(DAMAGED_PHOTO_MESSAGE);
+}
+
+/** Its length is judged first, so that a huge file is never read into memory. Only the server can count its pages. */
+export async function requireSendablePdf(length: number, read: () => Promise<Uint8Array>): Promise<void> {
+  if (length > LIMITS.photoBytes) {
+    throw new PhotoRefusal(`That PDF is over ${megabytes(LIMITS.photoBytes)}. Use a screenshot of the receipt.`);
+  }
+  const bytes = await read();
+  if (!isPdf(bytes)) throw new PhotoRefusal('That file is not a PDF. For a photo, choose from the library.');
+  if (isPdfCutShort(bytes)) throw new PhotoRefusal(DAMAGED_PDF_MESSAGE);
 }
 
 /** `size` is of what would be sent. */

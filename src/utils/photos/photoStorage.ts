@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
-import { requireWhole } from './photoChecks';
+import { type PickedFile, requireSendablePdf, requireWhole } from './photoChecks';
 import { encodeWithinAllowance, type PhotoKind, shrunkSize } from './photoShrinking';
 
 // On Android the camera and the picker each have a prefix. On iOS both name a photo by a UUID.
@@ -55,9 +55,21 @@ export async function preparePhoto(temporaryUri: string, kind: PhotoKind): Promi
   }
 }
 
-/** Removes what the camera, the picker and the manipulator wrote, where the app was closed before it could. */
+/** Gives the picker's own copy, which `writePhoto` then moves. */
+export async function preparePdf({ uri }: PickedFile): Promise<File> {
+  const copy = new File(uri);
+  try {
+    await requireSendablePdf(copy.size, () => copy.bytes());
+    return copy;
+  } catch (error) {
+    discard(copy);
+    throw error;
+  }
+}
+
+/** Removes what the camera, the pickers and the manipulator wrote, where the app was closed before it could. */
 export function removeTemporaryPhotos(): void {
-  discard(new Directory(Paths.cache, 'ImageManipulator'));
+  for (const name of ['ImageManipulator', 'DocumentPicker']) discard(new Directory(Paths.cache, name));
   const folder = Platform.OS === 'ios' ? new Directory(Paths.document.parentDirectory, 'tmp') : Paths.cache;
   if (folder.exists)
     folder
@@ -88,7 +100,8 @@ export async function storedPhotoUri(name: string): Promise<string> {
 
 /** React Native's FormData takes this description in place of a Blob, and streams the file from disk. */
 export async function storedPhotoPart(name: string): Promise<Blob> {
-  return { uri: existingPhoto(name).uri, name, type: 'image/jpeg' } as unknown as Blob;
+  const type = name.endsWith('.pdf') ? 'application/pdf' : 'image/jpeg';
+  return { uri: existingPhoto(name).uri, name, type } as unknown as Blob;
 }
 
 export async function deletePhoto(name: string): Promise<void> {

@@ -2,7 +2,7 @@ import { del, get, keys, set } from 'idb-keyval';
 import { createDurableStore } from '../device/durableStore';
 import { photoFormatOf } from '../domain/photoFormats';
 import { heicSize } from './heicSize';
-import { requireAcceptedSize, requireWhole } from './photoChecks';
+import { type PickedFile, requireAcceptedSize, requireSendablePdf, requireWhole } from './photoChecks';
 import { encodeWithinAllowance, type PhotoKind, shrunkSize } from './photoShrinking';
 
 // Safari's private windows refuse to store a Blob, and take its bytes.
@@ -49,6 +49,13 @@ export async function preparePhoto(temporaryUri: string, kind: PhotoKind): Promi
     () => shrink(image, kind),
     () => untouchedHeic(bytes),
   );
+}
+
+export async function preparePdf({ uri, file }: PickedFile): Promise<Blob> {
+  URL.revokeObjectURL(uri);
+  if (!file) throw new Error('The picker gave no file');
+  await requireSendablePdf(file.size, async () => new Uint8Array(await file.arrayBuffer()));
+  return file;
 }
 
 /** A browser's camera and picker write no files. */

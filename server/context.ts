@@ -2,7 +2,7 @@ import type { Logger } from 'pino';
 import type { Db } from './database/tables';
 import type { AirwallexClient } from './services/airwallex/client';
 import type { ReceiptReader } from './services/bedrock';
-import type { SendPasscode } from './services/mail';
+import type { SendMail, SendPasscode } from './services/mail';
 import type { PhotoStore } from './services/photoStore';
 import type { Settings } from './settings';
 import type { SweepWatch } from './sweepWatch';
@@ -19,6 +19,7 @@ export type Context = {
   sweepWatch: SweepWatch;
   photoStore: PhotoStore;
   sendPasscode: SendPasscode;
+  sendMail: SendMail;
   readReceipt: ReceiptReader | null;
   airwallex: AirwallexClient;
   /** When this process next compares the payouts with Airwallex's transfers. Unset until it has done so once. */

@@ -14,6 +14,8 @@ import { describeApi } from '../http/openApi';
 import { apiHeaders } from '../http/securityHeaders';
 import { serveWebApp } from '../http/webApp';
 import { figureRoutes } from '../operator/routes';
+import { passkeyRoutes } from '../passkeys/routes';
+import { wellKnownRoutes } from '../passkeys/wellKnown';
 import { payoutRoutes } from '../payouts/routes';
 import { webhookRoutes } from '../payouts/webhook';
 import { photoRoutes } from '../photos/routes';
@@ -27,6 +29,8 @@ const FEATURES = [
   healthRoutes,
   programRoutes,
   authRoutes,
+  passkeyRoutes,
+  wellKnownRoutes,
   accountRoutes,
   photoRoutes,
   readingRoutes,

@@ -6,8 +6,8 @@ type PasskeysTable = {
   /** The authenticator's own id for it, and its key in COSE form, both in base64url. */
   credentialId: string;
   publicKey: string;
-  /** Rises at each use where the authenticator counts, which shows up a copied key. PostgreSQL may give it as text. */
-  useCounter: number | string;
+  /** Rises at each use where the authenticator counts, which shows up a copied key. */
+  useCounter: number;
   /** Where it was made, such as "Chrome on Android". */
   name: string;
   createdAt: Timestamp;

@@ -134,3 +134,51 @@ test('an account deleted on another device is called deleted here', async ({ pag
   await expect(field(page, 'E-mail address')).toHaveValue('');
   await expectAccessible(page);
 });
+
+test('mail about decisions is turned off, even when the reply is lost, and Help is a tap away', async ({
+  page,
+  server,
+  shopper,
+}) => {
+  await server.setProgram({ supportEmail: 'help@example.com', termsUrl: 'https://example.com/terms' });
+  await button(page, 'Settings').click();
+  const mails = page.getByRole('switch', { name: /E-mail me decisions/ });
+  await page.route('**/me', (route) => (route.request().method() === 'PATCH' ? route.abort() : route.fallback()));
+  await mails.click();
+  await expect(page.getByRole('alert')).toContainText('could not reach');
+  await expect(mails).toBeChecked();
+
+  await page.route('**/me', async (route) => {
+    if (route.request().method() !== 'PATCH') return route.fallback();
+    await route.fetch();
+    await route.abort();
+  });
+  await mails.press('Space');
+  await expect.poll(() => shopper.ok('GET', '/me')).toMatchObject({ mailsDecisions: false });
+  await expect(mails).not.toBeChecked();
+  await expect(page.getByRole('alert')).toBeHidden();
+
+  await server.context.db.updateTable('users').set({ suspendedAt: new Date().toISOString() }).execute();
+  await page.reload();
+  await expect(shown(page, /cannot be deleted.*help@example.com/)).toBeVisible();
+  await expect(button(page, 'Delete account')).toBeHidden();
+  await expectAccessible(page);
+
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('link', { name: 'Terms' })).toBeVisible();
+  await button(page, 'Help').click();
+  await expect(page.getByRole('heading', { name: 'Help' })).toBeVisible();
+});
+
+test('once claims have closed, deleting pays out a balance below the minimum', async ({ page, server, shopper }) => {
+  await shopper.earn(401, await server.reviewer());
+  await shopper.addBankDetails();
+  await server.setProgram({ startDate: '2020-01-01', endDate: '2020-03-01' });
+  await button(page, 'Settings').click();
+  await button(page, 'Delete account').click();
+  const dialog = await openedDialog(page, 'Delete your account?');
+  await expect(dialog).toContainText('We will pay out $4.01 first');
+  await field(dialog, CONFIRMATION).fill('DELETE');
+  await button(dialog, 'Delete my account').click();
+  await expect.poll(async () => (await shopper.ok('GET', '/payouts')).items).toMatchObject([{ amountCents: 401 }]);
+});

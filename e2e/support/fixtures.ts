@@ -80,7 +80,10 @@ export const test = base.extend<Options & Fixtures>({
   newDevice: async ({ playwright, server, products, camera, pageProblems }, use) => {
     const browser = await playwright.chromium.launch({
       executablePath: findChromium(),
-      args: [...camera.chromiumArgs, ...loopbackArgs(`MAP ${PRODUCT_HOST} 127.0.0.1:${products.port}`)],
+      args: [
+        ...camera.chromiumArgs,
+        ...loopbackArgs('MAP localhost 127.0.0.1', `MAP ${PRODUCT_HOST} 127.0.0.1:${products.port}`),
+      ],
     });
     await use(async ({ url: baseURL } = server) => {
       const context = await browser.newContext({ baseURL });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Banner } from '../../components/ui/Banner';
@@ -10,28 +10,29 @@ import { useAppSelector } from '../../store/hooks';
 import { formatCents } from '../../utils/domain/money';
 import { deletionRequestSchema, type User } from '../../utils/domain/schemas/account';
 import type { Program } from '../../utils/domain/schemas/program';
-import { deletionTerms, withdrawalProblem } from '../../utils/domain/withdrawal';
+import { deletionTerms, type PayoutTerms, withdrawalProblem, withdrawalTerms } from '../../utils/domain/withdrawal';
 import { countOf } from '../../utils/domain/wording';
 import { describeAccount } from '../../utils/format/payoutAccount';
 import { describeChanges, type ShownTerms } from '../../utils/format/termsChanges';
 import { showFailure } from '../shared/failures';
+import { useToday } from '../shared/useToday';
 
-/** The account and the program as the dialog describes them. */
-type Standing = { user: User; program: Program };
+/** The account and its minimum withdrawal as the dialog describes them. */
+type Standing = { user: User; terms: PayoutTerms };
 
-function termsOf({ user, program }: Standing): ShownTerms {
+function termsOf({ user, terms }: Standing): ShownTerms {
   const { availableCents, pendingCents, payoutAccount } = user;
-  return { availableCents, pendingCents, minPayoutCents: program.minPayoutCents, last4: payoutAccount?.last4 ?? null };
+  return { availableCents, pendingCents, minPayoutCents: terms.minPayoutCents, last4: payoutAccount?.last4 ?? null };
 }
 
-function FateOfBalance({ user, program }: Standing): ReactElement | null {
-  const { payoutCents, forfeitCents } = deletionTerms(user, program);
+function FateOfBalance({ user, terms }: Standing): ReactElement | null {
+  const { payoutCents, forfeitCents } = deletionTerms(user, terms);
   if (payoutCents > 0 && user.payoutAccount) {
     const title = `We will pay out ${formatCents(payoutCents)} first`;
     return <Banner tone="green" title={title} message={`It goes to your ${describeAccount(user.payoutAccount)}.`} />;
   }
   if (forfeitCents === 0) return null;
-  const message = `It is below the minimum withdrawal of ${formatCents(program.minPayoutCents)}.`;
+  const message = `It is below the minimum withdrawal of ${formatCents(terms.minPayoutCents)}.`;
   return <Banner tone="amber" title={`You will lose ${formatCents(forfeitCents)}`} message={message} />;
 }
 
@@ -49,7 +50,13 @@ function whatGoes({ user: { pendingCents, payoutAccount } }: Standing, draftCoun
     .join(' ');
 }
 
-type DeleteAccountDialogProps = Standing & { isVisible: boolean; onClose: () => void; onAddBankDetails: () => void };
+type DeleteAccountDialogProps = {
+  user: User;
+  program: Program;
+  isVisible: boolean;
+  onClose: () => void;
+  onAddBankDetails: () => void;
+};
 
 /** The request carries what is on show. When that changes, the dialog says how, and DELETE has to be typed again. */
 export function DeleteAccountDialog({
@@ -63,17 +70,19 @@ export function DeleteAccountDialog({
   const [deleteAccount] = useDeleteAccountMutation();
   const form = useForm({ resolver: zodResolver(deletionRequestSchema), defaultValues: { confirm: '' } });
   const { errors, isSubmitting } = form.formState;
-  const [shown, setShown] = useState({ user, program, changes: '' });
+  const today = useToday();
+  const terms = useMemo(() => withdrawalTerms(user, program, today), [user, program, today]);
+  const [shown, setShown] = useState({ user, terms, changes: '' });
 
-  const changes = describeChanges(termsOf(shown), termsOf({ user, program }));
+  const changes = describeChanges(termsOf(shown), termsOf({ user, terms }));
   useEffect(() => {
     if (!changes || isSubmitting) return;
-    setShown({ user, program, changes: isVisible ? changes : '' });
+    setShown({ user, terms, changes: isVisible ? changes : '' });
     form.reset();
-  }, [changes, isSubmitting, isVisible, user, program, form]);
+  }, [changes, isSubmitting, isVisible, user, terms, form]);
 
   const confirm = form.handleSubmit(async (request) => {
-    const { error } = await deleteAccount({ ...request, shown: deletionTerms(shown.user, shown.program) });
+    const { error } = await deleteAccount({ ...request, shown: deletionTerms(shown.user, shown.terms) });
     if (error) showFailure(form, error);
   });
   const close = (): void => {
@@ -85,7 +94,7 @@ export function DeleteAccountDialog({
   const changesNote = shown.changes ? (
     <Banner tone="amber" isAlert title="Something has changed" message={shown.changes} />
   ) : null;
-  const problem = withdrawalProblem(shown.user.availableCents, shown.user.payoutAccount !== null, shown.program);
+  const problem = withdrawalProblem(shown.user.availableCents, shown.user.payoutAccount !== null, shown.terms);
   if (problem?.code === 'payout_account_missing') {
     return (
       <Dialog

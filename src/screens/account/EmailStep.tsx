@@ -7,6 +7,7 @@ import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Group } from '../../components/ui/Group';
 import { Intro } from '../../components/ui/Intro';
+import { ProgramLinks } from '../../components/ui/ProgramLinks';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { useRequestCodeMutation } from '../../store/api/signInApi';
@@ -20,6 +21,7 @@ import { countOf } from '../../utils/domain/wording';
 import { showFailure } from '../shared/failures';
 import { SubmitButton } from '../shared/SubmitButton';
 import { useToday } from '../shared/useToday';
+import { PasskeySignIn } from './passkeys/PasskeySignIn';
 
 function Offer({ program }: { program: Program }): ReactElement {
   const [start, end] = [formatDate(program.startDate), formatDate(program.endDate)];
@@ -56,9 +58,10 @@ type EmailStepProps = {
   initialEmail: string;
   ending: Ending | null;
   onHasCode: (email: string) => Promise<void>;
+  onOpenHelp: () => void;
 };
 
-export function EmailStep({ program, initialEmail, ending, onHasCode }: EmailStepProps): ReactElement {
+export function EmailStep({ program, initialEmail, ending, onHasCode, onOpenHelp }: EmailStepProps): ReactElement {
   const [requestCode] = useRequestCodeMutation();
   const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { email: initialEmail } });
   const send = form.handleSubmit(async (request) => {
@@ -69,8 +72,15 @@ export function EmailStep({ program, initialEmail, ending, onHasCode }: EmailSte
   // A code can arrive though its request seemed to fail, or have been asked for in another browser.
   const enterCode = form.handleSubmit(({ email }) => onHasCode(email));
 
+  // The passkey's button comes once the server has answered, and above, so that it moves nothing under a thumb.
+  const footer = (
+    <>
+      <PasskeySignIn />
+      <SubmitButton control={form.control} label="Send code" onPress={send} />
+    </>
+  );
   return (
-    <Screen hasHeader={false} footer={<SubmitButton control={form.control} label="Send code" onPress={send} />}>
+    <Screen hasHeader={false} footer={footer}>
       <Intro
         title="Food Waste Rewards"
         message="Get paid for buying groceries close to their best-by date, so that less food is thrown away."
@@ -93,6 +103,7 @@ export function EmailStep({ program, initialEmail, ending, onHasCode }: EmailSte
       </View>
       {program ? <Offer program={program} /> : null}
       {program?.mode === 'trial' ? <Banner title="Trial mode" message="No real money moves." /> : null}
+      <ProgramLinks program={program} onOpenHelp={onOpenHelp} />
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
+import { Banner } from '../../components/ui/Banner';
 import { Group } from '../../components/ui/Group';
+import { ProgramLinks } from '../../components/ui/ProgramLinks';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { useGetMeQuery } from '../../store/api/accountApi';
@@ -12,7 +14,9 @@ import type { ScreenProps } from '../routes';
 import { DiscardGuard } from '../shared/DiscardGuard';
 import { SubmitButton } from '../shared/SubmitButton';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { MailSettings } from './MailSettings';
 import { ProfileFields, useProfileForm } from './ProfileFields';
+import { PasskeySettings } from './passkeys/PasskeySettings';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const dispatch = useAppDispatch();
@@ -27,29 +31,40 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
     <>
       <Screen footer={isDirty && <SubmitButton control={form.control} label="Save" onPress={save} />}>
         <ProfileFields control={form.control} onSubmit={save} />
+        {user ? <MailSettings mailsDecisions={user.mailsDecisions} /> : null}
+        <PasskeySettings />
+        <ProgramLinks program={program} onOpenHelp={() => navigation.navigate('Help')} />
         <Group footnote="Unsent drafts stay on this device until you sign in again.">
           <Row icon="log-out" title="Sign out" titleColor="tint" trailing={null} onPress={() => dispatch(signOut())} />
         </Group>
-        <Group>
-          <Row
-            icon="trash-2"
-            tone="red"
-            title="Delete account"
-            titleColor="red"
-            trailing={null}
-            onPress={() => {
-              refreshBalance();
-              refreshTerms();
-              setIsDeleting(true);
-            }}
+        {user?.suspendedAt ? (
+          <Banner
+            tone="amber"
+            icon="pause-circle"
+            message={`A suspended account cannot be deleted. To find out more, ask ${program?.supportEmail ?? "the program's staff"}.`}
           />
-        </Group>
+        ) : (
+          <Group>
+            <Row
+              icon="trash-2"
+              tone="red"
+              title="Delete account"
+              titleColor="red"
+              trailing={null}
+              onPress={() => {
+                refreshBalance();
+                refreshTerms();
+                setIsDeleting(true);
+              }}
+            />
+          </Group>
+        )}
       </Screen>
       {user && program ? (
         <DeleteAccountDialog
           user={user}
           program={program}
-          isVisible={isDeleting}
+          isVisible={isDeleting && !user.suspendedAt}
           onClose={() => setIsDeleting(false)}
           onAddBankDetails={() => navigation.navigate('BankDetails')}
         />

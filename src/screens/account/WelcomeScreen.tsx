@@ -7,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectProgram } from '../../store/programSlice';
 import { awaitCode } from '../../store/session/sessionActions';
 import { selectCodeSentTo, selectEnding, selectToken } from '../../store/session/sessionSlice';
+import type { ScreenProps } from '../routes';
 import { messageOf } from '../shared/failures';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
@@ -23,7 +24,7 @@ function OpeningAccount(): ReactElement {
   );
 }
 
-function SignIn(): ReactElement {
+function SignIn({ onOpenHelp }: { onOpenHelp: () => void }): ReactElement {
   const dispatch = useAppDispatch();
   const { refetch } = useGetProgramQuery();
   const program = useAppSelector(selectProgram);
@@ -43,6 +44,7 @@ function SignIn(): ReactElement {
       program={program}
       initialEmail={lastEmail}
       ending={ending}
+      onOpenHelp={onOpenHelp}
       onHasCode={(email) => {
         if (!program) refetch();
         return dispatch(awaitCode(email));
@@ -51,6 +53,6 @@ function SignIn(): ReactElement {
   );
 }
 
-export function WelcomeScreen(): ReactElement {
-  return useAppSelector(selectToken) ? <OpeningAccount /> : <SignIn />;
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  return useAppSelector(selectToken) ? <OpeningAccount /> : <SignIn onOpenHelp={() => navigation.navigate('Help')} />;
 }

@@ -6,7 +6,8 @@ export const accountApi = api.injectEndpoints({
     getMe: build.query<User, void>({ query: () => ({ url: '/me' }), providesTags: ['Account'] }),
     saveProfile: build.mutation<User, ProfileRequest>({
       query: (data) => ({ method: 'PATCH', url: '/me', data }),
-      invalidatesTags: (user) => (user ? ['Account'] : []),
+      // A switch has to show what the server holds, even when its reply was lost.
+      invalidatesTags: (user, _error, { mailsDecisions }) => (user || mailsDecisions !== undefined ? ['Account'] : []),
     }),
     deleteAccount: build.mutation<Deletion, DeletionRequest>({
       query: (data) => ({ method: 'DELETE', url: '/me', data }),

@@ -2,16 +2,22 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { saveAccount } from '../account/lastKnown';
 import { accountApi } from '../api/accountApi';
 import { api } from '../api/api';
+import { passkeysApi } from '../api/passkeysApi';
 import { signInApi } from '../api/signInApi';
 import { toastShown } from '../toastSlice';
 import type { StartListening } from '../types';
 import { signedIn, signedOut, tokenRefused } from './sessionEvents';
 import { forgetSession, saveAwaitedCode, saveCredential } from './sessionStorage';
 
+const isSignIn = isAnyOf(
+  signInApi.endpoints.verifyCode.matchFulfilled,
+  passkeysApi.endpoints.verifyPasskey.matchFulfilled,
+);
+
 export function listenToSession(startListening: StartListening): void {
   // The sign-in is stored first, so that Home never shows for one that a restart would lose.
   startListening({
-    matcher: signInApi.endpoints.verifyCode.matchFulfilled,
+    matcher: isSignIn,
     effect: async ({ payload: { token, user } }, { dispatch }) => {
       const [credential] = await Promise.allSettled([
         saveCredential({ userId: user.id, token }),

@@ -4,6 +4,7 @@ import { clearToken, loadToken, saveToken } from '../../utils/device/sessionToke
 import { forgetAccountsExcept } from '../account/lastKnown';
 
 const AWAITED_CODE_KEY = 'awaitedCode';
+const PASSKEY_OFFERED_PREFIX = 'passkeyOffered:';
 // As long as the server honours a code.
 const CODE_AWAITED_MS = 10 * 60_000;
 
@@ -40,4 +41,13 @@ export async function loadAwaitedCode(): Promise<string | null> {
   if (awaited && awaited.untilMs > Date.now()) return awaited.email;
   if (awaited) await saveAwaitedCode(null);
   return null;
+}
+
+export async function wasPasskeyOffered(userId: string): Promise<boolean> {
+  return (await readRecord(PASSKEY_OFFERED_PREFIX + userId, z.literal(true))) ?? false;
+}
+
+/** Never rejects: at worst the offer is made again. */
+export function notePasskeyOffered(userId: string): Promise<void> {
+  return writeRecord(PASSKEY_OFFERED_PREFIX + userId, true).catch(() => {});
 }

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { Banner } from '../../../components/ui/Banner';
+import { Button } from '../../../components/ui/Button';
+import { useCanUsePasskeys, usePasskeySignIn } from './usePasskeys';
+
+export function PasskeySignIn(): ReactElement | null {
+  const { start, isBusy, error } = usePasskeySignIn();
+  if (!useCanUsePasskeys()) return null;
+  return (
+    <>
+      {error ? <Banner tone="red" message={error} /> : null}
+      <Button label="Use a passkey" icon="key" variant="tinted" isBusy={isBusy} onPress={start} />
+    </>
+  );
+}

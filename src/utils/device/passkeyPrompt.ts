@@ -1,0 +1,5 @@
+/** `cancelled` is the shopper's own choice, and no error. `exists`: this device already holds one for the account. */
+export type PromptProblem = 'cancelled' | 'exists' | 'absent' | 'failed';
+
+/** How the system's passkey prompt ended. */
+export type Prompted<Answer> = { answer: Answer } | { problem: PromptProblem };

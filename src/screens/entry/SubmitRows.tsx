@@ -113,7 +113,7 @@ export function ItemGroup({ open, item, title, onRemove }: ItemGroupProps): Reac
         itemId={item.id}
         title={name}
         facts={[amountOf(price), productOf(draft, item)?.brand]}
-        form={barcodeForm(draft, item)}
+        form={barcodeForm(draft, item, program)}
         onPress={() => navigation.navigate('ClaimBarcode', params)}
       />
       <StepRow

@@ -35,7 +35,7 @@ function obstacleIn({ draft, program, isBeingRead }: OpenDraft): string | undefi
   const forms = [receipt];
   for (const [index, item] of draft.items.entries()) {
     const name = draft.items.length === 1 ? 'The item' : `Item ${index + 1}`;
-    const steps = [barcodeForm(draft, item), dateForm(draft, item)];
+    const steps = [barcodeForm(draft, item, program), dateForm(draft, item)];
     if (steps.some(isWrong)) return `${name} needs attention. Fix or remove it.`;
     if (eligibilityOf(draft, item, program)?.isEligible === false) return `${name} does not qualify. Fix or remove it.`;
     forms.push(...steps);

@@ -31,7 +31,7 @@ const receiptReadingSchema = z.object({
   alreadyClaimed: z.boolean(),
   ownClaimId: text,
 });
-const barcodeReadingSchema = z.object({ upc: text, bestByDate: text });
+const barcodeReadingSchema = z.object({ upc: text, bestByDate: text, isDateInCode: z.boolean().optional() });
 const dateReadingSchema = z.object({ bestByDate: text, printed: text });
 
 export const photoSchema = z.discriminatedUnion('role', [

@@ -1,10 +1,13 @@
 import { LIMITS } from '../../utils/domain/limits';
 import { centsToDecimal } from '../../utils/domain/money';
+import { tillCodeOf } from '../../utils/domain/productCode';
 import type { PhotoId } from '../../utils/photos/photoFiles';
+import type { ScannedCode } from '../../utils/photos/scannedCodes';
 import { type Draft, type DraftItem, type DraftPhoto, itemOf } from './draft';
 import { type PhotoPlace, photoOf, receiptSections } from './draftPhotos';
 import {
   barcodeOf,
+  bestByOnBarcodePhoto,
   gtinOf,
   type ItemValues,
   itemValues,
@@ -47,7 +50,7 @@ export function editItem(draft: Draft, itemId: string, changes: Partial<ItemValu
   if (changes.barcode !== undefined && !changes.barcode.startsWith(barcodeOf(draft, item))) leaveBarcode(draft, item);
   if (changes.price !== undefined) Object.assign(item, withoutStaleEntries(draft, item));
   if (changes.productName !== undefined) describe(draft, item);
-  if (changes.barcode) item.hasNoBarcode = false;
+  if (changes.barcode !== undefined) item.hasNoBarcode = draft.kind === 'claim' && tillCodeOf(changes.barcode) !== null;
   Object.assign(item, changes);
   if (isEmpty(draft, item)) removeItem(draft, itemId);
 }
@@ -137,10 +140,18 @@ export function addPhoto(draft: Draft, { role, itemId, section = 0 }: PhotoPlace
   draft.photos = [...draft.photos.filter((photo) => photo !== old), added];
 }
 
+/** A scan is its own still's reading where it brings a date, which a blurred still might lose. */
+export function addScan(draft: Draft, itemId: string, photoId: PhotoId, { barcode, bestByDate }: ScannedCode): void {
+  addPhoto(draft, { role: 'barcode', itemId }, photoId);
+  editItem(draft, itemId, { barcode });
+  const still = photoOf(draft, 'barcode', itemId);
+  if (still && bestByDate) still.reading = { upc: gtinOf(barcode), bestByDate, isDateInCode: true };
+}
+
 /** One label often shows both, and then needs no second photo. */
 export function reuseBarcodePhoto(draft: Draft, itemId: string): void {
   const barcode = photoOf(draft, 'barcode', itemId);
-  const bestByDate = barcode?.reading?.bestByDate;
+  const bestByDate = bestByOnBarcodePhoto(draft, itemOf(draft, itemId));
   if (!barcode || !bestByDate) return;
   addPhoto(draft, { role: 'date', itemId }, barcode.id);
   const date = photoOf(draft, 'date', itemId);

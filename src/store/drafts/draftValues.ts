@@ -1,7 +1,8 @@
-import { formatBarcode, type Gtin, parseBarcode } from '../../utils/domain/barcode';
+import { formatBarcode, type Gtin } from '../../utils/domain/barcode';
 import { checkEligibility, type Eligibility } from '../../utils/domain/eligibility';
 import { matchingLine } from '../../utils/domain/lineMatching';
 import { centsToDecimal, parsePrice } from '../../utils/domain/money';
+import { parseProductCode } from '../../utils/domain/productCode';
 import { claimRewardCents } from '../../utils/domain/rewards';
 import type { ProgramTerms } from '../../utils/domain/schemas/program';
 import type { Draft, DraftItem } from './draft';
@@ -12,8 +13,8 @@ export type ReceiptValues = Record<'storeName' | 'purchaseDate' | 'total', strin
 export type ItemValues = Record<'barcode' | 'productName' | 'price' | 'bestByDate', string>;
 
 export function gtinOf(typed: string): Gtin | null {
-  const upc = parseBarcode(typed);
-  return upc.ok ? upc.value : null;
+  const code = parseProductCode(typed);
+  return code.ok ? code.value.upc : null;
 }
 
 /** Zero while the text is not a price. */
@@ -102,10 +103,28 @@ export function lineOf(draft: Draft, stored: DraftItem): ReceiptLine | undefined
   return index === null ? undefined : receiptLines(draft)[index];
 }
 
-/** A claim's date comes from its date photo alone, which the reviewer checks it against. */
-export function bestByAsRead(draft: Draft, { id }: DraftItem): string {
+/** The date that the item's own GS1 code holds, whether that was typed, scanned or read from its photo. */
+export function bestByInCode(draft: Draft, item: DraftItem): string | null {
+  const code = parseProductCode(barcodeOf(draft, item));
+  if (!code.ok) return null;
+  const read = photoOf(draft, 'barcode', item.id)?.reading;
+  return code.value.bestByDate ?? (read?.isDateInCode && read.upc === code.value.upc ? read.bestByDate : null);
+}
+
+/** Of printed dates, a claim takes only its date photo's, which the reviewer checks it against. */
+export function bestByAsRead(draft: Draft, item: DraftItem): string {
   const roles = draft.kind === 'claim' ? (['date'] as const) : (['barcode', 'shelf'] as const);
-  return roles.map((role) => photoOf(draft, role, id)?.reading?.bestByDate).find(Boolean) ?? '';
+  return (
+    roles.map((role) => photoOf(draft, role, item.id)?.reading?.bestByDate).find(Boolean) ??
+    bestByInCode(draft, item) ??
+    ''
+  );
+}
+
+/** The date for which the barcode's photo can stand as the date's photo too. */
+export function bestByOnBarcodePhoto(draft: Draft, item: DraftItem): string | null {
+  const photo = photoOf(draft, 'barcode', item.id);
+  return photo ? (photo.reading?.bestByDate ?? bestByInCode(draft, item)) : null;
 }
 
 export function itemValues(draft: Draft, stored: DraftItem): ItemValues {

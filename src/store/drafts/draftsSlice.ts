@@ -1,9 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PhotoId } from '../../utils/photos/photoFiles';
+import type { ScannedCode } from '../../utils/photos/scannedCodes';
 import { isInOutbox, outboxMayMove } from './delivery';
 import { blankDraft, type Delivery, type Draft, type DraftItem, type DraftKind, type DraftPhoto } from './draft';
 import {
   addPhoto,
+  addScan,
   chooseLine,
   chooseNoBarcode,
   chooseQuantity,
@@ -76,6 +78,9 @@ export const draftsSlice = createSlice({
     sectionRemoved: edit<{ section: number }>((draft, { section }) => removeSection(draft, section)),
     itemRemoved: edit<OfItem>((draft, { itemId }) => removeItem(draft, itemId)),
     photoAdded: edit<PhotoPlace & { photoId: PhotoId }>((draft, added) => addPhoto(draft, added, added.photoId)),
+    codeScanned: edit<OfItem<{ photoId: PhotoId; code: ScannedCode }>>((draft, { itemId, photoId, code }) =>
+      addScan(draft, itemId, photoId, code),
+    ),
     barcodePhotoReused: edit<OfItem>((draft, { itemId }) => reuseBarcodePhoto(draft, itemId)),
     /** The shopper went on from the receipt's step, or from a step of the item that is named. */
     stepConfirmed: whileEditable<{ itemId?: string }>((draft, { itemId }) => {
@@ -151,6 +156,7 @@ export const {
   sectionRemoved,
   itemRemoved,
   photoAdded,
+  codeScanned,
   barcodePhotoReused,
   stepConfirmed,
   photoRead,

@@ -3,6 +3,7 @@ import { eraseClosedAccounts } from './accounts/deletion';
 import { removeExpiredPasscodes } from './auth/passcodes';
 import { removeExpiredSessions } from './auth/sessions';
 import type { Context } from './context';
+import { countSubmissions } from './operator/counting';
 import { deleteRetiredBeneficiaries } from './payouts/payoutAccounts';
 import { reconcileWhenDue } from './payouts/reconcileSweep';
 import { sweepPayouts } from './payouts/sweep';
@@ -22,6 +23,7 @@ export const SWEEPS: [sweep: Sweep, everyMs: number][] = [
   [reconcileWhenDue, 5 * SECOND_MS],
   [sweepPayouts, SECOND_MS / 2],
   [readQueuedSubmissions, SECOND_MS],
+  [countSubmissions, 2 * SECOND_MS],
   [eraseClosedAccounts, MINUTE_MS],
   [deleteRetiredBeneficiaries, MINUTE_MS],
   [removeUnneededPhotos, MINUTE_MS],

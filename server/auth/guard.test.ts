@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { commandActor } from '../records/records';
 import { Client } from '../testing/client';
 import { BANK_DETAILS, photoForm, uniquePhoto } from '../testing/fixtures';
 import { useServer } from '../testing/useServer';
+import { setSuspended } from '../users/suspension';
+import { addReviewer } from '../users/users';
 
 const open = (status) => [status, status, status, status];
 const SIGNED_IN = [401, 200, 200, 403];
@@ -12,7 +15,7 @@ const REVIEWER = [401, 403, 200, 403];
 
 /**
  * What each route answers to a stranger, another shopper, a reviewer and an account that is closing,
- * when it is aimed at the records of `owner`.
+ * when it is aimed at the records of `owner`. A suspended reviewer gets what the shopper gets, or else `suspended`.
  */
 const RULES = {
   'GET /openapi.json': { statuses: open(200) },
@@ -33,7 +36,7 @@ const RULES = {
   'POST /auth/sign-out': { statuses: [401, 204, 204, 204] },
   'GET /me': { statuses: WALLET },
   'PATCH /me': { statuses: WALLET, body: () => ({ displayName: 'New Name' }) },
-  'DELETE /me': { statuses: WALLET, body: () => ({ confirm: 'DELETE' }) },
+  'DELETE /me': { statuses: WALLET, suspended: 403, body: () => ({ confirm: 'DELETE' }) },
   'PUT /payout-account': { statuses: WALLET, body: () => BANK_DETAILS },
   'GET /payouts': { statuses: WALLET },
   'POST /payouts': { statuses: [401, 404, 404, 404], body: ({ payout }) => ({ id: payout.id }) },
@@ -59,10 +62,21 @@ const RULES = {
   'POST /claims': { statuses: [401, 404, 404, 403], body: ({ owner, claim }) => owner.claimRequest({ id: claim.id }) },
   'GET /claims/{id}': { statuses: OWNER_OR_REVIEWER, aim: ({ claim }) => claim.id },
   'DELETE /claims/{id}': { statuses: [401, 404, 404, 403], aim: ({ claim }) => claim.id },
-  'POST /shelfies': { statuses: [401, 422, 422, 403], body: ({ owner }) => owner.shelfieRequest({ id: randomUUID() }) },
+  'POST /shelfies': {
+    statuses: [401, 422, 422, 403],
+    suspended: 403,
+    body: ({ owner }) => owner.shelfieRequest({ id: randomUUID() }),
+  },
   'GET /shelfies/{id}': { statuses: OWNER_OR_REVIEWER, aim: ({ shelfie }) => shelfie.id },
   'DELETE /shelfies/{id}': { statuses: [401, 404, 404, 403], aim: ({ shelfie }) => shelfie.id },
   'GET /review/queue': { statuses: REVIEWER },
+  'POST /review/next': { statuses: REVIEWER },
+  'DELETE /review/holds': { statuses: [401, 403, 204, 403] },
+  'GET /review/decisions': { statuses: REVIEWER },
+  'GET /review/shoppers/{id}': { statuses: REVIEWER, aim: ({ owner }) => owner.user.id },
+  'POST /review/shoppers/{id}/suspend': { statuses: REVIEWER, aim: ({ owner }) => owner.user.id },
+  'POST /review/shoppers/{id}/restore': { statuses: REVIEWER, aim: ({ owner }) => owner.user.id },
+  'POST /review/{id}/reopen': { statuses: REVIEWER, aim: ({ approved }) => approved.id },
   'GET /review/{id}': { statuses: REVIEWER, aim: ({ claim }) => claim.id },
   'POST /review/{id}/approve': { statuses: REVIEWER, aim: ({ claim }) => claim.id },
   'POST /review/{id}/reject': {
@@ -87,23 +101,40 @@ test('every route has a rule', async () => {
   expect(routes.sort()).toEqual(Object.keys(RULES).sort());
 });
 
-test.each(Object.entries(RULES))('%s keeps to its rule', async (route, { statuses, aim, body }) => {
-  const server = await useServer();
-  const owner = await fundedShopper(server);
-  const records = { owner, claim: await owner.claim(), shelfie: await owner.shelfie(), payout: await owner.withdraw() };
-  const closing = await fundedShopper(server);
-  await closing.ok('DELETE', '/me', { confirm: 'DELETE' });
-  const [method, path] = route.replace(/{\w+}/, aim?.(records)).split(' ');
+test.each(Object.entries(RULES))(
+  '%s keeps to its rule',
+  async (route, { statuses, suspended = statuses[1], aim, body }) => {
+    const server = await useServer();
+    const owner = await fundedShopper(server);
+    const records = {
+      owner,
+      claim: await owner.claim(),
+      shelfie: await owner.shelfie(),
+      payout: await owner.withdraw(),
+    };
+    records.approved = await owner.earn(100, await server.reviewer());
+    const stopped = await server.signIn();
+    await addReviewer(server.context.db, stopped.user.email, server.clock.now());
+    await setSuspended(
+      server.context.db,
+      commandActor(),
+      { userId: stopped.user.id, isSuspended: true },
+      server.clock.now(),
+    );
+    const closing = await fundedShopper(server);
+    await closing.ok('DELETE', '/me', { confirm: 'DELETE' });
+    const [method, path] = route.replace(/{\w+}/, aim?.(records)).split(' ');
 
-  const replies = [];
-  for (const caller of [server.stranger, await server.signIn(), await server.reviewer(), closing]) {
-    replies.push(await caller.send(method, path, await body?.(records)));
-  }
-  expect(replies.map((reply) => reply.status)).toEqual(statuses);
-  const seenByShopper = JSON.stringify(replies[1].body);
-  for (const secret of [owner.user.id, records.claim.id, records.payout.id])
-    expect(seenByShopper).not.toContain(secret);
-});
+    const replies = [];
+    for (const caller of [server.stranger, await server.signIn(), await server.reviewer(), closing, stopped]) {
+      replies.push(await caller.send(method, path, await body?.(records)));
+    }
+    expect(replies.map((reply) => reply.status)).toEqual([...statuses, suspended]);
+    const seenByShopper = JSON.stringify([replies[1].body, replies[4].body]);
+    for (const secret of [owner.user.id, records.claim.id, records.payout.id])
+      expect(seenByShopper).not.toContain(secret);
+  },
+);
 
 test('a token that was never issued is no better than none', async () => {
   const server = await useServer();

@@ -2,6 +2,7 @@ import { formatCents } from '../../src/utils/domain/money';
 import type { Check, Warning } from '../../src/utils/domain/schemas/review';
 import type { Submission } from '../../src/utils/domain/schemas/submissions';
 import type { Db } from '../database/tables';
+import { accountWarnings } from './accountWarnings';
 import type { Evidence } from './evidence';
 import { reusedPhotos } from './reusedPhotos';
 import { twinWarnings } from './twinsOf';
@@ -49,13 +50,20 @@ function firstFew(warnings: Warning[]): Warning[] {
   });
 }
 
-/** Worked out at review, not at submission, so that the earlier of two look-alikes is flagged too. */
-export async function warningsFor(db: Db, evidence: Evidence, checks: Check[]): Promise<Warning[]> {
+/** The warnings about its photos and where else they appear, however many there are. */
+export async function resemblances(db: Db, evidence: Evidence): Promise<Warning[]> {
   const { submission, photos } = evidence;
   const receipt = submission.kind === 'claim' && photos.get(submission.receipt.photoKey);
   const twins = submission.kind === 'claim' && receipt ? await twinWarnings(db, submission, receipt) : [];
+  return [...twins, ...(await reusedPhotos(db, evidence))];
+}
+
+/** Worked out at review, not at submission, so that the earlier of two look-alikes is flagged too. */
+export async function warningsFor(db: Db, evidence: Evidence, checks: Check[]): Promise<Warning[]> {
+  const { submission } = evidence;
   return [
-    ...firstFew([...twins, ...(await reusedPhotos(db, evidence))]),
+    ...firstFew(await resemblances(db, evidence)),
+    ...(await accountWarnings(db, submission)),
     ...differences(checks),
     ...excessOverTotal(submission),
   ];

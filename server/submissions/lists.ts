@@ -6,7 +6,7 @@ import type { Db } from '../database/tables';
 import { PAGE_SIZE, type Position, past, positionOf, toPage } from '../http/paging';
 
 const LATEST_COUNT = 5;
-const ROW_COLUMNS = [
+export const ROW_COLUMNS = [
   'kind',
   'id',
   'status',
@@ -39,18 +39,6 @@ const selectHistory = prepared((db, given: { userId: string; statuses: ListedSta
     .limit(sql.lit(PAGE_SIZE + 1)),
 );
 
-const selectQueue = prepared((db, given: { reviewerId: string; from: Position }) =>
-  db
-    .selectFrom('submissions')
-    .select(ROW_COLUMNS)
-    .where('status', '=', sql.lit('pending'))
-    .where('userId', '<>', given.reviewerId)
-    .where(past('submittedAt', '>', given.from))
-    .orderBy('submittedAt')
-    .orderBy('id')
-    .limit(sql.lit(PAGE_SIZE + 1)),
-);
-
 export async function historyPage(
   db: Db,
   userId: string,
@@ -61,7 +49,16 @@ export async function historyPage(
   return toPage(rows, (row) => row.submittedAt);
 }
 
-export async function queuePage(db: Db, reviewerId: string, cursor?: string): Promise<Page<SubmissionRow>> {
-  const rows = await selectQueue(db, { reviewerId, from: positionOf(cursor, 'oldest first') });
-  return toPage(rows, (row) => row.submittedAt);
+const selectCounts = prepared((db, { userId }: { userId: string }) =>
+  db
+    .selectFrom('submissions')
+    .select(({ fn }) => ['status', fn.countAll<number>().as('count')])
+    .where('userId', '=', userId)
+    .groupBy('status'),
+);
+
+export async function countsByStatus(db: Db, userId: string): Promise<Record<`${ListedStatus}Count`, number>> {
+  const counts = await selectCounts(db, { userId });
+  const of = (status: ListedStatus): number => counts.find((row) => row.status === status)?.count ?? 0;
+  return { pendingCount: of('pending'), approvedCount: of('approved'), rejectedCount: of('rejected') };
 }

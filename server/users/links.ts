@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { LinkedAccount } from '../../src/utils/domain/schemas/staff';
 import { prepared } from '../database/prepared';
 import type { Db, Row } from '../database/tables';
 
@@ -46,4 +47,27 @@ const selectLinkedIds = prepared((db, { userId }: { userId: string }) =>
 
 export async function linkedIds(db: Db, userId: string): Promise<string[]> {
   return (await selectLinkedIds(db, { userId })).map((link) => link.userId);
+}
+
+const selectLinks = prepared((db, { userId }: { userId: string }) =>
+  linksOf(db, userId)
+    .innerJoin('users', 'users.id', 'other.userId')
+    .select(['id', 'displayName as name', 'email', 'suspendedAt', 'own.kind'])
+    .orderBy('createdAt')
+    .orderBy('own.kind', 'desc'),
+);
+
+/** Oldest first. */
+export async function linkedAccounts(db: Db, userId: string): Promise<LinkedAccount[]> {
+  const accounts = new Map<string, LinkedAccount>();
+  for (const { kind, ...account } of await selectLinks(db, { userId })) {
+    accounts.set(account.id, { ...account, by: [...new Set(accounts.get(account.id)?.by).add(kind)] });
+  }
+  return [...accounts.values()];
+}
+
+/** As in "a mailbox and a bank account". */
+export function whatIsShared(links: LinkedAccount[]): string {
+  const kinds = new Set(links.flatMap(({ by }) => by));
+  return [kinds.has('mailbox') && 'a mailbox', kinds.has('bank') && 'a bank account'].filter(Boolean).join(' and ');
 }

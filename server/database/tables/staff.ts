@@ -3,7 +3,7 @@ import type { Timestamp } from '../../time';
 
 /** The columns of `submissions` that only the review desk uses. */
 export type DeskColumns = {
-  /** How many times it has been decided or reopened. */
+  /** How many times its status has changed. */
   revision: Generated<number>;
   heldBy: Generated<string | null>;
   holdEndsAt: Generated<Timestamp | null>;

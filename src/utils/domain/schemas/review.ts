@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idField, noteField, photoKeyField, timestamp } from './fields';
 import { receiptFieldsSchema } from './photos';
-import { personSchema, warningCodeField } from './staff';
+import { holdSchema, personSchema, shopperSchema, warningCodeField } from './staff';
 import { claimSchema, rejectReasonField, shelfieSchema, submissionSchema } from './submissions';
 
 const REVISION_MESSAGE = 'Give the revision that was shown, as a whole number.';
@@ -41,7 +41,7 @@ export const reopeningSchema = z.strictObject(
   'A reopening takes revision and nothing else.',
 );
 
-/** `revision` counts a submission's decisions and reopenings. */
+/** `revision` counts a submission's changes of status. */
 export const revisedSchema = z.discriminatedUnion('kind', [
   claimSchema.extend({ revision: z.int() }),
   shelfieSchema.extend({ revision: z.int() }),
@@ -76,7 +76,16 @@ const checkSchema = z.object({
 
 export const reviewSchema = z.object({
   submission: submissionSchema,
+  revision: z.int(),
   shopperName: z.string().nullable(),
+  shopper: shopperSchema,
+  /** False when the shopper's account is linked to the reviewer's own. */
+  canDecide: z.boolean(),
+  /** Another reviewer's. */
+  hold: holdSchema.nullable(),
+  decidedBy: personSchema.nullable(),
+  /** What this one was sent in place of, latest first. Those that were pending at the time are `deleted`. */
+  replaced: z.array(submissionSchema),
   /** What the receipt reader found, or null when it read nothing. */
   reading: receiptFieldsSchema.nullable(),
   maxRewardCents: z.int(),

@@ -3,7 +3,10 @@ import { eraseClosedAccounts } from './accounts/deletion';
 import { removeExpiredPasscodes } from './auth/passcodes';
 import { removeExpiredSessions } from './auth/sessions';
 import type { Context } from './context';
+import { queueClosingNotices } from './notices/closing';
+import { sendNotices } from './notices/sweep';
 import { countSubmissions } from './operator/counting';
+import { removeSpentChallenges } from './passkeys/challenges';
 import { deleteRetiredBeneficiaries } from './payouts/payoutAccounts';
 import { reconcileWhenDue } from './payouts/reconcileSweep';
 import { sweepPayouts } from './payouts/sweep';
@@ -24,11 +27,14 @@ export const SWEEPS: [sweep: Sweep, everyMs: number][] = [
   [sweepPayouts, SECOND_MS / 2],
   [readQueuedSubmissions, SECOND_MS],
   [countSubmissions, 2 * SECOND_MS],
+  [queueClosingNotices, MINUTE_MS],
+  [sendNotices, 2 * SECOND_MS],
   [eraseClosedAccounts, MINUTE_MS],
   [deleteRetiredBeneficiaries, MINUTE_MS],
   [removeUnneededPhotos, MINUTE_MS],
   [removeAbandonedUploads, MINUTE_MS],
   [removeExpiredPasscodes, MINUTE_MS],
+  [removeSpentChallenges, MINUTE_MS],
   [removeExpiredSessions, MINUTE_MS],
   [removeExpiredCounts, MINUTE_MS],
 ];

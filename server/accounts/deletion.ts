@@ -9,6 +9,7 @@ import type { Trx } from '../database/tables';
 import { ApiError } from '../http/apiError';
 import { ledger } from '../ledger/ledger';
 import { forgetNotices } from '../notices/queue';
+import { forgetPasskeys } from '../passkeys/passkeyRecords';
 import { retireBeneficiary } from '../payouts/payoutAccounts';
 import { OPEN_STATUSES } from '../payouts/records';
 import { debitForPayout, termsNow } from '../payouts/withdraw';
@@ -43,6 +44,7 @@ async function erase(trx: Trx, userId: string, now: Date): Promise<void> {
   const user = await readUser(trx, userId);
   await retireBeneficiary(trx, user);
   await trx.deleteFrom('dailyUsage').where('userId', '=', userId).execute();
+  await forgetPasskeys(trx, userId);
   await forgetSignIns(trx, user.email);
   await forgetStaffNotes(trx, user);
   await forgetNotices(trx, userId);

@@ -49,12 +49,12 @@ function toChanges({ start, end, ...flags }: Flags): Partial<ProgramSettings> {
 }
 
 /** Only a whole program can begin a database. Any other command that finds none was given the wrong place. */
-export function canBeginDatabase({ start, end }: Flags): boolean {
+function canBeginDatabase({ start, end }: Flags): boolean {
   if (start && end) requireInOrder(start, end);
   return Boolean(start && end);
 }
 
-export async function setProgram(db: Db, flags: Flags): Promise<void> {
+async function setProgram(db: Db, flags: Flags): Promise<void> {
   const program = await changeProgram(db, toChanges(flags), new Date());
   for (const [name, value] of Object.entries(program)) console.log(`${name}: ${value ?? NONE}`);
 
@@ -66,7 +66,7 @@ export async function setProgram(db: Db, flags: Flags): Promise<void> {
   if (!program.supportEmail) console.log('No one is told when it runs low. Set an address with --support-email.');
 }
 
-export function withTermFlags(command: Command): Command {
+function withTermFlags(command: Command): Command {
   const cents = wholeNumber(LIMITS.receiptTotalCents);
   return command
     .option('--start <date>', 'first day of purchases', date)

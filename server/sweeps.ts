@@ -12,6 +12,7 @@ import { reconcileWhenDue } from './payouts/reconcileSweep';
 import { sweepPayouts } from './payouts/sweep';
 import { removeAbandonedUploads } from './photos/incoming';
 import { removeUnneededPhotos } from './photos/photoRecords';
+import { markSubmissions } from './review/marks';
 import { readQueuedSubmissions } from './submissions/readSubmissions';
 import { MINUTE_MS, SECOND_MS } from './time';
 import { removeExpiredCounts } from './usage/allowances';
@@ -26,6 +27,7 @@ export const SWEEPS: [sweep: Sweep, everyMs: number][] = [
   [reconcileWhenDue, 5 * SECOND_MS],
   [sweepPayouts, SECOND_MS / 2],
   [readQueuedSubmissions, SECOND_MS],
+  [markSubmissions, SECOND_MS],
   [countSubmissions, 2 * SECOND_MS],
   [queueClosingNotices, MINUTE_MS],
   [sendNotices, 2 * SECOND_MS],

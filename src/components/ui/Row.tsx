@@ -66,7 +66,7 @@ export function Row({
       role="button"
       {...pressable}
       onPress={() => onPress()}
-      {...(pressable.role === 'checkbox' && pressOnSpace(onPress))}
+      {...((pressable.role === 'checkbox' || pressable.role === 'switch') && pressOnSpace(onPress))}
       style={({ pressed }) => [styles.row, insetFocusRing, pressed && styles.pressed]}
     >
       {content}

@@ -14,6 +14,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectProgram } from '../../store/programSlice';
 import { selectUser } from '../../store/session/sessionSlice';
 import { programPhase } from '../../utils/domain/programWindow';
+import { PasskeyOffer } from '../account/passkeys/PasskeyOffer';
 import { useDraftFlow } from '../entry/useDraftFlow';
 import type { ScreenProps } from '../routes';
 import { AccountBalance, useIsBudgetSpent } from '../shared/AccountBalance';
@@ -81,6 +82,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement | 
           <AccountBalance user={user} />
           <Row icon="credit-card" title="Wallet" onPress={open('Wallet')} />
         </Group>
+        <PasskeyOffer userId={user.id} />
         <HomeTiles
           user={user}
           program={program}

@@ -44,8 +44,8 @@ export const test = base.extend<Options & Fixtures>({
     const servers: TestServer[] = [];
     await use(async () => {
       const server = await startTestServer({
-        ...serverOptions,
         webDir: path.resolve(process.env.E2E_WEB_DIR ?? ''),
+        ...serverOptions,
         environment: { EXPO_PUBLIC_PRODUCT_API_URL: PRODUCT_API_URL, ...serverOptions.environment },
       });
       servers.push(server);

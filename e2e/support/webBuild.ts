@@ -7,6 +7,11 @@ import { findChromium } from './chromium';
 /** One build serves every test: each test's browser sends this name to the port of its own stand-in. */
 export const PRODUCT_HOST = 'products.localhost';
 export const PRODUCT_API_URL = `http://${PRODUCT_HOST}`;
+export const BUILD_ENVIRONMENT = {
+  EXPO_NO_DOTENV: '1',
+  EXPO_PUBLIC_API_URL: '',
+  EXPO_PUBLIC_PRODUCT_API_URL: PRODUCT_API_URL,
+};
 
 /** Playwright's global set-up. Leaves the build's folder in E2E_WEB_DIR, and gives the tear-down. */
 export default function prepareWebBuild(): () => void {
@@ -20,7 +25,7 @@ export default function prepareWebBuild(): () => void {
   }
   const folder = mkdtempSync(path.join(tmpdir(), 'journeys-web-'));
   execFileSync(process.execPath, ['--import', 'tsx', path.resolve(__dirname, '../../scripts/buildWeb.ts'), folder], {
-    env: { ...process.env, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: '', EXPO_PUBLIC_PRODUCT_API_URL: PRODUCT_API_URL },
+    env: { ...process.env, ...BUILD_ENVIRONMENT },
     stdio: 'inherit',
   });
   process.env.E2E_WEB_DIR = folder;

@@ -102,7 +102,7 @@ export async function claimTaps(scene: ClaimScene, stops: Stops = {}): Promise<n
 
   await stops.review?.();
   await button(page, 'Submit').click();
-  await expect(page.getByRole('status')).toHaveText('Claim submitted');
+  await expect(page.getByTestId('celebration')).toContainText('Claim submitted');
   await expectPending(page, '$0.80');
   expect(new Set(inputs)).toEqual(new Set(['pointerdown']));
   return inputs.length;

@@ -19,7 +19,12 @@ export function UnloadedRecord({ query }: { query: RecordQuery<unknown> }): Reac
   if (hasCode(query.error, 'not_found')) {
     return (
       <Screen>
-        <EmptyState icon="trash-2" tone="grey" title="No longer here" message="This submission has been deleted.">
+        <EmptyState
+          icon="trash-2"
+          tone="grey"
+          title="No longer here"
+          message="This submission has been deleted, or replaced by a correction."
+        >
           <Button label="Go back" variant="tinted" onPress={navigation.goBack} />
         </EmptyState>
       </Screen>

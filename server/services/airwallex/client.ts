@@ -1,3 +1,4 @@
+import { createHmac } from 'node:crypto';
 import { z } from 'zod';
 import { centsToDecimal } from '../../../src/utils/domain/money';
 import type { PayoutAccountRequest } from '../../../src/utils/domain/schemas/payouts';
@@ -9,8 +10,17 @@ import { AirwallexRefusal, createTransport } from './transport';
 
 type TransferOrder = { requestId: string; userId: string; beneficiaryId: string; amountCents: number };
 
+export type BankNumbers = Pick<PayoutAccountRequest, 'routingNumber' | 'accountNumber'>;
+
+const digits = z.string().regex(/^\d+$/);
+const beneficiarySchema = z.object({
+  beneficiary: z.object({ bank_details: z.object({ account_routing_value1: digits, account_number: digits }) }),
+});
+
 export type AirwallexClient = {
   createBeneficiary(account: PayoutAccountRequest): Promise<string>;
+  /** Undefined when they are left out of the reply, or masked. */
+  getBankNumbers(beneficiaryId: string): Promise<BankNumbers | undefined>;
   deleteBeneficiary(id: string): Promise<void>;
   createTransfer(order: TransferOrder): Promise<Transfer>;
   getTransfer(id: string): Promise<Transfer>;
@@ -19,6 +29,8 @@ export type AirwallexClient = {
   /** The program's transfers, a page at a time. One may come twice. It rejects rather than leave any out. */
   listTransfers(since: Timestamp): AsyncIterable<Transfer[]>;
   isGenuineWebhook(timestamp: string, body: Buffer, signature: string): boolean;
+  /** A hash that cannot be made, and so cannot be tried against, without the API key. */
+  keyedHash(text: string): string;
 };
 
 function toBeneficiary({ firstName, lastName, address, ...bank }: PayoutAccountRequest): object {
@@ -59,12 +71,15 @@ export function createAirwallexClient(settings: AirwallexSettings, now: () => Da
       return z.object({ id: z.string().min(1) }).parse(reply).id;
     },
 
+    async getBankNumbers(beneficiaryId) {
+      const reply = await call('GET', `/beneficiaries/${encodeURIComponent(beneficiaryId)}`);
+      const bank = beneficiarySchema.safeParse(reply).data?.beneficiary.bank_details;
+      return bank && { routingNumber: bank.account_routing_value1, accountNumber: bank.account_number };
+    },
+
     async deleteBeneficiary(id) {
       await call('POST', `/beneficiaries/${encodeURIComponent(id)}/delete`).catch((error: unknown) => {
-        const isGone =
-          error instanceof AirwallexRefusal &&
-          (error.status === 404 || error.codes.some((code) => code.endsWith('not_found')));
-        if (!isGone) throw error;
+        if (!(error instanceof AirwallexRefusal && error.isNotFound)) throw error;
       });
     },
 
@@ -95,5 +110,7 @@ export function createAirwallexClient(settings: AirwallexSettings, now: () => Da
 
     isGenuineWebhook: (timestamp, body, signature) =>
       isSignedWebhook(settings.webhookSecret, timestamp, body, signature),
+
+    keyedHash: (text) => createHmac('sha256', settings.apiKey).update(text).digest('hex'),
   };
 }

@@ -40,6 +40,10 @@ export class AirwallexRefusal extends Error {
     return this.status === 400 && VALIDATION_CODES.includes(this.codes[0] ?? '');
   }
 
+  get isNotFound(): boolean {
+    return this.status === 404 || this.codes.some((code) => code.endsWith('not_found'));
+  }
+
   /** It names the beneficiary or no field at all, and not a field that the server chose. */
   get faultsBankDetails(): boolean {
     return this.isValidationFailure && !this.sources.some((source) => OUR_FIELDS.test(source));

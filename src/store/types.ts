@@ -12,16 +12,17 @@ export interface KeeperService {
 }
 
 /**
- * `recalled`: the draft can be edited, and the server holds nothing of it. `sent`: it is a submission that can no
- * longer be taken back. `unknown`: the server may have it and cannot be asked now, so it stays in the outbox.
+ * `recalled`: the draft can be edited, and corrects whatever the server holds of it. `sent`: it is a submission that
+ * can no longer be taken back. `unknown`: the server may have it and cannot be asked now, so it stays in the outbox.
  */
 export type Recall = 'recalled' | 'sent' | 'unknown';
+export type RecallPurpose = 'edit' | 'delete';
 
 export interface OutboxService {
   /** Sends whatever is due, cutting short any back-off. */
   wake(): void;
   stop(): void;
-  recall(draftId: string): Promise<Recall>;
+  recall(draftId: string, purpose?: RecallPurpose): Promise<Recall>;
   /** The server's key for a photo of a draft, which is uploaded unless it has been. */
   keyFor(draftId: string, photoId: PhotoId): Promise<Result<string>>;
 }

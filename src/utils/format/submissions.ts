@@ -24,9 +24,11 @@ export function ofItem(itemIndex: number | null, itemCount: number): string {
 }
 
 export function photosOf(submission: Submission): LabelledPhotoKey[] {
-  const itemCount = submission.kind === 'claim' ? submission.items.length : 1;
-  return submissionPhotos(submission).map(({ key, role, itemIndex }) => ({
-    photoKey: key,
-    label: PHOTO_LABELS[role] + ofItem(itemIndex, itemCount),
-  }));
+  const items = submission.kind === 'claim' ? submission.items : [submission];
+  const hasSections = submission.kind === 'claim' && submission.receipt.morePhotoKeys?.length > 0;
+  return submissionPhotos(submission).map(({ key, role, itemIndex }, index) => {
+    const name = role === 'barcode' && items[itemIndex ?? 0]?.upc === null ? 'Label' : PHOTO_LABELS[role];
+    const place = role === 'receipt' && hasSections ? `, part ${index + 1}` : ofItem(itemIndex, items.length);
+    return { photoKey: key, label: name + place };
+  });
 }

@@ -8,6 +8,7 @@ import { programCommand } from './admin/programCommand';
 import { reconcileCommand } from './admin/reconcileCommand';
 import { reportCommand } from './admin/reportCommand';
 import { reviewerCommand } from './admin/reviewerCommand';
+import { userCommand } from './admin/userCommand';
 import { loadDotEnv } from './dotEnv';
 import { OperatorError } from './operatorError';
 
@@ -24,6 +25,7 @@ cli
 
 programCommand(cli);
 reviewerCommand(cli);
+userCommand(cli);
 auditCommand(cli);
 reconcileCommand(cli);
 settleCommand(cli);

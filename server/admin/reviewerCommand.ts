@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import { emailField } from '../../src/utils/domain/schemas/account';
-import { addReviewer, removeReviewer } from '../users/users';
+import { commandActor } from '../records/records';
+import { setReviewer } from '../users/reviewers';
 import { checked, withDatabase } from './command';
 
 export function reviewerCommand(cli: Command): void {
@@ -10,7 +11,7 @@ export function reviewerCommand(cli: Command): void {
     .argument('<email>', 'the address need not have an account yet', checked(emailField))
     .action((address: string) =>
       withDatabase(async (db) => {
-        await addReviewer(db, address, new Date());
+        await setReviewer(db, commandActor(), address, true, new Date());
         console.log(`${address} is a reviewer.`);
       }),
     );
@@ -19,7 +20,8 @@ export function reviewerCommand(cli: Command): void {
     .argument('<email>', 'the account stays, as a shopper', checked(emailField))
     .action((address: string) =>
       withDatabase(async (db) => {
-        console.log(`${address} ${(await removeReviewer(db, address)) ? 'is no longer' : 'was not'} a reviewer.`);
+        const wasReviewer = await setReviewer(db, commandActor(), address, false, new Date());
+        console.log(`${address} ${wasReviewer ? 'is no longer' : 'was not'} a reviewer.`);
       }),
     );
 }

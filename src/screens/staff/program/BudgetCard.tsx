@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { Banner } from '../../../components/ui/Banner';
+import { Group } from '../../../components/ui/Group';
+import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { Text } from '../../../components/ui/Text';
+import { budgetOutlook, percentUsed } from '../../../utils/domain/figureWording';
+import { formatCents } from '../../../utils/domain/money';
+import type { Figures } from '../../../utils/domain/schemas/figures';
+
+export function BudgetCard({ figures }: { figures: Figures }): ReactElement {
+  const { budgetCents, usedCents, approvedCents, pendingCents, isSpent } = figures.budget;
+  const percent = percentUsed(figures.budget);
+  const { words, isShort } = budgetOutlook(figures);
+  return (
+    <Group title="Budget used" isPadded>
+      <Text variant="largeTitle">{formatCents(usedCents)}</Text>
+      {budgetCents === null ? null : (
+        <ProgressBar
+          label={`Budget of ${formatCents(budgetCents)}`}
+          detail={`${percent}%`}
+          segments={[Math.min(percent / 100, 1)]}
+        />
+      )}
+      <Text variant="subhead" color="secondaryInk">
+        {`${formatCents(approvedCents)} approved and ${formatCents(pendingCents)} pending.`}
+        {budgetCents === null ? ' No budget is set.' : ''}
+      </Text>
+      {isShort ? (
+        <Banner tone={isSpent ? 'red' : 'amber'} isAlert={false} message={words} />
+      ) : (
+        <Text variant="subhead">{words}</Text>
+      )}
+    </Group>
+  );
+}

@@ -36,7 +36,7 @@ test('a Shelfie is pending at $0.25, and the same item at that store that day is
   }
 
   await report("Trader Joe's");
-  await expect(page.getByRole('status')).toHaveText('Shelfie submitted');
+  await expect(page.getByTestId('celebration')).toContainText('Shelfie submitted');
   await expectPending(page, '$0.25');
   await expect(page.getByRole('heading', { name: 'Photos' })).toBeVisible();
   await button(page, 'Back').click();

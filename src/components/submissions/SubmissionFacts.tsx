@@ -5,8 +5,11 @@ import { formatCents } from '../../utils/domain/money';
 import type { Check } from '../../utils/domain/schemas/review';
 import type { ClaimItem, Shelfie, Submission } from '../../utils/domain/schemas/submissions';
 import { countOf } from '../../utils/domain/wording';
+import { rewardOfUnits } from '../../utils/format/units';
 import { Group } from '../ui/Group';
+import { ProductPicture } from '../ui/ProductPicture';
 import { FactRow, Row } from '../ui/Row';
+import { Text } from '../ui/Text';
 import { ProductCredit } from './ProductCredit';
 
 /** A value that the shopper entered and a photo should bear out. */
@@ -23,14 +26,25 @@ function distanceToBestBy(daysBefore: number): string {
 type ProductRowsProps = { product: ClaimItem | Shelfie; itemIndex: number; renderFact: RenderFact };
 
 function ProductRows({ product, itemIndex, renderFact }: ProductRowsProps): ReactElement {
+  const { productName, brand, imageUrl, declined } = { brand: null, imageUrl: null, declined: false, ...product };
   return (
     <>
-      <Row title={product.productName} subtitle={('brand' in product && product.brand) || undefined} />
+      <Row
+        leading={<ProductPicture name={productName} imageUrl={imageUrl} />}
+        title={productName}
+        subtitle={brand ?? undefined}
+      >
+        {declined ? (
+          <Text variant="subhead" color="red">
+            Not accepted, so it earned nothing
+          </Text>
+        ) : null}
+      </Row>
       {renderFact({
         field: 'upc',
         itemIndex,
         label: 'Barcode',
-        value: product.upc ? formatBarcode(product.upc) : 'None',
+        value: product.upc ? formatBarcode(product.upc) : 'No barcode',
       })}
       {renderFact({ field: 'bestByDate', itemIndex, label: 'Best-by date', value: formatDate(product.bestByDate) })}
     </>
@@ -74,11 +88,20 @@ export function SubmissionFacts({
         {renderFact({ field: 'totalCents', itemIndex: null, label: 'Total', value: formatCents(receipt.totalCents) })}
       </Group>
       {items.map((item, index) => (
-        <Group key={item.upc} title={items.length === 1 ? 'Item' : `Item ${index + 1} of ${items.length}`}>
+        <Group
+          key={item.upc ?? item.productName}
+          title={items.length === 1 ? 'Item' : `Item ${index + 1} of ${items.length}`}
+        >
           <ProductRows product={item} itemIndex={index} renderFact={renderFact} />
-          {renderFact({ field: 'priceCents', itemIndex: index, label: 'Price', value: formatCents(item.priceCents) })}
+          {renderFact({
+            field: 'priceCents',
+            itemIndex: index,
+            label: item.quantity > 1 ? 'Price of one' : 'Price',
+            value: formatCents(item.priceCents),
+          })}
+          {item.quantity > 1 ? <FactRow label="Units" value={String(item.quantity)} /> : null}
           <FactRow label="Bought" value={distanceToBestBy(item.daysBefore)} />
-          <FactRow label="Reward claimed" value={formatCents(item.rewardCents)} />
+          <FactRow label="Reward claimed" value={rewardOfUnits(item.rewardCents, item.quantity)} />
         </Group>
       ))}
       {items.some((item) => item.brand || item.imageUrl) ? <ProductCredit /> : null}

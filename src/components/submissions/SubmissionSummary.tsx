@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { formatMoment } from '../../utils/device/deviceDate';
 import { formatCents } from '../../utils/domain/money';
 import type { Submission } from '../../utils/domain/schemas/submissions';
+import { approvalNotice, retakeAdvice, sentences, unreadablePhotoIndex } from '../../utils/format/decisions';
 import { rejectReasonName } from '../../utils/format/rejectReasons';
-import { sentAt } from '../../utils/format/submissions';
+import { photosOf, sentAt } from '../../utils/format/submissions';
 import { spacing } from '../theme/theme';
 import { Amount } from '../ui/AmountRow';
 import { Banner } from '../ui/Banner';
@@ -13,10 +14,16 @@ import { STATUSES, StatusBadge } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';
 import { Timeline, type TimelineStep } from './Timeline';
 
-function stepsOf(submission: Submission): TimelineStep[] {
+type SubmissionSummaryProps = {
+  submission: Submission;
+  /** How long review takes, in words. */
+  usualWait?: string | null;
+};
+
+function stepsOf({ submission, usualWait }: SubmissionSummaryProps): TimelineStep[] {
   const { status, reviewedAt, rewardCents } = submission;
   const sent: TimelineStep = {
-    title: 'Submitted',
+    title: submission.replaces ? 'Correction submitted' : 'Submitted',
     detail: formatMoment(sentAt(submission)),
     icon: 'check',
     tone: 'tint',
@@ -24,7 +31,7 @@ function stepsOf(submission: Submission): TimelineStep[] {
   // A status that only a newer server knows is in the badge, and nothing more can be said of it.
   if (!(status in STATUSES)) return [sent];
   if (!reviewedAt) {
-    const detail = 'Once it is approved, the reward is yours to withdraw.';
+    const detail = sentences(usualWait, 'Once it is approved, the reward is yours to withdraw.');
     return [sent, { title: 'Waiting for review', detail, icon: 'clock', tone: 'amber' }];
   }
   const detail = formatMoment(reviewedAt);
@@ -34,8 +41,10 @@ function stepsOf(submission: Submission): TimelineStep[] {
 }
 
 /** The reward, where the submission stands and how it got there. */
-export function SubmissionSummary({ submission }: { submission: Submission }): ReactElement {
+export function SubmissionSummary({ submission, usualWait }: SubmissionSummaryProps): ReactElement {
   const { status, rewardCents, rejectReason, rejectNote } = submission;
+  const objection = sentences(rejectNote, retakeAdvice(photosOf(submission)[unreadablePhotoIndex(submission)]?.label));
+  const approval = approvalNotice(submission);
   return (
     <Group isPadded>
       <View accessible testID="reward" style={styles.reward}>
@@ -47,8 +56,9 @@ export function SubmissionSummary({ submission }: { submission: Submission }): R
         </View>
         <Amount variant="balance" cents={rewardCents} status={status} />
       </View>
-      {rejectReason ? <Banner tone="red" title={rejectReasonName(rejectReason)} message={rejectNote ?? ''} /> : null}
-      <Timeline steps={stepsOf(submission)} />
+      {rejectReason ? <Banner tone="red" title={rejectReasonName(rejectReason)} message={objection} /> : null}
+      {approval ? <Banner tone="grey" {...approval} /> : null}
+      <Timeline steps={stepsOf({ submission, usualWait })} />
     </Group>
   );
 }

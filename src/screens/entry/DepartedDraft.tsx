@@ -7,7 +7,7 @@ import { EmptyState, LoadingState } from '../../components/ui/States';
 import { useGetSubmissionQuery } from '../../store/api/submissionsApi';
 import type { Draft } from '../../store/drafts/draft';
 import type { RootNavigation } from '../routes';
-import { replaceFlow } from './flowNavigation';
+import { replaceFlow, showSent } from './flowNavigation';
 
 /** A draft leaves the device when it becomes a submission, or when another browser tab sends or deletes it. */
 export function DepartedDraft({ lastSeen }: { lastSeen: Draft | undefined }): ReactElement {
@@ -15,7 +15,7 @@ export function DepartedDraft({ lastSeen }: { lastSeen: Draft | undefined }): Re
   const sentAs = lastSeen?.submissionId ? { kind: lastSeen.kind, id: lastSeen.submissionId } : null;
   const { data: sent, isError } = useGetSubmissionQuery(sentAs ?? skipToken, { refetchOnMountOrArgChange: false });
   useEffect(() => {
-    if (sent) replaceFlow(navigation, { name: 'SubmissionDetail', params: { kind: sent.kind, id: sent.id } });
+    if (sent) showSent(navigation, sent);
   }, [sent, navigation]);
 
   return (

@@ -4,7 +4,7 @@ import { IconButton } from '../../components/ui/Button';
 import { Dialog } from '../../components/ui/Dialog';
 import type { Draft } from '../../store/drafts/draft';
 import { untilSaved } from '../../store/drafts/draftActions';
-import { NOT_SUBMITTED } from '../../store/drafts/draftRows';
+import { unsentNotice } from '../../store/drafts/draftRows';
 import { selectDraft } from '../../store/drafts/draftsSlice';
 import { readingStatus } from '../../store/drafts/readings';
 import { useAppDispatch, useAppSelector, usePhotoSource } from '../../store/hooks';
@@ -15,6 +15,7 @@ import { KIND_NOUNS } from '../../utils/format/submissions';
 import { canPreviewPhoto } from '../../utils/photos/photoFiles';
 import type { RootNavigation } from '../routes';
 import { DepartedDraft } from './DepartedDraft';
+import { deletionWords } from './deletionWords';
 import { replaceFlow } from './flowNavigation';
 import type { OpenDraft } from './openDraft';
 
@@ -38,34 +39,33 @@ export function DraftGate({ draftId, children }: DraftGateProps): ReactNode {
   const [lastSeen, setLastSeen] = useState(draft);
   if (draft && draft !== lastSeen) setLastSeen(draft);
 
-  const isReopened = draft?.delivery.state === 'reopened';
+  const notice = draft?.delivery.state === 'reopened' && unsentNotice(draft);
   useLayoutEffect(() => {
     async function close(): Promise<void> {
       replaceFlow(navigation);
-      if (isReopened && (await dispatch(untilSaved(draftId))))
-        dispatch(toastShown(`Saved as a draft. ${NOT_SUBMITTED}`));
+      if (notice && (await dispatch(untilSaved(draftId)))) dispatch(toastShown(`Saved as a draft. ${notice}`));
     }
     navigation.setOptions({ headerRight: () => <IconButton icon="x" label="Save and close" onPress={close} /> });
-  }, [navigation, dispatch, draftId, isReopened]);
+  }, [navigation, dispatch, draftId, notice]);
 
   // The question goes with its draft, which must not pass for the answer "Delete".
-  const sentUnderQuestion =
-    !draft && deletion !== null && deletion !== 'running' && lastSeen?.submissionId && lastSeen.kind;
+  const isUnderQuestion = deletion !== null && deletion !== 'running';
+  const tooLate = !draft && isUnderQuestion && lastSeen?.submissionId && deletionWords(lastSeen).tooLate;
   useEffect(() => {
-    if (sentUnderQuestion)
-      dispatch(toastShown(`This ${KIND_NOUNS[sentUnderQuestion]} was sent before it could be deleted.`));
-  }, [sentUnderQuestion, dispatch]);
+    if (tooLate) dispatch(toastShown(tooLate));
+  }, [tooLate, dispatch]);
 
-  async function confirmDeletion(): Promise<void> {
+  async function confirmDeletion(done: string): Promise<void> {
     setDeletion('running');
     const recall = await dispatch(deleteDraft(draftId));
     if (recall !== 'recalled') return setDeletion('blocked');
     const isGone = await dispatch(untilSaved(draftId));
-    dispatch(toastShown(isGone ? 'Draft deleted' : 'This device could not delete the draft, so it may come back.'));
+    dispatch(toastShown(isGone ? done : 'This device could not delete the draft, so it may come back.'));
     replaceFlow(navigation);
   }
 
   if (!draft || !program) return isFocused && deletion !== 'running' && <DepartedDraft lastSeen={lastSeen} />;
+  const words = deletionWords(draft);
   const statusOf: OpenDraft['statusOf'] = (photo) => readingStatus({ readings, connection }, draft, photo);
   return (
     <>
@@ -80,13 +80,13 @@ export function DraftGate({ draftId, children }: DraftGateProps): ReactNode {
       })}
       <Dialog
         isVisible={deletion !== null}
-        title="Delete this draft?"
-        message="Its photos and details will be removed from this device."
-        confirmLabel="Delete"
+        title={words.question}
+        message={words.effect}
+        confirmLabel={words.confirm}
         isDestructive
         isBusy={deletion === 'running'}
         error={deletion === 'blocked' ? outcomeUnknown(draft) : undefined}
-        onConfirm={confirmDeletion}
+        onConfirm={() => confirmDeletion(words.done)}
         onCancel={() => setDeletion(null)}
       />
     </>

@@ -8,6 +8,7 @@ import { saveDraftsAgain } from '../../store/drafts/draftActions';
 import { NOT_SAVED } from '../../store/drafts/draftRows';
 import { selectSaveState } from '../../store/drafts/draftsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { deletionWords } from './deletionWords';
 import type { OpenDraft } from './openDraft';
 
 type DraftScreenProps = { open: OpenDraft; footer: ReactNode; children: ReactNode };
@@ -31,12 +32,18 @@ export function DraftScreen({ open: { draft, askToDelete }, footer, children }: 
     >
       {children}
       {!isBlank(draft) && (
-        <Button label="Delete draft" variant="plain" isDestructive onPress={askToDelete} style={styles.last} />
+        <Button
+          label={deletionWords(draft).action}
+          icon="trash-2"
+          variant="link"
+          onPress={askToDelete}
+          style={styles.last}
+        />
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  last: { marginTop: 'auto' },
+  last: { marginTop: 'auto', alignSelf: 'center' },
 });

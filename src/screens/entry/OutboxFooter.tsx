@@ -13,6 +13,7 @@ import { selectSaveState } from '../../store/drafts/draftsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { recallDraft } from '../../store/outbox/outboxActions';
 import { toastShown } from '../../store/toastSlice';
+import { sentences } from '../../utils/format/decisions';
 import { KIND_NOUNS } from '../../utils/format/submissions';
 import type { RootNavigation } from '../routes';
 import { useToday } from '../shared/useToday';
@@ -21,7 +22,7 @@ import { replaceFlow } from './flowNavigation';
 
 const SAVE_WORDS = { saving: 'Saving… ', saved: 'Saved as a draft. ', failed: '' };
 
-function OutboxStatus({ draft: { id, kind, delivery } }: { draft: Draft }): ReactElement {
+function OutboxStatus({ draft: { id, kind, delivery, replaces } }: { draft: Draft }): ReactElement {
   const today = useToday();
   const isOnline = useAppSelector(selectIsOnline);
   const saveState = useAppSelector((state) => selectSaveState(state, id));
@@ -48,7 +49,10 @@ function OutboxStatus({ draft: { id, kind, delivery } }: { draft: Draft }): Reac
     return `${failure.code === 'unreachable' ? 'We could not reach the server.' : failure.message} We will keep trying.`;
   }
 
-  return <Banner tone="amber" icon={isOnline ? 'clock' : 'wifi-off'} title="Waiting to send" message={reason()} />;
+  const message = sentences(reason(), replaces && `It will replace the ${KIND_NOUNS[kind]} that you sent.`);
+  // Having no signal is no trouble: the shopper has done their part.
+  const tone = isOnline && setbacks[id] ? 'amber' : 'tint';
+  return <Banner tone={tone} icon={isOnline ? 'clock' : 'wifi-off'} title="Waiting to send" message={message} />;
 }
 
 /** Where a submitted draft stands. The outbox carries on whether or not the shopper stays to watch. */

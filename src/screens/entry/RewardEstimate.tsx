@@ -16,7 +16,8 @@ export function RewardEstimate({ open: { draft, program } }: { open: OpenDraft }
       </Text>
       {draft.kind === 'claim' && (
         <Text variant="footnote" color="secondaryInk" isCentered>
-          {program.rewardPercent}% of the price, up to {formatCents(program.rewardCapCents)} an item
+          {program.rewardPercent}% of the price, up to {formatCents(program.rewardCapCents)}{' '}
+          {program.maxUnitsPerItem > 1 ? 'a unit' : 'an item'}
         </Text>
       )}
     </View>

@@ -7,6 +7,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { submitDraft } from '../../store/outbox/outboxActions';
 import { deviceToday } from '../../utils/device/deviceDate';
 import { countOf } from '../../utils/domain/wording';
+import { CorrectionBanner } from './Correction';
 import { DraftScreen } from './DraftScreen';
 import { EntryField } from './EntryField';
 import { shelfieForm } from './entryForms';
@@ -49,6 +50,7 @@ export function ShelfieForm({ open }: { open: OpenDraft }): ReactElement {
   );
   return (
     <DraftScreen open={open} footer={footer}>
+      <CorrectionBanner draft={draft} />
       <PhotoField
         open={open}
         of="shelf"

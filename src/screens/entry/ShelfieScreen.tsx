@@ -7,8 +7,10 @@ import { shelfieItem } from '../../store/drafts/draft';
 import { itemValues } from '../../store/drafts/draftValues';
 import { deviceToday } from '../../utils/device/deviceDate';
 import type { ScreenProps } from '../routes';
+import { CorrectionGate } from './Correction';
 import { DraftGate } from './DraftGate';
 import { DraftScreen } from './DraftScreen';
+import { deletionWords } from './deletionWords';
 import { OutboxFooter } from './OutboxFooter';
 import type { OpenDraft } from './openDraft';
 import { RewardEstimate } from './RewardEstimate';
@@ -27,7 +29,7 @@ function SubmittedShelfie({ open }: { open: OpenDraft }): ReactElement {
 /** Nothing can mend it, so it offers no form. */
 function ExpiredShelfie({ open, message }: { open: OpenDraft; message: string }): ReactElement {
   return (
-    <Screen footer={<Button label="Delete draft" onPress={open.askToDelete} />}>
+    <Screen footer={<Button label={deletionWords(open.draft).action} onPress={open.askToDelete} />}>
       <Banner tone="amber" icon="clock" title="Too late to count" message={message} />
       <ShelfieGroup open={open} />
     </Screen>
@@ -46,5 +48,13 @@ function Shelfie({ open }: { open: OpenDraft }): ReactElement {
 }
 
 export function ShelfieScreen({ route }: ScreenProps<'NewShelfie'>): ReactElement {
-  return <DraftGate draftId={route.params.draftId}>{(open) => <Shelfie open={open} />}</DraftGate>;
+  return (
+    <DraftGate draftId={route.params.draftId}>
+      {(open) => (
+        <CorrectionGate draft={open.draft}>
+          <Shelfie open={open} />
+        </CorrectionGate>
+      )}
+    </DraftGate>
+  );
 }

@@ -4,8 +4,9 @@ import { spacing } from '../../components/theme/theme';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { useDoubleTapGuard } from '../../components/ui/useDoubleTapGuard';
-import type { Draft } from '../../store/drafts/draft';
-import { NOT_SUBMITTED } from '../../store/drafts/draftRows';
+import { type Draft, isBlank } from '../../store/drafts/draft';
+import { unsentNotice } from '../../store/drafts/draftRows';
+import { sentences } from '../../utils/format/decisions';
 
 type SubmitFooterProps = {
   draft: Draft;
@@ -15,15 +16,31 @@ type SubmitFooterProps = {
   children: ReactNode;
 };
 
+/** Refusals that say nothing against the draft, and may pass. */
+const PASSING: (string | null)[] = ['budget_spent', 'suspended'];
+
+function Refusal({ code, message }: { code: string | null; message: string }): ReactElement {
+  if (!PASSING.includes(code)) return <Banner tone="red" title="Refused" message={message} />;
+  const advice = 'Your draft is kept, and you can submit it again later.';
+  return <Banner tone="amber" isAlert title="Not sent" message={sentences(message, advice)} />;
+}
+
 /** Submit, under what became of the last try. It takes the place of Edit, so it too waits out a double tap. */
-export function SubmitFooter({ draft: { delivery }, disabled, onSubmit, children }: SubmitFooterProps): ReactElement {
+export function SubmitFooter({ draft, disabled, onSubmit, children }: SubmitFooterProps): ReactElement {
+  const { delivery } = draft;
   const guard = useDoubleTapGuard();
+  // Sending it as it is would only spend a correction, and its place in the queue.
+  const isUnchanged = isBlank(draft) && draft.replaces?.rejection === null;
   return (
     <View style={[styles.footer, guard]}>
-      {delivery.state === 'refused' && <Banner tone="red" title="Refused" message={delivery.message} />}
-      {delivery.state === 'reopened' && <Banner tone="grey" icon="edit-2" message={NOT_SUBMITTED} />}
+      {delivery.state === 'refused' && <Refusal {...delivery} />}
+      {delivery.state === 'reopened' && <Banner tone="grey" icon="edit-2" message={unsentNotice(draft)} />}
       {children}
-      <Button label={delivery.state === 'refused' ? 'Submit again' : 'Submit'} disabled={disabled} onPress={onSubmit} />
+      <Button
+        label={delivery.state === 'refused' ? 'Submit again' : 'Submit'}
+        disabled={disabled || isUnchanged}
+        onPress={onSubmit}
+      />
     </View>
   );
 }

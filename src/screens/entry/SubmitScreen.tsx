@@ -11,6 +11,8 @@ import { submitDraft } from '../../store/outbox/outboxActions';
 import { newId } from '../../utils/device/newId';
 import { LIMITS } from '../../utils/domain/limits';
 import type { ScreenProps } from '../routes';
+import { AlreadyClaimed } from './AlreadyClaimed';
+import { CorrectionBanner, CorrectionGate } from './Correction';
 import { DraftGate } from './DraftGate';
 import { DraftScreen } from './DraftScreen';
 import { awaitedFields, barcodeForm, dateForm, type EntryForm, firstProblem, receiptForm } from './entryForms';
@@ -70,6 +72,8 @@ function ClaimToSubmit({ navigation, open }: Props & { open: OpenDraft }): React
 
   return (
     <DraftScreen open={open} footer={isFrozen ? <OutboxFooter draft={draft} /> : submitFooter}>
+      <CorrectionBanner draft={draft} />
+      {!isFrozen && <AlreadyClaimed open={open} />}
       <RewardEstimate open={open} />
       {!isFrozen && <PricesOverTotal draft={draft} />}
       <ReceiptGroup open={open} />
@@ -106,6 +110,12 @@ function ClaimToSubmit({ navigation, open }: Props & { open: OpenDraft }): React
 
 export function SubmitScreen(props: Props): ReactElement {
   return (
-    <DraftGate draftId={props.route.params.draftId}>{(open) => <ClaimToSubmit {...props} open={open} />}</DraftGate>
+    <DraftGate draftId={props.route.params.draftId}>
+      {(open) => (
+        <CorrectionGate draft={open.draft}>
+          <ClaimToSubmit {...props} open={open} />
+        </CorrectionGate>
+      )}
+    </DraftGate>
   );
 }

@@ -1,4 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
+import type { SubmissionRef } from '../../store/api/submissionsApi';
 import type { RootNavigation, RootStackParams } from '../routes';
 
 type Navigation = Pick<RootNavigation, 'dispatch' | 'getState'>;
@@ -19,6 +20,12 @@ function replaceRoutes(navigation: Navigation, dropped: string[], added: Destina
 /** Closes every entry screen, and opens the given ones in their place. */
 export function replaceFlow(navigation: Navigation, ...destinations: Destination[]): void {
   replaceRoutes(navigation, [...STEPS, ...FINAL_SCREENS], destinations);
+}
+
+/** Closes every entry screen on the draft's submission. The detail of what that replaced goes too. */
+export function showSent(navigation: Navigation, { kind, id }: SubmissionRef): void {
+  const detail: Destination = { name: 'SubmissionDetail', params: { kind, id } };
+  replaceRoutes(navigation, [...STEPS, ...FINAL_SCREENS, detail.name], [detail]);
 }
 
 /** Leaves Review & submit with no step behind it, once those steps no longer apply. */

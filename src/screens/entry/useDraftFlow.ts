@@ -24,7 +24,7 @@ function routesToResume(draft: Draft, program: ProgramTerms): Destination[] {
   ];
   const forms = [receiptForm(draft, program), barcodeForm(draft, item, program), dateForm(draft, item)];
   const unfinished = forms.findIndex((form) => firstProblem(form));
-  const isPastSteps = unfinished < 0 || draft.items.length > 1 || draft.delivery.state !== 'editing';
+  const isPastSteps = unfinished < 0 || draft.items.length > 1 || draft.replaces || draft.delivery.state !== 'editing';
   return isPastSteps ? [{ name: 'ClaimSubmit', params: { draftId } }] : steps.slice(0, unfinished + 1);
 }
 

@@ -1,71 +1,86 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { SubmissionFacts } from '../../components/submissions/SubmissionFacts';
 import { SubmissionSummary } from '../../components/submissions/SubmissionSummary';
-import { Button } from '../../components/ui/Button';
-import { Dialog } from '../../components/ui/Dialog';
+import { Celebration } from '../../components/ui/Celebration';
 import { Section } from '../../components/ui/Group';
 import { Screen } from '../../components/ui/Screen';
-import { useDeleteSubmissionMutation, useGetSubmissionQuery } from '../../store/api/submissionsApi';
-import { useAppDispatch, usePhotoSource } from '../../store/hooks';
-import { toastShown } from '../../store/toastSlice';
-import { formatCents } from '../../utils/domain/money';
-import { KIND_NAMES, KIND_NOUNS, photosOf } from '../../utils/format/submissions';
+import { Text } from '../../components/ui/Text';
+import { useGetUsualWaitsQuery } from '../../store/api/progressApi';
+import { type SubmissionRef, useGetSubmissionQuery } from '../../store/api/submissionsApi';
+import { selectCorrection } from '../../store/drafts/correctionActions';
+import { correctionToday } from '../../store/drafts/correctionDraft';
+import { useAppSelector, usePhotoSource } from '../../store/hooks';
+import { selectProgram } from '../../store/programSlice';
+import type { Submission } from '../../utils/domain/schemas/submissions';
+import { correctionTerms, unreadablePhotoIndex } from '../../utils/format/decisions';
+import { usualReviewWait } from '../../utils/format/progress';
+import { KIND_NOUNS, photosOf } from '../../utils/format/submissions';
 import type { ScreenProps } from '../routes';
-import { hasCode, messageOf } from '../shared/failures';
 import { recordOf, UnloadedRecord } from '../shared/UnloadedRecord';
+import { EditButton, OriginalLink, ReplacementLink, UnsentCorrection } from './CorrectionParts';
+import { DeleteSubmission } from './DeleteSubmission';
+import { useArrival } from './useArrival';
 
-/** A shopper's own claim or Shelfie. */
-export function SubmissionDetailScreen({
-  navigation,
-  route: { params },
-}: ScreenProps<'SubmissionDetail'>): ReactElement {
-  const dispatch = useAppDispatch();
+function thanksFor({ kind, replaces }: Submission): string {
+  if (replaces) return `It has taken the place of your earlier ${KIND_NOUNS[kind]}.`;
+  return kind === 'claim' ? 'Thank you for rescuing good food.' : 'Thank you for spotting food in time.';
+}
+
+/** Opens on the photo that the reviewer could not read, if there is one. */
+function Photos({ submission }: { submission: Submission }): ReactElement {
   const sourceOf = usePhotoSource();
-  const query = useGetSubmissionQuery(params);
-  const [deleteSubmission, deletion] = useDeleteSubmissionMutation();
-  const [isAsking, setIsAsking] = useState(false);
-  const submission = recordOf(query);
-  if (!submission) return <UnloadedRecord query={query} />;
-  const noun = KIND_NOUNS[params.kind];
-  const photos = photosOf(submission).map(({ photoKey, label }) => ({ source: sourceOf(photoKey), label }));
-
-  function askToDelete(): void {
-    deletion.reset();
-    setIsAsking(true);
-  }
-
-  async function confirmDeletion(): Promise<void> {
-    const { error } = await deleteSubmission(params);
-    if (error && !hasCode(error, 'already_handled')) return;
-    setIsAsking(false);
-    dispatch(toastShown(messageOf(error) ?? `${KIND_NAMES[params.kind]} deleted`));
-    if (!error) navigation.goBack();
-  }
-
+  const index = unreadablePhotoIndex(submission);
+  const turnTo = useMemo(() => (index < 0 ? null : { index }), [index]);
+  const photos = photosOf(submission).map(({ photoKey, label }) => ({
+    source: sourceOf(photoKey),
+    label: photoKey === submission.rejectPhotoKey ? `${label} (unreadable)` : label,
+  }));
   return (
+    <Section title={photos.length > 1 ? 'Photos' : 'Photo'}>
+      <PhotoGallery photos={photos} turnTo={turnTo} />
+    </Section>
+  );
+}
+
+function Detail({ kind, id }: SubmissionRef): ReactElement {
+  const query = useGetSubmissionQuery({ kind, id });
+  const submission = recordOf(query);
+  const isPending = submission?.status === 'pending';
+  const { data: waits } = useGetUsualWaitsQuery(undefined, { skip: !isPending });
+  const program = useAppSelector(selectProgram);
+  const draft = useAppSelector((state) => selectCorrection(state, id));
+  const headline = useArrival(id);
+  if (!submission) return <UnloadedRecord query={query} />;
+
+  const correction = program && correctionToday(submission, program);
+  const terms = correction && correctionTerms(submission, correction);
+  const canEdit = draft || correction?.isOpen;
+  const footer = (canEdit || terms) && (
     <>
-      <Screen onRefresh={query.refetch}>
-        <SubmissionSummary submission={submission} />
-        <Section title={photos.length > 1 ? 'Photos' : 'Photo'}>
-          <PhotoGallery photos={photos} />
-        </Section>
-        <SubmissionFacts submission={submission} />
-        {submission.status === 'pending' && (
-          <Button label={`Delete ${noun}`} variant="tinted" isDestructive onPress={askToDelete} />
-        )}
-      </Screen>
-      <Dialog
-        isVisible={isAsking}
-        title={`Delete this ${noun}?`}
-        message={`Its ${formatCents(submission.rewardCents)} will leave your pending balance. This cannot be undone.`}
-        confirmLabel="Delete"
-        isDestructive
-        isBusy={deletion.isLoading}
-        error={messageOf(deletion.error)}
-        onConfirm={confirmDeletion}
-        onCancel={() => setIsAsking(false)}
-      />
+      {terms && (
+        <Text variant="footnote" color="secondaryInk" isCentered>
+          {terms}
+        </Text>
+      )}
+      {canEdit && <EditButton submission={submission} draft={draft} />}
     </>
   );
+  return (
+    <Screen onRefresh={query.refetch} footer={footer}>
+      {headline && isPending && <Celebration title={headline} message={thanksFor(submission)} />}
+      {draft && <UnsentCorrection draft={draft} />}
+      {submission.replacedBy && <ReplacementLink kind={kind} id={submission.replacedBy} />}
+      <SubmissionSummary submission={submission} usualWait={usualReviewWait(waits)} />
+      {submission.replaces && <OriginalLink kind={kind} id={submission.replaces} />}
+      <Photos submission={submission} />
+      <SubmissionFacts submission={submission} />
+      <DeleteSubmission submission={submission} hasUnsentChanges={Boolean(draft)} />
+    </Screen>
+  );
+}
+
+/** A shopper's own claim or Shelfie. */
+export function SubmissionDetailScreen({ route: { params } }: ScreenProps<'SubmissionDetail'>): ReactElement {
+  return <Detail key={params.id} {...params} />;
 }

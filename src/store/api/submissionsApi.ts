@@ -13,12 +13,18 @@ export function submissionUrl({ kind, id }: SubmissionRef): string {
   return `${SUBMISSION_ROUTES[kind]}/${id}`;
 }
 
+export function recordTag(id: string): { type: 'Record'; id: string } {
+  return { type: 'Record', id };
+}
+
 export const submissionsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getHome: build.query<Home, void>({ query: () => ({ url: '/home' }), providesTags: ['Account', 'Lists'] }),
     getSubmission: build.query<Submission, SubmissionRef>({
       query: (submission) => ({ url: submissionUrl(submission) }),
-      providesTags: ['Record'],
+      providesTags: (_submission, _error, { id }) => [recordTag(id)],
+      // What was seen or sent since the app opened can be corrected with no signal.
+      keepUnusedDataFor: Infinity,
     }),
     getClaim: build.query<Claim, string>({
       query: (id) => ({ url: submissionUrl({ kind: 'claim', id }) }),
@@ -40,6 +46,7 @@ export const submissionsApi = api.injectEndpoints({
 export const {
   useGetHomeQuery,
   useGetSubmissionQuery,
+  useLazyGetSubmissionQuery,
   useGetClaimQuery,
   useDeleteSubmissionMutation,
   useGetSubmissionsInfiniteQuery,

@@ -2,6 +2,7 @@ import { readRecords, removeRecord, writeRecord } from '../../utils/device/devic
 import { type PhotoId, removePhotos } from '../../utils/photos/photoFiles';
 import type { KeeperService, StoreAccess } from '../types';
 import { DRAFT_FORMAT_VERSION, type Draft, isBlank } from './draft';
+import { devicePhotoIds } from './draftPhotos';
 import { draftsLoaded, type SaveState, saveStateChanged, selectSaveState } from './draftsSlice';
 import { storedDraftSchema } from './storedDraft';
 
@@ -10,10 +11,6 @@ export const DRAFT_KEY_PREFIX = 'draft:';
 // One record per draft, so that two browser tabs never write over each other's.
 function keyOf(userId: string, draftId = ''): string {
   return `${DRAFT_KEY_PREFIX}${userId}:${draftId}`;
-}
-
-function photoIdsOf(draft: Draft | undefined): PhotoId[] {
-  return draft?.photos.filter(({ isOnDevice }) => isOnDevice).map(({ id }) => id) ?? [];
 }
 
 /** What a record should hold, and the photos that can go once it does. */
@@ -33,8 +30,8 @@ export class DraftKeeper implements KeeperService {
     if (!userId) return Promise.resolve(false);
     const key = keyOf(userId, draftId);
     const draft = state.drafts.byId[draftId];
-    const held = [...(this.due.get(key)?.unusedPhotoIds ?? []), ...photoIdsOf(before)];
-    this.due.set(key, { draft, unusedPhotoIds: held.filter((id) => !photoIdsOf(draft).includes(id)) });
+    const held = [...(this.due.get(key)?.unusedPhotoIds ?? []), ...devicePhotoIds(before?.photos)];
+    this.due.set(key, { draft, unusedPhotoIds: held.filter((id) => !devicePhotoIds(draft?.photos).includes(id)) });
 
     const report = (saveState: SaveState): void => {
       const now = this.store.getState();

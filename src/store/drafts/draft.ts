@@ -59,13 +59,14 @@ const itemSchema = z.object({
 });
 
 const deliverySchema = z.discriminatedUnion('state', [
+  /** Never submitted. A correction leaves this state at its first change. */
   z.object({ state: z.literal('editing') }),
   /** In the outbox. The server does not have it. */
   z.object({ state: z.literal('queued') }),
   /** In the outbox. Its request has left and no answer has come, so the server may have it. */
   z.object({ state: z.literal('posted') }),
   /** As `posted`, and being taken back. Whichever tab or launch finds it so finishes that. */
-  z.object({ state: z.literal('recalling') }),
+  z.object({ state: z.literal('recalling'), purpose: z.enum(['edit', 'delete']).default('delete') }),
   /** In the outbox until the day after it met the daily limit. */
   z.object({ state: z.literal('held'), day: z.string(), message: z.string() }),
   /** `code` is the server's, where it is known. `photoId` names the photo that was refused, where one was. */
@@ -79,6 +80,10 @@ const originalSchema = z.object({
   id: z.string(),
   /** Null while it waits for review. */
   rejection: z.object({ reason: text, note: text, photoKey: text }).nullable(),
+  /** The day by which the receipt's age and the closing of claims count. */
+  countsFrom: z.string(),
+  /** Why it can no longer be replaced. */
+  obstacle: text,
 });
 
 /** A Shelfie has one item, and no receipt, purchase date or total. */
@@ -102,6 +107,7 @@ export type Draft = z.infer<typeof draftSchema>;
 export type DraftKind = Draft['kind'];
 export type DraftItem = z.infer<typeof itemSchema>;
 export type DraftPhoto = z.infer<typeof photoSchema>;
+export type Original = z.infer<typeof originalSchema>;
 export type Delivery = z.infer<typeof deliverySchema>;
 
 export function blankDraft(start: Pick<Draft, 'id' | 'kind' | 'createdAt'>): Draft {
@@ -125,6 +131,8 @@ export function shelfieItem(draft: Draft): DraftItem {
   return itemOf(draft, draft.id);
 }
 
-export function isBlank({ storeName, purchaseDate, total, items, photos }: Draft): boolean {
+/** It holds nothing that could be lost, so it is neither stored nor listed. */
+export function isBlank({ replaces, delivery, storeName, purchaseDate, total, items, photos }: Draft): boolean {
+  if (replaces) return delivery.state === 'editing';
   return items.length + photos.length === 0 && [storeName, purchaseDate, total].every((entry) => !entry?.trim());
 }

@@ -1,7 +1,9 @@
 import { api } from '../api/api';
+import { toFailure } from '../api/failure';
 import { submissionsApi } from '../api/submissionsApi';
 import { isSessionChange } from '../rootReducer';
 import type { StartListening } from '../types';
+import { noteOriginal, noteOriginalGone } from './correctionActions';
 import { draftsLoaded, submissionDeleted } from './draftsSlice';
 import { readNextPhoto } from './readings';
 import { readingsRenewed } from './readingsSlice';
@@ -31,6 +33,18 @@ export function listenToDrafts(startListening: StartListening): void {
     actionCreator: draftsLoaded,
     effect: ({ payload }, { dispatch }) => {
       if (payload.goneIds.length > 0) dispatch(api.util.invalidateTags(['Account', 'Lists']));
+    },
+  });
+
+  startListening({
+    matcher: submissionsApi.endpoints.getSubmission.matchFulfilled,
+    effect: ({ payload }, { dispatch }) => dispatch(noteOriginal(payload)),
+  });
+
+  startListening({
+    matcher: submissionsApi.endpoints.getSubmission.matchRejected,
+    effect: ({ payload, meta }, { dispatch }) => {
+      if (toFailure(payload).code === 'not_found') dispatch(noteOriginalGone(meta.arg.originalArgs.id));
     },
   });
 

@@ -27,6 +27,10 @@ export function photoOf<Role extends PhotoRole>(
   );
 }
 
+export function devicePhotoIds(photos: DraftPhoto[] = []): string[] {
+  return photos.filter(({ isOnDevice }) => isOnDevice).map(({ id }) => id);
+}
+
 /** From top to bottom. */
 export function receiptSections(draft: Draft): DraftPhoto[] {
   return draft.photos.filter(({ role }) => role === 'receipt');

@@ -1,11 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { storeKey } from '../../utils/domain/storeName';
+import { KIND_NOUNS } from '../../utils/format/submissions';
 import { selectLatest } from '../account/latestSlice';
 import { selectProgram } from '../programSlice';
 import type { RootState } from '../rootReducer';
 import { isInOutbox } from './delivery';
 import { type Draft, isBlank } from './draft';
-import { estimatedRewardCents, itemValues, receiptValues } from './draftValues';
+import { estimatedRewardCents, itemValues, productOf, receiptValues } from './draftValues';
 
 type DraftStatus = 'draft' | 'waiting' | 'sending' | 'refused' | 'unsaved';
 
@@ -15,22 +16,34 @@ export type DraftRow = Pick<Draft, 'id' | 'kind' | 'submissionId' | 'createdAt'>
   rewardCents: number;
   storeName: string;
   productName: string;
+  imageUrl: string | null;
   itemCount: number;
-  /** What keeps it from being sent. */
+  /** What keeps it from being sent, or what sending it will replace. */
   message: string | null;
 };
 
 export const NOT_SAVED = 'Free up some space on this device, or this is lost when the app closes.';
-export const NOT_SUBMITTED = 'It will not be sent until you submit it again.';
+const NOT_SUBMITTED = 'It will not be sent until you submit it again.';
 
 const RECENT_STORES = 3;
 
+/** What stands while a draft that was once submitted is not in the outbox. */
+export function unsentNotice({ kind, replaces }: Draft): string {
+  if (!replaces) return NOT_SUBMITTED;
+  const standing = replaces.rejection ? 'stays rejected' : 'stands as you sent it';
+  return `The ${KIND_NOUNS[kind]} ${standing} until you submit these changes.`;
+}
+
 function standingOf(draft: Draft, sendingId: string | null): Pick<DraftRow, 'status' | 'message'> {
-  const { delivery } = draft;
+  const { kind, delivery, replaces } = draft;
   const message = 'message' in delivery ? delivery.message : null;
-  if (isInOutbox(draft)) return { status: draft.id === sendingId ? 'sending' : 'waiting', message };
+  if (isInOutbox(draft)) {
+    const effect = replaces && `It will replace the ${KIND_NOUNS[kind]} that you sent.`;
+    return { status: draft.id === sendingId ? 'sending' : 'waiting', message: message ?? effect };
+  }
+  if (replaces?.obstacle) return { status: 'refused', message: replaces.obstacle };
   if (delivery.state === 'refused') return { status: 'refused', message };
-  return { status: 'draft', message: delivery.state === 'reopened' ? NOT_SUBMITTED : null };
+  return { status: 'draft', message: delivery.state === 'reopened' ? unsentNotice(draft) : null };
 }
 
 /** Newest first. */
@@ -43,12 +56,14 @@ export const selectDraftRows = createSelector(
       .map((draft) => ({
         id: draft.id,
         kind: draft.kind,
-        submissionId: draft.submissionId,
+        // One that was taken back to correct its own earlier submission is listed beside that.
+        submissionId: draft.submissionId === draft.replaces?.id ? null : draft.submissionId,
         createdAt: draft.createdAt,
         ...(unsaved[draft.id] === 'failed' ? { status: 'unsaved', message: NOT_SAVED } : standingOf(draft, sendingId)),
         rewardCents: program ? estimatedRewardCents(draft, program) : 0,
         storeName: receiptValues(draft).storeName.trim(),
         productName: draft.items[0] ? itemValues(draft, draft.items[0]).productName.trim() : '',
+        imageUrl: (draft.items[0] && productOf(draft, draft.items[0])?.imageUrl) ?? null,
         itemCount: draft.items.length,
       })),
 );

@@ -2,7 +2,15 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PhotoId } from '../../utils/photos/photoFiles';
 import type { ScannedCode } from '../../utils/photos/scannedCodes';
 import { isInOutbox, outboxMayMove } from './delivery';
-import { blankDraft, type Delivery, type Draft, type DraftItem, type DraftKind, type DraftPhoto } from './draft';
+import {
+  blankDraft,
+  type Delivery,
+  type Draft,
+  type DraftItem,
+  type DraftKind,
+  type DraftPhoto,
+  type Original,
+} from './draft';
 import {
   addPhoto,
   addScan,
@@ -50,7 +58,7 @@ function edit<Details>(change: (draft: Draft, details: Details) => void): Reduce
     change(draft, details);
     const { delivery, photos } = draft;
     const isMended = delivery.state === 'refused' && !photos.some(({ id }) => id === delivery.photoId);
-    if (isMended) draft.delivery = { state: 'reopened' };
+    if (isMended || (draft.replaces && delivery.state === 'editing')) draft.delivery = { state: 'reopened' };
   });
 }
 
@@ -61,6 +69,16 @@ export const draftsSlice = createSlice({
     draftStarted(state, { payload: { draftId, ...start } }: About<{ kind: DraftKind; createdAt: string }>) {
       state.byId[draftId] = blankDraft({ id: draftId, ...start });
     },
+    correctionStarted(state, { payload: draft }: PayloadAction<Draft>) {
+      state.byId[draft.id] = draft;
+    },
+    originalChanged(state, { payload }: About<{ original: Original | null }>) {
+      const draft = state.byId[payload.draftId];
+      if (draft) draft.replaces = payload.original;
+    },
+    correctionDetached: edit((draft) => {
+      draft.replaces = null;
+    }),
     detailsEdited: edit<{ changes: Partial<ReceiptValues> }>((draft, { changes }) => Object.assign(draft, changes)),
     itemEdited: edit<OfItem<{ changes: Partial<ItemValues> }>>((draft, { itemId, changes }) =>
       editItem(draft, itemId, changes),
@@ -116,11 +134,12 @@ export const draftsSlice = createSlice({
       if (draft?.submissionId !== payload.submissionId) return;
       if (outboxMayMove(draft, payload.to.state)) draft.delivery = payload.to;
     },
-    /** It may have a draft that still waits for its reply, or one that was refused for repeating it. */
+    /** It may have a draft that still waits for its reply, one that corrects it, or one refused for repeating it. */
     submissionDeleted(state, { payload }: PayloadAction<{ id: string; kind: DraftKind }>) {
       for (const draft of Object.values(state.byId).filter(({ kind }) => kind === payload.kind)) {
         const { delivery } = draft;
-        if (delivery.state === 'posted' && draft.submissionId === payload.id) delete state.byId[draft.id];
+        const isItsSource = delivery.state === 'posted' && draft.submissionId === payload.id;
+        if (isItsSource || draft.replaces?.id === payload.id) delete state.byId[draft.id];
         if (delivery.state === 'refused' && REPEAT_CODES.includes(delivery.code))
           draft.delivery = { state: 'reopened' };
       }
@@ -147,6 +166,9 @@ export const draftsSlice = createSlice({
 
 export const {
   draftStarted,
+  correctionStarted,
+  originalChanged,
+  correctionDetached,
   detailsEdited,
   itemEdited,
   lineChosen,

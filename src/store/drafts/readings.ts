@@ -6,7 +6,7 @@ import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../types';
 import { isInOutbox } from './delivery';
 import { type Draft, type DraftPhoto, photoSchema } from './draft';
-import { photoName, readTogether } from './draftPhotos';
+import { devicePhotoIds, photoName, readTogether } from './draftPhotos';
 import { photoRead, uploadsChanged } from './draftsSlice';
 import { claimOnReceipt, receiptValues } from './draftValues';
 import { type Asking, askingChanged, askingKey } from './readingsSlice';
@@ -61,8 +61,7 @@ function ask(client: SessionClient, draft: Draft, photo: DraftPhoto, isRepeat = 
       data: { photoKey, morePhotoKeys: more.length > 0 ? more : undefined, near },
     });
     if (error?.code === 'photo_missing' && !isRepeat) {
-      const ownIds = photos.filter(({ isOnDevice }) => isOnDevice).map(({ id }) => id);
-      dispatch(uploadsChanged({ draftId: draft.id, photoIds: ownIds, key: null }));
+      dispatch(uploadsChanged({ draftId: draft.id, photoIds: devicePhotoIds(photos), key: null }));
       return dispatch(ask(client, draft, photo, true));
     }
     // An answer that does not fit the stored format would make the whole draft unreadable.

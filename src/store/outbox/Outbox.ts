@@ -5,7 +5,7 @@ import { type Failure, type Result, UNREACHABLE } from '../api/failure';
 import { type SessionClient, sessionClient } from '../api/http';
 import { isInOutbox } from '../drafts/delivery';
 import type { Draft } from '../drafts/draft';
-import type { KeeperService, OutboxService, Recall, StoreAccess } from '../types';
+import type { KeeperService, OutboxService, Recall, RecallPurpose, StoreAccess } from '../types';
 import { backOffMs } from './backOff';
 import { DraftUploads } from './DraftUploads';
 import { sendingEnded, sendingStarted } from './outboxSlice';
@@ -47,11 +47,11 @@ export class Outbox implements OutboxService {
     this.client = null;
   }
 
-  recall(draftId: string): Promise<Recall> {
+  recall(draftId: string, purpose: RecallPurpose = 'edit'): Promise<Recall> {
     if (this.attempt?.draftId === draftId) this.attempt.cancel.abort();
     const recall =
       this.recalls.get(draftId) ??
-      this.store.dispatch(takeBack(draftId)).then((outcome) => {
+      this.store.dispatch(takeBack(draftId, purpose)).then((outcome) => {
         this.recalls.delete(draftId);
         if (outcome === 'unknown') this.wake();
         return outcome;
@@ -83,7 +83,8 @@ export class Outbox implements OutboxService {
 
   private async tryToSend(client: SessionClient, draft: Draft): Promise<Failure | null> {
     const { dispatch } = this.store;
-    if (draft.delivery.state === 'recalling') return (await this.recall(draft.id)) === 'unknown' ? UNREACHABLE : null;
+    if (draft.delivery.state === 'recalling')
+      return (await this.recall(draft.id, draft.delivery.purpose)) === 'unknown' ? UNREACHABLE : null;
     const cancel = new AbortController();
     this.attempt = { draftId: draft.id, cancel };
     dispatch(sendingStarted(draft.id));

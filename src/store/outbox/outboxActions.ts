@@ -5,6 +5,7 @@ import { draftRemoved, draftSubmitted } from '../drafts/draftsSlice';
 import { draftOpened, readingsRenewed } from '../drafts/readingsSlice';
 import { toastDismissed } from '../toastSlice';
 import type { AppThunk, Recall } from '../types';
+import { arrivalShown } from './outboxSlice';
 
 /** What is due at sign-in, at launch, on reconnecting and on return to the foreground. */
 export function resumeWork(): AppThunk {
@@ -34,11 +35,24 @@ export function recallDraft(draftId: string): AppThunk<Promise<Recall>> {
   };
 }
 
-/** Deletes the draft if it can be taken back, and with it whatever the server had stored of it. */
+/** Deletes the draft if it can be taken back, and with it a new submission that the server had stored of it. */
 export function deleteDraft(draftId: string): AppThunk<Promise<Recall>> {
-  return async (dispatch, _getState, { outbox }) => {
-    const recall = await outbox.recall(draftId);
-    if (recall === 'recalled') dispatch(draftRemoved({ draftId }));
-    return recall;
+  return async (dispatch, getState, { outbox }) => {
+    const originalId = (): string | undefined => getState().drafts.byId[draftId]?.replaces?.id;
+    const before = originalId();
+    const recall = await outbox.recall(draftId, 'delete');
+    if (recall !== 'recalled') return recall;
+    const hasArrived = ![before, undefined].includes(originalId());
+    dispatch(draftRemoved({ draftId }));
+    return hasArrived ? 'sent' : 'recalled';
+  };
+}
+
+/** The submission's detail has told of its arrival, so the toast need not. */
+export function acknowledgeArrival(): AppThunk {
+  return (dispatch, getState) => {
+    const { outbox, toast } = getState();
+    if (toast && toast.message === outbox.arrival?.headline) dispatch(toastDismissed());
+    dispatch(arrivalShown());
   };
 }

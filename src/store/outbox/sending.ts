@@ -4,14 +4,14 @@ import { KIND_NAMES } from '../../utils/format/submissions';
 import { api } from '../api/api';
 import { type Failure, STORAGE_FAILED } from '../api/failure';
 import type { SessionClient } from '../api/http';
-import { submissionsApi } from '../api/submissionsApi';
+import { recordTag, submissionsApi } from '../api/submissionsApi';
 import type { Delivery, Draft } from '../drafts/draft';
-import { listedPhotos } from '../drafts/draftPhotos';
-import { deliveryMoved, draftRemoved, uploadsChanged } from '../drafts/draftsSlice';
+import { devicePhotoIds, listedPhotos } from '../drafts/draftPhotos';
+import { deliveryMoved, draftRemoved, originalChanged, uploadsChanged } from '../drafts/draftsSlice';
 import { toastShown } from '../toastSlice';
 import type { AppThunk } from '../types';
 import type { DraftUploads } from './DraftUploads';
-import { sendingProgressed } from './outboxSlice';
+import { sendingProgressed, submissionArrived } from './outboxSlice';
 import { afterRefusal, photoRefusal } from './refusals';
 import { post } from './requests';
 
@@ -34,18 +34,30 @@ function stillDue({ draft, signal }: Attempt): AppThunk<Draft | undefined> {
   };
 }
 
+/** The shopper deleted it. One that a correction replaced is deleted too, but lives on in that. */
+export function wasWithdrawn({ status, replacedBy }: Submission): boolean {
+  return status === 'deleted' && !replacedBy;
+}
+
+/** Lets its detail open without another request, and refreshes what it has changed. */
+export function noteStored(stored: Submission): AppThunk {
+  return (dispatch) => {
+    const entry = { endpointName: 'getSubmission' as const, arg: { kind: stored.kind, id: stored.id }, value: stored };
+    if (stored.status !== 'deleted') dispatch(submissionsApi.util.upsertQueryEntries([entry]));
+    dispatch(api.util.invalidateTags(['Account', 'Lists', ...(stored.replaces ? [recordTag(stored.replaces)] : [])]));
+  };
+}
+
 /** Records the server's copy of a draft. One that was deleted there stays a draft, so that nothing is lost. */
 export function settleAsStored(draft: Draft, stored: Submission): AppThunk {
   return (dispatch) => {
-    if (stored.status === 'deleted') {
-      dispatch(move(draft, { state: 'reopened' }));
-      dispatch(uploadsChanged({ draftId: draft.id, photoIds: draft.photos.map(({ id }) => id), key: null }));
-    } else {
-      const arg = { kind: stored.kind, id: stored.id };
-      dispatch(submissionsApi.util.upsertQueryEntries([{ endpointName: 'getSubmission', arg, value: stored }]));
-      dispatch(draftRemoved({ draftId: draft.id }));
-    }
-    dispatch(api.util.invalidateTags(['Account', 'Lists']));
+    const draftId = draft.id;
+    dispatch(noteStored(stored));
+    if (!wasWithdrawn(stored)) return void dispatch(draftRemoved({ draftId }));
+    // Its original was replaced, which happens only once.
+    dispatch(originalChanged({ draftId, original: null }));
+    dispatch(move(draft, { state: 'reopened' }));
+    dispatch(uploadsChanged({ draftId, photoIds: devicePhotoIds(draft.photos), key: null }));
   };
 }
 
@@ -77,6 +89,10 @@ function settleFailure(draft: Draft, failure: Failure): AppThunk<Failure | null>
       dispatch(uploadsChanged({ draftId: draft.id, photoIds: missing.map(({ photo }) => photo.id), key: null }));
       return failure;
     }
+    if (draft.replaces && failure.fields[0]?.path === 'replaces') {
+      dispatch(originalChanged({ draftId: draft.id, original: { ...draft.replaces, obstacle: failure.message } }));
+      dispatch(api.util.invalidateTags(['Lists', recordTag(draft.replaces.id)]));
+    }
     dispatch(move(draft, afterRefusal(draft, failure, getState().program, deviceToday())));
     // The refusal may come from terms that changed since the app last saw them.
     dispatch(api.util.invalidateTags(['Account']));
@@ -100,7 +116,10 @@ function postDraft(attempt: Attempt): Step {
     if (!dispatch(stillDue(attempt))) return null;
     if (error) return dispatch(settleFailure(draft, error));
     dispatch(settleAsStored(draft, data));
-    if (data.status !== 'deleted') dispatch(toastShown(`${KIND_NAMES[draft.kind]} submitted`));
+    if (data.status === 'deleted') return null;
+    const headline = `${data.replaces ? 'Correction' : KIND_NAMES[draft.kind]} submitted`;
+    dispatch(submissionArrived({ id: data.id, replaces: data.replaces, headline }));
+    dispatch(toastShown(headline));
     return null;
   };
 }

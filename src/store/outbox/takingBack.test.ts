@@ -5,6 +5,7 @@ import {
   detailsEdited,
   device,
   eventually,
+  notListedIn,
   recallDraft,
   submissionsOf,
   useApp,
@@ -30,10 +31,14 @@ describe.each([
   test.each(['request', 'reply', 'late'] as const)(
     'corrected after a %s fault is stored once, as corrected',
     async (fault) => {
-      const { app, network, shopper, draftId } = await unanswered(fault);
+      const { app, network, shopper, draftId, id: firstId } = await unanswered(fault);
       expect(await app.dispatch(recallDraft(draftId))).toBe('recalled');
       await network.deliverLate();
-      expect(await submissionsOf(shopper)).toEqual([]);
+      const listed = await submissionsOf(shopper);
+      expect(listed).toMatchObject([{ id: firstId, status: 'pending' }]);
+      expect(notListedIn(listed, app.rows())).toMatchObject([
+        { message: expect.stringContaining('stands as you sent it') },
+      ]);
 
       app.dispatch(detailsEdited({ draftId, changes: { storeName: 'Hillside Foods' } }));
       const id = app.submit(draftId);
@@ -74,7 +79,7 @@ describe.each([
   test('whose deletion got no reply comes back as a draft, and is not sent', async () => {
     const { app, network, shopper, draftId } = await unanswered('reply');
     network.lose('reply', 'DELETE');
-    expect(await app.dispatch(recallDraft(draftId))).toBe('unknown');
+    expect(await app.dispatch(deleteDraft(draftId))).toBe('unknown');
     await eventually(() => expect(app.rows()).toMatchObject([{ id: draftId, status: 'draft' }]));
     expect(await submissionsOf(shopper)).toEqual([]);
   });
@@ -136,32 +141,39 @@ test('a draft being taken back in one tab is kept, though another tab gets its r
   otherTab.submit(draftId);
   await reply.isHeld;
 
-  const deletion = network.holdReply('DELETE');
+  const repeat = network.holdReply('POST /claims');
   const recall = app.dispatch(recallDraft(draftId));
-  await deletion.isHeld;
+  await repeat.isHeld;
   reply.release();
   await eventually(() => expect(otherTab.getState().outbox.sendingId).toBeNull());
   await otherTab.saved();
-  deletion.release();
+  repeat.release();
 
   expect(await recall).toBe('recalled');
   await app.saved();
-  expect(device.storedDrafts()).toMatchObject([{ delivery: { state: 'reopened' } }]);
-  expect([device.photos.size, await submissionsOf(shopper)]).toEqual([3, []]);
+  const [{ id }] = await submissionsOf(shopper);
+  expect(device.storedDrafts()).toMatchObject([{ delivery: { state: 'reopened' }, replaces: { id } }]);
+  expect(device.photos.size).toBe(3);
 });
 
-test('taking back that a closed app left half done is finished at the next launch', async () => {
-  const { app, openApp, network, shopper } = await useApp();
-  const draftId = await app.fillDraft();
-  const first = network.holdReply('POST /claims');
-  app.submit(draftId);
-  await first.isHeld;
-  const second = network.holdReply('POST /claims');
-  app.dispatch(recallDraft(draftId));
-  await second.isHeld;
-  await app.close();
+test.each([
+  ['edit', recallDraft, 1],
+  ['delete', deleteDraft, 0],
+])(
+  'taking back to %s, which a closed app left half done, is finished at the next launch',
+  async (_purpose, takeBack, standing) => {
+    const { app, openApp, network, shopper } = await useApp();
+    const draftId = await app.fillDraft();
+    const first = network.holdReply('POST /claims');
+    app.submit(draftId);
+    await first.isHeld;
+    const second = network.holdReply('POST /claims');
+    app.dispatch(takeBack(draftId));
+    await second.isHeld;
+    await app.close();
 
-  const reopened = await openApp();
-  await eventually(() => expect(reopened.rows()).toMatchObject([{ status: 'draft' }]));
-  expect(await submissionsOf(shopper)).toEqual([]);
-});
+    const reopened = await openApp();
+    await eventually(() => expect(reopened.rows()).toMatchObject([{ status: 'draft' }]));
+    expect(await submissionsOf(shopper)).toHaveLength(standing);
+  },
+);

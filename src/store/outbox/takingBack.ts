@@ -2,25 +2,48 @@ import type { Submission } from '../../utils/domain/schemas/submissions';
 import type { Result } from '../api/failure';
 import { type SessionClient, sessionClient } from '../api/http';
 import { submissionUrl } from '../api/submissionsApi';
+import { originalOf } from '../drafts/correctionDraft';
 import type { Draft } from '../drafts/draft';
-import type { AppThunk, Recall } from '../types';
+import { originalChanged } from '../drafts/draftsSlice';
+import type { AppThunk, Recall, RecallPurpose } from '../types';
 import { post } from './requests';
-import { move, settleAsStored } from './sending';
+import { move, noteStored, settleAsStored, wasWithdrawn } from './sending';
 
 /**
  * A request that got no answer may still be on its way, so a server that lacks it now settles nothing. Finishing it
  * under its id does: whenever the first copy lands, it finds that id taken.
  */
-async function finishAndDelete(client: SessionClient, draft: Draft): Promise<Result<Submission> | 'absent'> {
+async function finish(
+  client: SessionClient,
+  draft: Draft,
+  purpose: RecallPurpose,
+): Promise<Result<Submission> | 'absent'> {
   const stored = await post(client, draft);
   if (stored.error) return stored.error.isTemporary ? stored : 'absent';
-  if (stored.data.status !== 'pending') return stored;
+  // A stored correction has taken its original's place, so deleting it would lose both.
+  if (purpose === 'edit' || draft.replaces || stored.data.status !== 'pending') return stored;
   const deleted = await client.call<Submission>({ method: 'DELETE', url: submissionUrl(stored.data) });
   return deleted.error?.code === 'already_handled' ? post(client, draft) : deleted;
 }
 
+/** The server's copy stays in review, and the draft becomes its correction where it can have one. */
+function reopenBeside(draft: Draft, stored: Submission): AppThunk<Recall> {
+  return (dispatch, getState) => {
+    const { program } = getState();
+    const original = program && stored.status === 'pending' ? originalOf(stored, program) : null;
+    if (!original || original.obstacle) {
+      dispatch(settleAsStored(draft, stored));
+      return wasWithdrawn(stored) ? 'recalled' : 'sent';
+    }
+    dispatch(originalChanged({ draftId: draft.id, original }));
+    dispatch(move(draft, { state: 'reopened' }));
+    dispatch(noteStored(stored));
+    return 'recalled';
+  };
+}
+
 /** Brings a draft out of the outbox. No attempt to send it may be under way. */
-export function takeBack(draftId: string): AppThunk<Promise<Recall>> {
+export function takeBack(draftId: string, purpose: RecallPurpose): AppThunk<Promise<Recall>> {
   return async (dispatch, getState, { keeper }) => {
     const client = sessionClient({ dispatch, getState });
     await keeper.load();
@@ -30,11 +53,11 @@ export function takeBack(draftId: string): AppThunk<Promise<Recall>> {
 
     const mayBeStored = draft.delivery.state === 'posted' || draft.delivery.state === 'recalling';
     if (mayBeStored) {
-      // Another tab must not take its own reply for the end of the draft, while this one deletes the submission.
-      dispatch(move(draft, { state: 'recalling' }));
+      // Another tab must not take its own reply for the end of the draft.
+      dispatch(move(draft, { state: 'recalling', purpose }));
       await keeper.save(draftId);
     }
-    const outcome = mayBeStored ? await finishAndDelete(client, draft) : 'absent';
+    const outcome = mayBeStored ? await finish(client, draft, purpose) : 'absent';
     if (!client.isCurrent()) return 'unknown';
     if (outcome === 'absent') {
       dispatch(move(draft, { state: 'reopened' }));
@@ -44,7 +67,6 @@ export function takeBack(draftId: string): AppThunk<Promise<Recall>> {
       dispatch(move(draft, { state: 'posted' }));
       return 'unknown';
     }
-    dispatch(settleAsStored(draft, outcome.data));
-    return outcome.data.status === 'deleted' ? 'recalled' : 'sent';
+    return dispatch(reopenBeside(draft, outcome.data));
   };
 }

@@ -83,6 +83,7 @@ vi.mock('../../utils/device/connectivity', () => ({
 
 vi.mock('../../utils/device/deviceDate', () => ({
   deviceTimeZone: () => device.timeZone,
+  deviceDateAt: (instant) => dateInZone(instant, device.timeZone),
   deviceToday: () => dateInZone(device.now(), device.timeZone),
 }));
 

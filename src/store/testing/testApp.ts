@@ -11,6 +11,7 @@ import { api } from '../api/api';
 import { signInApi } from '../api/signInApi';
 import { submissionsApi } from '../api/submissionsApi';
 import type { PhotoRole } from '../../utils/domain/submissionPhotos';
+import { startCorrection } from '../drafts/correctionActions';
 import { startDraft } from '../drafts/draftActions';
 import { selectDraftRows } from '../drafts/draftRows';
 import { detailsEdited, itemEdited, photoAdded } from '../drafts/draftsSlice';
@@ -22,6 +23,7 @@ import { startFlakyNetwork } from './flakyNetwork';
 
 export { device };
 export { api };
+export * from '../drafts/correctionActions';
 export * from '../drafts/draftActions';
 export * from '../drafts/draftsSlice';
 export { notListedIn } from '../drafts/draftRows';
@@ -113,6 +115,15 @@ async function openApp(server: TestServer) {
       dispatch(itemEdited({ draftId, itemId: draftId, changes }));
       dispatch(detailsEdited({ draftId, changes: { storeName: 'Corner Market' } }));
       await saved();
+      return draftId;
+    },
+    /** Asks for a submission as its detail does. */
+    look: ({ kind, id }) =>
+      dispatch(submissionsApi.endpoints.getSubmission.initiate({ kind, id }, { forceRefetch: true })),
+    /** Opens a correction of the submission, and gives its first item this price. */
+    correct(submission, price: string) {
+      const draftId = dispatch(startCorrection(submission));
+      dispatch(itemEdited({ draftId, itemId: getState().drafts.byId[draftId].items[0].id, changes: { price } }));
       return draftId;
     },
     /** Gives the id under which the server will store it. */

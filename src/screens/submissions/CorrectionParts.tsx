@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { Group } from '../../components/ui/Group';
+import { Row } from '../../components/ui/Row';
+import { useGetSubmissionQuery } from '../../store/api/submissionsApi';
+import { startCorrection } from '../../store/drafts/correctionActions';
+import { isInOutbox } from '../../store/drafts/delivery';
+import type { Draft } from '../../store/drafts/draft';
+import { unsentNotice } from '../../store/drafts/draftRows';
+import { useAppDispatch } from '../../store/hooks';
+import type { Submission } from '../../utils/domain/schemas/submissions';
+import { rejectReasonName } from '../../utils/format/rejectReasons';
+import { KIND_NOUNS } from '../../utils/format/submissions';
+import { useDraftFlow } from '../entry/useDraftFlow';
+import type { RootNavigation } from '../routes';
+
+/** What stands while this device holds changes to the submission on show. */
+export function UnsentCorrection({ draft }: { draft: Draft }): ReactElement {
+  const { kind, delivery, replaces } = draft;
+  if (isInOutbox(draft)) {
+    const message = `It will replace this ${KIND_NOUNS[kind]} when it arrives.`;
+    return <Banner tone="amber" icon="clock" title="Your correction is waiting to send" message={message} />;
+  }
+  const refusal = replaces?.obstacle ?? (delivery.state === 'refused' ? delivery.message : null);
+  if (refusal) return <Banner tone="amber" title="Your changes were not taken" message={refusal} />;
+  return <Banner tone="grey" icon="edit-2" title="You have unsent changes" message={unsentNotice(draft)} />;
+}
+
+export function EditButton({ submission, draft }: { submission: Submission; draft: Draft | undefined }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { openDraft } = useDraftFlow();
+  const isRejected = submission.status === 'rejected';
+  const firstLabel = isRejected ? 'Fix and send again' : `Edit ${KIND_NOUNS[submission.kind]}`;
+
+  function edit(): void {
+    const draftId = dispatch(startCorrection(submission));
+    if (draftId) openDraft(draftId);
+  }
+
+  return (
+    <Button
+      label={draft ? 'Open your changes' : firstLabel}
+      icon="edit-2"
+      variant={isRejected ? 'filled' : 'tinted'}
+      onPress={edit}
+    />
+  );
+}
+
+/** What replaced the submission. */
+export function ReplacementLink({ kind, id }: Pick<Submission, 'kind' | 'id'>): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  return (
+    <Group>
+      <Row
+        icon="corner-down-right"
+        title="You sent a correction"
+        subtitle={`It took the place of this ${KIND_NOUNS[kind]}`}
+        onPress={() => navigation.navigate('SubmissionDetail', { kind, id })}
+      />
+    </Group>
+  );
+}
+
+/** What the submission replaced. A rejected one can still be opened, but one that was pending is gone. */
+export function OriginalLink({ kind, id }: Pick<Submission, 'kind' | 'id'>): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const { currentData: original, isError } = useGetSubmissionQuery({ kind, id });
+  const rejection = !isError && original?.rejectReason;
+  return (
+    <Group>
+      <Row
+        icon="corner-up-left"
+        tone="grey"
+        title={`Replaces an earlier ${KIND_NOUNS[kind]}`}
+        subtitle={rejection ? `Rejected: ${rejectReasonName(rejection)}` : 'Only this version counts'}
+        onPress={rejection ? () => navigation.navigate('SubmissionDetail', { kind, id }) : undefined}
+      />
+    </Group>
+  );
+}

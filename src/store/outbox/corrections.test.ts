@@ -1,0 +1,213 @@
+import { describe, expect, test } from 'vitest';
+import {
+  api,
+  correctInstead,
+  correctionDetached,
+  deleteDraft,
+  device,
+  eventually,
+  ITEM,
+  itemEdited,
+  recallDraft,
+  startCorrection,
+  submissionsOf,
+  useApp,
+} from '../testing/testApp';
+
+async function withClaim(changes?: object) {
+  const world = await useApp();
+  return { ...world, claim: await world.shopper.claim(changes) };
+}
+
+async function decide(server, { id }, decision: 'approve' | 'reject', body = {}) {
+  return (await server.reviewer()).ok('POST', `/review/${id}/${decision}`, body);
+}
+
+test('a claim from another device is sent again whole with one price changed, and no upload', async () => {
+  const { app, server, shopper, network } = await useApp();
+  await server.setProgram({ maxUnitsPerItem: 4 });
+  const claim = await shopper.claim({
+    receipt: { morePhotoKeys: [await shopper.upload()] },
+    items: [{ brand: 'Meadow Dairy' }, { upc: null, productName: 'Rye loaf', priceCents: 129, quantity: 3 }],
+  });
+  const id = app.submit(app.correct(claim, '4.50'));
+  await app.hasNoDrafts();
+  const corrected = await shopper.ok('GET', `/claims/${id}`);
+  expect(corrected).toMatchObject({ replaces: claim.id, receipt: claim.receipt });
+  expect(corrected.items).toEqual([{ ...claim.items[0], priceCents: 450, rewardCents: 90 }, claim.items[1]]);
+  expect([network.count('POST /photos'), (await shopper.balances()).pendingCents]).toEqual([0, 168]);
+});
+
+test('Edit alone leaves no draft, and a second Edit opens the changes that were begun', async () => {
+  const { app, claim } = await withClaim();
+  app.dispatch(startCorrection(claim));
+  await app.saved();
+  expect([app.rows(), device.storedDrafts()]).toEqual([[], []]);
+  const draftId = app.correct(claim, '5');
+  expect(app.dispatch(startCorrection(claim))).toBe(draftId);
+  expect(app.rows()).toMatchObject([{ rewardCents: 100, message: expect.stringContaining('stands as you sent it') }]);
+});
+
+test('a correction made offline outlives the app, and the claim stands until it arrives', async () => {
+  const { app, openApp, shopper, claim } = await withClaim();
+  device.setOnline(false);
+  const id = app.submit(app.correct(claim, '5'));
+  await app.close();
+  const reopened = await openApp();
+  expect(reopened.rows()).toMatchObject([{ status: 'waiting', message: 'It will replace the claim that you sent.' }]);
+  expect(await submissionsOf(shopper)).toMatchObject([{ id: claim.id }]);
+  device.setOnline(true);
+  await reopened.hasNoDrafts();
+  expect(await submissionsOf(shopper)).toMatchObject([{ id, rewardCents: 100 }]);
+});
+
+test('a rejected Shelfie is sent again that day, with only its retaken photo uploaded', async () => {
+  const { app, server, shopper, network } = await useApp();
+  const sent = await shopper.shelfie({ upcPhotoKey: await shopper.upload() });
+  const rejected = await decide(server, sent, 'reject', { reason: 'unreadable_photo', note: 'Too dark.' });
+  const draftId = app.dispatch(startCorrection(rejected));
+  await app.addPhoto(draftId, 'shelf', draftId);
+  expect(app.rows()).toMatchObject([{ message: 'The Shelfie stays rejected until you submit these changes.' }]);
+  const id = app.submit(draftId);
+  await app.hasNoDrafts();
+  const { photoKey, ...resent } = await shopper.ok('GET', `/shelfies/${id}`);
+  expect(resent).toMatchObject({ status: 'pending', replaces: sent.id, upcPhotoKey: sent.upcPhotoKey });
+  expect([photoKey === sent.photoKey, network.count('POST /photos')]).toEqual([false, 1]);
+});
+
+test('a second claim for one receipt becomes a correction of the first, with its item and photos', async () => {
+  const { app, shopper, claim } = await withClaim();
+  const draftId = await app.fillDraft();
+  const id = app.submit(app.dispatch(correctInstead(draftId, claim)));
+  await app.hasNoDrafts();
+  const { receipt, items } = await shopper.ok('GET', `/claims/${id}`);
+  expect([receipt, items.map((item) => item.productName)]).toEqual([claim.receipt, ['Whole milk', 'Greek yogurt']]);
+  await eventually(() => expect(device.photos.size).toBe(0));
+});
+
+describe('a claim that changes while it is being corrected', () => {
+  test('stands if it was approved, and the draft says so', async () => {
+    const { app, server, shopper, claim } = await withClaim();
+    const draftId = app.correct(claim, '5');
+    await decide(server, claim, 'approve');
+    app.submit(draftId);
+    await eventually(() => expect(app.draft(draftId).replaces.obstacle).toMatch(/already been approved/));
+    expect(app.rows()).toMatchObject([{ status: 'refused', message: expect.stringContaining('approved') }]);
+    expect(await shopper.balances()).toEqual({ pendingCents: 0, availableCents: 80 });
+  });
+
+  test('gives the draft its rejection', async () => {
+    const { app, server, claim } = await withClaim();
+    const draftId = app.correct(claim, '5');
+    await decide(server, claim, 'reject', { reason: 'other', note: 'Wrong store.' });
+    await app.look(claim);
+    expect(app.draft(draftId).replaces).toMatchObject({ rejection: { note: 'Wrong store.' }, obstacle: null });
+  });
+
+  test("keeps another device's correction", async () => {
+    const { app, shopper, claim } = await withClaim();
+    const draftId = app.correct(claim, '5');
+    const { id } = await shopper.correct(claim, { priceCents: 450 });
+    app.submit(draftId);
+    await eventually(() => expect(app.rows()).toMatchObject([{ message: expect.stringContaining('been corrected') }]));
+    expect(await submissionsOf(shopper)).toMatchObject([{ id, rewardCents: 90 }]);
+  });
+
+  test('can be sent as a new claim once another device has deleted it', async () => {
+    const { app, shopper, claim } = await withClaim();
+    const draftId = app.correct(claim, '5');
+    await shopper.ok('DELETE', `/claims/${claim.id}`);
+    await app.look(claim);
+    expect(app.rows()).toMatchObject([{ status: 'refused', message: expect.stringContaining('deleted') }]);
+    app.dispatch(correctionDetached({ draftId }));
+    const id = app.submit(draftId);
+    await app.hasNoDrafts();
+    expect(await submissionsOf(shopper)).toMatchObject([{ id, rewardCents: 100 }]);
+  });
+
+  test('takes its unsent changes along when it is deleted here', async () => {
+    const { app, claim } = await withClaim();
+    app.correct(claim, '5');
+    await app.dispatch(api.endpoints.deleteSubmission.initiate(claim));
+    expect(app.rows()).toEqual([]);
+  });
+});
+
+describe('with no reply', () => {
+  async function sendUnanswered({ app, network }, draftId: string, fault = 'reply') {
+    network.lose(fault, 'POST /claims', Infinity);
+    const id = app.submit(draftId);
+    await app.hasFailedToSend(draftId);
+    app.dispatch((_dispatch, _getState, { outbox }) => outbox.stop());
+    network.mend();
+    return id;
+  }
+
+  test.each(['request', 'reply', 'late'])(
+    'after a %s fault, a correction edited again leaves one claim',
+    async (fault) => {
+      const world = await withClaim();
+      const { app, network, shopper, claim } = world;
+      const draftId = app.correct(claim, '5');
+      const firstId = await sendUnanswered(world, draftId, fault);
+      expect(await app.dispatch(recallDraft(draftId))).toBe('recalled');
+      await network.deliverLate();
+      expect(await submissionsOf(shopper)).toMatchObject([{ id: firstId, rewardCents: 100 }]);
+
+      app.dispatch(itemEdited({ draftId, itemId: app.draft(draftId).items[0].id, changes: { price: '6' } }));
+      const id = app.submit(draftId);
+      await app.hasNoDrafts();
+      expect(await submissionsOf(shopper)).toMatchObject([{ id, rewardCents: 120 }]);
+    },
+  );
+
+  test('discarding a correction never deletes the claim', async () => {
+    const world = await withClaim();
+    const { app, shopper, claim } = world;
+    const draftId = app.correct(claim, '5');
+    const id = await sendUnanswered(world, draftId);
+    expect(await app.dispatch(deleteDraft(draftId))).toBe('sent');
+    expect([app.rows(), await submissionsOf(shopper)]).toMatchObject([[], [{ id, status: 'pending' }]]);
+  });
+
+  test("editing the day's last claim spends no other", async () => {
+    const world = await useApp();
+    const { app, server, shopper } = world;
+    await server.setProgram({ maxClaimsPerDay: 1 });
+    const draftId = await app.fillDraft();
+    await sendUnanswered(world, draftId);
+    await app.dispatch(recallDraft(draftId));
+    app.dispatch(itemEdited({ draftId, itemId: ITEM, changes: { price: '5' } }));
+    const id = app.submit(draftId);
+    await app.hasNoDrafts();
+    expect(await submissionsOf(shopper)).toMatchObject([{ id, rewardCents: 100 }]);
+  });
+
+  test('the third correction in a row is not taken back, since no fourth could follow', async () => {
+    const world = await withClaim();
+    const { app, shopper } = world;
+    const second = await shopper.correct(await shopper.correct(world.claim, { priceCents: 410 }), { priceCents: 420 });
+    const draftId = app.correct(second, '5');
+    const id = await sendUnanswered(world, draftId);
+    expect(await app.dispatch(recallDraft(draftId))).toBe('sent');
+    expect([app.rows(), await submissionsOf(shopper)]).toMatchObject([[], [{ id }]]);
+  });
+
+  test('a draft whose claim another device has corrected does not come back', async () => {
+    const world = await useApp();
+    const { app, shopper } = world;
+    const id = await sendUnanswered(world, await app.fillDraft());
+    await shopper.correct(await shopper.ok('GET', `/claims/${id}`), { priceCents: 450 });
+    device.comeToForeground();
+    await app.hasNoDrafts();
+    expect(await submissionsOf(shopper)).toMatchObject([{ rewardCents: 90 }]);
+  });
+
+  test('a claim that is edited from its listing leaves one draft', async () => {
+    const world = await useApp();
+    const { app, shopper } = world;
+    const id = await sendUnanswered(world, await app.fillDraft());
+    const draftId = app.correct(await shopper.ok('GET', `/claims/${id}`), '5');
+    expect(app.rows()).toMatchObject([{ id: draftId, status: 'draft' }]);
+  });
+});

@@ -1,24 +1,27 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { localPhotoUri } from '../../utils/photos/photoFiles';
 import { hardware } from '../../utils/testing/fakeCameraHardware';
 import { describePhoto } from '../../utils/testing/fakePhotoEditor';
 import { renderOnScreen, settle } from '../testing/renderOnScreen';
 import { PhotoCapture } from './PhotoCapture';
 
+const IS_IOS = Platform.OS === 'ios';
+const QR = IS_IOS ? 'qr' : 'qr-code';
 const MILK = ['upc-a', '050000463916'];
 const onScan = jest.fn();
 const onPhoto = jest.fn();
 
 function Capture() {
   const [photoId, setPhotoId] = useState(null);
-  onScan.mockImplementation((scan) => setPhotoId(scan.photoId));
+  onScan.mockImplementation(setPhotoId);
   return (
     <PhotoCapture
       kind="detail"
       label="Barcode"
       hint="Hold it still."
-      photoId={photoId}
+      photo={photoId && { id: photoId, source: { photoId } }}
       onPhoto={onPhoto}
       onScan={onScan}
     />
@@ -31,6 +34,8 @@ function showFrames(...codes) {
   });
 }
 
+afterEach(() => jest.useRealTimers());
+
 beforeEach(async () => {
   jest.clearAllMocks();
   hardware.reset();
@@ -38,24 +43,51 @@ beforeEach(async () => {
 });
 
 it.each([
-  [MILK, '00050000463916'],
-  [['ean-13', '3017620422003'], '03017620422003'],
-  [['upc-e', '01234565'], '00012345000065'],
-  [['ean-8', '01234565'], '00000001234565'],
-])('scans %j once however many frames follow, and keeps a still', async (code, upc) => {
+  [MILK, '050000463916', null],
+  [['ean-13', '3017620422003'], '3017620422003', null],
+  [['upc-e', '01234565'], '012345000065', null],
+  [['ean-8', '01234565'], '000001234565', null],
+  [['code-128', `${IS_IOS ? '' : ']C1'}0190614141000411320200015015270106`], '90614141000411', '2027-01-06'],
+  [['data-matrix', '\x1d010061414100012810L42\x1d15270106'], '614141000128', '2027-01-06'],
+  [[QR, 'https://id.example.com/01/00614141000128?17=270106'], '614141000128', '2027-01-06'],
+  [['code-128', '9710036000291452001994'], '9710036000291452001994', null],
+])('scans %j once however many frames follow, and keeps a still', async (code, barcode, bestByDate) => {
   await showFrames(code, code, code, code);
 
-  expect(onScan.mock.calls).toEqual([[{ upc, photoId: expect.any(String) }]]);
-  expect(describePhoto(await localPhotoUri(onScan.mock.lastCall[0].photoId)).format).toBe('jpeg');
+  expect(onScan.mock.calls).toEqual([[expect.any(String), { barcode, bestByDate }]]);
+  expect(describePhoto(await localPhotoUri(onScan.mock.lastCall[0])).format).toBe('jpeg');
   expect(onPhoto).not.toHaveBeenCalled();
   expect(hardware.runningSessions()).toHaveLength(0);
+});
+
+it('scans a DataBar on iOS, whose reader alone has it', async () => {
+  const code = ['gs1-data-bar', '0100614141000128'];
+  await showFrames(code, code);
+  expect(onScan.mock.calls.map(([, { barcode }]) => barcode)).toEqual(IS_IOS ? ['614141000128'] : []);
+});
+
+it("passes over a pack's other codes, and after a while says that it has found none", async () => {
+  screen.unmount();
+  jest.useFakeTimers({ advanceTimers: true });
+  await renderOnScreen(<Capture />);
+  const others = [
+    [QR, 'https://example.com/recipes'],
+    [QR, '4133'],
+    ['code-128', 'LOT 4471'],
+  ];
+  await showFrames(...others.flatMap((code) => [code, code]));
+  expect(screen.queryByRole('alert')).toBeNull();
+
+  await settle(() => jest.advanceTimersByTime(6000));
+  expect(screen.getByRole('alert')).toHaveTextContent(/No barcode found yet/);
+  expect(onScan).not.toHaveBeenCalled();
 });
 
 it('ignores one stray frame of another code', async () => {
   await showFrames(['upc-a', '036000291452'], MILK);
   expect(onScan).not.toHaveBeenCalled();
   await showFrames(MILK);
-  expect(onScan.mock.lastCall[0].upc).toBe('00050000463916');
+  expect(onScan.mock.lastCall[1].barcode).toBe('050000463916');
 });
 
 it('says that a coupon is one, and goes on scanning', async () => {

@@ -13,7 +13,15 @@ const onPhoto = jest.fn();
 function Capture({ label = 'Receipt' }) {
   const [photoId, setPhotoId] = useState(null);
   onPhoto.mockImplementation(setPhotoId);
-  return <PhotoCapture kind="receipt" label={label} hint="Fit it all in." photoId={photoId} onPhoto={onPhoto} />;
+  return (
+    <PhotoCapture
+      kind="receipt"
+      label={label}
+      hint="Fit it all in."
+      photo={photoId && { id: photoId, source: { photoId } }}
+      onPhoto={onPhoto}
+    />
+  );
 }
 
 const press = (name) => settle(() => void fireEvent.press(screen.getByRole('button', { name })));

@@ -1,60 +1,57 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { launchImageLibrary } from 'react-native-image-picker';
-import type { Gtin } from '../../utils/domain/barcode';
 import type { PhotoId, PhotoKind } from '../../utils/photos/photoFiles';
+import type { ScannedCode } from '../../utils/photos/scannedCodes';
 import { FieldError } from '../forms/Field';
 import { spacing } from '../theme/theme';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
-import { CapturedPhoto } from './camera/CapturedPhoto';
+import { CapturedPhoto, type KeptPhoto } from './camera/CapturedPhoto';
+import { choosePdf, choosePhoto } from './camera/pickers';
 import { usePhotoKeeper } from './camera/usePhotoKeeper';
 import { Viewfinder } from './camera/Viewfinder';
 
-type Scan = { upc: Gtin; photoId: PhotoId };
-
-type PhotoCaptureProps = {
+export type PhotoCaptureProps = {
   kind: PhotoKind;
   label: string;
   hint: string;
-  photoId: PhotoId | null;
+  photo: KeptPhoto | null;
   onPhoto: (id: PhotoId) => void;
   /** Makes the viewfinder read barcodes, and take the photo itself when it finds one. The shutter still works. */
-  onScan?: (scan: Scan) => void;
+  onScan?: (photoId: PhotoId, code: ScannedCode) => void;
+  /** For a photo that can be done without: leaves the camera, or removes the photo that is there. */
+  onRemove?: () => void;
+  takesPdf?: boolean;
+  /** Another way on, beside the library's button, until there is a photo. */
+  alternative?: ReactNode;
   error?: string;
 };
 
-/** Opens the system's photo picker, which needs no permission. Null when it is closed without a choice. */
-async function choosePhoto(): Promise<string | null> {
-  const { assets, errorCode } = await launchImageLibrary({ mediaType: 'photo', selectionLimit: 1 });
-  if (errorCode) throw new Error('That photo could not be opened. Try again, or choose another.');
-  return assets?.[0]?.uri ?? null;
+/** An older browser never reports a picker closed without a choice, so nothing may wait on it. */
+function keepOnceChosen<Choice>(choice: Promise<Choice>, keep: (get: () => Promise<Choice>) => Promise<void>): void {
+  const keepChoice = (): Promise<void> => keep(() => choice);
+  choice.then(keepChoice, keepChoice);
 }
 
 /** One photo, from the camera or the library. During a retake the old photo stands until a new one is kept. */
-export function PhotoCapture({ kind, label, hint, photoId, onPhoto, onScan, error }: PhotoCaptureProps): ReactElement {
+export function PhotoCapture(props: PhotoCaptureProps): ReactElement {
+  const { kind, label, hint, photo, onPhoto, onScan, onRemove, takesPdf, alternative, error } = props;
   const [isRetaking, setIsRetaking] = useState(false);
-  const keeper = usePhotoKeeper(kind, (id, upc) => {
+  const keeper = usePhotoKeeper(kind, (id, code) => {
     setIsRetaking(false);
-    if (upc) onScan?.({ upc, photoId: id });
+    if (code && onScan) onScan(id, code);
     else onPhoto(id);
   });
 
-  // An older browser never reports a picker closed without a choice, so nothing may wait on it.
-  function openLibrary(): void {
-    const choice = choosePhoto();
-    const keepChoice = (): Promise<void> => keeper.keep(() => choice);
-    choice.then(keepChoice, keepChoice);
-  }
-
-  if (photoId && !isRetaking) {
+  if (photo && !isRetaking) {
     return (
       <View role="group" aria-label={label} style={styles.capture}>
-        <CapturedPhoto photoId={photoId} label={label} onRetake={() => setIsRetaking(true)} />
+        <CapturedPhoto photo={photo} label={label} onRetake={() => setIsRetaking(true)} onRemove={onRemove} />
         <FieldError message={error} />
       </View>
     );
   }
+  const cancel = photo ? () => setIsRetaking(false) : onRemove;
   return (
     <View role="group" aria-label={label} style={styles.capture}>
       <View style={styles.heading}>
@@ -68,7 +65,7 @@ export function PhotoCapture({ kind, label, hint, photoId, onPhoto, onScan, erro
       <Viewfinder
         isTall={kind === 'receipt'}
         isScanning={Boolean(onScan)}
-        isUrgent={isRetaking}
+        isUrgent={cancel !== undefined}
         isBusy={keeper.isBusy}
         onCapture={keeper.keep}
       />
@@ -79,15 +76,28 @@ export function PhotoCapture({ kind, label, hint, photoId, onPhoto, onScan, erro
           icon="image"
           variant="tinted"
           disabled={keeper.isBusy}
-          onPress={openLibrary}
-          style={styles.library}
+          onPress={() => keepOnceChosen(choosePhoto(), keeper.keep)}
+          style={styles.source}
         />
-        {photoId ? (
+        {takesPdf ? (
+          <Button
+            label="PDF"
+            accessibilityLabel="Choose a PDF"
+            icon="file-text"
+            variant="tinted"
+            disabled={keeper.isBusy}
+            onPress={() => keepOnceChosen(choosePdf(), keeper.keepDocument)}
+            style={styles.source}
+          />
+        ) : null}
+        {photo ? null : alternative}
+        {cancel ? (
           <Button
             label="Cancel"
-            accessibilityLabel="Cancel retake"
+            accessibilityLabel={photo ? 'Cancel retake' : `Cancel ${label}`}
             variant="plain"
-            onPress={() => setIsRetaking(false)}
+            onPress={cancel}
+            style={takesPdf && styles.source}
           />
         ) : null}
       </View>
@@ -98,6 +108,6 @@ export function PhotoCapture({ kind, label, hint, photoId, onPhoto, onScan, erro
 const styles = StyleSheet.create({
   capture: { gap: spacing.md },
   heading: { gap: 2 },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  library: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  source: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { BestByField } from '../../components/forms/BestByField';
 import { itemOf } from '../../store/drafts/draft';
-import { photoOf } from '../../store/drafts/draftPhotos';
 import { barcodePhotoReused } from '../../store/drafts/draftsSlice';
-import { bestByAsRead, receiptValues } from '../../store/drafts/draftValues';
+import { bestByAsRead, bestByOnBarcodePhoto, receiptValues } from '../../store/drafts/draftValues';
 import { useAppDispatch } from '../../store/hooks';
 import { deviceToday } from '../../utils/device/deviceDate';
 import { formatDate } from '../../utils/domain/calendarDate';
@@ -26,7 +25,8 @@ function DateStep({ navigation, route: { params }, open }: Props & { open: OpenD
   const edit = useItemEditor(open, item);
   const form = useEntryForm(open, dateForm(draft, item));
   const { photo, bestByDate } = form.values;
-  const onBarcodePhoto = photoOf(draft, 'barcode', item.id)?.reading?.bestByDate;
+  const onBarcodePhoto = bestByOnBarcodePhoto(draft, item);
+  const shownBy = item.hasNoBarcode ? 'label' : 'barcode';
   const read = bestByAsRead(draft, item);
   return (
     <StepScreen
@@ -48,8 +48,8 @@ function DateStep({ navigation, route: { params }, open }: Props & { open: OpenD
         <Offer
           icon="calendar"
           title={`Best by ${formatDate(onBarcodePhoto)}`}
-          subtitle="Your barcode photo shows it"
-          label="Use the barcode photo"
+          subtitle={`Your ${shownBy} photo shows it`}
+          label={`Use the ${shownBy} photo`}
           onTake={() => dispatch(barcodePhotoReused(params))}
         />
       )}

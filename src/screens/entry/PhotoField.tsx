@@ -1,53 +1,48 @@
 import type { ReactElement } from 'react';
-import { PhotoCapture } from '../../components/photos/PhotoCapture';
+import { PhotoCapture, type PhotoCaptureProps } from '../../components/photos/PhotoCapture';
 import { PHOTO_NAMES, photoOf } from '../../store/drafts/draftPhotos';
 import { photoAdded } from '../../store/drafts/draftsSlice';
 import { useAppDispatch } from '../../store/hooks';
-import type { Gtin } from '../../utils/domain/barcode';
 import type { PhotoRole } from '../../utils/domain/submissionPhotos';
-import type { PhotoId } from '../../utils/photos/photoFiles';
 import type { OpenDraft } from './openDraft';
 import { ReadingNote } from './ReadingNote';
 
-type PhotoFieldProps = {
+type PhotoFieldProps = Pick<PhotoCaptureProps, 'hint' | 'onScan' | 'alternative'> & {
   open: OpenDraft;
-  of: PhotoRole;
-  itemId?: string;
-  hint: string;
+  of: Exclude<PhotoRole, 'receipt'>;
+  itemId: string;
+  label?: string;
   /** Why the photo is needed, while there is none. */
   error?: string;
-  onScan?: (upc: Gtin) => void;
   /** Leaves out how its reading is going, where the shopper has no need of it. */
   isQuiet?: boolean;
 };
 
-/** One photo of a draft, and how its reading is going. */
-export function PhotoField({ open, of: role, itemId, hint, error, onScan, isQuiet }: PhotoFieldProps): ReactElement {
+/** One photo of an item, and how its reading is going. */
+export function PhotoField({
+  open,
+  of: role,
+  itemId,
+  label,
+  error,
+  isQuiet,
+  ...capture
+}: PhotoFieldProps): ReactElement {
   const dispatch = useAppDispatch();
   const photo = photoOf(open.draft, role, itemId);
   const status = photo && open.statusOf(photo);
-
-  function add(photoId: PhotoId): void {
-    dispatch(photoAdded({ draftId: open.draft.id, role, itemId: itemId ?? null, photoId }));
-  }
-
-  function addScan({ upc, photoId }: { upc: Gtin; photoId: PhotoId }): void {
-    add(photoId);
-    onScan?.(upc);
-  }
-
+  const isRefused = status?.state === 'refused';
   return (
     <>
       <PhotoCapture
-        kind={role === 'receipt' ? 'receipt' : 'detail'}
-        label={PHOTO_NAMES[role]}
-        hint={hint}
-        photoId={photo?.id ?? null}
-        onPhoto={add}
-        onScan={onScan && addScan}
+        {...capture}
+        kind="detail"
+        label={label ?? PHOTO_NAMES[role]}
+        photo={photo ? { id: photo.id, source: open.sourceOf(photo), isRefused } : null}
+        onPhoto={(photoId) => dispatch(photoAdded({ draftId: open.draft.id, role, itemId, photoId }))}
         error={photo ? undefined : error}
       />
-      {photo && status && (!isQuiet || status.state === 'refused') && <ReadingNote photo={photo} status={status} />}
+      {photo && status && (!isQuiet || isRefused) && <ReadingNote photo={photo} status={status} />}
     </>
   );
 }

@@ -1,14 +1,13 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ProductCard } from '../../components/submissions/ProductCard';
 import type { DraftItem } from '../../store/drafts/draft';
-import { photoOf } from '../../store/drafts/draftPhotos';
-import { itemEdited } from '../../store/drafts/draftsSlice';
+import { codeScanned, itemEdited } from '../../store/drafts/draftsSlice';
 import { gtinOf, type ItemValues, lineOf, productOf } from '../../store/drafts/draftValues';
 import { useAppDispatch } from '../../store/hooks';
-import { formatBarcode } from '../../utils/domain/barcode';
+import type { PhotoId } from '../../utils/photos/photoFiles';
+import type { ScannedCode } from '../../utils/photos/scannedCodes';
+import { BarcodeField } from './BarcodeField';
 import { EntryField } from './EntryField';
-import { isRepeat } from './entryForms';
-import { ReadDifference } from './Offer';
 import type { OpenDraft } from './openDraft';
 import { PhotoField } from './PhotoField';
 import type { ShownForm } from './useEntryForm';
@@ -16,8 +15,11 @@ import type { LookupState } from './useProductLookup';
 
 type ItemProps = { open: OpenDraft; item: DraftItem };
 
+const TYPE_LABEL_NAME = 'Type the name as it is on the label.';
+
 const NAME_HINTS: Record<LookupState, string | undefined> = {
   idle: undefined,
+  storeLabel: `This is the store's own code. ${TYPE_LABEL_NAME}`,
   running: 'Looking up the product…',
   offline: 'Offline, so type the name as it is on the package.',
   unavailable: 'The product look-up is not answering. Type the name as it is on the package.',
@@ -30,55 +32,65 @@ export function useItemEditor({ draft }: OpenDraft, item: DraftItem): (changes: 
   return (changes) => dispatch(itemEdited({ draftId: draft.id, itemId: item.id, changes }));
 }
 
-export function ProductScanner({ open, item, ...field }: ItemProps & { hint: string; error?: string }): ReactElement {
-  const edit = useItemEditor(open, item);
+type ProductScannerProps = ItemProps & {
+  hint: string;
+  error?: string;
+  alternative?: ReactNode;
+  onScanned?: (barcode: string) => void;
+};
+
+export function ProductScanner({ open, item, onScanned, ...field }: ProductScannerProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const entered = item.barcode ?? '';
+
+  function addScan(photoId: PhotoId, code: ScannedCode): void {
+    onScanned?.(code.barcode);
+    dispatch(codeScanned({ draftId: open.draft.id, itemId: item.id, photoId, code }));
+  }
+
+  // After a produce or markdown code it goes on scanning, in case the pack's own barcode is there too.
+  const isScanning = !item.hasNoBarcode || entered !== '';
   return (
     <PhotoField
       {...field}
       open={open}
       of="barcode"
       itemId={item.id}
-      onScan={(upc) => edit({ barcode: formatBarcode(upc) })}
-      isQuiet={gtinOf(item.barcode ?? '') !== null}
+      label={item.hasNoBarcode ? 'Label photo' : undefined}
+      onScan={isScanning ? addScan : undefined}
+      isQuiet={item.hasNoBarcode || gtinOf(entered) !== null}
     />
   );
 }
 
-type ProductFieldsProps = ItemProps & { form: ShownForm; lookup: LookupState };
+type ProductFieldsProps = ItemProps & {
+  form: ShownForm;
+  lookup: LookupState;
+  /** Under the barcode. */
+  children?: ReactNode;
+};
 
 /** The barcode's digits, what they were found to be, and the name. A claim's item and a Shelfie both ask for these. */
-export function ProductFields({ open, item, form, lookup }: ProductFieldsProps): ReactElement {
+export function ProductFields({ open, item, form, lookup, children }: ProductFieldsProps): ReactElement {
   const { draft } = open;
   const edit = useItemEditor(open, item);
   const [isNameAsked, setIsNameAsked] = useState(false);
-  const { barcode = '', productName } = form.values;
-  const upc = gtinOf(barcode);
-  const readUpc = photoOf(draft, 'barcode', item.id)?.reading?.upc;
+  const { productName } = form.values;
   const product = productOf(draft, item);
   const showsName = isNameAsked || productName !== product?.name;
   const isLineName = productName === lineOf(draft, item)?.name && lookup !== 'running';
+  const nameHint = item.hasNoBarcode ? TYPE_LABEL_NAME : NAME_HINTS[lookup];
   return (
     <>
-      <EntryField
-        form={form}
-        name="barcode"
-        label="Barcode number"
-        hint={upc ? undefined : 'If it will not scan, type the digits under the bars.'}
-        inputMode="numeric"
-        autoCorrect={false}
-        showsErrorAtOnce={isRepeat(draft, item)}
-        onEnter={(typed) => edit({ barcode: typed })}
-      />
-      {upc && readUpc && upc !== readUpc && (
-        <ReadDifference read={formatBarcode(readUpc)} onTake={() => edit({ barcode: formatBarcode(readUpc) })} />
-      )}
+      <BarcodeField open={open} item={item} form={form} onEnter={(barcode) => edit({ barcode })} />
+      {children}
       {product && <ProductCard product={product} onEditName={showsName ? undefined : () => setIsNameAsked(true)} />}
       {showsName && (
         <EntryField
           form={form}
           name="productName"
           label="Product name"
-          hint={isLineName ? 'From your receipt. Change it if the package says otherwise.' : NAME_HINTS[lookup]}
+          hint={isLineName ? 'From your receipt. Change it if the package says otherwise.' : nameHint}
           autoFocus={isNameAsked}
           onFocus={() => setIsNameAsked(true)}
           onEnter={(typed) => edit({ productName: typed })}

@@ -36,7 +36,7 @@ export function ReceiptLines({ draft, item }: { draft: Draft; item: DraftItem })
   );
   return (
     <Group title="Its line on the receipt" action={own && hasMore && change}>
-      {shown.map(({ name, priceCents, index }) => {
+      {shown.map(({ name, priceCents, quantity, index }) => {
         const isTicked = index === tickedIndex;
         return (
           <Row
@@ -45,6 +45,7 @@ export function ReceiptLines({ draft, item }: { draft: Draft; item: DraftItem })
             aria-checked={isTicked}
             leading={<Icon name={isTicked ? 'check-circle' : 'circle'} color={isTicked ? 'tint' : 'secondaryInk'} />}
             title={name}
+            subtitle={quantity > 1 ? `${quantity} bought, each at this price` : undefined}
             numberOfLines={2}
             trailing={<Text isTabular>{formatCents(priceCents)}</Text>}
             onPress={() => toggle(index)}

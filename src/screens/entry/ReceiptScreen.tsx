@@ -5,7 +5,13 @@ import { Banner, BannerAction } from '../../components/ui/Banner';
 import type { Draft } from '../../store/drafts/draft';
 import { photoOf } from '../../store/drafts/draftPhotos';
 import { detailsEdited } from '../../store/drafts/draftsSlice';
-import { centsOf, type ReceiptValues, receiptAsRead, receiptValues } from '../../store/drafts/draftValues';
+import {
+  centsOf,
+  claimOnReceipt,
+  type ReceiptValues,
+  receiptAsRead,
+  receiptValues,
+} from '../../store/drafts/draftValues';
 import { useAppDispatch } from '../../store/hooks';
 import { deviceToday } from '../../utils/device/deviceDate';
 import { newId } from '../../utils/device/newId';
@@ -18,7 +24,7 @@ import { ALREADY_CLAIMED, receiptForm } from './entryForms';
 import { isRevising } from './flowNavigation';
 import { ReadDifference } from './Offer';
 import type { OpenDraft } from './openDraft';
-import { PhotoField } from './PhotoField';
+import { ReceiptSections } from './ReceiptSections';
 import { StepScreen } from './StepScreen';
 import { StoreField } from './StoreField';
 import { useEntryForm } from './useEntryForm';
@@ -56,8 +62,10 @@ function ReceiptStep({ navigation, open }: Props & { open: OpenDraft }): ReactEl
   const dispatch = useAppDispatch();
   const { draft, program } = open;
   const draftId = draft.id;
-  const form = useEntryForm(open, receiptForm(draft, program));
-  const reading = photoOf(draft, 'receipt')?.reading;
+  const photo = photoOf(draft, 'receipt');
+  const status = photo && open.statusOf(photo);
+  const form = useEntryForm(open, receiptForm(draft, program, status?.state === 'refused' ? status.message : null));
+  const otherClaim = claimOnReceipt(draft);
   const today = deviceToday();
   const lastDay = programPhase(program, today) === 'ended' ? program.endDate : today;
 
@@ -72,14 +80,8 @@ function ReceiptStep({ navigation, open }: Props & { open: OpenDraft }): ReactEl
 
   return (
     <StepScreen open={open} step={1} form={form} onNext={next}>
-      <PhotoField
-        open={open}
-        of="receipt"
-        hint="Fit in the store, the date and the total."
-        error={form.errorOf('photo')}
-        isQuiet={reading?.alreadyClaimed}
-      />
-      {reading?.alreadyClaimed && <AlreadyClaimed ownClaimId={reading.ownClaimId} />}
+      <ReceiptSections open={open} error={form.errorOf('photo')} />
+      {otherClaim && <AlreadyClaimed ownClaimId={otherClaim.ownClaimId} />}
       <StoreField open={open} form={form} />
       <DayPicker
         label="Purchase date"

@@ -58,12 +58,13 @@ function ruled<Value>(field: z.ZodType<Value>, problemWith: (value: Value) => st
   });
 }
 
-export function receiptForm(draft: Draft, program: ProgramTerms): EntryForm {
+/** `refusal` is why the server would not take the receipt's file, where that is known. */
+export function receiptForm(draft: Draft, program: ProgramTerms, refusal: string | null = null): EntryForm {
   const photo = photoOf(draft, 'receipt');
   const begunOn = deviceDateAt(new Date(draft.createdAt));
   return {
     fields: {
-      photo: ruled(required('Add a photo of the receipt.'), () => (claimOnReceipt(draft) ? ALREADY_CLAIMED : null)),
+      photo: ruled(required('Add a photo of the receipt.'), () => (claimOnReceipt(draft) ? ALREADY_CLAIMED : refusal)),
       storeName: storeNameField,
       // A date that passed when the draft was begun is left to the server, whose clock decides.
       purchaseDate: ruled(
@@ -75,11 +76,6 @@ export function receiptForm(draft: Draft, program: ProgramTerms): EntryForm {
     values: { photo: photo?.id ?? '', ...receiptValues(draft) },
     sources: { storeName: [photo], purchaseDate: [photo], total: [photo] },
   };
-}
-
-/** Of two items with one barcode, the later is the repeat. */
-export function isRepeat(draft: Draft, item: DraftItem): boolean {
-  return repeatedItem(draft, item) !== undefined;
 }
 
 function repeatOf(draft: Draft, item: DraftItem, program: UnitTerms): string | null {
@@ -95,7 +91,7 @@ function repeatOf(draft: Draft, item: DraftItem, program: UnitTerms): string | n
   return repeatProblem(asProduct(item), draft.items.slice(0, Math.max(0, place)).map(asProduct), program);
 }
 
-export function barcodeForm(draft: Draft, item: DraftItem, program: UnitTerms = { maxUnitsPerItem: 1 }): EntryForm {
+export function barcodeForm(draft: Draft, item: DraftItem, program: UnitTerms): EntryForm {
   const photo = photoOf(draft, 'barcode', item.id);
   const { barcode, productName, price } = itemValues(draft, item);
   const { hasNoBarcode, quantity } = item;

@@ -6,9 +6,10 @@ import type { Draft, DraftItem } from '../../store/drafts/draft';
 import { productFound } from '../../store/drafts/draftsSlice';
 import { barcodeOf, gtinOf, productOf } from '../../store/drafts/draftValues';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { isStoreLabel } from '../../utils/domain/barcode';
 
 /** How the look-up of an item's barcode stands. It is `idle` while there is no barcode, and once there is a name. */
-export type LookupState = 'idle' | 'running' | 'offline' | 'unavailable' | 'unknown' | 'nameless';
+export type LookupState = 'idle' | 'storeLabel' | 'running' | 'offline' | 'unavailable' | 'unknown' | 'nameless';
 
 /** Looks the item's barcode up, and keeps what is found in the draft. */
 export function useProductLookup(draft: Draft, item: DraftItem): LookupState {
@@ -16,8 +17,9 @@ export function useProductLookup(draft: Draft, item: DraftItem): LookupState {
   const isOnline = useAppSelector(selectIsOnline);
   const upc = gtinOf(barcodeOf(draft, item));
   const known = productOf(draft, item);
+  const isWanted = upc !== null && !known && !isStoreLabel(upc);
   // Open Food Facts allows few requests a minute, so coming back to the app does not ask again.
-  const { currentData: answer } = useLookUpProductQuery(upc && !known && isOnline ? upc : skipToken, {
+  const { currentData: answer } = useLookUpProductQuery(isWanted && isOnline ? upc : skipToken, {
     refetchOnFocus: false,
   });
   useEffect(() => {
@@ -26,6 +28,7 @@ export function useProductLookup(draft: Draft, item: DraftItem): LookupState {
   }, [dispatch, draft.id, item.id, upc, answer]);
 
   if (!upc || known?.name) return 'idle';
+  if (isStoreLabel(upc)) return 'storeLabel';
   if (known) return 'nameless';
   if (!isOnline) return 'offline';
   return typeof answer === 'string' ? answer : 'running';

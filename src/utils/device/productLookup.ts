@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { z } from 'zod';
 import appConfig from '../../../app.json';
-import { formatBarcode, type Gtin, isStoreLabel } from '../domain/barcode';
+import { formatBarcode, type Gtin } from '../domain/barcode';
 import { LIMITS } from '../domain/limits';
 import { trustedImageUrl } from '../domain/productImage';
 import { tidyLine } from '../domain/typedText';
@@ -31,7 +31,6 @@ function asName(text: string): string | null {
 
 /** Never rejects: without a product, the shopper types the name. */
 export async function lookUpProduct(gtin: Gtin): Promise<Lookup> {
-  if (isStoreLabel(gtin)) return 'unknown';
   try {
     const reply = await axios.get(`${PRODUCT_API_URL}/api/v2/product/${formatBarcode(gtin)}.json?fields=${FIELDS}`, {
       timeout: TIMEOUT_MS,

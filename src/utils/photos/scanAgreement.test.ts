@@ -1,12 +1,14 @@
 import { describe, expect, it } from 'vitest';
-import { barcodeReads, createScanJudge } from './scanAgreement';
+import { createScanJudge } from './scanAgreement';
 
-const MILK = { text: '050000463916', symbology: 'upc_a' };
-const STRAY = { text: '036000291452', symbology: 'upc_a' };
-const COUPON = { text: '512345678900', symbology: 'upc_a' };
-const MILK_SCANNED = { ok: true, value: '00050000463916' };
+const MILK = { rawValue: '050000463916', format: 'upc_a' };
+const STRAY = { rawValue: '036000291452', format: 'upc-a' };
+const COUPON = { rawValue: '512345678900', format: 'upc_a' };
+const MARKDOWN = { rawValue: ']C19710036000291452001994', format: 'code-128' };
+const MILK_SCANNED = { ok: true, value: { barcode: '050000463916', bestByDate: null } };
 
 const verdicts = (...frames) => frames.map(createScanJudge());
+const twice = (...codes) => verdicts(codes, codes)[1];
 
 describe('a scan', () => {
   it('counts once two frames agree', () => {
@@ -28,22 +30,40 @@ describe('a scan', () => {
   });
 
   it('refuses a coupon as one, unless the item is in the frame too', () => {
-    expect(verdicts([COUPON], [COUPON])[1]).toEqual({ ok: false, message: expect.stringContaining('coupon') });
-    expect(verdicts([COUPON, MILK], [COUPON, MILK])[1]).toEqual(MILK_SCANNED);
+    for (const coupon of [COUPON, { format: 'databar_expanded', rawValue: '8110106141416543213500110000' }]) {
+      expect(twice(coupon)).toEqual({ ok: false, message: expect.stringContaining('coupon') });
+      expect(twice(coupon, MILK)).toEqual(MILK_SCANNED);
+    }
+  });
+
+  it("takes a markdown sticker only while the pack's own barcode is out of sight", () => {
+    expect(twice(MARKDOWN).value.barcode).toBe('9710036000291452001994');
+    expect(verdicts([MARKDOWN], [MARKDOWN, MILK], [MARKDOWN], [MILK])).toEqual([null, null, null, MILK_SCANNED]);
+  });
+
+  it('prefers the code that holds a date', () => {
+    const dated = { format: 'data_matrix', rawValue: '010005000046391615270106' };
+    expect(twice(MILK, dated).value).toEqual({ barcode: '050000463916', bestByDate: '2027-01-06' });
   });
 
   it("reads eight digits by the scanner's symbology", () => {
-    const scan = (symbology) => verdicts(...Array(2).fill([{ text: '01234565', symbology }]))[1].value;
-    expect([scan('upc_e'), scan('ean_8')]).toEqual(['00012345000065', '00000001234565']);
+    const scan = (format) => twice({ rawValue: '01234565', format }).value.barcode;
+    expect([scan('upc_e'), scan('ean_8')]).toEqual(['012345000065', '000001234565']);
   });
-});
 
-it('takes product codes from phone and browser scanners, and drops the rest', () => {
-  const found = [
-    { format: 'upc-a', rawValue: MILK.text },
-    { format: 'upc_a', rawValue: STRAY.text },
-    { format: 'qr-code', rawValue: MILK.text },
-    { format: 'ean-13', rawValue: undefined },
-  ];
-  expect(barcodeReads(found)).toEqual([MILK, STRAY]);
+  it('takes a DataBar with or without its 01', () => {
+    for (const rawValue of ['0100050000463916', '00050000463916']) {
+      expect(twice({ format: 'gs1-data-bar', rawValue })).toEqual(MILK_SCANNED);
+    }
+  });
+
+  it.each([
+    ['qr-code', MILK.rawValue],
+    ['qr_code', 'https://example.com/recipes/01/2027'],
+    ['qr', '9710036000291452001994'],
+    ['code_128', 'L42 08:15'],
+    ['ean-13', undefined],
+  ])('passes over a %s of %j in silence', (format, rawValue) => {
+    expect(twice({ format, rawValue })).toBeNull();
+  });
 });

@@ -1,6 +1,7 @@
 import { BarcodeDetector, prepareZXingModule, purgeZXingModule } from 'barcode-detector/ponyfill';
 import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm';
-import { barcodeReads, type ScanListener, SYMBOLOGIES } from './scanAgreement';
+import type { ScanListener } from './scanAgreement';
+import { SYMBOLOGIES } from './scannedCodes';
 
 /** A copy of a frame with this long side, showing its middle enlarged `zoom` times. */
 type Framing = { longSide?: number; zoom?: number };
@@ -22,7 +23,7 @@ const OWN_COPY = { locateFile: (): string => wasmUrl };
 export async function loadDetector(): Promise<BarcodeDetector> {
   try {
     await prepareZXingModule({ overrides: OWN_COPY, fireImmediately: true });
-    return new BarcodeDetector({ formats: SYMBOLOGIES });
+    return new BarcodeDetector({ formats: [...SYMBOLOGIES, 'databar', 'code_128', 'data_matrix', 'qr_code'] });
   } catch (error) {
     // The library would otherwise remember a failed download for good.
     purgeZXingModule();
@@ -50,7 +51,7 @@ export async function scanVideo(video: HTMLVideoElement, signal: AbortSignal, li
     try {
       const detector = await loadDetector();
       const found = await detector.detect(copyFrame(video, FRAMINGS[frame % FRAMINGS.length]));
-      if (!signal.aborted) listener.onReads(barcodeReads(found));
+      if (!signal.aborted) listener.onFound(found);
     } catch {
       if (!signal.aborted) listener.onError();
       pauseMs = PAUSE_AFTER_ERROR_MS;

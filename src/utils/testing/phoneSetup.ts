@@ -4,6 +4,10 @@ jest.mock('expo-image-manipulator/src/NativeImageManipulatorModule', () => requi
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./fakeKeychain').nativeModule);
 jest.mock('expo-crypto', () => ({ getRandomValues: (array) => require('node:crypto').getRandomValues(array) }));
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
+jest.mock('expo-document-picker/build/ExpoDocumentPicker', () => ({
+  __esModule: true,
+  default: { getDocumentAsync: jest.fn() },
+}));
 for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
   jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}`, () => ({ open: jest.fn() }));
 }

@@ -1,4 +1,4 @@
-import { type CSSProperties, type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
+import { type CSSProperties, type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { copyFrame, scanVideo } from '../../../utils/photos/videoFrames';
 import type { CameraProblem, CameraViewProps } from './cameraViewProps';
 
@@ -18,6 +18,7 @@ const PROBLEMS: Record<string, CameraProblem> = {
 
 export function CameraView({ ref, isActive, onStatus, scanListener }: CameraViewProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
+  const [isPlaying, setIsPlaying] = useState(false);
   const listener = useRef(scanListener);
   listener.current = scanListener;
 
@@ -39,11 +40,8 @@ export function CameraView({ ref, isActive, onStatus, scanListener }: CameraView
       await video.play();
       signal.throwIfAborted();
       onStatus('ready');
-      if (!listener.current) return;
-      scanVideo(video, signal, {
-        onReads: (reads) => listener.current?.onReads(reads),
-        onError: () => listener.current?.onError(),
-      });
+      setIsPlaying(true);
+      signal.addEventListener('abort', () => setIsPlaying(false));
     }
 
     onStatus('starting');
@@ -52,6 +50,17 @@ export function CameraView({ ref, isActive, onStatus, scanListener }: CameraView
     });
     return () => closing.abort();
   }, [isActive, onStatus]);
+
+  const isScanning = isPlaying && scanListener !== undefined;
+  useEffect(() => {
+    if (!isScanning || !videoRef.current) return;
+    const closing = new AbortController();
+    scanVideo(videoRef.current, closing.signal, {
+      onFound: (codes) => listener.current?.onFound(codes),
+      onError: () => listener.current?.onError(),
+    });
+    return () => closing.abort();
+  }, [isScanning]);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {

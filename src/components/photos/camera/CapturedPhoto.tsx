@@ -1,20 +1,29 @@
 import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { canPreviewPhoto, type PhotoId } from '../../../utils/photos/photoFiles';
+import { canPreviewPhoto, isKeptPdf, type PhotoId } from '../../../utils/photos/photoFiles';
 import { PRESSED_OPACITY, radius, spacing } from '../../theme/theme';
 import { themedStyles } from '../../theme/useTheme';
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { Photo } from '../Photo';
+import { Photo, type PhotoSource } from '../Photo';
 import { PhotoViewer } from '../PhotoViewer';
 
-type CapturedPhotoProps = { photoId: PhotoId; label: string; onRetake: () => void };
+export type KeptPhoto = { id: PhotoId; source: PhotoSource; isRefused?: boolean };
+
+type CapturedPhotoProps = { photo: KeptPhoto; label: string; onRetake: () => void; onRemove?: () => void };
 
 const THUMBNAIL_SIDE = 64;
 
-export function CapturedPhoto({ photoId, label, onRetake }: CapturedPhotoProps): ReactElement {
+function statusOf({ id, source, isRefused }: KeptPhoto): string {
+  if (isRefused) return 'Not accepted';
+  if (isKeptPdf(id)) return 'PDF added';
+  return 'url' in source || canPreviewPhoto(id) ? 'Photo added' : 'Added, no preview';
+}
+
+export function CapturedPhoto({ photo, label, onRetake, onRemove }: CapturedPhotoProps): ReactElement {
   const styles = useStyles();
+  const { id, source, isRefused } = photo;
   const [isEnlarged, setIsEnlarged] = useState(false);
   return (
     <View style={styles.row}>
@@ -24,19 +33,22 @@ export function CapturedPhoto({ photoId, label, onRetake }: CapturedPhotoProps):
         onPress={() => setIsEnlarged(true)}
         style={({ pressed }) => pressed && styles.pressed}
       >
-        <Photo source={{ photoId }} label={label} style={styles.thumbnail} />
+        <Photo source={source} label={label} style={styles.thumbnail} />
       </Pressable>
       <View style={styles.text}>
         <Text variant="headline">{label}</Text>
         <View style={styles.status}>
-          <Icon name="check" size={16} color="green" />
+          <Icon name={isRefused ? 'x' : 'check'} size={16} color={isRefused ? 'red' : 'green'} />
           <Text variant="subhead" color="secondaryInk" style={styles.text}>
-            {canPreviewPhoto(photoId) ? 'Photo added' : 'Added, no preview'}
+            {statusOf(photo)}
           </Text>
         </View>
       </View>
-      <Button label="Retake" variant="plain" onPress={onRetake} />
-      {isEnlarged ? <PhotoViewer source={{ photoId }} label={label} onClose={() => setIsEnlarged(false)} /> : null}
+      <View style={styles.actions}>
+        <Button label={isKeptPdf(id) ? 'Replace' : 'Retake'} variant="plain" onPress={onRetake} />
+        {onRemove ? <IconButton icon="trash-2" label={`Remove ${label}`} onPress={onRemove} /> : null}
+      </View>
+      {isEnlarged ? <PhotoViewer source={source} label={label} onClose={() => setIsEnlarged(false)} /> : null}
     </View>
   );
 }
@@ -54,5 +66,6 @@ const useStyles = themedStyles((colors) => ({
   thumbnail: { width: THUMBNAIL_SIDE, height: THUMBNAIL_SIDE, borderRadius: radius.tile },
   text: { flex: 1, gap: 2 },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
   pressed: { opacity: PRESSED_OPACITY },
 }));

@@ -25,6 +25,8 @@ type ViewfinderProps = {
 const SHARE_OF_WINDOW = { tall: 0.52, short: 0.38 };
 const MIN_HEIGHT = 240;
 const NOTICE_MS = 4_000;
+const PATIENCE_MS = 6_000;
+const NOTHING_SCANNED = 'No barcode found yet. Move closer, or take a photo of it.';
 
 function subscribeToAppState(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', listener);
@@ -43,6 +45,18 @@ function usePassingNotice(): [string | undefined, (message: string) => void] {
   return [notice?.message, (message) => setNotice({ message })];
 }
 
+/** True once a scan has gone on for longer than a legible code takes. */
+function useIsFruitless(isRunning: boolean): boolean {
+  const [isFruitless, setIsFruitless] = useState(false);
+  useEffect(() => {
+    if (!isRunning) return setIsFruitless(false);
+    const timer = setTimeout(() => setIsFruitless(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, [isRunning]);
+  useAnnouncement(isFruitless ? NOTHING_SCANNED : undefined);
+  return isFruitless;
+}
+
 export function Viewfinder({ isTall, isScanning, isUrgent, isBusy, onCapture }: ViewfinderProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
@@ -54,6 +68,7 @@ export function Viewfinder({ isTall, isScanning, isUrgent, isBusy, onCapture }: 
   const [attempt, setAttempt] = useState(0);
   const [judge] = useState(createScanJudge);
   const [notice, showNotice] = usePassingNotice();
+  const isFruitless = useIsFruitless(isScanning && hasCamera && status === 'ready' && !notice && !isBusy);
 
   async function takePhoto(): Promise<string | null> {
     try {
@@ -64,8 +79,8 @@ export function Viewfinder({ isTall, isScanning, isUrgent, isBusy, onCapture }: 
   }
 
   const scanListener: ScanListener = {
-    onReads(reads) {
-      const verdict = judge(reads);
+    onFound(codes) {
+      const verdict = judge(codes);
       if (verdict?.ok) onCapture(takePhoto, verdict.value);
       else if (verdict) showNotice(verdict.message);
     },
@@ -98,6 +113,11 @@ export function Viewfinder({ isTall, isScanning, isUrgent, isBusy, onCapture }: 
             {notice}
           </Text>
         ) : null}
+        {isFruitless ? (
+          <Text role="alert" variant="subhead" color="onViewfinder" isCentered style={[styles.notice, styles.advice]}>
+            {NOTHING_SCANNED}
+          </Text>
+        ) : null}
         <Shutter isReady={status === 'ready'} isBusy={isBusy} onPress={() => onCapture(takePhoto)} />
       </View>
       {hasProblem ? (
@@ -124,4 +144,5 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: spacing.sm,
     backgroundColor: colors.red,
   },
+  advice: { backgroundColor: colors.viewfinder },
 }));

@@ -1,14 +1,19 @@
 import { useRef, useState } from 'react';
-import type { Gtin } from '../../../utils/domain/barcode';
-import { keepPhoto, type PhotoId, type PhotoKind } from '../../../utils/photos/photoFiles';
+import { keepPdf, keepPhoto, type PhotoId, type PhotoKind, type PickedFile } from '../../../utils/photos/photoFiles';
+import type { ScannedCode } from '../../../utils/photos/scannedCodes';
 
-/** Gets a temporary URI, or null for a change of mind, and keeps the photo. `upc` is the code scanned with it. */
-export type KeepPhoto = (getTemporaryUri: () => Promise<string | null>, upc?: Gtin) => Promise<void>;
+/** Gets a temporary URI, or null for a change of mind, and keeps the photo. `code` was scanned with it. */
+export type KeepPhoto = (getTemporaryUri: () => Promise<string | null>, code?: ScannedCode) => Promise<void>;
 
-type PhotoKeeper = { keep: KeepPhoto; isBusy: boolean; failure: string | undefined };
+type PhotoKeeper = {
+  keep: KeepPhoto;
+  keepDocument: (getFile: () => Promise<PickedFile | null>) => Promise<void>;
+  isBusy: boolean;
+  failure: string | undefined;
+};
 
-/** Keeps one photo at a time, whether it comes from the shutter, a scan or the library. */
-export function usePhotoKeeper(kind: PhotoKind, onKept: (id: PhotoId, upc?: Gtin) => void): PhotoKeeper {
+/** Keeps one photo at a time, whether it comes from the shutter, a scan, the library or a PDF. */
+export function usePhotoKeeper(kind: PhotoKind, onKept: (id: PhotoId, code?: ScannedCode) => void): PhotoKeeper {
   const [isBusy, setIsBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
   // Frames arrive faster than renders, so state alone would let two scans through.
@@ -16,13 +21,20 @@ export function usePhotoKeeper(kind: PhotoKind, onKept: (id: PhotoId, upc?: Gtin
   const latestOnKept = useRef(onKept);
   latestOnKept.current = onKept;
 
-  const keep: KeepPhoto = async (getTemporaryUri, upc) => {
+  async function keepWith<Original>(
+    get: () => Promise<Original | null>,
+    store: (original: Original) => Promise<PhotoId>,
+    code?: ScannedCode,
+  ): Promise<void> {
     if (isKeeping.current) return;
     isKeeping.current = true;
     setIsBusy(true);
     try {
-      const uri = await getTemporaryUri();
-      if (uri) latestOnKept.current(await keepPhoto(uri, kind), upc);
+      const original = await get();
+      if (original) {
+        const id = await store(original);
+        latestOnKept.current(id, code);
+      }
       setFailure(undefined);
     } catch (error) {
       setFailure((error as Error).message);
@@ -30,7 +42,12 @@ export function usePhotoKeeper(kind: PhotoKind, onKept: (id: PhotoId, upc?: Gtin
       isKeeping.current = false;
       setIsBusy(false);
     }
-  };
+  }
 
-  return { keep, isBusy, failure };
+  return {
+    keep: (getTemporaryUri, code) => keepWith(getTemporaryUri, (uri) => keepPhoto(uri, kind), code),
+    keepDocument: (getFile) => keepWith(getFile, keepPdf),
+    isBusy,
+    failure,
+  };
 }

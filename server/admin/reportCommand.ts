@@ -2,14 +2,14 @@ import type { Command } from 'commander';
 import { dateInZone } from '../../src/utils/domain/calendarDate';
 import { inSnapshot } from '../database/snapshot';
 import type { Db } from '../database/tables';
-import { completeFigures } from '../operator/figures';
+import { completeReport } from '../operator/figures';
 import { reportText } from '../operator/reportText';
 import { withDatabase } from './command';
 
 async function printReport(db: Db, json: boolean): Promise<void> {
   const today = dateInZone(new Date(), Intl.DateTimeFormat().resolvedOptions().timeZone ?? 'UTC');
-  const figures = await inSnapshot(db, (snapshot) => completeFigures(snapshot, today));
-  console.log(json ? JSON.stringify(figures, null, 2) : reportText(figures));
+  const report = await inSnapshot(db, (snapshot) => completeReport(snapshot, today));
+  console.log(json ? JSON.stringify(report, null, 2) : reportText(report));
 }
 
 export function reportCommand(cli: Command): void {

@@ -9,8 +9,11 @@ import { OperatorError } from '../operatorError';
 import { completeTallies, countSome } from './counting';
 import { forecast, spendOf } from './forecast';
 import { Tallies, TOPICS } from './tallies';
+import { type TwinPair, uncomparedTwins } from './uncomparedTwins';
 
 const TOP_STORES = 10;
+
+export type Report = Figures & { uncomparedTwins: TwinPair[] };
 
 type Totals = Pick<Figures, 'claims' | 'shelfies' | 'rescued' | 'days'> & { pendingCents: number };
 
@@ -125,6 +128,7 @@ export async function currentFigures(db: Db, today: CalendarDate): Promise<Figur
 }
 
 /** For a command, which has the time to count whatever no server has. */
-export async function completeFigures(snapshot: Db, today: CalendarDate): Promise<Figures> {
-  return figuresFrom(await completeTallies(snapshot), await readProgram(snapshot), today);
+export async function completeReport(snapshot: Db, today: CalendarDate): Promise<Report> {
+  const figures = figuresFrom(await completeTallies(snapshot), await readProgram(snapshot), today);
+  return { ...figures, uncomparedTwins: await uncomparedTwins(snapshot) };
 }

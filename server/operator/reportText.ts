@@ -4,6 +4,10 @@ import { formatCents } from '../../src/utils/domain/money';
 import type { Figures } from '../../src/utils/domain/schemas/figures';
 import { countOf, groupThousands } from '../../src/utils/domain/wording';
 
+import type { Report } from './figures';
+
+const MOST_TWINS_SHOWN = 50;
+
 /** The first column is set to the left and the rest to the right. A table with no rows is left out. */
 function table(headings: string[], rows: (string | number)[][]): string[] {
   if (rows.length === 0) return [];
@@ -35,7 +39,18 @@ function atMost(minutes: number): string {
   return minutes < 1 ? formatMinutes(minutes) : `up to ${formatMinutes(minutes)}`;
 }
 
-export function reportText(figures: Figures): string {
+function twinLines(pairs: Report['uncomparedTwins']): string[] {
+  if (pairs.length === 0) return [];
+  const shown = pairs.slice(0, MOST_TWINS_SHOWN);
+  return [
+    '',
+    `${countOf(pairs.length, 'pair')} of approved claims may show one receipt, with no record that a reviewer compared them:`,
+    ...shown.map(({ firstId, secondId }) => `${firstId} and ${secondId}`),
+    ...(pairs.length > shown.length ? ['The rest are given by --json.'] : []),
+  ];
+}
+
+export function reportText(figures: Report): string {
   const { claims, shelfies, topStores, rejections, days } = figures;
   return [
     ...summary(figures),
@@ -60,5 +75,6 @@ export function reportText(figures: Figures): string {
       ['Day sent', 'Claims', 'Shelfies', 'Spend'],
       days.map((day) => [day.date, day.claims, day.shelfies, formatCents(day.spendCents)]),
     ),
+    ...twinLines(figures.uncomparedTwins),
   ].join('\n');
 }

@@ -19,4 +19,7 @@ export const figures = migration(({ text, clustered }) => [
     primary key (topic, key)
   ) ${clustered}`,
   'create index tallies_by_count on tallies (topic, count desc, key)',
+
+  `create table "approvedTwins" ("firstId" ${text} not null, "secondId" ${text} not null, primary key ("firstId", "secondId")) ${clustered}`,
+  'create index approved_twins_by_second on "approvedTwins" ("secondId")',
 ]);

@@ -8,9 +8,11 @@ export type Tally = {
   valueCents: number;
 };
 
-/** Only the counting sees these, by `withTables`, so that no one else has to fill them in. */
+/** Only the figures see these, by `withTables`, so that no one else has to fill them in. */
 export type FigureTables = {
   tallies: Tally;
+  /** Claims that looked like one receipt while both were approved. The lower id is first. */
+  approvedTwins: { firstId: string; secondId: string };
   /** The status and time of review when the row was last counted, and what it then added to the tallies, as JSON. */
   submissions: { countedState: string; countedFacts: string | null };
 };

@@ -45,8 +45,8 @@ function Pair({
 }): ReactElement {
   return (
     <View style={[styles.stack, isWide && styles.pair]}>
-      <View style={[styles.stack, isWide && styles.half]}>{left}</View>
-      <View style={[styles.stack, isWide && styles.half]}>{right}</View>
+      <View style={isWide && styles.half}>{left}</View>
+      <View style={isWide && styles.half}>{right}</View>
     </View>
   );
 }
@@ -76,10 +76,10 @@ export function Dashboard({ figures, isWide }: { figures: Figures; isWide: boole
           empty="No claim has been approved yet."
           footnote="By approved claims. A store's branches and spellings count together."
         />
-        <>
+        <View style={styles.stack}>
           <Decisions figures={figures} />
           <Ranking title="Rejection reasons" noun="time" entries={reasons} empty="Nothing has been rejected." />
-        </>
+        </View>
       </Pair>
     </>
   );

@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import type { Db, Row } from '../database/tables';
 import { findRecord, type SubmissionRecord } from '../submissions/records';
 import { linksOf } from '../users/links';
+import { noteApprovedTwins } from './approvedTwins';
 import { checksOf } from './checks';
 import { type Evidence, findEvidence } from './evidence';
 import { resemblances, warningsFor } from './warnings';
@@ -51,7 +52,9 @@ async function markAgain(db: Db, id: string): Promise<void> {
 /** For one that has been read, decided, reopened or deleted, which also changes the warnings of those that resemble it. */
 async function markChanged(db: Db, record: SubmissionRecord): Promise<void> {
   const evidence = await findEvidence(db, record);
-  const others = new Set((await resemblances(db, evidence)).flatMap(({ submissionId }) => submissionId ?? []));
+  const warnings = await resemblances(db, evidence);
+  await noteApprovedTwins(db, record.submission, warnings);
+  const others = new Set(warnings.flatMap(({ submissionId }) => submissionId ?? []));
   for (const id of others) await markAgain(db, id);
   const own = record.submission.status === 'pending' && (await marksOf(db, evidence));
   await unchangedSince(db, record.submission)

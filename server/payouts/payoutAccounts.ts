@@ -4,7 +4,9 @@ import type { PayoutAccountRequest } from '../../src/utils/domain/schemas/payout
 import type { Context } from '../context';
 import type { Trx } from '../database/tables';
 import { ApiError, signedOut } from '../http/apiError';
+import { queueNotice } from '../notices/queue';
 import { AirwallexRefusal } from '../services/airwallex/transport';
+import { addBankKey } from '../users/bankLinks';
 import { type LockedUser, toUser, withUserLocked } from '../users/users';
 import { OPEN_STATUSES } from './records';
 
@@ -60,7 +62,7 @@ export async function retireBeneficiary(
     .execute();
 }
 
-/** The details go to Airwallex. Only its id for them, the last four digits and the account's type stay here. */
+/** The details go to Airwallex. Only its id for them, the last four digits, the type and a keyed hash stay here. */
 export async function savePayoutAccount(
   context: Context,
   userId: string,
@@ -70,9 +72,12 @@ export async function savePayoutAccount(
   const saved = await withUserLocked(context.db, userId, async (trx, user) => {
     if (user.deletedAt) return retireBeneficiary(trx, { id: userId, payoutAccountId });
     if (user.payoutAccountId !== payoutAccountId) await retireBeneficiary(trx, user);
+    await addBankKey(trx, context.airwallex, userId, account);
+    const payoutLast4 = account.accountNumber.slice(-4);
+    await queueNotice(trx, { kind: 'bank_account', userId, subject: payoutLast4 }, context.now());
     return trx
       .updateTable('users')
-      .set({ payoutAccountId, payoutLast4: account.accountNumber.slice(-4), payoutAccountType: account.accountType })
+      .set({ payoutAccountId, payoutLast4, payoutAccountType: account.accountType })
       .where('id', '=', userId)
       .returningAll()
       .executeTakeFirstOrThrow();

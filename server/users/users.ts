@@ -65,17 +65,6 @@ export async function addReviewer(db: Db, email: string, now: Date): Promise<voi
   await upsertUser(db, email, now, { role: 'reviewer' });
 }
 
-/** Says whether the address was a reviewer's. */
-export async function removeReviewer(db: Db, email: string): Promise<boolean> {
-  const { numUpdatedRows } = await db
-    .updateTable('users')
-    .set({ role: 'shopper' })
-    .where('email', '=', email)
-    .where('role', '=', 'reviewer')
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
-}
-
 export type LockedUser = Pick<
   Row<'users'>,
   'id' | 'availableCents' | 'payoutAccountId' | 'deletionRequestedAt' | 'deletedAt' | 'suspendedAt'

@@ -60,7 +60,7 @@ test('the own reader works while Bedrock does, and its answer is given when the 
 test('a reading that runs out of time says so, unlike one that finds nothing', async () => {
   const { first } = await useScene();
   expect(await read(first, '/receipts/read')).toMatchObject({ totalCents: null, unavailable: false });
-  expect(await read(first, '/barcodes/read')).toEqual({ upc: null, bestByDate: null, unavailable: false });
+  expect(await read(first, '/barcodes/read')).toMatchObject({ upc: null, bestByDate: null, unavailable: false });
   runOutOfTime();
   expect(await read(first, '/receipts/read', morning)).toMatchObject({ totalCents: null, unavailable: true });
 });
@@ -88,7 +88,11 @@ test("a barcode's photo offers the date that it shows, and is not read again for
   const photoKey = await first.upload(await drawLabel({ barcode: '036000291452', rows: ['BEST BY 03/12/27'] }));
   const run = vi.spyOn(readers, 'run');
   const found = { bestByDate: '2027-03-12', unavailable: false };
-  expect(await first.ok('POST', '/barcodes/read', { photoKey })).toEqual({ upc: '00036000291452', ...found });
+  expect(await first.ok('POST', '/barcodes/read', { photoKey })).toEqual({
+    upc: '00036000291452',
+    isDateInCode: false,
+    ...found,
+  });
   expect(await first.ok('POST', '/dates/read', { photoKey, near: BOUGHT_ON })).toMatchObject(found);
   expect(run).toHaveBeenCalledOnce();
 });

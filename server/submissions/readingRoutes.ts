@@ -51,7 +51,13 @@ export function readingRoutes(api: Api, context: Context): void {
       const { photo, unavailable } = await readForOwner(context, user, body.photoKey, 'barcode');
       const findings = labelFindings(photo, 'barcode');
       const bestBy = findings && chooseBestBy(findings, dateInZone(context.now(), user.timeZone));
-      return { upc: findings?.barcode?.value.upc ?? null, bestByDate: bestBy?.bestByDate ?? null, unavailable };
+      const code = findings?.barcode?.value;
+      return {
+        upc: code?.upc ?? null,
+        bestByDate: bestBy?.bestByDate ?? null,
+        isDateInCode: Boolean(code?.bestByDate),
+        unavailable,
+      };
     },
   );
 }

@@ -38,6 +38,8 @@ export const dateReadingSchema = z.object({
 export const barcodeReadingSchema = z.object({
   upc: z.string().nullable(),
   bestByDate: calendarDate.nullable(),
+  /** The date is part of the code, and not just printed beside it. */
+  isDateInCode: z.boolean(),
   unavailable,
 });
 

@@ -16,6 +16,7 @@ import { markSubmissions } from './review/marks';
 import { readQueuedSubmissions } from './submissions/readSubmissions';
 import { MINUTE_MS, SECOND_MS } from './time';
 import { removeExpiredCounts } from './usage/allowances';
+import { keyBankAccounts } from './users/bankLinks';
 
 /**
  * Work that is safe to repeat, to interrupt, and to run in several processes at once.
@@ -33,6 +34,7 @@ export const SWEEPS: [sweep: Sweep, everyMs: number][] = [
   [sendNotices, 2 * SECOND_MS],
   [eraseClosedAccounts, MINUTE_MS],
   [deleteRetiredBeneficiaries, MINUTE_MS],
+  [keyBankAccounts, MINUTE_MS],
   [removeUnneededPhotos, MINUTE_MS],
   [removeAbandonedUploads, MINUTE_MS],
   [removeExpiredPasscodes, MINUTE_MS],

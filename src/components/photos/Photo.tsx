@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { watchConnection, watchForeground } from '../../utils/device/connectivity';
 import type { Size } from '../../utils/photos/photoChecks';
-import { canPreviewPhoto, localPhotoUri, type PhotoId } from '../../utils/photos/photoFiles';
+import { canPreviewPhoto, isKeptPdf, localPhotoUri, type PhotoId } from '../../utils/photos/photoFiles';
 import { useTheme } from '../theme/useTheme';
 import { PhotoPlaceholder } from './PhotoPlaceholder';
 import { type Region, Spotlight } from './Spotlight';
@@ -30,6 +30,9 @@ type PhotoProps = LabelledPhoto & {
   /** Told whether the photo has failed, each time that changes. */
   onFailure?: (hasFailed: boolean) => void;
 };
+
+const UNSENT_HEIC = { message: 'This HEIC photo will show once it is sent' };
+const UNSENT_PDF = { message: 'This PDF will show once it is sent', icon: 'file-text' } as const;
 
 type LoadState = 'loading' | 'shown' | 'failed';
 
@@ -115,7 +118,7 @@ export function Photo(props: PhotoProps): ReactElement {
   return (
     <View style={[styles.frame, style]}>
       {'photoId' in source && !canPreviewPhoto(source.photoId) ? (
-        <PhotoPlaceholder label={label} message="This HEIC photo will show once it is sent" />
+        <PhotoPlaceholder label={label} {...(isKeptPdf(source.photoId) ? UNSENT_PDF : UNSENT_HEIC)} />
       ) : (
         <LoadedPhoto key={'photoId' in source ? source.photoId : source.url} {...props} />
       )}

@@ -3,16 +3,16 @@ import { View } from 'react-native';
 import { spacing } from '../theme/theme';
 import { themedStyles } from '../theme/useTheme';
 import { Button } from '../ui/Button';
-import { Icon } from '../ui/Icon';
+import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 // A thumbnail has room for the icon alone.
 const NARROWEST_WITH_TEXT = 120;
 
-type PhotoPlaceholderProps = { label: string; message: string; onRetry?: () => void };
+type PhotoPlaceholderProps = { label: string; message: string; icon?: IconName; onRetry?: () => void };
 
 /** Covers its parent, and says why there is no photo in it. */
-export function PhotoPlaceholder({ label, message, onRetry }: PhotoPlaceholderProps): ReactElement {
+export function PhotoPlaceholder({ label, message, icon = 'image', onRetry }: PhotoPlaceholderProps): ReactElement {
   const styles = useStyles();
   const [hasRoom, setHasRoom] = useState(false);
   return (
@@ -21,7 +21,7 @@ export function PhotoPlaceholder({ label, message, onRetry }: PhotoPlaceholderPr
       style={styles.cover}
     >
       <View accessible role="img" aria-label={`${label}: ${message}`} style={styles.note}>
-        <Icon name="image" size={24} color="secondaryInk" />
+        <Icon name={icon} size={24} color="secondaryInk" />
         {hasRoom ? (
           <Text variant="footnote" color="secondaryInk" isCentered>
             {message}

@@ -2,7 +2,7 @@ import type { ReceiptFields } from '../../src/utils/domain/schemas/photos';
 import { tidyLine } from '../../src/utils/domain/typedText';
 import type { Context } from '../context';
 import { isPersonal } from './receipt/personal';
-import { findReadPhoto, type ReadPhoto } from './storedReadings';
+import { findReadReceipt, type ReadReceipt, receiptName, rowForReceipt } from './storedReceipts';
 import { inLine, type Wait } from './waiting';
 
 const LONG_NUMBER = /\d(?:[ -]?\d){7,}/g;
@@ -18,34 +18,39 @@ function withoutPersonalText(fields: ReceiptFields): ReceiptFields {
   return { ...fields, storeName: plain(fields.storeName), lines };
 }
 
-async function ask({ db, log, photoStore, readReceipt }: Context, key: string): Promise<void> {
-  const jpeg = await photoStore.read(key);
+async function ask({ db, log, photoStore, readReceipt }: Context, keys: string[]): Promise<void> {
+  const jpegs = (await Promise.all(keys.map((key) => photoStore.read(key)))).flatMap((jpeg) => jpeg ?? []);
   const answer =
-    jpeg &&
-    (await readReceipt?.(jpeg).catch((error: unknown) => log.warn({ err: error }, 'Bedrock could not read a receipt')));
+    jpegs.length === keys.length &&
+    (await readReceipt?.(...jpegs).catch((error: unknown) =>
+      log.warn({ err: error }, 'Bedrock could not read a receipt'),
+    ));
   if (!answer) return;
 
   const reading = answer.reading && withoutPersonalText(answer.reading);
-  await db
-    .updateTable('photos')
-    .set({ ocrRaw: JSON.stringify(answer.rawWith(reading)), reading: reading && JSON.stringify(reading) })
-    .where('key', '=', key)
-    .where('userId', 'is not', null)
-    .where('reading', 'is', null)
-    .execute();
+  await db.transaction().execute(async (trx) => {
+    const { table, key } = await rowForReceipt(trx, keys);
+    await trx
+      .updateTable(table)
+      .set({ ocrRaw: JSON.stringify(answer.rawWith(reading)), reading: reading && JSON.stringify(reading) })
+      .where('key', '=', key)
+      .where('userId', 'is not', null)
+      .where('reading', 'is', null)
+      .execute();
+  });
 }
 
-/** Stores Bedrock's reading of a receipt, if a model is set. Its first useful one stands. */
+/** Stores Bedrock's reading of a receipt's photos, if a model is set. Its first useful one stands. */
 export async function askBedrock(
   context: Context,
-  key: string,
+  keys: string[],
   { wait, evenIfAnswered = false }: { wait?: Wait; evenIfAnswered?: boolean },
 ): Promise<void> {
   if (!context.readReceipt) return;
-  const isWanted = (photo?: ReadPhoto): boolean =>
-    Boolean(photo?.userId && !photo.bedrock && (evenIfAnswered || !photo.hasBedrockAnswered));
+  const isWanted = (receipt?: ReadReceipt): boolean =>
+    Boolean(receipt?.userId && !receipt.bedrock && (evenIfAnswered || !receipt.hasBedrockAnswered));
 
-  await inLine(`Bedrock on ${key}`, wait, async () => {
-    if (!wait?.aborted && isWanted(await findReadPhoto(context.db, key))) await ask(context, key);
+  await inLine(`Bedrock on ${receiptName(keys)}`, wait, async () => {
+    if (!wait?.aborted && isWanted(await findReadReceipt(context.db, keys))) await ask(context, keys);
   });
 }

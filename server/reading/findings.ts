@@ -2,7 +2,14 @@ import type { Gtin } from '../../src/utils/domain/barcode';
 import type { CalendarDate } from '../../src/utils/domain/calendarDate';
 
 /** A part of the photo as it is stored, in fractions of its width and height, from the top left. */
-export type Region = { x: number; y: number; width: number; height: number };
+export type Region = {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+  /** Which of a long receipt's photos, from 0. */
+  section?: number;
+};
 
 export type Found<Value> = { value: Value; region: Region };
 

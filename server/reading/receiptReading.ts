@@ -2,7 +2,7 @@ import type { CalendarDate } from '../../src/utils/domain/calendarDate';
 import type { ReceiptFields } from '../../src/utils/domain/schemas/photos';
 import { isSameStore } from '../../src/utils/domain/storeName';
 import type { Found, ReceiptLine, Region } from './findings';
-import type { ReadPhoto } from './storedReadings';
+import type { ReceiptAnswers } from './storedReadings';
 
 /** Bedrock gives no region, so its value has one only where the server's own reader agrees. */
 export type Placed<Value> = { value: Value; region: Region | null };
@@ -30,7 +30,7 @@ function placedLine(line: ReceiptFields['lines'][number], ownLines: ReceiptLine[
 }
 
 /** What a receipt says. Bedrock's answer comes first, and the server's own reader fills what that leaves empty. */
-export function placedReceipt({ bedrock, receipt }: ReadPhoto): PlacedReceipt {
+export function placedReceipt({ bedrock, receipt }: ReceiptAnswers): PlacedReceipt {
   const ownLines = receipt?.lines ?? [];
   return {
     storeName: placed(bedrock?.storeName, receipt?.storeName, isSameStore),
@@ -40,8 +40,8 @@ export function placedReceipt({ bedrock, receipt }: ReadPhoto): PlacedReceipt {
   };
 }
 
-export function receiptFields(photo: ReadPhoto): ReceiptFields {
-  const { storeName, purchaseDate, totalCents, lines } = placedReceipt(photo);
+export function receiptFields(answers: ReceiptAnswers): ReceiptFields {
+  const { storeName, purchaseDate, totalCents, lines } = placedReceipt(answers);
   return {
     storeName: storeName?.value ?? null,
     purchaseDate: purchaseDate?.value ?? null,

@@ -1,27 +1,42 @@
 import type { ReceiptFields } from '../../src/utils/domain/schemas/photos';
 import { prepared } from '../database/prepared';
-import type { Db, Row } from '../database/tables';
+import type { Db, Row, Trx } from '../database/tables';
 import type { ReceiptFindings } from './findings';
-import type { Fingerprint } from './fingerprint/fingerprint';
+import type { Fingerprint, OwnReading } from './fingerprint/fingerprint';
 import type { LabelFindings } from './label/findings';
 import { paperKeys, printedPurchases } from './paper';
 
 export type Sought = 'receipt' | 'barcode' | 'date';
 
-/** A photo, with whatever has been read of it. Once it is condemned, only its hashes and fingerprint are left. */
-export type ReadPhoto = Pick<Row<'photos'>, 'key' | 'userId' | 'imageHash' | 'pictureHash' | 'fingerprint'> & {
+/** What the server's own reader and Bedrock have made of a receipt. */
+export type ReceiptAnswers = {
+  fingerprint: Fingerprint | null;
   receipt: ReceiptFindings | null;
-  barcode: LabelFindings | null;
-  date: LabelFindings | null;
   bedrock: ReceiptFields | null;
   hasBedrockAnswered: boolean;
 };
+
+/** A photo, with whatever has been read of it. Once it is condemned, only its hashes and fingerprint are left. */
+export type ReadPhoto = Pick<Row<'photos'>, 'key' | 'userId' | 'imageHash' | 'pictureHash'> &
+  ReceiptAnswers & { barcode: LabelFindings | null; date: LabelFindings | null };
+
+export type ReadingRow = { table: 'photos' | 'longReceipts'; key: string };
 
 const parsed = <Value>(json: string | null): Value | null => (json === null ? null : JSON.parse(json));
 
 /** 0.1.0 stored lines with a name and a price alone. */
 function withWholeLines(fields: ReceiptFields | null): ReceiptFields | null {
   return fields && { ...fields, lines: fields.lines.map((line) => Object.assign({ quantity: 1, upc: null }, line)) };
+}
+
+export function receiptAnswersIn(row: Partial<Row<'photos'>> = {}): ReceiptAnswers {
+  const { fingerprint = null, receiptFindings = null, reading = null, ocrRaw = null } = row;
+  return {
+    fingerprint,
+    receipt: parsed(receiptFindings),
+    bedrock: withWholeLines(parsed(reading)),
+    hasBedrockAnswered: ocrRaw !== null,
+  };
 }
 
 const selectPhotos = prepared((db, { keys }: { keys: string[] }) =>
@@ -35,17 +50,13 @@ const selectPhotos = prepared((db, { keys }: { keys: string[] }) =>
 export async function findReadPhotos(db: Db, keys: string[]): Promise<Map<string, ReadPhoto>> {
   const rows = await selectPhotos(db, { keys });
   return new Map(
-    rows.map(({ ocrRaw, reading, receiptFindings, barcodeFindings, dateFindings, ...photo }) => [
-      photo.key,
-      {
-        receipt: parsed(receiptFindings),
-        barcode: parsed(barcodeFindings),
-        date: parsed(dateFindings),
-        bedrock: withWholeLines(parsed(reading)),
-        hasBedrockAnswered: ocrRaw !== null,
-        ...photo,
-      },
-    ]),
+    rows.map(({ key, userId, imageHash, pictureHash, ...row }) => {
+      const labels = {
+        barcode: parsed<LabelFindings>(row.barcodeFindings),
+        date: parsed<LabelFindings>(row.dateFindings),
+      };
+      return [key, { key, userId, imageHash, pictureHash, ...labels, ...receiptAnswersIn(row) }];
+    }),
   );
 }
 
@@ -63,31 +74,45 @@ export function isRead(photo: ReadPhoto, sought: Sought): boolean {
   return (sought === 'receipt' ? photo.receipt : labelFindings(photo, sought)) !== null;
 }
 
+/** Keeps a row's first fingerprint, and indexes it under `photoKey`. */
+export async function storeFingerprint(
+  trx: Trx,
+  { table, key }: ReadingRow,
+  photoKey: string,
+  { findings, fingerprint }: OwnReading,
+): Promise<void> {
+  const isFirst = await trx
+    .updateTable(table)
+    .set({ fingerprint })
+    .where('key', '=', key)
+    .where('fingerprint', 'is', null)
+    .returning('key')
+    .executeTakeFirst();
+  const keys = isFirst ? paperKeys([fingerprint], printedPurchases(findings)) : [];
+  if (keys.length === 0) return;
+  await trx
+    .insertInto('paperKeys')
+    .values(keys.map((paperKey) => ({ paperKey, photoKey })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
 /** A photo's first reading stands, so that asking again cannot change what the reviewer is shown. */
 export function storeReading(
   db: Db,
   key: string,
   sought: Sought,
-  reading: { findings: ReceiptFindings; fingerprint: Fingerprint } | { findings: LabelFindings },
+  reading: OwnReading | { findings: LabelFindings },
 ): Promise<void> {
   const column = `${sought}Findings` as const;
   return db.transaction().execute(async (trx) => {
-    const photo = trx.updateTable('photos').where('key', '=', key);
-    await photo
+    await trx
+      .updateTable('photos')
       .set(column, JSON.stringify(reading.findings))
+      .where('key', '=', key)
       .where(column, 'is', null)
       .where('userId', 'is not', null)
       .execute();
-    if (!('fingerprint' in reading)) return;
-
-    const { findings, fingerprint } = reading;
-    const isFirst = await photo
-      .set({ fingerprint })
-      .where('fingerprint', 'is', null)
-      .returning('key')
-      .executeTakeFirst();
-    const keys = isFirst ? paperKeys(fingerprint, printedPurchases(findings)) : [];
-    const rows = keys.map((paperKey) => ({ paperKey, photoKey: key }));
-    if (rows.length > 0) await trx.insertInto('paperKeys').values(rows).execute();
+    if ('fingerprint' in reading) await storeFingerprint(trx, { table: 'photos', key }, key, reading);
   });
 }

@@ -1,29 +1,35 @@
 import { formatBarcode, type Gtin } from '../../src/utils/domain/barcode';
 import { addDays, type CalendarDate, formatDate } from '../../src/utils/domain/calendarDate';
 import { formatCents } from '../../src/utils/domain/money';
+import { unitCount } from '../../src/utils/domain/rewards';
 import type { Check } from '../../src/utils/domain/schemas/review';
 import type { Claim, ClaimItem, Shelfie } from '../../src/utils/domain/schemas/submissions';
 import { isSameStore } from '../../src/utils/domain/storeName';
+import { receiptKeys } from '../../src/utils/domain/submissionPhotos';
+import type { Region } from '../reading/findings';
 import { chooseBestBy } from '../reading/label/chooseBestBy';
 import { type Placed, type PlacedReceipt, placedReceipt } from '../reading/receiptReading';
 import { labelFindings, type ReadPhoto } from '../reading/storedReadings';
 import type { Evidence } from './evidence';
-import { lineFor, rulesOut } from './itemLine';
+import { lineFor, rulesOut, unitsFor } from './itemLine';
 
-type Subject = Pick<Check, 'field' | 'itemIndex' | 'photoKey'>;
+/** `photoKeys` has several for a long receipt. */
+type Subject = Pick<Check, 'field' | 'itemIndex'> & { photoKeys: string[] };
 type Photos = Evidence['photos'];
 
 function check<Value>(
-  subject: Subject,
+  { field, itemIndex, photoKeys }: Subject,
   entered: Value,
   found: Placed<Value> | null | undefined,
   format: (value: Value) => string,
   agree: (a: Value, b: Value) => boolean = Object.is,
 ): Check {
-  const shown = { ...subject, entered: format(entered) };
+  // A total that no reader placed is looked for at the bottom.
+  const { section = field === 'totalCents' ? photoKeys.length - 1 : 0, ...region } = { ...found?.region };
+  const shown = { field, itemIndex, photoKey: photoKeys[section] as string, entered: format(entered) };
   if (!found) return { ...shown, result: 'not_read', found: null, region: null };
   const result = agree(entered, found.value) ? 'agrees' : 'differs';
-  return { ...shown, result, found: format(found.value), region: found.region };
+  return { ...shown, result, found: format(found.value), region: found.region && (region as Region) };
 }
 
 function barcodeIn(photo: ReadPhoto | undefined): Placed<Gtin> | undefined {
@@ -37,7 +43,7 @@ function dateCheck(photos: Photos, photoKey: string, itemIndex: number, item: Cl
   const boughtOrSeen: CalendarDate = addDays(item.bestByDate, -item.daysBefore);
   const bestBy = findings && chooseBestBy(findings, boughtOrSeen);
   const found = bestBy && { value: bestBy.bestByDate, region: bestBy.region };
-  return check({ field: 'bestByDate', itemIndex, photoKey }, item.bestByDate, found, formatDate);
+  return check({ field: 'bestByDate', itemIndex, photoKeys: [photoKey] }, item.bestByDate, found, formatDate);
 }
 
 function priceCheck(subject: Subject, item: ClaimItem, receipt: PlacedReceipt | undefined): Check {
@@ -47,13 +53,22 @@ function priceCheck(subject: Subject, item: ClaimItem, receipt: PlacedReceipt | 
   return receipt && rulesOut(item.priceCents, receipt) ? { ...priced, result: 'differs' } : priced;
 }
 
-function claimChecks({ receipt, items }: Claim, photos: Photos): Check[] {
-  const photo = photos.get(receipt.photoKey);
-  const read = photo && placedReceipt(photo);
+/** For several units, and for an item that only its name keeps from being another unit of the claim's. */
+function quantityChecks(subject: Subject, item: ClaimItem, items: ClaimItem[], receipt?: PlacedReceipt): Check[] {
+  const rivals = items.filter(
+    (other) => other !== item && other.priceCents === item.priceCents && !(item.upc && other.upc),
+  );
+  if (item.quantity === 1 && (item.upc || rivals.length === 0)) return [];
+  const units = receipt && unitsFor(item, unitCount(rivals), receipt);
+  return [check(subject, item.quantity, units, String, (entered, found) => entered <= found)];
+}
+
+function claimChecks({ receipt, items }: Claim, { photos, receipt: answers }: Evidence): Check[] {
+  const read = answers && placedReceipt(answers);
   const onReceipt = (field: Check['field'], itemIndex: number | null = null): Subject => ({
     field,
     itemIndex,
-    photoKey: receipt.photoKey,
+    photoKeys: receiptKeys(receipt),
   });
   return [
     check(onReceipt('storeName'), receipt.storeName, read?.storeName, String, isSameStore),
@@ -61,10 +76,11 @@ function claimChecks({ receipt, items }: Claim, photos: Photos): Check[] {
     check(onReceipt('totalCents'), receipt.totalCents, read?.totalCents, formatCents),
     ...items.flatMap((item, itemIndex) => [
       priceCheck(onReceipt('priceCents', itemIndex), item, read),
+      ...quantityChecks(onReceipt('quantity', itemIndex), item, items, read),
       ...(item.upc
         ? [
             check(
-              { field: 'upc', itemIndex, photoKey: item.upcPhotoKey },
+              { field: 'upc', itemIndex, photoKeys: [item.upcPhotoKey] },
               item.upc,
               barcodeIn(photos.get(item.upcPhotoKey)),
               formatBarcode,
@@ -82,12 +98,13 @@ function shelfieChecks(shelfie: Shelfie, photos: Photos): Check[] {
   // A shelf shows its neighbours' barcodes too, so there only the item's own says anything.
   const found = shelfie.upcPhotoKey || barcode?.value === shelfie.upc ? barcode : undefined;
   return [
-    check({ field: 'upc', itemIndex: 0, photoKey }, shelfie.upc, found, formatBarcode),
+    check({ field: 'upc', itemIndex: 0, photoKeys: [photoKey] }, shelfie.upc, found, formatBarcode),
     dateCheck(photos, shelfie.photoKey, 0, shelfie),
   ];
 }
 
 /** Each thing that the shopper entered, beside what its photo shows. */
-export function checksOf({ submission, photos }: Evidence): Check[] {
-  return submission.kind === 'claim' ? claimChecks(submission, photos) : shelfieChecks(submission, photos);
+export function checksOf(evidence: Evidence): Check[] {
+  const { submission, photos } = evidence;
+  return submission.kind === 'claim' ? claimChecks(submission, evidence) : shelfieChecks(submission, photos);
 }

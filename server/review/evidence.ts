@@ -4,23 +4,25 @@ import { submissionPhotos } from '../../src/utils/domain/submissionPhotos';
 import type { Context } from '../context';
 import type { Db } from '../database/tables';
 import { PAID_TURN } from '../reading/queue';
-import { readPhoto } from '../reading/readPhoto';
-import { findReadPhoto, findReadPhotos, type ReadPhoto } from '../reading/storedReadings';
+import { readReceiptPhotos } from '../reading/readPhoto';
+import { findReadPhotos, type ReadPhoto } from '../reading/storedReadings';
+import { findReadReceipt, type ReadReceipt, receiptAmong } from '../reading/storedReceipts';
 import { endsWithin, startWait, type Wait } from '../reading/waiting';
 import { readSubmission } from '../submissions/readSubmissions';
-import { type SubmissionRecord, toSubmission } from '../submissions/records';
+import { receiptKeysIn, type SubmissionRecord, toSubmission } from '../submissions/records';
 import { findLookAlikes } from '../submissions/twins';
 import { soughtReceipt } from './twinsOf';
 
 const MOST_OTHERS_READ = 20;
 
 /** A submission, and what has been read of its photos. */
-export type Evidence = { submission: Submission; photos: Map<string, ReadPhoto> };
+export type Evidence = { submission: Submission; photos: Map<string, ReadPhoto>; receipt: ReadReceipt | undefined };
 
 export async function findEvidence(db: Db, record: SubmissionRecord): Promise<Evidence> {
   const submission = toSubmission(record);
   const keys = submissionPhotos(submission).map(({ key }) => key);
-  return { submission, photos: await findReadPhotos(db, keys) };
+  const photos = await findReadPhotos(db, keys);
+  return { submission, photos, receipt: await receiptAmong(db, photos, receiptKeysIn(record.submission)) };
 }
 
 /** A twin is known only once both are read: so also those with this date and total, and any that were paid unread. */
@@ -29,25 +31,25 @@ async function readOtherReceipts(context: Context, record: SubmissionRecord, wai
   const submission = toSubmission(record);
   if (submission.kind !== 'claim' || submission.status !== 'pending') return;
 
-  if (record.submission.readTurn !== null) await readPhoto(context, submission.receipt.photoKey, 'receipt', wait);
-  const photo = await findReadPhoto(db, submission.receipt.photoKey);
+  const keys = receiptKeysIn(record.submission);
+  if (record.submission.readTurn !== null) await readReceiptPhotos(context, keys, wait);
+  const receipt = await findReadReceipt(db, keys);
   // Without a fingerprint of this receipt there is nothing to compare theirs with.
-  if (!photo?.fingerprint) return;
-  const lookAlikes = await findLookAlikes(db, soughtReceipt(submission, photo));
+  if (!receipt?.fingerprint) return;
+  const lookAlikes = await findLookAlikes(db, soughtReceipt(submission, receipt));
   const paidUnread = await db
     .selectFrom('submissions')
-    .select('receiptPhotoKey')
+    .select(['receiptPhotoKey', 'morePhotoKeys'])
     .where('readTurn', '=', sql.lit(PAID_TURN))
     .orderBy('submittedAt', 'desc')
     .limit(sql.lit(MOST_OTHERS_READ))
     .execute();
-  const keys = [
-    ...lookAlikes
-      .flatMap(({ photoKey, hasFingerprint, readTurn }) => (hasFingerprint || readTurn === null ? [] : photoKey))
-      .slice(0, MOST_OTHERS_READ),
-    ...paidUnread.flatMap(({ receiptPhotoKey }) => receiptPhotoKey ?? []),
+  const unread = lookAlikes.filter(({ hasFingerprint, readTurn }) => !hasFingerprint && readTurn !== null);
+  const others = [
+    ...unread.slice(0, MOST_OTHERS_READ).map(({ receiptKeys }) => receiptKeys),
+    ...paidUnread.map(receiptKeysIn),
   ];
-  await Promise.all(keys.map((key) => readPhoto(context, key, 'receipt', wait)));
+  await Promise.all(others.map((otherKeys) => readReceiptPhotos(context, otherKeys, wait)));
 }
 
 /** Reads whatever a decision rests on, ahead of the background. Says whether that ended in time. */

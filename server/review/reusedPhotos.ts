@@ -12,11 +12,10 @@ const MOST_USES = 100;
 const IS_COPY = sql<boolean>`(copy."imageHash" = own."imageHash" or copy."pictureHash" = own."pictureHash")`;
 
 /** One label may be both the barcode photo and the date photo, but a receipt is neither. */
-function receiptAsItemPhoto({ submission, photos }: Evidence): Warning[] {
-  const receipt = submission.kind === 'claim' ? photos.get(submission.receipt.photoKey) : undefined;
+function receiptAsItemPhoto({ submission, photos, receipt }: Evidence): Warning[] {
   const copy = submissionPhotos(submission).find(({ role, key }) => {
     const photo = photos.get(key);
-    return role !== 'receipt' && receipt && photo && isOnePicture(receipt, photo);
+    return role !== 'receipt' && photo && receipt?.sections.some((section) => isOnePicture(section, photo));
   });
   if (!copy) return [];
   const message = `The receipt photo is also the ${copy.role} photo of an item.`;
@@ -36,11 +35,15 @@ const selectUses = prepared((db, { submissionId, keys, labelKeys }: Search) => {
   const asReceipt = copiesOf(labelKeys)
     .innerJoin('submissions', 'receiptHash', 'copy.imageHash')
     .whereRef('receiptPhotoKey', '=', 'copy.key');
+  const asLaterSection = copiesOf(labelKeys)
+    .innerJoin('laterSections', 'laterSections.imageHash', 'copy.imageHash')
+    .innerJoin('submissions', 'submissions.id', 'submissionId')
+    .where(sql<boolean>`"morePhotoKeys" like '%' || copy.key || '%'`);
   const asItemPhoto = ITEM_PHOTO_COLUMNS.map((column) =>
     copiesOf(keys).innerJoin('items', column, 'copy.key').innerJoin('submissions', 'submissions.id', 'submissionId'),
   );
 
-  return [asReceipt as (typeof asItemPhoto)[number], ...asItemPhoto]
+  return [...([asReceipt, asLaterSection] as unknown as typeof asItemPhoto), ...asItemPhoto]
     .map((query) =>
       query.select(['id', 'status']).where('id', '<>', submissionId).where(isStanding).limit(sql.lit(MOST_USES)),
     )

@@ -5,17 +5,19 @@ import type { Db } from '../database/tables';
 import { printedPurchases } from '../reading/paper';
 import { receiptFields } from '../reading/receiptReading';
 import type { ReadPhoto } from '../reading/storedReadings';
+import type { ReadReceipt } from '../reading/storedReceipts';
 import { findReplaced } from '../submissions/replacing';
 import { findLookAlikes, type LookAlike, type SoughtReceipt } from '../submissions/twins';
 
 /** What was read counts as well as what was typed, since whoever sends a receipt twice types something else. */
-export function soughtReceipt({ id, receipt, items }: Claim, photo: ReadPhoto): SoughtReceipt {
-  const { purchaseDate, totalCents } = receiptFields(photo);
+export function soughtReceipt({ id, receipt, items }: Claim, given: ReadReceipt | ReadPhoto): SoughtReceipt {
+  const paper = 'sections' in given ? given : { ...given, sections: [given] };
+  const { purchaseDate, totalCents } = receiptFields(paper);
   const read = purchaseDate && totalCents ? [{ purchaseDate, totalCents }] : [];
   return {
-    photo,
+    paper,
     claimId: id,
-    purchases: [receipt, ...read, ...(photo.bedrock ? printedPurchases(photo.receipt) : [])],
+    purchases: [receipt, ...read, ...(paper.bedrock ? printedPurchases(paper.receipt) : [])],
     upcs: items.flatMap(({ upc }) => upc ?? []),
   };
 }
@@ -37,16 +39,16 @@ function describe(claim: Claim, storeNames: string[], other: LookAlike): Pick<Wa
 }
 
 /** One for each other claim that may show this claim's paper, approved ones first. */
-export async function twinWarnings(db: Db, claim: Claim, photo: ReadPhoto): Promise<Warning[]> {
-  const storeNames = [claim.receipt.storeName, receiptFields(photo).storeName].filter((name) => name !== null);
+export async function twinWarnings(db: Db, claim: Claim, paper: ReadReceipt | ReadPhoto): Promise<Warning[]> {
+  const storeNames = [claim.receipt.storeName, receiptFields(paper).storeName].filter((name) => name !== null);
   const replacedIds = (await findReplaced(db, claim)).map(({ id }) => id);
-  return (await findLookAlikes(db, soughtReceipt(claim, photo))).flatMap((other) => {
+  return (await findLookAlikes(db, soughtReceipt(claim, paper))).flatMap((other) => {
     if (other.status === 'rejected' && replacedIds.includes(other.id)) return [];
     const described = describe(claim, storeNames, other);
     const about = {
-      photoKey: photo.key,
+      photoKey: other.photoKey,
       submissionId: other.id,
-      otherPhotoKey: other.photoOwnerId ? other.photoKey : undefined,
+      otherPhotoKey: other.photoOwnerId ? other.otherPhotoKey : undefined,
     };
     return described ? { ...described, ...about, blocksApproval: other.status === 'approved' } : [];
   });

@@ -1,32 +1,38 @@
 import { daysBetween } from '../../src/utils/domain/calendarDate';
 import { itemRewardCents } from '../../src/utils/domain/rewards';
 import type { CheckedClaim, Submission } from '../../src/utils/domain/schemas/submissions';
-import { submissionPhotos } from '../../src/utils/domain/submissionPhotos';
+import { receiptKeys, submissionPhotos } from '../../src/utils/domain/submissionPhotos';
 import { claimProblems } from '../../src/utils/domain/submissionRules';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
-import { retainPhotos } from '../photos/uses';
+import { type RetainedPhoto, retainPhotos } from '../photos/uses';
+import { findReadReceipt } from '../reading/storedReceipts';
 import { refuseTwins, withReceiptsRead } from './duplicateReceipts';
 import { type Candidate, submit } from './submit';
 
-function candidateFor({ user, program }: Caller, claim: CheckedClaim, triedKeys: Set<string>): Candidate {
+function candidateFor({ user, program }: Caller, claim: CheckedClaim, tried: Set<string>): Candidate {
   const { receipt, items } = claim;
+  const keys = receiptKeys(receipt);
   return {
     id: claim.id,
     kind: 'claim',
     replaces: claim.replaces ?? null,
     storeName: receipt.storeName,
     purchase: receipt,
+    receiptKeys: keys,
     dailyLimit: { most: program.maxClaimsPerDay, noun: 'claim' },
     problems: (today, countsFrom) => claimProblems(claim, program, today, countsFrom),
     async assemble(trx, _today, { samePurchases }) {
-      const paper = (await retainPhotos(trx, user.id, submissionPhotos(claim)))(receipt.photoKey);
-      // Otherwise only a copy of a picture could be refused, and the insert does that.
-      // A correction asks first, since two that swap receipts would wait for each other there.
-      if (paper.fingerprint || samePurchases > 0 || claim.replaces)
-        await refuseTwins(trx, { userId: user.id, claim, paper, exceptId: claim.replaces ?? undefined }, triedKeys);
+      const sections = keys.map(await retainPhotos(trx, user.id, submissionPhotos(claim)));
+      const [first, ...later] = sections as [RetainedPhoto, ...RetainedPhoto[]];
+      // The insert refuses a copy of another receipt's first picture, and most claims can be nothing worse. A correction
+      // always asks, since two that swap their receipts would wait for each other there.
+      if (first.fingerprint || first.isLaterSection || later.length > 0 || samePurchases > 0 || claim.replaces) {
+        const paper = (later.length > 0 && (await findReadReceipt(trx, keys))) || { ...first, sections };
+        await refuseTwins(trx, { userId: user.id, claim, paper, exceptId: claim.replaces ?? undefined }, tried);
+      }
       return {
-        receipt: { receiptPhotoKey: receipt.photoKey, receiptHash: paper.imageHash, pictureHash: paper.pictureHash },
+        sections,
         items: items.map((item) => ({
           upc: item.upc,
           productName: item.productName,
@@ -48,5 +54,5 @@ function candidateFor({ user, program }: Caller, claim: CheckedClaim, triedKeys:
 }
 
 export function submitClaim(context: Context, caller: Caller, claim: CheckedClaim): Promise<Submission> {
-  return withReceiptsRead(context, (triedKeys) => submit(context, caller, candidateFor(caller, claim, triedKeys)));
+  return withReceiptsRead(context, (tried) => submit(context, caller, candidateFor(caller, claim, tried)));
 }

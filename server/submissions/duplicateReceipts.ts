@@ -4,7 +4,8 @@ import type { Context } from '../context';
 import type { Trx } from '../database/tables';
 import { ApiError, fieldError } from '../http/apiError';
 import type { Paper } from '../reading/paper';
-import { readPhoto } from '../reading/readPhoto';
+import { readReceiptPhotos } from '../reading/readPhoto';
+import { receiptName } from '../reading/storedReceipts';
 import { endsWithin, LONG_WAIT_MS, startWait, type Wait } from '../reading/waiting';
 import { findLookAlikes, isCertainTwin, type LookAlike, lockTwins } from './twins';
 
@@ -14,7 +15,7 @@ export function duplicateReceipt(message = 'This receipt has already been claime
 
 /** Ends a transaction that cannot decide without these receipts' readings, since none may wait for a reader. */
 class UnreadReceipts extends Error {
-  constructor(readonly keys: string[]) {
+  constructor(readonly receipts: string[][]) {
     super('Receipts have to be read first');
   }
 }
@@ -33,7 +34,7 @@ export async function findRivals(
   { userId, claim: { receipt, items }, paper, exceptId }: Claimant,
 ): Promise<{ twins: LookAlike[]; repeats: LookAlike[] }> {
   const sought = {
-    photo: { key: receipt.photoKey, ...paper },
+    paper,
     claimId: exceptId,
     purchases: [receipt],
     upcs: items.flatMap(({ upc }) => upc ?? []),
@@ -52,18 +53,17 @@ export async function findRivals(
 }
 
 /** A repeat is refused only once both receipts have been read, since the readings may show two papers. */
-export async function refuseTwins(trx: Trx, claimant: Claimant, triedKeys: Set<string>): Promise<void> {
-  const { claim, paper } = claimant;
-  const { receipt } = claim;
+export async function refuseTwins(trx: Trx, claimant: Claimant, tried: Set<string>): Promise<void> {
+  const { fingerprint, sections } = claimant.paper;
   const { twins, repeats } = await findRivals(trx, claimant);
   if (twins.length > 0) throw duplicateReceipt();
   if (repeats.length === 0) return;
 
   // One that left the queue with no fingerprint has been tried enough.
   const queued = repeats.filter(({ readTurn }) => readTurn !== null);
-  const unread = [{ photoKey: receipt.photoKey, hasFingerprint: paper.fingerprint !== null }, ...queued]
-    .filter(({ photoKey, hasFingerprint }) => !hasFingerprint && !triedKeys.has(photoKey))
-    .map(({ photoKey }) => photoKey);
+  const unread = [{ receiptKeys: sections.map(({ key }) => key), hasFingerprint: fingerprint !== null }, ...queued]
+    .filter(({ receiptKeys, hasFingerprint }) => !hasFingerprint && !tried.has(receiptName(receiptKeys)))
+    .map(({ receiptKeys }) => receiptKeys);
   if (unread.length > 0) throw new UnreadReceipts(unread);
   throw duplicateReceipt('You have already claimed this item on a receipt with the same store, date and total.');
 }
@@ -71,22 +71,22 @@ export async function refuseTwins(trx: Trx, claimant: Claimant, triedKeys: Set<s
 /** Tries `submit` again after reading the receipts that `refuseTwins` needs. */
 export async function withReceiptsRead<Result>(
   context: Context,
-  submit: (triedKeys: Set<string>) => Promise<Result>,
+  submit: (tried: Set<string>) => Promise<Result>,
 ): Promise<Result> {
-  const triedKeys = new Set<string>();
+  const tried = new Set<string>();
   let wait: Wait | undefined;
   for (;;) {
     try {
-      return await submit(triedKeys);
+      return await submit(tried);
     } catch (error) {
       if (!(error instanceof UnreadReceipts)) throw error;
       wait ??= startWait(LONG_WAIT_MS);
-      const reading = Promise.all(error.keys.map((key) => readPhoto(context, key, 'receipt', wait)));
+      const reading = Promise.all(error.receipts.map((keys) => readReceiptPhotos(context, keys, wait)));
       // A busy reader must not turn an honest second trip into a refusal.
       if (!(await endsWithin(wait, reading))) {
         throw new ApiError('unavailable', 'This receipt is still being checked. Try again in a moment.');
       }
-      for (const key of error.keys) triedKeys.add(key);
+      for (const keys of error.receipts) tried.add(receiptName(keys));
     }
   }
 }

@@ -3,14 +3,15 @@ import type { Submission } from '../../src/utils/domain/schemas/submissions';
 import { storeKey } from '../../src/utils/domain/storeName';
 import { prepared } from '../database/prepared';
 import type { Row, Trx } from '../database/tables';
-import type { Purchase } from '../reading/paper';
+import type { Picture, Purchase } from '../reading/paper';
 import type { UserDay } from '../usage/userDay';
 import { toSubmission } from './records';
 
 export type Heading = { id: string; kind: Submission['kind']; storeName: string; purchase?: Purchase };
 
 export type Parts = {
-  receipt: Pick<Row<'submissions'>, 'receiptPhotoKey' | 'receiptHash' | 'pictureHash'>;
+  /** The receipt's photos, top to bottom. */
+  sections: Picture[];
   items: Omit<Row<'items'>, 'submissionId' | 'position'>[];
 };
 
@@ -36,11 +37,15 @@ const UNTOUCHED = {
   marksVersion: 0,
 } as const;
 
-type NewRecord = { submission: Omit<Row<'submissions'>, keyof typeof UNTOUCHED>; items: Row<'items'>[] };
+type NewRecord = {
+  submission: Omit<Row<'submissions'>, keyof typeof UNTOUCHED>;
+  items: Row<'items'>[];
+  laterSections: Row<'laterSections'>[];
+};
 
 export function newRecord(
   { id, kind, storeName, purchase }: Heading,
-  { receipt, items }: Parts,
+  { sections: [first, ...later], items }: Parts,
   { userId, today, readTurn, replaced }: Occasion,
 ): NewRecord {
   return {
@@ -48,9 +53,10 @@ export function newRecord(
       id,
       kind,
       userId,
-      receiptPhotoKey: receipt.receiptPhotoKey,
-      receiptHash: receipt.receiptHash,
-      pictureHash: receipt.pictureHash,
+      receiptPhotoKey: first?.key ?? null,
+      morePhotoKeys: later.map(({ key }) => key).join(' ') || null,
+      receiptHash: first?.imageHash ?? null,
+      pictureHash: first?.pictureHash ?? null,
       status: 'pending',
       rewardCents: items.reduce((sum, item) => sum + item.rewardCents, 0),
       submittedAt: today.now,
@@ -69,6 +75,7 @@ export function newRecord(
       firstSentOn: replaced?.firstSentOn ?? null,
     },
     items: items.map((item, position) => ({ submissionId: id, position, ...item })),
+    laterSections: later.map(({ imageHash, pictureHash }) => ({ imageHash, submissionId: id, pictureHash })),
   };
 }
 
@@ -78,8 +85,19 @@ const insertSubmission = prepared((db, submission: NewRecord['submission']) =>
 
 const insertItems = prepared((db, { items }: { items: Row<'items'>[] }) => db.insertInto('items').values(items));
 
-export async function insertRecord(trx: Trx, { submission, items }: NewRecord): Promise<void> {
-  await Promise.all([insertSubmission(trx, submission), insertItems(trx, { items })]);
+const insertLaterSections = prepared((db, { laterSections }: Pick<NewRecord, 'laterSections'>) =>
+  db
+    .insertInto('laterSections')
+    .values(laterSections)
+    .onConflict((conflict) => conflict.doNothing()),
+);
+
+export async function insertRecord(trx: Trx, { submission, items, laterSections }: NewRecord): Promise<void> {
+  await Promise.all([
+    insertSubmission(trx, submission),
+    insertItems(trx, { items }),
+    laterSections.length > 0 && insertLaterSections(trx, { laterSections }),
+  ]);
 }
 
 export function asStored({ submission, items }: NewRecord): Submission {

@@ -1,4 +1,4 @@
-import { type PhotoRole, submissionPhotos } from '../../src/utils/domain/submissionPhotos';
+import { submissionPhotos } from '../../src/utils/domain/submissionPhotos';
 import type { Context } from '../context';
 import type { Db, Row } from '../database/tables';
 import { isUniqueViolation } from '../database/uniqueViolation';
@@ -13,18 +13,22 @@ import {
   renewLease,
 } from '../reading/queue';
 import { canRead } from '../reading/readers';
-import { type ReadOutcome, readPhoto } from '../reading/readPhoto';
-import { findReadPhoto, type Sought } from '../reading/storedReadings';
+import { type ReadOutcome, readPhoto, readReceiptPhotos } from '../reading/readPhoto';
+import { findReadPhoto } from '../reading/storedReadings';
 import { endsWithin, type Wait } from '../reading/waiting';
-import { findRecord, type SubmissionRecord, toSubmission } from './records';
+import { findRecord, receiptKeysIn, type SubmissionRecord, toSubmission } from './records';
 
-const SOUGHT_IN: Record<PhotoRole, Sought> = { receipt: 'receipt', barcode: 'barcode', date: 'date', shelf: 'date' };
+type Reading = (wait?: Wait) => Promise<ReadOutcome>;
 
 /** Once a submission is decided, only its receipt's fingerprint is of use. */
-function photosToRead(record: SubmissionRecord): { key: string; role: PhotoRole }[] {
+function readingsFor(context: Context, record: SubmissionRecord): Reading[] {
   const { status } = record.submission;
-  if (status === 'deleted') return [];
-  return submissionPhotos(toSubmission(record)).filter(({ role }) => status === 'pending' || role === 'receipt');
+  const keys = status === 'deleted' ? [] : receiptKeysIn(record.submission);
+  const photos = status === 'pending' ? submissionPhotos(toSubmission(record)) : [];
+  const labels = photos.flatMap(({ key, role }): Reading[] =>
+    role === 'receipt' ? [] : [(wait) => readPhoto(context, key, role === 'barcode' ? 'barcode' : 'date', wait)],
+  );
+  return keys.length > 0 ? [(wait) => readReceiptPhotos(context, keys, wait), ...labels] : labels;
 }
 
 /** 0.1.0 took copies of one picture as several claims. The first of them to get here stands for all. */
@@ -45,8 +49,8 @@ type Pace = { wait?: Wait; stopping?: AbortSignal };
 
 async function readEach(context: Context, record: SubmissionRecord, { wait, stopping }: Pace): Promise<ReadOutcome> {
   let outcome: ReadOutcome = 'done';
-  for (const { key, role } of photosToRead(record)) {
-    const ofPhoto = stopping?.aborted ? 'postponed' : await readPhoto(context, key, SOUGHT_IN[role], wait);
+  for (const read of readingsFor(context, record)) {
+    const ofPhoto = stopping?.aborted ? 'postponed' : await read(wait);
     if (ofPhoto === 'postponed') return ofPhoto;
     if (ofPhoto === 'failed') outcome = ofPhoto;
   }
@@ -61,7 +65,7 @@ export async function readSubmission(context: Context, record: SubmissionRecord,
   const needsBedrock = receiptPhotoKey && status === 'pending' && readTurn !== BACKLOG_TURN;
   const [outcome] = await Promise.all([
     readEach(context, record, pace),
-    needsBedrock && askBedrock(context, receiptPhotoKey, pace),
+    needsBedrock && askBedrock(context, receiptKeysIn(record.submission), pace),
   ]);
   await copyPictureHash(context.db, record.submission);
   if (outcome === 'done') await leaveQueue(context.db, id);

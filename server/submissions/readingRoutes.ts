@@ -5,11 +5,13 @@ import {
   dateRequestSchema,
   photoKeySchema,
   receiptReadingSchema,
+  receiptRequestSchema,
 } from '../../src/utils/domain/schemas/photos';
+import { receiptKeys } from '../../src/utils/domain/submissionPhotos';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { chooseBestBy } from '../reading/label/chooseBestBy';
-import { readForOwner } from '../reading/readForOwner';
+import { readLabelFor, readReceiptFor } from '../reading/readForOwner';
 import { receiptFields } from '../reading/receiptReading';
 import { labelFindings } from '../reading/storedReadings';
 import { findLookAlikes, isCertainTwin } from './twins';
@@ -17,16 +19,22 @@ import { findLookAlikes, isCertainTwin } from './twins';
 export function readingRoutes(api: Api, context: Context): void {
   api.post(
     '/receipts/read',
-    { schema: { summary: 'Read an uploaded receipt', body: photoKeySchema, response: { 200: receiptReadingSchema } } },
+    {
+      schema: {
+        summary: 'Read an uploaded receipt',
+        body: receiptRequestSchema,
+        response: { 200: receiptReadingSchema },
+      },
+    },
     async ({ caller: { user }, body }) => {
-      const { photo, unavailable } = await readForOwner(context, user, body.photoKey, 'receipt');
-      const twins = (await findLookAlikes(context.db, { photo })).filter(isCertainTwin);
+      const { receipt, unavailable } = await readReceiptFor(context, user, receiptKeys(body));
+      const twins = (await findLookAlikes(context.db, { paper: receipt })).filter(isCertainTwin);
       const isEditable = twins.every(({ userId, status }) => userId === user.id && status === 'pending');
       return {
-        ...receiptFields(photo),
+        ...receiptFields(receipt),
         alreadyClaimed: twins.length > 0,
         ownClaimId: (isEditable && twins[0]?.id) || null,
-        unavailable: unavailable && !photo.bedrock,
+        unavailable,
       };
     },
   );
@@ -37,7 +45,7 @@ export function readingRoutes(api: Api, context: Context): void {
       schema: { summary: "Read a pack's best-by date", body: dateRequestSchema, response: { 200: dateReadingSchema } },
     },
     async ({ caller: { user }, body }) => {
-      const { photo, unavailable } = await readForOwner(context, user, body.photoKey, 'date');
+      const { photo, unavailable } = await readLabelFor(context, user, body.photoKey, 'date');
       const findings = labelFindings(photo, 'date');
       const bestBy = findings && chooseBestBy(findings, body.near);
       return { bestByDate: bestBy?.bestByDate ?? null, printed: bestBy?.printed ?? null, unavailable };
@@ -48,7 +56,7 @@ export function readingRoutes(api: Api, context: Context): void {
     '/barcodes/read',
     { schema: { summary: "Read a pack's barcode", body: photoKeySchema, response: { 200: barcodeReadingSchema } } },
     async ({ caller: { user }, body }) => {
-      const { photo, unavailable } = await readForOwner(context, user, body.photoKey, 'barcode');
+      const { photo, unavailable } = await readLabelFor(context, user, body.photoKey, 'barcode');
       const findings = labelFindings(photo, 'barcode');
       const bestBy = findings && chooseBestBy(findings, dateInZone(context.now(), user.timeZone));
       const code = findings?.barcode?.value;

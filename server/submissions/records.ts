@@ -12,6 +12,11 @@ export type SubmissionRecord = { submission: Row<'submissions'>; items: Row<'ite
 export const isStanding = sql<boolean>`status in ('pending', 'approved')`;
 export const isRejected = sql<boolean>`status = 'rejected'`;
 
+/** Top to bottom, and none for a Shelfie. */
+export function receiptKeysIn(row: Pick<Row<'submissions'>, 'receiptPhotoKey' | 'morePhotoKeys'>): string[] {
+  return row.receiptPhotoKey ? [row.receiptPhotoKey, ...(row.morePhotoKeys?.split(' ') ?? [])] : [];
+}
+
 function replacementsLeft({ replacementNumber }: Row<'submissions'>): number {
   return LIMITS.replacementsInARow - (replacementNumber ?? 0);
 }
@@ -37,7 +42,7 @@ function toClaim({ submission, items }: SubmissionRecord): Claim {
     replacementsLeft: replacementsLeft(submission),
     receipt: {
       photoKey: submission.receiptPhotoKey as string,
-      morePhotoKeys: [],
+      morePhotoKeys: receiptKeysIn(submission).slice(1),
       imageHash: submission.receiptHash as string,
       storeName: submission.storeName,
       purchaseDate: submission.purchaseDate as string,

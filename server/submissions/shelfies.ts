@@ -26,6 +26,7 @@ export function submitShelfie(context: Context, caller: Caller, shelfie: Checked
     id: shelfie.id,
     kind: 'shelfie',
     replaces: shelfie.replaces ?? null,
+    receiptKeys: [],
     storeName: shelfie.storeName,
     dailyLimit: { most: LIMITS.shelfiesPerDay, noun: 'Shelfie' },
     problems: (today) => shelfieProblems(shelfie.bestByDate, program, today),
@@ -33,7 +34,7 @@ export function submitShelfie(context: Context, caller: Caller, shelfie: Checked
       await refuseRepeat(trx, user.id, shelfie, today);
       await retainPhotos(trx, user.id, submissionPhotos(shelfie));
       return {
-        receipt: { receiptPhotoKey: null, receiptHash: null, pictureHash: null },
+        sections: [],
         items: [
           {
             upc: shelfie.upc,

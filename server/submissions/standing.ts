@@ -1,7 +1,7 @@
-import { type Expression, type SqlBool, sql } from 'kysely';
+import { type Expression, PostgresAdapter, type SqlBool, sql } from 'kysely';
 import { addDays } from '../../src/utils/domain/calendarDate';
 import { prepared } from '../database/prepared';
-import type { Trx } from '../database/tables';
+import type { Db, Trx } from '../database/tables';
 import type { Purchase } from '../reading/paper';
 import type { Timestamp } from '../time';
 import { countsToward, type UserDay } from '../usage/userDay';
@@ -23,7 +23,19 @@ type Given = {
   since: Timestamp;
   purchaseDate: string | null;
   totalCents: number | null;
+  receiptKeys: string[];
 };
+
+/**
+ * A unique index decides between copies of a receipt's first photo only. So that a claim also sees a racing one that
+ * has its picture further down, each takes its pictures' locks, which are apart from those of `lockTwins`, and first.
+ */
+function lockPictures(db: Db, keys: string[]): Expression<number> {
+  if (!(db.getExecutor().adapter instanceof PostgresAdapter) || keys.length === 0) return sql.lit(0);
+  return sql`(select count(pg_advisory_xact_lock(1, lock)) from (
+    select hashtext(coalesce("pictureHash", "imageHash")) as lock from photos where key in (${sql.join(keys)}) order by 1
+  ) as pictures)`;
+}
 
 const selectStanding = prepared((db, given: Given) => {
   const countWhere = (condition: Expression<SqlBool>) => sql<number>`count(*) filter (where ${condition})`;
@@ -36,16 +48,22 @@ const selectStanding = prepared((db, given: Given) => {
       countWhere(sql`kind = ${given.sender.kind} and replaces is null and ${isOfToday}`).as('sentToday'),
       sql<number>`count("readTurn")`.as('queued'),
       countWhere(sql`${isSamePurchase} and ${isStanding}`).as('samePurchases'),
+      sql`${lockPictures(db, given.receiptKeys)}`.as('lockedPictures'),
     ])
     .where('userId', '=', given.sender.userId)
     .where('submittedAt', '>=', given.since);
 });
 
 /** All that a new submission needs to know of its sender's recent ones, from one pass over them. */
-export async function findStanding(trx: Trx, sender: Sender, today: UserDay, purchase?: Purchase): Promise<Standing> {
+export async function findStanding(
+  trx: Trx,
+  sender: Sender,
+  today: UserDay,
+  { purchase, receiptKeys }: { purchase?: Purchase; receiptKeys: string[] },
+): Promise<Standing> {
   const { purchaseDate = null, totalCents = null } = purchase ?? {};
   // No zone is a whole day ahead of UTC, so no claim for a purchase was sent before the day before.
   const since = purchaseDate && purchaseDate < today.date ? addDays(purchaseDate, -1) : today.earliest;
-  const [standing] = await selectStanding(trx, { sender, today, since, purchaseDate, totalCents });
+  const [standing] = await selectStanding(trx, { sender, today, since, purchaseDate, totalCents, receiptKeys });
   return standing as Standing;
 }

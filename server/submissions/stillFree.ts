@@ -1,15 +1,16 @@
 import { sql } from 'kysely';
 import { addDays } from '../../src/utils/domain/calendarDate';
 import type { Claim } from '../../src/utils/domain/schemas/submissions';
+import { receiptKeys } from '../../src/utils/domain/submissionPhotos';
 import type { Trx } from '../database/tables';
 import { ApiError } from '../http/apiError';
-import { findReadPhoto } from '../reading/storedReadings';
+import { findReadReceipt } from '../reading/storedReceipts';
 import { duplicateReceipt, findRivals } from './duplicateReceipts';
 import { type SubmissionRecord, toSubmission } from './records';
 import { isReported } from './repeatedShelfies';
 
 async function isClaimed(trx: Trx, claim: Claim): Promise<boolean> {
-  const paper = await findReadPhoto(trx, claim.receipt.photoKey);
+  const paper = await findReadReceipt(trx, receiptKeys(claim.receipt));
   if (!paper) return false;
   const { twins, repeats } = await findRivals(trx, { userId: claim.userId, claim, paper, exceptId: claim.id });
   return twins.length + repeats.length > 0;

@@ -20,6 +20,7 @@ import { findStanding, type Standing } from './standing';
 /** What sets a claim or a Shelfie apart. The rest of submitting is the same for both. */
 export type Candidate = Heading & {
   replaces: string | null;
+  receiptKeys: string[];
   dailyLimit: { most: number; noun: string };
   problems(today: CalendarDate, countsFrom: CalendarDate): Problem[];
   /** Runs under the sender's lock, once the rules have passed. */
@@ -42,7 +43,7 @@ async function store(trx: Trx, candidate: Candidate, { user, program }: Caller, 
   const today = userDay(now, user.timeZone);
   const [lockedUser, standing] = await Promise.all([
     lockUser(trx, user.id),
-    findStanding(trx, sender, today, candidate.purchase),
+    findStanding(trx, sender, today, candidate),
   ]);
   requireOpenAccount(lockedUser);
   // The outbox takes a refusal to mean that nothing is stored, so every rule comes after this.

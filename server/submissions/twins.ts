@@ -1,121 +1,89 @@
-import { type Expression, PostgresAdapter, type SqlBool, sql } from 'kysely';
+import { PostgresAdapter, sql } from 'kysely';
 import { prepared } from '../database/prepared';
 import type { Db, Row, Trx } from '../database/tables';
-import type { Likeness } from '../reading/fingerprint/compare';
 import { MOST_INDEX_KEYS } from '../reading/fingerprint/indexKeys';
-import { comparePapers, keyOfHash, type Paper, type Purchase, paperKeys, purchaseKey } from '../reading/paper';
-import { isRejected, isStanding } from './records';
+import {
+  comparePapers,
+  fingerprintsOf,
+  keyOfHash,
+  type Paper,
+  type PaperMatch,
+  type Purchase,
+  paperKeys,
+  purchaseKey,
+} from '../reading/paper';
+import { findReadReceipt } from '../reading/storedReceipts';
+import { type FoundClaim, selectLookAlikes } from './lookAlikeQuery';
+import { receiptKeysIn } from './records';
 
-/** A receipt's photo, and what is known of the claim that it is for. */
-export type SoughtReceipt = {
-  photo: Paper & { key: string };
-  claimId?: string;
-  purchases?: Purchase[];
-  upcs?: string[];
-};
+/** A receipt's photos, and what is known of the claim that they are for. */
+export type SoughtReceipt = { paper: Paper; claimId?: string; purchases?: Purchase[]; upcs?: string[] };
 
 /** Another claim that shares a picture, a part of a fingerprint, or a date and total. */
-export type LookAlike = Pick<Row<'submissions'>, 'id' | 'userId' | 'status' | 'storeName' | 'storeKey' | 'readTurn'> & {
-  photoKey: string;
-  /** Null once the photo has gone with its account. */
-  photoOwnerId: string | null;
-  hasFingerprint: boolean;
-  likeness: Likeness;
-  /** Whether one of the sought purchases is what was typed for it, and whether one is what was read. */
-  sharesPurchase: boolean;
-  printsPurchase: boolean;
-  sharesItem: boolean;
-};
+export type LookAlike = Pick<Row<'submissions'>, 'id' | 'userId' | 'status' | 'storeName' | 'storeKey' | 'readTurn'> &
+  PaperMatch & {
+    receiptKeys: string[];
+    /** Null once the photos have gone with their account. */
+    photoOwnerId: string | null;
+    hasFingerprint: boolean;
+    /** Whether one of the sought purchases is what was typed for it, and whether one is what was read. */
+    sharesPurchase: boolean;
+    printsPurchase: boolean;
+    sharesItem: boolean;
+  };
 
-type Search = {
-  claimId: string;
-  photoKey: string;
-  pictureHash: string | null;
-  keys: number[];
-  purchases: Purchase[];
-  purchaseKeys: number[];
-};
-
-function claimsWhere(db: Db, { claimId, purchaseKeys }: Search, conditions: Expression<SqlBool>[]) {
-  return db
-    .selectFrom('submissions')
-    .leftJoin('photos', 'photos.key', 'receiptPhotoKey')
-    .select(['id', 'submissions.userId', 'status', 'storeName', 'storeKey', 'purchaseDate', 'totalCents', 'readTurn'])
-    .select(['receiptPhotoKey', 'receiptHash', 'photos.pictureHash', 'fingerprint', 'photos.userId as photoOwnerId'])
-    .select(sql<string>`(select string_agg(upc, ' ') from items where "submissionId" = submissions.id)`.as('upcs'))
-    .select((claim) =>
-      claim
-        .selectFrom('paperKeys')
-        .select((keys) => keys.fn.countAll<number>().as('count'))
-        .where('paperKey', 'in', purchaseKeys)
-        .whereRef('photoKey', '=', 'receiptPhotoKey')
-        .as('printedPurchases'),
-    )
-    .where('id', '<>', claimId)
-    .where(({ and }) => and(conditions));
-}
-
-/** Each of these searches is one that an index serves. */
-function searchesFor(db: Db, { photoKey, pictureHash, keys, purchases }: Search): Expression<SqlBool>[][] {
-  const uploads = db.selectFrom('photos').select('imageHash');
-  const keyed = db.selectFrom('paperKeys').select('photoKey').where('paperKey', 'in', keys);
-  const hashes = uploads
-    .where('key', 'in', keyed)
-    .unionAll(uploads.where('key', '=', photoKey))
-    .unionAll(uploads.where('pictureHash', '=', pictureHash));
-  const byPaper = sql<SqlBool>`"receiptHash" in ${hashes}`;
-  return [
-    [byPaper, isStanding],
-    [byPaper, isRejected],
-    ...purchases.map(({ purchaseDate, totalCents }) => [
-      sql<SqlBool>`"purchaseDate" = ${purchaseDate} and "totalCents" = ${totalCents}`,
-      isStanding,
-    ]),
-  ];
-}
-
-const selectLookAlikes = prepared((db, search: Search) =>
-  searchesFor(db, search)
-    .map((conditions) => claimsWhere(db, search, conditions))
-    .reduce((earlier, next) => earlier.unionAll(next)),
-);
-
-/** With a key that no paper has, so that one statement serves every receipt. */
+/** With a key that no paper has, so that one statement serves every receipt with as many photos. */
 function filledUp(keys: number[], length: number): number[] {
   return Array.from({ length: Math.max(length, keys.length) }, (_, index) => keys[index] ?? -1);
 }
 
-/** Pending, approved and rejected claims, approved ones first. A rejected one is found by its photo alone. */
+async function paperOf(db: Db, claim: FoundClaim): Promise<Paper> {
+  const { receiptPhotoKey, receiptHash, pictureHash, fingerprint } = claim;
+  const long = claim.morePhotoKeys && (await findReadReceipt(db, receiptKeysIn(claim)));
+  // The casts are of columns that are null for a Shelfie only.
+  const photo = { key: receiptPhotoKey as string, imageHash: receiptHash as string, pictureHash, fingerprint };
+  return long || { fingerprint, sections: [photo] };
+}
+
+async function toLookAlike(db: Db, sought: SoughtReceipt, claim: FoundClaim): Promise<LookAlike> {
+  const { purchases = [], upcs = [] } = sought;
+  const { id, userId, status, storeName, storeKey, readTurn, photoOwnerId } = claim;
+  const paper = await paperOf(db, claim);
+  return {
+    id,
+    userId,
+    status,
+    storeName,
+    storeKey,
+    readTurn,
+    photoOwnerId,
+    receiptKeys: receiptKeysIn(claim),
+    hasFingerprint: paper.fingerprint !== null,
+    sharesPurchase: purchases.some(
+      ({ purchaseDate, totalCents }) => purchaseDate === claim.purchaseDate && totalCents === claim.totalCents,
+    ),
+    printsPurchase: Boolean(claim.printedPurchases),
+    sharesItem: (claim.upcs?.split(' ') ?? []).some((upc) => upcs.includes(upc)),
+    ...comparePapers(sought.paper, paper),
+  };
+}
+
+/** Pending, approved and rejected claims, approved ones first. A rejected one is found by its photos alone. */
 export async function findLookAlikes(db: Db, sought: SoughtReceipt): Promise<LookAlike[]> {
-  const { photo, claimId = '', purchases = [], upcs = [] } = sought;
+  const { paper, claimId = '', purchases = [] } = sought;
+  const fingerprints = fingerprintsOf(paper);
   const found = await selectLookAlikes(db, {
     claimId,
-    photoKey: photo.key,
-    pictureHash: photo.pictureHash,
-    keys: filledUp(paperKeys(photo.fingerprint, purchases), MOST_INDEX_KEYS + purchases.length),
+    photoKeys: paper.sections.map(({ key }) => key),
+    pictureHashes: paper.sections.map(({ pictureHash }) => pictureHash),
+    keys: filledUp(paperKeys(fingerprints, purchases), MOST_INDEX_KEYS * fingerprints.length + purchases.length),
     purchaseKeys: filledUp(purchases.map(purchaseKey), 1),
     purchases: purchases.map(({ purchaseDate, totalCents }) => ({ purchaseDate, totalCents })),
   });
-  return [...new Map(found.map((claim) => [claim.id, claim])).values()]
-    .sort((a, b) => a.status.localeCompare(b.status) || a.id.localeCompare(b.id))
-    .map(({ id, userId, status, storeName, storeKey, readTurn, photoOwnerId, pictureHash, fingerprint, ...claim }) => ({
-      id,
-      userId,
-      status,
-      storeName,
-      storeKey,
-      readTurn,
-      photoOwnerId,
-      // The casts are of columns that are null for a Shelfie only.
-      photoKey: claim.receiptPhotoKey as string,
-      likeness: comparePapers(photo, { imageHash: claim.receiptHash as string, pictureHash, fingerprint }),
-      hasFingerprint: fingerprint !== null,
-      sharesPurchase: purchases.some(
-        ({ purchaseDate, totalCents }) => purchaseDate === claim.purchaseDate && totalCents === claim.totalCents,
-      ),
-      printsPurchase: Boolean(claim.printedPurchases),
-      sharesItem: claim.upcs.split(' ').some((upc) => upcs.includes(upc)),
-    }));
+  const claims = [...new Map(found.map((claim) => [claim.id, claim])).values()].sort(
+    (a, b) => a.status.localeCompare(b.status) || a.id.localeCompare(b.id),
+  );
+  return Promise.all(claims.map((claim) => toLookAlike(db, sought, claim)));
 }
 
 export function isCertainTwin({ status, likeness }: LookAlike): boolean {
@@ -130,10 +98,10 @@ const lockKeys = prepared((db, { keys }: { keys: string }) =>
  * Until the transaction ends, no other gets past this for a receipt that could be a twin of this one, whoever's it is.
  * Call it once, after the owner's lock and before writing to `submissions`. SQLite has one writer at a time anyway.
  */
-export async function lockTwins(trx: Trx, { photo, purchases = [] }: SoughtReceipt): Promise<void> {
+export async function lockTwins(trx: Trx, { paper, purchases = [] }: SoughtReceipt): Promise<void> {
   if (!(trx.getExecutor().adapter instanceof PostgresAdapter)) return;
-  const pictureKey = keyOfHash(photo.pictureHash ?? photo.imageHash);
+  const pictureKeys = paper.sections.map(({ pictureHash, imageHash }) => keyOfHash(pictureHash ?? imageHash));
   // In one order everywhere, so that two transactions cannot wait for each other.
-  const keys = [pictureKey, ...paperKeys(photo.fingerprint, purchases)].sort((a, b) => a - b);
+  const keys = [...pictureKeys, ...paperKeys(fingerprintsOf(paper), purchases)].sort((a, b) => a - b);
   await lockKeys(trx, { keys: `{${keys}}` });
 }

@@ -1,6 +1,6 @@
 import { migration } from './migration';
 
-export const corrections = migration(({ isPostgres, text }) => [
+export const corrections = migration(({ isPostgres, text, clustered }) => [
   ...(isPostgres
     ? ['alter table items alter column upc drop not null']
     : [
@@ -19,4 +19,24 @@ export const corrections = migration(({ isPostgres, text }) => [
   `alter table submissions add column "replacedBy" ${text}`,
   'alter table submissions add column "replacementNumber" integer',
   `alter table submissions add column "firstSentOn" ${text}`,
+
+  `alter table submissions add column "morePhotoKeys" ${text}`,
+  `create table "laterSections" (
+    "imageHash" ${text} not null,
+    "submissionId" ${text} not null references submissions,
+    "pictureHash" ${text},
+    primary key ("imageHash", "submissionId")
+  ) ${clustered}`,
+  `create index later_sections_by_picture on "laterSections" ("pictureHash")`,
+  `create table "longReceipts" (
+    key ${text} primary key,
+    "photoKey" ${text} not null references photos on delete cascade,
+    "userId" ${text},
+    "ocrRaw" ${text},
+    reading ${text},
+    "receiptFindings" ${text},
+    fingerprint ${text}
+  )`,
+  `create index long_receipts_by_photo on "longReceipts" ("photoKey")`,
+  `create index long_receipts_by_user on "longReceipts" ("userId")`,
 ]);

@@ -25,4 +25,12 @@ type PhotosTable = {
   fingerprint: string | null;
 };
 
-export type PhotoTables = { photos: PhotosTable };
+/** What was read of several photos as one receipt. `key` joins their keys, and `photoKey` is the first. */
+type LongReceiptsTable = Pick<
+  PhotosTable,
+  'key' | 'userId' | 'ocrRaw' | 'reading' | 'receiptFindings' | 'fingerprint'
+> & {
+  photoKey: string;
+};
+
+export type PhotoTables = { photos: PhotosTable; longReceipts: LongReceiptsTable };

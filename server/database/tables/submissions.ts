@@ -23,6 +23,8 @@ type SubmissionsTable = DeskColumns & {
   imageUrl: string | null;
   itemCount: number;
   receiptPhotoKey: string | null;
+  /** A long receipt's photos after the first, with spaces between their keys. */
+  morePhotoKeys: string | null;
   /** The receipt photo's `imageHash` and `pictureHash`. No two pending or approved claims share either. */
   receiptHash: string | null;
   pictureHash: string | null;
@@ -67,4 +69,12 @@ type ItemsTable = {
 /** The index by which a receipt's twins are found. Each receipt photo that has been read has a few rows. */
 type PaperKeysTable = { paperKey: number; photoKey: string };
 
-export type SubmissionTables = { submissions: SubmissionsTable; items: ItemsTable; paperKeys: PaperKeysTable };
+/** The index by which a claim is found from its `morePhotoKeys`, whatever its status. */
+type LaterSectionsTable = { imageHash: string; submissionId: string; pictureHash: string | null };
+
+export type SubmissionTables = {
+  laterSections: LaterSectionsTable;
+  submissions: SubmissionsTable;
+  items: ItemsTable;
+  paperKeys: PaperKeysTable;
+};

@@ -7,6 +7,9 @@ import { printedNumbers } from './printedNumbers';
 /** Says which paper a photo shows, and holds none of its text. */
 export type Fingerprint = string;
 
+/** All that the server's own reader gives of a receipt. */
+export type OwnReading = { findings: ReceiptFindings; fingerprint: Fingerprint };
+
 const MOST_OF_A_KIND = 40;
 
 function hashMark(value: string | number): number {

@@ -54,13 +54,17 @@ function strayAmounts({ entries }: Bill): number {
 }
 
 /** On creased paper, the right way to pair prices with names is the one in which the sums come out. */
-export function findBill(page: Page): Bill {
-  let best = billOf(rowsOf(page));
+export function billInRows(rowsAt: (lean: number) => Row[]): Bill {
+  let best = billOf(rowsAt(0));
   for (const lean of LEANS) {
     if (best.isForeign || (best.total?.isConfirmed && best.addsUp)) break;
-    const other = billOf(rowsOf(page, lean));
+    const other = billOf(rowsAt(lean));
     const isBetter = other.total?.isConfirmed && (!best.total?.isConfirmed || other.addsUp);
     if (isBetter && strayAmounts(other) <= strayAmounts(best)) best = other;
   }
   return best;
+}
+
+export function findBill(page: Page): Bill {
+  return billInRows((lean) => rowsOf(page, lean));
 }

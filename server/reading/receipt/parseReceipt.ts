@@ -7,10 +7,10 @@ import { findPurchaseDate, type PurchaseDate } from './purchaseDate';
 import { findStore } from './store';
 
 /** The findings, with what they rest on. */
-export type ParsedReceipt = { findings: ReceiptFindings; page: Page; bill: Bill; date: PurchaseDate | null };
+export type ParsedBill = { findings: ReceiptFindings; bill: Bill; date: PurchaseDate | null };
+export type ParsedReceipt = ParsedBill & { page: Page };
 
-export function parseReceipt(page: Page): ParsedReceipt {
-  const bill = findBill(page);
+export function parseBill(bill: Bill): ParsedBill {
   const { entries, total } = bill;
   const date = findPurchaseDate(
     entries.map(({ row }) => row).filter((row, at, rows) => row !== rows[at - 1]),
@@ -23,5 +23,9 @@ export function parseReceipt(page: Page): ParsedReceipt {
     minuteOfDay: date?.minuteOfDay ?? null,
     lines: toLines(bill.charges),
   };
-  return { findings, page, bill, date };
+  return { findings, bill, date };
+}
+
+export function parseReceipt(page: Page): ParsedReceipt {
+  return { ...parseBill(findBill(page)), page };
 }

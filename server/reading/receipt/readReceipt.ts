@@ -7,7 +7,7 @@ import type { Look, TextReader } from '../text/textReader';
 import { isPriced } from './entries';
 import { footerWatch } from './footer';
 import { withMissedPrices } from './missedPrices';
-import { type ParsedReceipt, parseReceipt } from './parseReceipt';
+import { type ParsedBill, type ParsedReceipt, parseReceipt } from './parseReceipt';
 import { withDoubtsReread } from './rereading';
 
 const SQUEEZE = 0.65;
@@ -16,8 +16,8 @@ const QUICK: Look = { lineHeight: 32, isOneFont: true, squeeze: SQUEEZE };
 const CLOSE_LINE_HEIGHT = 25;
 const MOST_CLOSE_PIXELS = 1_000_000;
 /** The work for one receipt. The first look may use nearly all of it, and another starts only while enough is left. */
-const ALLOWANCE_MS = 4500;
-const LEFT_FOR_ANOTHER = { turn: 3000, closerLook: 1500 };
+export const ALLOWANCE_MS = 4500;
+export const LEFT_FOR_ANOTHER = { turn: 3000, closerLook: 1500 };
 /** A page with this many letters in words has been seen the right way. */
 const ENOUGH_LETTERS = 80;
 const WELL_READ = 0.9;
@@ -41,7 +41,7 @@ function lettersInWords({ page }: ParsedReceipt): number {
 }
 
 /** Print that is tiny, or spaced so widely that its columns look like lines, shows only at the right size and turn. */
-async function firstAttempt(reader: TextReader, photo: Photo, allowance: Allowance): Promise<ParsedReceipt> {
+export async function firstAttempt(reader: TextReader, photo: Photo, allowance: Allowance): Promise<ParsedReceipt> {
   let best = await attempt(reader, photo, { wantsOnlyFigures: footerWatch() });
   const turns = [1, -1].map((turn) => ({ angle: best.page.angle + turn * QUARTER_TURN }));
   for (const look of [{ pixels: MOST_CLOSE_PIXELS }, ...turns]) {
@@ -53,8 +53,9 @@ async function firstAttempt(reader: TextReader, photo: Photo, allowance: Allowan
   return best;
 }
 
-function needsCloserLook({ findings, page, bill }: ParsedReceipt): boolean {
-  if (wellRead(page).length === 0 || bill.isForeign) return false;
+/** Whether a closer look might add something. */
+export function isWanting({ findings, bill }: ParsedBill): boolean {
+  if (bill.isForeign) return false;
   const hasItsLines = bill.addsUp || (bill.total?.isConfirmed && findings.lines.length === 0);
   return !(findings.purchaseDate && findings.totalCents && hasItsLines);
 }
@@ -79,8 +80,17 @@ function closerLook({ page, findings, bill }: ParsedReceipt): Look {
   return { within, angle: page.angle, pixels: Math.min(MOST_CLOSE_PIXELS, pixels), contrast: true, known };
 }
 
+/** Null for a photo with no legible print to go by. */
+export async function closerAttempt(
+  reader: TextReader,
+  photo: Photo,
+  first: ParsedReceipt,
+): Promise<ParsedReceipt | null> {
+  return wellRead(first.page).length === 0 ? null : attempt(reader, photo, closerLook(first));
+}
+
 /** Each field from the attempt that has more proof of it. */
-function merge(first: ParsedReceipt, second: ParsedReceipt): ReceiptFindings {
+export function merge(first: ParsedBill, second: ParsedBill): ReceiptFindings {
   const [one, other] = [first.findings, second.findings];
   const { purchaseDate, minuteOfDay } = one.purchaseDate ? one : other;
   const hasBetterLines = !first.bill.addsUp && (second.bill.addsUp || other.lines.length > one.lines.length);
@@ -111,9 +121,9 @@ export async function readReceipt(
   const allowance = { ms: ALLOWANCE_MS };
   const reader = textReader.chargingTo(allowance);
   const first = await firstAttempt(reader, photo, allowance);
-  if (allowance.ms < LEFT_FOR_ANOTHER.closerLook || !needsCloserLook(first))
-    return { findings: first.findings, page: first.page };
-  const second = await attempt(reader, photo, closerLook(first));
+  const looksAgain = allowance.ms >= LEFT_FOR_ANOTHER.closerLook && isWanting(first);
+  const second = looksAgain && (await closerAttempt(reader, photo, first));
+  if (!second) return { findings: first.findings, page: first.page };
   return {
     findings: merge(first, second),
     page: withNewBoxes(first.page, second.page),

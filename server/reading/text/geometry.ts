@@ -77,8 +77,12 @@ export function regionOf(points: Point[], photo: Size): Region {
   return boundsOf(points.map(({ x, y }) => ({ x: fraction(x, photo.width), y: fraction(y, photo.height) })));
 }
 
+/** Of regions in several photos, those in the first one's. */
 export function regionAround(regions: Region[]): Region {
-  return boundsOf(regions.flatMap((region) => cornersOfRegion(region, { width: 1, height: 1 })));
+  const section = regions[0]?.section;
+  const inPhoto = regions.filter((region) => region.section === section);
+  const bounds = boundsOf(inPhoto.flatMap((region) => cornersOfRegion(region, { width: 1, height: 1 })));
+  return section === undefined ? bounds : { ...bounds, section };
 }
 
 export function median(values: number[]): number {

@@ -17,6 +17,11 @@ export type WithPhotos<Key = string> =
     }
   | { photoKey: Key; upcPhotoKey?: Key | null };
 
+/** Top to bottom. */
+export function receiptKeys(receipt: { photoKey: string; morePhotoKeys: readonly string[] }): string[] {
+  return [receipt.photoKey, ...receipt.morePhotoKeys];
+}
+
 /** Every photo of a claim or a Shelfie, in the order in which they are taken. One key may fill several roles. */
 export function submissionPhotos<Key = string>(submission: WithPhotos<Key>): SubmissionPhoto<Key>[] {
   if ('receipt' in submission) {

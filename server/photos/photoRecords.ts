@@ -18,17 +18,12 @@ export async function ownerOfPhoto(db: Db, key: string): Promise<string | null> 
   return photo?.userId ?? null;
 }
 
-const CONDEMNED = {
-  userId: null,
-  ocrRaw: null,
-  reading: null,
-  receiptFindings: null,
-  barcodeFindings: null,
-  dateFindings: null,
-};
+const FORGOTTEN = { userId: null, ocrRaw: null, reading: null, receiptFindings: null };
+const CONDEMNED = { ...FORGOTTEN, barcodeFindings: null, dateFindings: null };
 
 export async function condemnPhotosOf(trx: Trx, userId: string): Promise<void> {
   await trx.updateTable('photos').set(CONDEMNED).where('userId', '=', userId).where('removedAt', 'is', null).execute();
+  await trx.updateTable('longReceipts').set(FORGOTTEN).where('userId', '=', userId).execute();
 }
 
 /** Condemning first means that no submission can take up a photo whose file is about to go. */

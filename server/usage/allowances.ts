@@ -106,6 +106,17 @@ export async function spendDailyAllowance(
   if (!spent) throw tooMany(`The limit is ${limitText} a day.`, Date.parse(day.endsAt) - now().getTime());
 }
 
+/** For a use that came to nothing through the server's own fault. */
+export async function returnDailyAllowance(db: Db, userId: string, noun: string, amount: number): Promise<void> {
+  await db
+    .updateTable('dailyUsage')
+    .set((row) => ({ used: row('used', '-', amount) }))
+    .where('userId', '=', userId)
+    .where('noun', '=', noun)
+    .where('used', '>=', amount)
+    .execute();
+}
+
 export async function removeExpiredCounts({ db, now }: Context): Promise<void> {
   await db.deleteFrom('usageCounts').where('resetsAt', '<=', now().toISOString()).execute();
 }

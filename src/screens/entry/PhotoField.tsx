@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { PhotoCapture, type PhotoCaptureProps } from '../../components/photos/PhotoCapture';
-import { PHOTO_NAMES, photoOf } from '../../store/drafts/draftPhotos';
+import { isUnreadable } from '../../store/drafts/correctionDraft';
+import type { DraftPhoto } from '../../store/drafts/draft';
+import { PHOTO_NAMES, photoOf, readTogether } from '../../store/drafts/draftPhotos';
 import { photoAdded } from '../../store/drafts/draftsSlice';
 import { useAppDispatch } from '../../store/hooks';
 import type { PhotoRole } from '../../utils/domain/submissionPhotos';
@@ -18,6 +20,21 @@ type PhotoFieldProps = Pick<PhotoCaptureProps, 'hint' | 'onScan' | 'alternative'
   isQuiet?: boolean;
 };
 
+const UNREADABLE = 'The reviewer could not read this photo. Retake it.';
+
+/** A draft's photo as its capture shows it. `whyNeeded` is the error for as long as there is none. */
+export function shownPhoto(
+  open: OpenDraft,
+  photo: DraftPhoto | undefined,
+  whyNeeded?: string,
+): Pick<PhotoCaptureProps, 'photo' | 'error'> {
+  if (!photo) return { photo: null, error: whyNeeded };
+  const error = isUnreadable(open.draft, photo) ? UNREADABLE : undefined;
+  // Sections share one status, whose message names the one at fault.
+  const isRefused = readTogether(open.draft, photo).length === 1 && open.statusOf(photo).state === 'refused';
+  return { photo: { id: photo.id, source: open.sourceOf(photo), isRefused: isRefused || error !== undefined }, error };
+}
+
 /** One photo of an item, and how its reading is going. */
 export function PhotoField({
   open,
@@ -31,18 +48,18 @@ export function PhotoField({
   const dispatch = useAppDispatch();
   const photo = photoOf(open.draft, role, itemId);
   const status = photo && open.statusOf(photo);
-  const isRefused = status?.state === 'refused';
+  const shown = shownPhoto(open, photo, error);
+  const showsNote = !shown.error && (!isQuiet || status?.state === 'refused');
   return (
     <>
       <PhotoCapture
         {...capture}
+        {...shown}
         kind="detail"
         label={label ?? PHOTO_NAMES[role]}
-        photo={photo ? { id: photo.id, source: open.sourceOf(photo), isRefused } : null}
         onPhoto={(photoId) => dispatch(photoAdded({ draftId: open.draft.id, role, itemId, photoId }))}
-        error={photo ? undefined : error}
       />
-      {photo && status && (!isQuiet || isRefused) && <ReadingNote photo={photo} status={status} />}
+      {photo && status && showsNote && <ReadingNote photo={photo} status={status} />}
     </>
   );
 }

@@ -1,26 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { DayPicker } from '../../components/forms/DayPicker';
-import { Banner, BannerAction } from '../../components/ui/Banner';
 import type { Draft } from '../../store/drafts/draft';
 import { photoOf } from '../../store/drafts/draftPhotos';
 import { detailsEdited } from '../../store/drafts/draftsSlice';
-import {
-  centsOf,
-  claimOnReceipt,
-  type ReceiptValues,
-  receiptAsRead,
-  receiptValues,
-} from '../../store/drafts/draftValues';
+import { centsOf, type ReceiptValues, receiptAsRead, receiptValues } from '../../store/drafts/draftValues';
 import { useAppDispatch } from '../../store/hooks';
 import { deviceToday } from '../../utils/device/deviceDate';
 import { newId } from '../../utils/device/newId';
 import { addDays, formatDate } from '../../utils/domain/calendarDate';
 import { programPhase } from '../../utils/domain/programWindow';
-import type { RootNavigation, ScreenProps } from '../routes';
+import type { ScreenProps } from '../routes';
+import { AlreadyClaimed } from './AlreadyClaimed';
 import { DraftGate } from './DraftGate';
 import { EntryField } from './EntryField';
-import { ALREADY_CLAIMED, receiptForm } from './entryForms';
+import { receiptForm } from './entryForms';
 import { isRevising } from './flowNavigation';
 import { ReadDifference } from './Offer';
 import type { OpenDraft } from './openDraft';
@@ -30,23 +23,6 @@ import { StoreField } from './StoreField';
 import { useEntryForm } from './useEntryForm';
 
 type Props = ScreenProps<'ClaimReceipt'>;
-
-function AlreadyClaimed({ ownClaimId }: { ownClaimId: string | null }): ReactElement {
-  const navigation = useNavigation<RootNavigation>();
-  const advice = ownClaimId
-    ? 'Your own claim for it is waiting for review. To claim it differently, delete that one first.'
-    : 'Each receipt earns once. Retake the photo to claim another receipt.';
-  return (
-    <Banner tone="red" title={ALREADY_CLAIMED} message={advice}>
-      {ownClaimId && (
-        <BannerAction
-          label="Open that claim"
-          onPress={() => navigation.navigate('SubmissionDetail', { kind: 'claim', id: ownClaimId })}
-        />
-      )}
-    </Banner>
-  );
-}
 
 /** A store has many spellings, so only the date and the total can show that an entry is not the photo's. */
 function OtherReading({ draft, onTake }: { draft: Draft; onTake: (read: ReceiptValues) => void }): ReactElement | null {
@@ -65,7 +41,6 @@ function ReceiptStep({ navigation, open }: Props & { open: OpenDraft }): ReactEl
   const photo = photoOf(draft, 'receipt');
   const status = photo && open.statusOf(photo);
   const form = useEntryForm(open, receiptForm(draft, program, status?.state === 'refused' ? status.message : null));
-  const otherClaim = claimOnReceipt(draft);
   const today = deviceToday();
   const lastDay = programPhase(program, today) === 'ended' ? program.endDate : today;
 
@@ -81,7 +56,7 @@ function ReceiptStep({ navigation, open }: Props & { open: OpenDraft }): ReactEl
   return (
     <StepScreen open={open} step={1} form={form} onNext={next}>
       <ReceiptSections open={open} error={form.errorOf('photo')} />
-      {otherClaim && <AlreadyClaimed ownClaimId={otherClaim.ownClaimId} />}
+      <AlreadyClaimed open={open} />
       <StoreField open={open} form={form} />
       <DayPicker
         label="Purchase date"

@@ -5,6 +5,7 @@ import { spacing } from '../../components/theme/theme';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { useDoubleTapGuard } from '../../components/ui/useDoubleTapGuard';
+import { isUnreadable } from '../../store/drafts/correctionDraft';
 import { PHOTO_NAMES, photoName, receiptSections } from '../../store/drafts/draftPhotos';
 import { photoAdded, sectionRemoved } from '../../store/drafts/draftsSlice';
 import { claimOnReceipt } from '../../store/drafts/draftValues';
@@ -12,11 +13,12 @@ import { useAppDispatch } from '../../store/hooks';
 import { LIMITS } from '../../utils/domain/limits';
 import { isKeptPdf, type PhotoId } from '../../utils/photos/photoFiles';
 import type { OpenDraft } from './openDraft';
+import { shownPhoto } from './PhotoField';
 import { ReadingNote } from './ReadingNote';
 
 const HINTS = {
   whole: 'Fit in the store, the date and the total. For a long receipt, start at the top.',
-  top: 'Start at the top, with the store’s name.',
+  top: "Start at the top, with the store's name.",
   further: 'Move down, and overlap the photo before by a few lines.',
 };
 
@@ -34,6 +36,7 @@ export function ReceiptSections({ open, error }: { open: OpenDraft; error?: stri
   const status = first && open.statusOf(first);
   const isWhole = sections.length <= 1;
   const isFull = sections.length >= LIMITS.photosPerReceipt;
+  const showsNote = !claimOnReceipt(draft) && !sections.some((photo) => isUnreadable(draft, photo));
   const takesMore = first && !isFull && !isKeptPdf(first.id);
 
   function add(section: number, photoId: PhotoId): void {
@@ -55,15 +58,10 @@ export function ReceiptSections({ open, error }: { open: OpenDraft; error?: stri
             kind="receipt"
             label={photo ? photoName(draft, photo) : PHOTO_NAMES.receipt}
             hint={HINTS[isWhole ? 'whole' : index === 0 ? 'top' : 'further']}
-            photo={
-              photo
-                ? { id: photo.id, source: open.sourceOf(photo), isRefused: isWhole && status?.state === 'refused' }
-                : null
-            }
+            {...shownPhoto(open, photo, error)}
             onPhoto={(photoId) => add(index, photoId)}
             onRemove={isWhole ? undefined : () => remove(index)}
             takesPdf={isWhole}
-            error={photo ? undefined : error}
           />
         ))}
         {takesMore && isAdding && (
@@ -90,7 +88,7 @@ export function ReceiptSections({ open, error }: { open: OpenDraft; error?: stri
           </Text>
         )}
       </View>
-      {first && status && !claimOnReceipt(draft) && <ReadingNote photo={first} status={status} />}
+      {first && status && showsNote && <ReadingNote photo={first} status={status} />}
     </>
   );
 }

@@ -62,6 +62,8 @@ function ruled<Value>(field: z.ZodType<Value>, problemWith: (value: Value) => st
 export function receiptForm(draft: Draft, program: ProgramTerms, refusal: string | null = null): EntryForm {
   const photo = photoOf(draft, 'receipt');
   const begunOn = deviceDateAt(new Date(draft.createdAt));
+  const problemOn = (day: string, date: string): string | null =>
+    purchaseDateProblem(date, program, day, draft.replaces?.countsFrom);
   return {
     fields: {
       photo: ruled(required('Add a photo of the receipt.'), () => (claimOnReceipt(draft) ? ALREADY_CLAIMED : refusal)),
@@ -69,7 +71,7 @@ export function receiptForm(draft: Draft, program: ProgramTerms, refusal: string
       // A date that passed when the draft was begun is left to the server, whose clock decides.
       purchaseDate: ruled(
         required('Choose the purchase date.'),
-        (date) => purchaseDateProblem(date, program, begunOn) && purchaseDateProblem(date, program, deviceToday()),
+        (date) => problemOn(begunOn, date) && problemOn(deviceToday(), date),
       ),
       total: typedPriceField,
     },

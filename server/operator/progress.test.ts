@@ -3,22 +3,23 @@ import { fundedShopper } from '../testing/payoutScene';
 import { useServer } from '../testing/useServer';
 import { HOUR_MS } from '../time';
 
-test('a shopper has rescued the items of their approved claims, and has earned by Shelfies too', async () => {
+test('a shopper has rescued the accepted units of their approved claims, and has earned by Shelfies too', async () => {
   const server = await useServer();
   const [shopper, other, reviewer] = [await server.signIn(), await server.signIn(), await server.reviewer()];
   expect(await shopper.ok('GET', '/rescued')).toEqual({ items: 0, valueCents: 0, earnedCents: 0 });
 
-  const approved = await shopper.claim({ items: [{ priceCents: 400 }, { priceCents: 250 }] });
+  await server.setProgram({ maxUnitsPerItem: 3 });
+  const approved = await shopper.claim({ items: [{ priceCents: 400 }, { priceCents: 250, quantity: 3 }, {}] });
   const [rejected, shelfie] = [await shopper.claim(), await shopper.shelfie()];
   await shopper.claim();
   await other.earn(300, reviewer);
-  await reviewer.ok('POST', `/review/${approved.id}/approve`, { rewardCents: 150 });
+  await reviewer.ok('POST', `/review/${approved.id}/approve`, { rewardCents: 150, declinedItems: [2] });
   await reviewer.ok('POST', `/review/${shelfie.id}/approve`);
   await reviewer.ok('POST', `/review/${rejected.id}/reject`, { reason: 'other', note: 'No.' });
 
   expect(await shopper.ok('GET', '/rescued')).toEqual({
-    items: 2,
-    valueCents: 650,
+    items: 4,
+    valueCents: 1150,
     earnedCents: 150 + shelfie.rewardCents,
   });
 });

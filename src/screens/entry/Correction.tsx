@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/ui/Banner';
+import { StyleSheet, View } from 'react-native';
+import { Banner, BannerAction } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
+import { EmptyState } from '../../components/ui/States';
+import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { useGetSubmissionQuery } from '../../store/api/submissionsApi';
 import { isUnreadable } from '../../store/drafts/correctionDraft';
 import { isInOutbox } from '../../store/drafts/delivery';
-import { type Draft, isBlank } from '../../store/drafts/draft';
+import { type Draft, type DraftPhoto, isBlank } from '../../store/drafts/draft';
 import { listedPhotos, photoName } from '../../store/drafts/draftPhotos';
 import { correctionDetached, draftRemoved } from '../../store/drafts/draftsSlice';
 import { useAppDispatch } from '../../store/hooks';
@@ -21,7 +24,8 @@ import { replaceFlow } from './flowNavigation';
 
 /** Heads a correction with what the reviewer objected to, or else with how to begin. */
 export function CorrectionBanner({ draft }: { draft: Draft }): ReactElement | null {
-  const { kind, replaces, items } = draft;
+  const navigation = useNavigation<RootNavigation>();
+  const { id: draftId, kind, replaces, items } = draft;
   if (!replaces || isInOutbox(draft)) return null;
   if (!replaces.rejection) {
     const how = kind === 'claim' ? 'Tap what you want to change, or add an item.' : 'Change what is wrong.';
@@ -31,7 +35,17 @@ export function CorrectionBanner({ draft }: { draft: Draft }): ReactElement | nu
   const listed = listedPhotos(draft).find(({ photo }) => isUnreadable(draft, photo));
   const name = listed && photoName(draft, listed.photo) + ofItem(listed.itemIndex, items.length);
   const title = reason ? `Rejected: ${rejectReasonName(reason as RejectReason)}` : 'Rejected';
-  return <Banner tone="amber" title={title} message={sentences(note, retakeAdvice(name))} />;
+
+  function openStepOf({ role, itemId }: DraftPhoto): void {
+    if (itemId === null) navigation.navigate('ClaimReceipt', { draftId });
+    else navigation.navigate(role === 'date' ? 'ClaimDate' : 'ClaimBarcode', { draftId, itemId });
+  }
+
+  return (
+    <Banner tone="amber" title={title} message={sentences(note, retakeAdvice(name))}>
+      {listed && kind === 'claim' && <BannerAction label="Go to that photo" onPress={() => openStepOf(listed.photo)} />}
+    </Banner>
+  );
 }
 
 type CorrectionGateProps = { draft: Draft; children: ReactElement };
@@ -43,6 +57,7 @@ export function CorrectionGate({ draft, children }: CorrectionGateProps): ReactE
   const { id: draftId, kind, replaces } = draft;
   const isWatched = replaces && !isInOutbox(draft);
   const original = useGetSubmissionQuery(isWatched ? { kind, id: replaces.id } : skipToken);
+  useAnnouncement(replaces?.obstacle);
   if (!isWatched || !replaces.obstacle) return children;
 
   function discard(): void {
@@ -66,7 +81,13 @@ export function CorrectionGate({ draft, children }: CorrectionGateProps): ReactE
   const message = sentences(replaces.obstacle, hasChanges && 'Your changes on this device were not taken.');
   return (
     <Screen footer={footer}>
-      <Banner tone="amber" icon="clock" isAlert title="Too late to change" message={message} />
+      <View role="alert" style={styles.news}>
+        <EmptyState icon="clock" tone="amber" title="Too late to change" message={message} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  news: { flexGrow: 1 },
+});

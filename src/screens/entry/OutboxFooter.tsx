@@ -9,6 +9,7 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { useDoubleTapGuard } from '../../components/ui/useDoubleTapGuard';
 import { selectIsOnline } from '../../store/connectionSlice';
 import type { Draft } from '../../store/drafts/draft';
+import { replacementNotice } from '../../store/drafts/draftRows';
 import { selectSaveState } from '../../store/drafts/draftsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { recallDraft } from '../../store/outbox/outboxActions';
@@ -22,7 +23,8 @@ import { replaceFlow } from './flowNavigation';
 
 const SAVE_WORDS = { saving: 'Saving… ', saved: 'Saved as a draft. ', failed: '' };
 
-function OutboxStatus({ draft: { id, kind, delivery, replaces } }: { draft: Draft }): ReactElement {
+function OutboxStatus({ draft }: { draft: Draft }): ReactElement {
+  const { id, kind, delivery } = draft;
   const today = useToday();
   const isOnline = useAppSelector(selectIsOnline);
   const saveState = useAppSelector((state) => selectSaveState(state, id));
@@ -49,7 +51,7 @@ function OutboxStatus({ draft: { id, kind, delivery, replaces } }: { draft: Draf
     return `${failure.code === 'unreachable' ? 'We could not reach the server.' : failure.message} We will keep trying.`;
   }
 
-  const message = sentences(reason(), replaces && `It will replace the ${KIND_NOUNS[kind]} that you sent.`);
+  const message = sentences(reason(), replacementNotice(draft));
   // Having no signal is no trouble: the shopper has done their part.
   const tone = isOnline && setbacks[id] ? 'amber' : 'tint';
   return <Banner tone={tone} icon={isOnline ? 'clock' : 'wifi-off'} title="Waiting to send" message={message} />;

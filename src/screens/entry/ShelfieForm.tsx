@@ -3,6 +3,7 @@ import { BestByField } from '../../components/forms/BestByField';
 import { FieldError } from '../../components/forms/Field';
 import { RewardLine } from '../../components/submissions/RewardLine';
 import { shelfieItem } from '../../store/drafts/draft';
+import { photoOf } from '../../store/drafts/draftPhotos';
 import { useAppDispatch } from '../../store/hooks';
 import { submitDraft } from '../../store/outbox/outboxActions';
 import { deviceToday } from '../../utils/device/deviceDate';
@@ -30,6 +31,8 @@ export function ShelfieForm({ open }: { open: OpenDraft }): ReactElement {
   const [wasEarly, setWasEarly] = useState(false);
   const isAwaiting = form.awaited.length > 0;
   const { photo, bestByDate } = form.values;
+  // A correction has its barcode already, which a running scanner could only change by accident.
+  const isBarcodeSettled = draft.replaces && !photoOf(draft, 'barcode', item.id);
 
   function submit(): void {
     if (isAwaiting) setWasEarly(true);
@@ -59,7 +62,7 @@ export function ShelfieForm({ open }: { open: OpenDraft }): ReactElement {
         error={form.errorOf('photo')}
       />
       {/* There is one camera, so the scanner waits for the shelf photo. */}
-      {photo ? (
+      {photo && !isBarcodeSettled ? (
         <ProductScanner open={open} item={item} hint="Aim at the barcode, or just type its digits below." />
       ) : null}
       <ProductFields open={open} item={item} form={form} lookup={lookup} />

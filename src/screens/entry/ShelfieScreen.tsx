@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { isInOutbox } from '../../store/drafts/delivery';
 import { shelfieItem } from '../../store/drafts/draft';
+import { selectDraft } from '../../store/drafts/draftsSlice';
 import { itemValues } from '../../store/drafts/draftValues';
+import { useAppSelector } from '../../store/hooks';
 import { deviceToday } from '../../utils/device/deviceDate';
 import type { ScreenProps } from '../routes';
 import { CorrectionGate } from './Correction';
@@ -47,7 +49,11 @@ function Shelfie({ open }: { open: OpenDraft }): ReactElement {
   return <ShelfieForm open={open} />;
 }
 
-export function ShelfieScreen({ route }: ScreenProps<'NewShelfie'>): ReactElement {
+export function ShelfieScreen({ navigation, route }: ScreenProps<'NewShelfie'>): ReactElement {
+  const isCorrection = useAppSelector((state) => Boolean(selectDraft(state, route.params.draftId)?.replaces));
+  useLayoutEffect(() => {
+    if (isCorrection) navigation.setOptions({ title: 'Edit Shelfie' });
+  }, [navigation, isCorrection]);
   return (
     <DraftGate draftId={route.params.draftId}>
       {(open) => (

@@ -4,9 +4,11 @@ import { spacing } from '../../components/theme/theme';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { useDoubleTapGuard } from '../../components/ui/useDoubleTapGuard';
+import { isUnreadable } from '../../store/drafts/correctionDraft';
 import { type Draft, isBlank } from '../../store/drafts/draft';
 import { unsentNotice } from '../../store/drafts/draftRows';
 import { sentences } from '../../utils/format/decisions';
+import { Note } from './ReadingNote';
 
 type SubmitFooterProps = {
   draft: Draft;
@@ -35,6 +37,9 @@ export function SubmitFooter({ draft, disabled, onSubmit, children }: SubmitFoot
     <View style={[styles.footer, guard]}>
       {delivery.state === 'refused' && <Refusal {...delivery} />}
       {delivery.state === 'reopened' && <Banner tone="grey" icon="edit-2" message={unsentNotice(draft)} />}
+      {draft.photos.some((photo) => isUnreadable(draft, photo)) && (
+        <Note icon="alert-triangle" color="amber" message="The unreadable photo is not retaken yet." />
+      )}
       {children}
       <Button
         label={delivery.state === 'refused' ? 'Submit again' : 'Submit'}

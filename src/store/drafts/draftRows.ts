@@ -34,12 +34,15 @@ export function unsentNotice({ kind, replaces }: Draft): string {
   return `The ${KIND_NOUNS[kind]} ${standing} until you submit these changes.`;
 }
 
+export function replacementNotice({ kind, replaces }: Draft): string | null {
+  return replaces && `It will replace the ${KIND_NOUNS[kind]} that you sent.`;
+}
+
 function standingOf(draft: Draft, sendingId: string | null): Pick<DraftRow, 'status' | 'message'> {
-  const { kind, delivery, replaces } = draft;
+  const { delivery, replaces } = draft;
   const message = 'message' in delivery ? delivery.message : null;
   if (isInOutbox(draft)) {
-    const effect = replaces && `It will replace the ${KIND_NOUNS[kind]} that you sent.`;
-    return { status: draft.id === sendingId ? 'sending' : 'waiting', message: message ?? effect };
+    return { status: draft.id === sendingId ? 'sending' : 'waiting', message: message ?? replacementNotice(draft) };
   }
   if (replaces?.obstacle) return { status: 'refused', message: replaces.obstacle };
   if (delivery.state === 'refused') return { status: 'refused', message };

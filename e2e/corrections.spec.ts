@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { setBudget } from '../server/ledger/budget';
+import { changeProgram } from '../server/ledger/changeProgram';
 import { drawReceipt } from '../server/reading/testing/receiptPicture';
 import { expectAccessible } from './support/accessibility';
 import { enterBestBy, enterItem, expectPending, fillClaim, SPINACH, submissionsOf } from './support/claimSteps';
@@ -173,8 +173,7 @@ test('a claim that the budget has no room for says why, and is submitted again l
   server,
   shopper,
 }) => {
-  const budget = (cents: number | null) =>
-    server.context.db.transaction().execute((trx) => setBudget(trx, cents, server.clock.now()));
+  const budget = (budgetCents: number | null) => changeProgram(server.context.db, { budgetCents }, server.clock.now());
   await fillClaim(page, shopper.today(2));
   await budget(50);
   await button(page, 'Submit').click();

@@ -3,7 +3,7 @@ import { centsToDecimal } from '../../utils/domain/money';
 import { tillCodeOf } from '../../utils/domain/productCode';
 import type { PhotoId } from '../../utils/photos/photoFiles';
 import type { ScannedCode } from '../../utils/photos/scannedCodes';
-import { type Draft, type DraftItem, type DraftPhoto, itemOf } from './draft';
+import { type Draft, type DraftItem, type DraftPhoto, itemOf, type Original } from './draft';
 import { type PhotoPlace, photoOf, receiptSections } from './draftPhotos';
 import {
   barcodeOf,
@@ -107,6 +107,14 @@ export function confirmItem(draft: Draft, item: DraftItem): void {
 export function confirmAll(draft: Draft): void {
   confirmReceipt(draft);
   for (const item of draft.items) confirmItem(draft, item);
+}
+
+/** A claim that the draft has replaced holds its receipt no longer. */
+export function setOriginal(draft: Draft, original: Original | null): void {
+  const reading = photoOf(draft, 'receipt')?.reading;
+  const isReplaced = reading?.ownClaimId === draft.replaces?.id && original?.id !== draft.replaces?.id;
+  if (reading && isReplaced) Object.assign(reading, { alreadyClaimed: false, ownClaimId: null });
+  draft.replaces = original;
 }
 
 /** The receipt is read again as a whole, so its lines lose their places. */

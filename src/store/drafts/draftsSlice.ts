@@ -1,66 +1,18 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PhotoId } from '../../utils/photos/photoFiles';
-import type { ScannedCode } from '../../utils/photos/scannedCodes';
-import { isInOutbox, outboxMayMove } from './delivery';
-import {
-  blankDraft,
-  type Delivery,
-  type Draft,
-  type DraftItem,
-  type DraftKind,
-  type DraftPhoto,
-  type Original,
-} from './draft';
-import {
-  addPhoto,
-  addScan,
-  chooseLine,
-  chooseNoBarcode,
-  chooseQuantity,
-  confirmAll,
-  confirmItem,
-  confirmReceipt,
-  editItem,
-  mergeRepeat,
-  removeItem,
-  removeSection,
-  reuseBarcodePhoto,
-} from './draftEdits';
-import { type PhotoPlace, photoOf, readTogether } from './draftPhotos';
-import type { ItemValues, ReceiptValues } from './draftValues';
+import { outboxMayMove } from './delivery';
+import { blankDraft, type Delivery, type Draft, type DraftKind, type Original } from './draft';
+import { confirmAll, setOriginal } from './draftEdits';
+import { type About, entryReducers, whileEditable } from './entryReducers';
 
 /** Whether the device holds the draft's last change. */
 export type SaveState = 'saving' | 'saved' | 'failed';
 
 type DraftsState = { byId: Record<string, Draft>; unsaved: Record<string, Exclude<SaveState, 'saved'>> };
 
-type About<Details = unknown> = PayloadAction<{ draftId: string } & Details>;
-type Reducer<Details> = (state: DraftsState, action: About<Details>) => void;
-type OfItem<Details = unknown> = { itemId: string } & Details;
-/** `photoIds` are all that were read for it. */
-type Answer = { photo: DraftPhoto; photoIds: PhotoId[]; reading: DraftPhoto['reading'] };
-
 const REPEAT_CODES: (string | null)[] = ['duplicate_receipt', 'duplicate_shelfie'];
 
 const initialState: DraftsState = { byId: {}, unsaved: {} };
-
-/** Does nothing to a draft that is gone or in the outbox. */
-function whileEditable<Details>(change: (draft: Draft, details: Details) => void): Reducer<Details> {
-  return (state, { payload }) => {
-    const draft = state.byId[payload.draftId];
-    if (draft && !isInOutbox(draft)) change(draft, payload);
-  };
-}
-
-/** A change by the shopper. A refusal was of what stood before it, unless it names a photo that is still there. */
-function edit<Details>(change: (draft: Draft, details: Details) => void): Reducer<Details> {
-  return whileEditable((draft, details) => {
-    change(draft, details);
-    const { delivery, photos } = draft;
-    const isMended = delivery.state === 'refused' && !photos.some(({ id }) => id === delivery.photoId);
-    if (isMended || (draft.replaces && delivery.state === 'editing')) draft.delivery = { state: 'reopened' };
-  });
-}
 
 export const draftsSlice = createSlice({
   name: 'drafts',
@@ -74,48 +26,9 @@ export const draftsSlice = createSlice({
     },
     originalChanged(state, { payload }: About<{ original: Original | null }>) {
       const draft = state.byId[payload.draftId];
-      if (draft) draft.replaces = payload.original;
+      if (draft) setOriginal(draft, payload.original);
     },
-    correctionDetached: edit((draft) => {
-      draft.replaces = null;
-    }),
-    detailsEdited: edit<{ changes: Partial<ReceiptValues> }>((draft, { changes }) => Object.assign(draft, changes)),
-    itemEdited: edit<OfItem<{ changes: Partial<ItemValues> }>>((draft, { itemId, changes }) =>
-      editItem(draft, itemId, changes),
-    ),
-    lineChosen: edit<OfItem<{ index: number | null }>>((draft, { itemId, index }) => chooseLine(draft, itemId, index)),
-    noBarcodeChosen: edit<OfItem<{ hasNoBarcode: boolean }>>((draft, { itemId, hasNoBarcode }) =>
-      chooseNoBarcode(draft, itemId, hasNoBarcode),
-    ),
-    quantityChosen: edit<OfItem<{ quantity: number }>>((draft, { itemId, quantity }) =>
-      chooseQuantity(draft, itemId, quantity),
-    ),
-    repeatMerged: edit<OfItem<{ maxUnits: number }>>((draft, { itemId, maxUnits }) =>
-      mergeRepeat(draft, itemId, maxUnits),
-    ),
-    sectionRemoved: edit<{ section: number }>((draft, { section }) => removeSection(draft, section)),
-    itemRemoved: edit<OfItem>((draft, { itemId }) => removeItem(draft, itemId)),
-    photoAdded: edit<PhotoPlace & { photoId: PhotoId }>((draft, added) => addPhoto(draft, added, added.photoId)),
-    codeScanned: edit<OfItem<{ photoId: PhotoId; code: ScannedCode }>>((draft, { itemId, photoId, code }) =>
-      addScan(draft, itemId, photoId, code),
-    ),
-    barcodePhotoReused: edit<OfItem>((draft, { itemId }) => reuseBarcodePhoto(draft, itemId)),
-    /** The shopper went on from the receipt's step, or from a step of the item that is named. */
-    stepConfirmed: whileEditable<{ itemId?: string }>((draft, { itemId }) => {
-      const item = draft.items.find(({ id }) => id === itemId);
-      if (item) confirmItem(draft, item);
-      else if (!itemId) confirmReceipt(draft);
-    }),
-
-    photoRead: whileEditable<Answer>((draft, { photo, photoIds, reading }) => {
-      const placed = photoOf(draft, photo.role, photo.itemId);
-      const placedIds = placed && readTogether(draft, placed).map(({ id }) => id);
-      if (placed && placedIds?.join() === photoIds.join()) placed.reading = reading;
-    }),
-    productFound: whileEditable<OfItem<Pick<DraftItem, 'product'>>>((draft, { itemId, product }) => {
-      const item = draft.items.find(({ id }) => id === itemId);
-      if (item) item.product = product;
-    }),
+    ...entryReducers,
     /** A null key is for photos that the server no longer has. */
     uploadsChanged(state, { payload }: About<{ photoIds: PhotoId[]; key: string | null }>) {
       for (const photo of state.byId[payload.draftId]?.photos ?? []) {

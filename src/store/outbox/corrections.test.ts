@@ -1,10 +1,12 @@
 import { describe, expect, test } from 'vitest';
+import { claimOnReceipt } from '../drafts/draftValues';
 import {
   api,
   correctInstead,
   correctionDetached,
   deleteDraft,
   device,
+  draftOpened,
   eventually,
   ITEM,
   itemEdited,
@@ -160,6 +162,18 @@ describe('with no reply', () => {
       expect(await submissionsOf(shopper)).toMatchObject([{ id, rewardCents: 120 }]);
     },
   );
+
+  test('a correction that is taken back does not find its receipt claimed by what it replaced', async () => {
+    const world = await withClaim();
+    const { app, network, claim } = world;
+    const draftId = app.correct(claim, '5');
+    app.dispatch(draftOpened(draftId));
+    await eventually(() => expect(app.draft(draftId).photos[0].reading).toMatchObject({ ownClaimId: claim.id }));
+    await sendUnanswered(world, draftId);
+    network.lose('request', 'POST /receipts/read', Infinity);
+    await app.dispatch(recallDraft(draftId));
+    expect(claimOnReceipt(app.draft(draftId))).toBeNull();
+  });
 
   test('discarding a correction never deletes the claim', async () => {
     const world = await withClaim();

@@ -1,5 +1,8 @@
 import { describe, expect, test } from 'vitest';
+import { changeProgram } from '../../../server/ledger/changeProgram';
+import { commandActor } from '../../../server/records/records';
 import { uniquePhoto } from '../../../server/testing/fixtures';
+import { setSuspended } from '../../../server/users/suspension';
 import {
   api,
   DAY_MS,
@@ -139,5 +142,24 @@ describe('at the daily limit', () => {
     const { app, claimedBytes } = await useAppAtLimit();
     app.submit(await app.fillDraft({ receiptBytes: claimedBytes }));
     await isRefused(app, /already/);
+  });
+});
+
+describe.each([
+  ['budget', (db, _userId, isBarred) => changeProgram(db, { budgetCents: isBarred ? 10 : null }, new Date())],
+  ['suspended', (db, userId, isSuspended) => setSuspended(db, commandActor(), { userId, isSuspended }, new Date())],
+])('a refusal that says "%s"', (word, setBarred) => {
+  test.each(['fillDraft', 'fillShelfie'])('keeps what %s made, which is taken later as it is', async (fill) => {
+    const { app, server, shopper } = await useApp();
+    const draftId = await app[fill]();
+    await setBarred(server.context.db, shopper.user.id, true);
+    app.submit(draftId);
+    await isRefused(app, new RegExp(word));
+    expect(app.draft(draftId).delivery.photoId).toBeNull();
+
+    await setBarred(server.context.db, shopper.user.id, false);
+    const id = app.submit(draftId);
+    await app.hasNoDrafts();
+    expect(await submissionsOf(shopper)).toMatchObject([{ id }]);
   });
 });

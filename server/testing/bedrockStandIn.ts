@@ -10,11 +10,13 @@ const imageSchema = z.object({
   source: z.object({ bytes: z.base64().refine((bytes) => Buffer.byteLength(bytes, 'base64') <= MOST_IMAGE_BYTES) }),
 });
 
+const imageBlock = z.object({ image: imageSchema });
+
 const requestSchema = z.object({
   messages: z.tuple([
     z.object({
       role: z.literal('user'),
-      content: z.tuple([z.object({ image: imageSchema }), z.object({ text: z.string() })]),
+      content: z.tuple([imageBlock], z.union([imageBlock, z.object({ text: z.string() })])),
     }),
   ]),
   toolConfig: z.object({
@@ -40,7 +42,7 @@ export type BedrockAnswer = { after?: Promise<unknown> } & (
 
 export type BedrockStandIn = {
   endpoint: string;
-  requests: { path: string; image: Buffer }[];
+  requests: { path: string; image: Buffer; moreImages: Buffer[] }[];
   /** Sets the answer to every request from now on. At first the model reads nothing. */
   answerWith(answer: BedrockAnswer): void;
   stop(): Promise<void>;
@@ -70,10 +72,10 @@ export async function startBedrockStandIn(): Promise<BedrockStandIn> {
     const request = requestSchema.safeParse(await json(incoming).catch(() => null)).data;
     const answer = request ? nextAnswer : { status: 400, exception: 'ValidationException' };
     if (request) {
-      requests.push({
-        path: incoming.url,
-        image: Buffer.from(request.messages[0].content[0].image.source.bytes, 'base64'),
-      });
+      const [image, ...moreImages] = request.messages[0].content.flatMap((block) =>
+        'image' in block ? [Buffer.from(block.image.source.bytes, 'base64')] : [],
+      );
+      requests.push({ path: incoming.url, image: image as Buffer, moreImages });
     }
     await answer.after;
     if (response.stream.destroyed) return;

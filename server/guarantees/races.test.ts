@@ -5,19 +5,10 @@ import { uniquePhoto } from '../testing/fixtures';
 import { fundedShopper } from '../testing/payoutScene';
 import { createStorage } from '../testing/storage';
 import { useProcesses } from './testing/processes';
-import { twoProcesses } from './testing/racing';
+import { claimOf, forEachRacer, twoProcesses } from './testing/racing';
 
-const RACERS = 50;
 const built = useProcesses();
 const { serve, expectAuditToAgree } = built;
-
-const forEachRacer = (make) => Promise.all(Array.from({ length: RACERS }, (_, index) => make(index)));
-
-/** A claim whose three photos are one upload. */
-async function claimOf(shopper, photo?) {
-  const photoKey = await shopper.upload(photo);
-  return shopper.claimRequest({ receipt: { photoKey }, items: [{ upcPhotoKey: photoKey, datePhotoKey: photoKey }] });
-}
 
 test('of 50 racing withdrawals one wins, and the two processes make one transfer of it', async () => {
   const { server, race, processes } = await twoProcesses(built);

@@ -1,3 +1,4 @@
+import type { ClaimRequest } from '../../../src/utils/domain/schemas/submissions';
 import type { Account } from '../../testing/account';
 import type { TestServer } from '../../testing/testServer';
 import { useServer } from '../../testing/useServer';
@@ -11,6 +12,18 @@ export type Racetrack = {
   /** Sends every request at once, by turns to each process, and counts the outcomes. */
   race(requests: Request[]): Promise<{ counts: Record<string, number>; winner: unknown }>;
 };
+
+const RACERS = 50;
+
+export function forEachRacer<Made>(make: (index: number) => Made): Promise<Awaited<Made>[]> {
+  return Promise.all(Array.from({ length: RACERS }, (_, index) => make(index)));
+}
+
+/** A claim whose three photos are one upload. */
+export async function claimOf(shopper: Account, photo?: Uint8Array): Promise<ClaimRequest> {
+  const photoKey = await shopper.upload(photo);
+  return shopper.claimRequest({ receipt: { photoKey }, items: [{ upcPhotoKey: photoKey, datePhotoKey: photoKey }] });
+}
 
 /** Two processes on the storage of `server`, which only sets the scene. */
 export async function twoProcesses({ serve, expectAuditToAgree }: Processes): Promise<Racetrack> {

@@ -43,6 +43,12 @@ async function outlinedPoint(scope: Page | Locator, image: Locator): Promise<num
   return [0.5 + fromMiddle('x', 'width') / width, 0.5 + fromMiddle('y', 'height') / (width / ratio)];
 }
 
+/** The point of the photo that lies in the middle of the row's crop. */
+async function croppedPoint(row: Locator): Promise<number[]> {
+  const [crop, image] = [await row.getByTestId('crop').boundingBox(), await row.locator('img').boundingBox()];
+  return [(crop.x + crop.width / 2 - image.x) / image.width, (crop.y + crop.height / 2 - image.y) / image.height];
+}
+
 function foundPoint(field: string): unknown[] {
   const { x, y, width, height } = review.checks.find((check) => check.field === field).region;
   return [expect.closeTo(x + width / 2, 1.7), expect.closeTo(y + height / 2, 1.7)];
@@ -50,13 +56,15 @@ function foundPoint(field: string): unknown[] {
 
 test('at a desk each value has its check, and the photo beside it turns to where it was found', async ({ page }) => {
   await expect(button(page, /Show (where|the photo)$/)).toHaveText([
-    /^Store.*Agrees/,
-    /^Purchase date.*Agrees/,
-    /^Total\$14\.08.*Differs: the photo shows \$10\.48/,
-    /^Barcode.*Agrees/,
-    /^Best-by date.*Not read/,
-    /^Price\$4\.00.*Agrees/,
+    /Store.*Agrees/,
+    /Purchase date.*Agrees/,
+    /Total \$14\.08.*Differs: the photo shows \$10\.48/,
+    /Price \$4\.00.*Agrees/,
+    /Barcode.*Agrees/,
+    /Best-by date.*Not read/,
   ]);
+  for (const row of await button(page, /Show (where|the photo)$/).all()) await expect(row).toBeInViewport({ ratio: 1 });
+  await expect.poll(() => croppedPoint(button(page, /^Total,/))).toEqual(foundPoint('totalCents'));
 
   await button(page, /^Barcode,/).click();
   const barcode = page.getByRole('img', { name: 'Barcode', exact: true });

@@ -56,6 +56,7 @@ async function expectPaidOnce(page: Page, server: TestServer, photos: Buffer[]):
 
   await openOldest(page, server);
   await expect(shown(page, /approved, that (seems to show|shows) the same paper receipt/)).toBeVisible();
+  await expect(shown(page, /^It came first, from/)).toContainText(shoppers[0].user.email);
   await expectSideBySide(page);
   await button(page, /^Approve/).click();
   await expect(button(page, 'They differ: approve')).toBeEnabled();
@@ -65,7 +66,7 @@ async function expectPaidOnce(page: Page, server: TestServer, photos: Buffer[]):
 
   await button(page, 'Same receipt').click();
   const dialog = await openedDialog(page, 'Reject this claim?');
-  await expect(dialog.getByRole('radio', { name: 'Duplicate' })).toBeChecked();
+  await expect(dialog.getByRole('radio', { name: /Duplicate$/ })).toBeChecked();
   await button(dialog, 'Reject').click();
   await expect(shown(page, 'All caught up')).toBeVisible();
   expect(await shoppers[1].balances()).toEqual({ pendingCents: 0, availableCents: 0 });
@@ -98,9 +99,11 @@ test('each approved twin has to be seen and called different, and the edited rew
   const { shopper } = await claimOf(server, 'Kefir');
   await page.route(new RegExp(`${first.receipt.photoKey}|${second.receipt.photoKey}`), (route) => route.abort());
   await openOldest(page, server);
-  await expect(shown(page, /^Similar receipt/)).toHaveText(['Similar receipt (2 times)']);
+  await expect(shown(page, /^It came first/)).toHaveCount(2);
 
+  await button(page, 'Edit reward').click();
   await field(page, 'Reward').fill('0.50');
+  await field(page, 'Note to the shopper').fill('Half of it was returned.');
   await button(page, 'Approve $0.50').click();
   await expect(button(page, 'Try again to load Other receipt')).toBeVisible();
   await expect(button(page, 'They differ: next')).toBeDisabled();
@@ -143,7 +146,7 @@ test('a warning opens the other submission, and a decision there shows on the wa
   await expect(shown(page, /^Butter$/)).toBeVisible();
   await expect(shown(page, /has a claim, approved,/)).toBeVisible();
   await button(page, 'Open the other').click();
-  await button(page, 'Go back').click();
+  await button(page, 'Back').click();
   await expect(shown(page, /^Butter$/)).toBeVisible();
 });
 

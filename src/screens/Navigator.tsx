@@ -75,6 +75,9 @@ const STAFF_SCREENS = (
       options={{ title: 'Reviewer queue' }}
     />
     <Stack.Screen name="ReviewDetail" component={staffScreen('ReviewDetailScreen')} options={{ title: 'Review' }} />
+    <Stack.Screen name="Decisions" component={staffScreen('DecisionsScreen')} options={{ title: 'Recent decisions' }} />
+    <Stack.Screen name="Program" component={staffScreen('ProgramScreen')} />
+    <Stack.Screen name="Shopper" component={staffScreen('ShopperScreen')} />
   </>
 );
 

@@ -13,6 +13,7 @@ type Address = { path: string; parent?: Name };
 // An id goes on into the path of a request, so it can hold no slash or dot.
 const id = (name: string): string => `:${name}([\\w-]+)`;
 const DRAFT = `/app/drafts/${id('draftId')}`;
+const FILTER = ':filter(clean|flagged)?';
 
 const ADDRESSES: Record<Exclude<Name, (typeof ROOTS)[number]>, Address> = {
   Help: { path: '/app/help' },
@@ -26,8 +27,11 @@ const ADDRESSES: Record<Exclude<Name, (typeof ROOTS)[number]>, Address> = {
   Wallet: { path: APP_PATHS.wallet },
   BankDetails: { path: `${APP_PATHS.wallet}/bank`, parent: 'Wallet' },
   Settings: { path: APP_PATHS.settings },
-  ReviewQueue: { path: '/app/queue/:filter(clean|flagged)?' },
-  ReviewDetail: { path: `/app/review/${id('id')}`, parent: 'ReviewQueue' },
+  ReviewQueue: { path: `/app/queue/${FILTER}` },
+  ReviewDetail: { path: `/app/review/${id('id')}/${FILTER}`, parent: 'ReviewQueue' },
+  Decisions: { path: '/app/decisions', parent: 'ReviewQueue' },
+  Program: { path: '/app/program', parent: 'ReviewQueue' },
+  Shopper: { path: `/app/shoppers/${id('id')}`, parent: 'ReviewQueue' },
 };
 
 const CONFIG = { screens: Object.fromEntries(Object.entries(ADDRESSES).map(([name, { path }]) => [name, path])) };

@@ -1,5 +1,6 @@
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SubmissionRef } from '../store/api/submissionsApi';
+import type { QueueFilter } from '../utils/domain/schemas/staff';
 
 export type RootStackParams = {
   Welcome: undefined;
@@ -16,8 +17,11 @@ export type RootStackParams = {
   Wallet: undefined;
   BankDetails: undefined;
   Settings: undefined;
-  ReviewQueue: { filter?: 'clean' | 'flagged' } | undefined;
-  ReviewDetail: { id: string };
+  ReviewQueue: { filter?: QueueFilter } | undefined;
+  ReviewDetail: { id: string; filter?: QueueFilter };
+  Decisions: undefined;
+  Program: undefined;
+  Shopper: { id: string };
 };
 
 export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;

@@ -7,9 +7,10 @@ import { canPreviewPhoto, isKeptPdf, localPhotoUri, type PhotoId } from '../../u
 import { useTheme } from '../theme/useTheme';
 import { PhotoPlaceholder } from './PhotoPlaceholder';
 import { type Region, Spotlight } from './Spotlight';
+import { type Address, useServerImage } from './serverImage';
 
 /** A draft's own copy, or an address. The server's photos need the session's token. */
-export type PhotoSource = { photoId: PhotoId } | { url: string; token?: string };
+export type PhotoSource = { photoId: PhotoId } | Address;
 
 export type LabelledPhoto = {
   source: PhotoSource;
@@ -46,12 +47,8 @@ function useImageSource(
   useEffect(() => {
     if (photoId && state === 'loading') localPhotoUri(photoId).then(setLocalUri, () => setState('failed'));
   }, [photoId, state, setState]);
-  const uri = url ?? localUri;
-  // In a browser, each new object with headers is downloaded again.
-  return useMemo(
-    () => (uri ? { uri, headers: token ? { Authorization: `Bearer ${token}` } : undefined } : null),
-    [uri, token],
-  );
+  const remote = useServerImage(state === 'failed' ? {} : { url, token }, () => setState('failed'));
+  return useMemo(() => (localUri ? { uri: localUri } : remote), [localUri, remote]);
 }
 
 /** Tries again when the connection returns, or the app does. */

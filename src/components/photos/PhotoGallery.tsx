@@ -59,7 +59,9 @@ export function PhotoGallery({ photos, height = 300, turnTo }: PhotoGalleryProps
         </View>
         {hasSeveral ? <IconButton icon="chevron-right" label="Next photo" onPress={() => step(1)} /> : null}
       </View>
-      {isEnlarged ? <PhotoViewer {...current} onClose={() => setIsEnlarged(false)} /> : null}
+      {isEnlarged ? (
+        <PhotoViewer {...current} onStep={hasSeveral ? step : undefined} onClose={() => setIsEnlarged(false)} />
+      ) : null}
     </View>
   );
 }

@@ -1,3 +1,6 @@
-// What only staff open, which a browser downloads on demand.
-export { ReviewDetailScreen } from './ReviewDetailScreen';
-export { ReviewQueueScreen } from './ReviewQueueScreen';
+// What only reviewers need. A browser downloads it when one of them first opens a screen of theirs.
+export { ReviewDetailScreen } from './desk/ReviewDetailScreen';
+export { ProgramScreen } from './program/ProgramScreen';
+export { DecisionsScreen } from './queue/DecisionsScreen';
+export { ReviewQueueScreen } from './queue/ReviewQueueScreen';
+export { ShopperScreen } from './shopper/ShopperScreen';

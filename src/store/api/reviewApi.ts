@@ -1,26 +1,74 @@
 import type { Page } from '../../utils/domain/schemas/fields';
-import type { Approval, Rejection, Review } from '../../utils/domain/schemas/review';
-import type { Submission, SubmissionRow } from '../../utils/domain/schemas/submissions';
+import type { Approval, Rejection, Reopening, Review, Revised } from '../../utils/domain/schemas/review';
+import type {
+  DecisionRow,
+  Next,
+  NextRequest,
+  Queue,
+  QueueFilter,
+  Shopper,
+  Suspension,
+} from '../../utils/domain/schemas/staff';
 import { api, byCursor, type Cursor, changedBySettling } from './api';
 
+type About<Body = unknown> = { id: string } & Body;
+
+/** Only the screens for staff import this, so a browser downloads it with them. */
 export const reviewApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getReviewQueue: build.infiniteQuery<Page<SubmissionRow>, void, Cursor>({
-      // Every decision refreshes the queue, and the reviewer works from its head.
-      infiniteQueryOptions: { ...byCursor, refetchCachedPages: false },
-      query: ({ pageParam }) => ({ url: '/review/queue', params: { cursor: pageParam } }),
+    getReviewQueue: build.infiniteQuery<Queue, { filter?: QueueFilter }, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query: ({ queryArg, pageParam }) => ({ url: '/review/queue', params: { ...queryArg, cursor: pageParam } }),
+      providesTags: ['Lists'],
+    }),
+    getDecisions: build.infiniteQuery<Page<DecisionRow>, void, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query: ({ pageParam }) => ({ url: '/review/decisions', params: { cursor: pageParam } }),
       providesTags: ['Lists'],
     }),
     getReview: build.query<Review, string>({ query: (id) => ({ url: `/review/${id}` }), providesTags: ['Record'] }),
-    approve: build.mutation<Submission, { id: string } & Approval>({
+    takeNext: build.mutation<Next, NextRequest>({ query: (data) => ({ method: 'POST', url: '/review/next', data }) }),
+    releaseHolds: build.mutation<null, void>({
+      query: () => ({ method: 'DELETE', url: '/review/holds' }),
+      invalidatesTags: ['Lists'],
+    }),
+    approve: build.mutation<Revised, About<Approval>>({
       query: ({ id, ...data }) => ({ method: 'POST', url: `/review/${id}/approve`, data }),
       invalidatesTags: changedBySettling,
     }),
-    reject: build.mutation<Submission, { id: string } & Rejection>({
+    reject: build.mutation<Revised, About<Rejection>>({
       query: ({ id, ...data }) => ({ method: 'POST', url: `/review/${id}/reject`, data }),
       invalidatesTags: changedBySettling,
+    }),
+    reopen: build.mutation<Revised, About<Reopening>>({
+      query: ({ id, ...data }) => ({ method: 'POST', url: `/review/${id}/reopen`, data }),
+      invalidatesTags: ['Lists', 'Record'],
+    }),
+    getShopper: build.query<Shopper, string>({
+      query: (id) => ({ url: `/review/shoppers/${id}` }),
+      providesTags: ['Record'],
+    }),
+    suspend: build.mutation<Shopper, About<Suspension>>({
+      query: ({ id, ...data }) => ({ method: 'POST', url: `/review/shoppers/${id}/suspend`, data }),
+      invalidatesTags: ['Lists', 'Record'],
+    }),
+    restore: build.mutation<Shopper, About>({
+      query: ({ id }) => ({ method: 'POST', url: `/review/shoppers/${id}/restore`, data: {} }),
+      invalidatesTags: ['Lists', 'Record'],
     }),
   }),
 });
 
-export const { useGetReviewQueueInfiniteQuery, useGetReviewQuery, useApproveMutation, useRejectMutation } = reviewApi;
+export const {
+  useGetReviewQueueInfiniteQuery,
+  useGetDecisionsInfiniteQuery,
+  useGetReviewQuery,
+  useTakeNextMutation,
+  useReleaseHoldsMutation,
+  useApproveMutation,
+  useRejectMutation,
+  useReopenMutation,
+  useGetShopperQuery,
+  useSuspendMutation,
+  useRestoreMutation,
+} = reviewApi;

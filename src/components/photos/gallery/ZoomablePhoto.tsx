@@ -5,11 +5,12 @@ import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-na
 import type { Size } from '../../../utils/photos/photoChecks';
 import { spacing } from '../../theme/theme';
 import { IconButton } from '../../ui/Button';
+import { legibleWidth } from '../legibleWidth';
 import { type LabelledPhoto, Photo } from '../Photo';
 import { OverPhoto } from './OverPhoto';
 import { useWheelAndArrows } from './useWheelAndArrows';
 
-// Enough to read a long receipt, which starts as a narrow strip.
+// Scales are of the size at which the photo can be read. For a long receipt, that is many times its whole view.
 const MAX_SCALE = 8;
 const ZOOM_STEP = 2;
 // A region is first seen in the whole photo, and then enlarged with enough around it to know what it is.
@@ -17,11 +18,18 @@ const OVERVIEW_MS = 400;
 const REGION_SHARE = 0.9;
 const MAX_REGION_SCALE = 2.5;
 
-/** Fills its parent. It zooms by pinch, double tap or buttons, and is moved by dragging, the wheel or arrow keys. */
-export function ZoomablePhoto(photo: LabelledPhoto): ReactElement {
+type ZoomablePhotoProps = LabelledPhoto & { onStep?: (by: number) => void };
+
+/**
+ * Fills its parent. It zooms by pinch, double tap or buttons, and is moved by dragging, the wheel or arrow keys. While
+ * its whole width shows, the left and right keys step to another photo.
+ */
+export function ZoomablePhoto({ onStep, ...photo }: ZoomablePhotoProps): ReactElement {
   const zoom = useRef<ResumableZoomRefType>(null);
   const [stage, setStage] = useState<Size>();
   const [aspectRatio, setAspectRatio] = useState<number>();
+  const whole = stage && fitContainer(aspectRatio ?? 1, stage);
+  const readingScale = whole && aspectRatio ? legibleWidth(aspectRatio, stage) / whole.width : 1;
 
   function zoomBy(factor: number): void {
     zoom.current?.zoom(zoom.current.getState().scale * factor);
@@ -29,36 +37,37 @@ export function ZoomablePhoto(photo: LabelledPhoto): ReactElement {
 
   const { region } = photo;
   useEffect(() => {
-    if (!region || !stage || !aspectRatio) return;
+    if (!stage || !aspectRatio || (!region && readingScale < 1.01)) return;
     const { width, height } = fitContainer(aspectRatio, stage);
-    const filling = Math.min(stage.width / (region.width * width), stage.height / (region.height * height));
-    const scale = Math.max(1, Math.min(filling * REGION_SHARE, MAX_REGION_SCALE));
-    const translateX = (0.5 - region.x - region.width / 2) * width * scale;
-    const translateY = (0.5 - region.y - region.height / 2) * height * scale;
-    const timer = setTimeout(
-      () => zoom.current?.setTransformState({ scale, translateX, translateY }, true),
-      OVERVIEW_MS,
-    );
+    let view = { scale: readingScale, translateX: 0, translateY: (height * readingScale - stage.height) / 2 };
+    if (region) {
+      const filling = Math.min(stage.width / (region.width * width), stage.height / (region.height * height));
+      const scale = Math.max(1, Math.min(filling * REGION_SHARE, MAX_REGION_SCALE * readingScale));
+      const translateX = (0.5 - region.x - region.width / 2) * width * scale;
+      view = { scale, translateX, translateY: (0.5 - region.y - region.height / 2) * height * scale };
+    }
+    const timer = setTimeout(() => zoom.current?.setTransformState(view, true), OVERVIEW_MS);
     return () => clearTimeout(timer);
-  }, [region, stage, aspectRatio]);
+  }, [region, stage, aspectRatio, readingScale]);
 
-  useWheelAndArrows((right, down) => {
-    if (!zoom.current) return;
-    const { scale, translateX, translateY } = zoom.current.getState();
-    zoom.current.setTransformState({ scale, translateX: translateX - right, translateY: translateY - down }, false);
+  useWheelAndArrows((right, down, isKey) => {
+    const { scale = 1, translateX = 0, translateY = 0 } = zoom.current?.getState() ?? {};
+    const isCutAtSides = whole && whole.width * scale > stage.width + 1;
+    if (isKey && right !== 0 && !isCutAtSides) return onStep?.(Math.sign(right));
+    zoom.current?.setTransformState({ scale, translateX: translateX - right, translateY: translateY - down }, false);
   });
 
   return (
     <GestureHandlerRootView style={styles.stage}>
       <View style={styles.stage} onLayout={({ nativeEvent: { layout } }) => setStage(layout)}>
-        {stage ? (
-          <ResumableZoom ref={zoom} maxScale={MAX_SCALE} extendGestures>
+        {whole ? (
+          <ResumableZoom ref={zoom} maxScale={MAX_SCALE * readingScale} extendGestures>
             <Photo
               {...photo}
               fit="contain"
               isZoomable
               onSize={({ width, height }) => setAspectRatio(width / height)}
-              style={fitContainer(aspectRatio ?? 1, stage)}
+              style={whole}
             />
           </ResumableZoom>
         ) : null}

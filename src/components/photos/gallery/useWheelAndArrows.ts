@@ -10,7 +10,7 @@ const ARROWS: Record<string, [right: number, down: number]> = {
 };
 
 /** In a browser, reports scrolling by wheel or arrow key anywhere on the page. For a view that covers it. */
-export function useWheelAndArrows(onScroll: (right: number, down: number) => void): void {
+export function useWheelAndArrows(onScroll: (right: number, down: number, isKey: boolean) => void): void {
   const scroll = useEffectEvent(onScroll);
   useEffect(() => {
     if (Platform.OS !== 'web') return;
@@ -20,10 +20,13 @@ export function useWheelAndArrows(onScroll: (right: number, down: number) => voi
       if (event.ctrlKey) return;
       // The browser would take a sideways swipe on a trackpad for its Back button.
       event.preventDefault();
-      scroll(event.deltaX, event.deltaY);
+      scroll(event.deltaX, event.deltaY, false);
+    }
+    function onKey({ key, altKey, ctrlKey, metaKey }: KeyboardEvent): void {
+      if (ARROWS[key] && !altKey && !ctrlKey && !metaKey) scroll(...ARROWS[key], true);
     }
     window.addEventListener('wheel', onWheel, { signal, passive: false });
-    window.addEventListener('keydown', ({ key }) => ARROWS[key] && scroll(...ARROWS[key]), { signal });
+    window.addEventListener('keydown', onKey, { signal });
     return () => listening.abort();
   }, []);
 }

@@ -1,19 +1,21 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { FormScrollView } from '../../components/forms/FormScrollView';
-import { PhotoGallery } from '../../components/photos/PhotoGallery';
-import { spacing } from '../../components/theme/theme';
-import { Button } from '../../components/ui/Button';
-import { ButtonRow } from '../../components/ui/ButtonRow';
-import { ScreenFrame } from '../../components/ui/Screen';
-import { Text } from '../../components/ui/Text';
-import { useAnnouncement } from '../../components/ui/useAnnouncement';
-import { usePhotoSource } from '../../store/hooks';
-import type { Claim } from '../../utils/domain/schemas/submissions';
-import { Comparison, type Twin } from './Comparison';
+import { StyleSheet, View } from 'react-native';
+import { FormScrollView } from '../../../components/forms/FormScrollView';
+import { spacing } from '../../../components/theme/theme';
+import { Button } from '../../../components/ui/Button';
+import { ButtonRow } from '../../../components/ui/ButtonRow';
+import { Text } from '../../../components/ui/Text';
+import { useAnnouncement } from '../../../components/ui/useAnnouncement';
+import { usePhotoSource } from '../../../store/hooks';
+import type { Person } from '../../../utils/domain/schemas/staff';
+import type { Claim } from '../../../utils/domain/schemas/submissions';
+import { useKeys } from '../keys/useKeys';
+import { ComparedPhoto, Comparison, type Twin } from './Comparison';
+import { DeskFrame, useHasBeenSeen } from './DeskFrame';
 
 type TwinQuestionProps = {
   claim: Claim;
+  shopper: Person;
   twin: Twin;
   /** How many more twins will be asked about after this one. */
   moreCount: number;
@@ -24,35 +26,24 @@ type TwinQuestionProps = {
 };
 
 const QUESTION = 'Are these two different receipts?';
-/** What the header, the question, the captions and the footer take from the window's height. */
-const AROUND_PHOTOS = 380;
-const MIN_PHOTO_HEIGHT = 240;
 
 /** Stands between Approve and a second payment for one paper. It cannot be passed until both photos are on show. */
-export function TwinQuestion({
-  claim,
-  twin,
-  moreCount,
-  isBusy,
-  onDiffer,
-  onSame,
-  onCancel,
-}: TwinQuestionProps): ReactElement {
+export function TwinQuestion(props: TwinQuestionProps): ReactElement {
+  const { claim, shopper, twin, moreCount, isBusy, onDiffer, onSame, onCancel } = props;
   const sourceOf = usePhotoSource();
-  const window = useWindowDimensions();
-  // On a phone each side is narrow, and more height would only add black.
-  const height = Math.max(MIN_PHOTO_HEIGHT, Math.min(window.height - AROUND_PHOTOS, window.width * 0.85));
   const [isOwnShown, setIsOwnShown] = useState(false);
   const [isOtherShown, setIsOtherShown] = useState(!twin.otherPhotoKey);
+  const isSeen = useHasBeenSeen(isOwnShown && isOtherShown);
   useAnnouncement(QUESTION);
+  useKeys(!isBusy && { d: isSeen && { press: onDiffer }, r: { press: onSame }, b: { press: onCancel } });
 
-  const footer = (
+  const buttons = (
     <ButtonRow
       secondary={<Button label="Same receipt" variant="tinted" isDestructive disabled={isBusy} onPress={onSame} />}
       main={
         <Button
           label={moreCount > 0 ? 'They differ: next' : 'They differ: approve'}
-          disabled={!isOwnShown || !isOtherShown}
+          disabled={!isSeen}
           isBusy={isBusy}
           onPress={onDiffer}
         />
@@ -60,7 +51,14 @@ export function TwinQuestion({
     />
   );
   return (
-    <ScreenFrame footer={footer}>
+    <DeskFrame
+      hints={[
+        ['D', 'They differ'],
+        ['R', 'Same receipt'],
+        ['B', 'Back to the claim'],
+      ]}
+      buttons={buttons}
+    >
       <FormScrollView contentContainerStyle={styles.content}>
         <View style={styles.top}>
           <View role="alert" style={styles.question}>
@@ -76,19 +74,21 @@ export function TwinQuestion({
           </View>
           <Button label="Back to the claim" variant="link" disabled={isBusy} onPress={onCancel} />
         </View>
-        <Comparison claim={claim} twin={twin} height={height} onTwinShown={() => setIsOtherShown(true)}>
-          <PhotoGallery
-            photos={[{ source: sourceOf(twin.photoKey), label: 'Receipt', onShown: () => setIsOwnShown(true) }]}
-            height={height}
-          />
-        </Comparison>
+        <View style={styles.sides}>
+          <View style={StyleSheet.absoluteFill}>
+            <Comparison claim={claim} shopper={shopper} twin={twin} onTwinShown={() => setIsOtherShown(true)}>
+              <ComparedPhoto source={sourceOf(twin.photoKey)} label="Receipt" onShown={() => setIsOwnShown(true)} />
+            </Comparison>
+          </View>
+        </View>
       </FormScrollView>
-    </ScreenFrame>
+    </DeskFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.lg },
   question: { maxWidth: '100%' },
+  sides: { flexGrow: 1, minHeight: 400 },
 });

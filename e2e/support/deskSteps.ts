@@ -1,0 +1,53 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { drawLabel } from '../../server/reading/testing/labelPicture';
+import { drawReceipt, type PrintedReceipt } from '../../server/reading/testing/receiptPicture';
+import type { Account } from '../../server/testing/account';
+import { upcNumber } from '../../server/testing/fixtures';
+import type { TestServer } from '../../server/testing/testServer';
+import { addReviewer } from '../../server/users/users';
+import type { Queue } from '../../src/utils/domain/schemas/staff';
+import type { Claim } from '../../src/utils/domain/schemas/submissions';
+import { bestByRow } from './claimSteps';
+import { shown } from './screenParts';
+
+/** A claim for yogurt whose photos bear out all that is entered. Each `serial` is another paper and another pack. */
+export async function cleanClaim(shopper: Account, serial: number, more: PrintedReceipt['lines'] = []): Promise<Claim> {
+  const upc = upcNumber(serial);
+  const lines = [
+    { name: 'BABY SPINACH', priceCents: 349 + serial },
+    ...more,
+    { name: 'GREEK YOGURT', priceCents: 400 },
+  ];
+  const time = `${10 + Math.floor(serial / 5)}:${10 + (serial % 5) * 11}`;
+  const photoKey = await shopper.upload(await drawReceipt({ date: shopper.today(), time, lines }));
+  const label = await shopper.upload(await drawLabel({ barcode: upc, rows: [bestByRow(shopper.today(2))] }));
+  return shopper.claim({
+    receipt: { photoKey, totalCents: lines.reduce((sum, line) => sum + line.priceCents, 0) },
+    items: [{ upc, productName: 'Greek yogurt', upcPhotoKey: label, datePhotoKey: label }],
+  });
+}
+
+export async function secondReviewer(server: TestServer): Promise<Account> {
+  await addReviewer(server.context.db, 'second@example.com', server.context.now());
+  return server.signIn('second@example.com', { displayName: 'Second Reviewer' });
+}
+
+/** Waits until every submission has been read and marked. */
+export async function untilMarked(server: TestServer): Promise<void> {
+  const reviewer = await server.reviewer();
+  await expect(async () => {
+    await server.sweep();
+    const { items } = await reviewer.ok<Queue>('GET', '/review/queue?filter=flagged');
+    expect(items.filter(({ marks }) => marks.includes('unread'))).toEqual([]);
+  }).toPass();
+}
+
+/** Shows once the submission has been in view for long enough that the key approves it. */
+export function approveHint(desk: Page): Locator {
+  return shown(desk.getByRole('note', { name: 'Keys' }), /^Approve$/);
+}
+
+export async function untilOpen(desk: Page, { id }: { id: string }): Promise<void> {
+  await expect(desk).toHaveURL(new RegExp(`/app/review/${id}`));
+  await expect(approveHint(desk)).toBeVisible();
+}

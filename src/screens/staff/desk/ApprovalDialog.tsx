@@ -1,0 +1,104 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { FormTextField } from '../../../components/forms/FormTextField';
+import { Dialog } from '../../../components/ui/Dialog';
+import { centsToDecimal, formatCents, parseAmount } from '../../../utils/domain/money';
+import { typedAmountField } from '../../../utils/domain/schemas/fields';
+import type { Review } from '../../../utils/domain/schemas/review';
+import { KIND_NOUNS } from '../../../utils/format/submissions';
+import { showFailure } from '../../shared/failures';
+import { KeyHints } from '../keys/KeyHints';
+import { useKeys } from '../keys/useKeys';
+import { type TagProps, Tags } from '../Tag';
+import type { QuestionProps } from '../useQuestion';
+import { SUBMITS_ON_ENTER, useFirstFocus } from './dialogFields';
+import type { Terms } from './useDecision';
+
+// The server holds the limits, and its refusals land on these fields.
+function termsSchema(submittedCents: number, hasDeclined: boolean) {
+  return z
+    .object({ rewardCents: typedAmountField, note: z.string().trim() })
+    .refine(({ rewardCents, note }) => note !== '' || (rewardCents >= submittedCents && !hasDeclined), {
+      path: ['note'],
+      error: 'Add a note that tells the shopper why the reward is lower.',
+    });
+}
+
+export type ApprovalField = 'rewardCents' | 'note';
+
+type ApprovalDialogProps = QuestionProps & {
+  review: Review;
+  /** What the items that are not declined earn. */
+  rewardCents: number;
+  declinedNames: string[];
+  doubts: TagProps[];
+  /** The field that the reviewer came to fill. */
+  focus: ApprovalField | undefined;
+  /** Resolves to the failure to show, if there is one. */
+  onApprove: (terms: Terms) => Promise<unknown>;
+};
+
+/** For an approval that takes a second look, another reward, or a note. */
+export function ApprovalDialog(props: ApprovalDialogProps): ReactElement {
+  const { review, rewardCents, declinedNames, doubts, focus, onApprove, isVisible, onClose } = props;
+  const { submission, maxRewardCents } = review;
+  const hasDeclined = declinedNames.length > 0;
+  const form = useForm({
+    resolver: zodResolver(termsSchema(submission.rewardCents, hasDeclined)),
+    defaultValues: { rewardCents: centsToDecimal(rewardCents), note: '' },
+  });
+  const { errors, isSubmitting } = form.formState;
+  const reward = parseAmount(form.watch('rewardCents'));
+  const needsNote = hasDeclined || (reward.ok && reward.value < submission.rewardCents);
+  useFirstFocus(form, focus);
+
+  const submit = form.handleSubmit(async (terms) => {
+    const error = await onApprove({ rewardCents: terms.rewardCents, note: needsNote ? terms.note : undefined });
+    if (error) showFailure(form, error);
+  });
+  const approve = (): unknown => isVisible && !isSubmitting && submit();
+  useKeys(isVisible && { Enter: { press: approve } }, 'dialog');
+
+  return (
+    <Dialog
+      isVisible={isVisible}
+      title={`Approve this ${KIND_NOUNS[submission.kind]}?`}
+      message={hasDeclined ? `Declined: ${declinedNames.join(', ')}.` : undefined}
+      confirmLabel={reward.ok ? `Approve ${formatCents(reward.value)}` : 'Approve'}
+      isBusy={isSubmitting}
+      error={errors.root?.message}
+      onConfirm={approve}
+      onCancel={onClose}
+    >
+      {doubts.length > 0 ? <Tags tags={doubts} /> : null}
+      <FormTextField
+        control={form.control}
+        name="rewardCents"
+        label="Reward"
+        hint={`${formatCents(submission.rewardCents)} was claimed. The most is ${formatCents(maxRewardCents)}.`}
+        prefix="$"
+        inputMode="decimal"
+        selectTextOnFocus
+        onSubmitEditing={approve}
+      />
+      {needsNote ? (
+        <FormTextField
+          control={form.control}
+          name="note"
+          label="Note to the shopper"
+          hint="Say why the reward is lower."
+          {...SUBMITS_ON_ENTER}
+          onSubmitEditing={approve}
+        />
+      ) : null}
+      <KeyHints
+        hints={[
+          ['Enter', 'Approve'],
+          ['Esc', 'Cancel'],
+        ]}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,118 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LabelledPhoto } from '../../../components/photos/Photo';
+import { PhotoViewer } from '../../../components/photos/PhotoViewer';
+import { ScrollingPhoto } from '../../../components/photos/ScrollingPhoto';
+import { radius, spacing } from '../../../components/theme/theme';
+import { Banner } from '../../../components/ui/Banner';
+import { Section } from '../../../components/ui/Group';
+import { lookOf } from '../../../components/ui/StatusBadge';
+import { Text } from '../../../components/ui/Text';
+import { useGetClaimQuery } from '../../../store/api/submissionsApi';
+import { usePhotoSource } from '../../../store/hooks';
+import { formatMoment } from '../../../utils/device/deviceDate';
+import { formatDate } from '../../../utils/domain/calendarDate';
+import { formatCents } from '../../../utils/domain/money';
+import type { Warning } from '../../../utils/domain/schemas/review';
+import type { Person } from '../../../utils/domain/schemas/staff';
+import type { Claim } from '../../../utils/domain/schemas/submissions';
+import { nameOf } from '../wording';
+
+/** A warning that another claim may show the same paper receipt. */
+export type Twin = Warning & { submissionId: string };
+
+const TWIN_CODES: Warning['code'][] = ['same_receipt', 'similar_receipt', 'rejected_before'];
+
+/** Those that block approval come first. */
+export function twinsAmong(warnings: Warning[]): Twin[] {
+  return warnings
+    .filter((warning): warning is Twin => warning.blocksApproval || TWIN_CODES.includes(warning.code))
+    .filter(({ submissionId }) => submissionId)
+    .sort((one, other) => Number(other.blocksApproval) - Number(one.blocksApproval));
+}
+
+/** Fills its parent with one receipt, which opens on the whole screen. */
+export function ComparedPhoto(photo: LabelledPhoto): ReactElement {
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  return (
+    <View style={styles.photo}>
+      <ScrollingPhoto {...photo} onEnlarge={() => setIsEnlarged(true)} />
+      {isEnlarged ? <PhotoViewer {...photo} onClose={() => setIsEnlarged(false)} /> : null}
+    </View>
+  );
+}
+
+type SideProps = {
+  title: string;
+  action?: ReactNode;
+  claim: Claim | undefined;
+  shopper: Person | undefined;
+  isFirst: boolean | undefined;
+  children: ReactNode;
+};
+
+function Side({ title, action, claim, shopper, isFirst, children }: SideProps): ReactElement {
+  const lines = claim && [
+    `${isFirst ? 'First' : 'Later'}: ${formatMoment(claim.submittedAt)}`,
+    shopper && (shopper.email ?? nameOf(shopper)),
+    `${claim.receipt.storeName} · ${formatCents(claim.receipt.totalCents)}`,
+    `Bought ${formatDate(claim.receipt.purchaseDate)}`,
+    `${lookOf(claim.status).label} · ${claim.items.map((item) => item.productName).join(', ')}`,
+  ];
+  return (
+    <View role="group" aria-label={title} style={styles.side}>
+      <Section title={title} action={action} />
+      {children}
+      <View>
+        {lines?.map((line, index) => (
+          <Text key={index} variant="footnote" isBold={index === 0} numberOfLines={1}>
+            {line}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+type ComparisonProps = {
+  claim: Claim;
+  shopper: Person;
+  /** The claim's own photos. */
+  children: ReactNode;
+  twin: Twin;
+  /** Beside the twin's title. */
+  action?: ReactNode;
+  onTwinShown?: () => void;
+};
+
+/** Fills its parent with a claim beside the receipt of its twin, saying whose each is and which came first. */
+export function Comparison({ claim, shopper, children, twin, action, onTwinShown }: ComparisonProps): ReactElement {
+  const sourceOf = usePhotoSource();
+  const { currentData: otherClaim } = useGetClaimQuery(twin.submissionId);
+  const { otherPhotoKey, other } = twin;
+  return (
+    <View style={styles.comparison}>
+      <Side title="This claim" claim={claim} shopper={shopper} isFirst={!other?.cameFirst}>
+        {children}
+      </Side>
+      <Side title="Other claim" claim={otherClaim} shopper={other?.shopper} isFirst={other?.cameFirst} action={action}>
+        {otherPhotoKey ? (
+          <ComparedPhoto
+            key={otherPhotoKey}
+            source={sourceOf(otherPhotoKey)}
+            label="Other receipt"
+            onShown={onTwinShown}
+          />
+        ) : (
+          <Banner tone="grey" icon="image" message="Its photos were erased with its account." />
+        )}
+      </Side>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  comparison: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  side: { flex: 1, gap: spacing.sm },
+  photo: { flex: 1, overflow: 'hidden', borderRadius: radius.group },
+});

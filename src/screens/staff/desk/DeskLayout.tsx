@@ -1,0 +1,99 @@
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { PhotoViewer } from '../../../components/photos/PhotoViewer';
+import { column, insetFocusRing, spacing } from '../../../components/theme/theme';
+import { Button } from '../../../components/ui/Button';
+import type { Review } from '../../../utils/domain/schemas/review';
+import { useKeys } from '../keys/useKeys';
+import { ShopperDetails } from '../shopper/ShopperDetails';
+import { useIsWide } from '../useIsWide';
+import { CheckedFacts } from './CheckedFacts';
+import { Comparison, twinsAmong } from './Comparison';
+import { PhotoStage } from './PhotoStage';
+import { ReviewHeading } from './ReviewHeading';
+import type { DeskPhotos, PhotoPlace } from './useDeskPhotos';
+import { Warnings } from './Warnings';
+
+const THREE_COLUMNS_WIDTH = 1180;
+
+/** The submission's photos, beside the receipt of a twin where it has any. */
+function Photos({ review, photos }: { review: Review; photos: DeskPhotos }): ReactElement {
+  const { submission, warnings, shopper } = review;
+  const [turns, setTurns] = useState(0);
+  const twins = twinsAmong(warnings);
+  const twin = twins[turns % twins.length];
+  const stage = <PhotoStage photos={photos} />;
+  if (submission.kind !== 'claim' || !twin) return stage;
+  const next = (
+    <Button label="Next" accessibilityLabel="Next similar claim" variant="plain" onPress={() => setTurns(turns + 1)} />
+  );
+  return (
+    <Comparison claim={submission} shopper={shopper} twin={twin} action={twins.length > 1 && next}>
+      {stage}
+    </Comparison>
+  );
+}
+
+type DeskLayoutProps = {
+  review: Review;
+  photos: DeskPhotos;
+  declined: number[];
+  onDecline?: (itemIndex: number) => void;
+};
+
+/**
+ * At a desk the photos, the checks and the shopper stand side by side. A phone has one column, in which the photos
+ * scroll away, so one that is asked for opens over it.
+ */
+export function DeskLayout({ review, photos, ...declining }: DeskLayoutProps): ReactElement {
+  const isWide = useIsWide();
+  const hasAside = useIsWide(THREE_COLUMNS_WIDTH);
+  const shrink = (): void => photos.setIsEnlarged(false);
+  useKeys(photos.isEnlarged && { f: { press: shrink } }, 'dialog');
+  function show(place: PhotoPlace): void {
+    photos.show(place);
+    if (!isWide) photos.setIsEnlarged(true);
+  }
+
+  const stage = <Photos review={review} photos={photos} />;
+  const warnings = <Warnings review={review} onShow={show} />;
+  const shopper = <ShopperDetails shopper={review.shopper} />;
+  const hasTwin = twinsAmong(review.warnings).length > 0;
+  return (
+    <View style={styles.panes}>
+      {isWide ? <View style={[styles.photos, hasTwin && styles.twinPhotos]}>{stage}</View> : null}
+      <ScrollView style={styles.checks} contentContainerStyle={[styles.sections, !isWide && styles.phone]}>
+        <ReviewHeading review={review} />
+        {hasAside ? null : warnings}
+        <CheckedFacts review={review} onShow={show} {...declining} />
+        {isWide ? null : <View style={styles.phonePhotos}>{stage}</View>}
+        {hasAside ? null : shopper}
+      </ScrollView>
+      {hasAside ? (
+        <ScrollView
+          tabIndex={0}
+          style={[styles.aside, insetFocusRing]}
+          contentContainerStyle={[styles.sections, styles.last]}
+        >
+          {warnings}
+          {shopper}
+        </ScrollView>
+      ) : null}
+      {photos.isEnlarged ? (
+        <PhotoViewer {...photos.current} onStep={photos.all.length > 1 ? photos.step : undefined} onClose={shrink} />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  photos: { flex: 0.8, marginLeft: spacing.lg, marginRight: spacing.sm, marginBottom: spacing.md },
+  twinPhotos: { flex: 1.15 },
+  checks: { flex: 1 },
+  aside: { flexGrow: 0, flexShrink: 0, width: 310 },
+  sections: { gap: spacing.md, paddingHorizontal: spacing.sm, paddingBottom: spacing.md },
+  last: { paddingTop: spacing.sm, paddingRight: spacing.lg },
+  phone: { ...column, padding: spacing.lg, paddingHorizontal: spacing.lg },
+  phonePhotos: { height: 500 },
+});

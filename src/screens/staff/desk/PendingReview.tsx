@@ -1,0 +1,158 @@
+import { type ReactElement, useState } from 'react';
+import { Banner } from '../../../components/ui/Banner';
+import { Button } from '../../../components/ui/Button';
+import { ButtonRow } from '../../../components/ui/ButtonRow';
+import { formatCents } from '../../../utils/domain/money';
+import type { Review } from '../../../utils/domain/schemas/review';
+import type { RejectReason } from '../../../utils/domain/schemas/submissions';
+import { hasCode, messageOf } from '../../shared/failures';
+import { useKeys } from '../keys/useKeys';
+import type { TagProps } from '../Tag';
+import { useQuestion } from '../useQuestion';
+import { ApprovalDialog, type ApprovalField } from './ApprovalDialog';
+import { ITEMS_WITH_KEYS } from './CheckedFacts';
+import { DeskFrame, useHasBeenSeen } from './DeskFrame';
+import { DeskLayout } from './DeskLayout';
+import { RejectDialog } from './RejectDialog';
+import { PHOTO_HINTS, ShiftButtons, shiftHints } from './shiftActions';
+import { TwinQuestion } from './TwinQuestion';
+import { type Terms, useDecision } from './useDecision';
+import { useDeskPhotos, usePreloadedPhotos } from './useDeskPhotos';
+import type { Shift } from './useShift';
+import { doubtsAbout } from './verdict';
+
+const PHOTO_MISSING: TagProps = { label: 'A photo failed to load', tone: 'red', icon: 'image' };
+
+type PendingReviewProps = { review: Review; isFresh: boolean; shift: Shift };
+
+export function PendingReview({ review, isFresh, shift }: PendingReviewProps): ReactElement {
+  const { submission } = review;
+  const photos = useDeskPhotos(submission);
+  const loading = usePreloadedPhotos(submission);
+  const isSeen = useHasBeenSeen(isFresh && loading !== 'loading');
+  const approval = useQuestion<{ focus?: ApprovalField }>();
+  const rejection = useQuestion<{ reason?: RejectReason }>();
+  const [failure, setFailure] = useState<unknown>();
+  const decision = useDecision(review, (decided) => {
+    rejection.props.onClose();
+    shift.onSettled(decided);
+  });
+  const { declined, rewardCents } = decision;
+  const items = submission.kind === 'claim' ? submission.items : [];
+  const doubts = [...doubtsAbout(review), ...(loading === 'failed' ? [PHOTO_MISSING] : [])];
+  const isBusy = decision.isBusy || shift.phase.name === 'moving';
+  const isAllDeclined = declined.length > 0 && declined.length === items.length;
+  const [twin, ...laterTwins] = decision.twinsToCompare;
+
+  const askToReject = (reason?: RejectReason): void => rejection.ask({ reason });
+  const editReward = (): void => approval.ask({ focus: 'rewardCents' });
+  async function approve(): Promise<void> {
+    if (declined.length > 0) return approval.ask({ focus: 'note' });
+    setFailure(undefined);
+    setFailure(await decision.approve({ rewardCents }));
+  }
+  async function approveFromDialog(terms: Terms): Promise<unknown> {
+    const error = await decision.approve(terms);
+    if (!error || hasCode(error, 'possible_duplicate')) approval.props.onClose();
+    return error;
+  }
+  // In a run of clean submissions the hand moves before the eye, so one that is not clean takes a second key.
+  function approveByKey(): void {
+    const needsSecondLook = doubts.length > 0 && !review.warnings.some(({ blocksApproval }) => blocksApproval);
+    if (needsSecondLook && declined.length === 0) approval.ask({});
+    else approve();
+  }
+
+  const onDecline = items.length > 1 ? (index: number) => isBusy || decision.toggleDeclined(index) : undefined;
+  const declineKeys = items
+    .slice(0, ITEMS_WITH_KEYS)
+    .map((_, at) => [at + 1, onDecline && { press: () => onDecline(at) }]);
+  const canApprove = !isAllDeclined;
+  useKeys(
+    !isBusy &&
+      !twin && {
+        a: isSeen && canApprove && { press: approveByKey },
+        e: canApprove && { press: editReward },
+        r: { press: () => askToReject() },
+        ...Object.fromEntries(declineKeys),
+      },
+  );
+
+  const problem = isAllDeclined ? 'Every item is declined, so reject the claim.' : messageOf(failure);
+  return (
+    <>
+      {twin && submission.kind === 'claim' ? (
+        <TwinQuestion
+          key={twin.submissionId}
+          claim={submission}
+          shopper={review.shopper}
+          twin={twin}
+          moreCount={laterTwins.length}
+          isBusy={isBusy}
+          onDiffer={() => decision.passTwin(twin).then(setFailure)}
+          onSame={() => askToReject('duplicate')}
+          onCancel={() => {
+            decision.stopComparing();
+            setFailure(undefined);
+          }}
+        />
+      ) : (
+        <DeskFrame
+          notice={problem ? <Banner tone="red" message={problem} /> : null}
+          hints={[
+            ['A', isSeen ? 'Approve' : 'Look first'],
+            ['R', 'Reject'],
+            ['E', 'Edit reward'],
+            ...shiftHints(shift),
+            ...PHOTO_HINTS,
+          ]}
+          lesserButtons={
+            <>
+              <ShiftButtons shift={shift} isBusy={isBusy} />
+              <Button label="Edit reward" variant="plain" disabled={isBusy || !canApprove} onPress={editReward} />
+            </>
+          }
+          buttons={
+            <ButtonRow
+              secondary={
+                <Button label="Reject" variant="tinted" isDestructive disabled={isBusy} onPress={askToReject} />
+              }
+              main={
+                <Button
+                  label={`Approve ${formatCents(rewardCents)}`}
+                  disabled={!canApprove}
+                  isBusy={isBusy}
+                  onPress={approve}
+                />
+              }
+            />
+          }
+        >
+          <DeskLayout review={review} photos={photos} declined={declined} onDecline={onDecline} />
+        </DeskFrame>
+      )}
+      {approval.subject ? (
+        <ApprovalDialog
+          key={`approval ${approval.key}`}
+          {...approval.props}
+          review={review}
+          rewardCents={rewardCents}
+          declinedNames={items.filter((_, at) => declined.includes(at)).map(({ productName }) => productName)}
+          doubts={doubts}
+          focus={approval.subject.focus}
+          onApprove={approveFromDialog}
+        />
+      ) : null}
+      {rejection.subject ? (
+        <RejectDialog
+          key={`rejection ${rejection.key}`}
+          {...rejection.props}
+          submission={submission}
+          initialReason={rejection.subject.reason}
+          initialPhotoKey={photos.chosenKey}
+          onReject={decision.reject}
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useApproveMutation, useRejectMutation } from '../../../store/api/reviewApi';
+import { useAppDispatch } from '../../../store/hooks';
+import { toastShown } from '../../../store/toastSlice';
+import { formatCents } from '../../../utils/domain/money';
+import type { Rejection, Review, Revised } from '../../../utils/domain/schemas/review';
+import { KIND_NAMES } from '../../../utils/format/submissions';
+import { hasCode, messageOf } from '../../shared/failures';
+import { type Twin, twinsAmong } from './Comparison';
+
+export type Terms = { rewardCents: number; note?: string };
+
+/** An approval that waits until each approved twin has been compared. */
+type Comparing = { terms: Terms; distinctFrom: string[] };
+
+/** Each action resolves to the failure to show, if there is one. */
+export type Decision = {
+  declined: number[];
+  toggleDeclined: (itemIndex: number) => void;
+  /** What the items that are not declined earn. */
+  rewardCents: number;
+  isBusy: boolean;
+  approve: (terms: Terms) => Promise<unknown>;
+  reject: (rejection: Rejection) => Promise<unknown>;
+  twinsToCompare: Twin[];
+  /** Goes on with the approval, the reviewer having found this twin to be another receipt. */
+  passTwin: (twin: Twin) => Promise<unknown>;
+  stopComparing: () => void;
+};
+
+/** `onSettled` is given nothing when someone else's decision came first. */
+export function useDecision(review: Review, onSettled: (decided: Revised | undefined) => void): Decision {
+  const { submission, warnings, revision } = review;
+  const { id } = submission;
+  const kind = KIND_NAMES[submission.kind];
+  const dispatch = useAppDispatch();
+  const [sendApproval, approval] = useApproveMutation();
+  const [sendRejection, rejection] = useRejectMutation();
+  const [declined, setDeclined] = useState<number[]>([]);
+  const [comparing, setComparing] = useState<Comparing | null>(null);
+
+  function twinsBeyond(ids: string[]): Twin[] {
+    return twinsAmong(warnings).filter(
+      ({ blocksApproval, submissionId }) => blocksApproval && !ids.includes(submissionId),
+    );
+  }
+
+  function settle({ data, error }: { data?: Revised; error?: unknown }, success: string): unknown {
+    if (error && !hasCode(error, 'already_handled')) return error;
+    dispatch(toastShown(messageOf(error) ?? success));
+    onSettled(data);
+    return undefined;
+  }
+
+  async function approve(terms: Terms, distinctFrom: string[] = []): Promise<unknown> {
+    if (twinsBeyond(distinctFrom).length > 0) return setComparing({ terms, distinctFrom });
+    const result = await sendApproval({ id, revision, ...terms, declinedItems: declined, distinctFrom });
+    // The review is fetched again after a refusal, and a twin that was approved meanwhile is then asked about.
+    if (hasCode(result.error, 'possible_duplicate')) setComparing({ terms, distinctFrom });
+    else if (result.error) setComparing(null);
+    return settle(result, `${kind} approved for ${formatCents(terms.rewardCents)}`);
+  }
+
+  const items = submission.kind === 'claim' ? submission.items : [];
+  return {
+    declined,
+    toggleDeclined: (index) =>
+      setDeclined(declined.includes(index) ? declined.filter((other) => other !== index) : [...declined, index]),
+    rewardCents: declined.reduce((cents, index) => cents - (items[index]?.rewardCents ?? 0), submission.rewardCents),
+    isBusy: approval.isLoading || rejection.isLoading,
+    approve,
+    reject: async (reasons) => settle(await sendRejection({ ...reasons, id, revision }), `${kind} rejected`),
+    twinsToCompare: comparing ? twinsBeyond(comparing.distinctFrom) : [],
+    passTwin: async ({ submissionId }) =>
+      comparing && approve(comparing.terms, [...comparing.distinctFrom, submissionId]),
+    stopComparing: () => setComparing(null),
+  };
+}

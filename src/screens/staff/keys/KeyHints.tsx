@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { spacing } from '../../../components/theme/theme';
+import { themedStyles } from '../../../components/theme/useTheme';
+import { Text } from '../../../components/ui/Text';
+import { useIsWide } from '../useIsWide';
+import { HAS_KEYS } from './useKeys';
+
+export type KeyHint = [key: string, meaning: string];
+
+export function useShowsKeys(): boolean {
+  return useIsWide() && HAS_KEYS;
+}
+
+export function KeyCap({ name }: { name: string }): ReactElement | null {
+  const styles = useStyles();
+  if (!useShowsKeys()) return null;
+  return (
+    <View style={styles.cap}>
+      <Text variant="footnote" isBold isCentered>
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+/** What the keys do, where there is likely to be a keyboard. */
+export function KeyHints({ hints }: { hints: (KeyHint | false)[] }): ReactElement | null {
+  const styles = useStyles();
+  if (!useShowsKeys()) return null;
+  return (
+    <View role="note" aria-label="Keys" style={styles.hints}>
+      {hints
+        .filter((hint) => hint !== false)
+        .map(([key, meaning]) => (
+          <View key={key} style={styles.hint}>
+            <KeyCap name={key} />
+            <Text variant="footnote" color="secondaryInk">
+              {meaning}
+            </Text>
+          </View>
+        ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  hints: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
+  hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  cap: {
+    minWidth: 22,
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.surface,
+    borderRadius: 6,
+    borderWidth: 1,
+    borderBottomWidth: 2,
+    borderColor: colors.outline,
+  },
+}));

@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../components/theme/theme';
+import { Banner } from '../../../components/ui/Banner';
+import { Button } from '../../../components/ui/Button';
+import { Group } from '../../../components/ui/Group';
+import { Icon } from '../../../components/ui/Icon';
+import { StatusBadge } from '../../../components/ui/StatusBadge';
+import { Text } from '../../../components/ui/Text';
+import { formatDay } from '../../../utils/device/deviceDate';
+import { formatCents } from '../../../utils/domain/money';
+import type { LinkedAccount, Shopper } from '../../../utils/domain/schemas/staff';
+import { groupThousands } from '../../../utils/domain/wording';
+import type { RootNavigation } from '../../routes';
+import { useQuestion } from '../useQuestion';
+import { ageOf, nameOf, productsOf } from '../wording';
+import { LinkRow } from './LinkRow';
+import { type SuspensionAction, SuspensionDialog } from './SuspensionDialog';
+
+function linkOf({ by, suspendedAt }: LinkedAccount): string {
+  const shared = by.map((what) => (what === 'bank' ? 'bank account' : what)).join(' and ');
+  return `Same ${shared}${suspendedAt ? ' · Suspended' : ''}`;
+}
+
+function Count({ count, label }: { count: number; label: string }): ReactElement {
+  return (
+    <View accessible>
+      <Text variant="headline" isTabular>
+        {groupThousands(count)}
+      </Text>
+      <Text variant="footnote" color="secondaryInk">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function Account({ shopper }: { shopper: Shopper }): ReactElement {
+  const { suspendedAt, suspensionNote } = shopper;
+  const question = useQuestion<SuspensionAction>();
+  const action = suspendedAt ? 'Restore' : 'Suspend';
+  const button = (
+    <Button label={action} variant="plain" isDestructive={!suspendedAt} onPress={() => question.ask(action)} />
+  );
+  return (
+    <Group title="Shopper" action={shopper.canSuspend && button} isPadded>
+      <View>
+        <Text variant="subhead" isBold>
+          {shopper.name ?? 'Erased account'}
+        </Text>
+        {shopper.email ? (
+          <Text variant="subhead" selectable>
+            {shopper.email}
+          </Text>
+        ) : null}
+        <Text variant="footnote" color="secondaryInk">
+          Joined {ageOf(shopper.createdAt)} ago
+        </Text>
+      </View>
+      <View style={styles.counts}>
+        <Count count={shopper.approvedCount} label="approved" />
+        <Count count={shopper.rejectedCount} label="rejected" />
+        <Count count={shopper.pendingCount} label="pending" />
+      </View>
+      {suspendedAt ? (
+        <Banner
+          tone="red"
+          isAlert={false}
+          icon="slash"
+          title={`Suspended on ${formatDay(suspendedAt)}`}
+          message={suspensionNote ?? 'No note was left.'}
+        />
+      ) : null}
+      {question.subject ? (
+        <SuspensionDialog key={question.key} {...question.props} action={question.subject} shopper={shopper} />
+      ) : null}
+    </Group>
+  );
+}
+
+/** Who this is: the account, the accounts linked to it, and what else it has sent. */
+export function ShopperDetails({ shopper }: { shopper: Shopper }): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const { linkedAccounts, linkedCount, submissions } = shopper;
+  const unlisted = linkedCount - linkedAccounts.length;
+  return (
+    <>
+      <Account shopper={shopper} />
+      {linkedCount > 0 ? (
+        <Group title="Linked accounts" footnote={unlisted > 0 ? `And ${groupThousands(unlisted)} more.` : undefined}>
+          {linkedAccounts.map((account) => (
+            <LinkRow
+              key={account.id}
+              title={account.email ?? nameOf(account)}
+              subtitle={linkOf(account)}
+              trailing={<Icon name="chevron-right" color="secondaryInk" />}
+              onPress={() => navigation.push('Shopper', { id: account.id })}
+            />
+          ))}
+        </Group>
+      ) : null}
+      {submissions.length > 0 ? (
+        <Group title="Their latest submissions">
+          {submissions.map((row) => (
+            <LinkRow
+              key={row.id}
+              title={productsOf(row)}
+              subtitle={`${formatDay(row.submittedAt)} · ${formatCents(row.rewardCents)}`}
+              trailing={<StatusBadge status={row.status} />}
+              onPress={() => navigation.push('ReviewDetail', { id: row.id })}
+            />
+          ))}
+        </Group>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
+});

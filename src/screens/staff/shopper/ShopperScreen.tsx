@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../../components/ui/Screen';
+import { ErrorState, LoadingState } from '../../../components/ui/States';
+import { useGetShopperQuery } from '../../../store/api/reviewApi';
+import type { ScreenProps } from '../../routes';
+import { messageOf } from '../../shared/failures';
+import { useRefreshOnReturn } from '../../shared/useRefreshOnReturn';
+import { ShopperDetails } from './ShopperDetails';
+
+export function ShopperScreen({ route }: ScreenProps<'Shopper'>): ReactElement {
+  const { currentData: shopper, error, isFetching, refetch } = useGetShopperQuery(route.params.id);
+  useRefreshOnReturn(refetch);
+  const message = isFetching ? undefined : messageOf(error);
+  const placeholder = message ? <ErrorState message={message} onRetry={refetch} /> : <LoadingState />;
+  return <Screen>{shopper ? <ShopperDetails shopper={shopper} /> : placeholder}</Screen>;
+}

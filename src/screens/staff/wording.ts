@@ -1,0 +1,40 @@
+import type { Mark, Person } from '../../utils/domain/schemas/staff';
+import type { SubmissionRow } from '../../utils/domain/schemas/submissions';
+import { countOf } from '../../utils/domain/wording';
+import { inWords } from '../../utils/format/codes';
+
+// Any other goes by its code, in words.
+const MARK_NAMES: Partial<Record<Mark, string>> = {
+  differs_from_receipt: 'Differs from the receipt',
+  differs_from_barcode: 'Differs from the barcode',
+  differs_from_date: 'Differs from the printed date',
+  items_exceed_total: 'Items exceed the total',
+  unread: 'Not read yet',
+  unconfirmed: 'Check by eye',
+};
+
+export function markName(mark: Mark): string {
+  return MARK_NAMES[mark] ?? inWords(mark);
+}
+
+export function nameOf({ name, email }: Person): string {
+  return name ?? email ?? 'an erased account';
+}
+
+/** The address tells apart two shoppers of one name. */
+export function nameAndAddress(person: Person): string {
+  return person.name && person.email ? `${person.name} (${person.email})` : nameOf(person);
+}
+
+/** "under a minute", "5 minutes", "3 hours", "2 days". */
+export function ageOf(isoTimestamp: string, now = Date.now()): string {
+  const minutes = Math.floor((now - Date.parse(isoTimestamp)) / 60_000);
+  if (minutes < 1) return 'under a minute';
+  if (minutes < 60) return countOf(minutes, 'minute');
+  const hours = Math.floor(minutes / 60);
+  return hours < 48 ? countOf(hours, 'hour') : countOf(Math.floor(hours / 24), 'day');
+}
+
+export function productsOf({ productName, itemCount }: SubmissionRow): string {
+  return itemCount > 1 ? `${productName} + ${itemCount - 1} more` : productName;
+}

@@ -36,8 +36,9 @@ test('from sign-up, through claims and their approval, to a paid withdrawal', as
 
   const desk = await newDevice();
   await openQueue(desk, server);
-  for (const { reward } of PURCHASES) {
-    await button(desk, 'Review the oldest').click();
+  await button(desk, 'Review the oldest').click();
+  for (const { name, reward } of PURCHASES) {
+    await expect(desk.getByRole('heading', { name })).toBeVisible();
     await button(desk, `Approve ${reward}`).click();
   }
   await expect(shown(desk, 'All caught up')).toBeVisible();

@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import type { Db, Row } from '../database/tables';
 import { notFound } from '../http/apiError';
 import { receiptFields } from '../reading/receiptReading';
-import type { ReadPhoto } from '../reading/storedReadings';
+import type { ReadReceipt } from '../reading/storedReceipts';
 import { findReplaced } from '../submissions/replacing';
 import { findPeople } from '../users/people';
 import { findReviewable, isOwnOrLinked } from './access';
@@ -16,8 +16,8 @@ import { hold, holdOf } from './holds';
 import { showShopper } from './shoppers';
 import { warningsFor } from './warnings';
 
-function readingOf(photo: ReadPhoto | undefined): ReceiptFields | null {
-  const fields = photo && receiptFields(photo);
+function readingOf(receipt: ReadReceipt | undefined): ReceiptFields | null {
+  const fields = receipt && receiptFields(receipt);
   return fields && hasAnyField(fields) ? fields : null;
 }
 
@@ -50,7 +50,7 @@ export async function showReview(context: Context, reviewer: Caller, id: string)
   const isRead = await awaitReadings(context, opened);
   // Found again, since someone may have decided during the wait.
   const record = await findReviewable(db, reviewer, id);
-  const { status, userId, reviewerId, heldBy, revision, receiptPhotoKey } = record.submission;
+  const { status, userId, reviewerId, heldBy, revision } = record.submission;
   if (status === 'deleted') throw notFound();
 
   const evidence = await findEvidence(db, record);
@@ -71,7 +71,7 @@ export async function showReview(context: Context, reviewer: Caller, id: string)
     hold: heldBy === reviewer.user.id ? null : holdOf(record.submission, personOf, now()),
     decidedBy: reviewerId ? personOf(reviewerId) : null,
     replaced,
-    reading: readingOf(evidence.photos.get(receiptPhotoKey ?? '')),
+    reading: readingOf(evidence.receipt),
     maxRewardCents: mostAllowed(record.items, reviewer),
     warnings: await withOthersNamed(db, record.submission, warnings),
     checks,

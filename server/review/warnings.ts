@@ -4,6 +4,7 @@ import type { Submission } from '../../src/utils/domain/schemas/submissions';
 import type { Db } from '../database/tables';
 import { accountWarnings } from './accountWarnings';
 import type { Evidence } from './evidence';
+import { noBarcodeWarnings } from './noBarcode';
 import { reusedPhotos } from './reusedPhotos';
 import { twinWarnings } from './twinsOf';
 
@@ -52,8 +53,7 @@ function firstFew(warnings: Warning[]): Warning[] {
 
 /** The warnings about its photos and where else they appear, however many there are. */
 export async function resemblances(db: Db, evidence: Evidence): Promise<Warning[]> {
-  const { submission, photos } = evidence;
-  const receipt = submission.kind === 'claim' && photos.get(submission.receipt.photoKey);
+  const { submission, receipt } = evidence;
   const twins = submission.kind === 'claim' && receipt ? await twinWarnings(db, submission, receipt) : [];
   return [...twins, ...(await reusedPhotos(db, evidence))];
 }
@@ -65,6 +65,7 @@ export async function warningsFor(db: Db, evidence: Evidence, checks: Check[]): 
     ...firstFew(await resemblances(db, evidence)),
     ...(await accountWarnings(db, submission)),
     ...differences(checks),
+    ...noBarcodeWarnings(evidence),
     ...excessOverTotal(submission),
   ];
 }

@@ -10,7 +10,8 @@ import type { StaffTables } from './staff';
 import type { SubmissionTables } from './submissions';
 
 type ProgramTables = {
-  installation: { id: string; mode: Mode };
+  /** `photoBucket` is the one that a server last started with. */
+  installation: { id: string; mode: Mode; photoBucket: string | null };
   program: ProgramTerms & ProgramFunds & { id: string };
 };
 

@@ -61,6 +61,20 @@ test('the scanner reads at least 12 of the 16 barcode photos, and misreads none'
   expect(photos.length - unread.length).toBeGreaterThanOrEqual(12);
 });
 
+test('the scanner reads real fresh-food codes, with their dates', async ({ page, camera }) => {
+  const capture = await openScanner(page);
+  for (const [file, digits, date] of [
+    ['databar.jpg', '614141000128', ''],
+    ['gs1-128.jpg', '90614141000411', '2027-01-06'],
+    ['datamatrix.jpg', '614141000128', '2027-01-06'],
+  ]) {
+    await camera.show(sample(`field/${file}`));
+    if (date) await button(capture, 'Retake').click();
+    await expect(field(page, 'Barcode number')).toHaveValue(digits);
+    await expect(field(page, 'Best-by date')).toHaveValue(date);
+  }
+});
+
 async function openUpright(bytes, format) {
   if (format !== 'HEIC') return sharp(bytes).autoOrient();
   const { data, width, height } = await decodeHeic({ buffer: bytes });

@@ -27,3 +27,9 @@ export async function chooseFromLibrary(
   await offerFile(scope, await file);
   await expect(button(scope, 'Retake')).toBeVisible();
 }
+
+/** Hands the document picker a PDF, and does not wait for the outcome. */
+export async function offerPdf(page: Page, buffer: Buffer): Promise<void> {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose a PDF').click()]);
+  await chooser.setFiles({ name: 'receipt.pdf', mimeType: 'application/pdf', buffer });
+}

@@ -55,12 +55,22 @@ export function PhotoCapture(props: PhotoCaptureProps): ReactElement {
   return (
     <View role="group" aria-label={label} style={styles.capture}>
       <View style={styles.heading}>
-        <Text variant="subhead" isBold>
-          {label}
-        </Text>
-        <Text variant="subhead" color="secondaryInk">
-          {hint}
-        </Text>
+        <View style={styles.words}>
+          <Text variant="subhead" isBold>
+            {label}
+          </Text>
+          <Text variant="subhead" color="secondaryInk">
+            {hint}
+          </Text>
+        </View>
+        {cancel ? (
+          <Button
+            label="Cancel"
+            accessibilityLabel={photo ? 'Cancel retake' : `Cancel ${label}`}
+            variant="plain"
+            onPress={cancel}
+          />
+        ) : null}
       </View>
       <Viewfinder
         isTall={kind === 'receipt'}
@@ -91,15 +101,6 @@ export function PhotoCapture(props: PhotoCaptureProps): ReactElement {
           />
         ) : null}
         {photo ? null : alternative}
-        {cancel ? (
-          <Button
-            label="Cancel"
-            accessibilityLabel={photo ? 'Cancel retake' : `Cancel ${label}`}
-            variant="plain"
-            onPress={cancel}
-            style={takesPdf && styles.source}
-          />
-        ) : null}
       </View>
     </View>
   );
@@ -107,7 +108,8 @@ export function PhotoCapture(props: PhotoCaptureProps): ReactElement {
 
 const styles = StyleSheet.create({
   capture: { gap: spacing.md },
-  heading: { gap: 2 },
+  heading: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   source: { flexGrow: 1, flexShrink: 1 },
 });

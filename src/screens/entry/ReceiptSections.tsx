@@ -19,7 +19,7 @@ import { ReadingNote } from './ReadingNote';
 const HINTS = {
   whole: 'Fit in the store, the date and the total. For a long receipt, start at the top.',
   top: "Start at the top, with the store's name.",
-  further: 'Move down, and overlap the photo before by a few lines.',
+  further: 'Move down, and overlap the last part by a few lines.',
 };
 
 /** The receipt as one photo or PDF, or as several photos from top to bottom, and how their reading is going. */
@@ -49,6 +49,19 @@ export function ReceiptSections({ open, error }: { open: OpenDraft; error?: stri
     dispatch(sectionRemoved({ draftId, section }));
   }
 
+  // The camera stands alone, since the photos above it would push its shutter off the screen.
+  if (takesMore && isAdding) {
+    return (
+      <PhotoCapture
+        kind="receipt"
+        label={`${PHOTO_NAMES.receipt} ${sections.length + 1}`}
+        hint={HINTS.further}
+        photo={null}
+        onPhoto={(photoId) => add(sections.length, photoId)}
+        onRemove={() => setIsAdding(false)}
+      />
+    );
+  }
   return (
     <>
       <View style={[styles.sections, removals > 0 && guard]}>
@@ -64,17 +77,7 @@ export function ReceiptSections({ open, error }: { open: OpenDraft; error?: stri
             takesPdf={isWhole}
           />
         ))}
-        {takesMore && isAdding && (
-          <PhotoCapture
-            kind="receipt"
-            label={`${PHOTO_NAMES.receipt} ${sections.length + 1}`}
-            hint={HINTS.further}
-            photo={null}
-            onPhoto={(photoId) => add(sections.length, photoId)}
-            onRemove={() => setIsAdding(false)}
-          />
-        )}
-        {takesMore && !isAdding && (
+        {takesMore && (
           <Button
             label={isWhole ? 'Long receipt? Add the next part' : 'Add the next part'}
             icon="plus"

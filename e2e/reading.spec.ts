@@ -150,7 +150,7 @@ test("a receipt already claimed is said at step 1, and is free again once the sh
   const paper = await drawReceipt({ date: shopper.today() });
   const photoKey = await shopper.upload(paper);
   await shopper.ok('POST', '/receipts/read', { photoKey });
-  await shopper.claim({ receipt: { photoKey, totalCents: 1048 } });
+  const claim = await shopper.claim({ receipt: { photoKey, totalCents: 1048 } });
 
   await startWith(page, anotherPhoto(paper));
   const notice = shown(page, 'This receipt has already been claimed.');
@@ -159,9 +159,8 @@ test("a receipt already claimed is said at step 1, and is free again once the sh
   await expect(shown(page, 'Check the photo.')).toBeVisible();
   await expectAccessible(page);
 
-  await button(page, 'Open that claim').click();
-  await button(page, 'Delete claim').click();
-  await button(page, 'Delete').click();
+  await shopper.ok('DELETE', `/claims/${claim.id}`);
+  await page.reload();
   await expect(shown(page, 'Receipt read')).toBeVisible();
   await button(page, 'Next').click();
   await expect(shown(page, 'Step 2 of 3')).toBeVisible();

@@ -4,7 +4,7 @@ import { Stepper } from '../../components/forms/Stepper';
 import { Button } from '../../components/ui/Button';
 import type { DraftItem } from '../../store/drafts/draft';
 import { photoOf } from '../../store/drafts/draftPhotos';
-import { quantityChosen, repeatMerged } from '../../store/drafts/draftsSlice';
+import { itemRemoved, quantityChosen, repeatMerged } from '../../store/drafts/draftsSlice';
 import { itemValues, lineOf, repeatedItem } from '../../store/drafts/draftValues';
 import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
@@ -62,21 +62,32 @@ export function RepeatedUnit({ open, item, wasScanned }: ItemProps & { wasScanne
   const first = repeatedItem(draft, item);
   const hasRoom = first !== undefined && first.quantity < program.maxUnitsPerItem;
 
+  // The scanner would otherwise find the same pack again and again.
+  function returnToReview(): void {
+    navigation.navigate('ClaimSubmit', { draftId: draft.id }, { pop: true });
+  }
+
   function addUnit(): void {
     if (!first) return;
     const name = itemValues(draft, first).productName || 'this item';
     dispatch(repeatMerged({ draftId: draft.id, itemId: item.id, maxUnits: program.maxUnitsPerItem }));
     dispatch(toastShown(`One more added: ${countOf(first.quantity + 1, 'unit')} of ${name}`));
-    // The scanner would otherwise count the same pack again and again.
-    navigation.navigate('ClaimSubmit', { draftId: draft.id }, { pop: true });
+    returnToReview();
+  }
+
+  function leaveOut(): void {
+    dispatch(itemRemoved({ draftId: draft.id, itemId: item.id }));
+    returnToReview();
   }
 
   // An item that has got as far as its date is not given up for a stray scan.
-  const isAutomatic = hasRoom && wasScanned && isFocused && !photoOf(draft, 'date', item.id);
+  const isJustBegun = !photoOf(draft, 'date', item.id);
+  const isAutomatic = hasRoom && wasScanned && isFocused && isJustBegun;
   useEffect(() => {
     if (isAutomatic) addUnit();
   }, [isAutomatic]);
 
-  if (!hasRoom || isAutomatic) return null;
-  return <Button label="Count it as one more unit" icon="plus" variant="tinted" onPress={addUnit} />;
+  if (!first || isAutomatic) return null;
+  if (hasRoom) return <Button label="Count it as one more unit" icon="plus" variant="tinted" onPress={addUnit} />;
+  return isJustBegun ? <Button label="Leave this one out" variant="tinted" onPress={leaveOut} /> : null;
 }

@@ -5,8 +5,10 @@ import { startTestServer, type TestServer } from '../testing/testServer';
 import { TERMS } from './testing/moneyModel';
 import * as operatorSteps from './testing/operatorSteps';
 import * as providerSteps from './testing/providerSteps';
+import * as reviewerSteps from './testing/reviewerSteps';
 import * as shopperSteps from './testing/shopperSteps';
-import { histories, type Step } from './testing/steps';
+import { histories, SHOPPER_COUNT, type Step } from './testing/steps';
+import * as walletSteps from './testing/walletSteps';
 import { World } from './testing/world';
 
 const HISTORIES = Number(process.env.HISTORIES ?? 150);
@@ -14,23 +16,38 @@ const SEED = Number(process.env.SEED ?? 1);
 /** The checks read all of the provider's books, so a long run moves to a new server now and then. */
 const HISTORIES_PER_SERVER = 75;
 
-const ACTIONS = { ...shopperSteps, ...providerSteps, ...operatorSteps };
+const ACTIONS = { ...shopperSteps, ...walletSteps, ...reviewerSteps, ...providerSteps, ...operatorSteps };
+
+const VERDICTS = {
+  '/claims': ['ok', 'duplicate_receipt', 'daily_limit', 'budget_spent', 'suspended'],
+  '/shelfies': ['ok', 'duplicate_shelfie', 'budget_spent'],
+  units: ['ok', 'invalid'],
+  'no barcode': ['ok', 'duplicate_receipt'],
+  correction: ['already_handled', 'not_eligible', 'duplicate_receipt', 'budget_spent', 'suspended'],
+  'correction of what is pending': ['ok'],
+  'correction of what is rejected': ['ok'],
+  deletion: ['ok', 'already_handled'],
+  approval: ['ok', 'already_handled'],
+  increase: ['ok', 'invalid', 'budget_spent'],
+  'declined items': ['ok', 'invalid'],
+  rejection: ['ok', 'already_handled'],
+  reopening: ['budget_spent'],
+  'reopening of what is approved': ['ok', 'already_handled'],
+  'reopening of what is rejected': ['ok', 'already_handled', 'duplicate_receipt'],
+  'approval after a reopening': ['ok'],
+  withdrawal: ['ok', 'below_minimum', 'payout_account_missing', 'suspended'],
+  'account deletion': ['ok', 'suspended'],
+  'resent to /claims': ['ok', 'not_found'],
+  'resent to /shelfies': ['ok'],
+  'resent to /payouts': ['ok', 'not_found'],
+  'resent while suspended': ['ok'],
+  'resent with the budget spent': ['ok'],
+};
 
 const MUST_BE_REACHED = [
-  'resent to /claims',
-  'resent to /shelfies',
-  'resent to /payouts',
-  'not_found',
-  'duplicate_receipt',
-  'duplicate_shelfie',
-  'daily_limit',
-  'already_handled',
-  'submission approved',
-  'submission rejected',
-  'submission deleted',
-  'reward edited',
-  'below_minimum',
-  'payout_account_missing',
+  ...Object.entries(VERDICTS).flatMap(([tried, verdicts]) => verdicts.map((verdict) => `${tried}: ${verdict}`)),
+  'budget set below what is used',
+  'payout held by a suspension',
   'retry after a lost reply',
   'retry after the request id is forgotten',
   'refused and refunded',
@@ -59,6 +76,7 @@ async function play(server: TestServer, emptyDatabase: Snapshot, steps: Step[]):
     await ACTIONS[step.kind](world, step);
     await world.check();
   }
+  for (let who = 0; who < SHOPPER_COUNT; who++) await ACTIONS.setSuspension(world, { who, isSuspended: false });
   await world.settle();
   return world.reached;
 }
@@ -85,7 +103,7 @@ test(`no cent is lost or paid twice in ${HISTORIES} random histories from seed $
   });
   await fc.assert(property, { numRuns: HISTORIES, seed: SEED, includeErrorInReport: true });
 
-  if (process.env.HISTORIES) console.table(counts);
+  if (process.env.HISTORIES) console.table(Object.fromEntries(Object.entries(counts).sort()));
   const tooRare = MUST_BE_REACHED.filter((name) => (counts[name] ?? 0) < HISTORIES / 100);
   expect(tooRare, 'states that under 1% of the histories reached').toEqual([]);
 });

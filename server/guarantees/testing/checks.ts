@@ -4,7 +4,8 @@ import type { PayoutStatus } from '../../../src/utils/domain/schemas/payouts';
 import type { StandInTransfer } from '../../services/airwallex/standIn/books';
 import type { Account } from '../../testing/account';
 import type { TestServer } from '../../testing/testServer';
-import { type ModelPayout, type ModelShopper, total } from './moneyModel';
+import type { ModelShopper } from './modelShopper';
+import { type ModelPayout, total } from './moneyModel';
 
 const ERROR_LEVEL = 50;
 
@@ -69,7 +70,9 @@ function follow(history: History, payout: ModelPayout, status: PayoutStatus, { s
 export async function checkPayouts(history: History, { account, model }: Shopper): Promise<void> {
   const { server, reached } = history;
   const { rows } = await sql<ModelPayout>`
-    select id, "amountCents", status from payouts where "userId" = ${account.user.id}`.execute(server.context.db);
+    select id, "amountCents", status, "createdAt" from payouts where "userId" = ${account.user.id}`.execute(
+    server.context.db,
+  );
   for (const { id } of rows.filter((row) => !model.payouts.some((known) => known.id === row.id))) {
     const [transfer] = server.airwallex.books.transfersFor(id);
     assert.ok(transfer && reached.has('restored'), 'The server has a payout that no one asked for');
@@ -79,6 +82,7 @@ export async function checkPayouts(history: History, { account, model }: Shopper
   for (const payout of model.payouts) {
     const row = rows.find(({ id }) => id === payout.id);
     assert.equal(row?.amountCents, payout.amountCents, 'A payout is not for the whole balance');
+    payout.createdAt = row.createdAt;
     follow(history, payout, row.status, model);
   }
 }

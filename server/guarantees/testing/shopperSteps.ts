@@ -1,36 +1,14 @@
-import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { newPhotoKey } from '../../photos/photoRecords';
-import type { Client } from '../../testing/client';
-import { BANK_DETAILS, upcNumber } from '../../testing/fixtures';
-import { SECOND_MS } from '../../time';
+import { upcNumber } from '../../testing/fixtures';
 import type { Shopper } from './checks';
-import { type ModelSubmission, rewardFor, TERMS, type Verdict } from './moneyModel';
-import { spoilSending } from './providerSteps';
+import { type ModelSubmission, modelItem, TERMS, total } from './moneyModel';
+import { expectReply } from './replies';
+import { approveChosen, reject, reopen } from './reviewerSteps';
 import { pick, type Steps } from './steps';
 import type { World } from './world';
 
-type Request = [sender: Client, method: string, path: string, body?: object];
-
-/** Sends the request, holds the reply to the model's verdict and to `fields`, and says whether it was accepted. */
-async function expectReply(
-  world: World,
-  [sender, method, path, body]: Request,
-  verdict: Verdict,
-  fields: object = {},
-): Promise<boolean> {
-  const reply = await sender.send<Record<string, unknown>>(method, path, body);
-  const got = reply.status === 200 ? 'ok' : reply.body.code;
-  assert.equal(got, verdict, `${method} ${path} gave ${got}, not ${verdict}`);
-  if (verdict === 'ok') assert.deepEqual(reply.body, { ...reply.body, ...fields });
-  else world.reached.add(verdict);
-  return verdict === 'ok';
-}
-
-async function expectReplies(twice: boolean, ...expected: Parameters<typeof expectReply>): Promise<boolean> {
-  const [isAccepted] = await Promise.all([expectReply(...expected), twice && expectReply(...expected)]);
-  return isAccepted;
-}
+type Draft = Pick<ModelSubmission, 'path' | 'subject' | 'items'> & { request: { id: string } };
 
 /** Records a photo with no file. Converting real ones would take most of a history's time, and moves no money. */
 async function photoOf({ server }: World, { account }: Shopper, imageHash: string): Promise<string> {
@@ -40,160 +18,130 @@ async function photoOf({ server }: World, { account }: Shopper, imageHash: strin
   return photo.key;
 }
 
+async function draftClaim(
+  world: World,
+  shopper: Shopper,
+  receipt: number,
+  items: Steps['claim']['items'],
+): Promise<Draft> {
+  const photoKey = await photoOf(world, shopper, `${world.id} ${receipt}`);
+  const request = await shopper.account.claimRequest({
+    receipt: { photoKey },
+    items: items.map(({ priceCents, quantity, lacksBarcode }, index) => ({
+      priceCents,
+      quantity,
+      ...(lacksBarcode && { upc: null, productName: `Loaf ${index}` }),
+      upcPhotoKey: photoKey,
+      datePhotoKey: photoKey,
+    })),
+  });
+  return { path: '/claims', request, subject: receipt, items: items.map(modelItem) };
+}
+
+async function draftShelfie(world: World, shopper: Shopper, product: number): Promise<Draft> {
+  const photoKey = await photoOf(world, shopper, randomUUID());
+  const request = await shopper.account.shelfieRequest({ upc: upcNumber(product), photoKey });
+  const items = [{ quantity: 1, lacksBarcode: false, rewardCents: TERMS.shelfieRewardCents }];
+  return { path: '/shelfies', request, subject: product, items };
+}
+
 async function submit(
   world: World,
   { account, model }: Shopper,
   twice: boolean,
-  details: Omit<ModelSubmission, 'day' | 'status'>,
-): Promise<boolean> {
-  const submission: ModelSubmission = { ...details, day: account.today(), status: 'pending' };
-  const { id, path, request, status, rewardCents } = submission;
-  const verdict = model.submissionVerdict(
-    submission,
-    world.shoppers.map((shopper) => shopper.model),
-  );
-  const isAccepted = await expectReplies(twice, world, [account, 'POST', path, request], verdict, {
-    id,
-    status,
-    rewardCents,
+  draft: Draft,
+  replaced?: ModelSubmission,
+): Promise<ModelSubmission | undefined> {
+  const { path, items } = draft;
+  const fields = {
+    id: draft.request.id,
+    status: 'pending',
+    rewardCents: total(items.map((item) => item.rewardCents)),
+  } as const;
+  const request = { ...draft.request, replaces: replaced?.id };
+  const corrections = replaced ? replaced.corrections + 1 : 0;
+  const submission = { ...draft, ...fields, request, day: account.today(), corrections };
+  const verdict = model.submissionVerdict(submission, world.program, replaced);
+  const tried = [
+    replaced ? 'correction' : path,
+    replaced ? `correction of what is ${replaced.status}` : false,
+    items.some(({ quantity }) => quantity > 1) && 'units',
+    items.some(({ lacksBarcode }) => lacksBarcode) && 'no barcode',
+  ] as const;
+  const reply = await expectReply(world, [account, 'POST', path, request], {
+    tried: [...tried],
+    verdict,
+    fields,
+    twice,
   });
-  if (isAccepted) model.submissions.push(submission);
-  return isAccepted;
+  if (reply) model.submit(submission, replaced);
+  return reply && submission;
 }
 
 export async function claim(
   world: World,
-  { who, twice, receipt, pricesCents, approvedAtOnce }: Steps['claim'],
+  { who, twice, receipt, items, approvedAtOnce }: Steps['claim'],
 ): Promise<void> {
   const shopper = world.shopper(who);
-  const photoKey = await photoOf(world, shopper, `${world.id} ${receipt}`);
-  const request = await shopper.account.claimRequest({
-    receipt: { photoKey },
-    items: pricesCents.map((priceCents) => ({ priceCents, upcPhotoKey: photoKey, datePhotoKey: photoKey })),
-  });
-  const details = {
-    id: request.id,
-    request,
-    subject: receipt,
-    itemCount: pricesCents.length,
-    rewardCents: rewardFor(pricesCents),
-  };
-  const isAccepted = await submit(world, shopper, twice, { ...details, path: '/claims' });
-  if (isAccepted && approvedAtOnce) await approve(world, { who, back: 0, rewardCents: undefined });
+  const accepted = await submit(world, shopper, twice, await draftClaim(world, shopper, receipt, items));
+  if (accepted && approvedAtOnce) await approveChosen(world, accepted);
+}
+
+export async function claimAgain(world: World, { who, back, items, byOther }: Steps['claimAgain']): Promise<void> {
+  await reject(world, { who, back, isAimed: true });
+  const rejected = world.shopper(who).model.submissions.findLast(({ status }) => status === 'rejected');
+  if (rejected?.path !== '/claims') return;
+  const receipt = rejected.subject;
+  await claim(world, { who: who + Number(byOther), twice: false, receipt, items, approvedAtOnce: false });
+  await reopen(world, { who, back: 0, isRejection: true, approvedAgain: false });
 }
 
 export async function shelfie(world: World, { who, twice, product }: Steps['shelfie']): Promise<void> {
   const shopper = world.shopper(who);
-  const photoKey = await photoOf(world, shopper, randomUUID());
-  const request = await shopper.account.shelfieRequest({ upc: upcNumber(product), photoKey });
-  const details = { id: request.id, request, subject: product, itemCount: 1, rewardCents: TERMS.shelfieRewardCents };
-  await submit(world, shopper, twice, { ...details, path: '/shelfies' });
+  await submit(world, shopper, twice, await draftShelfie(world, shopper, product));
+}
+
+export async function correct(world: World, step: Steps['correct']): Promise<void> {
+  const { who, back, twice, showsClaimedReceipt, items, inARow } = step;
+  const shopper = world.shopper(who);
+  let chosen = pick(shopper.model.submissions, back);
+  const claimed = world.program.standing.find(({ path }) => showsClaimedReceipt && path === '/claims');
+  for (let count = 0; chosen && count < inARow; count++) {
+    const draft =
+      chosen.path === '/claims'
+        ? await draftClaim(world, shopper, claimed?.subject ?? chosen.subject, items)
+        : await draftShelfie(world, shopper, chosen.subject);
+    chosen = await submit(world, shopper, twice, draft, chosen);
+  }
 }
 
 /** What the app does when a reply is lost, however much has happened since. */
-async function resend(
-  world: World,
-  sender: Shopper,
-  byOther: boolean,
-  access: Verdict,
-  path: string,
-  request: object,
-  stored: object,
-): Promise<void> {
-  const verdict = access === 'ok' && byOther ? 'not_found' : access;
-  if (await expectReply(world, [sender.account, 'POST', path, request], verdict, stored))
-    world.reached.add(`resent to ${path}`);
-}
-
 export async function resendSubmission(world: World, { who, back, byOther }: Steps['resendSubmission']): Promise<void> {
   const submission = pick(world.shopper(who).model.submissions, back);
   if (!submission) return;
   const { id, path, request, status, rewardCents } = submission;
-  const sender = world.shopper(who + Number(byOther));
-  await resend(world, sender, byOther, sender.model.accessVerdict, path, request, { id, status, rewardCents });
-}
-
-export async function resendWithdrawal(world: World, { who, back, byOther }: Steps['resendWithdrawal']): Promise<void> {
-  const payout = pick(world.shopper(who).model.payouts, back);
-  const sender = world.shopper(who + Number(byOther));
-  if (payout) await resend(world, sender, byOther, sender.model.walletVerdict, '/payouts', { id: payout.id }, payout);
-}
-
-async function decide(
-  world: World,
-  submission: ModelSubmission,
-  request: Request,
-  objection: Verdict,
-  outcome: Partial<ModelSubmission>,
-): Promise<void> {
-  const verdict = objection === 'ok' && submission.status !== 'pending' ? 'already_handled' : objection;
-  if (!(await expectReply(world, request, verdict, outcome))) return;
-  const isEdited = (outcome.rewardCents ?? submission.rewardCents) !== submission.rewardCents;
-  world.reached.add(isEdited ? 'reward edited' : `submission ${outcome.status}`);
-  Object.assign(submission, outcome);
+  const { account, model } = world.shopper(who + Number(byOther));
+  // Another's id is a new submission to this sender, which any rule may refuse before the id does.
+  if (byOther && (model.isSuspended || submission.corrections > 0)) return;
+  await expectReply(world, [account, 'POST', path, request], {
+    tried: [
+      `resent to ${path}`,
+      model.isSuspended && 'resent while suspended',
+      world.program.budgetVerdict(rewardCents) !== 'ok' && 'resent with the budget spent',
+    ],
+    verdict: model.accessVerdict === 'ok' && byOther ? 'not_found' : model.accessVerdict,
+    fields: { id, status, rewardCents },
+  });
 }
 
 export async function deleteClaim(world: World, { who, back }: Steps['deleteClaim']): Promise<void> {
   const { account, model } = world.shopper(who);
-  const chosen = pick(
-    model.submissions.filter(({ path }) => path === '/claims'),
-    back,
-  );
-  if (chosen)
-    await decide(world, chosen, [account, 'DELETE', `/claims/${chosen.id}`], model.accessVerdict, {
-      status: 'deleted',
-    });
-}
-
-export async function approve(world: World, { who, back, rewardCents }: Steps['approve']): Promise<void> {
-  const chosen = pick(world.shopper(who).model.submissions, back);
+  const claims = model.submissions.filter(({ path }) => path === '/claims');
+  const chosen = pick(claims, back);
   if (!chosen) return;
-  const objection = (rewardCents ?? 0) > chosen.itemCount * TERMS.rewardCapCents ? 'invalid' : 'ok';
-  const request: Request = [world.reviewer, 'POST', `/review/${chosen.id}/approve`, { rewardCents }];
-  await decide(world, chosen, request, objection, {
-    status: 'approved',
-    rewardCents: rewardCents ?? chosen.rewardCents,
-  });
-}
-
-export async function reject(world: World, { who, back }: Steps['reject']): Promise<void> {
-  const chosen = pick(world.shopper(who).model.submissions, back);
-  if (!chosen) return;
-  const request: Request = [world.reviewer, 'POST', `/review/${chosen.id}/reject`, { reason: 'other', note: 'No.' }];
-  await decide(world, chosen, request, 'ok', { status: 'rejected' });
-}
-
-export async function setBankDetails(world: World, { who }: Steps['setBankDetails']): Promise<void> {
-  const { account, model } = world.shopper(who);
-  const { status } = await account.send('PUT', '/payout-account', BANK_DETAILS);
-  // A spoiled login gives 503, and saves nothing.
-  assert.ok((model.state === 'erased' ? [401] : [200, 503]).includes(status), `PUT /payout-account gave ${status}`);
-  model.hasBankDetails ||= status === 200;
-}
-
-export async function withdraw(world: World, { who, twice, faults, triesAtOnce }: Steps['withdraw']): Promise<void> {
-  const { account, model } = world.shopper(who);
-  const id = randomUUID();
-  const expected = { id, amountCents: model.availableCents, status: 'requested' };
-  if (!(await expectReplies(twice, world, [account, 'POST', '/payouts', { id }], model.withdrawalVerdict, expected)))
-    return;
-  if (model.payouts.at(-1)?.status === 'failed') world.reached.add('withdrawn again after a failure');
-  model.withdraw(id);
-  for (const fault of faults) spoilSending(world, { fault, times: 1 });
-  for (let tries = 0; tries < triesAtOnce; tries++) await world.pass(5 * SECOND_MS);
-}
-
-export async function deleteAccount(world: World, { who }: Steps['deleteAccount']): Promise<void> {
-  const { account, model } = world.shopper(who);
-  const isAccepted = await expectReply(world, [account, 'DELETE', '/me', { confirm: 'DELETE' }], model.deletionVerdict);
-  if (!isAccepted || model.state !== 'open') return;
-  if (model.withdrawalVerdict === 'ok') {
-    // The server chooses the id of a last payout.
-    const last = (await account.payouts()).find((payout) => !model.payouts.some(({ id }) => id === payout.id));
-    assert.ok(last, 'Deleting the account made no last payout');
-    model.withdraw(last.id);
-    world.reached.add('last payout');
+  const verdict = model.accessVerdict === 'ok' && chosen.status !== 'pending' ? 'already_handled' : model.accessVerdict;
+  const fields = { status: 'deleted' };
+  if (await expectReply(world, [account, 'DELETE', `/claims/${chosen.id}`], { tried: ['deletion'], verdict, fields })) {
+    Object.assign(chosen, fields);
   }
-  model.close();
-  if (model.forfeitedCents > 0) world.reached.add('balance forfeited');
 }

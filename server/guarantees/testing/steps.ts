@@ -6,10 +6,13 @@ export const SHOPPER_COUNT = 2;
 type Generated<Source> = Source extends fc.Arbitrary<infer Value> ? Value : never;
 
 // The first shopper is the busier, so that one balance often goes through several payouts.
-const who = fc.constantFrom(0, 0, 0, 1);
+const who = fc.constantFrom<number>(0, 0, 0, 1);
 /** Counts back from the newest of whatever the step acts on, and wraps around. */
-const back = fc.constantFrom(0, 0, 0, 0, 1, 2, 3);
-const rarely = fc.constantFrom(false, false, false, true);
+const back = fc.constantFrom<number>(0, 0, 0, 0, 1, 2, 3);
+const oneIn = (count: number): fc.Arbitrary<boolean> => fc.constantFrom(...Array<boolean>(count - 1).fill(false), true);
+const rarely = oneIn(4);
+/** The step chooses among the submissions that are pending, and not among all. */
+const isAimed = rarely.map((isRare) => !isRare);
 /** Two copies of the request race, as when the app retries one whose reply is slow to come. */
 const twice = rarely;
 
@@ -26,42 +29,79 @@ const attemptFaults = fc.oneof(
 const readFault = fc.constantFrom('unreachable', 'refusal', 'expiredToken', 'outage', 'nonsense');
 const times = fc.constantFrom(1, 1, 2, 4);
 
-/** Each kind of step, with its weight. */
+const receipt = fc.nat(14);
+const items = fc.array(
+  fc.record({
+    priceCents: fc.integer({ min: 1, max: 2500 }),
+    // The last is one more than the terms allow.
+    quantity: fc.constantFrom(...Array<number>(30).fill(1), 2, 2, 2, 2, 2, 3, 3, 3, 3, 4),
+    lacksBarcode: rarely,
+  }),
+  { minLength: 1, maxLength: 3 },
+);
+
+/** Each kind of step, with its weight in a history about payouts and in one about reviews. */
 const KINDS = {
-  claim: [
-    9,
+  claim: [[22, 12], fc.record({ who, twice, receipt, items, approvedAtOnce: fc.boolean() })],
+  correct: [
+    [1, 6],
     fc.record({
       who,
+      back,
       twice,
-      receipt: fc.nat(14),
-      pricesCents: fc.array(fc.integer({ min: 1, max: 2500 }), { minLength: 1, maxLength: 3 }),
-      approvedAtOnce: fc.boolean(),
+      items,
+      showsClaimedReceipt: rarely,
+      inARow: fc.constantFrom(1, 1, 1, 4),
     }),
   ],
-  shelfie: [2, fc.record({ who, twice, product: fc.nat(1) })],
-  resendSubmission: [2, fc.record({ who, back, byOther: rarely })],
-  deleteClaim: [1, fc.record({ who, back })],
-  approve: [3, fc.record({ who, back, rewardCents: fc.option(fc.nat(700), { nil: undefined, freq: 3 }) })],
-  reject: [1, fc.record({ who, back })],
-  setBankDetails: [1, fc.record({ who })],
-  withdraw: [7, fc.record({ who, twice, faults: attemptFaults, triesAtOnce: fc.nat(2) })],
-  resendWithdrawal: [2, fc.record({ who, back, byOther: rarely })],
-  deleteAccount: [1, fc.record({ who: fc.nat(SHOPPER_COUNT - 1) })],
-  spoilSending: [1, fc.record({ fault: createFault, times })],
+  shelfie: [[3, 4], fc.record({ who, twice, product: fc.nat(1) })],
+  resendSubmission: [[3, 3], fc.record({ who, back, byOther: rarely })],
+  deleteClaim: [[1, 2], fc.record({ who, back })],
+  approve: [
+    [6, 8],
+    fc.record({
+      who,
+      back,
+      isAimed,
+      rewardCents: fc.option(fc.constantFrom(0, 10, 150, 299, 300, 301, 600, 900), { nil: undefined, freq: 3 }),
+      declined: fc.constantFrom<number[]>([], [], [], [], [], [0], [1], [0, 2]),
+    }),
+  ],
+  reject: [[1, 6], fc.record({ who, back, isAimed })],
+  /** A claim is rejected, its receipt is claimed afresh, and a reviewer tries to reopen it. */
+  claimAgain: [[0, 2], fc.record({ who, back, items, byOther: rarely })],
+  reopen: [[2, 8], fc.record({ who, back, isRejection: fc.boolean(), approvedAgain: fc.boolean() })],
+  // Most end a suspension, since a shopper can do little during one.
+  setSuspension: [[6, 4], fc.record({ who, isSuspended: oneIn(8) })],
+  setBudget: [
+    [1, 5],
+    fc.record({ roomCents: fc.constantFrom(null, null, -100, 0, 25, 300, 900), thenIncreased: rarely }),
+  ],
+  setBankDetails: [[2, 1], fc.record({ who })],
+  withdraw: [
+    [15, 4],
+    fc.record({ who, twice, faults: attemptFaults, triesAtOnce: fc.nat(2), suspendedAtOnce: oneIn(8) }),
+  ],
+  resendWithdrawal: [[4, 1], fc.record({ who, back, byOther: rarely })],
+  deleteAccount: [[2, 1], fc.record({ who: fc.nat(SHOPPER_COUNT - 1), suspendedFirst: oneIn(6) })],
+  spoilSending: [[2, 0], fc.record({ fault: createFault, times })],
   spoilReading: [
-    2,
+    [4, 0],
     fc.record({
       endpoint: fc.constantFrom('findTransfers', 'listTransfers', 'getTransfer', 'login'),
       fault: readFault,
       times,
     }),
   ],
-  moveTransfer: [5, fc.record({ back, fails: rarely, isAnnounced: fc.boolean() })],
-  webhook: [3, fc.record({ back, isForged: rarely, isNested: fc.boolean(), twice })],
-  backUp: [3, fc.record({})],
-  restore: [2, fc.record({ listingFaults: fc.nat(2), withdrawsAtOnce: fc.boolean() })],
+  moveTransfer: [[11, 2], fc.record({ back, fails: rarely, isAnnounced: fc.boolean() })],
+  webhook: [[7, 0], fc.record({ back, isForged: rarely, isNested: fc.boolean(), twice })],
+  backUp: [
+    [6, 1],
+    fc.record({ thenPaid: fc.option(fc.record({ receipt, items, isEarnedBefore: fc.boolean() }), { freq: 2 }) }),
+  ],
+  restore: [[5, 1], fc.record({ listingFaults: fc.nat(2), withdrawsAtOnce: fc.boolean() })],
   wait: [
-    6,
+    [12, 3],
     fc.record({
       ms: fc.constantFrom(5 * SECOND_MS, 5 * SECOND_MS, 20 * MINUTE_MS, 2 * HOUR_MS, DAY_MS, 8 * DAY_MS, 31 * DAY_MS),
     }),
@@ -71,14 +111,18 @@ const KINDS = {
 export type Steps = { [Kind in keyof typeof KINDS]: Generated<(typeof KINDS)[Kind][1]> };
 export type Step = { [Kind in keyof Steps]: Steps[Kind] & { kind: Kind } }[keyof Steps];
 
-const step = fc.oneof(
-  ...Object.entries(KINDS).map(([kind, [weight, fields]]) => ({
-    weight,
-    arbitrary: fields.map((values) => ({ kind, ...values }) as Step),
-  })),
-);
+function historiesBy(mix: 0 | 1): fc.Arbitrary<Step[]> {
+  const step = fc.oneof(
+    ...Object.entries(KINDS).map(([kind, [weights, fields]]) => ({
+      weight: weights[mix],
+      arbitrary: fields.map((values) => ({ kind, ...values }) as Step),
+    })),
+  );
+  return fc.array(step, { maxLength: 90, size: 'max' });
+}
 
-export const histories = fc.array(step, { maxLength: 60, size: 'max' });
+// With one mix for both, the long chains that each needs would seldom come up.
+export const histories = fc.oneof({ weight: 3, arbitrary: historiesBy(0) }, { weight: 2, arbitrary: historiesBy(1) });
 
 export function pick<Item>(items: Item[], stepsBack: number): Item | undefined {
   return items.at(-1 - (stepsBack % items.length));

@@ -2,13 +2,16 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { audit } from '../../ledger/audit';
 import type { StandInTransfer } from '../../services/airwallex/standIn/books';
+import type { Mail } from '../../services/mail';
 import type { Account } from '../../testing/account';
 import { restoreSnapshot, type Snapshot } from '../../testing/snapshot';
 import type { TestServer } from '../../testing/testServer';
 import type { TransferEvent } from '../../testing/webhooks';
 import { DAY_MS, HOUR_MS, shifted } from '../../time';
 import { checkBalances, checkLog, checkNotOverpaid, checkPayouts, checkSettled, isLive, type Shopper } from './checks';
-import { ModelShopper } from './moneyModel';
+import { ModelShopper } from './modelShopper';
+import { ModelProgram } from './moneyModel';
+import { checkBudget, checkMail, heldPayoutIds } from './programChecks';
 import { SHOPPER_COUNT } from './steps';
 
 /** One history's shoppers, as the server, the provider and the model each see them. */
@@ -19,7 +22,9 @@ export class World {
   /** The notable things that have happened. */
   readonly reached = new Set<string>();
   hasProviderRefused = false;
-  backup: { snapshot: Snapshot; models: ModelShopper[] } | undefined;
+  budgetCents: number | null = null;
+  backup: { snapshot: Snapshot; models: ModelShopper[]; budgetCents: number | null } | undefined;
+  private readonly mail: Mail[] = [];
   private readonly earlierTransferCount: number;
   private checkedTransferCount = 0;
 
@@ -29,6 +34,11 @@ export class World {
     readonly shoppers: Shopper[],
   ) {
     this.earlierTransferCount = server.airwallex.books.transfers().length;
+    // The loopback mail server greets each connection after a tenth of a second, which would be most of a history.
+    server.context.sendMail = async (mail) => {
+      this.mail.push(mail);
+      return 'acknowledged';
+    };
   }
 
   static async begin(server: TestServer, emptyDatabase: Snapshot): Promise<World> {
@@ -51,6 +61,13 @@ export class World {
     return this.shoppers[who % SHOPPER_COUNT] as Shopper;
   }
 
+  get program(): ModelProgram {
+    return new ModelProgram(
+      this.shoppers.map(({ model }) => model),
+      this.budgetCents,
+    );
+  }
+
   transfers(): StandInTransfer[] {
     return this.server.airwallex.books.transfers().slice(this.earlierTransferCount);
   }
@@ -66,12 +83,16 @@ export class World {
       if (justMade.some(({ metadata }) => metadata.includes(shopper.account.user.id)))
         checkNotOverpaid(shopper, transfers);
     }
+    await checkBudget(this.server, this.program);
     checkLog(this.server);
   }
 
   async pass(ms: number): Promise<void> {
+    const heldIds = await heldPayoutIds(this.server, this.shoppers);
     this.server.clock.advance(ms);
     await this.server.sweep();
+    assert.deepEqual(await heldPayoutIds(this.server, this.shoppers), heldIds, 'A suspended shopper was sent money');
+    if (heldIds.length > 0) this.reached.add('payout held by a suspension');
     await this.check();
   }
 
@@ -86,8 +107,11 @@ export class World {
     // Long enough for closing accounts to be erased, and for polling to end before the next history.
     await this.pass(31 * DAY_MS);
 
-    for (const shopper of this.shoppers) await checkSettled(this, shopper, this.transfers().filter(isLive));
-    const { mismatches, stuckPayouts } = await audit(this.server.context.db, this.server.clock.now());
-    assert.deepEqual([...mismatches, ...stuckPayouts], []);
+    for (const shopper of this.shoppers) {
+      await checkSettled(this, shopper, this.transfers().filter(isLive));
+      checkMail(shopper, this.mail);
+    }
+    const { mismatches, budgetMismatch, stuckPayouts } = await audit(this.server.context.db, this.server.clock.now());
+    assert.deepEqual([budgetMismatch, ...mismatches, ...stuckPayouts], [null]);
   }
 }

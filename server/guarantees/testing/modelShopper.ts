@@ -1,0 +1,105 @@
+import {
+  MOST_CORRECTIONS,
+  type ModelPayout,
+  type ModelProgram,
+  type ModelSubmission,
+  TERMS,
+  total,
+  type Verdict,
+} from './moneyModel';
+
+/** Keeps no running balance: both balances follow from what has happened. */
+export class ModelShopper {
+  readonly submissions: ModelSubmission[] = [];
+  readonly payouts: ModelPayout[] = [];
+  state: 'open' | 'closing' | 'erased' = 'open';
+  hasBankDetails = false;
+  isSuspended = false;
+  forfeitedCents = 0;
+
+  get pendingCents(): number {
+    return this.rewardsThatAre('pending');
+  }
+
+  /** Below zero once a restore has forgotten rewards that were paid. */
+  get netCents(): number {
+    const taken = this.payouts.filter(({ status }) => status !== 'failed').map(({ amountCents }) => amountCents);
+    return this.rewardsThatAre('approved') - total(taken) - this.forfeitedCents;
+  }
+
+  get availableCents(): number {
+    return Math.max(this.netCents, 0);
+  }
+
+  copy(): ModelShopper {
+    return Object.assign(new ModelShopper(), structuredClone({ ...this }));
+  }
+
+  rewardsThatAre(wanted: ModelSubmission['status']): number {
+    return total(this.submissions.filter(({ status }) => status === wanted).map(({ rewardCents }) => rewardCents));
+  }
+
+  /** For the routes that only an open account reaches. */
+  get accessVerdict(): Verdict {
+    return { open: 'ok', closing: 'account_closing', erased: 'unauthorized' }[this.state];
+  }
+
+  get walletVerdict(): Verdict {
+    return this.state === 'erased' ? 'unauthorized' : 'ok';
+  }
+
+  duplicateCode(
+    { path, day, subject }: ModelSubmission,
+    program: ModelProgram,
+    except?: ModelSubmission,
+  ): Verdict | null {
+    const rivals = program.standing.filter((sent) => sent !== except && sent.path === path && sent.subject === subject);
+    if (path === '/claims') return rivals.length > 0 ? 'duplicate_receipt' : null;
+    return rivals.some((sent) => sent.day === day && this.submissions.includes(sent)) ? 'duplicate_shelfie' : null;
+  }
+
+  submissionVerdict(submission: ModelSubmission, program: ModelProgram, replaced?: ModelSubmission): Verdict {
+    const { path, day, items, corrections, rewardCents } = submission;
+    if (this.state !== 'open') return this.accessVerdict;
+    if (this.isSuspended) return 'suspended';
+    if (replaced?.isCorrected || replaced?.status === 'approved' || replaced?.status === 'deleted')
+      return 'already_handled';
+    if (corrections > MOST_CORRECTIONS) return 'not_eligible';
+    if (items.some(({ quantity }) => quantity > TERMS.maxUnitsPerItem)) return 'invalid';
+    const duplicateCode = this.duplicateCode(submission, program, replaced);
+    if (duplicateCode) return duplicateCode;
+    const today = this.submissions.filter((sent) => sent.path === path && sent.day === day && sent.corrections === 0);
+    if (path === '/claims' && !replaced && today.length >= TERMS.maxClaimsPerDay) return 'daily_limit';
+    return program.budgetVerdict(rewardCents - (replaced?.status === 'pending' ? replaced.rewardCents : 0));
+  }
+
+  submit(submission: ModelSubmission, replaced?: ModelSubmission): void {
+    this.submissions.push(submission);
+    if (replaced) replaced.isCorrected = true;
+    if (replaced?.status === 'pending') replaced.status = 'deleted';
+  }
+
+  get withdrawalVerdict(): Verdict {
+    if (this.state === 'erased') return 'unauthorized';
+    if (this.isSuspended) return 'suspended';
+    if (this.availableCents < (this.state === 'closing' ? 1 : TERMS.minPayoutCents)) return 'below_minimum';
+    return this.hasBankDetails ? 'ok' : 'payout_account_missing';
+  }
+
+  get deletionVerdict(): Verdict {
+    return this.state === 'open' && (this.isSuspended || this.availableCents >= TERMS.minPayoutCents)
+      ? this.withdrawalVerdict
+      : this.walletVerdict;
+  }
+
+  withdraw(id: string): void {
+    this.payouts.push({ id, amountCents: this.availableCents, status: 'requested' });
+  }
+
+  /** Follows the last withdrawal, if there was enough for one. */
+  close(): void {
+    this.forfeitedCents = this.availableCents;
+    for (const submission of this.submissions) if (submission.status === 'pending') submission.status = 'deleted';
+    this.state = 'closing';
+  }
+}

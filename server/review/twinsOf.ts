@@ -4,14 +4,12 @@ import { isSameStore } from '../../src/utils/domain/storeName';
 import type { Db } from '../database/tables';
 import { printedPurchases } from '../reading/paper';
 import { receiptFields } from '../reading/receiptReading';
-import type { ReadPhoto } from '../reading/storedReadings';
 import type { ReadReceipt } from '../reading/storedReceipts';
 import { findReplaced } from '../submissions/replacing';
 import { findLookAlikes, type LookAlike, type SoughtReceipt } from '../submissions/twins';
 
 /** What was read counts as well as what was typed, since whoever sends a receipt twice types something else. */
-export function soughtReceipt({ id, receipt, items }: Claim, given: ReadReceipt | ReadPhoto): SoughtReceipt {
-  const paper = 'sections' in given ? given : { ...given, sections: [given] };
+export function soughtReceipt({ id, receipt, items }: Claim, paper: ReadReceipt): SoughtReceipt {
   const { purchaseDate, totalCents } = receiptFields(paper);
   const read = purchaseDate && totalCents ? [{ purchaseDate, totalCents }] : [];
   return {
@@ -39,7 +37,7 @@ function describe(claim: Claim, storeNames: string[], other: LookAlike): Pick<Wa
 }
 
 /** One for each other claim that may show this claim's paper, approved ones first. */
-export async function twinWarnings(db: Db, claim: Claim, paper: ReadReceipt | ReadPhoto): Promise<Warning[]> {
+export async function twinWarnings(db: Db, claim: Claim, paper: ReadReceipt): Promise<Warning[]> {
   const storeNames = [claim.receipt.storeName, receiptFields(paper).storeName].filter((name) => name !== null);
   const replacedIds = (await findReplaced(db, claim)).map(({ id }) => id);
   return (await findLookAlikes(db, soughtReceipt(claim, paper))).flatMap((other) => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { changeProgram } from '../ledger/changeProgram';
 import { removeUnneededPhotos } from '../photos/photoRecords';
 import { upcNumber } from '../testing/fixtures';
 import { useServer } from '../testing/useServer';
@@ -92,6 +93,26 @@ test('a correction whose reply was lost is answered again, also once it has been
   expect(await shopper.balances()).toEqual({ pendingCents: 100, availableCents: 0 });
 });
 
+test('a stored id is answered though the budget is spent and the shopper suspended since', async () => {
+  const { server, shopper, reviewer, outcome } = await useShop();
+  await changeProgram(server.context.db, { budgetCents: 80 }, server.clock.now());
+  const request = await shopper.claimRequest();
+  const outcomes = async () => [await outcome(request), await outcome(await shopper.claimRequest())];
+  expect(await outcomes()).toEqual(['taken', 'budget_spent']);
+  expect(await outcomes()).toEqual(['taken', 'budget_spent']);
+  await reviewer.ok('POST', `/review/shoppers/${shopper.user.id}/suspend`, { note: 'Looking into it.' });
+  expect(await outcomes()).toEqual(['taken', 'suspended']);
+});
+
+test('under a spent budget a correction may use what it frees, and no more', async () => {
+  const { server, shopper, outcome, history } = await useShop();
+  await changeProgram(server.context.db, { budgetCents: 80 }, server.clock.now());
+  const first = await shopper.claim();
+  expect(await outcome(shopper.correctionRequest(first, { priceCents: 450 }))).toBe('budget_spent');
+  expect(await history()).toEqual([[first.id, 'pending']]);
+  expect(await outcome(shopper.correctionRequest(first, { priceCents: 399 }))).toBe('taken');
+});
+
 test('a claim is replaced 3 times in a row, which spends no daily allowance and frees none', async () => {
   const { shopper, reject, outcome } = await useShop({ maxClaimsPerDay: 2 });
   const second = await shopper.correct(await shopper.claim());
@@ -119,6 +140,18 @@ describe('a rejected claim', () => {
     await shopper.ok('DELETE', `/claims/${second.id}`);
     expect(await outcome(shopper.correctionRequest(first))).toBe('already_handled');
     expect(await history()).toEqual([[first.id, 'rejected']]);
+  });
+
+  test('that is reopened first gives way as a pending one, and one that is corrected first stays rejected', async () => {
+    const { shopper, reviewer, reject } = await useShop();
+    const [reopened, corrected] = [await shopper.claim(), await shopper.claim()];
+    const reopen = async ({ id }) => (await reviewer.send('POST', `/review/${id}/reopen`, {})).body;
+    await Promise.all([reject(reopened), reject(corrected)]);
+    expect((await reopen(reopened)).status).toBe('pending');
+    await Promise.all([shopper.correct(reopened), shopper.correct(corrected)]);
+
+    expect((await reopen(corrected)).code).toBe('already_handled');
+    expect(await shopper.balances()).toEqual({ pendingCents: 160, availableCents: 0 });
   });
 
   test('raises no warning on its corrections, as it does on a claim that does not name it', async () => {

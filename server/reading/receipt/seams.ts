@@ -16,29 +16,35 @@ function pairsOfLetters(text: string): string[] {
   return [...text.slice(1)].map((letter, at) => text.charAt(at) + letter);
 }
 
-/** The share of their pairs of neighbouring letters that two texts have in common. */
-function likeness(one: string, other: string): number {
-  const unmatched = pairsOfLetters(other);
-  const shared = pairsOfLetters(one).filter((pair) => {
+function countShared(one: string[], other: string[]): number {
+  const unmatched = [...other];
+  return one.filter((pair) => {
     const at = unmatched.indexOf(pair);
     return at >= 0 && unmatched.splice(at, 1);
-  });
-  return (2 * shared.length) / (one.length + other.length - 2);
+  }).length;
 }
 
-type Print = { letters: string; figures: string; at: number };
+type Print = { letters: string; pairs: string[]; figures: string; at: number };
 
 /** Specks and rules are seen in one photo and not in the next. */
 function printsOf(rows: string[]): Print[] {
   return rows
-    .map((row, at) => ({ letters: asDigits(squash(row)), figures: row.match(/\d[\d.]*\d/g)?.join() ?? '', at }))
+    .map((row, at) => {
+      const letters = asDigits(squash(row));
+      return { letters, pairs: pairsOfLetters(letters), figures: row.match(/\d[\d.]*\d/g)?.join() ?? '', at };
+    })
     .filter(({ letters }) => letters.length >= FEWEST_LETTERS);
 }
 
 function scoreOf(one: Print, other: Print): number {
   if (one.letters === other.letters) return SCORES.same;
-  if (likeness(one.letters, other.letters) < LEAST_LIKENESS) return SCORES.unlike;
-  return one.figures === other.figures ? SCORES.sameFigures : SCORES.alike;
+  const [shorter, longer] = one.pairs.length < other.pairs.length ? [one, other] : [other, one];
+  const shared = countShared(shorter.pairs, longer.pairs);
+  if (2 * shared >= LEAST_LIKENESS * (shorter.pairs.length + longer.pairs.length)) {
+    return one.figures === other.figures ? SCORES.sameFigures : SCORES.alike;
+  }
+  // One photo may have lost a faint price.
+  return shared >= LEAST_LIKENESS * shorter.pairs.length ? SCORES.alike : SCORES.unlike;
 }
 
 /** For each number of rows from the top of both photos, the best pairing that begins at the top of either. */

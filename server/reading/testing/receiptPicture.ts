@@ -28,8 +28,8 @@ export type PrintedReceipt = {
 
 const COLUMNS = 34;
 const WIDTH = 1200;
-const ROW_HEIGHT = 50;
-const FIRST_ROW = 300;
+export const ROW_HEIGHT = 50;
+export const FIRST_ROW = 300;
 
 /** These come to $10.48. */
 export const USUAL_LINES: PrintedLine[] = [

@@ -11,6 +11,8 @@ const MOST_ENLARGEMENT = 2;
 const LEAST_LINE_HEIGHT = 13;
 const GOOD_LINE_HEIGHT = 21;
 const MOST_TILT = Math.PI / 20;
+/** No camera's picture is this many times as tall as it is wide: it is a scan or a PDF's pages, and all paper. */
+const STRIP = 2.5;
 
 export type PageLook = {
   /** Only this part of the photo is read. */
@@ -50,7 +52,8 @@ export async function findLines(models: Models, photo: Photo, look: PageLook): P
   if (!isSmall && !isTurned) return first;
   // Print that is too small is found only in patches, so more of the photo is taken around it.
   const margin = (isSmall ? 8 : 3) * lineHeight;
-  const text = frameAround(first.lines.flatMap(cornersOf), angle ?? first.angle, margin);
+  const isAllPaper = !isTurned && part.height > STRIP * part.width;
+  const text = isAllPaper ? part : frameAround(first.lines.flatMap(cornersOf), angle ?? first.angle, margin);
   const closer = pixels ? first.scale : Math.max(first.scale, GOOD_LINE_HEIGHT / lineHeight);
   return detectLines(models, photo, text, { scale: closer, squeeze, contrast });
 }

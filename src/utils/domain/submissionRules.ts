@@ -20,8 +20,6 @@ type ClaimFacts = {
   items: readonly (Product & { priceCents: number; quantity: number; bestByDate: CalendarDate })[];
 };
 
-export const DUPLICATE_ITEM_MESSAGE = 'This item is already in the claim. One unit per barcode earns on each receipt.';
-
 /** Why a receipt of this date cannot be claimed today, or null when it can. A correction has its own `countsFrom`. */
 export function purchaseDateProblem(
   purchaseDate: CalendarDate,
@@ -63,12 +61,10 @@ export function isSameProduct(a: Product, b: Product): boolean {
 export function repeatProblem(item: Product, earlier: readonly Product[], program: UnitTerms): string | null {
   const first = earlier.find((other) => isSameProduct(item, other));
   if (!first) return null;
-  const hasUnits = program.maxUnitsPerItem > 1;
-  if (item.upc && first.upc) {
-    return hasUnits ? 'This item is already in the claim. Change its quantity there.' : DUPLICATE_ITEM_MESSAGE;
-  }
-  const advice = hasUnits ? 'Change its quantity there.' : 'One unit of each item earns on each receipt.';
-  return `An item of this name is already in the claim. ${advice}`;
+  const [subject, unit] = item.upc && first.upc ? ['This item', 'barcode'] : ['An item of this name', 'item'];
+  const advice =
+    program.maxUnitsPerItem > 1 ? 'Change its quantity there.' : `One unit per ${unit} earns on each receipt.`;
+  return `${subject} is already in the claim. ${advice}`;
 }
 
 export function claimProblems(

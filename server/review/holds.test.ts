@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { useProcesses } from '../guarantees/testing/processes';
 import { twoProcesses } from '../guarantees/testing/racing';
@@ -86,6 +87,25 @@ test("the queue counts and dates all but the reviewer's own, on every page", asy
   });
   expect(first.items[0]).toMatchObject({ shopper: { name: 'Pat Quill', email: 'pat@example.com' }, marks: ['unread'] });
   expect(await next(reviewer)).toBe(claims[0].id);
+});
+
+test('a queue of thousands is counted again after half a minute', async () => {
+  const { server, shopper, reviewer, ids } = await useQueue(1);
+  const { db } = server.context;
+  const row = await db.selectFrom('submissions').selectAll().executeTakeFirst();
+  const copy = () => ({ ...row, id: randomUUID(), receiptHash: null, pictureHash: null });
+  for (let batch = 0; batch < 10; batch++)
+    await db
+      .insertInto('submissions')
+      .values(Array.from({ length: 200 }, copy))
+      .execute();
+  const count = async () => (await reviewer.ok('GET', '/review/queue')).count;
+
+  expect(await count()).toBe(2001);
+  await shopper.ok('DELETE', `/claims/${ids[0]}`);
+  expect(await count()).toBe(2001);
+  server.clock.advance(MINUTE_MS / 2);
+  expect(await count()).toBe(2000);
 });
 
 test('two reviewers at two processes clear 40 submissions, and none is opened twice', async () => {

@@ -11,6 +11,7 @@ import { findPeople } from '../users/people';
 import { holdOf } from './holds';
 import { storedMarks } from './marks';
 import { oldestFirst, pendingOfOthers } from './pending';
+import { countQueue } from './queueCounts';
 
 type Half = { reviewerId: string; isClean: 0 | 1 };
 
@@ -25,30 +26,13 @@ const selectOldest = prepared((db, { reviewerId, isClean }: Half) =>
   pendingOfOthers(db, reviewerId, isClean).select(['id', 'submittedAt']).limit(sql.lit(1)),
 );
 
-// Everyone's less the reviewer's own, because everyone's can be counted from the index alone.
-const selectCount = prepared((db, { reviewerId, isClean }: Half) => {
-  const own = db
-    .selectFrom('submissions')
-    .select(sql`count(*) filter (where status = 'pending' and "isClean" = ${isClean})`.as('own'))
-    .where('userId', '=', reviewerId);
-  return db
-    .selectFrom('submissions')
-    .select(sql<number>`count(*) - ${own}`.as('count'))
-    .where('status', '=', sql.lit('pending'))
-    .where('isClean', '=', isClean);
-});
-
-async function countOfHalf(db: Db, half: Half): Promise<number> {
-  return (await selectCount(db, half))[0]?.count ?? 0;
-}
-
-export async function queuePage({ db, now }: Context, reviewerId: string, query: QueueQuery): Promise<Queue> {
+export async function queuePage(context: Context, reviewerId: string, query: QueueQuery): Promise<Queue> {
+  const { db, now } = context;
   const from = positionOf(query.cursor, 'oldest first');
-  const [rows, [oldest], flaggedCount, cleanCount, linked] = await Promise.all([
+  const [rows, [oldest], counts, linked] = await Promise.all([
     oldestFirst(query.filter, (isClean) => selectPage(db, { reviewerId, isClean, from })),
     oldestFirst(undefined, (isClean) => selectOldest(db, { reviewerId, isClean })),
-    countOfHalf(db, { reviewerId, isClean: 0 }),
-    countOfHalf(db, { reviewerId, isClean: 1 }),
+    countQueue(context, reviewerId),
     linkedIds(db, reviewerId),
   ]);
   const { items, nextCursor } = toPage(rows, (row) => row.submittedAt);
@@ -65,8 +49,7 @@ export async function queuePage({ db, now }: Context, reviewerId: string, query:
       canDecide: !linked.includes(row.userId),
     })),
     nextCursor,
-    count: flaggedCount + cleanCount,
-    cleanCount,
+    ...counts,
     oldestSubmittedAt: oldest?.submittedAt ?? null,
   };
 }

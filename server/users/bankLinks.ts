@@ -45,7 +45,7 @@ export async function keyBankAccounts(
   stopping?: AbortSignal,
   progressed?: () => void,
 ): Promise<void> {
-  const { db, airwallex, log } = context;
+  const { db, airwallex, log, settings } = context;
   if (caughtUp.has(airwallex)) return;
   let unreadCount = 0;
   for (const { id, payoutAccountId } of await unkeyedAccounts(context)) {
@@ -62,7 +62,8 @@ export async function keyBankAccounts(
   }
   caughtUp.add(airwallex);
   if (unreadCount > 0) {
-    log.warn(
+    // A trial's stand-in keeps no numbers, so there this is to be expected.
+    log[settings.mode === 'live' ? 'warn' : 'info'](
       { unreadCount },
       'Airwallex did not give the numbers of some bank accounts, which link no one until saved again',
     );

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { eraseClosedAccounts } from './accounts/deletion';
 import { removeExpiredPasscodes } from './auth/passcodes';
@@ -13,6 +14,7 @@ import { sweepPayouts } from './payouts/sweep';
 import { removeAbandonedUploads } from './photos/incoming';
 import { removeUnneededPhotos } from './photos/photoRecords';
 import { markSubmissions } from './review/marks';
+import { PhotoStoreUnavailable } from './services/photoStore';
 import { readQueuedSubmissions } from './submissions/readSubmissions';
 import { MINUTE_MS, SECOND_MS } from './time';
 import { removeExpiredCounts } from './usage/allowances';
@@ -53,6 +55,8 @@ async function runPass(sweep: Sweep, context: Context, stopping: AbortSignal): P
     return true;
   } catch (error) {
     log.error({ err: error }, `${sweep.name} failed`);
+    // Every server shares the bucket's outage. If all failed their health checks, wallets would go down with it.
+    if (error instanceof PhotoStoreUnavailable) sweepWatch.finished(sweep.name);
     return false;
   }
 }
@@ -60,6 +64,8 @@ async function runPass(sweep: Sweep, context: Context, stopping: AbortSignal): P
 /** Gives a function that stops the sweeps and waits for the work in hand. */
 export function startSweeps(context: Context, sweeps: typeof SWEEPS = SWEEPS): () => Promise<void> {
   const stop = new AbortController();
+  // Each sweep listens as it sleeps, and Node prints a warning past ten.
+  setMaxListeners(0, stop.signal);
   const running = sweeps.map(async ([sweep, everyMs]) => {
     while (!stop.signal.aborted) {
       const pauseMs = (await runPass(sweep, context, stop.signal)) ? everyMs : Math.min(everyMs, MINUTE_MS);

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { expo as app } from '../app.json';
 import { version } from '../package.json';
+import { DARK_COLORS, LIGHT_COLORS } from '../src/components/theme/colors';
 
 // The projects are edited by hand after `expo prebuild`, so running it again would undo some of this.
 const read = (file) => readFileSync(file, 'utf8');
@@ -11,10 +12,11 @@ describe('the Android project', () => {
   const manifest = read('android/app/src/main/AndroidManifest.xml');
   const gradle = read('android/app/build.gradle');
 
-  it('asks for the camera and the internet alone', () => {
+  it('asks for the camera, the internet and vibration alone', () => {
     expect(matches(manifest, /<uses-permission android:name="android.permission.(\w+)"\s*\/>/g)).toEqual([
       'CAMERA',
       'INTERNET',
+      'VIBRATE',
     ]);
   });
 
@@ -26,8 +28,22 @@ describe('the Android project', () => {
     expect(matches(gradle, /^\s*signingConfig (.*)$/gm)).toEqual(["signingConfigs.findByName('upload')"]);
   });
 
-  it('stays light when the phone is dark', () => {
-    expect(read('android/app/src/main/res/values/styles.xml')).not.toContain('DayNight');
+  it("follows the system's appearance, in the app's colours", () => {
+    const resource = (file) => read(`android/app/src/main/res/${file}.xml`);
+    const colors = (folder) => matches(resource(`${folder}/colors`), /"(?:ground|colorPrimary)">(#\w+)/g);
+    expect(resource('values/styles')).toContain('Theme.AppCompat.DayNight');
+    expect(matches(resource('values/strings'), /user_interface_style".*>(\w+)</g)).toEqual([app.userInterfaceStyle]);
+    expect(colors('values')).toEqual([LIGHT_COLORS.ground, LIGHT_COLORS.tint]);
+    expect(colors('values-night')).toEqual([DARK_COLORS.ground, DARK_COLORS.tint]);
+    expect(resource('values/colors')).toContain(`"iconBackground">${app.android.adaptiveIcon.backgroundColor}`);
+  });
+
+  it("points to the asset links of the build's domain", () => {
+    expect(manifest).toContain('android:name="asset_statements" android:resource="@string/asset_statements"');
+    const [statements] = matches(gradle, /resValue "string", "asset_statements", '(.*)'$/gm);
+    const [domain] = matches(read('android/gradle.properties'), /^PASSKEY_DOMAIN=(.+)$/gm);
+    const compiled = statements.replace("' + project.property('PASSKEY_DOMAIN') + '", domain).replaceAll('\\\\"', '"');
+    expect(JSON.parse(compiled)).toEqual([{ include: `https://${domain}/.well-known/assetlinks.json` }]);
   });
 
   it('has the identifier and version of the app', () => {
@@ -61,8 +77,19 @@ describe('the iOS project', () => {
     expect(Object.fromEntries(usages)).toEqual(app.ios.infoPlist);
   });
 
-  it('stays light when the phone is dark', () => {
-    expect(setting('UIUserInterfaceStyle')).toBe('Light');
+  it("follows the system's appearance, from the launch screen on", () => {
+    expect([setting('UIUserInterfaceStyle'), app.userInterfaceStyle]).toEqual(['Automatic', 'automatic']);
+    expect(read('ios/FoodWasteRewards/SplashScreen.storyboard')).toContain('key="backgroundColor" name="Ground"');
+    const bytes = matches(read('ios/FoodWasteRewards/Images.xcassets/Ground.colorset/Contents.json'), /"0x(\w+)"/g);
+    expect(bytes.join('')).toBe((LIGHT_COLORS.ground + DARK_COLORS.ground).replaceAll('#', ''));
+  });
+
+  it("is associated with the build's domain, in both configurations", () => {
+    const entitlements = read('ios/FoodWasteRewards/FoodWasteRewards.entitlements');
+    expect(entitlements).toContain('<key>com.apple.developer.associated-domains</key>');
+    expect(matches(entitlements, /<string>(.*)<\/string>/g)).toEqual(app.ios.associatedDomains);
+    const project = read('ios/FoodWasteRewards.xcodeproj/project.pbxproj');
+    expect(matches(project, /PASSKEY_DOMAIN = (.+);/g)).toHaveLength(2);
   });
 
   it('has the identifier and version of the app', () => {

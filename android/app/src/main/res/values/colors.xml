@@ -1,5 +1,5 @@
 <resources>
-  <color name="ground">#F2F2F7</color>
-  <color name="iconBackground">#0060D6</color>
-  <color name="colorPrimary">#0060D6</color>
+  <color name="ground">#FFF6E5</color>
+  <color name="iconBackground">#FFD23F</color>
+  <color name="colorPrimary">#7B1F5C</color>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+  <bool name="isGroundLight">false</bool>
+</resources>

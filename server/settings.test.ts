@@ -75,6 +75,8 @@ test.each([
   [{ APPLE_APP_ID: 'org.foodwasterewards.app' }, 'APPLE_APP_ID must be the team id'],
   [{ APPLE_APP_ID: 'ABCDE12345.org.foodwasterewards.app' }, 'PUBLIC_URL is needed'],
   [{ ANDROID_CERT_SHA256: 'A5:A5' }, 'ANDROID_CERT_SHA256 must list'],
+  [{ PHOTO_BUCKET: 's3://rewards-photos' }, "PHOTO_BUCKET must be a bucket's name alone"],
+  [{ PHOTO_BUCKET: 'rewards-photos' }, 'AWS_REGION is needed'],
   [{ DATA_DIR: '~/rewards' }, 'DATA_DIR must be written out'],
   [AIRWALLEX, 'trial mode refuses'],
   [{ ...AIRWALLEX, AIRWALLEX_BASE_URL: 'https://API.Airwallex.com.:443/' }, 'trial mode refuses'],

@@ -2,10 +2,11 @@ import { resolve } from 'node:path';
 import type { z } from 'zod';
 import type { Mode } from '../src/utils/domain/schemas/program';
 import { OperatorError } from './operatorError';
-import { isPrivateInTransit, serverSchema, storageSchema, type Variables } from './settings/variables';
+import { bucketSchema, isPrivateInTransit, serverSchema, storageSchema, type Variables } from './settings/variables';
 
 export type MailSettings = { smtpUrl: string; from: string };
 export type AirwallexSettings = { baseUrl: string; clientId: string; apiKey: string; webhookSecret: string };
+export type BucketSettings = { name: string; region: string; endpoint?: string };
 export type StorageSettings = { mode: Mode; dataDir: string; databaseUrl?: string };
 
 export type Settings = StorageSettings & {
@@ -18,6 +19,8 @@ export type Settings = StorageSettings & {
   androidCertificates: string[];
   trustedProxies: string[];
   productApiUrl: string;
+  /** `none` says that photos which were in a bucket have been put back in the data folder. */
+  photoBucket?: BucketSettings | 'none';
   mail?: MailSettings;
   bedrockModelId?: string;
   airwallex?: AirwallexSettings;
@@ -82,6 +85,16 @@ function toStorageSettings(variables: z.infer<typeof storageSchema>): StorageSet
   return { mode: variables.MODE, dataDir: resolve(variables.DATA_DIR), databaseUrl: variables.DATABASE_URL };
 }
 
+function toBucketSettings(variables: z.infer<typeof bucketSchema>): Settings['photoBucket'] {
+  const { PHOTO_BUCKET: name, AWS_REGION: region, AWS_ENDPOINT_URL_S3: endpoint } = variables;
+  if (name === undefined || name === 'none') return name;
+  return region ? { name, region, endpoint } : refuse(['AWS_REGION is needed with PHOTO_BUCKET']);
+}
+
+export function readBucketSettings(environment: Environment): Settings['photoBucket'] {
+  return toBucketSettings(parse(bucketSchema, environment));
+}
+
 /** All that the admin commands need, so that they work before mail and payouts are set up. */
 export function readStorageSettings(environment: Environment): StorageSettings {
   return toStorageSettings(parse(storageSchema, environment));
@@ -103,6 +116,7 @@ export function readSettings(environment: Environment): Settings {
     androidCertificates: variables.ANDROID_CERT_SHA256 ?? [],
     trustedProxies: variables.TRUST_PROXY ?? [],
     productApiUrl: variables.EXPO_PUBLIC_PRODUCT_API_URL,
+    photoBucket: toBucketSettings(variables),
     mail: smtpUrl && from ? { smtpUrl, from } : undefined,
     bedrockModelId: variables.BEDROCK_MODEL_ID,
     airwallex:

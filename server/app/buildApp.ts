@@ -1,4 +1,11 @@
-import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+  LogController,
+} from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { LIMITS } from '../../src/utils/domain/limits';
@@ -8,7 +15,7 @@ import { authRoutes } from '../auth/routes';
 import type { Context } from '../context';
 import { healthRoutes } from '../health/routes';
 import type { Api } from '../http/api';
-import { notFound } from '../http/apiError';
+import { ApiError, notFound } from '../http/apiError';
 import { replyWithError } from '../http/errorReply';
 import { describeApi } from '../http/openApi';
 import { apiHeaders } from '../http/securityHeaders';
@@ -21,6 +28,7 @@ import { webhookRoutes } from '../payouts/webhook';
 import { photoRoutes } from '../photos/routes';
 import { programRoutes } from '../program/routes';
 import { reviewRoutes } from '../review/routes';
+import { PhotoStoreUnavailable } from '../services/photoStore';
 import { readingRoutes } from '../submissions/readingRoutes';
 import { submissionRoutes } from '../submissions/routes';
 import { MINUTE_MS } from '../time';
@@ -66,6 +74,13 @@ function logRequests(api: Api): void {
   });
 }
 
+function replyWithErrorOrOutage(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const isOutage = error instanceof PhotoStoreUnavailable;
+  if (isOutage) request.log.error({ route: request.routeOptions.url }, error.message);
+  const message = 'Our photo storage is not answering. Try again in a moment.';
+  replyWithError(isOutage ? new ApiError('unavailable', message) : error, request, reply);
+}
+
 async function serveApi(api: Api, context: Context): Promise<void> {
   const headers = apiHeaders(context.settings);
   api.addHook('onRequest', (_request, reply, done) => {
@@ -96,7 +111,7 @@ export async function buildApp(context: Context, webDir?: string): Promise<Fasti
     // While stopping, a request on an open connection is still served, and the connection is then closed.
     return503OnClosing: false,
   });
-  app.setErrorHandler(replyWithError);
+  app.setErrorHandler(replyWithErrorOrOutage);
   app.setNotFoundHandler(() => {
     throw notFound();
   });

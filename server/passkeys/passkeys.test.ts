@@ -44,6 +44,15 @@ test('a passkey signs in with no address, from the web and from the Android app,
   expect(await verify(server, begunBefore)).toMatchObject(REFUSED);
 });
 
+test('its owner is mailed about a new passkey, and not about one that was refused', async () => {
+  const { server, shopper, device } = await withPasskey();
+  expect(await add(shopper, device)).toMatchObject(NOT_ADDED);
+  await server.sweep();
+  expect(server.mailbox.noticesFor(shopper.user.email)).toMatchObject([
+    { subject: expect.stringContaining('passkey') },
+  ]);
+});
+
 test('a challenge works once, even when two processes are sent it together', async () => {
   const { server, device } = await withPasskey();
   const second = await startServe(server.environment);

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Context } from '../context';
-import type { Db, Trx } from '../database/tables';
+import type { Db, Row, Trx } from '../database/tables';
 import { DAY_MS, shifted } from '../time';
 
 const UNUSED_PHOTO_LASTS_MS = 7 * DAY_MS;
@@ -26,8 +26,26 @@ export async function condemnPhotosOf(trx: Trx, userId: string): Promise<void> {
   await trx.updateTable('longReceipts').set(FORGOTTEN).where('userId', '=', userId).execute();
 }
 
+/** For a photo that was written after its row was condemned, and perhaps swept. If it cannot go now, it goes later. */
+export async function discardPhoto(
+  { db, photoStore }: Pick<Context, 'db' | 'photoStore'>,
+  { key, imageHash, createdAt }: Pick<Row<'photos'>, 'key' | 'imageHash' | 'createdAt'>,
+): Promise<void> {
+  await photoStore.remove(key).catch(() =>
+    db
+      .insertInto('photos')
+      .values({ key, imageHash, createdAt })
+      .onConflict((conflict) => conflict.column('key').doUpdateSet({ removedAt: null }))
+      .execute(),
+  );
+}
+
 /** Condemning first means that no submission can take up a photo whose file is about to go. */
-export async function removeUnneededPhotos({ db, now, photoStore }: Context, stopping?: AbortSignal): Promise<void> {
+export async function removeUnneededPhotos(
+  { db, now, photoStore }: Context,
+  stopping?: AbortSignal,
+  progressed?: () => void,
+): Promise<void> {
   await db
     .updateTable('photos')
     .set(CONDEMNED)
@@ -44,7 +62,11 @@ export async function removeUnneededPhotos({ db, now, photoStore }: Context, sto
       .limit(REMOVED_PER_BATCH)
       .execute();
     if (batch.length === 0) return;
-    for (const { key } of batch) await photoStore.remove(key);
+    for (const { key } of batch) {
+      if (stopping?.aborted) return;
+      await photoStore.remove(key);
+      progressed?.();
+    }
     await db.transaction().execute(async (trx) => {
       for (const { key } of batch) {
         await trx.deleteFrom('photos').where('key', '=', key).where('useCount', '=', 0).execute();

@@ -23,7 +23,17 @@ export const storageSchema = z.object({
     .optional(),
 });
 
+export const bucketSchema = z.object({
+  PHOTO_BUCKET: z
+    .string()
+    .regex(/^[a-z\d][a-z\d.-]{1,61}[a-z\d]$/, "must be a bucket's name alone, like rewards-photos, or none")
+    .optional(),
+  AWS_REGION: z.string().optional(),
+  AWS_ENDPOINT_URL_S3: address(/^https?$/, 'https://s3.example.com').optional(),
+});
+
 export const serverSchema = storageSchema.extend({
+  ...bucketSchema.shape,
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number(PORT_MESSAGE).int(PORT_MESSAGE).min(0, PORT_MESSAGE).max(65_535, PORT_MESSAGE).default(3000),
   PUBLIC_URL: address(/^https?$/, 'https://rewards.example.com')

@@ -13,6 +13,7 @@ import { SWEEPS } from '../sweeps';
 import { toUser, upsertUser } from '../users/users';
 import { Account } from './account';
 import { type BedrockStandIn, clientConfigFor, startBedrockStandIn } from './bedrockStandIn';
+import { TEST_BUCKET_KEYS } from './bucketSettings';
 import { Client } from './client';
 import { type Mailbox, startMailbox } from './mailbox';
 import { createStorage } from './storage';
@@ -27,6 +28,7 @@ export type TestServerOptions = {
   airwallexFile?: string;
   /** Runs the sweeps on their timers and has the stand-in pay by itself, as in a trial. Otherwise call `sweep`. */
   paysByItself?: boolean;
+  bucketDeadlineMs?: number;
 };
 
 export type TestServer = {
@@ -107,6 +109,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       webDir: options.webDir,
       now: clock.now,
       bedrockConfig: clientConfigFor(bedrock),
+      bucketOptions: { credentials: TEST_BUCKET_KEYS, deadlineMs: options.bucketDeadlineMs },
       manualSweeps: !options.paysByItself,
     });
 

@@ -17,4 +17,6 @@ export const passkeys = migration(({ text, clustered }) => [
   `create table "challengeKey" (secret ${text} primary key)`,
   `insert into "challengeKey" (secret) values ('${randomBytes(32).toString('hex')}')`,
   `create table "spentChallenges" (challenge ${text} primary key, "expiresAt" ${text} not null) ${clustered}`,
+
+  `alter table installation add column "photoBucket" ${text}`,
 ]);

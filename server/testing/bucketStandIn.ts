@@ -1,0 +1,57 @@
+import { once } from 'node:events';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { buffer } from 'node:stream/consumers';
+import { onTestFinished } from 'vitest';
+import { bucketEnvironment } from './bucketSettings';
+
+const REFUSALS = { AccessDenied: 403, NoSuchBucket: 404, NoSuchKey: 404, SlowDown: 503 };
+
+/** `stall` and `cut` strike in the middle of a photo. `lose the reply` does the work first. */
+export type BucketFault = keyof typeof REFUSALS | 'hang' | 'stall' | 'cut' | 'lose the reply' | 'corrupt';
+
+export type BucketStandIn = {
+  environment: Record<string, string>;
+  /** By path, which begins with the bucket's name. */
+  objects: Map<string, Buffer>;
+  /** Asked before each request is served. */
+  faultFor?: (method?: string) => BucketFault | undefined | Promise<BucketFault | undefined>;
+};
+
+function refuse(response: ServerResponse, code: keyof typeof REFUSALS): void {
+  response.writeHead(REFUSALS[code], { 'content-type': 'application/xml' });
+  response.end(`<?xml version="1.0" encoding="UTF-8"?><Error><Code>${code}</Code><Message>Refused.</Message></Error>`);
+}
+
+function give(response: ServerResponse, object: Buffer, fault?: BucketFault): void {
+  response.writeHead(200, { 'content-length': object.length });
+  if (fault !== 'stall' && fault !== 'cut') response.end(fault === 'corrupt' ? Buffer.alloc(object.length) : object);
+  else response.write(object.subarray(0, 1), () => fault === 'cut' && response.destroy());
+}
+
+/** Enough of S3 to fail in chosen ways. It checks no signature: SeaweedFS shows that the calls are right. */
+export async function useBucketStandIn(): Promise<BucketStandIn> {
+  const objects: BucketStandIn['objects'] = new Map();
+
+  async function serve(request: IncomingMessage, response: ServerResponse): Promise<void> {
+    const [path = '', body] = [request.url?.split('?')[0], await buffer(request)];
+    const fault = await standIn.faultFor?.(request.method);
+    if (fault === 'hang') return;
+    if (fault && fault in REFUSALS) return refuse(response, fault as keyof typeof REFUSALS);
+    if (request.method === 'GET') {
+      const object = objects.get(path);
+      return object ? give(response, object, fault) : refuse(response, 'NoSuchKey');
+    }
+    if (request.method === 'PUT') objects.set(path, body);
+    else objects.delete(path);
+    if (fault === 'lose the reply') response.destroy();
+    else response.writeHead(request.method === 'PUT' ? 200 : 204).end();
+  }
+
+  const server = createServer((request, response) => serve(request, response).catch(() => response.destroy()));
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => server.close().closeAllConnections());
+  const endpoint = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const standIn: BucketStandIn = { environment: bucketEnvironment(endpoint, 'photos'), objects };
+  return standIn;
+}

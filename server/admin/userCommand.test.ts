@@ -40,7 +40,7 @@ test('show says where each cent is, and who did what', async () => {
     /shelfie, rejected \(date_mismatch\).*note: The date in the photo differs\./,
     new RegExp(`${payout.id} {2}\\$11\\.00 to 0123 {2}not yet sent`),
     /suspended by robin \(by command\) {2}Two aliases\./,
-    /approved by reviewer@example\.com .* \$2\.50 of \$0\.80/,
+    /approved by reviewer@example\.com .* \$2\.50 \(submitted at \$0\.80\)/,
     /terms changed by robin .*900/,
   ]) {
     expect(output).toMatch(line);

@@ -31,7 +31,7 @@ test('a declined item earns nothing, and the shopper sees which and why', async 
     {
       action: 'approved',
       actorEmail: 'reviewer@example.com',
-      detail: `$0.70 of $3.70, item 2 declined, another receipt than ${twinId}`,
+      detail: `$0.70 (submitted at $3.70), item 2 declined, another receipt than ${twinId}`,
     },
   ]);
 });

@@ -58,7 +58,7 @@ function grantFor(items: Items, approval: Approval, reviewer: Caller): Grant {
 
 function describe(items: Items, { rewardCents, declinedItems }: Grant, distinctFrom: string[]): string {
   return [
-    `${formatCents(rewardCents)} of ${formatCents(submittedCents(items))}`,
+    `${formatCents(rewardCents)} (submitted at ${formatCents(submittedCents(items))})`,
     ...declinedItems.map((index) => `item ${index + 1} declined`),
     ...distinctFrom.map((id) => `another receipt than ${id}`),
   ].join(', ');

@@ -34,6 +34,7 @@ const VERDICTS = {
   reopening: ['budget_spent'],
   'reopening of what is approved': ['ok', 'already_handled'],
   'reopening of what is rejected': ['ok', 'already_handled', 'duplicate_receipt'],
+  'reopening that the balance covers': ['ok', 'already_handled'],
   'approval after a reopening': ['ok'],
   withdrawal: ['ok', 'below_minimum', 'payout_account_missing', 'suspended'],
   'account deletion': ['ok', 'suspended'],

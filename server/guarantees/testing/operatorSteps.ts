@@ -4,11 +4,9 @@ import { restoreSnapshot, takeSnapshot } from '../../testing/snapshot';
 import { MINUTE_MS } from '../../time';
 import { approve } from './reviewerSteps';
 import { claim } from './shopperSteps';
-import type { Steps } from './steps';
+import { PLAIN_WITHDRAWAL, type Steps } from './steps';
 import { withdraw } from './walletSteps';
 import type { World } from './world';
-
-const WITHDRAWAL: Steps['withdraw'] = { who: 0, twice: false, faults: [], triesAtOnce: 2, suspendedAtOnce: false };
 
 export async function setBudget(world: World, { roomCents, thenIncreased }: Steps['setBudget']): Promise<void> {
   const { usedCents } = world.program;
@@ -32,7 +30,7 @@ export async function backUp(world: World, { thenPaid }: Steps['backUp']): Promi
   };
   if (!thenPaid) return;
   if (!thenPaid.isEarnedBefore) await earn();
-  await withdraw(world, WITHDRAWAL);
+  await withdraw(world, PLAIN_WITHDRAWAL);
 }
 
 /** The database and the model go back. The provider's books do not. */
@@ -49,5 +47,5 @@ export async function restore(world: World, { listingFaults, withdrawsAtOnce }: 
   world.budgetCents = backup.budgetCents;
   world.reached.add('restored');
   server.airwallex.injectFault('listTransfers', ANSWERS.outage, listingFaults);
-  if (withdrawsAtOnce) await withdraw(world, WITHDRAWAL);
+  if (withdrawsAtOnce) await withdraw(world, PLAIN_WITHDRAWAL);
 }

@@ -51,14 +51,21 @@ export async function reject(world: World, step: Steps['reject']): Promise<void>
   if (reply) Object.assign(chosen, fields, { decidedAt: reply.reviewedAt });
 }
 
-export async function reopen(world: World, { who, back, isRejection, approvedAgain }: Steps['reopen']): Promise<void> {
+export async function reopen(world: World, { who, back, aim, approvedAgain }: Steps['reopen']): Promise<void> {
   const { model } = world.shopper(who);
-  const rejected = model.submissions.filter(({ status }) => isRejection && status === 'rejected');
-  const chosen = pick(rejected.length > 0 ? rejected : model.submissions, back);
+  const rejected = model.submissions.filter(({ status }) => status === 'rejected');
+  const aimedAt = {
+    any: undefined,
+    rejected: pick(rejected, back),
+    'first approved': model.submissions.find(({ status }) => status === 'approved'),
+  }[aim];
+  const chosen = aimedAt ?? pick(model.submissions, back);
   if (!chosen) return;
   const fields = { status: 'pending', rewardCents: total(chosen.items.map((item) => item.rewardCents)) };
+  const isCovered =
+    model.state === 'open' && chosen.status === 'approved' && model.availableCents >= chosen.rewardCents;
   const reply = await expectReply(world, review(world, chosen, 'reopen'), {
-    tried: ['reopening', `reopening of what is ${chosen.status}`],
+    tried: ['reopening', `reopening of what is ${chosen.status}`, isCovered && 'reopening that the balance covers'],
     verdict: reopeningVerdict(chosen, model, world.program),
     fields,
   });

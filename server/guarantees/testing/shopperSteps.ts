@@ -93,7 +93,7 @@ export async function claimAgain(world: World, { who, back, items, byOther }: St
   if (rejected?.path !== '/claims') return;
   const receipt = rejected.subject;
   await claim(world, { who: who + Number(byOther), twice: false, receipt, items, approvedAtOnce: false });
-  await reopen(world, { who, back: 0, isRejection: true, approvedAgain: false });
+  await reopen(world, { who, back: 0, aim: 'rejected', approvedAgain: false });
 }
 
 export async function shelfie(world: World, { who, twice, product }: Steps['shelfie']): Promise<void> {

@@ -70,7 +70,17 @@ const KINDS = {
   reject: [[1, 6], fc.record({ who, back, isAimed })],
   /** A claim is rejected, its receipt is claimed afresh, and a reviewer tries to reopen it. */
   claimAgain: [[0, 2], fc.record({ who, back, items, byOther: rarely })],
-  reopen: [[2, 8], fc.record({ who, back, isRejection: fc.boolean(), approvedAgain: fc.boolean() })],
+  reopen: [
+    [2, 8],
+    fc.record({
+      who,
+      back,
+      aim: fc.constantFrom('any', 'rejected', 'rejected', 'first approved'),
+      approvedAgain: fc.boolean(),
+    }),
+  ],
+  /** New money then covers an approval whose own has been withdrawn. */
+  reopenAfterWithdrawing: [[0, 1], fc.record({ receipt })],
   // Most end a suspension, since a shopper can do little during one.
   setSuspension: [[6, 4], fc.record({ who, isSuspended: oneIn(8) })],
   setBudget: [
@@ -110,6 +120,14 @@ const KINDS = {
 
 export type Steps = { [Kind in keyof typeof KINDS]: Generated<(typeof KINDS)[Kind][1]> };
 export type Step = { [Kind in keyof Steps]: Steps[Kind] & { kind: Kind } }[keyof Steps];
+
+export const PLAIN_WITHDRAWAL: Steps['withdraw'] = {
+  who: 0,
+  twice: false,
+  faults: [],
+  triesAtOnce: 2,
+  suspendedAtOnce: false,
+};
 
 function historiesBy(mix: 0 | 1): fc.Arbitrary<Step[]> {
   const step = fc.oneof(

@@ -4,8 +4,9 @@ import { BANK_DETAILS } from '../../testing/fixtures';
 import { SECOND_MS } from '../../time';
 import { spoilSending } from './providerSteps';
 import { expectReply } from './replies';
-import { setSuspension } from './reviewerSteps';
-import { pick, type Steps } from './steps';
+import { reopen, setSuspension } from './reviewerSteps';
+import { claim } from './shopperSteps';
+import { PLAIN_WITHDRAWAL, pick, type Steps } from './steps';
 import type { World } from './world';
 
 export async function setBankDetails(world: World, { who }: Steps['setBankDetails']): Promise<void> {
@@ -28,6 +29,16 @@ export async function withdraw(world: World, step: Steps['withdraw']): Promise<v
   if (suspendedAtOnce) await setSuspension(world, { who, isSuspended: true });
   for (const fault of faults) spoilSending(world, { fault, times: 1 });
   for (let tries = 0; tries < triesAtOnce; tries++) await world.pass(5 * SECOND_MS);
+}
+
+export async function reopenAfterWithdrawing(
+  world: World,
+  { receipt }: Steps['reopenAfterWithdrawing'],
+): Promise<void> {
+  await withdraw(world, PLAIN_WITHDRAWAL);
+  const items = [{ priceCents: 1500, quantity: 3, lacksBarcode: false }];
+  await claim(world, { who: 0, twice: false, receipt, items, approvedAtOnce: true });
+  await reopen(world, { who: 0, back: 0, aim: 'first approved', approvedAgain: false });
 }
 
 export async function resendWithdrawal(world: World, { who, back, byOther }: Steps['resendWithdrawal']): Promise<void> {

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { formatBarcode } from '../../utils/domain/barcode';
 import { formatDate } from '../../utils/domain/calendarDate';
 import { formatCents } from '../../utils/domain/money';
-import type { Check } from '../../utils/domain/schemas/review';
 import type { ClaimItem, Shelfie, Submission } from '../../utils/domain/schemas/submissions';
 import { countOf } from '../../utils/domain/wording';
 import { rewardOfUnits } from '../../utils/format/units';
@@ -12,20 +11,11 @@ import { FactRow, Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { ProductCredit } from './ProductCredit';
 
-/** A value that the shopper entered and a photo should bear out. */
-export type EnteredFact = Pick<Check, 'field' | 'itemIndex'> & { label: string; value: string };
-
-type RenderFact = (fact: EnteredFact) => ReactElement;
-
-const plainFact: RenderFact = (fact) => <FactRow {...fact} />;
-
-function distanceToBestBy(daysBefore: number): string {
+export function distanceToBestBy(daysBefore: number): string {
   return daysBefore === 0 ? 'On the best-by date' : `${countOf(daysBefore, 'day')} before`;
 }
 
-type ProductRowsProps = { product: ClaimItem | Shelfie; itemIndex: number; renderFact: RenderFact };
-
-function ProductRows({ product, itemIndex, renderFact }: ProductRowsProps): ReactElement {
+function ProductRows({ product }: { product: ClaimItem | Shelfie }): ReactElement {
   const { productName, brand, imageUrl, declined } = { brand: null, imageUrl: null, declined: false, ...product };
   return (
     <>
@@ -40,36 +30,20 @@ function ProductRows({ product, itemIndex, renderFact }: ProductRowsProps): Reac
           </Text>
         ) : null}
       </Row>
-      {renderFact({
-        field: 'upc',
-        itemIndex,
-        label: 'Barcode',
-        value: product.upc ? formatBarcode(product.upc) : 'No barcode',
-      })}
-      {renderFact({ field: 'bestByDate', itemIndex, label: 'Best-by date', value: formatDate(product.bestByDate) })}
+      <FactRow label="Barcode" value={product.upc ? formatBarcode(product.upc) : 'No barcode'} />
+      <FactRow label="Best-by date" value={formatDate(product.bestByDate)} />
     </>
   );
 }
 
-/** Everything that the shopper entered. A reviewer's `renderFact` adds its check to each value. */
-export function SubmissionFacts({
-  submission,
-  renderFact = plainFact,
-}: {
-  submission: Submission;
-  renderFact?: RenderFact;
-}): ReactElement {
+/** Everything that the shopper entered. */
+export function SubmissionFacts({ submission }: { submission: Submission }): ReactElement {
   if (submission.kind === 'shelfie') {
     return (
       <Group title="Item">
-        <ProductRows product={submission} itemIndex={0} renderFact={renderFact} />
+        <ProductRows product={submission} />
         <FactRow label="Seen" value={distanceToBestBy(submission.daysBefore)} />
-        {renderFact({
-          field: 'priceCents',
-          itemIndex: 0,
-          label: 'Shelf price',
-          value: formatCents(submission.shelfPriceCents),
-        })}
+        <FactRow label="Shelf price" value={formatCents(submission.shelfPriceCents)} />
         <FactRow label="Store" value={submission.storeName} />
       </Group>
     );
@@ -78,27 +52,17 @@ export function SubmissionFacts({
   return (
     <>
       <Group title="Receipt">
-        {renderFact({ field: 'storeName', itemIndex: null, label: 'Store', value: receipt.storeName })}
-        {renderFact({
-          field: 'purchaseDate',
-          itemIndex: null,
-          label: 'Purchase date',
-          value: formatDate(receipt.purchaseDate),
-        })}
-        {renderFact({ field: 'totalCents', itemIndex: null, label: 'Total', value: formatCents(receipt.totalCents) })}
+        <FactRow label="Store" value={receipt.storeName} />
+        <FactRow label="Purchase date" value={formatDate(receipt.purchaseDate)} />
+        <FactRow label="Total" value={formatCents(receipt.totalCents)} />
       </Group>
       {items.map((item, index) => (
         <Group
           key={item.upc ?? item.productName}
           title={items.length === 1 ? 'Item' : `Item ${index + 1} of ${items.length}`}
         >
-          <ProductRows product={item} itemIndex={index} renderFact={renderFact} />
-          {renderFact({
-            field: 'priceCents',
-            itemIndex: index,
-            label: item.quantity > 1 ? 'Price of one' : 'Price',
-            value: formatCents(item.priceCents),
-          })}
+          <ProductRows product={item} />
+          <FactRow label={item.quantity > 1 ? 'Price of one' : 'Price'} value={formatCents(item.priceCents)} />
           {item.quantity > 1 ? <FactRow label="Units" value={String(item.quantity)} /> : null}
           <FactRow label="Bought" value={distanceToBestBy(item.daysBefore)} />
           <FactRow label="Reward claimed" value={rewardOfUnits(item.rewardCents, item.quantity)} />

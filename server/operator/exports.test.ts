@@ -46,7 +46,9 @@ async function expectToAddUp(server) {
 
 test('the exports add up to the ledger after random activity', async () => {
   const server = await useServer();
-  await (await Activity.begin(server, 1)).run(200);
+  const activity = await Activity.begin(server, 1);
+  await activity.run(200);
+  await activity.shoppers[0].earn(300, activity.reviewer);
   const { items, ledger } = await expectToAddUp(server);
 
   const adjustments = where(items, 'line', 'adjustment').map((line) => Math.sign(Number(line.approved_cents)));

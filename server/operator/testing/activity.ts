@@ -103,7 +103,7 @@ export class Activity {
   private async send(shopper: Account, kind: Submission['kind'], replaces?: string): Promise<{ status: number }> {
     const storeName = this.oneOf(Object.keys(STORES));
     const items = Array.from({ length: 1 + this.below(3) }, () => ({
-      priceCents: 1 + this.below(2000),
+      priceCents: 1 + this.below(800),
       quantity: 1 + this.below(3),
     }));
     const shelfie = async () => ({

@@ -19,7 +19,7 @@ type BarsProps = {
   format: (value: number) => string;
 };
 
-/** One series, with the chosen day picked out. The top line's value is written over it. */
+/** One series, with the chosen day picked out. Its scale is written over it. */
 export function Bars({ title, values, chosen, color, format }: BarsProps): ReactElement {
   const { colors } = useTheme();
   const top = axisTop(Math.max(...values));
@@ -31,7 +31,7 @@ export function Bars({ title, values, chosen, color, format }: BarsProps): React
           {title}
         </Text>
         <Text variant="footnote" color="secondaryInk" isTabular>
-          {format(top)}
+          {`0 to ${format(top)}`}
         </Text>
       </View>
       <Svg width="100%" height={HEIGHT}>

@@ -55,7 +55,7 @@ export function Dashboard({ figures, isWide }: { figures: Figures; isWide: boole
   const stores = figures.topStores.map(({ name, claims, items, spendCents }) => ({
     name,
     count: claims,
-    detail: `${countOf(items, 'item')}, ${formatCents(spendCents)} spent`,
+    detail: `${countOf(items, 'item')}, ${formatCents(spendCents)} in rewards`,
   }));
   const reasons = figures.rejections.map(({ reason, count }) => ({
     name: rejectReasonName(reason as RejectReason),
@@ -78,7 +78,7 @@ export function Dashboard({ figures, isWide }: { figures: Figures; isWide: boole
         />
         <View style={styles.stack}>
           <Decisions figures={figures} />
-          <Ranking title="Rejection reasons" noun="time" entries={reasons} empty="Nothing has been rejected." />
+          <Ranking title="Rejection reasons" noun="rejection" entries={reasons} empty="Nothing has been rejected." />
         </View>
       </Pair>
     </>

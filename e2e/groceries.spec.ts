@@ -184,14 +184,14 @@ test("units are counted by hand, from the receipt or by scanning again, up to th
   await camera.show(labelPicture());
   await button(page, 'Add another item').click();
   await field(page, 'Barcode number').fill(YOGURT);
-  await button(page, 'Count it as one more unit').click();
+  await button(page, 'Count it as one more unit').dblclick({ delay: 60 });
   await expect(shown(page, 'One more added: 4 units')).toBeVisible();
 
   await camera.showBarcode(YOGURT);
   await button(page, 'Add another item').click();
   await expectErrorBeside(page, 'Barcode number', /with 4 units, and no more can earn/);
   await expectAccessible(page);
-  await button(page, 'Back').click();
+  await button(page, 'Leave this one out').dblclick({ delay: 60 });
   expect((await submitted(page, shopper, '$1.04')).items).toMatchObject([{ quantity: 4, priceCents: 129 }]);
 });
 

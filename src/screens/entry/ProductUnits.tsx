@@ -10,6 +10,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 import { countOf } from '../../utils/domain/wording';
 import type { RootNavigation } from '../routes';
+import { isRepeatOfOtherDate } from './entryForms';
 import { Offer } from './Offer';
 import type { OpenDraft } from './openDraft';
 import type { ShownForm } from './useEntryForm';
@@ -60,7 +61,7 @@ export function RepeatedUnit({ open, item, wasScanned }: ItemProps & { wasScanne
   const navigation = useNavigation<RootNavigation>();
   const isFocused = useIsFocused();
   const first = repeatedItem(draft, item);
-  const hasRoom = first !== undefined && first.quantity < program.maxUnitsPerItem;
+  const canJoin = first !== undefined && first.quantity < program.maxUnitsPerItem && !isRepeatOfOtherDate(draft, item);
 
   // The scanner would otherwise find the same pack again and again.
   function returnToReview(): void {
@@ -82,12 +83,12 @@ export function RepeatedUnit({ open, item, wasScanned }: ItemProps & { wasScanne
 
   // An item that has got as far as its date is not given up for a stray scan.
   const isJustBegun = !photoOf(draft, 'date', item.id);
-  const isAutomatic = hasRoom && wasScanned && isFocused && isJustBegun;
+  const isAutomatic = canJoin && wasScanned && isFocused && isJustBegun;
   useEffect(() => {
     if (isAutomatic) addUnit();
   }, [isAutomatic]);
 
   if (!first || isAutomatic) return null;
-  if (hasRoom) return <Button label="Count it as one more unit" icon="plus" variant="tinted" onPress={addUnit} />;
+  if (canJoin) return <Button label="Count it as one more unit" icon="plus" variant="tinted" onPress={addUnit} />;
   return isJustBegun ? <Button label="Leave this one out" variant="tinted" onPress={leaveOut} /> : null;
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { type Draft, type DraftItem, type DraftPhoto, shelfieItem } from '../../store/drafts/draft';
 import { photoOf } from '../../store/drafts/draftPhotos';
 import {
+  bestByInCode,
   centsOf,
   claimOnReceipt,
   gtinOf,
@@ -80,7 +81,16 @@ export function receiptForm(draft: Draft, program: ProgramTerms, refusal: string
   };
 }
 
+/** Units share one date, and a repeat's own code can show that it has another. */
+export function isRepeatOfOtherDate(draft: Draft, item: DraftItem): boolean {
+  const [first, date] = [repeatedItem(draft, item), bestByInCode(draft, item)];
+  return first !== undefined && date !== null && ![date, ''].includes(itemValues(draft, first).bestByDate);
+}
+
 function repeatOf(draft: Draft, item: DraftItem, program: UnitTerms): string | null {
+  if (program.maxUnitsPerItem > 1 && isRepeatOfOtherDate(draft, item)) {
+    return 'This item is already in the claim with another date. Only packs of one date count together.';
+  }
   const units = repeatedItem(draft, item)?.quantity ?? 0;
   if (units > 1 && units >= program.maxUnitsPerItem) {
     return `This item is already in the claim with ${units} units, and no more can earn on one receipt.`;

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { canPreviewPhoto, isKeptPdf, type PhotoId } from '../../../utils/photos/photoFiles';
 import { PRESSED_OPACITY, radius, spacing } from '../../theme/theme';
 import { themedStyles } from '../../theme/useTheme';
@@ -14,6 +14,8 @@ export type KeptPhoto = { id: PhotoId; source: PhotoSource; isRefused?: boolean 
 type CapturedPhotoProps = { photo: KeptPhoto; label: string; onRetake: () => void; onRemove?: () => void };
 
 const THUMBNAIL_SIDE = 64;
+/** With less room than this, the buttons move to a line of their own. */
+const NARROWEST_WORDS = 88;
 
 function statusOf({ id, source, isRefused }: KeptPhoto): string {
   if (isRefused) return 'Not accepted';
@@ -23,6 +25,7 @@ function statusOf({ id, source, isRefused }: KeptPhoto): string {
 
 export function CapturedPhoto({ photo, label, onRetake, onRemove }: CapturedPhotoProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { id, source, isRefused } = photo;
   const [isEnlarged, setIsEnlarged] = useState(false);
   return (
@@ -35,7 +38,7 @@ export function CapturedPhoto({ photo, label, onRetake, onRemove }: CapturedPhot
       >
         <Photo source={source} label={label} style={styles.thumbnail} />
       </Pressable>
-      <View style={styles.text}>
+      <View style={[styles.words, { flexBasis: NARROWEST_WORDS * fontScale }]}>
         <Text variant="headline">{label}</Text>
         <View style={styles.status}>
           <Icon name={isRefused ? 'x' : 'check'} size={16} color={isRefused ? 'red' : 'green'} />
@@ -56,15 +59,17 @@ export function CapturedPhoto({ photo, label, onRetake, onRemove }: CapturedPhot
 const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     padding: spacing.md,
     paddingRight: spacing.xs,
     borderRadius: radius.group,
     backgroundColor: colors.surface,
   },
   thumbnail: { width: THUMBNAIL_SIDE, height: THUMBNAIL_SIDE, borderRadius: radius.tile },
-  text: { flex: 1, gap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  text: { flex: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
   pressed: { opacity: PRESSED_OPACITY },

@@ -183,6 +183,8 @@ test("units are counted by hand, from the receipt or by scanning again, up to th
 
   await camera.show(labelPicture());
   await button(page, 'Add another item').click();
+  await field(page, 'Barcode number').fill(`(01)00${YOGURT}(15)${coded(shopper.today(2))}`);
+  await expectErrorBeside(page, 'Barcode number', /with another date/);
   await field(page, 'Barcode number').fill(YOGURT);
   await button(page, 'Count it as one more unit').dblclick({ delay: 60 });
   await expect(shown(page, 'One more added: 4 units')).toBeVisible();

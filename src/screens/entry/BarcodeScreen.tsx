@@ -75,7 +75,11 @@ function BarcodeStep({ navigation, route: { params }, open }: Props & { open: Op
         label="Price paid"
         prefix="$"
         inputMode="decimal"
-        hint={program.maxUnitsPerItem > 1 ? PRICE_HINT : `${PRICE_HINT} One unit per barcode earns on each receipt.`}
+        hint={
+          program.maxUnitsPerItem > 1 || item.hasNoBarcode
+            ? PRICE_HINT
+            : `${PRICE_HINT} One unit per barcode earns on each receipt.`
+        }
         onEnter={(price) => edit({ price })}
       />
       <UnitsField open={open} item={item} form={form} />

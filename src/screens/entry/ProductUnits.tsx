@@ -1,7 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Stepper } from '../../components/forms/Stepper';
 import { Button } from '../../components/ui/Button';
+import { DOUBLE_TAP_MS } from '../../components/ui/useDoubleTapGuard';
 import type { DraftItem } from '../../store/drafts/draft';
 import { photoOf } from '../../store/drafts/draftPhotos';
 import { itemRemoved, quantityChosen, repeatMerged } from '../../store/drafts/draftsSlice';
@@ -60,35 +61,43 @@ export function RepeatedUnit({ open, item, wasScanned }: ItemProps & { wasScanne
   const dispatch = useAppDispatch();
   const navigation = useNavigation<RootNavigation>();
   const isFocused = useIsFocused();
+  const [isPressed, setIsPressed] = useState(false);
   const first = repeatedItem(draft, item);
   const canJoin = first !== undefined && first.quantity < program.maxUnitsPerItem && !isRepeatOfOtherDate(draft, item);
+  // An item that has got as far as its date is not given up for a stray scan.
+  const isJustBegun = !photoOf(draft, 'date', item.id);
+  const isAutomatic = canJoin && wasScanned && isJustBegun;
 
-  // The scanner would otherwise find the same pack again and again.
-  function returnToReview(): void {
+  function settle(): void {
+    setIsPressed(false);
+    if (!first) return;
+    const target = { draftId: draft.id, itemId: item.id };
+    if (canJoin) {
+      const name = itemValues(draft, first).productName || 'this item';
+      dispatch(repeatMerged({ ...target, maxUnits: program.maxUnitsPerItem }));
+      dispatch(toastShown(`One more added: ${countOf(first.quantity + 1, 'unit')} of ${name}`));
+    } else {
+      dispatch(itemRemoved(target));
+    }
+    // The scanner would otherwise find the same pack again and again.
     navigation.navigate('ClaimSubmit', { draftId: draft.id }, { pop: true });
   }
 
-  function addUnit(): void {
-    if (!first) return;
-    const name = itemValues(draft, first).productName || 'this item';
-    dispatch(repeatMerged({ draftId: draft.id, itemId: item.id, maxUnits: program.maxUnitsPerItem }));
-    dispatch(toastShown(`One more added: ${countOf(first.quantity + 1, 'unit')} of ${name}`));
-    returnToReview();
-  }
-
-  function leaveOut(): void {
-    dispatch(itemRemoved({ draftId: draft.id, itemId: item.id }));
-    returnToReview();
-  }
-
-  // An item that has got as far as its date is not given up for a stray scan.
-  const isJustBegun = !photoOf(draft, 'date', item.id);
-  const isAutomatic = canJoin && wasScanned && isFocused && isJustBegun;
+  // A press waits out a second tap, which would land on whatever the next screen has in that place.
   useEffect(() => {
-    if (isAutomatic) addUnit();
-  }, [isAutomatic]);
+    if (!isFocused || !(isAutomatic || isPressed)) return;
+    if (isAutomatic) return settle();
+    const timer = setTimeout(settle, DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [isFocused, isAutomatic, isPressed, canJoin, first?.id]);
 
-  if (!first || isAutomatic) return null;
-  if (canJoin) return <Button label="Count it as one more unit" icon="plus" variant="tinted" onPress={addUnit} />;
-  return isJustBegun ? <Button label="Leave this one out" variant="tinted" onPress={leaveOut} /> : null;
+  if (!first || isAutomatic || !(canJoin || isJustBegun)) return null;
+  return (
+    <Button
+      label={canJoin ? 'Count it as one more unit' : 'Leave this one out'}
+      variant="tinted"
+      isBusy={isPressed}
+      onPress={() => setIsPressed(true)}
+    />
+  );
 }

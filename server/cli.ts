@@ -4,6 +4,7 @@ import { Command } from 'commander';
 import { version } from '../package.json';
 import { auditCommand, settleCommand } from './admin/auditCommand';
 import { exportCommand } from './admin/exportCommand';
+import { photosCommand } from './admin/photosCommand';
 import { programCommand } from './admin/programCommand';
 import { reconcileCommand } from './admin/reconcileCommand';
 import { reportCommand } from './admin/reportCommand';
@@ -31,6 +32,7 @@ reconcileCommand(cli);
 settleCommand(cli);
 reportCommand(cli);
 exportCommand(cli);
+photosCommand(cli);
 
 cli.hook('preAction', loadDotEnv);
 cli.parseAsync().catch((error: unknown) => {

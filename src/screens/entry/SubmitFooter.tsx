@@ -23,8 +23,7 @@ const PASSING: (string | null)[] = ['budget_spent', 'suspended'];
 
 function Refusal({ code, message }: { code: string | null; message: string }): ReactElement {
   if (!PASSING.includes(code)) return <Banner tone="red" title="Refused" message={message} />;
-  const advice = 'Your draft is kept, and you can submit it again later.';
-  return <Banner tone="amber" isAlert title="Not sent" message={sentences(message, advice)} />;
+  return <Banner tone="amber" isAlert title="Not sent" message={sentences(message, 'Your draft is kept.')} />;
 }
 
 /** Submit, under what became of the last try. It takes the place of Edit, so it too waits out a double tap. */

@@ -4,6 +4,7 @@ import {
   api,
   correctInstead,
   correctionDetached,
+  DAY_MS,
   deleteDraft,
   device,
   draftOpened,
@@ -75,6 +76,20 @@ test('a rejected Shelfie is sent again that day, with only its retaken photo upl
   const { photoKey, ...resent } = await shopper.ok('GET', `/shelfies/${id}`);
   expect(resent).toMatchObject({ status: 'pending', replaces: sent.id, upcPhotoKey: sent.upcPhotoKey });
   expect([photoKey === sent.photoKey, network.count('POST /photos')]).toEqual([false, 1]);
+});
+
+test('a receipt that has grown too old since its rejection is corrected as of the day it was first sent', async () => {
+  const { app, server, shopper } = await useApp();
+  const firstSentOn = shopper.today();
+  const claim = await shopper.claim();
+  server.clock.advance(12 * DAY_MS);
+  const rejected = await decide(server, claim, 'reject', { reason: 'other', note: 'Wrong price.' });
+  server.clock.advance(6 * DAY_MS);
+  const draftId = app.correct(rejected, '5');
+  expect(app.draft(draftId).replaces.countsFrom).toBe(firstSentOn);
+  app.submit(draftId);
+  await app.hasNoDrafts();
+  expect((await shopper.balances()).pendingCents).toBe(100);
 });
 
 test('a second claim for one receipt becomes a correction of the first, with its item and photos', async () => {

@@ -47,13 +47,13 @@ test("statuses, reasons and account types that the app does not know break none 
 test("an unknown warning and an unknown refusal are shown in the server's words", async ({ page, server }) => {
   const shopper = await server.signIn();
   await shopper.claim({ receipt: { totalCents: 500 }, items: [{}, {}] });
-  await renameInReplies(page, { items_exceed_total: 'linked_account', not_read: 'too_faint' });
+  await renameInReplies(page, { items_exceed_total: 'price_outlier', not_read: 'too_faint' });
   await page.route('**/approve', (route) =>
     route.fulfill({ status: 409, json: { code: 'on_hold', message: 'Another reviewer has this.' } }),
   );
   await openQueue(page, server);
   await button(page, 'Review the oldest').click();
-  await expect(shown(page, 'Linked account')).toBeVisible();
+  await expect(shown(page, 'Price outlier')).toBeVisible();
   await button(page, /^Approve/).click();
   await expect(page.getByRole('alert')).toContainText('Another reviewer has this.');
 });

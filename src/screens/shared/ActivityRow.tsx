@@ -5,7 +5,7 @@ import { ProductPicture } from '../../components/ui/ProductPicture';
 import type { DraftRow } from '../../store/drafts/draftRows';
 import { deviceToday, formatDay } from '../../utils/device/deviceDate';
 import type { SubmissionRow } from '../../utils/domain/schemas/submissions';
-import { KIND_NOUNS } from '../../utils/format/submissions';
+import { KIND_NOUNS, productsOf } from '../../utils/format/submissions';
 import { useDraftFlow } from '../entry/useDraftFlow';
 import type { RootNavigation } from '../routes';
 
@@ -20,8 +20,7 @@ export function imageOf(row: Activity): string | null {
 }
 
 function titleOf({ kind, productName, itemCount }: Activity): string {
-  if (!productName) return `Unfinished ${KIND_NOUNS[kind]}`;
-  return itemCount > 1 ? `${productName} + ${itemCount - 1} more` : productName;
+  return productName ? productsOf({ productName, itemCount }) : `Unfinished ${KIND_NOUNS[kind]}`;
 }
 
 function subtitleOf(row: Activity): string {

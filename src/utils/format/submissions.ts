@@ -9,6 +9,11 @@ export function sentAt(submission: Submission): string {
   return submission.kind === 'claim' ? submission.submittedAt : submission.createdAt;
 }
 
+/** "Whole milk + 2 more". */
+export function productsOf({ productName, itemCount }: { productName: string; itemCount: number }): string {
+  return itemCount > 1 ? `${productName} + ${itemCount - 1} more` : productName;
+}
+
 export type LabelledPhotoKey = { photoKey: string; label: string };
 
 const PHOTO_LABELS: Record<PhotoRole, string> = {

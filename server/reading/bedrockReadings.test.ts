@@ -32,7 +32,7 @@ test('the stored photo goes to the model, and its fields come back with the raw 
   const { server, shopper, photoKey, read, ocrRaw } = await useReceipt();
   expect(await read({ input: READING })).toEqual(READING);
   expect(server.bedrock.requests).toEqual([
-    { path: '/model/test-model/converse', image: await shopper.ok('GET', `/photos/${photoKey}`) },
+    { path: '/model/test-model/converse', image: await shopper.ok('GET', `/photos/${photoKey}`), moreImages: [] },
   ]);
   expect(await ocrRaw()).toMatchObject({
     stopReason: 'tool_use',

@@ -3,11 +3,11 @@ import type { User } from '../../src/utils/domain/schemas/account';
 import type { UploadedPhoto } from '../../src/utils/domain/schemas/photos';
 import type { Context } from '../context';
 import { accountClosing } from '../http/apiError';
-import { spendDailyAllowance } from '../usage/allowances';
+import { returnDailyAllowance, spendDailyAllowance } from '../usage/allowances';
 import { requireOpenAccount, withUserLocked } from '../users/users';
 import { toStoredJpeg } from './converters';
 import type { IncomingPhoto } from './incoming';
-import { newPhotoKey, ownerOfPhoto } from './photoRecords';
+import { discardPhoto, newPhotoKey, ownerOfPhoto } from './photoRecords';
 import { pictureHashOf } from './pictureHash';
 
 const STORAGE_ALLOWANCE = {
@@ -32,13 +32,15 @@ export async function storePhoto(
     await spendDailyAllowance({ db: trx, now }, user, { ...STORAGE_ALLOWANCE, amount: jpeg.length });
     await trx.insertInto('photos').values(row).execute();
   });
-  try {
-    await photoStore.write(key, jpeg);
-    // The account may have been deleted meanwhile, and the row swept before there was a file to remove.
-    if (!(await ownerOfPhoto(db, key))) throw accountClosing();
-  } catch (error) {
-    await photoStore.remove(key);
+  await photoStore.write(key, jpeg).catch(async (error: unknown) => {
+    // The row stays, for a write that lands late. Retries through an outage must not use up the day's room.
+    await returnDailyAllowance(db, user.id, STORAGE_ALLOWANCE.noun, jpeg.length);
     throw error;
+  });
+  // The account may have been deleted meanwhile, and the row swept before there was a file to remove.
+  if (!(await ownerOfPhoto(db, key))) {
+    await discardPhoto(context, row);
+    throw accountClosing();
   }
   return { photoKey: key, imageHash };
 }

@@ -25,6 +25,9 @@ const NOT_A_NAME = words`
 const KIND_OF_STORE = words`
   ^(THE|AND|SUPER|FRESH|FOODS?|(SUPER)?MARKETS?|MARKETPLACE|GROCERY|WHOLESALE|PHARMACY|RESTAURANT|BAR|GRILL|CAFE|DELI|BAKERY|FARMERS|COOP)+$`;
 
+/** How a shop's name may end, and a department's does not. */
+const SHOP = words`(?<!MEAT|FISH|SEAFOOD|PRODUCE)(MARKET(PLACE)?|GROCERS?|COOP)$`;
+
 function cleanName(text: string): string {
   return text
     .replace(/\s*(#|\bno\.|\bstore\s*#?)\s*\d+.*$/i, '')
@@ -72,6 +75,13 @@ function headingName(header: Row[]): Found<string> | null {
   return { value: cleanName(row.text + kind), region: row.region };
 }
 
+/** A receipt that was sent by mail may have no address, and then its first row counts if it names a shop. */
+function shopName([row]: Row[]): Found<string> | null {
+  if (!row || !isLegible(row) || !mayBeName(row)) return null;
+  const value = cleanName(row.text);
+  return SHOP.test(squash(value)) ? { value, region: row.region } : null;
+}
+
 export function findStore({ entries, sections, charges }: Bill): Found<string> | null {
   const bought = charges.flatMap(({ purchase }) => [purchase.named, purchase.priced]);
   const first = entries.findIndex((entry) => isPriced(entry) || bought.includes(entry));
@@ -83,6 +93,6 @@ export function findStore({ entries, sections, charges }: Bill): Found<string> |
   // Text with no price in it is not a receipt, and its first row is not a store.
   return (
     findChain(header, footer) ??
-    (first < 0 ? null : (greetedName(header) ?? headingName(header) ?? greetedName(footer)))
+    (first < 0 ? null : (greetedName(header) ?? headingName(header) ?? greetedName(footer) ?? shopName(header)))
   );
 }

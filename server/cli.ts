@@ -3,6 +3,8 @@ import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import { version } from '../package.json';
 import { auditCommand, settleCommand } from './admin/auditCommand';
+import { checkCommand } from './admin/checkCommand';
+import { demoCommand } from './admin/demoCommand';
 import { exportCommand } from './admin/exportCommand';
 import { photosCommand } from './admin/photosCommand';
 import { programCommand } from './admin/programCommand';
@@ -32,6 +34,8 @@ reconcileCommand(cli);
 settleCommand(cli);
 reportCommand(cli);
 exportCommand(cli);
+checkCommand(cli);
+demoCommand(cli);
 photosCommand(cli);
 
 cli.hook('preAction', loadDotEnv);

@@ -1,4 +1,4 @@
-import { createTransport, type SendMailOptions } from 'nodemailer';
+import { createTransport, type SendMailOptions, type Transporter } from 'nodemailer';
 import type { MailSettings } from '../settings';
 import { SECOND_MS } from '../time';
 
@@ -25,13 +25,22 @@ export function faultOf(error: unknown): 'outage' | 'deferred' | 'refused' {
   return responseCode < 500 ? 'deferred' : 'refused';
 }
 
-export function smtpMail({ smtpUrl, from }: MailSettings): SendMail {
+function transportFor(smtpUrl: string): Transporter {
   // Nodemailer takes the options of a URL transport from the URL's query.
   const url = new URL(smtpUrl);
   for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
     if (!url.searchParams.has(option)) url.searchParams.set(option, String(TIMEOUT_MS));
   }
-  const transport = createTransport(url.href);
+  return createTransport(url.href);
+}
+
+/** Connects and signs in, and sends nothing. */
+export async function verifySmtp({ smtpUrl }: MailSettings): Promise<void> {
+  await transportFor(smtpUrl).verify();
+}
+
+export function smtpMail({ smtpUrl, from }: MailSettings): SendMail {
+  const transport = transportFor(smtpUrl);
   // Nodemailer's errors do not say how far a message got. It reads the message only once the server has asked for it.
   transport.use('stream', ({ data, message }, done) => {
     message.processFunc((stream) => stream.once('end', () => (data as Watched).onWritten?.()));

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { resolve } from 'node:path';
 import { prepareZXingModule, type WriterOptions, writeBarcode } from 'zxing-wasm/writer';
 import { svgDots } from './dotMatrix';
 import { drawJpeg, SANS, svgText } from './drawing';
@@ -24,8 +23,7 @@ export type PrintedLabel = {
 const WIDTH = 1200;
 const HEIGHT = 1600;
 
-// Resolved from the working folder, because Playwright loads this file without `import.meta`.
-const wasmPath = createRequire(resolve('package.json')).resolve('zxing-wasm/writer/zxing_writer.wasm');
+const wasmPath = createRequire(__filename).resolve('zxing-wasm/writer/zxing_writer.wasm');
 prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(readFileSync(wasmPath)).buffer } });
 
 function usualFormat(barcode: string): WriterOptions['format'] {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { runCommand, startServe } from '../testing/command';
 import { createStorage } from '../testing/storage';
-import { signInToTrial } from '../testing/trialSignIn';
+import { signInFromTerminal } from '../testing/trialSignIn';
 
 async function useStorage() {
   const storage = await createStorage();
@@ -20,7 +20,7 @@ test('beside a running server, on a machine with no fonts, it fills a trial once
   const demo = await runCommand(['demo'], { ...environment, FONTCONFIG_FILE });
   expect(demo.code, demo.output).toBe(0);
 
-  const reviewer = await signInToTrial(server, 'reviewer@example.com');
+  const reviewer = await signInFromTerminal(server, 'reviewer@example.com');
   const marks = async () => (await reviewer.ok('GET', '/review/queue')).items.map((row) => row.marks);
   await expect.poll(async () => (await marks()).flat(), { timeout: 30_000 }).not.toContain('unread');
   expect((await marks()).flat()).toEqual(
@@ -34,9 +34,11 @@ test('beside a running server, on a machine with no fonts, it fills a trial once
   );
   expect((await marks()).filter((ofRow) => ofRow.length === 0).length).toBeGreaterThanOrEqual(3);
 
-  expect(await (await signInToTrial(server, 'basil@example.com')).payouts()).toMatchObject([{ status: 'paid' }]);
-  expect(await (await signInToTrial(server, 'cherry@example.com')).payouts()).toMatchObject([{ status: 'failed' }]);
-  expect(await (await signInToTrial(server, 'apple@example.com')).withdraw()).toMatchObject({ amountCents: 1200 });
+  expect(await (await signInFromTerminal(server, 'basil@example.com')).payouts()).toMatchObject([{ status: 'paid' }]);
+  expect(await (await signInFromTerminal(server, 'cherry@example.com')).payouts()).toMatchObject([
+    { status: 'failed' },
+  ]);
+  expect(await (await signInFromTerminal(server, 'apple@example.com')).withdraw()).toMatchObject({ amountCents: 1200 });
   expect(await runCommand(['audit'], environment)).toMatchObject({ code: 0 });
   expect(await runCommand(['demo'], environment)).toMatchObject({
     code: 1,

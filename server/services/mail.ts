@@ -31,6 +31,8 @@ function transportFor(smtpUrl: string): Transporter {
   for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
     if (!url.searchParams.has(option)) url.searchParams.set(option, String(TIMEOUT_MS));
   }
+  // Otherwise anyone between the two could strike STARTTLS from the greeting, and be handed the password.
+  if (url.password && !url.searchParams.has('requireTLS')) url.searchParams.set('requireTLS', 'true');
   return createTransport(url.href);
 }
 

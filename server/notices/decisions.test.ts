@@ -108,3 +108,14 @@ test("shoppers' and reviewers' text stays text, and reaches no header", async ()
   expect(headers).not.toMatch(/img|Caf|Bcc/);
   expect(server.mailbox.messages).toHaveLength(1);
 });
+
+test('a mail that was not acknowledged is repeated under its id, and no sooner than another could come', async () => {
+  const { server, shopper, approve, mailAfter } = await desk();
+  const { context } = server;
+  await approve(await shopper.claim());
+  server.clock.advance(MINUTE_MS);
+  await sendNotices({ ...context, sendMail: (mail) => context.sendMail(mail).then(() => 'unacknowledged') });
+  expect(await mailAfter(14 * MINUTE_MS)).toHaveLength(1);
+  const ids = (await mailAfter(2 * MINUTE_MS)).map(({ headers }) => /^Message-ID: .*/im.exec(headers)[0]);
+  expect(ids).toEqual([ids[0], ids[0]]);
+});

@@ -10,6 +10,7 @@ import { type Countable, type Facts, factsOf, Tallies } from './tallies';
 
 /** Few enough that a batch keeps no request waiting for more than a few milliseconds. */
 const BATCH_SIZE = 100;
+const BUSY_SHARE = 0.7;
 
 // Each row says for itself whether it has changed since it was counted. So no commit can come too late to be noticed,
 // and those who change it have nothing to do. Spelled as in the partial index, which is used only when the two match.
@@ -84,7 +85,10 @@ export async function countSome(db: Db): Promise<boolean> {
   return !isBehind || (await db.transaction().execute(countBatch)) < BATCH_SIZE;
 }
 
-/** Also fills in what an earlier release stored. It rests between batches, and so leaves most of the time to requests. */
+/**
+ * Also fills in what an earlier release stored. Requests come first: it rests between batches, and if they keep the
+ * process busy meanwhile, what is left waits for a later pass.
+ */
 export async function countSubmissions(
   { db }: Context,
   stopping?: AbortSignal,
@@ -94,7 +98,9 @@ export async function countSubmissions(
     const startMs = performance.now();
     if (await countSome(db)) return;
     progressed?.();
+    const beforeRest = performance.eventLoopUtilization();
     await sleep(2 * (performance.now() - startMs));
+    if (performance.eventLoopUtilization(beforeRest).utilization > BUSY_SHARE) return;
   }
 }
 

@@ -110,7 +110,8 @@ test('what has never been counted is whole in the report at once, and on the scr
 
   expect(JSON.parse(await outputOf(server, 'report', '--json'))).toMatchObject(await recount(server));
   expect(await reviewer.ok('GET', '/figures')).toMatchObject({ isCounting: true, claims: { pending: 100 } });
-  await countSubmissions(server.context);
+  // A pass counts at least one batch.
+  for (let pass = 0; pass < 2; pass++) await countSubmissions(server.context);
   const { rows } = await sql`select count(*) as count from submissions where "countedState" = ''`.execute(
     server.context.db,
   );

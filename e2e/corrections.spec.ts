@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
+import { drawReceipt } from '../server/drawn/receiptPicture';
 import { changeProgram } from '../server/ledger/changeProgram';
-import { drawReceipt } from '../server/reading/testing/receiptPicture';
 import { expectAccessible } from './support/accessibility';
 import { enterBestBy, enterItem, expectPending, fillClaim, SPINACH, submissionsOf } from './support/claimSteps';
 import { DEFAULT_SETTINGS, expect, test } from './support/fixtures';

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
+import { drawLabel } from '../server/drawn/labelPicture';
+import { drawReceipt } from '../server/drawn/receiptPicture';
 import { pdfFile } from '../server/photos/testing/pdfFile';
-import { drawLabel } from '../server/reading/testing/labelPicture';
-import { drawReceipt } from '../server/reading/testing/receiptPicture';
 import type { Account } from '../server/testing/account';
 import type { CalendarDate } from '../src/utils/domain/calendarDate';
 import type { Claim } from '../src/utils/domain/schemas/submissions';

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
+import { drawLabel } from '../server/drawn/labelPicture';
+import { drawReceipt } from '../server/drawn/receiptPicture';
 import { anotherPhoto } from '../server/reading/testing/anotherPhoto';
-import { drawLabel } from '../server/reading/testing/labelPicture';
-import { drawReceipt } from '../server/reading/testing/receiptPicture';
 import type { Claim } from '../src/utils/domain/schemas/submissions';
 import { expectAccessible } from './support/accessibility';
 import {

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
-import { drawLabel } from '../server/reading/testing/labelPicture';
-import { drawReceipt } from '../server/reading/testing/receiptPicture';
+import { drawLabel } from '../server/drawn/labelPicture';
+import { drawReceipt } from '../server/drawn/receiptPicture';
 import type { Review } from '../src/utils/domain/schemas/review';
 import { expectAccessible } from './support/accessibility';
 import { openOldest } from './support/accountSteps';

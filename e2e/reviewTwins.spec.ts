@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
+import { drawReceipt } from '../server/drawn/receiptPicture';
 import { anotherPhoto } from '../server/reading/testing/anotherPhoto';
-import { drawReceipt } from '../server/reading/testing/receiptPicture';
 import type { Account } from '../server/testing/account';
 import type { TestServer } from '../server/testing/testServer';
 import type { Claim } from '../src/utils/domain/schemas/submissions';

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 
 /** From the bottom up. A part imports only from the rows before its own. */
 const LAYERS = [
-  ['time', 'hash', 'log', 'operatorError'],
+  ['time', 'hash', 'log', 'operatorError', 'drawn'],
   ['settings', 'dotEnv', 'database', 'sweepWatch'],
   ['services', 'http'],
   ['workers'],

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { drawLabel } from '../../server/reading/testing/labelPicture';
-import { drawReceipt, type PrintedReceipt } from '../../server/reading/testing/receiptPicture';
+import { drawLabel } from '../../server/drawn/labelPicture';
+import { drawReceipt, type PrintedReceipt } from '../../server/drawn/receiptPicture';
 import type { Account } from '../../server/testing/account';
 import { upcNumber } from '../../server/testing/fixtures';
 import type { TestServer } from '../../server/testing/testServer';

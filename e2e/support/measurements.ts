@@ -1,8 +1,8 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import type { IncomingMessage } from 'node:http';
 import { expect, type Page } from '@playwright/test';
-import { drawLabel } from '../../server/reading/testing/labelPicture';
-import { drawReceipt } from '../../server/reading/testing/receiptPicture';
+import { drawLabel } from '../../server/drawn/labelPicture';
+import { drawReceipt } from '../../server/drawn/receiptPicture';
 import type { Account } from '../../server/testing/account';
 import type { TestServer } from '../../server/testing/testServer';
 import type { ProductStandIn } from '../../src/utils/testing/productStandIn';

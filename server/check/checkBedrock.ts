@@ -1,6 +1,6 @@
 import { dateInZone } from '../../src/utils/domain/calendarDate';
 import { formatCents } from '../../src/utils/domain/money';
-import { drawReceipt, USUAL_LINES } from '../reading/testing/receiptPicture';
+import { drawReceipt, USUAL_LINES } from '../drawn/receiptPicture';
 import { createReceiptReader } from '../services/bedrock';
 import { type Finding, failure } from './finding';
 

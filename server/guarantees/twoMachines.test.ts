@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { expect, onTestFinished, test } from 'vitest';
-import { drawReceipt } from '../reading/testing/receiptPicture';
+import { drawReceipt } from '../drawn/receiptPicture';
 import { useSeaweed, WEED } from '../testing/seaweed';
 import { createStorage, POSTGRES_URL } from '../testing/storage';
 import { useServer } from '../testing/useServer';

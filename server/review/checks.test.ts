@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { drawLabel } from '../reading/testing/labelPicture';
+import { drawLabel } from '../drawn/labelPicture';
 import { AS_PRINTED, BOUGHT_ON, drawPapers, useReaders, useScene } from '../submissions/testing/papers';
 import { upcNumber } from '../testing/fixtures';
 

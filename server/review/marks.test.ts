@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { drawLabel } from '../reading/testing/labelPicture';
+import { drawLabel } from '../drawn/labelPicture';
 import { AS_PRINTED, claimPaper, drawPapers, RETYPED, useReaders, useScene } from '../submissions/testing/papers';
 import { REJECTION } from './testing/desk';
 

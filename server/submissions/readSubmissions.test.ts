@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
+import { drawLabel } from '../drawn/labelPicture';
 import { leaseNext, RENEW_LEASE_EVERY_MS } from '../reading/queue';
 import { readers } from '../reading/readers';
-import { drawLabel } from '../reading/testing/labelPicture';
 import { uniquePhoto } from '../testing/fixtures';
 import { useGate } from '../testing/gate';
 import { DAY_MS, MINUTE_MS } from '../time';

@@ -1,8 +1,8 @@
 import { expect, test, vi } from 'vitest';
 import { LIMITS } from '../../src/utils/domain/limits';
+import { drawLabel } from '../drawn/labelPicture';
+import { drawReceipt } from '../drawn/receiptPicture';
 import { readers } from '../reading/readers';
-import { drawLabel } from '../reading/testing/labelPicture';
-import { drawReceipt } from '../reading/testing/receiptPicture';
 import { useGate } from '../testing/gate';
 import { everythingKeptBy } from '../testing/storedText';
 import { BOUGHT_ON, claimPaper, drawPapers, runOutOfTime, useReaders, useScene } from './testing/papers';

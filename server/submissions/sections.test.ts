@@ -1,10 +1,10 @@
 import { describe, expect, test, vi } from 'vitest';
+import { drawReceipt } from '../drawn/receiptPicture';
 import { removeUnneededPhotos } from '../photos/photoRecords';
 import { pdfFile } from '../photos/testing/pdfFile';
 import { readers } from '../reading/readers';
 import { anotherPhoto } from '../reading/testing/anotherPhoto';
 import { basketOf, sectionOf } from '../reading/testing/longReceipt';
-import { drawReceipt } from '../reading/testing/receiptPicture';
 import { uniquePhoto } from '../testing/fixtures';
 import { everythingKeptBy, photoFilesOf } from '../testing/storedText';
 import { readQueuedSubmissions } from './readSubmissions';

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { seededRandom } from '../testing/random';
-import { receiptRows, USUAL_LINES } from '../testing/receiptPicture';
+import { seededRandom } from '../../drawn/random';
+import { receiptRows, USUAL_LINES } from '../../drawn/receiptPicture';
 import { compareFingerprints } from './compare';
 import { fingerprintOf } from './fingerprint';
 import { indexKeys, MOST_INDEX_KEYS } from './indexKeys';

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { drawLabel } from '../../drawn/labelPicture';
 import { needsSamples, readSample } from '../../testing/samples';
 import { anotherPhoto } from '../testing/anotherPhoto';
-import { drawLabel } from '../testing/labelPicture';
 import { openPhoto } from '../text/photo';
 import { loadTextReader, type TextReader } from '../text/textReader';
 import { readBars } from './bars';

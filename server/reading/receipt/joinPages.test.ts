@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
+import { receiptRows } from '../../drawn/receiptPicture';
 import { basketOf } from '../testing/longReceipt';
-import { receiptRows } from '../testing/receiptPicture';
 import { joinPages } from './joinPages';
 import { parseBill } from './parseReceipt';
 import { findingsIn, linesOf, typedPage } from './testing/typedPage';

@@ -1,11 +1,11 @@
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
+import { drawJpeg, MONOSPACE, svgText } from '../../drawn/drawing';
+import { seededRandom } from '../../drawn/random';
+import { drawPaper, drawReceipt, receiptRows, USUAL_LINES } from '../../drawn/receiptPicture';
 import { encodeForStorage } from '../../photos/convert';
 import { needsSamples, readSample } from '../../testing/samples';
 import { anotherPhoto } from '../testing/anotherPhoto';
-import { drawJpeg, MONOSPACE, svgText } from '../testing/drawing';
-import { seededRandom } from '../testing/random';
-import { drawPaper, drawReceipt, receiptRows, USUAL_LINES } from '../testing/receiptPicture';
 import { loadTextReader, type TextReader } from '../text/textReader';
 import { readReceipt } from './readReceipt';
 import { linesOf } from './testing/typedPage';

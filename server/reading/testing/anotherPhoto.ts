@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { type Random, seededRandom } from './random';
+import { type Random, seededRandom } from '../../drawn/random';
 
 type Pixels = { data: Buffer; width: number; height: number };
 

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
-import { seededRandom } from './random';
-import { FIRST_ROW, type PrintedLine, ROW_HEIGHT } from './receiptPicture';
+import { seededRandom } from '../../drawn/random';
+import { FIRST_ROW, type PrintedLine, ROW_HEIGHT } from '../../drawn/receiptPicture';
 
 const KINDS = ['ORGANIC', 'FRESH', 'FROZEN', 'SLICED', 'SMOKED', 'BAKED', 'SWEET', 'LARGE'];
 const FOODS = ['SALMON', 'PEACHES', 'CARROTS', 'CHEDDAR', 'TURKEY', 'WAFFLES', 'PEPPERS', 'ONIONS', 'MANGO', 'BAGELS'];

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
+import { drawJpeg, MONOSPACE, svgText } from '../../drawn/drawing';
+import { seededRandom } from '../../drawn/random';
 import { anotherPhoto } from '../testing/anotherPhoto';
-import { drawJpeg, MONOSPACE, svgText } from '../testing/drawing';
-import { seededRandom } from '../testing/random';
 import { openPhoto } from './photo';
 import { rowsOf } from './rows';
 import { loadTextReader, type TextReader } from './textReader';

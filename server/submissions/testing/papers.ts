@@ -1,9 +1,9 @@
 import { afterEach, beforeAll, beforeEach, vi } from 'vitest';
 import type { Claim } from '../../../src/utils/domain/schemas/submissions';
+import { drawReceipt } from '../../drawn/receiptPicture';
 import { BACKLOG_TURN } from '../../reading/queue';
 import { readers } from '../../reading/readers';
 import { anotherPhoto } from '../../reading/testing/anotherPhoto';
-import { drawReceipt } from '../../reading/testing/receiptPicture';
 import { LONG_WAIT_MS, WAIT_MS } from '../../reading/waiting';
 import type { Account, ClaimChanges } from '../../testing/account';
 import type { TestServer, TestServerOptions } from '../../testing/testServer';

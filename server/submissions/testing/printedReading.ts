@@ -1,6 +1,6 @@
+import { type PrintedReceipt, receiptRows, USUAL_LINES } from '../../drawn/receiptPicture';
 import type { ReceiptFindings } from '../../reading/findings';
 import { type Fingerprint, fingerprintOf } from '../../reading/fingerprint/fingerprint';
-import { type PrintedReceipt, receiptRows, USUAL_LINES } from '../../reading/testing/receiptPicture';
 
 const region = { x: 0, y: 0, width: 1, height: 1 };
 

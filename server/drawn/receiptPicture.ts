@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../../../src/utils/domain/calendarDate';
+import type { CalendarDate } from '../../src/utils/domain/calendarDate';
 import { drawJpeg, MONOSPACE, SANS, svgText } from './drawing';
 import { seededRandom } from './random';
 

@@ -78,7 +78,7 @@ function BarcodeStep({ navigation, route: { params }, open }: Props & { open: Op
         hint={
           program.maxUnitsPerItem > 1 || item.hasNoBarcode
             ? PRICE_HINT
-            : `${PRICE_HINT} One unit per barcode earns on each receipt.`
+            : `${PRICE_HINT} One unit of each item earns on each receipt.`
         }
         onEnter={(price) => edit({ price })}
       />

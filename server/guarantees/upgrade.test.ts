@@ -58,6 +58,15 @@ describe.each(RELEASES)('what %s stored', (release) => {
     expect((await audit(server.context.db, server.clock.now())).mismatches).toEqual([]);
   });
 
+  test('is in the figures, to the cent', async (context) => {
+    const { server, as } = await upgradeFrom(release, context);
+    const stored = await server.context.db.selectFrom('submissions').selectAll().execute();
+    const centsOf = (status) => stored.reduce((sum, row) => sum + (row.status === status ? row.rewardCents : 0), 0);
+    const { budget, rescued } = await as('reviewer').ok('GET', '/figures');
+    expect(budget).toMatchObject({ approvedCents: centsOf('approved'), pendingCents: centsOf('pending') });
+    expect(rescued.items).toBeGreaterThan(0);
+  });
+
   test('carries on: codes, repeated ids, duplicates, decisions and unused uploads', async (context) => {
     const { server, seen, as } = await upgradeFrom(release, context);
     const shopper = as('shopper');

@@ -8,7 +8,6 @@ import { addReviewer } from '../../server/users/users';
 import type { Queue } from '../../src/utils/domain/schemas/staff';
 import type { Claim } from '../../src/utils/domain/schemas/submissions';
 import { bestByRow } from './claimSteps';
-import { shown } from './screenParts';
 
 /** A claim for yogurt whose photos bear out all that is entered. Each `serial` is another paper and another pack. */
 export async function cleanClaim(shopper: Account, serial: number, more: PrintedReceipt['lines'] = []): Promise<Claim> {
@@ -44,7 +43,7 @@ export async function untilMarked(server: TestServer): Promise<void> {
 
 /** Shows once the submission has been in view for long enough that the key approves it. */
 export function approveHint(desk: Page): Locator {
-  return shown(desk.getByRole('note', { name: 'Keys' }), /^Approve$/);
+  return desk.getByRole('group', { name: 'Approve', disabled: false });
 }
 
 export async function untilOpen(desk: Page, { id }: { id: string }): Promise<void> {

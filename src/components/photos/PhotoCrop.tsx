@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Size } from '../../utils/photos/photoChecks';
 import { radius } from '../theme/theme';
 import { themedStyles } from '../theme/useTheme';
@@ -9,9 +9,11 @@ import type { Region } from './Spotlight';
 const MARGIN = 8;
 /** Screen points to one of the photo's pixels. Beyond it, print only gets blurrier. */
 const MAX_SCALE = 1.5;
+/** Keeps the outline off the print. */
+const OUTLINE_GAP = 3;
 
-/** Where the whole photo lies, so that `region` fills the middle of `frame`. */
-function placement(region: Region, photo: Size, frame: Size): ViewStyle {
+/** Where the whole photo lies, so that `region` fills the middle of `frame`, and the outline that then marks it. */
+function placement(region: Region, photo: Size, frame: Size): { photo: ViewStyle; outline: ViewStyle } {
   const scale = Math.min(
     (frame.width - 2 * MARGIN) / (region.width * photo.width),
     (frame.height - 2 * MARGIN) / (region.height * photo.height),
@@ -19,11 +21,14 @@ function placement(region: Region, photo: Size, frame: Size): ViewStyle {
   );
   const [width, height] = [photo.width * scale, photo.height * scale];
   return {
-    position: 'absolute',
-    width,
-    height,
-    left: frame.width / 2 - (region.x + region.width / 2) * width,
-    top: frame.height / 2 - (region.y + region.height / 2) * height,
+    photo: {
+      position: 'absolute',
+      width,
+      height,
+      left: frame.width / 2 - (region.x + region.width / 2) * width,
+      top: frame.height / 2 - (region.y + region.height / 2) * height,
+    },
+    outline: { width: region.width * width + 2 * OUTLINE_GAP, height: region.height * height + 2 * OUTLINE_GAP },
   };
 }
 
@@ -34,6 +39,7 @@ export function PhotoCrop({ source, region, style }: PhotoCropProps): ReactEleme
   const styles = useStyles();
   const [frame, setFrame] = useState<Size>();
   const [photo, setPhoto] = useState<Size>();
+  const placed = region && photo && frame?.width ? placement(region, photo, frame) : null;
   return (
     <View
       testID="crop"
@@ -48,13 +54,20 @@ export function PhotoCrop({ source, region, style }: PhotoCropProps): ReactEleme
         isZoomable={Boolean(region)}
         isOffStage
         onSize={setPhoto}
-        style={region && photo && frame?.width ? placement(region, photo, frame) : styles.whole}
+        style={placed?.photo ?? StyleSheet.absoluteFill}
       />
+      {placed ? <View style={[styles.outline, placed.outline]} /> : null}
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  frame: { overflow: 'hidden', borderRadius: radius.tile / 2, backgroundColor: colors.pressed },
-  whole: { flex: 1 },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.tile / 2,
+    backgroundColor: colors.pressed,
+  },
+  outline: { borderWidth: 2, borderRadius: 4, borderColor: colors.sticker },
 }));

@@ -1,5 +1,4 @@
 import type { Mark, Person } from '../../utils/domain/schemas/staff';
-import type { SubmissionRow } from '../../utils/domain/schemas/submissions';
 import { countOf } from '../../utils/domain/wording';
 import { inWords } from '../../utils/format/codes';
 
@@ -27,14 +26,10 @@ export function nameAndAddress(person: Person): string {
 }
 
 /** "under a minute", "5 minutes", "3 hours", "2 days". */
-export function ageOf(isoTimestamp: string, now = Date.now()): string {
-  const minutes = Math.floor((now - Date.parse(isoTimestamp)) / 60_000);
+export function ageOf(isoTimestamp: string): string {
+  const minutes = Math.floor((Date.now() - Date.parse(isoTimestamp)) / 60_000);
   if (minutes < 1) return 'under a minute';
   if (minutes < 60) return countOf(minutes, 'minute');
   const hours = Math.floor(minutes / 60);
   return hours < 48 ? countOf(hours, 'hour') : countOf(Math.floor(hours / 24), 'day');
-}
-
-export function productsOf({ productName, itemCount }: SubmissionRow): string {
-  return itemCount > 1 ? `${productName} + ${itemCount - 1} more` : productName;
 }

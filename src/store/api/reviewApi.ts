@@ -26,7 +26,12 @@ export const reviewApi = api.injectEndpoints({
       query: ({ pageParam }) => ({ url: '/review/decisions', params: { cursor: pageParam } }),
       providesTags: ['Lists'],
     }),
-    getReview: build.query<Review, string>({ query: (id) => ({ url: `/review/${id}` }), providesTags: ['Record'] }),
+    getReview: build.query<Review, string>({
+      query: (id) => ({ url: `/review/${id}` }),
+      providesTags: ['Record'],
+      // A copy kept from before its decision would show as pending.
+      keepUnusedDataFor: 0,
+    }),
     takeNext: build.mutation<Next, NextRequest>({ query: (data) => ({ method: 'POST', url: '/review/next', data }) }),
     releaseHolds: build.mutation<null, void>({
       query: () => ({ method: 'DELETE', url: '/review/holds' }),

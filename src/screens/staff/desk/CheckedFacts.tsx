@@ -1,21 +1,22 @@
 import type { ReactElement } from 'react';
+import { distanceToBestBy } from '../../../components/submissions/SubmissionFacts';
 import { Group } from '../../../components/ui/Group';
 import { FactRow } from '../../../components/ui/Row';
 import { formatCents } from '../../../utils/domain/money';
 import type { Review } from '../../../utils/domain/schemas/review';
 import type { ClaimItem } from '../../../utils/domain/schemas/submissions';
-import { countOf } from '../../../utils/domain/wording';
+import { rewardOfUnits } from '../../../utils/format/units';
 import { CheckRow } from './CheckRow';
 import { type Entry, itemEntries, receiptEntries, shelfieEntries } from './entries';
-import { distanceToBestBy, ItemHeading } from './ItemHeading';
+import { ItemHeading } from './ItemHeading';
 import type { PhotoPlace } from './useDeskPhotos';
 
 /** The keys 1 to 9 decline the first items. */
 export const ITEMS_WITH_KEYS = 9;
 
 function detailsOf({ brand, daysBefore, rewardCents, quantity }: ClaimItem): string {
-  const earns = `${formatCents(rewardCents)}${quantity > 1 ? ` for ${countOf(quantity, 'unit')}` : ''}`;
-  return [brand, `Bought ${distanceToBestBy(daysBefore)}`, earns].filter(Boolean).join(' · ');
+  const bought = `Bought ${distanceToBestBy(daysBefore).toLowerCase()}`;
+  return [brand, bought, `Earns ${rewardOfUnits(rewardCents, quantity)}`].filter(Boolean).join(' · ');
 }
 
 type CheckedFactsProps = {
@@ -38,7 +39,10 @@ export function CheckedFacts({ review, declined, onDecline, onShow }: CheckedFac
   if (submission.kind === 'shelfie') {
     return (
       <Group>
-        <ItemHeading name={submission.productName} details={`Seen ${distanceToBestBy(submission.daysBefore)}`} />
+        <ItemHeading
+          name={submission.productName}
+          details={`Seen ${distanceToBestBy(submission.daysBefore).toLowerCase()}`}
+        />
         {shelfieEntries(submission).map(renderEntry)}
       </Group>
     );

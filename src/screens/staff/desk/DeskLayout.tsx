@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { PhotoViewer } from '../../../components/photos/PhotoViewer';
 import { column, insetFocusRing, spacing } from '../../../components/theme/theme';
@@ -15,6 +15,8 @@ import type { DeskPhotos, PhotoPlace } from './useDeskPhotos';
 import { Warnings } from './Warnings';
 
 const THREE_COLUMNS_WIDTH = 1180;
+/** About one item. */
+const SCROLL_STEP = 280;
 
 /** The submission's photos, beside the receipt of a twin where it has any. */
 function Photos({ review, photos }: { review: Review; photos: DeskPhotos }): ReactElement {
@@ -50,6 +52,13 @@ export function DeskLayout({ review, photos, ...declining }: DeskLayoutProps): R
   const hasAside = useIsWide(THREE_COLUMNS_WIDTH);
   const shrink = (): void => photos.setIsEnlarged(false);
   useKeys(photos.isEnlarged && { f: { press: shrink } }, 'dialog');
+  const checks = useRef<ScrollView>(null);
+  const offset = useRef(0);
+  const scrollChecks = (by: number): void => checks.current?.scrollTo({ y: offset.current + by, animated: false });
+  useKeys({
+    j: { press: () => scrollChecks(SCROLL_STEP), repeats: true },
+    k: { press: () => scrollChecks(-SCROLL_STEP), repeats: true },
+  });
   function show(place: PhotoPlace): void {
     photos.show(place);
     if (!isWide) photos.setIsEnlarged(true);
@@ -62,7 +71,15 @@ export function DeskLayout({ review, photos, ...declining }: DeskLayoutProps): R
   return (
     <View style={styles.panes}>
       {isWide ? <View style={[styles.photos, hasTwin && styles.twinPhotos]}>{stage}</View> : null}
-      <ScrollView style={styles.checks} contentContainerStyle={[styles.sections, !isWide && styles.phone]}>
+      <ScrollView
+        ref={checks}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => {
+          offset.current = nativeEvent.contentOffset.y;
+        }}
+        style={styles.checks}
+        contentContainerStyle={[styles.sections, !isWide && styles.phone]}
+      >
         <ReviewHeading review={review} />
         {hasAside ? null : warnings}
         <CheckedFacts review={review} onShow={show} {...declining} />
@@ -93,7 +110,7 @@ const styles = StyleSheet.create({
   checks: { flex: 1 },
   aside: { flexGrow: 0, flexShrink: 0, width: 310 },
   sections: { gap: spacing.md, paddingHorizontal: spacing.sm, paddingBottom: spacing.md },
-  last: { paddingTop: spacing.sm, paddingRight: spacing.lg },
+  last: { paddingTop: spacing.xs, paddingRight: spacing.lg },
   phone: { ...column, padding: spacing.lg, paddingHorizontal: spacing.lg },
   phonePhotos: { height: 500 },
 });

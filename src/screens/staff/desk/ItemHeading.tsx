@@ -4,12 +4,7 @@ import { PRESSED_OPACITY, sizes, spacing } from '../../../components/theme/theme
 import { Icon } from '../../../components/ui/Icon';
 import { pressOnSpace } from '../../../components/ui/pressOnSpace';
 import { Text } from '../../../components/ui/Text';
-import { countOf } from '../../../utils/domain/wording';
 import { KeyCap } from '../keys/KeyHints';
-
-export function distanceToBestBy(daysBefore: number): string {
-  return daysBefore === 0 ? 'on the best-by date' : `${countOf(daysBefore, 'day')} before`;
-}
 
 type ItemHeadingProps = {
   name: string;

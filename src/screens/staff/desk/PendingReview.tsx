@@ -100,7 +100,7 @@ export function PendingReview({ review, isFresh, shift }: PendingReviewProps): R
         <DeskFrame
           notice={problem ? <Banner tone="red" message={problem} /> : null}
           hints={[
-            ['A', isSeen ? 'Approve' : 'Look first'],
+            ['A', 'Approve', isSeen && canApprove && !isBusy],
             ['R', 'Reject'],
             ['E', 'Edit reward'],
             ...shiftHints(shift),

@@ -65,7 +65,7 @@ export function ReviewDetailScreen(props: ScreenProps<'ReviewDetail'>): ReactEle
   const waiting = queue.currentData?.pages[0]?.count;
   useLayoutEffect(() => {
     const count = (
-      <Text variant="subhead" color="secondaryInk" isTabular style={styles.count}>
+      <Text variant="footnote" color="secondaryInk" numberOfLines={1} isTabular style={styles.count}>
         {waiting === undefined ? '' : `${groupThousands(waiting)} waiting`}
       </Text>
     );
@@ -78,5 +78,5 @@ export function ReviewDetailScreen(props: ScreenProps<'ReviewDetail'>): ReactEle
 }
 
 const styles = StyleSheet.create({
-  count: { paddingHorizontal: spacing.md },
+  count: { paddingRight: spacing.md },
 });

@@ -53,7 +53,7 @@ export function TwinQuestion(props: TwinQuestionProps): ReactElement {
   return (
     <DeskFrame
       hints={[
-        ['D', 'They differ'],
+        ['D', 'They differ', isSeen],
         ['R', 'Same receipt'],
         ['B', 'Back to the claim'],
       ]}

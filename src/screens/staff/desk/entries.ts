@@ -25,7 +25,7 @@ export function receiptEntries({ receipt }: Claim): Entry[] {
 
 export function itemEntries({ receipt }: Claim, item: ClaimItem, itemIndex: number): Entry[] {
   return entriesFor(itemIndex, [
-    ['priceCents', 'Price', formatCents(item.priceCents), receipt.photoKey],
+    ['priceCents', item.quantity > 1 ? 'Price of one' : 'Price', formatCents(item.priceCents), receipt.photoKey],
     ['quantity', 'Units', String(item.quantity), receipt.photoKey],
     ['upc', 'Barcode', item.upc ? formatBarcode(item.upc) : 'No barcode', item.upcPhotoKey],
     ['bestByDate', 'Best-by date', formatDate(item.bestByDate), item.datePhotoKey],

@@ -8,10 +8,11 @@ export const PHOTO_HINTS: KeyHint[] = [
   ['← →', 'Photos'],
   ['↑ ↓', 'Scroll'],
   ['F', 'Full size'],
+  ['J K', 'Scroll checks'],
 ];
 
-export function shiftHints({ isFromQueue }: Shift): (KeyHint | false)[] {
-  return [isFromQueue && ['S', 'Skip'], isFromQueue && ['U', 'Undo']];
+export function shiftHints({ isFromQueue, undo }: Shift): (KeyHint | false)[] {
+  return [isFromQueue && ['S', 'Skip'], isFromQueue && ['U', 'Undo', Boolean(undo)]];
 }
 
 /** Undo and Skip, with their keys. */

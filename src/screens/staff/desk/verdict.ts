@@ -3,7 +3,7 @@ import { countOf } from '../../../utils/domain/wording';
 import type { TagProps } from '../Tag';
 
 /** The reasons for a second look. A clean submission has none. */
-export function doubtsAbout({ checks, warnings, stillReading }: Review): TagProps[] {
+export function doubtsAbout({ checks, warnings, replaced, stillReading }: Review): TagProps[] {
   const count = (result: Check['result']): number => checks.filter((check) => check.result === result).length;
   const differing = count('differs');
   const unread = checks.length - count('agrees') - differing;
@@ -17,6 +17,12 @@ export function doubtsAbout({ checks, warnings, stillReading }: Review): TagProp
     },
     others > 0 && { label: countOf(others, 'warning'), tone: 'amber', icon: 'alert-triangle' },
     unread > 0 && { label: `${unread} not read`, tone: 'amber', icon: 'help-circle' },
+    // The reader cannot tell whether what a reviewer objected to has been put right.
+    replaced.some(({ rejectReason }) => rejectReason) && {
+      label: 'Corrects a rejection',
+      tone: 'tint',
+      icon: 'edit-3',
+    },
     stillReading && { label: 'Still being read', tone: 'grey', icon: 'clock' },
   ];
   return doubts.filter((doubt) => doubt !== false);

@@ -6,7 +6,8 @@ import { Text } from '../../../components/ui/Text';
 import { useIsWide } from '../useIsWide';
 import { HAS_KEYS } from './useKeys';
 
-export type KeyHint = [key: string, meaning: string];
+/** A key that does nothing just now keeps its place, dimmed. */
+export type KeyHint = [key: string, meaning: string, isLive?: boolean];
 
 export function useShowsKeys(): boolean {
   return useIsWide() && HAS_KEYS;
@@ -32,8 +33,14 @@ export function KeyHints({ hints }: { hints: (KeyHint | false)[] }): ReactElemen
     <View role="note" aria-label="Keys" style={styles.hints}>
       {hints
         .filter((hint) => hint !== false)
-        .map(([key, meaning]) => (
-          <View key={key} style={styles.hint}>
+        .map(([key, meaning, isLive = true]) => (
+          <View
+            key={key}
+            role="group"
+            aria-label={meaning}
+            aria-disabled={!isLive}
+            style={[styles.hint, !isLive && styles.resting]}
+          >
             <KeyCap name={key} />
             <Text variant="footnote" color="secondaryInk">
               {meaning}
@@ -47,6 +54,7 @@ export function KeyHints({ hints }: { hints: (KeyHint | false)[] }): ReactElemen
 const useStyles = themedStyles((colors) => ({
   hints: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
   hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  resting: { opacity: 0.4 },
   cap: {
     minWidth: 22,
     paddingHorizontal: spacing.xs,

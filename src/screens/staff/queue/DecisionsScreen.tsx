@@ -7,12 +7,13 @@ import { lookOf } from '../../../components/ui/StatusBadge';
 import { useGetDecisionsInfiniteQuery } from '../../../store/api/reviewApi';
 import type { DecisionRow } from '../../../utils/domain/schemas/staff';
 import { rejectReasonName } from '../../../utils/format/rejectReasons';
+import { productsOf } from '../../../utils/format/submissions';
 import type { ScreenProps } from '../../routes';
 import { usePages } from '../../shared/usePages';
 import { ReopenDialog } from '../ReopenDialog';
 import type { TagProps } from '../Tag';
 import { useQuestion } from '../useQuestion';
-import { ageOf, nameOf, productsOf } from '../wording';
+import { ageOf, nameOf } from '../wording';
 import { LIST_WIDTH, StaffRow } from './StaffRow';
 import { useKeptCurrent } from './useKeptCurrent';
 

@@ -8,12 +8,31 @@ import { Text } from '../../../components/ui/Text';
 import { formatCents } from '../../../utils/domain/money';
 import type { Person } from '../../../utils/domain/schemas/staff';
 import type { SubmissionRow } from '../../../utils/domain/schemas/submissions';
-import { KIND_NAMES } from '../../../utils/format/submissions';
+import { KIND_NAMES, productsOf } from '../../../utils/format/submissions';
 import { type TagProps, Tags } from '../Tag';
 import { useIsWide } from '../useIsWide';
-import { nameOf, productsOf } from '../wording';
+import { nameOf } from '../wording';
 
 export const LIST_WIDTH = 1120;
+
+function SmallPrint({ text }: { text: string | null }): ReactElement {
+  return (
+    <Text variant="footnote" color="secondaryInk" numberOfLines={1}>
+      {text}
+    </Text>
+  );
+}
+
+function Cell({ main, isBold, small }: { main: string; isBold?: boolean; small: string | null }): ReactElement {
+  return (
+    <View style={useStyles().cell}>
+      <Text variant="subhead" isBold={isBold} numberOfLines={2}>
+        {main}
+      </Text>
+      <SmallPrint text={small} />
+    </View>
+  );
+}
 
 type StaffRowProps = {
   row: SubmissionRow & { shopper: Person };
@@ -32,45 +51,27 @@ export function StaffRow({ row, tags, age, onPress, action }: StaffRowProps): Re
   const { shopper } = row;
   const where = `${KIND_NAMES[row.kind]} · ${row.storeName}`;
   const said = [productsOf(row), where, nameOf(shopper), formatCents(row.rewardCents), age];
-  const cell = isWide && styles.cell;
+  const marks = <Tags tags={tags} />;
   return (
     <View style={[styles.row, isWide && styles.line]}>
       <Pressable
         role="button"
         aria-label={[...said, ...tags.map(({ label }) => label)].join(', ')}
         onPress={() => onPress()}
-        style={({ pressed }) => [styles.opener, cell, insetFocusRing, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.opener, isWide && styles.cell, insetFocusRing, pressed && styles.pressed]}
       >
-        <ProductPicture name={row.productName} imageUrl={row.imageUrl} size={40} />
-        <View style={[styles.cell, isWide ? styles.line : styles.stack]}>
-          <View style={cell}>
-            <Text variant="subhead" isBold numberOfLines={2}>
-              {productsOf(row)}
-            </Text>
-            <Text variant="footnote" color="secondaryInk" numberOfLines={1}>
-              {where}
-            </Text>
-          </View>
-          <View style={cell}>
-            <Text variant={isWide ? 'subhead' : 'footnote'} numberOfLines={1}>
-              {nameOf(shopper)}
-            </Text>
-            {isWide ? (
-              <Text variant="footnote" color="secondaryInk" numberOfLines={1}>
-                {shopper.email}
-              </Text>
-            ) : null}
-          </View>
-          <View style={isWide && styles.tags}>
-            <Tags tags={tags} />
+        <View style={styles.line}>
+          <ProductPicture name={row.productName} imageUrl={row.imageUrl} size={40} />
+          <Cell main={productsOf(row)} isBold small={where} />
+          {isWide ? <Cell main={nameOf(shopper)} small={shopper.email} /> : null}
+          {isWide ? <View style={styles.tags}>{marks}</View> : null}
+          <View style={isWide && styles.figures}>
+            <Amount cents={row.rewardCents} status={row.status} />
+            {isWide ? <SmallPrint text={age} /> : null}
           </View>
         </View>
-        <View style={[styles.figures, isWide && styles.figuresColumn]}>
-          <Amount cents={row.rewardCents} status={row.status} />
-          <Text variant="footnote" color="secondaryInk" style={styles.age}>
-            {age}
-          </Text>
-        </View>
+        {isWide ? null : <SmallPrint text={`${age} · ${nameOf(shopper)}`} />}
+        {isWide ? null : marks}
       </Pressable>
       {action ? <View style={styles.action}>{action}</View> : null}
     </View>
@@ -79,20 +80,11 @@ export function StaffRow({ row, tags, age, onPress, action }: StaffRowProps): Re
 
 const useStyles = themedStyles((colors) => ({
   row: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.separator },
-  opener: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
+  opener: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   pressed: { backgroundColor: colors.pressed },
-  line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.lg },
-  stack: { gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
   cell: { flex: 1 },
   tags: { flex: 1.5 },
-  figures: { alignItems: 'flex-end', maxWidth: '30%' },
-  figuresColumn: { width: 130 },
-  age: { textAlign: 'right' },
+  figures: { width: 130, alignItems: 'flex-end' },
   action: { alignItems: 'flex-end', paddingRight: spacing.sm },
 }));

@@ -12,9 +12,10 @@ import { formatDay } from '../../../utils/device/deviceDate';
 import { formatCents } from '../../../utils/domain/money';
 import type { LinkedAccount, Shopper } from '../../../utils/domain/schemas/staff';
 import { groupThousands } from '../../../utils/domain/wording';
+import { productsOf } from '../../../utils/format/submissions';
 import type { RootNavigation } from '../../routes';
 import { useQuestion } from '../useQuestion';
-import { ageOf, nameOf, productsOf } from '../wording';
+import { ageOf, nameOf } from '../wording';
 import { LinkRow } from './LinkRow';
 import { type SuspensionAction, SuspensionDialog } from './SuspensionDialog';
 

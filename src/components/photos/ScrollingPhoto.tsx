@@ -43,7 +43,6 @@ export function ScrollingPhoto({ onEnlarge, ref, ...photo }: ScrollingPhotoProps
           offset.current = nativeEvent.contentOffset.y;
         }}
         style={insetFocusRing}
-        contentContainerStyle={styles.content}
       >
         <Pressable accessible={false} tabIndex={-1} onPress={onEnlarge} style={styles.sheet}>
           <Photo
@@ -64,7 +63,6 @@ export function ScrollingPhoto({ onEnlarge, ref, ...photo }: ScrollingPhotoProps
 
 const useStyles = themedStyles((colors) => ({
   stage: { flex: 1, backgroundColor: colors.viewfinder },
-  content: { flexGrow: 1, justifyContent: 'center' },
   sheet: { outlineStyle: 'solid', outlineWidth: 0 },
-  enlarge: { top: spacing.sm, right: spacing.lg },
+  enlarge: { bottom: spacing.sm, right: spacing.lg },
 }));

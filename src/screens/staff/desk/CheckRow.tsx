@@ -55,12 +55,14 @@ export function CheckRow({ entry, check, onShow }: CheckRowProps): ReactElement 
       <View style={styles.entered}>
         <Icon name={icon} size={20} color={color} />
         <View style={styles.words}>
-          <Text variant="headline" isTabular>
+          <View style={styles.fact}>
             <Text variant="subhead" color="secondaryInk">
-              {entry.label}{' '}
+              {entry.label}
             </Text>
-            {entry.value}
-          </Text>
+            <Text variant="headline" isTabular style={styles.value}>
+              {entry.value}
+            </Text>
+          </View>
           <Text variant="footnote" color={color} isBold={differs}>
             {verdict}
           </Text>
@@ -87,5 +89,7 @@ const useStyles = themedStyles((colors) => ({
   pressed: { backgroundColor: colors.pressed },
   entered: { flexGrow: 1, flexShrink: 1, flexBasis: 200, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   words: { flex: 1 },
+  fact: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
+  value: { maxWidth: '100%' },
   crop: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
 }));

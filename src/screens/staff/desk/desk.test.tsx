@@ -76,7 +76,8 @@ it('lets a reviewer decline an item by touch, with its photos kept off the disk'
   });
   await press('Approve $0.80');
   fireEvent.changeText(screen.getByLabelText('Note to the shopper'), 'Soap is not food.');
-  await press('Approve $0.80');
+  await waitOutDoubleTap();
+  await settle(() => void fireEvent.press(screen.getAllByRole('button', { name: 'Approve $0.80' }).at(-1)));
   expect(await screen.findByRole('button', { name: 'Undo the last decision' })).toBeOnTheScreen();
   expect(JSON.parse(sent['/review/claim/approve'])).toMatchObject({
     rewardCents: 80,

@@ -1,7 +1,9 @@
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
+import { DARK_COLORS, LIGHT_COLORS } from '../../src/components/theme/colors';
 
+const LAYOUT_MS = 400;
 const RULES_ABOUT_COLOR = ['color-contrast', 'link-in-text-block'];
 /** A phone's page at 150% zoom, which is how a browser gives large text. */
 const OTHER_SIZES = { large: { width: 260, height: 563 }, desk: { width: 1280, height: 800 } };
@@ -15,10 +17,15 @@ async function expectNothingSerious(axe: AxeBuilder): Promise<void> {
   expect(serious).toEqual([]);
 }
 
-/** The app hears of a change at the next frame, and has drawn it by the one after. */
-async function redrawn(page: Page, change: Promise<void>): Promise<void> {
-  await change;
-  await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
+/** Waits until nothing is left on the other appearance's ground. */
+async function turn(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  const { ground } = colorScheme === 'dark' ? LIGHT_COLORS : DARK_COLORS;
+  const channels = [...Buffer.from(ground.slice(1), 'hex')].join(', ');
+  await page.waitForFunction(
+    (other) => [...document.querySelectorAll('div')].every((part) => getComputedStyle(part).backgroundColor !== other),
+    `rgb(${channels})`,
+  );
 }
 
 async function savePictures(page: Page, folder: string): Promise<void> {
@@ -26,9 +33,10 @@ async function savePictures(page: Page, folder: string): Promise<void> {
   const name = `${path.basename(file, '.spec.ts')}-${line}-${screensSeen++}`;
   const ownSize = page.viewportSize() ?? OTHER_SIZES.desk;
   for (const [sizeName, size] of Object.entries({ ...OTHER_SIZES, own: ownSize })) {
-    await redrawn(page, page.setViewportSize(size));
+    await page.setViewportSize(size);
+    await page.waitForTimeout(LAYOUT_MS);
     for (const colorScheme of ['dark', 'light'] as const) {
-      await redrawn(page, page.emulateMedia({ colorScheme }));
+      await turn(page, colorScheme);
       await page.screenshot({ path: path.join(folder, `${name}-${sizeName}-${colorScheme}.png`) });
     }
   }
@@ -40,8 +48,8 @@ async function savePictures(page: Page, folder: string): Promise<void> {
  */
 export async function expectAccessible(page: Page): Promise<void> {
   await expectNothingSerious(new AxeBuilder({ page }));
-  await redrawn(page, page.emulateMedia({ colorScheme: 'dark' }));
+  await turn(page, 'dark');
   await expectNothingSerious(new AxeBuilder({ page }).withRules(RULES_ABOUT_COLOR));
-  await redrawn(page, page.emulateMedia({ colorScheme: 'light' }));
+  await turn(page, 'light');
   if (process.env.SCREENSHOTS_DIR) await savePictures(page, process.env.SCREENSHOTS_DIR);
 }

@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
   },
   plain: { minHeight: sizes.touchTarget, outlineOffset: 0 },
   link: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, alignSelf: 'flex-start', paddingHorizontal: 0 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, userSelect: 'none' },
   iconButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -19,7 +19,7 @@ test("Home says which dates qualify, and Help gives the program's own numbers, o
 }) => {
   await server.setProgram({ ...LINKS, eligibilityDays: 5, rewardPercent: 35, rewardCapCents: 125, maxUnitsPerItem: 4 });
   await shopper.claim();
-  await page.reload();
+  await openApp(page);
   const dates = `${dayOf(shopper.today())} to ${dayOf(shopper.today(5))}`;
   await expect(button(page, /^Qualifies today/)).toContainText(dates);
 

@@ -52,7 +52,7 @@ test('two days after the end, the banner starts a claim for the last day, until 
   await expectPending(page, '$0.80');
 
   await page.clock.setFixedTime(Date.now() + 6 * DAY_MS);
-  await page.reload();
+  await page.goto('/');
   await expect(shown(page, 'The program ended on')).toBeVisible();
   await expect(button(page, 'Claim a purchase')).toBeHidden();
 });

@@ -5,6 +5,7 @@ test.each([
   ['Walmart', 'Walmart Supercenter', true],
   ['WAL-MART #1234', 'Walmart Neighborhood Market', true],
   ["Trader Joe's", 'TRADER JOES', true],
+  ['Stop & Shop', 'Stop and Shop', true],
   ['CVS/pharmacy', 'CVS', true],
   ['The Market', 'the market', true],
   ['Food Lion', 'Food 4 Less', false],

@@ -16,7 +16,7 @@ export function withoutKindOfStore(storeName: string): string {
 /** Whether two names may be one store's: "Wal-Mart #1234" and "Walmart Supercenter". */
 export function isSameStore(a: string, b: string): boolean {
   const [shorter = '', longer = ''] = [a, b]
-    .map((name) => storeKey(withoutKindOfStore(name)))
+    .map((name) => storeKey(withoutKindOfStore(name).replace(/\band\b/gi, '')))
     .sort((x, y) => x.length - y.length);
   return storeKey(a) === storeKey(b) || (shorter.length >= SHORTEST_NAME && longer.includes(shorter));
 }

@@ -1,12 +1,21 @@
 import { stringify } from 'csv-stringify/sync';
-import type { Timestamp } from '../time';
+import { type AliasedRawBuilder, type RawBuilder, sql } from 'kysely';
 
-/** Ready to be written: a number, an id, one of the program's own words, or what a function below gave. */
-export type Cell = string | number | null;
+/** With no `toCell`, its value must need no quoting: a number, an id, a date or one of the program's own words. */
+export type Column = [heading: string, value: RawBuilder<unknown>, toCell?: (text: string) => string];
+
+type Fields = Record<string, string | null>;
+
+/** What to select for some columns, and how to make their cells of a row. */
+export type Layout = {
+  headings: string;
+  selections: AliasedRawBuilder<string, string>[];
+  cellsOf(row: Fields): string;
+};
 
 /** Without it Excel reads the file in the machine's own code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
-const LINE_END = '\r\n';
+export const LINE_END = '\r\n';
 
 const WORDS_IN_A_VALUE =
   /^(?:[aet]|[ap]m|p|jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sept?(?:ember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)$/i;
@@ -19,34 +28,47 @@ function isLikeValue(text: string): boolean {
 }
 
 /** For anything that someone typed. What a spreadsheet would run or convert gets an apostrophe before it. */
-export function textCell(text: string | null): Cell {
-  if (!text) return null;
+export function textCell(text: string): string {
+  if (!text) return '';
   const kept = isLikeValue(text) ? `'${text}` : text;
   // The library takes several times as long for a cell as all the rest of an export, and most cells come out unchanged.
   if (NEEDS_NO_CARE.test(kept)) return kept;
   return stringify([[kept]], { escape_formulas: true, quoted: true, eof: false });
 }
 
-/** The one form in which Excel keeps leading zeros, and shows a long code whole. Only digits are let into it. */
-export function digitsCell(digits: string | null): Cell {
-  return digits && /^\d+$/.test(digits) ? `"=""${digits}"""` : textCell(digits);
+/** The one form in which Excel keeps leading zeros, and shows a long code whole. For a column that holds only digits. */
+export function digits(column: string): RawBuilder<unknown> {
+  return sql`'"=""' || ${sql.ref(column)} || '"""'`;
 }
 
 /** In UTC, and in the form that Excel takes for a time. */
-export function timeCell(instant: Timestamp | null): Cell {
-  return instant && `${instant.slice(0, 10)} ${instant.slice(11, 19)}`;
+export function time(column: string): RawBuilder<unknown> {
+  return sql`replace(substr(${sql.ref(column)}, 1, 19), 'T', ' ')`;
 }
 
-/** `headings` are separated by spaces. `linesOf` gives a row's lines, each with a cell for every heading. */
-export async function* csvChunks<Row>(
-  headings: string,
-  batches: AsyncIterable<Row[]>,
-  linesOf: (row: Row) => Cell[][],
-): AsyncGenerator<string> {
-  yield BYTE_ORDER_MARK + headings.replaceAll(' ', ',') + LINE_END;
-  for await (const batch of batches) {
-    let chunk = '';
-    for (const row of batch) for (const cells of linesOf(row)) chunk += cells.join(',') + LINE_END;
-    yield chunk;
+export function joined(values: RawBuilder<unknown>[]): RawBuilder<string> {
+  return sql`concat(${sql.join(values, sql`, ',', `)})`;
+}
+
+/** The database joins neighbouring cells that need no care, since each field of a row costs time to fetch. */
+export function layout(columns: Column[]): Layout {
+  const runs: { name: string; values: RawBuilder<unknown>[]; toCell: Column[2] }[] = [];
+  for (const [heading, value, toCell] of columns) {
+    const last = runs.at(-1);
+    if (last && !last.toCell && !toCell) last.values.push(value);
+    else runs.push({ name: heading, values: [value], toCell });
   }
+  return {
+    headings: columns.map(([heading]) => heading).join(','),
+    selections: runs.map(({ name, values }) => joined(values).as(name)),
+    cellsOf: (row) => runs.map(({ name, toCell }) => (toCell ? toCell(row[name] ?? '') : row[name])).join(','),
+  };
+}
+
+export async function* csvChunks(
+  batches: AsyncIterable<Fields[]>,
+  { headings, cellsOf }: Omit<Layout, 'selections'>,
+): AsyncGenerator<string> {
+  yield BYTE_ORDER_MARK + headings + LINE_END;
+  for await (const batch of batches) yield batch.map((row) => cellsOf(row) + LINE_END).join('');
 }

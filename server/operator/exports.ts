@@ -1,104 +1,105 @@
-import { type InferResult, sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { inBatches } from '../database/snapshot';
 import type { Db } from '../database/tables';
-import { type Cell, csvChunks, digitsCell, textCell, timeCell } from './csv';
+import { type Column, csvChunks, digits, joined, LINE_END, layout, textCell, time } from './csv';
 import { storeGroup } from './storeGroup';
 
 // Rows come in the order stored, since a sort would have to hold them all. No note is exported: one may name a person.
 
-/** What the reviewer added to the items that were kept, or took off. It goes with a submission's last item. */
-const adjustmentCents = sql<number>`case
-  when position <> "itemCount" - 1 or status not in ('pending', 'approved') then 0
-  when "itemCount" = 1 then submissions."rewardCents" - items."rewardCents" * (1 - declined)
-  else submissions."rewardCents" - (
-    select sum(kept."rewardCents" * (1 - kept.declined)) from items as kept where kept."submissionId" = submissions.id
-  ) end`;
+const { ref } = sql;
 
-function selectItems(db: Db) {
-  return db
-    .selectFrom('items')
-    .innerJoin('submissions', 'submissions.id', 'items.submissionId')
-    .select(['id', 'kind', 'status', 'userId', 'submittedAt', 'reviewedAt', 'rejectReason', 'replaces', 'storeName'])
-    .select(['purchaseDate', 'position', 'upc', 'items.productName', 'brand', 'bestByDate', 'quantity', 'priceCents'])
-    .select(['declined', 'items.rewardCents', adjustmentCents.as('adjustmentCents')]);
+const SUBMISSION = layout([
+  ['submission_id', ref('id')],
+  ['kind', ref('kind')],
+  ['status', ref('status')],
+  ['account_id', ref('userId')],
+  ['submitted_utc', time('submittedAt')],
+  ['decided_utc', time('reviewedAt')],
+  ['reject_reason', ref('rejectReason')],
+  ['replaces_id', ref('replaces')],
+  ['purchase_date', ref('purchaseDate')],
+  ['store', ref('storeName'), textCell],
+  ['store_group', ref('storeName'), (name) => textCell(storeGroup(name).key)],
+]);
+
+const ITEM_FACTS: Column[] = [
+  ['barcode', digits('upc')],
+  ['product', ref('items.productName'), textCell],
+  ['brand', ref('brand'), textCell],
+  ['best_by_date', ref('bestByDate')],
+  ['quantity', ref('quantity')],
+  ['unit_price_cents', ref('priceCents')],
+  ['declined', sql`case declined when 1 then 'yes' else 'no' end`],
+  ['claimed_cents', ref('items.rewardCents')],
+];
+
+function earning(cents: RawBuilder<number>): Column[] {
+  return ['pending', 'approved'].map((status) => [
+    `${status}_cents`,
+    sql`case status when ${sql.lit(status)} then ${cents} else 0 end`,
+  ]);
 }
 
-const SUBMISSION_HEADINGS =
-  'submission_id kind status account_id submitted_utc decided_utc reject_reason replaces_id store store_group purchase_date';
-const ITEM_HEADINGS = 'barcode product brand best_by_date quantity unit_price_cents declined claimed_cents';
-const NO_ITEM = ITEM_HEADINGS.split(' ').map(() => null);
+const keptCents = sql<number>`items."rewardCents" * (1 - declined)`;
+const ITEM = layout([['line', sql`position + 1`], ...ITEM_FACTS, ...earning(keptCents)]);
 
-function itemLines(row: InferResult<ReturnType<typeof selectItems>>[number]): Cell[][] {
-  const { status, storeName, declined, rewardCents } = row;
-  const submission = [
-    row.id,
-    row.kind,
-    status,
-    row.userId,
-    timeCell(row.submittedAt),
-    timeCell(row.reviewedAt),
-    row.rejectReason,
-    row.replaces,
-    textCell(storeName),
-    textCell(storeGroup(storeName).key),
-    row.purchaseDate,
-  ];
-  const item = [
-    digitsCell(row.upc),
-    textCell(row.productName),
-    textCell(row.brand),
-    row.bestByDate,
-    row.quantity,
-    row.priceCents,
-    declined ? 'yes' : 'no',
-    rewardCents,
-  ];
-  const earning = (cents: number): Cell[] => [status === 'pending' ? cents : 0, status === 'approved' ? cents : 0];
-  const lines = [submission.concat(row.position + 1, item, earning(declined ? 0 : rewardCents))];
-  if (row.adjustmentCents !== 0) lines.push(submission.concat('adjustment', NO_ITEM, earning(row.adjustmentCents)));
-  return lines;
-}
+/** What the reviewer added to the rewards of the items that were kept, or took off. */
+const adjustmentCents = sql<number>`submissions."rewardCents" - case "itemCount" when 1 then ${keptCents}
+  else (select sum(${keptCents}) from items where "submissionId" = submissions.id) end`;
+
+/** The end of a line of its own, after a submission's last item. */
+const adjustment = sql<string | null>`case
+  when position = "itemCount" - 1 and status in ('pending', 'approved') and ${adjustmentCents} <> 0
+  then ${joined([sql`'adjustment'`, ...ITEM_FACTS.map(() => sql`''`), ...earning(adjustmentCents).map(([, value]) => value)])} end`;
 
 function items(snapshot: Db): AsyncGenerator<string> {
-  const headings = `${SUBMISSION_HEADINGS} line ${ITEM_HEADINGS} pending_cents approved_cents`;
-  return csvChunks(headings, inBatches(snapshot, selectItems(snapshot)), itemLines);
+  const rows = snapshot
+    .selectFrom('items')
+    // Every item has its submission. A left join keeps the items' order, which updates do not disturb.
+    .leftJoin('submissions', 'submissions.id', 'items.submissionId')
+    .select([...SUBMISSION.selections, ...ITEM.selections, adjustment.as('adjustment')]);
+  return csvChunks(inBatches(snapshot, rows), {
+    headings: `${SUBMISSION.headings},${ITEM.headings}`,
+    cellsOf(row) {
+      const submission = SUBMISSION.cellsOf(row);
+      const line = `${submission},${ITEM.cellsOf(row)}`;
+      return row.adjustment ? `${line}${LINE_END}${submission},${row.adjustment}` : line;
+    },
+  });
 }
+
+const ENTRY = layout([
+  ['time_utc', time('createdAt')],
+  ['event', ref('event')],
+  ['subject_id', ref('subjectId')],
+  ['account_id', ref('userId')],
+  ['pending_cents', ref('pendingCents')],
+  ['available_cents', ref('availableCents')],
+]);
 
 function ledger(snapshot: Db): AsyncGenerator<string> {
-  const entries = snapshot
-    .selectFrom('ledger')
-    .select(['createdAt', 'event', 'subjectId', 'userId', 'pendingCents', 'availableCents']);
-  const headings = 'time_utc event subject_id account_id pending_cents available_cents';
-  return csvChunks(headings, inBatches(snapshot, entries), (row) => [
-    [timeCell(row.createdAt), row.event, row.subjectId, row.userId, row.pendingCents, row.availableCents],
-  ]);
+  return csvChunks(inBatches(snapshot, snapshot.selectFrom('ledger').select(ENTRY.selections)), ENTRY);
 }
 
+const PAYOUT = layout([
+  ['payout_id', ref('payouts.id')],
+  ['status', ref('status')],
+  ['account_id', ref('userId')],
+  ['email', ref('email'), textCell],
+  ['name', ref('displayName'), textCell],
+  ['bank_last4', digits('accountLast4')],
+  ['transfer_id', ref('providerRef'), textCell],
+  ['requested_utc', time('payouts.createdAt')],
+  ['paid_utc', time('paidAt')],
+  ['failed_utc', time('failedAt')],
+  ['failure_reason', ref('failureReason'), textCell],
+  ['amount_cents', ref('amountCents')],
+  ['withdrawn_cents', sql`case status when 'failed' then 0 else "amountCents" end`],
+]);
+
 function payouts(snapshot: Db): AsyncGenerator<string> {
-  const all = snapshot
-    .selectFrom('payouts')
-    .leftJoin('users', 'users.id', 'payouts.userId')
-    .select(['payouts.id', 'status', 'userId', 'email', 'displayName', 'accountLast4', 'providerRef', 'failureReason'])
-    .select(['payouts.createdAt', 'paidAt', 'failedAt', 'amountCents']);
-  const headings =
-    'payout_id status account_id email name bank_last4 transfer_id requested_utc paid_utc failed_utc failure_reason amount_cents withdrawn_cents';
-  return csvChunks(headings, inBatches(snapshot, all), (row) => [
-    [
-      row.id,
-      row.status,
-      row.userId,
-      textCell(row.email),
-      textCell(row.displayName),
-      digitsCell(row.accountLast4),
-      textCell(row.providerRef),
-      timeCell(row.createdAt),
-      timeCell(row.paidAt),
-      timeCell(row.failedAt),
-      textCell(row.failureReason),
-      row.amountCents,
-      row.status === 'failed' ? 0 : row.amountCents,
-    ],
-  ]);
+  const rows = snapshot.selectFrom('payouts').leftJoin('users', 'users.id', 'payouts.userId').select(PAYOUT.selections);
+  return csvChunks(inBatches(snapshot, rows), PAYOUT);
 }
 
 /** Each gives its CSV in pieces. */

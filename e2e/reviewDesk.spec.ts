@@ -100,15 +100,11 @@ test('a held, doubled or modified key approves nothing unseen, and the last deci
   await untilOpen(page, claims[0]);
   expect(await shopper.balances()).toEqual({ pendingCents: 240, availableCents: 0 });
 
-  // The second press is made by the page itself, at the moment that the next claim appears.
-  await page.evaluate((id) => {
-    const observer = new MutationObserver(() => {
-      if (!location.pathname.includes(id)) return;
-      observer.disconnect();
-      document.body.dispatchEvent(new KeyboardEvent('keydown', { key: 'a', bubbles: true }));
-    });
-    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-  }, claims[1].id);
+  // The second press is made by the page itself, at the moment that the next claim opens.
+  await page.evaluate(() => {
+    const press = () => document.body.dispatchEvent(new KeyboardEvent('keydown', { key: 'a', bubbles: true }));
+    navigation.addEventListener('currententrychange', press, { once: true });
+  });
   await page.keyboard.press('a');
   await untilOpen(page, claims[1]);
   await page.keyboard.press('s');
@@ -135,6 +131,8 @@ test('an item is declined with a note, and Recent decisions reopens the claim', 
   await untilOpen(page, claim);
   await expect(button(page, /^Units, 2\./)).toBeVisible();
   await expect(button(page, /^Barcode, No barcode\./)).toBeVisible();
+  await page.keyboard.press('j');
+  await expect(button(page, /^Store,/)).not.toBeInViewport();
   await page.keyboard.press('1');
   await page.keyboard.press('2');
   await expect(shown(page, 'Every item is declined')).toBeVisible();
@@ -169,12 +167,16 @@ test('an item is declined with a note, and Recent decisions reopens the claim', 
 
 test('a rejection names the unreadable photo, and its correction shows what it replaced', async ({ page, server }) => {
   const shopper = await server.signIn();
-  const request = await shopper.claimRequest();
+  const request = await shopper.claimRequest({ receipt: { morePhotoKeys: [await shopper.upload()] } });
   const claim = await shopper.ok('POST', '/claims', request);
   await openOldest(page, server);
   await untilOpen(page, claim);
+  await page.keyboard.press('ArrowRight');
+  await expect(page.getByRole('img', { name: 'Receipt, part 2' })).toBeVisible();
   await page.keyboard.press('f');
   await expect(button(page, 'Zoom in')).toBeVisible();
+  await page.keyboard.press('ArrowLeft');
+  await expect(page.getByRole('dialog').getByRole('img', { name: 'Receipt, part 1' })).toBeVisible();
   await page.keyboard.press('ArrowLeft');
   await expect(page.getByRole('dialog').getByRole('img', { name: 'Best-by date' })).toBeVisible();
   await page.keyboard.press('Escape');
@@ -236,8 +238,13 @@ test('the queue shows marks and holds, and linked accounts can be seen and suspe
 
   await button(page, 'Back').click();
   await expect(button(page, /^pat@example\.com.*Suspended/)).toBeVisible();
-  await button(page, 'Skip').click();
-  await button(page, 'Back to the queue').click();
+  await button(page, /^pat@example\.com/).click();
+  await button(page, 'Restore').click();
+  await button(await openedDialog(page, 'Restore this account?'), 'Restore').click();
+  await expect(button(page, 'Suspend')).toBeVisible();
+  await pat.shelfie();
+  await page.goBack();
+  await button(page, 'Back').click();
   await button(page, /^Hummus/).click();
   await expect(shown(page, /linked to your own/)).toBeVisible();
   await expect(button(page, /^Approve/)).toBeHidden();

@@ -114,7 +114,7 @@ test('each approved twin has to be seen and called different, and the edited rew
 
   await expect(button(page, 'They differ: approve')).toBeEnabled();
   expect(await shopper.balances()).toEqual({ pendingCents: 80, availableCents: 0 });
-  await button(page, 'They differ: approve').click();
+  await page.keyboard.press('d');
   await expect(shown(page, 'All caught up')).toBeVisible();
   expect(await shopper.balances()).toEqual({ pendingCents: 0, availableCents: 50 });
 });

@@ -10,7 +10,7 @@ import type { Review } from '../../../utils/domain/schemas/review';
 import { KIND_NOUNS } from '../../../utils/format/submissions';
 import { showFailure } from '../../shared/failures';
 import { KeyHints } from '../keys/KeyHints';
-import { useKeys } from '../keys/useKeys';
+import { HAS_KEYS, useKeys } from '../keys/useKeys';
 import { type TagProps, Tags } from '../Tag';
 import type { QuestionProps } from '../useQuestion';
 import { SUBMITS_ON_ENTER, useFirstFocus } from './dialogFields';
@@ -80,7 +80,8 @@ export function ApprovalDialog(props: ApprovalDialogProps): ReactElement {
         hint={`${formatCents(submission.rewardCents)} was claimed. The most is ${formatCents(maxRewardCents)}.`}
         prefix="$"
         inputMode="decimal"
-        selectTextOnFocus
+        // A browser would select a moment after the focus, over a first digit typed quickly.
+        selectTextOnFocus={!HAS_KEYS}
         onSubmitEditing={approve}
       />
       {needsNote ? (

@@ -54,12 +54,6 @@ async function erase(trx: Trx, userId: string, now: Date): Promise<void> {
     .where('userId', '=', userId)
     .execute();
   await trx
-    .updateTable('submissions')
-    .set({ rejectNote: null })
-    .where('userId', '=', userId)
-    .where('status', '=', 'rejected')
-    .execute();
-  await trx
     .updateTable('users')
     .set({
       email: null,
@@ -111,6 +105,7 @@ export async function requestDeletion(
   });
 }
 
+/** One that was suspended as it closed waits to be restored, since erasure would shed its suspension and its links. */
 export async function eraseClosedAccounts({ db, now }: Context): Promise<void> {
   const closing = await db
     .selectFrom('users')
@@ -119,6 +114,8 @@ export async function eraseClosedAccounts({ db, now }: Context): Promise<void> {
     .where('deletedAt', 'is', null)
     .execute();
   for (const { id } of closing) {
-    await withUserLocked(db, id, async (trx, user) => user.deletedAt || eraseIfOwedNothing(trx, id, now()));
+    await withUserLocked(db, id, async (trx, user) => {
+      if (!user.deletedAt && !user.suspendedAt) await eraseIfOwedNothing(trx, id, now());
+    });
   }
 }

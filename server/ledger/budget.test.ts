@@ -189,3 +189,15 @@ test('audit catches a running total that is wrong, and setting the budget again 
   await change({ budgetCents: 500 });
   expect(await usedCents()).toBe(80);
 });
+
+test.each([{ shelfieRewardCents: 0 }, { rewardCapCents: 0 }])(
+  'the last few cents are called spent, and support is told, also with %o',
+  async (terms) => {
+    const { shopper, change, isSpent, mailed } = await funded(87);
+    await change(terms);
+    for (let count = 0; count < 3; count++) await shopper.shelfie({ storeName: `Store ${count}` });
+    await shopper.claim();
+    expect(await isSpent()).toBe(true);
+    expect(await mailed()).toEqual(['spent']);
+  },
+);

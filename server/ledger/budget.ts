@@ -1,13 +1,16 @@
-import { PostgresAdapter, sql } from 'kysely';
+import { sql } from 'kysely';
 import { formatCents } from '../../src/utils/domain/money';
 import { setLastStep } from '../database/lastStep';
 import { prepared } from '../database/prepared';
+import { isPostgres } from '../database/snapshot';
 import type { Db, Row, Trx } from '../database/tables';
 import type { BudgetAlert, LedgerEvent } from '../database/tables/money';
 import { ApiError } from '../http/apiError';
 import { queueNotice } from '../notices/queue';
 
 const LOW_AT_PERCENT = 80;
+/** Stands in for a Shelfie's reward in a program whose Shelfies earn nothing. */
+const SMALL_REWARD_CENTS = 25;
 const REWARD_EVENTS: LedgerEvent[] = ['submitted', 'approved', 'rejected', 'deleted', 'reopened'];
 
 export const BUDGET_COLUMNS = ['budgetCents', 'budgetUsedCents'] as const;
@@ -32,7 +35,8 @@ function roomIn({ budgetCents, budgetUsedCents }: Pick<Funds, 'budgetCents' | 'b
 
 /** A budget seldom ends at zero, so it is spent once it cannot pay the smallest usual reward. */
 export function isBudgetSpent(funds: Omit<Funds, 'budgetAlert'>): boolean {
-  return roomIn(funds) < Math.max(Math.min(funds.shelfieRewardCents, funds.rewardCapCents), 1);
+  const smallCents = funds.shelfieRewardCents || SMALL_REWARD_CENTS;
+  return roomIn(funds) < Math.min(smallCents, funds.rewardCapCents || smallCents);
 }
 
 function alertFor(funds: Funds): BudgetAlert | null {
@@ -86,7 +90,7 @@ export function countAgainstBudget(trx: Trx, event: LedgerEvent, changeCents: nu
  * On SQLite every transaction is alone already.
  */
 export async function pauseLedger(trx: Trx): Promise<void> {
-  if (trx.getExecutor().adapter instanceof PostgresAdapter) await sql`lock table ledger in share mode`.execute(trx);
+  if (isPostgres(trx)) await sql`lock table ledger in share mode`.execute(trx);
 }
 
 /** Counts afresh what is used. A budget below that takes nothing back, and refuses whatever would add to it. */

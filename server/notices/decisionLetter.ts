@@ -1,5 +1,6 @@
 import { APP_PATHS } from '../../src/utils/domain/appPaths';
 import { formatCents } from '../../src/utils/domain/money';
+import { nounOf } from '../../src/utils/domain/submissionWording';
 import { countOf } from '../../src/utils/domain/wording';
 import type { Row } from '../database/tables';
 import { type Addressee, dayOf, type Letter, linkTo, noMinimum } from './letters';
@@ -7,10 +8,6 @@ import { type Addressee, dayOf, type Letter, linkTo, noMinimum } from './letters
 type Decided = Row<'submissions'>;
 
 const MOST_LISTED = 20;
-
-function nounOf({ kind }: Decided): string {
-  return kind === 'claim' ? 'claim' : 'Shelfie';
-}
 
 function subjectOf(decided: Decided[]): string {
   const approved = decided.filter(({ status }) => status === 'approved');

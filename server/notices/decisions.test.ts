@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { useGate } from '../testing/gate';
 import { useServer } from '../testing/useServer';
-import { HOUR_MS, MINUTE_MS } from '../time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 import { sendNotices } from './sweep';
 
 async function desk() {
@@ -118,4 +118,15 @@ test('a mail that was not acknowledged is repeated under its id, and no sooner t
   expect(await mailAfter(14 * MINUTE_MS)).toHaveLength(1);
   const ids = (await mailAfter(2 * MINUTE_MS)).map(({ headers }) => /^Message-ID: .*/im.exec(headers)[0]);
   expect(ids).toEqual([ids[0], ids[0]]);
+});
+
+test('the last decision of a run has its time to be undone, as the first has', async () => {
+  const { shopper, approve, reject, reopen, mailAfter } = await desk();
+  const [first, slip] = [await shopper.claim(), await shopper.claim()];
+  await approve(first);
+  await mailAfter(10 * SECOND_MS);
+  await reject(slip);
+  expect(await mailAfter(6 * SECOND_MS)).toEqual([]);
+  await approve(await reopen(slip));
+  expect(await mailAfter(MINUTE_MS)).toMatchObject([{ subject: expect.stringMatching(/^2 of .*\$1\.60$/) }]);
 });

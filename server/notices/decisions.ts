@@ -5,9 +5,23 @@ import { hasMoneyLeft, queueMoneyLeft } from './closing';
 import { decisionLetter } from './decisionLetter';
 import { deliverTo, findAddressee, type Outcome } from './deliver';
 import { moneyLeftLetter } from './letters';
+import { TIME_TO_UNDO_MS } from './queue';
 
 const BETWEEN_MAILS_MS = 15 * MINUTE_MS;
 const MOST_GATHERED = 500;
+
+/** A mail gathers every waiting decision, so it waits until the latest has had its time to be undone. */
+async function awaitedUndo(db: Db, userId: string, now: Date): Promise<Timestamp | null> {
+  const latest = await db
+    .selectFrom('notices')
+    .select('createdAt')
+    .where('userId', '=', userId)
+    .where('kind', '=', 'decision')
+    .where((notice) => notice.between('createdAt', shifted(now, 1 - TIME_TO_UNDO_MS), shifted(now, TIME_TO_UNDO_MS)))
+    .orderBy('createdAt', 'desc')
+    .executeTakeFirst();
+  return latest ? shifted(latest.createdAt, TIME_TO_UNDO_MS) : null;
+}
 
 /** Only its holder mails this user about decisions, in any process. Gives the time of the next turn if it is not yet. */
 async function awaitedTurn(db: Db, userId: string, now: Date): Promise<Timestamp | null> {
@@ -60,7 +74,7 @@ async function gather(db: Db, userId: string): Promise<{ noticeIds: string[]; de
 export async function tellDecisions(context: Context, notice: Row<'notices'>): Promise<Outcome> {
   const { db, now } = context;
   const userId = notice.userId as string;
-  const until = await awaitedTurn(db, userId, now());
+  const until = (await awaitedUndo(db, userId, now())) ?? (await awaitedTurn(db, userId, now()));
   if (until) return { until };
 
   const { noticeIds, decided } = await gather(db, userId);

@@ -10,7 +10,7 @@ export type NewNotice =
   | { kind: BudgetAlert };
 
 /** Gives a reviewer time to undo a slip before it is mailed. */
-const TIME_TO_UNDO_MS = 15 * SECOND_MS;
+export const TIME_TO_UNDO_MS = 15 * SECOND_MS;
 
 /** Belongs in the transaction of the event that it tells of. A sweep sends it. */
 export async function queueNotice(trx: Trx, notice: NewNotice, now: Date): Promise<void> {

@@ -39,3 +39,17 @@ test('a payout that went out unacknowledged before the suspension is still follo
   await set(scene, 'suspend');
   await scene.expectEnding('paid');
 });
+
+test('an account that is suspended while it closes is erased only once it is restored', async () => {
+  const scene = await PayoutScene.ready();
+  await scene.shopper.ok('DELETE', '/me', { confirm: 'DELETE' });
+  await scene.server.sweep();
+  await set(scene, 'suspend');
+  await scene.pay();
+  for (const ms of [8 * DAY_MS, DAY_MS]) await scene.pass(ms);
+  expect((await scene.shopper.send('GET', '/me')).status).toBe(200);
+
+  await set(scene, 'restore');
+  await scene.pass(MINUTE_MS);
+  expect((await scene.shopper.send('GET', '/me')).status).toBe(401);
+});

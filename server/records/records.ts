@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { userInfo } from 'node:os';
 import { sql } from 'kysely';
-import type { Db, Row, Trx } from '../database/tables';
+import type { Db, Row } from '../database/tables';
 
 /** A signed-in reviewer, or whoever ran a command. */
 export type Actor = { userId: string } | { login: string };
@@ -54,22 +54,4 @@ export async function lastSuspensionNote(db: Db, userId: string): Promise<string
     .limit(1)
     .executeTakeFirst();
   return record?.note ?? null;
-}
-
-function wholeWords(names: string[]): RegExp {
-  const choices = names.map((name) => name.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')).join('|');
-  return new RegExp(`(?<![\\p{L}\\p{N}])(?:${choices})(?![\\p{L}\\p{N}])`, 'giu');
-}
-
-/** For an account that is being erased. A note on another's suspension may name it too, as in "the same person as". */
-export async function eraseNotesAbout(trx: Trx, userId: string, names: string[]): Promise<void> {
-  await trx.updateTable('records').set({ note: null }).where('userId', '=', userId).execute();
-  if (names.length === 0) return;
-
-  const mentions = wholeWords(names);
-  const others = await trx.selectFrom('records').select(['id', 'note']).where(isSuspension).orderBy('at').execute();
-  for (const { id, note } of others) {
-    const cleared = note?.replace(mentions, '[erased]') ?? null;
-    if (cleared !== note) await trx.updateTable('records').set({ note: cleared }).where('id', '=', id).execute();
-  }
 }

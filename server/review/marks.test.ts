@@ -84,3 +84,15 @@ test('a later link or suspension flags it for as long as that lasts, and reopeni
   await reviewer.ok('POST', `/review/shoppers/${first.user.id}/restore`);
   expect(await marks()).toEqual([]);
 });
+
+test('sending a rejected claim again as a correction does not make it clean', async () => {
+  const { server, first, reviewer, claim, listed } = await useHonestClaim();
+  const pending = await first.correct(claim);
+  await server.sweep();
+  expect(await listed('clean')).toMatchObject([{ id: pending.id }]);
+
+  await reviewer.ok('POST', `/review/${pending.id}/reject`, { reason: 'not_food', note: 'This is soap.' });
+  const { id } = await first.correct(await first.correct(pending));
+  await server.sweep();
+  expect(await listed('flagged')).toMatchObject([{ id, marks: ['rejected_before'] }]);
+});

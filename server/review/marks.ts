@@ -3,6 +3,7 @@ import type { Mark } from '../../src/utils/domain/schemas/staff';
 import type { Context } from '../context';
 import type { Db, Row } from '../database/tables';
 import { findRecord, type SubmissionRecord } from '../submissions/records';
+import { findReplaced } from '../submissions/replacing';
 import { linksOf } from '../users/links';
 import { noteApprovedTwins } from './approvedTwins';
 import { checksOf } from './checks';
@@ -26,6 +27,9 @@ async function marksOf(db: Db, evidence: Evidence): Promise<Pick<Row<'submission
     field === 'storeName' ? result !== 'agrees' : result === 'not_read',
   );
   if (isUnconfirmed) marks.add('unconfirmed');
+  // Nor does a correction's own rejection, but no reader can tell whether what was objected to has been put right.
+  const replaced = await findReplaced(db, evidence.submission);
+  if (replaced.some(({ status }) => status === 'rejected')) marks.add('rejected_before');
   return { marks: [...marks].join(' '), isClean: marks.size === 0 ? 1 : 0 };
 }
 

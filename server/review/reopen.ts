@@ -1,5 +1,6 @@
 import { formatCents } from '../../src/utils/domain/money';
 import type { Reopening, Revised } from '../../src/utils/domain/schemas/review';
+import { fateOf, nounOf } from '../../src/utils/domain/submissionWording';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Row, Trx } from '../database/tables';
@@ -8,7 +9,7 @@ import { ApiError } from '../http/apiError';
 import { addRecord } from '../records/records';
 import { duplicateReceipt } from '../submissions/duplicateReceipts';
 import { findRecord, type SubmissionRecord } from '../submissions/records';
-import { nounOf, unsettleSubmission } from '../submissions/settle';
+import { unsettleSubmission } from '../submissions/settle';
 import { requireStillFree } from '../submissions/stillFree';
 import { type LockedUser, withUserLocked } from '../users/users';
 import { findDecidable } from './access';
@@ -32,7 +33,7 @@ async function isMoneyAvailable(trx: Trx, { rewardCents, reviewedAt }: Decided, 
 async function obstacle(trx: Trx, submission: Decided, owner: LockedUser, shown?: number): Promise<string | null> {
   const { status, revision, rewardCents } = submission;
   const noun = nounOf(submission);
-  if (status === 'deleted') return `This ${noun} has been deleted.`;
+  if (status === 'deleted') return `This ${noun} has been ${fateOf(submission)}.`;
   if (status === 'pending') return `This ${noun} is already waiting for review.`;
   if (shown !== undefined && shown !== revision) {
     return `This ${noun} has been ${status} since you last saw it, so it was not reopened.`;

@@ -1,8 +1,7 @@
 import { hasAnyField, type ReceiptFields } from '../../src/utils/domain/schemas/photos';
-import type { Review, Warning } from '../../src/utils/domain/schemas/review';
+import type { Review } from '../../src/utils/domain/schemas/review';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
-import type { Db, Row } from '../database/tables';
 import { notFound } from '../http/apiError';
 import { receiptFields } from '../reading/receiptReading';
 import type { ReadReceipt } from '../reading/storedReceipts';
@@ -13,33 +12,13 @@ import { checksOf } from './checks';
 import { mostAllowed } from './decide';
 import { awaitReadings, findEvidence } from './evidence';
 import { hold, holdOf } from './holds';
+import { withOthersNamed } from './otherSubmissions';
 import { showShopper } from './shoppers';
 import { warningsFor } from './warnings';
 
 function readingOf(receipt: ReadReceipt | undefined): ReceiptFields | null {
   const fields = receipt && receiptFields(receipt);
   return fields && hasAnyField(fields) ? fields : null;
-}
-
-/** Says of each other submission whose it is, and which came first. */
-async function withOthersNamed(db: Db, own: Row<'submissions'>, warnings: Warning[]): Promise<Warning[]> {
-  const ids = warnings.flatMap(({ submissionId }) => submissionId ?? []);
-  if (ids.length === 0) return warnings;
-  const others = await db
-    .selectFrom('submissions')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['submissions.id as submissionId', 'submittedAt', 'users.id', 'displayName as name', 'email'])
-    .where('submissions.id', 'in', ids)
-    .execute();
-  return warnings.map((warning) => {
-    const found = others.find(({ submissionId }) => submissionId === warning.submissionId);
-    if (!found) return warning;
-    const { submittedAt, id, name, email } = found;
-    return {
-      ...warning,
-      other: { shopper: { id, name, email }, submittedAt, cameFirst: submittedAt < own.submittedAt },
-    };
-  });
 }
 
 export async function showReview(context: Context, reviewer: Caller, id: string): Promise<Review> {
@@ -73,7 +52,7 @@ export async function showReview(context: Context, reviewer: Caller, id: string)
     replaced,
     reading: readingOf(evidence.receipt),
     maxRewardCents: mostAllowed(record.items, reviewer),
-    warnings: await withOthersNamed(db, record.submission, warnings),
+    warnings: await withOthersNamed(db, [submission, ...replaced], warnings),
     checks,
     stillReading: !isRead,
   };

@@ -23,8 +23,12 @@ export async function giveWay(trx: Trx, { id, status }: Submission, replacedBy: 
   await trx.updateTable('submissions').set({ replacedBy }).where('id', '=', id).execute();
 }
 
-/** What a submission replaces, what that one replaced, and so on. */
-export async function findReplaced(db: Db, { replaces }: Pick<Submission, 'replaces'>): Promise<Submission[]> {
-  const record = replaces && (await findRecord(db, replaces));
+/** A submission, what it replaces, what that one replaced, and so on. */
+export async function findVersions(db: Db, id: string | null): Promise<Submission[]> {
+  const record = id && (await findRecord(db, id));
   return record ? [toSubmission(record), ...(await findReplaced(db, record.submission))] : [];
+}
+
+export function findReplaced(db: Db, { replaces }: Pick<Submission, 'replaces'>): Promise<Submission[]> {
+  return findVersions(db, replaces);
 }

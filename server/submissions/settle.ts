@@ -2,8 +2,9 @@ import type { Updateable } from 'kysely';
 import type { Revised } from '../../src/utils/domain/schemas/review';
 import type { RejectReason, Submission } from '../../src/utils/domain/schemas/submissions';
 import { submissionPhotos } from '../../src/utils/domain/submissionPhotos';
+import { fateOf, nounOf } from '../../src/utils/domain/submissionWording';
 import type { Context } from '../context';
-import type { Row, Tables, Trx } from '../database/tables';
+import type { Tables, Trx } from '../database/tables';
 import { ApiError, notFound } from '../http/apiError';
 import { ledger } from '../ledger/ledger';
 import { queueNotice } from '../notices/queue';
@@ -37,10 +38,6 @@ const UNDECIDED = {
   rejectPhotoKey: null,
   approvalNote: null,
 } as const;
-
-export function nounOf({ kind }: Pick<Row<'submissions'>, 'kind'>): string {
-  return kind === 'claim' ? 'claim' : 'Shelfie';
-}
 
 /** Any change of status ends its hold, and has the queue's marks worked out again. */
 async function changeStatus(
@@ -85,7 +82,9 @@ export async function settleSubmission(
   if (!record) throw notFound();
   const { status, userId, rewardCents, revision } = record.submission;
   const noun = nounOf(record.submission);
-  if (status !== 'pending') throw new ApiError('already_handled', `This ${noun} has already been ${status}.`);
+  if (status !== 'pending') {
+    throw new ApiError('already_handled', `This ${noun} has already been ${fateOf(record.submission)}.`);
+  }
   if (shownRevision !== undefined && shownRevision !== revision) {
     throw new ApiError('already_handled', `This ${noun} has been reopened since you last saw it. Look at it again.`);
   }

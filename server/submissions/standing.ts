@@ -1,6 +1,7 @@
-import { type Expression, PostgresAdapter, type SqlBool, sql } from 'kysely';
+import { type Expression, type SqlBool, sql } from 'kysely';
 import { addDays } from '../../src/utils/domain/calendarDate';
 import { prepared } from '../database/prepared';
+import { isPostgres } from '../database/snapshot';
 import type { Db, Trx } from '../database/tables';
 import type { Purchase } from '../reading/paper';
 import type { Timestamp } from '../time';
@@ -31,7 +32,7 @@ type Given = {
  * has its picture further down, each takes its pictures' locks, which are apart from those of `lockTwins`, and first.
  */
 function lockPictures(db: Db, keys: string[]): Expression<number> {
-  if (!(db.getExecutor().adapter instanceof PostgresAdapter) || keys.length === 0) return sql.lit(0);
+  if (!isPostgres(db) || keys.length === 0) return sql.lit(0);
   return sql`(select count(pg_advisory_xact_lock(1, lock)) from (
     select hashtext(coalesce("pictureHash", "imageHash")) as lock from photos where key in (${sql.join(keys)}) order by 1
   ) as pictures)`;

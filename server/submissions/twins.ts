@@ -1,5 +1,6 @@
-import { PostgresAdapter, sql } from 'kysely';
+import { sql } from 'kysely';
 import { prepared } from '../database/prepared';
+import { isPostgres } from '../database/snapshot';
 import type { Db, Row, Trx } from '../database/tables';
 import { MOST_INDEX_KEYS } from '../reading/fingerprint/indexKeys';
 import {
@@ -99,7 +100,7 @@ const lockKeys = prepared((db, { keys }: { keys: string }) =>
  * Call it once, after the owner's lock and before writing to `submissions`. SQLite has one writer at a time anyway.
  */
 export async function lockTwins(trx: Trx, { paper, purchases = [] }: SoughtReceipt): Promise<void> {
-  if (!(trx.getExecutor().adapter instanceof PostgresAdapter)) return;
+  if (!isPostgres(trx)) return;
   const pictureKeys = paper.sections.map(({ pictureHash, imageHash }) => keyOfHash(pictureHash ?? imageHash));
   // In one order everywhere, so that two transactions cannot wait for each other.
   const keys = [...pictureKeys, ...paperKeys(fingerprintsOf(paper), purchases)].sort((a, b) => a - b);

@@ -1,17 +1,85 @@
+import { sql } from 'kysely';
+import { isPostgres } from '../database/snapshot';
 import type { Row, Trx } from '../database/tables';
-import { eraseNotesAbout } from '../records/records';
+import { addressesOf } from './addresses';
 import { linkedIds, noteAccountChanged } from './links';
 
-/** Removes what staff kept of an account that is being erased: its links, and the notes about it. */
-export async function forgetStaffNotes(trx: Trx, { id, email, displayName }: Row<'users'>): Promise<void> {
-  for (const linkedId of await linkedIds(trx, id)) await noteAccountChanged(trx, linkedId);
-  const keys = await trx.deleteFrom('linkKeys').where('userId', '=', id).returning('linkKey').execute();
-  const names = [email, displayName, ...keys.map(({ linkKey }) => linkKey)].filter((name) => name !== null);
-  await eraseNotesAbout(trx, id, names);
+type User = Row<'users'>;
+type Noted = Pick<Row<'records'>, 'id' | 'action' | 'userId' | 'submissionId'> & { note: string };
+
+// "pat@example.com" is no part of "jo.pat@example.com", nor "Pat" of "Patrick" or of "pat@example.org".
+const NOT_AFTER_WORD = /(?<![\p{L}\p{N}][.+_@-]?)/u.source;
+const NOT_BEFORE_WORD = /(?![.+_@-]?[\p{L}\p{N}])/u.source;
+
+function without(note: string, words: string, flags: string): string {
+  const literal = words.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  return note.replace(new RegExp(NOT_AFTER_WORD + literal + NOT_BEFORE_WORD, flags), '[erased]');
+}
+
+function withoutPerson(note: string, addresses: string[], name: string | null): string {
+  const rest = addresses.reduce((text, address) => without(text, address, 'giu'), note);
+  // A name of one word counts only as it is spelled, since "Will" is also a word.
+  return name ? without(rest, name, name.includes(' ') ? 'giu' : 'gu') : rest;
+}
+
+/** Its own, and those that may name it. They are locked in one order, since one note may name two who are erased at once. */
+function lockNotes(trx: Trx, { id, createdAt }: User, addresses: string[]): Promise<Noted[]> {
+  const notes = trx
+    .selectFrom('records')
+    .select(['id', 'action', 'userId', 'submissionId', 'note'])
+    .where('note', 'is not', null)
+    .where('at', '>=', createdAt)
+    .where(({ or, eb }) =>
+      or([
+        eb('userId', '=', id),
+        eb('action', '=', 'suspended'),
+        ...addresses.map((address) => eb(sql`lower(note)`, 'like', `%${address}%`)),
+      ]),
+    )
+    .$narrowType<{ note: string }>()
+    .orderBy('at')
+    .orderBy('id');
+  return (isPostgres(trx) ? notes.forUpdate() : notes).execute();
+}
+
+/** A decision's note is also on its submission, for as long as that decision stands. */
+async function rewriteNote(trx: Trx, { id, action, submissionId, note }: Noted, cleared: string): Promise<void> {
+  await trx.updateTable('records').set({ note: cleared }).where('id', '=', id).execute();
+  if (!submissionId) return;
+  const column = action === 'approved' ? 'approvalNote' : 'rejectNote';
   await trx
     .updateTable('submissions')
-    .set({ approvalNote: null })
+    .set(column, cleared)
+    .where('id', '=', submissionId)
+    .where(column, '=', note)
+    .execute();
+}
+
+/** A note about someone else may name it too, as in "the same person as". */
+async function eraseMentions(trx: Trx, user: User): Promise<void> {
+  const addresses = await addressesOf(trx, user);
+  for (const noted of await lockNotes(trx, user, addresses)) {
+    // Anyone can call themselves "the date", so a name is not sought in what was written to other shoppers.
+    const cleared = withoutPerson(noted.note, addresses, noted.action === 'suspended' ? user.displayName : null);
+    if (noted.userId !== user.id && cleared !== noted.note) await rewriteNote(trx, noted, cleared);
+  }
+  for (const { id, note } of await trx.selectFrom('settlements').selectAll().where('userId', '=', user.id).execute()) {
+    const cleared = withoutPerson(note, addresses, user.displayName);
+    await trx.updateTable('settlements').set({ note: cleared }).where('id', '=', id).execute();
+  }
+}
+
+/** Removes what staff kept of an account that is being erased: its links, the notes about it, and its name in others. */
+export async function forgetStaffNotes(trx: Trx, user: User): Promise<void> {
+  const { id } = user;
+  for (const linkedId of await linkedIds(trx, id)) await noteAccountChanged(trx, linkedId);
+  await trx.deleteFrom('linkKeys').where('userId', '=', id).execute();
+  await eraseMentions(trx, user);
+  await trx.updateTable('records').set({ note: null }).where('userId', '=', id).execute();
+  await trx
+    .updateTable('submissions')
+    .set({ approvalNote: null, rejectNote: null })
     .where('userId', '=', id)
-    .where('approvalNote', 'is not', null)
+    .where((sent) => sent('approvalNote', 'is not', null).or('rejectNote', 'is not', null))
     .execute();
 }

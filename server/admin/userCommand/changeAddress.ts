@@ -4,6 +4,7 @@ import { isUniqueViolation } from '../../database/uniqueViolation';
 import { OperatorError } from '../../operatorError';
 import { forgetPasskeys } from '../../passkeys/passkeyRecords';
 import { type Actor, addRecord } from '../../records/records';
+import { addressChangeNote } from '../../users/addresses';
 import { addMailboxKey } from '../../users/links';
 import { readUser } from '../../users/readUser';
 import { withUserLocked } from '../../users/users';
@@ -22,7 +23,7 @@ export async function changeAddress(db: Db, actor: Actor, change: AddressChange,
     await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
     await forgetPasskeys(trx, userId);
     await forgetSignIns(trx, from);
-    await addRecord(trx, actor, { action: 'address_changed', userId, note: `from ${from} to ${to}` }, now);
+    await addRecord(trx, actor, { action: 'address_changed', userId, note: addressChangeNote(from, to) }, now);
   }).catch((error: unknown) => {
     if (!isUniqueViolation(error)) throw error;
     throw new OperatorError(

@@ -1,15 +1,15 @@
-import { dateInZone } from '../../../src/utils/domain/calendarDate';
 import { formatCents } from '../../../src/utils/domain/money';
 import type { PayoutStatus } from '../../../src/utils/domain/schemas/payouts';
-import { withdrawalProblem, withdrawalTerms } from '../../../src/utils/domain/withdrawal';
+import { withdrawalProblem } from '../../../src/utils/domain/withdrawal';
 import type { Db, Row } from '../../database/tables';
 import { advanceCentsOf } from '../../ledger/ledger';
+import { termsNow } from '../../payouts/withdraw';
 import { readTerms } from '../../program/program';
 
 async function canWithdraw(db: Db, user: Row<'users'>, now: Date): Promise<string> {
   if (user.availableCents === 0) return '';
   if (user.suspendedAt) return 'cannot be withdrawn during the suspension';
-  const terms = withdrawalTerms(user, await readTerms(db), dateInZone(now, user.timeZone));
+  const terms = termsNow(user, await readTerms(db), now);
   const problem = withdrawalProblem(user.availableCents, user.payoutAccountId !== null, terms);
   if (!problem) return 'can be withdrawn now, in the Wallet';
   return problem.code === 'below_minimum'

@@ -55,4 +55,5 @@ export const reviewDesk = migration(({ isPostgres, text, clustered }) => [
   )`,
   'create index records_by_user on records ("userId", at)',
   `create index records_of_suspensions on records ("userId", at) where action = 'suspended'`,
+  'create index records_with_notes on records (at) where note is not null',
 ]);

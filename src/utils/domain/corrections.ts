@@ -4,6 +4,7 @@ import { lastDayToClaim } from './programWindow';
 import type { ProgramTerms } from './schemas/program';
 import type { Submission } from './schemas/submissions';
 import type { Problem } from './submissionRules';
+import { fateOf, nounOf } from './submissionWording';
 
 const DAYS_AFTER_REJECTION = 7;
 
@@ -22,11 +23,12 @@ export type Correction = {
 };
 
 /** Why nothing can replace this submission, on any day. */
-export function replacementProblem({ kind, status, replacedBy, replacementsLeft }: Replaceable): Problem | null {
-  const noun = kind === 'claim' ? 'claim' : 'Shelfie';
+export function replacementProblem(submission: Replaceable): Problem | null {
+  const { status, replacedBy, replacementsLeft } = submission;
+  const noun = nounOf(submission);
   const path = 'replaces';
   if (replacedBy || status === 'approved' || status === 'deleted') {
-    const message = `The ${noun} that this corrects has already been ${replacedBy ? 'corrected' : status}.`;
+    const message = `The ${noun} that this corrects has already been ${fateOf(submission)}.`;
     return { code: 'already_handled', path, message };
   }
   if (replacementsLeft > 0) return null;

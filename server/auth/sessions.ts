@@ -3,8 +3,9 @@ import type { User } from '../../src/utils/domain/schemas/account';
 import type { Program } from '../../src/utils/domain/schemas/program';
 import type { Context } from '../context';
 import { prepared } from '../database/prepared';
-import type { Db } from '../database/tables';
+import type { Db, Trx } from '../database/tables';
 import { sha256 } from '../hash';
+import { signedOut } from '../http/apiError';
 import { BUDGET_COLUMNS, isBudgetSpent } from '../ledger/budget';
 import { TERM_COLUMNS, toProgram } from '../program/program';
 import { DAY_MS, HOUR_MS, shifted, type Timestamp } from '../time';
@@ -41,6 +42,15 @@ export async function findCaller({ db, settings, now }: Context, token: string):
   return (
     row && { user: toUser(row), program: toProgram(row, settings.mode), isBudgetSpent: isBudgetSpent(row), tokenHash }
   );
+}
+
+/** For a request that would leave a way in. The guard has checked this, but the sign-in may have been ended since. */
+export async function requireStillSignedIn(trx: Trx, { tokenHash }: Caller): Promise<void> {
+  await trx
+    .selectFrom('sessions')
+    .select('userId')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirstOrThrow(signedOut);
 }
 
 export async function endSession(db: Db, { tokenHash }: Caller): Promise<void> {

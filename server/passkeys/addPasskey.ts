@@ -3,6 +3,7 @@ import { verifyRegistrationResponse, type WebAuthnCredential } from '@simpleweba
 import { decodeAttestationObject, decodeClientDataJSON, isoBase64URL } from '@simplewebauthn/server/helpers';
 import type { User } from '../../src/utils/domain/schemas/account';
 import type { CreationOptions, Passkey, Registration } from '../../src/utils/domain/schemas/passkeys';
+import { type Caller, requireStillSignedIn } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Db, Row } from '../database/tables';
 import { ApiError } from '../http/apiError';
@@ -73,11 +74,12 @@ async function verify(
 
 export async function addPasskey(
   context: Context,
-  user: User,
+  caller: Caller,
   registration: Registration,
   name: string,
 ): Promise<Passkey> {
   const { db, now, log } = context;
+  const { user } = caller;
   const { credential, challenge } = await verify(requireRelyingParty(context), registration).catch((error: Error) => {
     log.warn({ cause: error.message }, 'A new passkey was refused');
     throw notAdded();
@@ -86,6 +88,7 @@ export async function addPasskey(
 
   return withUserLocked(db, user.id, async (trx, locked) => {
     requireOpenAccount(locked);
+    await requireStillSignedIn(trx, caller);
     await requireRoom(trx, user.id);
     if (!(await spendChallenge(trx, challenge, now()))) throw notAdded();
     await spendDailyAllowance({ db: trx, now }, user, { noun: 'new passkey', most: ADDED_PER_DAY });

@@ -1,7 +1,10 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { SoftAuthenticator } from '../../src/utils/testing/softAuthenticator';
+import { changeAddress } from '../admin/userCommand/changeAddress';
+import { commandActor } from '../records/records';
 import { Client } from '../testing/client';
 import { startServe } from '../testing/command';
+import { useGate } from '../testing/gate';
 import { useServer } from '../testing/useServer';
 import { HOUR_MS, MINUTE_MS } from '../time';
 
@@ -109,6 +112,26 @@ test("a foreign key is refused, and cannot take over a passkey's id", async () =
   expect(await verify(server, { id, response: { ...response, userHandle: 'b3RoZXI' } })).toMatchObject(REFUSED);
   expect(await verify(server, { id, response: { ...response, clientDataJSON: 'AAAA' } })).toMatchObject(REFUSED);
   expect((await verify(server, { id, response })).body.user.id).toBe(shopper.user.id);
+});
+
+test('a passkey that is on its way when the address is changed opens nothing', async () => {
+  const server = await useServer({ environment });
+  const [shopper, device, gate] = [await server.signIn(), new SoftAuthenticator(ORIGIN), useGate()];
+  const registration = device.create(await shopper.ok('POST', '/me/passkeys/options'));
+  const { db, now } = server.context;
+  // The library hashes the domain's name as it checks, which is after the guard and before the lock.
+  const digest = crypto.subtle.digest.bind(crypto.subtle);
+  const hashing = vi.spyOn(crypto.subtle, 'digest');
+  hashing.mockImplementationOnce((...given) => gate.hold().then(() => digest(...given)));
+  onTestFinished(() => hashing.mockRestore());
+
+  const adding = shopper.send('POST', '/me/passkeys', registration);
+  await gate.reached;
+  const { id: userId, email: from } = shopper.user;
+  await changeAddress(db, commandActor(), { userId, from, to: 'new@example.com' }, now());
+  gate.open();
+  expect((await adding).status).toBe(401);
+  expect(await signIn(server, device)).toMatchObject(REFUSED);
 });
 
 test('a counter that goes back shows a copied key', async () => {

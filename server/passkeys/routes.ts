@@ -59,7 +59,7 @@ export function passkeyRoutes(api: Api, context: Context): void {
   api.post(
     '/me/passkeys',
     { schema: { summary: 'Add a passkey', body: registrationSchema, response: { 200: passkeySchema } } },
-    ({ caller, body, headers }) => addPasskey(context, caller.user, body, deviceName(headers['user-agent'])),
+    ({ caller, body, headers }) => addPasskey(context, caller, body, deviceName(headers['user-agent'])),
   );
 
   api.delete(

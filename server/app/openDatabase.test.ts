@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { POSTGRES_URL } from '../testing/storage';
 import { useDatabase, useStorage } from '../testing/useDatabase';
+import { describeDatabase } from './openDatabase';
 
 async function useNewDatabase() {
   const environment = await useStorage();
@@ -127,4 +128,13 @@ test('a database from a later release is refused', async () => {
   const { db, open } = await useNewDatabase();
   await db.insertInto('kysely_migration').values({ name: '9999-later', timestamp: new Date().toISOString() }).execute();
   await expect(open()).rejects.toThrow('9999-later');
+});
+
+test.each([
+  'postgres://me:secret@db.example.com:5432/rewards',
+  'postgres://me:s?e=c@ret@db.example.com:5432/rewards?sslmode=require',
+  'postgres://me@db.example.com:5432/rewards?password=se@cret',
+  'postgres://db.example.com:5432/rewards?user=me@example.com&password=secret',
+])('%s is named without its password', (databaseUrl) => {
+  expect(describeDatabase({ databaseUrl })).toBe('postgres://db.example.com:5432/rewards');
 });

@@ -29,7 +29,9 @@ function sqliteFile(dataDir: string): string {
 
 /** Where the database is, with no password. */
 export function describeDatabase({ dataDir, databaseUrl }: StorageSettings): string {
-  return databaseUrl?.replace(/\/\/.*@/, '//').replace(/\?.*/, '') ?? sqliteFile(dataDir);
+  // A password may be in the query and hold an @, or be before the host and hold a ?.
+  const upToPath = databaseUrl?.replace(/([^/]\/[^/@]*)\?\w+=.*/, '$1');
+  return upToPath?.replace(/\/\/.*@/, '//').replace(/\?.*/, '') ?? sqliteFile(dataDir);
 }
 
 /** Neither checks nor migrates what it finds. */

@@ -83,3 +83,10 @@ test.each([
 ])('%j is refused: %s', (environment, message) => {
   expect(() => readSettings(environment)).toThrow(message);
 });
+
+test("a bucket is at AWS's general endpoint, unless one is given for S3", () => {
+  const environment = { PHOTO_BUCKET: 'photos', AWS_REGION: 'any', AWS_ENDPOINT_URL: 'https://all.example.com' };
+  expect(readSettings(environment).photoBucket.endpoint).toBe('https://all.example.com');
+  const forS3 = { ...environment, AWS_ENDPOINT_URL_S3: 'https://s3.example.com' };
+  expect(readSettings(forS3).photoBucket.endpoint).toBe('https://s3.example.com');
+});

@@ -86,7 +86,9 @@ function toStorageSettings(variables: z.infer<typeof storageSchema>): StorageSet
 }
 
 function toBucketSettings(variables: z.infer<typeof bucketSchema>): Settings['photoBucket'] {
-  const { PHOTO_BUCKET: name, AWS_REGION: region, AWS_ENDPOINT_URL_S3: endpoint } = variables;
+  const { PHOTO_BUCKET: name, AWS_REGION: region, AWS_ENDPOINT_URL_S3, AWS_ENDPOINT_URL } = variables;
+  // The SDK falls back in the same way, and `check` must look where the SDK does.
+  const endpoint = AWS_ENDPOINT_URL_S3 ?? AWS_ENDPOINT_URL;
   if (name === undefined || name === 'none') return name;
   return region ? { name, region, endpoint } : refuse(['AWS_REGION is needed with PHOTO_BUCKET']);
 }

@@ -29,6 +29,7 @@ export const bucketSchema = z.object({
     .regex(/^[a-z\d][a-z\d.-]{1,61}[a-z\d]$/, "must be a bucket's name alone, like rewards-photos, or none")
     .optional(),
   AWS_REGION: z.string().optional(),
+  AWS_ENDPOINT_URL: address(/^https?$/, 'https://s3.example.com').optional(),
   AWS_ENDPOINT_URL_S3: address(/^https?$/, 'https://s3.example.com').optional(),
 });
 

@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import { buildApp } from './app/buildApp';
 import { connectAirwallex } from './app/connectAirwallex';
 import { openDatabase } from './app/openDatabase';
-import { openPhotoStore } from './app/openPhotoStore';
+import { openPhotoStore, recordBucketInUse } from './app/openPhotoStore';
 import type { Context } from './context';
 import { REQUEST_DEADLINES } from './database/deadlines';
 import { OperatorError } from './operatorError';
@@ -81,12 +81,14 @@ async function listen(context: Context, options: ServerOptions, onStop: OnStop):
   const url = await app.listen({ host, port }).catch((error: Error) => {
     throw new OperatorError(`Cannot listen on HOST ${host}, PORT ${port}: ${error.message}`);
   });
-  // Known only now, since PORT may be 0.
-  if (mode === 'trial') context.publicUrl ??= onLocalhost(url);
-  const stopSweeps = options.manualSweeps ? undefined : startSweeps(context);
+  let stopSweeps: (() => Promise<void>) | undefined;
   onStop(async () => {
     await Promise.all([drain(app), stopSweeps?.()]);
   });
+  // Known only now, since PORT may be 0.
+  if (mode === 'trial') context.publicUrl ??= onLocalhost(url);
+  await recordBucketInUse(context.db, context.settings);
+  if (!options.manualSweeps) stopSweeps = startSweeps(context);
   return url;
 }
 

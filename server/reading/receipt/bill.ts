@@ -1,9 +1,9 @@
 import type { Page } from '../text/page';
 import { type Row, rowsOf } from '../text/rows';
 import { usesDecimalCommas } from './amounts';
-import { type Charge, chargesFor, DISCOUNT_POLICIES } from './discounts';
+import { chargesFor, DISCOUNT_POLICIES } from './discounts';
 import { type Entry, entriesOf } from './entries';
-import { purchasesIn } from './purchases';
+import { type Charge, purchasesIn } from './purchases';
 import type { Role } from './roles';
 import { type Sections, sectionsOf } from './sections';
 import { findTotal, type Total } from './total';

@@ -2,7 +2,7 @@ import search from 'approx-string-match';
 import type { Found } from '../findings';
 import type { Row } from '../text/rows';
 import { CHAIN_FORMS, type ChainForm, OWNERS } from './chains';
-import { squash, words } from './words';
+import { squash, wordEndsOf, words } from './words';
 
 const POINTS = { heading: 5, inHeader: 3, signature: 3, mentioned: 1.5 };
 const ENOUGH = 2;
@@ -13,7 +13,9 @@ const MOST_MENTIONS = 3;
 const BEFORE_NAME = words`(WELCOMETO | SHOPPING(AT|WITH)? | CHOOSING | VISITING | WWW | TELL | TALKTO)(YOUR)?$`;
 const AFTER_NAME = words`^(STORES?|MARKETS?|FOODS?)? (COM|US$|LISTENS|FEEDBACK|SURVEY|CARES|REWARDS)`;
 const AFTER_HEADING = words`^(STORES?|(SUPER)?MARKETS?|FOODS?|PHARMACY|WHOLESALE|SUPERCENTER|INC|PLUS)* (\d.*|.)?$`;
-const STREET = words`^(ST|STREET|AVE|AVENUE|RD|ROAD|DR|DRIVE|BLVD|WAY|PKWY|PLAZA|LANE|LN|CENTER|SHOPPINGCENTER)$`;
+const KIND_OF_STREET = words`ST|STREET|AVE|AVENUE|RD|ROAD|DR|DRIVE|BLVD|WAY|PKWY|PLAZA|SQUARE|LANE|LN|CENTER|SHOPPINGCENTER`;
+/** Of a row with a star in the place of the name: an address, or one of the staff, such as "Cashier: Ralph S". */
+const STREET_OR_PERSON = words`\*${KIND_OF_STREET}$ | ^\d+(N|S|E|W)?\*${KIND_OF_STREET} | (CASHIER|MANAGER|MGR|DIRECTOR)(WAS|IS)?\*`;
 
 /** One letter for each set that the model confuses. */
 function fold(squashed: string): string {
@@ -44,10 +46,7 @@ type Place = {
 };
 
 function placeOf(kind: Place['kind'], row: Row, printed = row.text): Place {
-  const wordEnds = [...printed.matchAll(/[a-z\d](?![a-z\d])/gi)].map(
-    ({ index }) => squash(printed.slice(0, index + 1)).length,
-  );
-  return { row, kind, text: squash(printed), wordEnds };
+  return { row, kind, text: squash(printed), wordEnds: wordEndsOf(printed) };
 }
 
 function pointsIn({ text, kind, wordEnds }: Place, chain: ChainForm): number {
@@ -55,19 +54,19 @@ function pointsIn({ text, kind, wordEnds }: Place, chain: ChainForm): number {
   const [match] = search(fold(text), chain.form, errorsAllowed(chain, isHeader));
   if (!match) return 0;
   const [before, after] = [text.slice(0, match.start), text.slice(match.end)];
-  if (STREET.test(after)) return 0;
+  if (STREET_OR_PERSON.test(`${before}*${after}`)) return 0;
   const exactness = 1 - match.errors / 4;
   const isHeading = isHeader && before.length <= (chain.isAmbiguous ? 0 : 1) && AFTER_HEADING.test(after);
   if (isHeading || kind === 'twoHeaderRows') return isHeading ? POINTS.heading * exactness : 0;
 
   const [isIntroduced, isFollowed] = [BEFORE_NAME.test(before), AFTER_NAME.test(after)];
+  const startsWord = before === '' || wordEnds.includes(match.start);
   if (chain.isAmbiguous) {
-    const startsWord = before === '' || wordEnds.includes(match.start);
     const isSigned = isIntroduced ? isFollowed || AFTER_HEADING.test(after) : isFollowed && startsWord;
     return isSigned ? POINTS.signature : 0;
   }
   if (isIntroduced || isFollowed) return POINTS.signature * exactness;
-  if (chain.form.length < 10 && (match.errors > 0 || !wordEnds.includes(match.end))) return 0;
+  if (chain.form.length < 10 && (match.errors > 0 || !startsWord || !wordEnds.includes(match.end))) return 0;
   return (isHeader ? POINTS.inHeader : POINTS.mentioned) * exactness;
 }
 

@@ -1,5 +1,6 @@
+import { ownerOf } from './discountOwner';
 import { isPriced, type PricedEntry } from './entries';
-import type { Purchase } from './purchases';
+import type { Charge, Purchase } from './purchases';
 import { words } from './words';
 
 /**
@@ -32,8 +33,6 @@ function isTakenOff(discount: PricedEntry, purchase: Purchase, policy: DiscountP
   return looksSubtracted && !showsFullPrice(purchase, discount.amount.cents) && !showsFullPrice(purchase, together);
 }
 
-export type Charge = { purchase: Purchase; cents: number };
-
 /** What each purchase cost after its own discounts, without those that were voided, and what all the rows come to. */
 export function chargesFor(purchases: Purchase[], policy: DiscountPolicy): { charges: Charge[]; sum: number } {
   const charges: Charge[] = [];
@@ -50,10 +49,9 @@ export function chargesFor(purchases: Purchase[], policy: DiscountPolicy): { cha
       const voided = charges.findLastIndex(
         ({ purchase: { priced } }) => priced.amount.cents === cents && (saysVoid || priced.label === discount.label),
       );
-      // A deposit may stand between an item and its discount.
-      const owner = charges.findLast((other) => !other.purchase.isFee);
+      const owner = ownerOf(discount, charges, purchase === purchases.at(-1));
       if (voided >= 0) charges.splice(voided, 1);
-      else if (owner && cents <= owner.cents && discount.role !== 'fee') owner.cents -= cents;
+      else if (owner && cents <= owner.cents) owner.cents -= cents;
     }
   }
   return { charges, sum };

@@ -23,26 +23,26 @@ export function isPriced(entry: Entry): entry is PricedEntry {
 const ASIDES = /\d\d?:\d\d ?[AP]M|\d*\.?\d+ ?%|^items?:? ?\d+|^\d+ ?items?/gi;
 export const SUMS: Role[] = ['subtotal', 'tax', 'total'];
 
-function labelOf(text: string, amounts: Amount[]): string {
+function meaningOf(text: string, amounts: Amount[]): Pick<Entry, 'role' | 'label'> {
   const rest = amounts.reduceRight((left, { start, end }) => `${left.slice(0, start)} ${left.slice(end)}`, text);
-  return squash(
-    rest.replace(ASIDES, (aside) => (aside.endsWith('%') ? '0' : '')).replace(/^[*x ]{3,}(?=[A-Z]{3})/, ''),
-  );
+  const printed = rest
+    .replace(ASIDES, (aside) => (aside.endsWith('%') ? '0' : ''))
+    .replace(/^[*x ]{3,}(?=[A-Z]{3})/, '');
+  return { role: roleOf(printed), label: squash(printed) };
 }
 
 function toEntry(row: Row): Entry {
   const amounts = amountsIn(row);
   const amount = closingAmount(row, amounts);
   const before = amount ? row.text.slice(0, amount.start) : row.text;
-  const label = labelOf(countLetters(before) > 1 ? before : row.text, amounts);
-  const entry = { row, role: roleOf(label), label, amounts, amount };
+  const entry = { row, ...meaningOf(countLetters(before) > 1 ? before : row.text, amounts), amounts, amount };
   const hasTaxLetter = /\d\s*[FNTBXS]{1,2}$/.test(row.text);
   if (hasTaxLetter && ['tender', 'otherTotal', 'tip'].includes(entry.role)) return { ...entry, role: 'plain' };
   if (entry.role !== 'plain' && entry.role !== 'otherTotal')
     return { ...entry, amount: amount ?? amounts.at(-1) ?? null };
   // Whatever lies beside the paper, or is printed in the margin, comes before the label in a box of its own.
-  const nearest = roleOf(labelOf(before.split('  ').findLast((part) => countLetters(part) > 2) ?? '', []));
-  return amount && !hasTaxLetter && !/\d{5}/.test(label) && SUMS.includes(nearest)
+  const nearest = meaningOf(before.split('  ').findLast((part) => countLetters(part) > 2) ?? '', []).role;
+  return amount && !hasTaxLetter && !/\d{5}/.test(entry.label) && SUMS.includes(nearest)
     ? { ...entry, role: nearest }
     : entry;
 }
@@ -52,8 +52,8 @@ function splitSums(entry: Entry): Entry[] {
   const [first, last, ...others] = entry.amounts;
   if (!first || !last || others.length > 0) return [entry];
   const parts = [first, last].map((amount): Entry => {
-    const label = labelOf(entry.row.text.slice(amount === last ? first.end : 0, amount.start), []);
-    return { row: entry.row, role: roleOf(label), label, amounts: [amount], amount };
+    const meaning = meaningOf(entry.row.text.slice(amount === last ? first.end : 0, amount.start), []);
+    return { row: entry.row, ...meaning, amounts: [amount], amount };
   });
   return parts.every(({ role }) => SUMS.includes(role)) ? parts : [entry];
 }

@@ -1,20 +1,21 @@
 import type { ReceiptLine } from '../findings';
 import { regionAround } from '../text/geometry';
-import type { Charge } from './discounts';
 import type { Entry } from './entries';
 import { isOfCardOrMember } from './personal';
 import { printedCode, toGtins } from './productCodes';
-import type { Purchase } from './purchases';
+import type { Charge, Purchase } from './purchases';
 import { countFor, impliedCount, isNameless, statedCount } from './quantities';
 import { countLetters } from './words';
 
 const LEADING_COUNT = /^(\d\d?) +(?=\D)/;
+/** Not a size, as in "2 LB CARROTS". */
+const LEADING_NUMBER = /^\d\d?(?= *[a-z])(?! *(LBS?|OZ|GAL|CT|PK|DOZ|LITER|LTR)\b)/i;
 
 type LeadingNumbers = 'counts' | 'rowNumbers' | 'partOfName';
 
 /** Where nearly every row starts with a number, it is a count, unless the store numbers its rows. */
 function leadingNumbersOf(purchases: Purchase[]): LeadingNumbers {
-  const numbers = purchases.flatMap(({ named }) => /^\d\d?(?= *[a-z])/i.exec(named.row.text) ?? []).map(Number);
+  const numbers = purchases.flatMap(({ named }) => LEADING_NUMBER.exec(named.row.text)?.[0] ?? []).map(Number);
   if (numbers.length <= 0.6 * purchases.length || !numbers.includes(1)) return 'partOfName';
   return numbers.length > 2 && numbers.every((number, at) => number > (numbers[at - 1] ?? 0)) ? 'rowNumbers' : 'counts';
 }

@@ -1,7 +1,7 @@
-import { squash, words } from './words';
+import { saying, squash, words } from './words';
 
 const CARD_OR_MEMBER = words`
-  MEMBER(?!S?MARK) | ^MBR | CARD(HOLDER|NO|NUM|ENDING|\d{4}) | ACCT | ACCOUNT | LOYALTY | REWARDS?(ID|NO|NUM|CARD|\d) | ^CUST(OMER|\d)
+  MEMBER(?!S?MARK|(?<=CAMEMBER)T) | ^MBR | CARD(HOLDER|NO|NUM|ENDING|\d{4}) | ACCT | ACCOUNT | LOYALTY | REWARDS?(ID|NO|NUM|CARD|\d) | ^CUST(OMER|\d)
   | (CLUB|PLUS|BONUS|ADVANTAGE|VIC|MVP|EXTRACARE)CARD | VISA(\d|$|CARD|CREDIT|DEBIT) | MASTERCARD | ^AMEX | DEBIT | CREDIT | ENDINGIN
   | ^AUTH(\d|NO|CODE|ORIZ) | APPROVAL | ^PATIENT | ^RX\d`;
 const HIDDEN_NUMBER = /[*x#]{4,}[ -]*\d|\*\d{4}\b/i;
@@ -15,7 +15,7 @@ const PERSON_SHAPES = [
 
 /** Such a row is no purchase, even with an amount on it. */
 export function isOfCardOrMember(text: string): boolean {
-  return CARD_OR_MEMBER.test(squash(text)) || HIDDEN_NUMBER.test(text);
+  return saying(text)(CARD_OR_MEMBER) || HIDDEN_NUMBER.test(text);
 }
 
 /** Such a row lends its words to neither a line nor the store. */

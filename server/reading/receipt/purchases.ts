@@ -17,6 +17,9 @@ export type Purchase = {
   isFee: boolean;
 };
 
+/** What a purchase cost, after its own discounts. */
+export type Charge = { purchase: Purchase; cents: number };
+
 /** Prices stand at the right. An amount that ends this many line heights short of them is a detail. */
 const MOST_INDENT = 4;
 const DEPARTMENT = words`
@@ -44,11 +47,10 @@ function isCharge(entry: PricedEntry, priced: PricedEntry[]): boolean {
 
 /** A department's heading may carry the sum of the items under it. */
 function isDepartmentSum(entry: PricedEntry, following: PricedEntry[]): boolean {
+  if (!DEPARTMENT.test(entry.label)) return false;
   const end = following.findIndex(({ label }) => DEPARTMENT.test(label));
   const items = following.slice(0, end < 0 ? undefined : end);
-  return (
-    DEPARTMENT.test(entry.label) && items.reduce((sum, { amount }) => sum + amount.cents, 0) === entry.amount.cents
-  );
+  return items.reduce((sum, { amount }) => sum + amount.cents, 0) === entry.amount.cents;
 }
 
 function canName(entry: Entry | undefined, charges: Entry[]): entry is Entry {
@@ -61,7 +63,8 @@ function canName(entry: Entry | undefined, charges: Entry[]): entry is Entry {
 /** Groups the rows above the sums into purchases. */
 export function purchasesIn({ purchases: entries, sums }: Sections): Purchase[] {
   const priced = entries.filter(isPriced);
-  const charges = priced.filter((entry) => isCharge(entry, [...priced, ...sums.filter(isPriced)]));
+  const column = [...priced, ...sums.filter(isPriced)];
+  const charges = priced.filter((entry) => isCharge(entry, column));
   const at = (entry: Entry, offset: number): Entry | undefined => entries[entries.indexOf(entry) + offset];
   const isCountOfNeighbour = (entry: PricedEntry): boolean =>
     isNameless(entry) &&

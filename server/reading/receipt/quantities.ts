@@ -78,6 +78,6 @@ export function countFor(entry: Entry, cents: number): number | null {
 /** "2 QTY", "2@", "QTY 2" or "x2" on an item's row, with no price for one. */
 export function statedCount(text: string): number | null {
   const [, before, after, times] =
-    /(?<![\d.])(\d\d?)\s*(?:QTY|@(?=\s*[a-z]{3}))|QTY\W*(\d\d?)(?![\d.])|\s[xX](\d\d?)\s/i.exec(text) ?? [];
+    /(?<![\d.])(\d\d?)\s*(?:QTY|@(?=\s*[a-z]{3}))|QTY\W*(\d\d?)(?![\d.])|\s[xX](\d\d?)\s(?![a-z]{2})/i.exec(text) ?? [];
   return Number(before ?? after ?? times) || null;
 }

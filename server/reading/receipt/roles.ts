@@ -1,4 +1,4 @@
-import { words } from './words';
+import { saying, words } from './words';
 
 export type Role =
   | 'subtotal'
@@ -36,10 +36,13 @@ const CARD = words`
   | FOODSTAMPS? | (GIFT|BANK|SHOP)(CARD|CRD) | (APPLE|GOOGLE|WALMART)PAY | PAYPAL | ATM`;
 const PAYMENT = words`
   ${CARD} | CASH | CHECK | CHARGE | CARDS? | TEND(ER(ED)?)? | PAID | PD | PAYMENT | RECEIVED | ACCT | ACCOUNT | AMOUNT | AMT
-  | PURCHASE | SALE | USD? | CHIP | CONTACTLESS | TOTAL | FS | FOOD | BY | X`;
+  | PURCHASE | SALE | USD? | CHIP | CONTACTLESS | TOTAL | FS | FOOD | BY | X+(?!X)`;
 const PAYS = words`${CARD} | CASH | CHECK | CHARGE | CARD | TEND | PAID | PAYMENT`;
 
-/** The first that fits wins. The rules for sums match a whole label, since products are called Total and Balance too. */
+/**
+ * The first that fits wins. The rules for sums match a whole label, since products are called Total and Balance too.
+ * Repeats are bounded, because with lookalikes a run of words can be split in very many ways.
+ */
 const RULES: [Role, RegExp][] = [
   ['cashBack', words`CASHBA?CK`],
   ['change', words`^.?(YOUR|CASH|TOTAL)? CHAN.E (DUE|BACK)? .?$`],
@@ -47,7 +50,7 @@ const RULES: [Role, RegExp][] = [
   ['pricePaid', words`^(PRICE)?YOU(PAY|PAID)$ | ^(SALE|YOUR|NEW|NET|FINAL|MEMBER|CLUB|CARD)PRICE$`],
   [
     'regularPrice',
-    words`^(RE.ULAR|RE.|ORIG(INAL)?|LIST|RETAIL)PRI?CE? | ^(REG|WAS|ORIG|MSRP)(\d|$|YOU|NOW) | ^COMPAREAT`,
+    words`^(RE.ULAR|RE.|ORIG(INAL)?|LIST|RETAIL)PRI?CE? | ^(REG|WAS|ORIG|MSRP)(\d+(.{0,3}$|SA) | \d*($|YOU|NOW)) | ^COMPAREAT`,
   ],
   [
     'note',
@@ -62,7 +65,7 @@ const RULES: [Role, RegExp][] = [
   ],
   [
     'total',
-    words`^.{0,2}? ${BEFORE_TOTAL}* (${TOTAL}|${BALANCE}) ${AFTER_TOTAL}* .?$ | ^.{0,2}(AMOUNT|AMT|PAYMENT|NET)DUE.?$ | ^(PLEASEPAY|TOPAY|DUE|TOT|TTL)$`,
+    words`^.{0,2}? ${BEFORE_TOTAL}{0,4} (${TOTAL}|${BALANCE}) ${AFTER_TOTAL}{0,4} .?$ | ^.{0,2}(AMOUNT|AMT|PAYMENT|NET)DUE.?$ | ^(PLEASEPAY|TOPAY|DUE|TOT|TTL)$`,
   ],
   [
     'tax',
@@ -73,7 +76,10 @@ const RULES: [Role, RegExp][] = [
     'charged',
     words`^(APPROVED|AUTH(ORIZED)?|SALE|PAYMENT|PURCHASE|TRANS(ACTION)?|BASE)?(AMOUNT|AMT)(USD?)?$ | ^(PURCHASE|SALE|USD)$`,
   ],
-  ['tender', words`^(?=.*${PAYS}) .{0,2}? (${PAYMENT}\d*)+ .?$ | ^(VISA|MASTERCARD|AMEX|DEBIT) | ^X{4} | TEND(ERED)?$`],
+  [
+    'tender',
+    words`^(?=.*${PAYS}) .{0,2}? (${PAYMENT}\d*){1,8} .?$ | ^(VISA|MASTERCARD|AMEX|DEBIT) | ^X{4} | TEND(ERED)?$`,
+  ],
   [
     'fee',
     words`
@@ -82,12 +88,13 @@ const RULES: [Role, RegExp][] = [
   ],
   [
     'discount',
-    words`SAVINGS? | SAVED | YOUSAVE | SVNGS | SVGS | DISCOUNT | COUPON | CPN | PROMO(TION)?$ | \dOFF | MARKDOWN | REDCARD`,
+    words`SAVINGS? | SAVED | YOUSAVE | SVNGS | SVGS | DISCOUNT | COUPON | CPN | PROMO(TION)?$ | \d+OFF | MARKDOWN | REDCARD`,
   ],
   ['otherTotal', words`${TOTAL}$ | ^TOTAL`],
 ];
 
-/** What a row is for, from its squashed words without its amounts. */
-export function roleOf(label: string): Role {
-  return RULES.find(([, pattern]) => pattern.test(label))?.[0] ?? 'plain';
+/** What a row is for, from its words without its amounts. */
+export function roleOf(printed: string): Role {
+  const says = saying(printed);
+  return RULES.find(([, pattern]) => says(pattern))?.[0] ?? 'plain';
 }

@@ -141,6 +141,31 @@ test.each([
     null,
   ],
   [
+    'a refund',
+    `
+    MILK                            3.00-
+    SUBTOTAL                        3.00-
+    TOTAL                           3.00-
+    VISA TEND                       3.00-`,
+    null,
+  ],
+  [
+    'an exchange that ends in a refund',
+    `
+    BREAD                          $2.00
+    STEAK                         -$9.00
+    TOTAL                         -$7.00
+    VISA                           $7.00`,
+    null,
+  ],
+  [
+    'a dash before the total',
+    `
+    MILK                            3.00
+    TOTAL - 3.21`,
+    321,
+  ],
+  [
     'cash alone',
     `
     MILK                            3.00

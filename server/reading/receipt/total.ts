@@ -114,8 +114,15 @@ function pointsFor(printed: PricedEntry[], cents: number, sections: Sections, li
   return asPrinted * (isLegible ? 1 : ILLEGIBLE_SHARE) + (isTooLow(cents, sections) ? POINTS.tooLow : 0);
 }
 
+/** Money that was given back is no purchase. A lone minus may be a dash, so the rows above must bear it out. */
+function isRefund({ purchases, sums }: Sections): boolean {
+  const balance = withRole(purchases, 'plain').reduce((sum, { amount }) => sum + signed(amount), 0);
+  return balance < 0 && withRole(sums, 'total').some(({ amount }) => amount.isNegative);
+}
+
 /** `lineSums` are what the purchases may add up to. */
 export function findTotal(sections: Sections, lineSums: number[]): Total | null {
+  if (isRefund(sections)) return null;
   const closing = [...sections.sums, ...sections.payment];
   const candidates = withRole(closing, 'total', 'otherTotal', 'charged', 'tender', 'plain').slice(0, MOST_CANDIDATES);
   const [best, second] = [...new Set(centsOf(candidates))]

@@ -9,6 +9,8 @@ const LOOKALIKES: Record<string, string> = {
   T: 'TI1',
 };
 
+const LONGEST_TAIL = 2;
+
 /** Capitals and digits alone. The model drops and adds spaces, so no rule may count on them. */
 export function squash(text: string): string {
   return text.toUpperCase().replace(/[^A-Z\d]/g, '');
@@ -23,6 +25,28 @@ export function words(parts: TemplateStringsArray, ...inner: RegExp[]): RegExp {
     part.replace(/\s/g, '').replace(/[A-Z]/g, (letter) => (LOOKALIKES[letter] ? `[${LOOKALIKES[letter]}]` : letter)),
   );
   return new RegExp(String.raw({ raw: loosened }, ...inner.map(({ source }) => `(?:${source})`)));
+}
+
+/** Where each word of the text ends, once it is squashed. */
+export function wordEndsOf(text: string): number[] {
+  let end = 0;
+  return (text.match(/[a-z\d]+/gi) ?? []).map(({ length }) => {
+    end += length;
+    return end;
+  });
+}
+
+/** A test of the text against patterns from `words`. A word's last letters begin nothing: ORGANIC PNUT has no CPN. */
+export function saying(text: string): (pattern: RegExp) => boolean {
+  const squashed = squash(text);
+  const isSaid = ({ 0: found, index }: RegExpExecArray): boolean => {
+    const tail = ([0, ...wordEndsOf(text)].find((end) => end >= index) ?? 0) - index;
+    return tail === 0 || tail > LONGEST_TAIL || tail >= found.length;
+  };
+  return (pattern) => {
+    const first = pattern.exec(squashed);
+    return first !== null && (isSaid(first) || [...squashed.matchAll(new RegExp(pattern, 'g'))].some(isSaid));
+  };
 }
 
 export function countLetters(text: string): number {

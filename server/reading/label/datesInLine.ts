@@ -15,8 +15,19 @@ export type LineDate = DateParts & { label: LabelKind | null; start: number; end
 const HIDDEN = '_';
 /** Not the tail of "2027:01:06", whose dots were read as colons. */
 const TIME = /(?<!20\d\d[:.]\d?)(?<![\d:]:)(?:[01]\d|2[0-3]|(?<!\d)\d):[0-5]\d(?::[0-5]\d)?(?![\d./-]\d)/g;
-const MEASURE =
-  /[$€£]\s?[\d.,]+|(?<![\d./-])\d+(?:[.,]\d+)? ?(?:%|(?:OZ|LBS?|KG|MG|ML|KCAL)(?![A-Z]))|(?<![\d./-])\d+[.,]\d+ ?G/g;
+/** "0CT" is October. */
+const UNIT = '(?:(?:FL[ .]*)?OZ|LBS?|KG|MG|ML|KCAL|(?<!0|\\b0 )CT|COUNT|EGGS|GALLONS?|GAL|PINTS?|CUPS?|DAYS)(?![A-Z])';
+/** Numbers that would otherwise be taken for a date, or for its year. */
+const MEASURE = new RegExp(
+  [
+    '[$€£]\\s?[\\d.,]+',
+    `(?<![\\d./-])(?:\\d+(?:[.,]\\d+)?|[13]/[234]) ?(?:%|${UNIT})`,
+    '(?<![\\d./-])(?:\\d+[.,]\\d+ ?G|\\d\\d?-\\d\\d? ?DAYS)',
+    // A price or a plant's code, after a month and a day.
+    `(?<=(?:(?<![\\d./-])\\d\\d?[/-]|(?:${MONTH_NAME})[ .]?)\\d\\d? +)\\d\\d(?:\\.\\d\\d|-\\d+)(?![./-]?\\d)`,
+  ].join('|'),
+  'g',
+);
 const DIGIT_LOOK_ALIKES: Record<string, string> = { O: '0', Q: '0', D: '0', I: '1', '|': '1', Z: '2', S: '5', B: '8' };
 /** A letter counts as a digit inside a number, and O and I also at either end of one. */
 const MISREAD_DIGIT = new RegExp(

@@ -1,4 +1,5 @@
 import type { DateOrder } from './datePatterns';
+import { MONTH_NAME } from './monthNames';
 
 /** `fresh` labels are best-by labels on food that keeps for days. `other` labels go with dates that are not best-by. */
 export type LabelKind = 'bestBy' | 'fresh' | 'other';
@@ -7,13 +8,17 @@ export type Label = { kind: LabelKind; start: number; end: number };
 
 /** The reader drops and adds spaces, so a space in a phrase is optional, and so is one's absence. */
 function phrases(list: string): string {
-  return list.trim().split(/,\s*/).join('|').replaceAll(' ', '[ .]*');
+  return list.trim().split(/,\s*/).join('|').replaceAll(' ', '[ .-]*');
 }
 
 /** An abbreviation counts only as a word of its own, or straight before its date. */
 function abbreviations(list: string): string {
   return `(?<![A-Z])(?:${phrases(list)})(?:(?![A-Z])|(?=[A-Z]{3} ?\\d))`;
 }
+
+const HANDLED = '(?:BAKED|MADE|ROASTED|BOTTLED|CANNED|PREPARED|MANUFACTURED|HARVESTED|CAUGHT|SLICED|THAWED|PRINTED)';
+/** Without ON, such a word is part of a product's name unless its date comes next. */
+const HANDLED_THEN_DATE = `${HANDLED}(?=[ :]*(?:\\d\\d?/|(?:${MONTH_NAME}) ?\\d))`;
 
 const LABELS: Record<LabelKind, string> = {
   fresh: phrases(`[S5]ELL (?:OR FREEZE )?(?:[B8]Y|THRU|THROUGH|UNTIL), FREEZE [B8]Y, ENJOY [B8]Y, DISPLAY UNTIL,
@@ -24,8 +29,9 @@ const LABELS: Record<LabelKind, string> = {
     'EXP, EXD, BBE, BBD, BBY, B B, BB/MA, BIUB, MHD, THT, CAD, SCAD, VENCE, DLC',
   )}`,
   other: `${phrases(`PACK(?:ED|AGED)(?!\\s*(?:BY|FOR|IN|AT|WITH)) (?:ON)?, PACK(?:ING|AGING)? DATE, MANUFACTUR(?:ED ON|ING DATE|E DATE),
-    DATE OF (?:MANUFACTURE|PRODUCTION|PACKING), PRODUC(?:ED ON|TION), (?:BAKED|MADE|ROASTED|BOTTLED|PREPARED|BORN) ON,
-    (?:ROAST|HARVEST|BAKE) DATE, OFFER (?:EXPIRES|ENDS), COUPON EXPIRES`)}|${abbreviations(
+    DATE OF (?:MANUFACTURE|PRODUCTION|PACKING), PRODUC(?:ED ON|TION), (?:${HANDLED}|BORN|FROZEN) ON,
+    (?:ROAST|HARVEST|BAKE|PKG|PREP) DATE, (?:OFFER|COUPON|SALE|PROMOTION|SWEEPSTAKES) (?:EXPIRES|ENDS),
+    VALID (?:THRU|THROUGH)`)}|${HANDLED_THEN_DATE}|${abbreviations(
     'MFG, MFD, PKD, PRD, PROD?, REV, REVISED, LOT, BATCH',
   )}`,
 };

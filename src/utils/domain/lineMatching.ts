@@ -9,6 +9,8 @@ const FILLERS = new Set('oz fl lb lbs ct pk pack ea gal qt pt ml kg dz and of th
 // What follows describes the product and does not say what it is: "Yogurt with honey", "Milk, whole".
 const DESCRIPTION = /,|\(| - | with /i;
 const SHARE_OF_LINE_EXPLAINED = 0.6;
+/** No till is so narrow that it cuts a line's only word to fewer letters. */
+const SHORTEST_CUT = 8;
 const HIGHEST_SALES_TAX = 0.12;
 
 function wordsOf(text: string): string[] {
@@ -43,11 +45,26 @@ function wordsMeant(printed: string, words: string[]): string[] {
   return [];
 }
 
+/** "WATER" is not watermelon. */
+function isShorterWord(printed: string, word: string): boolean {
+  return printed.length < SHORTEST_CUT && word.startsWith(printed) && singular(printed) !== singular(word);
+}
+
+/** "1% MILK" is not 2% milk. */
+function differsInPercent(printed: string, name: string): boolean {
+  const [some = [], others = []] = [printed, name].map((text): string[] => text.match(/\d+(?= ?%)/g) ?? []);
+  return some.length > 0 && others.length > 0 && !some.some((percent) => others.includes(percent));
+}
+
 /** How many words of the product's name the line has, or 0 when it may well be another product. */
 function likeness(line: Line, { name, brand }: Product): number {
   const nameWords = wordsOf(name);
   const known = [...wordsOf(brand ?? ''), ...nameWords];
   const printed = wordsOf(line.name).map((word) => ({ word, meant: wordsMeant(word, known) }));
+  const [only, another] = printed;
+  if (differsInPercent(line.name, name) || (only && !another && isShorterWord(only.word, only.meant[0] ?? '')))
+    return 0;
+
   const explained = printed.filter(({ meant }) => meant.length > 0);
   const letters = (words: typeof printed): number => words.reduce((sum, { word }) => sum + word.length, 0);
   if (letters(explained) < Math.max(3, letters(printed) * SHARE_OF_LINE_EXPLAINED)) return 0;

@@ -30,6 +30,8 @@ export async function serveJobs(jobs: Jobs | Promise<Jobs>): Promise<void> {
   const watchdog = new Worker(WATCHDOG, { eval: true, execArgv: [] });
 
   const loaded = await jobs;
+  // An idle child would otherwise hold on to whatever loading left behind.
+  globalThis.gc?.();
   process.on('message', async ({ name, input, mostBytes }: JobRequest) => {
     watchdog.postMessage(mostBytes);
     try {

@@ -22,11 +22,19 @@ export type Models = {
   anyScript(): Promise<Recogniser>;
 };
 
-async function load(graph: OnnxGraph): Promise<Model> {
+async function editedFile(path: string, edit?: (graph: OnnxGraph) => void): Promise<Uint8Array> {
+  const graph = new OnnxGraph(await readFile(path));
+  edit?.(graph);
+  streamline(graph);
+  return graph.toFile();
+}
+
+async function load(file: Uint8Array): Promise<Model> {
   // Imported here, so that a platform without the runtime fails this call and nothing else.
   const { InferenceSession, Tensor } = await import('onnxruntime-node');
-  streamline(graph);
-  const session = await InferenceSession.create(graph.toFile(), {
+  // Editing leaves several copies of the weights behind, and the runtime is about to make more.
+  globalThis.gc?.();
+  const session = await InferenceSession.create(file, {
     intraOpNumThreads: 1,
     interOpNumThreads: 1,
     // A pattern would be kept for every size of input, and no two lines have one size.
@@ -44,16 +52,17 @@ async function loadRecogniser(wanted: RegExp): Promise<Recogniser> {
   // The dictionary is Chinese, and also has wide forms of Latin letters and signs, which stand for the plain ones.
   const letters = ['', ...dictionary, ' '].map((letter) => letter.normalize('NFKC'));
   const kept = letters.flatMap((letter, at) => (wanted.test(letter) ? [at] : []));
-  const graph = new OnnxGraph(await readFile(paths.recognitionPath));
-  keepLetters(graph, kept);
-  acceptAnyHeight(graph);
-  return { recognise: await load(graph), alphabet: kept.map((at) => letters[at] as string) };
+  const file = await editedFile(paths.recognitionPath, (graph) => {
+    keepLetters(graph, kept);
+    acceptAnyHeight(graph);
+  });
+  return { recognise: await load(file), alphabet: kept.map((at) => letters[at] as string) };
 }
 
 export async function loadModels(): Promise<Models> {
   let anyScript: Promise<Recogniser> | undefined;
   return {
-    detect: await load(new OnnxGraph(await readFile(paths.detectionPath))),
+    detect: await load(await editedFile(paths.detectionPath)),
     ascii: await loadRecogniser(/^[ -~]?$/),
     anyScript: () => {
       anyScript ??= loadRecogniser(/^.?$/);

@@ -28,8 +28,11 @@ async function firstInQueue(db: Db, now: Date): Promise<{ id: string } | undefin
   return (await fresh.executeTakeFirst()) ?? backlog.executeTakeFirst();
 }
 
+// The sum hides the queue's index. PostgreSQL would read all of that for one id, having last seen it empty.
+const isQueued = sql<boolean>`"readTurn" + 0 is not null`;
+
 function queued(db: Db, id: string) {
-  return db.updateTable('submissions').where('id', '=', id).where('readTurn', 'is not', null);
+  return db.updateTable('submissions').where('id', '=', id).where(isQueued);
 }
 
 function lease(db: Db, id: string, now: Date) {

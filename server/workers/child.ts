@@ -11,8 +11,11 @@ const LOADS_WITHIN_MS = MINUTE_MS;
 const KEPT_ERROR_CHARACTERS = 4000;
 /** glibc otherwise keeps what each thread has freed, and a child doubles in size within a few photos. */
 const THRIFTY_MALLOC = { MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: String(1024 * 1024) };
-/** Pixels and weights lie outside the heap, so a child has no use for the 32 MB that V8 would keep for new objects. */
-const THRIFTY_HEAP = ['--max-semi-space-size=4', '--expose-gc'];
+/**
+ * Pixels and weights lie outside the heap, so a child has no use for the 32 MB that V8 would keep for new objects.
+ * It collects on its own thread, which takes less time in all and leaves the other cores to requests.
+ */
+const THRIFTY_HEAP = ['--max-semi-space-size=4', '--single-threaded-gc', '--expose-gc'];
 
 export type Child = {
   /** Rejects if the entry does not load. */

@@ -8,7 +8,7 @@ import { withUserLocked } from './users';
 // Account numbers are few enough to try them all, so their hash is keyed, with Airwallex's API key. That is on every
 // machine and not in the database, and whoever has it can ask Airwallex for the numbers anyway.
 
-function secretIdOf(airwallex: AirwallexClient): string {
+export function secretIdOf(airwallex: AirwallexClient): string {
   return airwallex.keyedHash('secret id').slice(0, 16);
 }
 
@@ -56,8 +56,8 @@ export async function keyBankAccounts(
     } catch (error) {
       if (isOutage(error)) return log.warn({ err: error }, 'Bank accounts could not be compared, and will be later');
     }
-    await withUserLocked(db, id, async (trx, user) => bank && !user.deletedAt && addBankKey(trx, airwallex, id, bank));
-    if (!bank) unreadCount++;
+    if (bank) await withUserLocked(db, id, async (trx, user) => user.deletedAt ?? addBankKey(trx, airwallex, id, bank));
+    else unreadCount++;
     progressed?.();
   }
   caughtUp.add(airwallex);

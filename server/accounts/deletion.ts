@@ -106,7 +106,11 @@ export async function requestDeletion(
 }
 
 /** One that was suspended as it closed waits to be restored, since erasure would shed its suspension and its links. */
-export async function eraseClosedAccounts({ db, now }: Context): Promise<void> {
+export async function eraseClosedAccounts(
+  { db, now }: Context,
+  stopping?: AbortSignal,
+  progressed?: () => void,
+): Promise<void> {
   const closing = await db
     .selectFrom('users')
     .select('id')
@@ -114,8 +118,10 @@ export async function eraseClosedAccounts({ db, now }: Context): Promise<void> {
     .where('deletedAt', 'is', null)
     .execute();
   for (const { id } of closing) {
+    if (stopping?.aborted) return;
     await withUserLocked(db, id, async (trx, user) => {
       if (!user.deletedAt && !user.suspendedAt) await eraseIfOwedNothing(trx, id, now());
     });
+    progressed?.();
   }
 }

@@ -26,6 +26,7 @@ import { keyBankAccounts } from './users/bankLinks';
  */
 type Sweep = (context: Context, stopping?: AbortSignal, progressed?: () => void) => Promise<void>;
 
+/** None rests for over a minute, so that one failure is tried again before it counts as a stall. */
 export const SWEEPS: [sweep: Sweep, everyMs: number][] = [
   [reconcileWhenDue, 5 * SECOND_MS],
   [sweepPayouts, SECOND_MS / 2],
@@ -45,19 +46,16 @@ export const SWEEPS: [sweep: Sweep, everyMs: number][] = [
   [removeExpiredCounts, MINUTE_MS],
 ];
 
-/** Says whether the pass succeeded. */
-async function runPass(sweep: Sweep, context: Context, stopping: AbortSignal): Promise<boolean> {
+async function runPass(sweep: Sweep, context: Context, stopping: AbortSignal): Promise<void> {
   const { sweepWatch, log } = context;
   sweepWatch.started(sweep.name);
   try {
     await sweep(context, stopping, () => sweepWatch.progressed(sweep.name));
     sweepWatch.finished(sweep.name);
-    return true;
   } catch (error) {
     log.error({ err: error }, `${sweep.name} failed`);
     // Every server shares the bucket's outage. If all failed their health checks, wallets would go down with it.
     if (error instanceof PhotoStoreUnavailable) sweepWatch.finished(sweep.name);
-    return false;
   }
 }
 
@@ -68,8 +66,8 @@ export function startSweeps(context: Context, sweeps: typeof SWEEPS = SWEEPS): (
   setMaxListeners(0, stop.signal);
   const running = sweeps.map(async ([sweep, everyMs]) => {
     while (!stop.signal.aborted) {
-      const pauseMs = (await runPass(sweep, context, stop.signal)) ? everyMs : Math.min(everyMs, MINUTE_MS);
-      await sleep(pauseMs, undefined, { signal: stop.signal }).catch(() => {});
+      await runPass(sweep, context, stop.signal);
+      await sleep(everyMs, undefined, { signal: stop.signal }).catch(() => {});
     }
   });
   return async () => {

@@ -2,24 +2,33 @@ import { isAnyOf, isRejectedWithValue } from '@reduxjs/toolkit';
 import { removeTemporaryPhotos } from '../../utils/photos/photoFiles';
 import { accountApi } from '../api/accountApi';
 import { toFailure } from '../api/failure';
+import { submissionsApi } from '../api/submissionsApi';
 import { draftRemoved } from '../drafts/draftsSlice';
 import { accountClosed, signedIn, signedOut, tokenRefused } from '../session/sessionEvents';
 import type { StartListening } from '../types';
+import { fetchCorrectable, selectCorrectable } from './correctable';
 import { saveAccount, saveProgram } from './lastKnown';
 
 const { deleteAccount, getMe } = accountApi.endpoints;
+const { getHome, getSubmission } = submissionsApi.endpoints;
 
 /** Keeps the device's copy of the account in step with the server's, up to its deletion. */
 export function listenToAccount(startListening: StartListening): void {
   startListening({
-    predicate: (_action, state, before) => state.session.user !== before.session.user || state.latest !== before.latest,
+    predicate: (action, state, before) =>
+      state.session.user !== before.session.user ||
+      state.latest !== before.latest ||
+      getSubmission.matchFulfilled(action),
     effect: async (_action, { getState }) => {
-      const {
-        session: { user },
-        latest,
-      } = getState();
-      if (user) await saveAccount({ user, latest });
+      const state = getState();
+      const { user } = state.session;
+      if (user) await saveAccount({ user, latest: state.latest, correctable: selectCorrectable(state) });
     },
+  });
+
+  startListening({
+    matcher: getHome.matchFulfilled,
+    effect: ({ payload }, { dispatch }) => dispatch(fetchCorrectable(payload.latest)),
   });
 
   startListening({

@@ -3,7 +3,12 @@ import { readRecord, removeRecord, writeRecord } from '../../utils/device/device
 import { textKeys } from '../../utils/device/textStorage';
 import { type User, userSchema } from '../../utils/domain/schemas/account';
 import { type Program, programSchema } from '../../utils/domain/schemas/program';
-import { type SubmissionRow, submissionRowSchema } from '../../utils/domain/schemas/submissions';
+import {
+  type Submission,
+  type SubmissionRow,
+  submissionRowSchema,
+  submissionSchema,
+} from '../../utils/domain/schemas/submissions';
 
 /**
  * The device's copies of what the server last said, on which the app opens offline. A copy that does not fit is asked
@@ -17,7 +22,7 @@ const ACCOUNT_KEY_PREFIX = 'account:';
 // Release 0.1.0 wrote no number.
 const recordSchema = z.looseObject({ cacheVersion: z.literal(VERSION).optional() });
 
-export type KnownAccount = { user: User | null; latest: SubmissionRow[] | null };
+export type KnownAccount = { user: User | null; latest: SubmissionRow[] | null; correctable?: Submission[] };
 
 /** A role or status that only a newer server knows is kept, as it is in a reply. */
 function fitting<Value>(schema: z.ZodType<Value>, copy: unknown): Value | null {
@@ -27,7 +32,11 @@ function fitting<Value>(schema: z.ZodType<Value>, copy: unknown): Value | null {
 
 export async function loadAccount(userId: string): Promise<KnownAccount> {
   const record = await readRecord(ACCOUNT_KEY_PREFIX + userId, recordSchema);
-  return { user: fitting(userSchema, record?.user), latest: fitting(z.array(submissionRowSchema), record?.latest) };
+  return {
+    user: fitting(userSchema, record?.user),
+    latest: fitting(z.array(submissionRowSchema), record?.latest),
+    correctable: fitting(z.array(submissionSchema), record?.correctable) ?? [],
+  };
 }
 
 export function saveAccount(account: KnownAccount & { user: User }): Promise<void> {

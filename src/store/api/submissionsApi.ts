@@ -1,3 +1,4 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { type Lookup, lookUpProduct } from '../../utils/device/productLookup';
 import type { Gtin } from '../../utils/domain/barcode';
 import type { Page } from '../../utils/domain/schemas/fields';
@@ -23,7 +24,7 @@ export const submissionsApi = api.injectEndpoints({
     getSubmission: build.query<Submission, SubmissionRef>({
       query: (submission) => ({ url: submissionUrl(submission) }),
       providesTags: (_submission, _error, { id }) => [recordTag(id)],
-      // What was seen or sent since the app opened can be corrected with no signal.
+      // What was seen or sent can be corrected with no signal.
       keepUnusedDataFor: Infinity,
     }),
     getClaim: build.query<Claim, string>({
@@ -42,6 +43,13 @@ export const submissionsApi = api.injectEndpoints({
     lookUpProduct: build.query<Lookup, Gtin>({ queryFn: async (gtin) => ({ data: await lookUpProduct(gtin) }) }),
   }),
 });
+
+/** Lets their details open without a request. */
+export function submissionsKnown(submissions: Submission[]): UnknownAction {
+  return submissionsApi.util.upsertQueryEntries(
+    submissions.map((value) => ({ endpointName: 'getSubmission', arg: { kind: value.kind, id: value.id }, value })),
+  );
+}
 
 export const {
   useGetHomeQuery,

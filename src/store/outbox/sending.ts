@@ -4,7 +4,7 @@ import { KIND_NAMES } from '../../utils/format/submissions';
 import { api } from '../api/api';
 import { type Failure, STORAGE_FAILED } from '../api/failure';
 import type { SessionClient } from '../api/http';
-import { recordTag, submissionsApi } from '../api/submissionsApi';
+import { recordTag, submissionsKnown } from '../api/submissionsApi';
 import type { Delivery, Draft } from '../drafts/draft';
 import { devicePhotoIds, listedPhotos } from '../drafts/draftPhotos';
 import { deliveryMoved, draftRemoved, originalChanged, uploadsChanged } from '../drafts/draftsSlice';
@@ -42,8 +42,7 @@ export function wasWithdrawn({ status, replacedBy }: Submission): boolean {
 /** Lets its detail open without another request, and refreshes what it has changed. */
 export function noteStored(stored: Submission): AppThunk {
   return (dispatch) => {
-    const entry = { endpointName: 'getSubmission' as const, arg: { kind: stored.kind, id: stored.id }, value: stored };
-    if (stored.status !== 'deleted') dispatch(submissionsApi.util.upsertQueryEntries([entry]));
+    if (stored.status !== 'deleted') dispatch(submissionsKnown([stored]));
     dispatch(api.util.invalidateTags(['Account', 'Lists', ...(stored.replaces ? [recordTag(stored.replaces)] : [])]));
   };
 }

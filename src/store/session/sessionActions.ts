@@ -1,5 +1,6 @@
 import { loadAccount } from '../account/lastKnown';
 import { callServer } from '../api/http';
+import { submissionsKnown } from '../api/submissionsApi';
 import type { AppThunk } from '../types';
 import { signedIn, signedOut } from './sessionEvents';
 import { codeAwaited } from './sessionSlice';
@@ -10,7 +11,9 @@ export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const [credential, codeSentTo] = await Promise.all([loadCredential(), loadAwaitedCode()]);
     if (credential) {
-      dispatch(signedIn({ token: credential.token, ...(await loadAccount(credential.userId)) }));
+      const { correctable = [], ...account } = await loadAccount(credential.userId);
+      dispatch(submissionsKnown(correctable));
+      dispatch(signedIn({ token: credential.token, ...account }));
     } else {
       dispatch(signedOut());
       dispatch(codeAwaited(codeSentTo));

@@ -50,6 +50,19 @@ test('a copy is asked for once, and again at each decision, which its unsent cha
   expect([storedCopies(), network.count(`GET /claims/${claim.id}`)]).toEqual([[], 3]);
 });
 
+test('a rejected claim that has been sent again is not offered for a second correction', async () => {
+  const { app, openApp, server, claim } = await withListedClaim();
+  await (await server.reviewer()).ok('POST', `/review/${claim.id}/reject`, { reason: 'other', note: 'Wrong price.' });
+  device.comeToForeground();
+  await eventually(() => expect(storedCopies()).toMatchObject([{ status: 'rejected' }]));
+  await app.close();
+
+  const reopened = await openApp();
+  await reopened.showHome();
+  const id = reopened.submit(reopened.correct(storedCopies()[0], '5'));
+  await eventually(() => expect(storedCopies()).toMatchObject([{ id }, { id: claim.id, replacedBy: id }]));
+});
+
 test('the copies leave the device at sign-out', async () => {
   const { app, claim } = await withListedClaim();
   await app.dispatch(signOut());

@@ -4,6 +4,7 @@ import { submissionsApi } from '../api/submissionsApi';
 import { isSessionChange } from '../rootReducer';
 import type { StartListening } from '../types';
 import { noteOriginal, noteOriginalGone } from './correctionActions';
+import { isBlank } from './draft';
 import { draftsLoaded, submissionDeleted } from './draftsSlice';
 import { readNextPhoto } from './readings';
 import { readingsRenewed } from './readingsSlice';
@@ -17,7 +18,9 @@ export function listenToDrafts(startListening: StartListening): void {
       const before = getOriginalState().drafts.byId;
       const now = getState().drafts.byId;
       for (const id of Object.keys({ ...before, ...now })) {
-        if (before[id] !== now[id]) keeper.save(id, before[id]);
+        // Storing a blank draft removes its record, in which another tab may have changes to the same submission.
+        const holdsEntries = [before[id], now[id]].some((draft) => draft && !isBlank(draft));
+        if (before[id] !== now[id] && holdsEntries) keeper.save(id, before[id]);
       }
     },
   });

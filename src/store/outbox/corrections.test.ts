@@ -51,6 +51,17 @@ test('Edit alone leaves no draft, and a second Edit opens the changes that were 
   expect(app.rows()).toMatchObject([{ rewardCents: 100, message: expect.stringContaining('stands as you sent it') }]);
 });
 
+test('Edit alone does not erase the changes that another tab has stored', async () => {
+  const { app, openApp, claim } = await withClaim();
+  const otherTab = await openApp();
+  app.correct(claim, '5');
+  await app.saved();
+  otherTab.dispatch(startCorrection(claim));
+  await otherTab.saved();
+  expect(device.storedDrafts()).toMatchObject([{ items: [{ price: '5' }] }]);
+  expect(otherTab.rows()).toMatchObject([{ rewardCents: 100 }]);
+});
+
 test('a correction made offline outlives the app, and the claim stands until it arrives', async () => {
   const { app, openApp, shopper, claim } = await withClaim();
   device.setOnline(false);
@@ -128,6 +139,13 @@ describe('a claim that changes while it is being corrected', () => {
     app.submit(draftId);
     await eventually(() => expect(app.rows()).toMatchObject([{ message: expect.stringContaining('been corrected') }]));
     expect(await submissionsOf(shopper)).toMatchObject([{ id, rewardCents: 90 }]);
+  });
+
+  test('is not called deleted when a correction has taken its place', async () => {
+    const { app, shopper, claim } = await withClaim();
+    await shopper.correct(claim, { priceCents: 450 });
+    const { error } = await app.dispatch(api.endpoints.deleteSubmission.initiate(claim));
+    expect(error.message).toBe('This claim has already been corrected.');
   });
 
   test('can be sent as a new claim once another device has deleted it', async () => {

@@ -13,30 +13,50 @@ import { hardware } from '../../utils/testing/fakeCameraHardware';
 
 jest.useFakeTimers({ advanceTimers: true });
 
+const NOW = new Date().toISOString();
+
 async function press(name, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
   await waitOutDoubleTap();
   await settle(() => void fireEvent.press(control));
 }
 
-async function rememberSignIn() {
+async function rememberSignIn(correctable = []) {
   const terms = { rewardPercent: 20, rewardCapCents: 300, shelfieRewardCents: 25, eligibilityDays: 3 };
   const dates = { startDate: deviceToday(), endDate: addDays(deviceToday(), 30) };
-  await saveProgram({ id: 'program', mode: 'trial', minPayoutCents: 1000, maxClaimsPerDay: 10, ...dates, ...terms });
+  await saveProgram({
+    id: 'program',
+    mode: 'trial',
+    minPayoutCents: 1000,
+    maxClaimsPerDay: 10,
+    maxUnitsPerItem: 4,
+    ...dates,
+    ...terms,
+  });
   const profile = { id: 'user', email: 'shopper@example.com', displayName: 'Test Shopper', role: 'shopper' };
   const place = { country: 'US', timeZone: deviceTimeZone() };
   const money = { availableCents: 0, pendingCents: 0, payoutAccount: null };
   const user = { ...profile, ...place, ...money, createdAt: new Date().toISOString(), deletionRequestedAt: null };
-  await saveAccount({ user, latest: [] });
+  const row = { storeName: 'Corner Market', productName: 'Greek yogurt', itemCount: 1, submittedAt: NOW };
+  await saveAccount({ user, correctable, latest: correctable.map((submission) => ({ ...submission, ...row })) });
   await saveCredential({ userId: user.id, token: 'token' });
 }
 
-it('opens signed in with no signal, and takes a claim from the camera to the outbox', async () => {
+async function storedDraft() {
+  const key = (await AsyncStorage.getAllKeys()).find((name) => name.startsWith('draft:user:'));
+  return JSON.parse(await AsyncStorage.getItem(key)).draft;
+}
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
   axios.defaults.adapter = () => Promise.reject(new Error('Network Error'));
   NetInfo.addEventListener.mockImplementation((listener) => {
     listener({ isConnected: false });
     return () => {};
   });
+});
+
+it('opens signed in with no signal, and takes a claim from the camera to the outbox', async () => {
   await rememberSignIn();
   render(<App />);
 
@@ -61,9 +81,65 @@ it('opens signed in with no signal, and takes a claim from the camera to the out
   await press('Submit');
   expect(await screen.findByText(/Saved as a draft/)).toBeOnTheScreen();
 
-  const key = (await AsyncStorage.getAllKeys()).find((name) => name.startsWith('draft:user:'));
-  const { draft } = JSON.parse(await AsyncStorage.getItem(key));
+  const draft = await storedDraft();
   expect(draft.delivery).toEqual({ state: 'queued' });
   const photoIds = draft.photos.map(({ id }) => id);
   expect(new Set(await Promise.all(photoIds.map(localPhotoUri))).size).toBe(3);
+});
+
+describe('what was rejected before this launch', () => {
+  const decision = { status: 'rejected', reviewedAt: NOW, reviewerId: 'reviewer', approvalNote: null };
+  const objection = { rejectReason: 'unreadable_photo', rejectNote: 'It is blurred.', rejectPhotoKey: 'blurred' };
+  const chain = { replaces: null, replacedBy: null, firstSentOn: deviceToday(), replacementsLeft: 3 };
+  const sent = { id: 'sent', userId: 'user', rewardCents: 80, ...decision, ...objection, ...chain };
+  const product = { upc: '00036000291452', productName: 'Greek yogurt', bestByDate: deviceToday(), daysBefore: 0 };
+
+  it('is corrected as a claim with sections, units and an item that has no barcode', async () => {
+    const facts = { brand: null, imageUrl: null, priceCents: 200, quantity: 2, rewardCents: 80, declined: false };
+    const item = { ...product, ...facts, upcPhotoKey: 'label', datePhotoKey: 'date' };
+    const paper = { storeName: 'Corner Market', purchaseDate: deviceToday(), totalCents: 1048, imageHash: 'hash' };
+    const receipt = { ...paper, photoKey: 'top', morePhotoKeys: ['blurred', 'bottom'] };
+    const items = [item, { ...item, upc: null, productName: 'Rye loaf' }];
+    await rememberSignIn([{ ...sent, kind: 'claim', submittedAt: NOW, receipt, items }]);
+    render(<App />);
+
+    await press(/^Greek yogurt.*Rejected/);
+    await press('Fix and send again');
+    await press('Go to that photo');
+    await settle(() => void fireEvent.press(screen.getAllByRole('button', { name: 'Retake' })[1]));
+    await press('Take photo');
+    await press('Next');
+
+    await press(/No barcode/);
+    fireEvent.changeText(screen.getByLabelText('Price paid'), '4');
+    expect(await screen.findByText(/They add up to \$12\.00/)).toBeOnTheScreen();
+    fireEvent.changeText(screen.getByLabelText('Price paid'), '3');
+    await press('Next');
+    expect(screen.getByTestId('reward')).toHaveTextContent(/\$2\.00/);
+    await press('Submit');
+    expect(await screen.findByText(/It will replace the claim that you sent/)).toBeOnTheScreen();
+
+    const draft = await storedDraft();
+    expect(draft).toMatchObject({ delivery: { state: 'queued' }, replaces: { id: 'sent' } });
+    expect(draft.items[1]).toMatchObject({ hasNoBarcode: true, price: '3', quantity: 2 });
+    expect(draft.photos.filter(({ role }) => role === 'receipt').map(({ key }) => key)).toEqual([
+      'top',
+      null,
+      'bottom',
+    ]);
+  });
+
+  it('is corrected as a Shelfie', async () => {
+    const shelf = { storeName: 'Corner Market', shelfPriceCents: 349, photoKey: 'blurred', upcPhotoKey: null };
+    await rememberSignIn([{ ...sent, ...product, ...shelf, kind: 'shelfie', createdAt: NOW }]);
+    render(<App />);
+
+    await press(/^Greek yogurt.*Rejected/);
+    await press('Fix and send again');
+    await press('Retake');
+    await press('Take photo');
+    await press('Submit');
+    expect(await screen.findByText(/It will replace the Shelfie that you sent/)).toBeOnTheScreen();
+    expect((await storedDraft()).photos).toMatchObject([{ role: 'shelf', key: null, isOnDevice: true }]);
+  });
 });

@@ -23,9 +23,9 @@ export function Shutter({ isReady, isBusy, onPress }: ShutterProps): ReactElemen
       style={({ pressed }) => [styles.shutter, (pressed || !isReady) && styles.dimmed]}
     >
       {isBusy ? (
-        <ActivityIndicator aria-hidden color={colors.onViewfinder} />
+        <ActivityIndicator aria-hidden color={colors.surface} />
       ) : (
-        <Icon name="camera" size={26} color="onViewfinder" />
+        <Icon name="camera" size={26} color="surface" />
       )}
     </Pressable>
   );

@@ -62,7 +62,7 @@ export function HomeTiles({ user, program, today, onOpenHelp, onOpenHistory }: H
       {program && programPhase(program, today) === 'open' ? (
         <Tile
           label="Qualifies today"
-          value={`Best by ${qualifyingDates(program, today)}`}
+          value={`Best by\n${qualifyingDates(program, today)}`}
           detail={`Program: ${countOf(daysLeft(program, today), 'day')} left`}
           onPress={onOpenHelp}
         />

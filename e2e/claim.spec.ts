@@ -46,7 +46,7 @@ test.describe('on default settings', () => {
         async barcode() {
           await expect(field(page, 'Barcode number')).toHaveValue(YOGURT);
           await expect(page.getByRole('link', { name: /Open Food Facts.*ODbL.*CC BY-SA/ })).toBeVisible();
-          await expect(shown(page, 'One unit per barcode')).toBeVisible();
+          await expect(shown(page, 'One unit of each item')).toBeVisible();
           await expect(figure(page, 'reward')).toContainText('$0.80');
           await expectAccessible(page);
         },

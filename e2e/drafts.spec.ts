@@ -1,5 +1,6 @@
 import { expectAccessible } from './support/accessibility';
 import { enterItem, enterReceipt, expectPending, fillClaim, submissionsOf, YOGURT } from './support/claimSteps';
+import { storedRecords } from './support/deviceSteps';
 import { expect, test } from './support/fixtures';
 import { chooseFromLibrary, takePhoto } from './support/photoSteps';
 import { receiptPicture } from './support/pictures';
@@ -131,12 +132,14 @@ test('an untouched draft leaves nothing, a typed one is kept, and a deleted one 
 
   await button(page, 'New claim').click();
   await field(page, 'Store').pressSequentially('Corner Mar');
+  await expect.poll(() => storedRecords(page)).toContain('Corner Mar');
   await openApp(page);
   await row.click();
   await expect(field(page, 'Store')).toHaveValue('Corner Mar');
   await button(page, 'Delete draft').click();
   await button(page, 'Delete').click();
   await expect(page.getByRole('status')).toHaveText('Draft deleted');
+  await expect.poll(() => storedRecords(page)).not.toContain('Corner Mar');
   await openApp(page);
   await expect(button(page, 'New claim')).toBeVisible();
   await expect(row).toHaveCount(0);

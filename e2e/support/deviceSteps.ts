@@ -17,3 +17,13 @@ export async function uploadAsReceipt(page: Page, file: Buffer | LibraryFile | s
   expect(upload.status()).toBe(200);
   return upload.json();
 }
+
+/** All that the app has written to the device. A write lands a moment after its change, so a reload waits for this. */
+export function storedRecords(page: Page): Promise<string> {
+  return page.evaluate(async () => {
+    const resultOf = <Value>(request: IDBRequest<Value>): Promise<Value> =>
+      new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
+    const database = await resultOf(indexedDB.open('food-waste-rewards-records'));
+    return (await resultOf(database.transaction('texts').objectStore('texts').getAll())).join();
+  });
+}

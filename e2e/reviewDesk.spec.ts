@@ -1,12 +1,18 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { openOldest, openQueue } from './support/accountSteps';
-import { approveHint, cleanClaim, secondReviewer, untilMarked, untilOpen } from './support/deskSteps';
+import {
+  approveHint,
+  cleanClaim,
+  cleanClaims,
+  secondReviewer,
+  statusesOf,
+  untilMarked,
+  untilOpen,
+} from './support/deskSteps';
 import { expect, test } from './support/fixtures';
 import { button, expectErrorBeside, field, openedDialog, shown } from './support/screenParts';
 import { openAs } from './support/signIn';
-
-const statusOf = async (shopper, { id }) => (await shopper.ok('GET', `/claims/${id}`)).status;
 
 test('two reviewers clear 40 mixed submissions, none opened twice, and a clean claim takes one key', async ({
   page,
@@ -68,11 +74,8 @@ test('a held, doubled or modified key approves nothing unseen, and the last deci
   page,
   server,
 }) => {
-  const shopper = await server.signIn();
-  const claims = [];
-  for (const serial of [0, 1, 2]) claims.push(await cleanClaim(shopper, serial));
-  const statuses = () => Promise.all(claims.map((claim) => statusOf(shopper, claim)));
-  await untilMarked(server);
+  const { shopper, claims } = await cleanClaims(server, 3);
+  const statuses = () => statusesOf(shopper, claims);
   const downloads: string[] = [];
   page.on('requestfinished', (request) => request.url().includes('/photos/') && downloads.push(request.url()));
   await openOldest(page, server);

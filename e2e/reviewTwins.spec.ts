@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { drawReceipt } from '../server/drawn/receiptPicture';
+import { pdfFile } from '../server/photos/testing/pdfFile';
 import { anotherPhoto } from '../server/reading/testing/anotherPhoto';
 import type { Account } from '../server/testing/account';
 import type { TestServer } from '../server/testing/testServer';
@@ -114,7 +115,10 @@ test('each approved twin has to be seen and called different, and the edited rew
 
   await expect(button(page, 'They differ: approve')).toBeEnabled();
   expect(await shopper.balances()).toEqual({ pendingCents: 80, availableCents: 0 });
+  await page.route('**/approve', (route) => route.abort(), { times: 1 });
   await page.keyboard.press('d');
+  await expect(shown(page, 'We could not reach the server')).toBeVisible();
+  await button(page, 'They differ: approve').click();
   await expect(shown(page, 'All caught up')).toBeVisible();
   expect(await shopper.balances()).toEqual({ pendingCents: 0, availableCents: 50 });
 });
@@ -155,9 +159,43 @@ test('a twin whose account is erased is compared by its facts', async ({ page, s
   await approve(server, erased);
   await erased.shopper.ok('DELETE', '/me', { confirm: 'DELETE' });
   await claimOf(server, 'Cream');
+  await page.route(`**/claims/${erased.id}`, (route) => route.abort());
   await openOldest(page, server);
   await button(page, /^Approve/).click();
+  await button(page, 'Same receipt').click({ trial: true });
+  await expect(button(page, 'They differ: approve')).toBeDisabled();
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
   await expect(button(page, 'They differ: approve')).toBeEnabled();
   await expect(page.getByRole('group', { name: 'Other claim' })).toContainText(/photos were erased.*Corner Market/);
   await expectAccessible(page);
+});
+
+test('every section of both receipts can be compared, and a PDF is a picture like any other', async ({
+  page,
+  server,
+}) => {
+  async function claimWith(photos: (Buffer | undefined)[]): Promise<Claim> {
+    const shopper = await server.signIn();
+    const [photoKey, ...morePhotoKeys] = await Promise.all(photos.map((photo) => shopper.upload(photo)));
+    return shopper.claim({ receipt: { photoKey, morePhotoKeys, totalCents: 1048 } });
+  }
+  await approve(server, await claimWith([undefined, undefined, undefined]));
+  await claimWith([pdfFile([{ lines: ['CORNER MARKET'] }, { lines: ['THANK YOU'] }]), undefined]);
+  await openOldest(page, server);
+  const photo = (name) => page.getByRole('img', { name, exact: true });
+  await button(page, 'Next part of Other receipt').click();
+  await expect(photo('Other receipt, part 2')).toBeVisible();
+
+  await button(page, /^Approve/).click();
+  await expect(button(page, 'They differ: approve')).toBeEnabled();
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expect(photo('Receipt, part 1')).toBeVisible();
+  await button(page, 'Next part of Receipt').click();
+  await button(page, 'Previous part of Other receipt').click();
+  await expect(photo('Receipt, part 2')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Enlarge Other receipt, part 3').click();
+  await button(page, 'Previous photo').click();
+  await expect(page.getByRole('dialog', { name: 'Other receipt, part 2' })).toBeVisible();
 });

@@ -26,6 +26,19 @@ export async function cleanClaim(shopper: Account, serial: number, more: Printed
   });
 }
 
+/** A new shopper's, oldest first, once they have been read and marked. */
+export async function cleanClaims(server: TestServer, count: number): Promise<{ shopper: Account; claims: Claim[] }> {
+  const shopper = await server.signIn();
+  const claims = [];
+  for (let serial = 0; serial < count; serial++) claims.push(await cleanClaim(shopper, serial));
+  await untilMarked(server);
+  return { shopper, claims };
+}
+
+export function statusesOf(shopper: Account, claims: Claim[]): Promise<Claim['status'][]> {
+  return Promise.all(claims.map(async ({ id }) => (await shopper.ok<Claim>('GET', `/claims/${id}`)).status));
+}
+
 export async function secondReviewer(server: TestServer): Promise<Account> {
   await addReviewer(server.context.db, 'second@example.com', server.context.now());
   return server.signIn('second@example.com', { displayName: 'Second Reviewer' });

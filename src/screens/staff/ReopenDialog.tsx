@@ -1,11 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { Dialog } from '../../components/ui/Dialog';
 import { formatCents } from '../../utils/domain/money';
-import { KIND_NOUNS } from '../../utils/format/submissions';
+import type { Person } from '../../utils/domain/schemas/staff';
+import { KIND_NOUNS, productsOf } from '../../utils/format/submissions';
 import type { QuestionProps } from './useQuestion';
 import { type Decided, useReopening } from './useReopening';
+import { nameAndAddress } from './wording';
 
-export type Reopenable = Decided & { rewardCents: number };
+export type Reopenable = Decided & { rewardCents: number; productName: string; itemCount: number; shopper: Person };
 
 type ReopenDialogProps = QuestionProps & { decided: Reopenable; onReopened?: (id: string) => void };
 
@@ -19,11 +21,13 @@ export function ReopenDialog({ decided, onReopened, isVisible, onClose }: Reopen
     onReopened?.(decided.id);
   }
   const takenBack = `${formatCents(decided.rewardCents)} leaves the shopper's available balance, and it`;
+  // Lists move as others decide, so the row that was pressed may not be the one that was meant.
+  const which = `${productsOf(decided)}, from ${nameAndAddress(decided.shopper)}.`;
   return (
     <Dialog
       isVisible={isVisible}
       title={`Reopen this ${KIND_NOUNS[decided.kind]}?`}
-      message={`${decided.status === 'approved' ? takenBack : 'It'} waits for a decision again.`}
+      message={`${which} ${decided.status === 'approved' ? takenBack : 'It'} waits for a decision again.`}
       confirmLabel="Reopen"
       isBusy={isReopening}
       error={failure}

@@ -52,6 +52,8 @@ export function ApprovalDialog(props: ApprovalDialogProps): ReactElement {
   const { errors, isSubmitting } = form.formState;
   const reward = parseAmount(form.watch('rewardCents'));
   const needsNote = hasDeclined || (reward.ok && reward.value < submission.rewardCents);
+  // The server's figure is for all the items.
+  const most = hasDeclined ? '' : ` The most is ${formatCents(maxRewardCents)}.`;
   useFirstFocus(form, focus);
 
   const submit = form.handleSubmit(async (terms) => {
@@ -77,7 +79,7 @@ export function ApprovalDialog(props: ApprovalDialogProps): ReactElement {
         control={form.control}
         name="rewardCents"
         label="Reward"
-        hint={`${formatCents(submission.rewardCents)} was claimed. The most is ${formatCents(maxRewardCents)}.`}
+        hint={`${formatCents(submission.rewardCents)} was claimed.${most}`}
         prefix="$"
         inputMode="decimal"
         // A browser would select a moment after the focus, over a first digit typed quickly.

@@ -33,11 +33,13 @@ function Outcome({ review: { submission, decidedBy } }: { review: Review }): Rea
 
 /** A submission that has been decided, or that this reviewer may not decide. */
 export function ClosedReview({ review, shift }: { review: Review; shift: Shift }): ReactElement {
-  const { submission, revision, canDecide } = review;
+  const { submission, revision, canDecide, shopper } = review;
   const photos = useDeskPhotos(submission);
   const reopening = useQuestion<Reopenable>();
   const isBusy = shift.phase.name === 'moving';
   const canReopen = canDecide && submission.status !== 'pending';
+  const items = submission.kind === 'claim' ? submission.items : [submission];
+  const products = { productName: items[0]?.productName ?? '', itemCount: items.length };
   return (
     <DeskFrame
       notice={<Outcome review={review} />}
@@ -50,7 +52,7 @@ export function ClosedReview({ review, shift }: { review: Review; shift: Shift }
             icon="rotate-ccw"
             variant="tinted"
             disabled={isBusy}
-            onPress={() => reopening.ask({ ...submission, revision })}
+            onPress={() => reopening.ask({ ...submission, ...products, revision, shopper })}
           />
         )
       }

@@ -1,22 +1,21 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { LabelledPhoto } from '../../../components/photos/Photo';
-import { PhotoViewer } from '../../../components/photos/PhotoViewer';
-import { ScrollingPhoto } from '../../../components/photos/ScrollingPhoto';
-import { radius, spacing } from '../../../components/theme/theme';
-import { Banner } from '../../../components/ui/Banner';
+import { spacing } from '../../../components/theme/theme';
+import { Banner, BannerAction } from '../../../components/ui/Banner';
 import { Section } from '../../../components/ui/Group';
+import { LoadingState } from '../../../components/ui/States';
 import { lookOf } from '../../../components/ui/StatusBadge';
 import { Text } from '../../../components/ui/Text';
 import { useGetClaimQuery } from '../../../store/api/submissionsApi';
-import { usePhotoSource } from '../../../store/hooks';
 import { formatMoment } from '../../../utils/device/deviceDate';
 import { formatDate } from '../../../utils/domain/calendarDate';
 import { formatCents } from '../../../utils/domain/money';
 import type { Warning } from '../../../utils/domain/schemas/review';
 import type { Person } from '../../../utils/domain/schemas/staff';
 import type { Claim } from '../../../utils/domain/schemas/submissions';
+import { messageOf } from '../../shared/failures';
 import { nameOf } from '../wording';
+import { ComparedReceipt } from './ComparedReceipt';
 
 /** A warning that another claim may show the same paper receipt. */
 export type Twin = Warning & { submissionId: string };
@@ -29,17 +28,6 @@ export function twinsAmong(warnings: Warning[]): Twin[] {
     .filter((warning): warning is Twin => warning.blocksApproval || TWIN_CODES.includes(warning.code))
     .filter(({ submissionId }) => submissionId)
     .sort((one, other) => Number(other.blocksApproval) - Number(one.blocksApproval));
-}
-
-/** Fills its parent with one receipt, which opens on the whole screen. */
-export function ComparedPhoto(photo: LabelledPhoto): ReactElement {
-  const [isEnlarged, setIsEnlarged] = useState(false);
-  return (
-    <View style={styles.photo}>
-      <ScrollingPhoto {...photo} onEnlarge={() => setIsEnlarged(true)} />
-      {isEnlarged ? <PhotoViewer {...photo} onClose={() => setIsEnlarged(false)} /> : null}
-    </View>
-  );
 }
 
 type SideProps = {
@@ -82,30 +70,39 @@ type ComparisonProps = {
   twin: Twin;
   /** Beside the twin's title. */
   action?: ReactNode;
+  /** Told once its details are on show, with its receipt if that has not been erased. */
   onTwinShown?: () => void;
 };
 
 /** Fills its parent with a claim beside the receipt of its twin, saying whose each is and which came first. */
 export function Comparison({ claim, shopper, children, twin, action, onTwinShown }: ComparisonProps): ReactElement {
-  const sourceOf = usePhotoSource();
-  const { currentData: otherClaim } = useGetClaimQuery(twin.submissionId);
+  const { currentData: otherClaim, error, isFetching, refetch } = useGetClaimQuery(twin.submissionId);
   const { otherPhotoKey, other } = twin;
+  useEffect(() => {
+    if (otherClaim && !otherPhotoKey) onTwinShown?.();
+  }, [otherClaim, otherPhotoKey, onTwinShown]);
+
+  function otherReceipt(): ReactElement {
+    if (otherClaim && otherPhotoKey) {
+      const receipt = { claim: otherClaim, firstKey: otherPhotoKey, onShown: onTwinShown };
+      return <ComparedReceipt key={otherPhotoKey} name="Other receipt" {...receipt} />;
+    }
+    if (otherClaim) return <Banner tone="grey" icon="image" message="Its photos were erased with its account." />;
+    const failure = isFetching ? undefined : messageOf(error);
+    if (!failure) return <LoadingState />;
+    return (
+      <Banner tone="amber" isAlert message={failure}>
+        <BannerAction label="Try again" onPress={refetch} />
+      </Banner>
+    );
+  }
   return (
     <View style={styles.comparison}>
       <Side title="This claim" claim={claim} shopper={shopper} isFirst={!other?.cameFirst}>
         {children}
       </Side>
       <Side title="Other claim" claim={otherClaim} shopper={other?.shopper} isFirst={other?.cameFirst} action={action}>
-        {otherPhotoKey ? (
-          <ComparedPhoto
-            key={otherPhotoKey}
-            source={sourceOf(otherPhotoKey)}
-            label="Other receipt"
-            onShown={onTwinShown}
-          />
-        ) : (
-          <Banner tone="grey" icon="image" message="Its photos were erased with its account." />
-        )}
+        {otherReceipt()}
       </Side>
     </View>
   );
@@ -114,5 +111,4 @@ export function Comparison({ claim, shopper, children, twin, action, onTwinShown
 const styles = StyleSheet.create({
   comparison: { flex: 1, flexDirection: 'row', gap: spacing.md },
   side: { flex: 1, gap: spacing.sm },
-  photo: { flex: 1, overflow: 'hidden', borderRadius: radius.group },
 });

@@ -1,23 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../components/theme/theme';
 import { themedStyles } from '../../../components/theme/useTheme';
 import { ScreenFrame } from '../../../components/ui/Screen';
-import { DOUBLE_TAP_MS, useDoubleTapGuard } from '../../../components/ui/useDoubleTapGuard';
+import { useDoubleTapGuard } from '../../../components/ui/useDoubleTapGuard';
 import { type KeyHint, KeyHints } from '../keys/KeyHints';
 import { useIsWide } from '../useIsWide';
-
-/** True once something has been on show for longer than a doubled key takes. */
-export function useHasBeenSeen(isShown: boolean): boolean {
-  const [isSeen, setIsSeen] = useState(false);
-  useEffect(() => {
-    if (!isShown) return;
-    const timer = setTimeout(() => setIsSeen(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [isShown]);
-  return isSeen;
-}
 
 type DeskFrameProps = {
   children: ReactNode;
@@ -26,7 +15,7 @@ type DeskFrameProps = {
   hints: (KeyHint | false)[];
   /** Plain buttons, before the main ones. */
   lesserButtons?: ReactNode;
-  buttons: ReactNode;
+  buttons?: ReactNode;
 };
 
 /** The desk's content, over a bar of its actions and their keys that spans the whole window. */

@@ -11,31 +11,37 @@ import type { TagProps } from '../Tag';
 import { useQuestion } from '../useQuestion';
 import { ApprovalDialog, type ApprovalField } from './ApprovalDialog';
 import { ITEMS_WITH_KEYS } from './CheckedFacts';
-import { DeskFrame, useHasBeenSeen } from './DeskFrame';
+import { DeskFrame } from './DeskFrame';
 import { DeskLayout } from './DeskLayout';
 import { RejectDialog } from './RejectDialog';
+import { StaleNotice } from './StaleNotice';
 import { PHOTO_HINTS, ShiftButtons, shiftHints } from './shiftActions';
 import { TwinQuestion } from './TwinQuestion';
 import { type Terms, useDecision } from './useDecision';
 import { useDeskPhotos, usePreloadedPhotos } from './useDeskPhotos';
+import { useHasBeenSeen } from './useHasBeenSeen';
+import type { ReviewQuery } from './useOpenReview';
 import type { Shift } from './useShift';
 import { doubtsAbout } from './verdict';
 
 const PHOTO_MISSING: TagProps = { label: 'A photo failed to load', tone: 'red', icon: 'image' };
 
-type PendingReviewProps = { review: Review; isFresh: boolean; shift: Shift };
+type PendingReviewProps = { review: Review; query: ReviewQuery; shift: Shift };
 
-export function PendingReview({ review, isFresh, shift }: PendingReviewProps): ReactElement {
+export function PendingReview({ review, query, shift }: PendingReviewProps): ReactElement {
   const { submission } = review;
   const photos = useDeskPhotos(submission);
   const loading = usePreloadedPhotos(submission);
-  const isSeen = useHasBeenSeen(isFresh && loading !== 'loading');
+  const isSeen = useHasBeenSeen(!query.isFetching && !query.error && loading !== 'loading');
   const approval = useQuestion<{ focus?: ApprovalField }>();
   const rejection = useQuestion<{ reason?: RejectReason }>();
   const [failure, setFailure] = useState<unknown>();
-  const decision = useDecision(review, (decided) => {
-    rejection.props.onClose();
-    shift.onSettled(decided);
+  const decision = useDecision(review, {
+    onUnanswered: shift.onUnanswered,
+    onSettled(decided) {
+      rejection.props.onClose();
+      shift.onSettled(decided);
+    },
   });
   const { declined, rewardCents } = decision;
   const items = submission.kind === 'claim' ? submission.items : [];
@@ -53,6 +59,7 @@ export function PendingReview({ review, isFresh, shift }: PendingReviewProps): R
   }
   async function approveFromDialog(terms: Terms): Promise<unknown> {
     const error = await decision.approve(terms);
+    setFailure(undefined);
     if (!error || hasCode(error, 'possible_duplicate')) approval.props.onClose();
     return error;
   }
@@ -67,11 +74,11 @@ export function PendingReview({ review, isFresh, shift }: PendingReviewProps): R
   const declineKeys = items
     .slice(0, ITEMS_WITH_KEYS)
     .map((_, at) => [at + 1, onDecline && { press: () => onDecline(at) }]);
-  const canApprove = !isAllDeclined;
+  const canApprove = isSeen && !isAllDeclined;
   useKeys(
     !isBusy &&
       !twin && {
-        a: isSeen && canApprove && { press: approveByKey },
+        a: canApprove && { press: approveByKey },
         e: canApprove && { press: editReward },
         r: { press: () => askToReject() },
         ...Object.fromEntries(declineKeys),
@@ -79,6 +86,7 @@ export function PendingReview({ review, isFresh, shift }: PendingReviewProps): R
   );
 
   const problem = isAllDeclined ? 'Every item is declined, so reject the claim.' : messageOf(failure);
+  const banner = problem ? <Banner tone="red" message={problem} /> : null;
   return (
     <>
       {twin && submission.kind === 'claim' ? (
@@ -87,6 +95,7 @@ export function PendingReview({ review, isFresh, shift }: PendingReviewProps): R
           claim={submission}
           shopper={review.shopper}
           twin={twin}
+          notice={hasCode(failure, 'possible_duplicate') ? null : banner}
           moreCount={laterTwins.length}
           isBusy={isBusy}
           onDiffer={() => decision.passTwin(twin).then(setFailure)}
@@ -98,11 +107,11 @@ export function PendingReview({ review, isFresh, shift }: PendingReviewProps): R
         />
       ) : (
         <DeskFrame
-          notice={problem ? <Banner tone="red" message={problem} /> : null}
+          notice={isSeen ? banner : (banner ?? <StaleNotice query={query} />)}
           hints={[
-            ['A', 'Approve', isSeen && canApprove && !isBusy],
+            ['A', 'Approve', canApprove && !isBusy],
             ['R', 'Reject'],
-            ['E', 'Edit reward'],
+            ['E', 'Edit reward', canApprove && !isBusy],
             ...shiftHints(shift),
             ...PHOTO_HINTS,
           ]}

@@ -1,22 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../components/theme/theme';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState, ErrorState } from '../../../components/ui/States';
 import { Text } from '../../../components/ui/Text';
-import { useGetReviewQuery, useGetReviewQueueInfiniteQuery } from '../../../store/api/reviewApi';
+import { useGetReviewQueueInfiniteQuery } from '../../../store/api/reviewApi';
 import { groupThousands } from '../../../utils/domain/wording';
 import type { ScreenProps } from '../../routes';
-import { recordOf, UnloadedRecord } from '../../shared/UnloadedRecord';
-import { useRefreshOnReturn } from '../../shared/useRefreshOnReturn';
+import { UnloadedRecord } from '../../shared/UnloadedRecord';
 import { ClosedReview } from './ClosedReview';
 import { DeskFrame } from './DeskFrame';
 import { PendingReview } from './PendingReview';
-import { ShiftButtons } from './shiftActions';
+import { ShiftButtons, shiftHints } from './shiftActions';
+import { useOpenReview } from './useOpenReview';
 import { type Shift, useShift } from './useShift';
-
-const READING_POLL_MS = 3_000;
 
 type ShiftEndProps = { shift: Shift; failure: string | undefined; waiting: number | undefined };
 
@@ -44,17 +42,20 @@ function ShiftEnd({ shift, failure, waiting }: ShiftEndProps): ReactElement {
 }
 
 function OpenReview({ id, shift }: { id: string; shift: Shift }): ReactElement {
-  const [isPolling, setIsPolling] = useState(false);
-  const query = useGetReviewQuery(id, { pollingInterval: isPolling ? READING_POLL_MS : 0 });
-  // The other submission of a warning may have been decided meanwhile.
-  useRefreshOnReturn(query.refetch);
-  const review = recordOf(query);
-  if (isPolling !== Boolean(review?.stillReading)) setIsPolling(!isPolling);
-  if (!review) return <UnloadedRecord query={query} />;
-
+  const { review, query } = useOpenReview(id);
+  if (!review) {
+    const unloaded = <UnloadedRecord query={query} />;
+    if (!shift.isFromQueue || !query.error) return unloaded;
+    const buttons = <ShiftButtons shift={shift} isBusy={shift.phase.name === 'moving'} />;
+    return (
+      <DeskFrame hints={shiftHints(shift)} lesserButtons={buttons}>
+        {unloaded}
+      </DeskFrame>
+    );
+  }
   if (review.submission.status !== 'pending' || !review.canDecide)
     return <ClosedReview review={review} shift={shift} />;
-  return <PendingReview key={review.revision} review={review} isFresh={!query.isFetching} shift={shift} />;
+  return <PendingReview key={review.revision} review={review} query={query} shift={shift} />;
 }
 
 export function ReviewDetailScreen(props: ScreenProps<'ReviewDetail'>): ReactElement {

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FormScrollView } from '../../../components/forms/FormScrollView';
 import { spacing } from '../../../components/theme/theme';
@@ -6,12 +6,13 @@ import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { Text } from '../../../components/ui/Text';
 import { useAnnouncement } from '../../../components/ui/useAnnouncement';
-import { usePhotoSource } from '../../../store/hooks';
 import type { Person } from '../../../utils/domain/schemas/staff';
 import type { Claim } from '../../../utils/domain/schemas/submissions';
 import { useKeys } from '../keys/useKeys';
-import { ComparedPhoto, Comparison, type Twin } from './Comparison';
-import { DeskFrame, useHasBeenSeen } from './DeskFrame';
+import { ComparedReceipt } from './ComparedReceipt';
+import { Comparison, type Twin } from './Comparison';
+import { DeskFrame } from './DeskFrame';
+import { useHasBeenSeen } from './useHasBeenSeen';
 
 type TwinQuestionProps = {
   claim: Claim;
@@ -19,6 +20,8 @@ type TwinQuestionProps = {
   twin: Twin;
   /** How many more twins will be asked about after this one. */
   moreCount: number;
+  /** Why the last try failed. */
+  notice: ReactNode;
   isBusy: boolean;
   onDiffer: () => void;
   onSame: () => void;
@@ -27,12 +30,11 @@ type TwinQuestionProps = {
 
 const QUESTION = 'Are these two different receipts?';
 
-/** Stands between Approve and a second payment for one paper. It cannot be passed until both photos are on show. */
+/** Stands between Approve and a second payment for one paper. It cannot be passed until both claims are on show. */
 export function TwinQuestion(props: TwinQuestionProps): ReactElement {
-  const { claim, shopper, twin, moreCount, isBusy, onDiffer, onSame, onCancel } = props;
-  const sourceOf = usePhotoSource();
+  const { claim, shopper, twin, moreCount, notice, isBusy, onDiffer, onSame, onCancel } = props;
   const [isOwnShown, setIsOwnShown] = useState(false);
-  const [isOtherShown, setIsOtherShown] = useState(!twin.otherPhotoKey);
+  const [isOtherShown, setIsOtherShown] = useState(false);
   const isSeen = useHasBeenSeen(isOwnShown && isOtherShown);
   useAnnouncement(QUESTION);
   useKeys(!isBusy && { d: isSeen && { press: onDiffer }, r: { press: onSame }, b: { press: onCancel } });
@@ -52,6 +54,7 @@ export function TwinQuestion(props: TwinQuestionProps): ReactElement {
   );
   return (
     <DeskFrame
+      notice={notice}
       hints={[
         ['D', 'They differ', isSeen],
         ['R', 'Same receipt'],
@@ -77,7 +80,12 @@ export function TwinQuestion(props: TwinQuestionProps): ReactElement {
         <View style={styles.sides}>
           <View style={StyleSheet.absoluteFill}>
             <Comparison claim={claim} shopper={shopper} twin={twin} onTwinShown={() => setIsOtherShown(true)}>
-              <ComparedPhoto source={sourceOf(twin.photoKey)} label="Receipt" onShown={() => setIsOwnShown(true)} />
+              <ComparedReceipt
+                claim={claim}
+                firstKey={twin.photoKey}
+                name="Receipt"
+                onShown={() => setIsOwnShown(true)}
+              />
             </Comparison>
           </View>
         </View>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { toFailure } from '../../../store/api/failure';
 import { useApproveMutation, useRejectMutation } from '../../../store/api/reviewApi';
 import { useAppDispatch } from '../../../store/hooks';
 import { toastShown } from '../../../store/toastSlice';
@@ -7,6 +8,7 @@ import type { Rejection, Review, Revised } from '../../../utils/domain/schemas/r
 import { KIND_NAMES } from '../../../utils/format/submissions';
 import { hasCode, messageOf } from '../../shared/failures';
 import { type Twin, twinsAmong } from './Comparison';
+import type { Shift } from './useShift';
 
 export type Terms = { rewardCents: number; note?: string };
 
@@ -28,8 +30,10 @@ export type Decision = {
   stopComparing: () => void;
 };
 
-/** `onSettled` is given nothing when someone else's decision came first. */
-export function useDecision(review: Review, onSettled: (decided: Revised | undefined) => void): Decision {
+export function useDecision(
+  review: Review,
+  { onSettled, onUnanswered }: Pick<Shift, 'onSettled' | 'onUnanswered'>,
+): Decision {
   const { submission, warnings, revision } = review;
   const { id } = submission;
   const kind = KIND_NAMES[submission.kind];
@@ -46,6 +50,7 @@ export function useDecision(review: Review, onSettled: (decided: Revised | undef
   }
 
   function settle({ data, error }: { data?: Revised; error?: unknown }, success: string): unknown {
+    if (error && toFailure(error).isTemporary) onUnanswered();
     if (error && !hasCode(error, 'already_handled')) return error;
     dispatch(toastShown(messageOf(error) ?? success));
     onSettled(data);
@@ -57,7 +62,8 @@ export function useDecision(review: Review, onSettled: (decided: Revised | undef
     const result = await sendApproval({ id, revision, ...terms, declinedItems: declined, distinctFrom });
     // The review is fetched again after a refusal, and a twin that was approved meanwhile is then asked about.
     if (hasCode(result.error, 'possible_duplicate')) setComparing({ terms, distinctFrom });
-    else if (result.error) setComparing(null);
+    // A failure that may pass leaves the question, and with it the terms, for another try.
+    else if (result.error && !toFailure(result.error).isTemporary) setComparing(null);
     return settle(result, `${kind} approved for ${formatCents(terms.rewardCents)}`);
   }
 

@@ -17,7 +17,10 @@ export type Shift = {
   phase: Phase;
   /** False for a submission that was opened over another screen, to which it returns. */
   isFromQueue: boolean;
+  /** Given nothing when someone else's decision came first. */
   onSettled: (decided: Revised | undefined) => void;
+  /** For a decision that may or may not have been made. Undo would otherwise take back the one before it. */
+  onUnanswered: () => void;
   skip: () => void;
   openNext: () => void;
   /** Reopens the last decision of this shift, while there is one. */
@@ -85,6 +88,7 @@ export function useShift({ navigation, route }: ScreenProps<'ReviewDetail'>): Sh
       // A slow answer must not close whatever the reviewer has opened since.
       else if (navigation.isFocused()) navigation.goBack();
     },
+    onUnanswered: () => setLastDecided(undefined),
     skip() {
       skipped.current = [...skipped.current, id].slice(-MOST_SKIPPED);
       openNext();

@@ -22,10 +22,30 @@ function noteKey(event: KeyboardEvent): void {
   last = { key: event.key, at: event.timeStamp, isShortcut: isEcho && last.isShortcut };
 }
 
+const TYPING_PAUSE_MS = 2_000;
+const ENDS_TYPING = ['Enter', 'Escape', 'Tab'];
+
+/** A field goes when its submission is settled elsewhere. The rest of the sentence must not set off shortcuts. */
+let typingUntil = 0;
+
+function noteTyping({ key, target, timeStamp }: KeyboardEvent): void {
+  const isTyping = timeStamp < typingUntil || (target instanceof Element && target.closest(TYPING));
+  typingUntil = isTyping && !ENDS_TYPING.includes(key) ? timeStamp + TYPING_PAUSE_MS : 0;
+}
+
 window.addEventListener('keydown', noteKey, true);
+window.addEventListener('keydown', noteTyping, true);
+window.addEventListener(
+  'pointerdown',
+  () => {
+    typingUntil = 0;
+  },
+  true,
+);
 
 function isMeantForThePage(event: KeyboardEvent, layer: KeyLayer): boolean {
   if (event.altKey || event.ctrlKey || event.metaKey || event.shiftKey) return true;
+  if (event.timeStamp < typingUntil) return true;
   if (event.target instanceof Element && event.target.closest(TYPING)) return true;
   if (event.key === 'Enter' && event.target instanceof Element && event.target.closest(PRESSED_BY_ENTER)) return true;
   return layer === 'screen' && document.querySelector('[aria-modal=true]') !== null;

@@ -146,6 +146,7 @@ test('an item is declined with a note, and Recent decisions reopens the claim', 
   await page.keyboard.press('a');
   const dialog = await openedDialog(page, 'Approve this claim?');
   await expect(field(dialog, 'Note to the shopper')).toBeFocused();
+  await expect(field(dialog, 'Reward')).toHaveAccessibleDescription('$3.70 was claimed.');
   await button(dialog, 'Approve $0.70').click();
   await expectErrorBeside(dialog, 'Note to the shopper', /why the reward is lower/);
   await expectAccessible(page);

@@ -16,7 +16,7 @@ async function holdBack(page: Page, url: string): Promise<() => void> {
   return letGo;
 }
 
-test('what was loaded ahead cannot be approved until it has been checked again and its photos are in', async ({
+test('what was loaded ahead or covered cannot be approved until it has been checked again and its photos are in', async ({
   page,
   server,
 }) => {
@@ -44,6 +44,17 @@ test('what was loaded ahead cannot be approved until it has been checked again a
   for (const name of [/^Approve/, 'Edit reward']) await expect(button(page, name)).toBeDisabled();
   for (const key of ['e', 'Enter', 'a', 'Enter']) await page.keyboard.press(key);
   letPhotoIn();
+  await untilOpen(page, claims[2]);
+
+  await button(page, /^Greek yogurt.*Pending$/)
+    .first()
+    .click();
+  await expect(page).not.toHaveURL(new RegExp(claims[2].id));
+  const answer = await holdBack(page, `**/review/${claims[2].id}`);
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL(new RegExp(claims[2].id));
+  await expect(button(page, /^Approve/)).toBeDisabled();
+  answer();
   await untilOpen(page, claims[2]);
   expect(await statusesOf(shopper, claims)).toEqual(['pending', 'pending', 'pending']);
 });

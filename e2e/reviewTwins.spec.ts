@@ -106,6 +106,11 @@ test('each approved twin has to be seen and called different, and the edited rew
   await field(page, 'Reward').fill('0.50');
   await field(page, 'Note to the shopper').fill('Half of it was returned.');
   await button(page, 'Approve $0.50').click();
+  await button(page, 'Back to the claim').click();
+  await button(page, 'Approve $0.50').click();
+  const dialog = await openedDialog(page, 'Approve this claim?');
+  await expect(field(dialog, 'Note to the shopper')).toHaveValue('Half of it was returned.');
+  await button(dialog, 'Approve $0.50').click();
   await expect(button(page, 'Try again to load Other receipt')).toBeVisible();
   await expect(button(page, 'They differ: next')).toBeDisabled();
   await expectAccessible(page);

@@ -30,8 +30,7 @@ export type ApprovalField = 'rewardCents' | 'note';
 
 type ApprovalDialogProps = QuestionProps & {
   review: Review;
-  /** What the items that are not declined earn. */
-  rewardCents: number;
+  initialTerms: Terms;
   declinedNames: string[];
   doubts: TagProps[];
   /** The field that the reviewer came to fill. */
@@ -42,12 +41,12 @@ type ApprovalDialogProps = QuestionProps & {
 
 /** For an approval that takes a second look, another reward, or a note. */
 export function ApprovalDialog(props: ApprovalDialogProps): ReactElement {
-  const { review, rewardCents, declinedNames, doubts, focus, onApprove, isVisible, onClose } = props;
+  const { review, initialTerms, declinedNames, doubts, focus, onApprove, isVisible, onClose } = props;
   const { submission, maxRewardCents } = review;
   const hasDeclined = declinedNames.length > 0;
   const form = useForm({
     resolver: zodResolver(termsSchema(submission.rewardCents, hasDeclined)),
-    defaultValues: { rewardCents: centsToDecimal(rewardCents), note: '' },
+    defaultValues: { rewardCents: centsToDecimal(initialTerms.rewardCents), note: initialTerms.note ?? '' },
   });
   const { errors, isSubmitting } = form.formState;
   const reward = parseAmount(form.watch('rewardCents'));

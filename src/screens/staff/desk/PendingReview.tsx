@@ -43,7 +43,8 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
       shift.onSettled(decided);
     },
   });
-  const { declined, rewardCents } = decision;
+  const { declined, isAdjusted } = decision;
+  const { rewardCents } = decision.terms;
   const items = submission.kind === 'claim' ? submission.items : [];
   const doubts = [...doubtsAbout(review), ...(loading === 'failed' ? [PHOTO_MISSING] : [])];
   const isBusy = decision.isBusy || shift.phase.name === 'moving';
@@ -53,7 +54,7 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
   const askToReject = (reason?: RejectReason): void => rejection.ask({ reason });
   const editReward = (): void => approval.ask({ focus: 'rewardCents' });
   async function approve(): Promise<void> {
-    if (declined.length > 0) return approval.ask({ focus: 'note' });
+    if (isAdjusted) return approval.ask({ focus: 'note' });
     setFailure(undefined);
     setFailure(await decision.approve({ rewardCents }));
   }
@@ -66,7 +67,7 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
   // In a run of clean submissions the hand moves before the eye, so one that is not clean takes a second key.
   function approveByKey(): void {
     const needsSecondLook = doubts.length > 0 && !review.warnings.some(({ blocksApproval }) => blocksApproval);
-    if (needsSecondLook && declined.length === 0) approval.ask({});
+    if (needsSecondLook && !isAdjusted) approval.ask({});
     else approve();
   }
 
@@ -145,7 +146,7 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
           key={`approval ${approval.key}`}
           {...approval.props}
           review={review}
-          rewardCents={rewardCents}
+          initialTerms={decision.terms}
           declinedNames={items.filter((_, at) => declined.includes(at)).map(({ productName }) => productName)}
           doubts={doubts}
           focus={approval.subject.focus}

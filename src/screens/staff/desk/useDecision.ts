@@ -12,15 +12,14 @@ import type { Shift } from './useShift';
 
 export type Terms = { rewardCents: number; note?: string };
 
-/** An approval that waits until each approved twin has been compared. */
-type Comparing = { terms: Terms; distinctFrom: string[] };
-
 /** Each action resolves to the failure to show, if there is one. */
 export type Decision = {
   declined: number[];
   toggleDeclined: (itemIndex: number) => void;
-  /** What the items that are not declined earn. */
-  rewardCents: number;
+  /** What the items that are not declined earn, or what was entered before a twin came in between. */
+  terms: Terms;
+  /** Whether the terms are other than the shopper claimed. */
+  isAdjusted: boolean;
   isBusy: boolean;
   approve: (terms: Terms) => Promise<unknown>;
   reject: (rejection: Rejection) => Promise<unknown>;
@@ -41,7 +40,9 @@ export function useDecision(
   const [sendApproval, approval] = useApproveMutation();
   const [sendRejection, rejection] = useRejectMutation();
   const [declined, setDeclined] = useState<number[]>([]);
-  const [comparing, setComparing] = useState<Comparing | null>(null);
+  const [entered, setEntered] = useState<Partial<Terms>>({});
+  // The twins found to differ so far, while an approval waits for the rest to be compared.
+  const [passed, setPassed] = useState<string[] | null>(null);
 
   function twinsBeyond(ids: string[]): Twin[] {
     return twinsAmong(warnings).filter(
@@ -58,27 +59,37 @@ export function useDecision(
   }
 
   async function approve(terms: Terms, distinctFrom: string[] = []): Promise<unknown> {
-    if (twinsBeyond(distinctFrom).length > 0) return setComparing({ terms, distinctFrom });
+    function compare(): void {
+      setEntered(terms);
+      setPassed(distinctFrom);
+    }
+    if (twinsBeyond(distinctFrom).length > 0) return compare();
     const result = await sendApproval({ id, revision, ...terms, declinedItems: declined, distinctFrom });
     // The review is fetched again after a refusal, and a twin that was approved meanwhile is then asked about.
-    if (hasCode(result.error, 'possible_duplicate')) setComparing({ terms, distinctFrom });
-    // A failure that may pass leaves the question, and with it the terms, for another try.
-    else if (result.error && !toFailure(result.error).isTemporary) setComparing(null);
+    if (hasCode(result.error, 'possible_duplicate')) compare();
+    // A failure that may pass leaves the question for another try.
+    else if (result.error && !toFailure(result.error).isTemporary) setPassed(null);
     return settle(result, `${kind} approved for ${formatCents(terms.rewardCents)}`);
   }
 
   const items = submission.kind === 'claim' ? submission.items : [];
+  const earned = declined.reduce((cents, index) => cents - (items[index]?.rewardCents ?? 0), submission.rewardCents);
+  const terms = { rewardCents: earned, ...entered };
   return {
     declined,
-    toggleDeclined: (index) =>
-      setDeclined(declined.includes(index) ? declined.filter((other) => other !== index) : [...declined, index]),
-    rewardCents: declined.reduce((cents, index) => cents - (items[index]?.rewardCents ?? 0), submission.rewardCents),
+    toggleDeclined(index) {
+      setDeclined(declined.includes(index) ? declined.filter((other) => other !== index) : [...declined, index]);
+      // A reward that was entered for other items no longer holds.
+      setEntered({ note: entered.note });
+      setPassed(null);
+    },
+    terms,
+    isAdjusted: declined.length > 0 || terms.rewardCents !== submission.rewardCents,
     isBusy: approval.isLoading || rejection.isLoading,
     approve,
     reject: async (reasons) => settle(await sendRejection({ ...reasons, id, revision }), `${kind} rejected`),
-    twinsToCompare: comparing ? twinsBeyond(comparing.distinctFrom) : [],
-    passTwin: async ({ submissionId }) =>
-      comparing && approve(comparing.terms, [...comparing.distinctFrom, submissionId]),
-    stopComparing: () => setComparing(null),
+    twinsToCompare: passed ? twinsBeyond(passed) : [],
+    passTwin: async ({ submissionId }) => passed && approve(terms, [...passed, submissionId]),
+    stopComparing: () => setPassed(null),
   };
 }

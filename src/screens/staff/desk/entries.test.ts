@@ -52,3 +52,9 @@ test('one item without a barcode is not taken for another', () => {
     'New photo: Best-by date',
   ]);
 });
+
+test('photos that were only dropped or moved are a change too', () => {
+  const inParts = (...morePhotoKeys) => claim([milk], { morePhotoKeys });
+  expect(changesBetween(inParts('middle', 'foot'), inParts('foot'))).toEqual(['Parts of the receipt: 3 → 2']);
+  expect(changesBetween(inParts('middle', 'foot'), inParts('foot', 'middle'))).toEqual(['The photos were rearranged.']);
+});

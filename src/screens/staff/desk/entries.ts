@@ -3,6 +3,7 @@ import { formatDate } from '../../../utils/domain/calendarDate';
 import { formatCents } from '../../../utils/domain/money';
 import type { Check } from '../../../utils/domain/schemas/review';
 import type { Claim, ClaimItem, Shelfie, Submission } from '../../../utils/domain/schemas/submissions';
+import { receiptKeys } from '../../../utils/domain/submissionPhotos';
 import { photosOf } from '../../../utils/format/submissions';
 
 /** A value that the shopper entered, and the photo that should bear it out. */
@@ -78,9 +79,26 @@ function entryChanges(before: Submission, after: Submission): string[] {
   return [...renaming(before, after), ...differences(shelfieEntries(before), shelfieEntries(after))];
 }
 
-/** What a correction changed, a line for each value and each photo. */
-export function changesBetween(before: Submission, after: Submission): string[] {
+function photoChanges(before: Submission, after: Submission): string[] {
   const oldKeys = photosOf(before).map(({ photoKey }) => photoKey);
   const newPhotos = photosOf(after).filter(({ photoKey }) => !oldKeys.includes(photoKey));
-  return [...entryChanges(before, after), ...newPhotos.map(({ label }) => `New photo: ${label}`)];
+  const [was, is] = [before, after].map((one) => (one.kind === 'claim' ? receiptKeys(one.receipt).length : 0));
+  return [
+    ...(was === is ? [] : [`Parts of the receipt: ${was} → ${is}`]),
+    ...newPhotos.map(({ label }) => `New photo: ${label}`),
+  ];
+}
+
+/** Where each photo stands, whatever the order of the items. */
+function arrangementOf(submission: Submission): string {
+  if (submission.kind === 'shelfie') return [submission.upcPhotoKey, submission.photoKey].join();
+  const items = submission.items.map((item) => [item.productName, item.upcPhotoKey, item.datePhotoKey].join());
+  return [...receiptKeys(submission.receipt), ...items.sort()].join();
+}
+
+/** What a correction changed, a line for each value and each photo. */
+export function changesBetween(before: Submission, after: Submission): string[] {
+  const changes = [...entryChanges(before, after), ...photoChanges(before, after)];
+  const isRearranged = changes.length === 0 && arrangementOf(before) !== arrangementOf(after);
+  return isRearranged ? ['The photos were rearranged.'] : changes;
 }

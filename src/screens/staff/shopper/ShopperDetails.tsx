@@ -48,7 +48,7 @@ function Account({ shopper }: { shopper: Shopper }): ReactElement {
     <Group title="Shopper" action={shopper.canSuspend && button} isPadded>
       <View>
         <Text variant="subhead" isBold>
-          {shopper.name ?? 'Erased account'}
+          {shopper.name ?? (shopper.email ? 'No name yet' : 'Erased account')}
         </Text>
         {shopper.email ? (
           <Text variant="subhead" selectable>

@@ -5,6 +5,7 @@ import { useRestoreMutation, useSuspendMutation } from '../../../store/api/revie
 import { useAppDispatch } from '../../../store/hooks';
 import { toastShown } from '../../../store/toastSlice';
 import type { Person } from '../../../utils/domain/schemas/staff';
+import { tidyParagraphs } from '../../../utils/domain/typedText';
 import { messageOf } from '../../shared/failures';
 import type { QuestionProps } from '../useQuestion';
 import { nameAndAddress } from '../wording';
@@ -15,6 +16,8 @@ const EFFECTS: Record<SuspensionAction, string> = {
   Suspend: 'will not be able to submit, withdraw or delete the account, and unsent payouts will wait.',
   Restore: 'will be able to submit and withdraw again, and payouts that waited will be sent.',
 };
+
+const NOTE_TOO_LATE = 'This account was already suspended, so your note was not added.';
 
 type SuspensionDialogProps = QuestionProps & { action: SuspensionAction; shopper: Person };
 
@@ -28,9 +31,12 @@ export function SuspensionDialog({ action, shopper, isVisible, onClose }: Suspen
 
   async function confirm(): Promise<void> {
     const { id } = shopper;
-    const { data } = await (isSuspension ? suspend({ id, note: note.trim() || undefined }) : restore({ id }));
+    const typed = tidyParagraphs(note);
+    const { data } = await (isSuspension ? suspend({ id, note: typed || undefined }) : restore({ id }));
     if (!data) return;
-    dispatch(toastShown(isSuspension ? 'Account suspended' : 'Account restored'));
+    // Another reviewer, or a try whose reply was lost, got there first.
+    if (typed && typed !== data.suspensionNote) dispatch(toastShown(NOTE_TOO_LATE));
+    else dispatch(toastShown(isSuspension ? 'Account suspended' : 'Account restored'));
     onClose();
   }
 

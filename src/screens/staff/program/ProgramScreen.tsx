@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { column, sizes, spacing } from '../../../components/theme/theme';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { column, spacing } from '../../../components/theme/theme';
 import { Banner, BannerAction } from '../../../components/ui/Banner';
 import { Screen, ScreenFrame } from '../../../components/ui/Screen';
 import { ErrorState, LoadingState } from '../../../components/ui/States';
 import { usePullToRefresh } from '../../../components/ui/usePullToRefresh';
 import { useGetFiguresQuery } from '../../../store/api/figuresApi';
 import { messageOf } from '../../shared/failures';
+import { useIsWide } from '../useIsWide';
 import { Dashboard } from './Dashboard';
 
 const REFRESH_EVERY_MS = 30_000;
@@ -16,7 +17,7 @@ export function ProgramScreen(): ReactElement {
   const polling = { pollingInterval: REFRESH_EVERY_MS, skipPollingIfUnfocused: true };
   const { data: figures, error, isFetching, refetch } = useGetFiguresQuery(undefined, polling);
   const refresh = usePullToRefresh(refetch);
-  const isWide = useWindowDimensions().width >= sizes.wideScreen;
+  const isWide = useIsWide();
   const failure = messageOf(error);
   if (!figures) {
     return (

@@ -2,7 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { Dialog } from '../../components/ui/Dialog';
 import { formatCents } from '../../utils/domain/money';
 import type { Person } from '../../utils/domain/schemas/staff';
-import { KIND_NOUNS, productsOf } from '../../utils/format/submissions';
+import { nounOf } from '../../utils/domain/submissionWording';
+import { productsOf } from '../../utils/format/submissions';
 import type { QuestionProps } from './useQuestion';
 import { type Decided, useReopening } from './useReopening';
 import { nameAndAddress } from './wording';
@@ -26,7 +27,7 @@ export function ReopenDialog({ decided, onReopened, isVisible, onClose }: Reopen
   return (
     <Dialog
       isVisible={isVisible}
-      title={`Reopen this ${KIND_NOUNS[decided.kind]}?`}
+      title={`Reopen this ${nounOf(decided)}?`}
       message={`${which} ${decided.status === 'approved' ? takenBack : 'It'} waits for a decision again.`}
       confirmLabel="Reopen"
       isBusy={isReopening}

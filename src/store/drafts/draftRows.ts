@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { storeKey } from '../../utils/domain/storeName';
-import { KIND_NOUNS } from '../../utils/format/submissions';
+import { nounOf } from '../../utils/domain/submissionWording';
 import { selectLatest } from '../account/latestSlice';
 import { selectProgram } from '../programSlice';
 import type { RootState } from '../rootReducer';
@@ -31,11 +31,11 @@ const RECENT_STORES = 3;
 export function unsentNotice({ kind, replaces }: Draft): string {
   if (!replaces) return NOT_SUBMITTED;
   const standing = replaces.rejection ? 'stays rejected' : 'stands as you sent it';
-  return `The ${KIND_NOUNS[kind]} ${standing} until you submit these changes.`;
+  return `The ${nounOf({ kind })} ${standing} until you submit these changes.`;
 }
 
 export function replacementNotice({ kind, replaces }: Draft): string | null {
-  return replaces && `It will replace the ${KIND_NOUNS[kind]} that you sent.`;
+  return replaces && `It will replace the ${nounOf({ kind })} that you sent.`;
 }
 
 function standingOf(draft: Draft, sendingId: string | null): Pick<DraftRow, 'status' | 'message'> {

@@ -1,7 +1,8 @@
 import { addDays, type CalendarDate, formatDate } from '../../utils/domain/calendarDate';
 import type { ProgramTerms } from '../../utils/domain/schemas/program';
 import { purchaseDateProblem, shelfieProblems } from '../../utils/domain/submissionRules';
-import { KIND_NOUNS, ofItem } from '../../utils/format/submissions';
+import { nounOf } from '../../utils/domain/submissionWording';
+import { ofItem } from '../../utils/format/submissions';
 import type { PhotoId } from '../../utils/photos/photoFiles';
 import type { Failure } from '../api/failure';
 import { type Delivery, type Draft, shelfieItem } from '../drafts/draft';
@@ -41,10 +42,7 @@ export function afterRefusal(
   const { code, message, fields } = failure;
   if (code === 'daily_limit') {
     if (!program || !problemOn(addDays(today, 1), draft, program)) return { state: 'held', day: today, message };
-    return refused(
-      failure,
-      `You have reached today's limit, and tomorrow will be too late for this ${KIND_NOUNS[draft.kind]}.`,
-    );
+    return refused(failure, `You have reached today's limit, and tomorrow will be too late for this ${nounOf(draft)}.`);
   }
   if (code === 'not_eligible' && draft.kind === 'shelfie')
     return refused(failure, lateShelfieMessage(draft, today) ?? message);

@@ -3,7 +3,8 @@ import type { Correction } from '../domain/corrections';
 import { LIMITS } from '../domain/limits';
 import { formatCents } from '../domain/money';
 import type { Submission } from '../domain/schemas/submissions';
-import { KIND_NOUNS, photosOf } from './submissions';
+import { nounOf } from '../domain/submissionWording';
+import { photosOf } from './submissions';
 
 export type Notice = { title: string; message: string };
 
@@ -43,7 +44,7 @@ export function correctionTerms(submission: Submission, { isOpen, lastDay }: Cor
   const { kind, status, replacedBy, replacementsLeft } = submission;
   if (replacedBy || (status !== 'pending' && status !== 'rejected')) return null;
   if (replacementsLeft === 0) {
-    return `This ${KIND_NOUNS[kind]} has been corrected ${LIMITS.replacementsInARow} times, which is the limit.`;
+    return `This ${nounOf({ kind })} has been corrected ${LIMITS.replacementsInARow} times, which is the limit.`;
   }
   if (!isOpen) return lastDay && `The last day to correct it was ${formatDate(lastDay)}.`;
   const until = status === 'rejected' && lastDay && `You can send it again until ${formatDate(lastDay)}.`;

@@ -7,7 +7,7 @@ import { Dialog } from '../../../components/ui/Dialog';
 import { centsToDecimal, formatCents, parseAmount } from '../../../utils/domain/money';
 import { typedAmountField } from '../../../utils/domain/schemas/fields';
 import type { Review } from '../../../utils/domain/schemas/review';
-import { KIND_NOUNS } from '../../../utils/format/submissions';
+import { nounOf } from '../../../utils/domain/submissionWording';
 import { showFailure } from '../../shared/failures';
 import { KeyHints } from '../keys/KeyHints';
 import { HAS_KEYS, useKeys } from '../keys/useKeys';
@@ -65,7 +65,7 @@ export function ApprovalDialog(props: ApprovalDialogProps): ReactElement {
   return (
     <Dialog
       isVisible={isVisible}
-      title={`Approve this ${KIND_NOUNS[submission.kind]}?`}
+      title={`Approve this ${nounOf(submission)}?`}
       message={hasDeclined ? `Declined: ${declinedNames.join(', ')}.` : undefined}
       confirmLabel={reward.ok ? `Approve ${formatCents(reward.value)}` : 'Approve'}
       isBusy={isSubmitting}

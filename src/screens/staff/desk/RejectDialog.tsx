@@ -7,8 +7,9 @@ import { FormTextField } from '../../../components/forms/FormTextField';
 import { Dialog } from '../../../components/ui/Dialog';
 import { type Rejection, rejectionSchema } from '../../../utils/domain/schemas/review';
 import { type RejectReason, rejectReasonField, type Submission } from '../../../utils/domain/schemas/submissions';
+import { nounOf } from '../../../utils/domain/submissionWording';
 import { REJECT_REASONS } from '../../../utils/format/rejectReasons';
-import { KIND_NOUNS, photosOf } from '../../../utils/format/submissions';
+import { photosOf } from '../../../utils/format/submissions';
 import { showFailure } from '../../shared/failures';
 import { KeyHints, useShowsKeys } from '../keys/KeyHints';
 import { useKeys } from '../keys/useKeys';
@@ -84,7 +85,7 @@ export function RejectDialog(props: RejectDialogProps): ReactElement {
   return (
     <Dialog
       isVisible={isVisible}
-      title={`Reject this ${KIND_NOUNS[submission.kind]}?`}
+      title={`Reject this ${nounOf(submission)}?`}
       confirmLabel="Reject"
       isDestructive
       isBusy={isSubmitting}

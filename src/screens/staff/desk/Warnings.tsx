@@ -5,8 +5,9 @@ import { Text } from '../../../components/ui/Text';
 import { formatMoment } from '../../../utils/device/deviceDate';
 import type { Review, Warning } from '../../../utils/domain/schemas/review';
 import type { Submission } from '../../../utils/domain/schemas/submissions';
+import { nounOf } from '../../../utils/domain/submissionWording';
 import { rejectReasonName } from '../../../utils/format/rejectReasons';
-import { KIND_NOUNS, photosOf, sentAt } from '../../../utils/format/submissions';
+import { photosOf, sentAt } from '../../../utils/format/submissions';
 import type { RootNavigation } from '../../routes';
 import { markName, nameAndAddress } from '../wording';
 import { changesBetween } from './entries';
@@ -47,7 +48,7 @@ function fateOf(earlier: Submission): string {
 function Replaced({ earlier, successor }: { earlier: Submission; successor: Submission }): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const changes = changesBetween(earlier, successor);
-  const title = `Replaces a ${KIND_NOUNS[earlier.kind]} of ${formatMoment(sentAt(earlier))}`;
+  const title = `Replaces a ${nounOf(earlier)} of ${formatMoment(sentAt(earlier))}`;
   return (
     <Banner icon="edit-3" title={title} message={fateOf(earlier)}>
       <Text variant="footnote" isBold>

@@ -1,4 +1,5 @@
 import { expectAccessible } from './support/accessibility';
+import { openQueue } from './support/accountSteps';
 import { enterReceipt } from './support/claimSteps';
 import { expect, test } from './support/fixtures';
 import { button, field, figure, shown } from './support/screenParts';
@@ -62,4 +63,13 @@ test("a reload stays on a step of a draft, and the browser's Back and Forward st
   await expect(button(page, 'New claim')).toBeVisible();
   await page.goForward();
   await expect(shown(page, 'Step 1 of 3')).toBeVisible();
+});
+
+test("a word in place of a submission's id opens Home, though the server has a list by that name", async ({
+  page,
+  server,
+}) => {
+  await openQueue(page, server);
+  await page.goto('/app/review/queue');
+  await expect(button(page, 'New claim')).toBeVisible();
 });

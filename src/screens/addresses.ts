@@ -12,13 +12,15 @@ type Address = { path: string; parent?: Name };
 
 // An id goes on into the path of a request, so it can hold no slash or dot.
 const id = (name: string): string => `:${name}([\\w-]+)`;
+// Nor may a word pass for one: the server answers `/review/queue` with something else.
+const UUID = ':id([\\da-fA-F-]{36})';
 const DRAFT = `/app/drafts/${id('draftId')}`;
 const FILTER = ':filter(clean|flagged)?';
 
 const ADDRESSES: Record<Exclude<Name, (typeof ROOTS)[number]>, Address> = {
   Help: { path: '/app/help' },
   History: { path: APP_PATHS.history },
-  SubmissionDetail: { path: APP_PATHS.submission(':kind(claim|shelfie)', id('id')) },
+  SubmissionDetail: { path: APP_PATHS.submission(':kind(claim|shelfie)', UUID) },
   ClaimReceipt: { path: `${DRAFT}/receipt` },
   ClaimBarcode: { path: `${DRAFT}/${id('itemId')}/barcode`, parent: 'ClaimReceipt' },
   ClaimDate: { path: `${DRAFT}/${id('itemId')}/date`, parent: 'ClaimBarcode' },
@@ -28,10 +30,10 @@ const ADDRESSES: Record<Exclude<Name, (typeof ROOTS)[number]>, Address> = {
   BankDetails: { path: `${APP_PATHS.wallet}/bank`, parent: 'Wallet' },
   Settings: { path: APP_PATHS.settings },
   ReviewQueue: { path: `/app/queue/${FILTER}` },
-  ReviewDetail: { path: `/app/review/${id('id')}/${FILTER}`, parent: 'ReviewQueue' },
+  ReviewDetail: { path: `/app/review/${UUID}/${FILTER}`, parent: 'ReviewQueue' },
   Decisions: { path: '/app/decisions', parent: 'ReviewQueue' },
   Program: { path: '/app/program', parent: 'ReviewQueue' },
-  Shopper: { path: `/app/shoppers/${id('id')}`, parent: 'ReviewQueue' },
+  Shopper: { path: `/app/shoppers/${UUID}`, parent: 'ReviewQueue' },
 };
 
 const CONFIG = { screens: Object.fromEntries(Object.entries(ADDRESSES).map(([name, { path }]) => [name, path])) };

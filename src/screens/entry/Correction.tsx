@@ -15,9 +15,10 @@ import { listedPhotos, photoName } from '../../store/drafts/draftPhotos';
 import { correctionDetached, draftRemoved } from '../../store/drafts/draftsSlice';
 import { useAppDispatch } from '../../store/hooks';
 import type { RejectReason } from '../../utils/domain/schemas/submissions';
+import { nounOf } from '../../utils/domain/submissionWording';
 import { retakeAdvice, sentences } from '../../utils/format/decisions';
 import { rejectReasonName } from '../../utils/format/rejectReasons';
-import { KIND_NOUNS, ofItem } from '../../utils/format/submissions';
+import { ofItem } from '../../utils/format/submissions';
 import type { RootNavigation } from '../routes';
 import { hasCode } from '../shared/failures';
 import { replaceFlow } from './flowNavigation';
@@ -29,7 +30,7 @@ export function CorrectionBanner({ draft }: { draft: Draft }): ReactElement | nu
   if (!replaces || isInOutbox(draft)) return null;
   if (!replaces.rejection) {
     const how = kind === 'claim' ? 'Tap what you want to change, or add an item.' : 'Change what is wrong.';
-    return <Banner icon="edit-2" title={`Editing your ${KIND_NOUNS[kind]}`} message={`${how} Your photos are kept.`} />;
+    return <Banner icon="edit-2" title={`Editing your ${nounOf({ kind })}`} message={`${how} Your photos are kept.`} />;
   }
   const { reason, note } = replaces.rejection;
   const listed = listedPhotos(draft).find(({ photo }) => isUnreadable(draft, photo));
@@ -70,7 +71,7 @@ export function CorrectionGate({ draft, children }: CorrectionGateProps): ReactE
     <>
       {hasChanges && hasCode(original.error, 'not_found') && (
         <Button
-          label={`Keep as a new ${KIND_NOUNS[kind]}`}
+          label={`Keep as a new ${nounOf({ kind })}`}
           variant="tinted"
           onPress={() => dispatch(correctionDetached({ draftId }))}
         />

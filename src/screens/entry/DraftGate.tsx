@@ -11,7 +11,7 @@ import { useAppDispatch, useAppSelector, usePhotoSource } from '../../store/hook
 import { deleteDraft } from '../../store/outbox/outboxActions';
 import { selectProgram } from '../../store/programSlice';
 import { toastShown } from '../../store/toastSlice';
-import { KIND_NOUNS } from '../../utils/format/submissions';
+import { nounOf } from '../../utils/domain/submissionWording';
 import { canPreviewPhoto } from '../../utils/photos/photoFiles';
 import type { RootNavigation } from '../routes';
 import { DepartedDraft } from './DepartedDraft';
@@ -20,7 +20,7 @@ import { replaceFlow } from './flowNavigation';
 import type { OpenDraft } from './openDraft';
 
 export function outcomeUnknown({ kind }: Draft): string {
-  return `This ${KIND_NOUNS[kind]} may already have arrived. Connect, so that we can check, and try again.`;
+  return `This ${nounOf({ kind })} may already have arrived. Connect, so that we can check, and try again.`;
 }
 
 type DraftGateProps = { draftId: string; children: (open: OpenDraft) => ReactNode };

@@ -14,8 +14,8 @@ import { selectSaveState } from '../../store/drafts/draftsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { recallDraft } from '../../store/outbox/outboxActions';
 import { toastShown } from '../../store/toastSlice';
+import { nounOf } from '../../utils/domain/submissionWording';
 import { sentences } from '../../utils/format/decisions';
-import { KIND_NOUNS } from '../../utils/format/submissions';
 import type { RootNavigation } from '../routes';
 import { useToday } from '../shared/useToday';
 import { outcomeUnknown } from './DraftGate';
@@ -30,7 +30,7 @@ function OutboxStatus({ draft }: { draft: Draft }): ReactElement {
   const saveState = useAppSelector((state) => selectSaveState(state, id));
   const { sendingId, progress, setbacks } = useAppSelector((state) => state.outbox);
   if (sendingId === id) {
-    const label = `Sending your ${KIND_NOUNS[kind]}`;
+    const label = `Sending your ${nounOf({ kind })}`;
     return <ProgressBar label={label} detail={`${Math.round(progress * 100)}%`} segments={[progress]} />;
   }
   if (delivery.state === 'held' && delivery.day === today) {
@@ -68,7 +68,7 @@ export function OutboxFooter({ draft }: { draft: Draft }): ReactElement {
     setRecall('running');
     const outcome = await dispatch(recallDraft(draft.id));
     setRecall(outcome === 'unknown' ? 'blocked' : null);
-    if (outcome === 'sent') dispatch(toastShown(`This ${KIND_NOUNS[draft.kind]} was sent before it could be edited.`));
+    if (outcome === 'sent') dispatch(toastShown(`This ${nounOf(draft)} was sent before it could be edited.`));
   }
 
   return (

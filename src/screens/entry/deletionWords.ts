@@ -1,5 +1,5 @@
 import type { Draft } from '../../store/drafts/draft';
-import { KIND_NOUNS } from '../../utils/format/submissions';
+import { nounOf } from '../../utils/domain/submissionWording';
 
 type DeletionWords = Record<'action' | 'question' | 'effect' | 'confirm' | 'done' | 'tooLate', string>;
 
@@ -9,7 +9,7 @@ export function deletionWords({ kind, replaces }: Draft): DeletionWords {
     return {
       action: 'Discard changes',
       question: 'Discard your changes?',
-      effect: `They will be removed from this device. This does not change the ${KIND_NOUNS[kind]} that you sent.`,
+      effect: `They will be removed from this device. This does not change the ${nounOf({ kind })} that you sent.`,
       confirm: 'Discard',
       done: 'Changes discarded',
       tooLate: 'Your changes were sent before they could be discarded.',
@@ -21,6 +21,6 @@ export function deletionWords({ kind, replaces }: Draft): DeletionWords {
     effect: 'Its photos and details will be removed from this device.',
     confirm: 'Delete',
     done: 'Draft deleted',
-    tooLate: `This ${KIND_NOUNS[kind]} was sent before it could be deleted.`,
+    tooLate: `This ${nounOf({ kind })} was sent before it could be deleted.`,
   };
 }

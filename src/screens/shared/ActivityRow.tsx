@@ -5,7 +5,8 @@ import { ProductPicture } from '../../components/ui/ProductPicture';
 import type { DraftRow } from '../../store/drafts/draftRows';
 import { deviceToday, formatDay } from '../../utils/device/deviceDate';
 import type { SubmissionRow } from '../../utils/domain/schemas/submissions';
-import { KIND_NOUNS, productsOf } from '../../utils/format/submissions';
+import { nounOf } from '../../utils/domain/submissionWording';
+import { productsOf } from '../../utils/format/submissions';
 import { useDraftFlow } from '../entry/useDraftFlow';
 import type { RootNavigation } from '../routes';
 
@@ -20,7 +21,7 @@ export function imageOf(row: Activity): string | null {
 }
 
 function titleOf({ kind, productName, itemCount }: Activity): string {
-  return productName ? productsOf({ productName, itemCount }) : `Unfinished ${KIND_NOUNS[kind]}`;
+  return productName ? productsOf({ productName, itemCount }) : `Unfinished ${nounOf({ kind })}`;
 }
 
 function subtitleOf(row: Activity): string {

@@ -11,8 +11,8 @@ import type { Draft } from '../../store/drafts/draft';
 import { unsentNotice } from '../../store/drafts/draftRows';
 import { useAppDispatch } from '../../store/hooks';
 import type { Submission } from '../../utils/domain/schemas/submissions';
+import { nounOf } from '../../utils/domain/submissionWording';
 import { rejectReasonName } from '../../utils/format/rejectReasons';
-import { KIND_NOUNS } from '../../utils/format/submissions';
 import { useDraftFlow } from '../entry/useDraftFlow';
 import type { RootNavigation } from '../routes';
 
@@ -20,7 +20,7 @@ import type { RootNavigation } from '../routes';
 export function UnsentCorrection({ draft }: { draft: Draft }): ReactElement {
   const { kind, delivery, replaces } = draft;
   if (isInOutbox(draft)) {
-    const message = `It will replace this ${KIND_NOUNS[kind]} when it arrives.`;
+    const message = `It will replace this ${nounOf({ kind })} when it arrives.`;
     return <Banner tone="amber" icon="clock" title="Your correction is waiting to send" message={message} />;
   }
   const refusal = replaces?.obstacle ?? (delivery.state === 'refused' ? delivery.message : null);
@@ -32,7 +32,7 @@ export function EditButton({ submission, draft }: { submission: Submission; draf
   const dispatch = useAppDispatch();
   const { openDraft } = useDraftFlow();
   const isRejected = submission.status === 'rejected';
-  const firstLabel = isRejected ? 'Fix and send again' : `Edit ${KIND_NOUNS[submission.kind]}`;
+  const firstLabel = isRejected ? 'Fix and send again' : `Edit ${nounOf(submission)}`;
 
   function edit(): void {
     const draftId = dispatch(startCorrection(submission));
@@ -57,7 +57,7 @@ export function ReplacementLink({ kind, id }: Pick<Submission, 'kind' | 'id'>): 
       <Row
         icon="corner-down-right"
         title="You sent a correction"
-        subtitle={`It took the place of this ${KIND_NOUNS[kind]}`}
+        subtitle={`It took the place of this ${nounOf({ kind })}`}
         onPress={() => navigation.navigate('SubmissionDetail', { kind, id })}
       />
     </Group>
@@ -74,7 +74,7 @@ export function OriginalLink({ kind, id }: Pick<Submission, 'kind' | 'id'>): Rea
       <Row
         icon="corner-up-left"
         tone="grey"
-        title={`Replaces an earlier ${KIND_NOUNS[kind]}`}
+        title={`Replaces an earlier ${nounOf({ kind })}`}
         subtitle={rejection ? `Rejected: ${rejectReasonName(rejection)}` : 'Only this version counts'}
         onPress={rejection ? () => navigation.navigate('SubmissionDetail', { kind, id }) : undefined}
       />

@@ -7,7 +7,8 @@ import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 import { formatCents } from '../../utils/domain/money';
 import type { Submission } from '../../utils/domain/schemas/submissions';
-import { KIND_NAMES, KIND_NOUNS } from '../../utils/format/submissions';
+import { nounOf } from '../../utils/domain/submissionWording';
+import { KIND_NAMES } from '../../utils/format/submissions';
 import { hasCode, messageOf } from '../shared/failures';
 
 type DeleteSubmissionProps = { submission: Submission; hasUnsentChanges: boolean };
@@ -36,11 +37,11 @@ export function DeleteSubmission({ submission, hasUnsentChanges }: DeleteSubmiss
   return (
     <>
       {status === 'pending' && (
-        <Button label={`Delete ${KIND_NOUNS[kind]}`} variant="plain" isDestructive onPress={ask} />
+        <Button label={`Delete ${nounOf({ kind })}`} variant="plain" isDestructive onPress={ask} />
       )}
       <Dialog
         isVisible={isAsking}
-        title={`Delete this ${KIND_NOUNS[kind]}?`}
+        title={`Delete this ${nounOf({ kind })}?`}
         message={`Its ${formatCents(rewardCents)} will leave your pending balance${changes}. This cannot be undone.`}
         confirmLabel="Delete"
         isDestructive

@@ -13,9 +13,10 @@ import { correctionToday } from '../../store/drafts/correctionDraft';
 import { useAppSelector, usePhotoSource } from '../../store/hooks';
 import { selectProgram } from '../../store/programSlice';
 import type { Submission } from '../../utils/domain/schemas/submissions';
+import { nounOf } from '../../utils/domain/submissionWording';
 import { correctionTerms, unreadablePhotoIndex } from '../../utils/format/decisions';
 import { usualReviewWait } from '../../utils/format/progress';
-import { KIND_NOUNS, photosOf } from '../../utils/format/submissions';
+import { photosOf } from '../../utils/format/submissions';
 import type { ScreenProps } from '../routes';
 import { recordOf, UnloadedRecord } from '../shared/UnloadedRecord';
 import { EditButton, OriginalLink, ReplacementLink, UnsentCorrection } from './CorrectionParts';
@@ -23,7 +24,7 @@ import { DeleteSubmission } from './DeleteSubmission';
 import { useArrival } from './useArrival';
 
 function thanksFor({ kind, replaces }: Submission): string {
-  if (replaces) return `It has taken the place of your earlier ${KIND_NOUNS[kind]}.`;
+  if (replaces) return `It has taken the place of your earlier ${nounOf({ kind })}.`;
   return kind === 'claim' ? 'Thank you for rescuing good food.' : 'Thank you for spotting food in time.';
 }
 

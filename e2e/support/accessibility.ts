@@ -18,7 +18,7 @@ async function expectNothingSerious(axe: AxeBuilder): Promise<void> {
 }
 
 /** Waits until nothing is left on the other appearance's ground. */
-async function turn(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+export async function turnTo(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
   await page.emulateMedia({ colorScheme });
   const { ground } = colorScheme === 'dark' ? LIGHT_COLORS : DARK_COLORS;
   const channels = [...Buffer.from(ground.slice(1), 'hex')].join(', ');
@@ -36,7 +36,7 @@ async function savePictures(page: Page, folder: string): Promise<void> {
     await page.setViewportSize(size);
     await page.waitForTimeout(LAYOUT_MS);
     for (const colorScheme of ['dark', 'light'] as const) {
-      await turn(page, colorScheme);
+      await turnTo(page, colorScheme);
       await page.screenshot({ path: path.join(folder, `${name}-${sizeName}-${colorScheme}.png`) });
     }
   }
@@ -48,8 +48,8 @@ async function savePictures(page: Page, folder: string): Promise<void> {
  */
 export async function expectAccessible(page: Page): Promise<void> {
   await expectNothingSerious(new AxeBuilder({ page }));
-  await turn(page, 'dark');
+  await turnTo(page, 'dark');
   await expectNothingSerious(new AxeBuilder({ page }).withRules(RULES_ABOUT_COLOR));
-  await turn(page, 'light');
+  await turnTo(page, 'light');
   if (process.env.SCREENSHOTS_DIR) await savePictures(page, process.env.SCREENSHOTS_DIR);
 }

@@ -1,5 +1,6 @@
-import { type StatusBarStyle, StyleSheet, useColorScheme } from 'react-native';
+import { type StatusBarStyle, StyleSheet } from 'react-native';
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors';
+import { useIsDark } from './useIsDark';
 
 export type { ColorName, Colors } from './colors';
 
@@ -10,7 +11,7 @@ const DARK: Theme = { colors: DARK_COLORS, isDark: true, statusBar: 'light-conte
 
 /** The only source of colours. It follows the system's appearance. */
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK : LIGHT;
+  return useIsDark() ? DARK : LIGHT;
 }
 
 /** A style sheet that needs colours, as a hook. The sheet is made once for each palette. */

@@ -44,7 +44,7 @@ export async function findCaller({ db, settings, now }: Context, token: string):
   );
 }
 
-/** For a request that would leave a way in. The guard has checked this, but the sign-in may have been ended since. */
+/** For a request that changes the ways in. The guard has checked this, but the sign-in may have been ended since. */
 export async function requireStillSignedIn(trx: Trx, { tokenHash }: Caller): Promise<void> {
   await trx
     .selectFrom('sessions')
@@ -55,6 +55,10 @@ export async function requireStillSignedIn(trx: Trx, { tokenHash }: Caller): Pro
 
 export async function endSession(db: Db, { tokenHash }: Caller): Promise<void> {
   await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+}
+
+export async function endOtherSessions(trx: Trx, { user, tokenHash }: Caller): Promise<void> {
+  await trx.deleteFrom('sessions').where('userId', '=', user.id).where('tokenHash', '<>', tokenHash).execute();
 }
 
 const earlierReadings = new WeakMap<Db, Timestamp>();

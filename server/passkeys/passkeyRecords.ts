@@ -1,3 +1,4 @@
+import { type Caller, endOtherSessions, requireStillSignedIn } from '../auth/sessions';
 import type { Db, Row, Trx } from '../database/tables';
 import { notFound } from '../http/apiError';
 import { withUserLocked } from '../users/users';
@@ -11,11 +12,18 @@ export function passkeysOf(db: Db, userId: string): Promise<Row<'passkeys'>[]> {
   return db.selectFrom('passkeys').selectAll().where('userId', '=', userId).orderBy('createdAt').execute();
 }
 
-export async function removePasskey(db: Db, userId: string, id: string): Promise<void> {
-  const { numDeletedRows } = await withUserLocked(db, userId, (trx) =>
-    trx.deleteFrom('passkeys').where('id', '=', id).where('userId', '=', userId).executeTakeFirstOrThrow(),
-  );
-  if (numDeletedRows === 0n) throw notFound();
+/** Signs out every other device, since a lost phone or an intruder that added the passkey came in with a code. */
+export function removePasskey(db: Db, caller: Caller, id: string): Promise<void> {
+  return withUserLocked(db, caller.user.id, async (trx, user) => {
+    await requireStillSignedIn(trx, caller);
+    await trx
+      .deleteFrom('passkeys')
+      .where('id', '=', id)
+      .where('userId', '=', user.id)
+      .returning('id')
+      .executeTakeFirstOrThrow(notFound);
+    await endOtherSessions(trx, caller);
+  });
 }
 
 /** Under the account's lock. */

@@ -47,6 +47,18 @@ test('a passkey signs in with no address, from the web and from the Android app,
   expect(await verify(server, begunBefore)).toMatchObject(REFUSED);
 });
 
+test('removing a passkey signs out the devices that added or used it, and not the one that removes it', async () => {
+  const { server, shopper, device, passkey } = await withPasskey();
+  const byPasskey = async () => new Client(server.url, (await signIn(server, device)).body.token);
+  const clients = [shopper, await byPasskey(), await byPasskey(), await server.signIn()];
+  const statuses = () => Promise.all(clients.map(async (client) => (await client.send('GET', '/me')).status));
+
+  expect((await clients[3].send('DELETE', `/me/passkeys/${passkey.id}`)).status).toBe(404);
+  expect(await statuses()).toEqual([200, 200, 200, 200]);
+  await clients[2].ok('DELETE', `/me/passkeys/${passkey.id}`);
+  expect(await statuses()).toEqual([401, 401, 200, 200]);
+});
+
 test('its owner is mailed about a new passkey, and not about one that was refused', async () => {
   const { server, shopper, device } = await withPasskey();
   expect(await add(shopper, device)).toMatchObject(NOT_ADDED);

@@ -64,9 +64,15 @@ export function passkeyRoutes(api: Api, context: Context): void {
 
   api.delete(
     '/me/passkeys/:id',
-    { schema: { summary: 'Remove a passkey', params: idParams, response: { 204: noContent } } },
+    {
+      schema: {
+        summary: 'Remove a passkey, and sign out the other devices',
+        params: idParams,
+        response: { 204: noContent },
+      },
+    },
     async ({ caller, params }, reply) => {
-      await removePasskey(context.db, caller.user.id, params.id);
+      await removePasskey(context.db, caller, params.id);
       return reply.code(204).send(null);
     },
   );

@@ -49,6 +49,22 @@ test("an erasure leaves other people's addresses, everyday words, and notes olde
   expect(await newer()).toBe(`[erased] ([erased]), ${others}`);
 });
 
+test('a full name leaves the notes to other shoppers, and a name made of everyday words takes none', async () => {
+  const { server, shopper, reviewer, erase } = await useNotes();
+  const names = ['Élise de Vries', 'sam stone', 'the date', 'The'];
+  const accounts = await Promise.all(names.map((displayName) => server.signIn(undefined, { displayName })));
+  const notes = ['Élise de Vries sent it.', 'Shared with Sam Stone.', 'The date differs from the date on the pack.'];
+  const claims = [await shopper.claim(), await shopper.claim(), await shopper.claim()];
+  for (const [at, { id }] of claims.entries()) {
+    await reviewer.ok('POST', `/review/${id}/reject`, { ...REJECTION, note: notes[at] });
+  }
+  for (const account of accounts) await erase(account);
+
+  const kept = await Promise.all(claims.map(async ({ id }) => (await shopper.ok('GET', `/claims/${id}`)).rejectNote));
+  expect(kept).toEqual(['[erased] sent it.', 'Shared with [erased].', notes[2]]);
+  expect(await everythingKeptBy(server)).not.toMatch(/de Vries|Sam Stone/i);
+});
+
 test('accounts that one note names, erased at once, all leave it', async () => {
   const { server, erase, suspendWith } = await useNotes();
   const accounts = await Promise.all(Array.from({ length: 8 }, () => server.signIn()));

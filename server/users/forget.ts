@@ -11,19 +11,29 @@ type Noted = Pick<Row<'records'>, 'id' | 'action' | 'userId' | 'submissionId'> &
 const NOT_AFTER_WORD = /(?<![\p{L}\p{N}][.+_@-]?)/u.source;
 const NOT_BEFORE_WORD = /(?![.+_@-]?[\p{L}\p{N}])/u.source;
 
-function without(note: string, words: string, flags: string): string {
+/** Two words or more, of which neither the first nor the last begins with a small letter. */
+const FULL_NAME = /^\P{Ll}.* \P{Ll}\S*$/u;
+
+function without(note: string, words: string, flags: string, shape?: RegExp): string {
   const literal = words.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
-  return note.replace(new RegExp(NOT_AFTER_WORD + literal + NOT_BEFORE_WORD, flags), '[erased]');
+  const mentions = new RegExp(NOT_AFTER_WORD + literal + NOT_BEFORE_WORD, flags);
+  return note.replace(mentions, (found) => (!shape || shape.test(found) ? '[erased]' : found));
 }
 
-function withoutPerson(note: string, addresses: string[], name: string | null): string {
+function withoutPerson(note: string, addresses: string[], name: string | null, nameShape?: RegExp): string {
   const rest = addresses.reduce((text, address) => without(text, address, 'giu'), note);
   // A name of one word counts only as it is spelled, since "Will" is also a word.
-  return name ? without(rest, name, name.includes(' ') ? 'giu' : 'gu') : rest;
+  return name ? without(rest, name, name.includes(' ') ? 'giu' : 'gu', nameShape) : rest;
+}
+
+/** On both databases, `lower` changes only A to Z in a column. */
+function loweredAsStored(text: string): string {
+  return text.replace(/[A-Z]/g, (letter) => letter.toLowerCase());
 }
 
 /** Its own, and those that may name it. They are locked in one order, since one note may name two who are erased at once. */
-function lockNotes(trx: Trx, { id, createdAt }: User, addresses: string[]): Promise<Noted[]> {
+function lockNotes(trx: Trx, { id, createdAt, displayName }: User, addresses: string[]): Promise<Noted[]> {
+  const sought = displayName?.includes(' ') ? [...addresses, loweredAsStored(displayName)] : addresses;
   const notes = trx
     .selectFrom('records')
     .select(['id', 'action', 'userId', 'submissionId', 'note'])
@@ -33,7 +43,8 @@ function lockNotes(trx: Trx, { id, createdAt }: User, addresses: string[]): Prom
       or([
         eb('userId', '=', id),
         eb('action', '=', 'suspended'),
-        ...addresses.map((address) => eb(sql`lower(note)`, 'like', `%${address}%`)),
+        // Not `like`, for which a name could be all wildcards.
+        ...sought.map((text) => eb(sql`replace(lower(note), ${text}, '')`, '<>', sql`lower(note)`)),
       ]),
     )
     .$narrowType<{ note: string }>()
@@ -59,8 +70,9 @@ async function rewriteNote(trx: Trx, { id, action, submissionId, note }: Noted, 
 async function eraseMentions(trx: Trx, user: User): Promise<void> {
   const addresses = await addressesOf(trx, user);
   for (const noted of await lockNotes(trx, user, addresses)) {
-    // Anyone can call themselves "the date", so a name is not sought in what was written to other shoppers.
-    const cleared = withoutPerson(noted.note, addresses, noted.action === 'suspended' ? user.displayName : null);
+    // Anyone can call themselves "the date", so a note to another shopper loses only what is written as a full name.
+    const nameShape = noted.action === 'suspended' ? undefined : FULL_NAME;
+    const cleared = withoutPerson(noted.note, addresses, user.displayName, nameShape);
     if (noted.userId !== user.id && cleared !== noted.note) await rewriteNote(trx, noted, cleared);
   }
   for (const { id, note } of await trx.selectFrom('settlements').selectAll().where('userId', '=', user.id).execute()) {

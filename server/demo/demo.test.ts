@@ -2,14 +2,8 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { runCommand, startServe } from '../testing/command';
-import { createStorage } from '../testing/storage';
 import { signInFromTerminal } from '../testing/trialSignIn';
-
-async function useStorage() {
-  const storage = await createStorage();
-  onTestFinished(() => storage.remove());
-  return storage.environment;
-}
+import { useStorage } from '../testing/useDatabase';
 
 test('beside a running server, on a machine with no fonts, it fills a trial once', { timeout: 240_000 }, async () => {
   const environment = await useStorage();
@@ -44,6 +38,21 @@ test('beside a running server, on a machine with no fonts, it fills a trial once
     code: 1,
     output: expect.stringContaining('already'),
   });
+});
+
+test('a trial that would refuse part of the week is told all that it lacks, and gets none of it', async () => {
+  const environment = await useStorage();
+  const terms = '--start 2020-01-01 --end 2020-01-02 --max-claims-per-day 0 --reward-cap-cents 100 --budget-cents 1000';
+  await runCommand(['program', 'set', ...terms.split(' ')], environment);
+  await runCommand(['user', 'suspend', 'reviewer@example.com'], environment);
+  await runCommand(['reviewer', 'remove', 'reviewer@example.com'], environment);
+
+  const { code, output } = await runCommand(['demo'], environment);
+  expect(code).toBe(1);
+  for (const need of ['its dates', '--max-claims', '$4.00', '--budget-cents', 'reviewer add', 'user restore']) {
+    expect(output).toContain(need);
+  }
+  expect((await runCommand(['audit'], environment)).output).toContain('(1 account)');
 });
 
 test('live mode refuses it, and so does a live database that is opened as a trial', async () => {

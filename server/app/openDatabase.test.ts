@@ -138,3 +138,8 @@ test.each([
 ])('%s is named without its password', (databaseUrl) => {
   expect(describeDatabase({ databaseUrl })).toBe('postgres://db.example.com:5432/rewards');
 });
+
+test('a password stays out of an address that names its database in the query', () => {
+  const databaseUrl = 'postgres://me@db.example.com?database=rewards&password=se@cret';
+  expect(describeDatabase({ databaseUrl })).not.toContain('cret');
+});

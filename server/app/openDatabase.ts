@@ -30,7 +30,7 @@ function sqliteFile(dataDir: string): string {
 /** Where the database is, with no password. */
 export function describeDatabase({ dataDir, databaseUrl }: StorageSettings): string {
   // A password may be in the query and hold an @, or be before the host and hold a ?.
-  const upToPath = databaseUrl?.replace(/([^/]\/[^/@]*)\?\w+=.*/, '$1');
+  const upToPath = databaseUrl?.replace(/[?&]password=.*/, '').replace(/([^/]\/[^/@]*)\?\w+=.*/, '$1');
   return upToPath?.replace(/\/\/.*@/, '//').replace(/\?.*/, '') ?? sqliteFile(dataDir);
 }
 

@@ -17,6 +17,8 @@ const bestBy = (pack, near = '2026-12-31') =>
 test.each([
   'BEST BY 01/06/27',
   'Best if used by 1/6/27',
+  'BEST BY 1/06/2027',
+  '1/06/2027',
   'USE OR FREEZE BY 01-06-2027',
   'EXP: 01.06.27',
   'BB 01 06 27',

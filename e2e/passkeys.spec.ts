@@ -74,17 +74,19 @@ test('a passkey is offered, signs in with nothing typed, and is refused once rep
   await button(other, 'Settings').click();
   await button(other, /^Remove the passkey/).waitFor();
   await expect(button(other, 'Add a passkey')).toBeHidden();
-  // The second removal finds it gone.
-  for (const remover of [other, page]) await button(remover, /^Remove the passkey Chrome on/).click();
-  for (const remover of [other, page]) {
-    const dialog = await openedDialog(remover, 'Remove this passkey?');
-    if (remover === other) await expectAccessible(remover);
-    await button(dialog, 'Remove passkey').click();
-    await expect(remover.getByRole('status')).toHaveText('Passkey removed');
-    await expect(button(remover, /^Remove the passkey/)).toBeHidden();
-  }
+  await button(other, /^Remove the passkey Chrome on/).click();
+  const dialog = await openedDialog(other, 'Remove this passkey?');
+  await expectAccessible(other);
+  // The reply is lost, so the second try finds it gone.
+  await other.route('**/me/passkeys/*', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(dialog, 'Remove passkey').click();
+  await expect(dialog.getByRole('alert')).toBeVisible();
+  await button(dialog, 'Remove passkey').click();
+  await expect(other.getByRole('status')).toHaveText('Passkey removed');
+  await expect(button(other, /^Remove the passkey/)).toBeHidden();
 
-  await button(page, 'Sign out').click();
+  // That has signed the lost phone out.
+  await page.reload();
   await button(page, USE).click();
   await expect(page.getByRole('alert')).toContainText('no longer opens an account');
   await expectAccessible(page);

@@ -39,7 +39,7 @@ function RemovePasskeyDialog({ passkey, isVisible, onClose }: RemovalProps): Rea
     <Dialog
       isVisible={isVisible}
       title="Remove this passkey?"
-      message={`The passkey from ${passkey.name} will stop working, though that device may still list it. You can always sign in with a code.`}
+      message={`The passkey from ${passkey.name} will stop working, though that device may still list it. Your other devices will be signed out. You can always sign in with a code.`}
       confirmLabel="Remove passkey"
       isDestructive
       isBusy={isLoading}

@@ -2,8 +2,6 @@ import type { Submission } from '../domain/schemas/submissions';
 import { type PhotoRole, submissionPhotos } from '../domain/submissionPhotos';
 
 export const KIND_NAMES: Record<Submission['kind'], string> = { claim: 'Claim', shelfie: 'Shelfie' };
-/** Inside a sentence. */
-export const KIND_NOUNS: Record<Submission['kind'], string> = { claim: 'claim', shelfie: 'Shelfie' };
 
 export function sentAt(submission: Submission): string {
   return submission.kind === 'claim' ? submission.submittedAt : submission.createdAt;

@@ -45,6 +45,7 @@ test('History filters by status', async () => {
       rewardCents: 25,
       storeName: 'Corner Market',
       productName: 'Greek yogurt',
+      imageUrl: null,
       itemCount: 1,
       submittedAt: pending.createdAt,
     },

@@ -5,8 +5,12 @@ import { DARK_COLORS, LIGHT_COLORS } from '../../src/components/theme/colors';
 
 const LAYOUT_MS = 400;
 const RULES_ABOUT_COLOR = ['color-contrast', 'link-in-text-block'];
-/** A phone's page at 150% zoom, which is how a browser gives large text. */
-const OTHER_SIZES = { large: { width: 260, height: 563 }, desk: { width: 1280, height: 800 } };
+const SIZES = {
+  phone: { width: 390, height: 844 },
+  /** A phone's page at 150% zoom, which is how a browser gives large text. */
+  large: { width: 260, height: 563 },
+  desk: { width: 1280, height: 800 },
+};
 
 let screensSeen = 0;
 
@@ -31,8 +35,8 @@ export async function turnTo(page: Page, colorScheme: 'light' | 'dark'): Promise
 async function savePictures(page: Page, folder: string): Promise<void> {
   const { file, line } = test.info();
   const name = `${path.basename(file, '.spec.ts')}-${line}-${screensSeen++}`;
-  const ownSize = page.viewportSize() ?? OTHER_SIZES.desk;
-  for (const [sizeName, size] of Object.entries({ ...OTHER_SIZES, own: ownSize })) {
+  const ownSize = page.viewportSize() ?? SIZES.phone;
+  for (const [sizeName, size] of Object.entries(SIZES)) {
     await page.setViewportSize(size);
     await page.waitForTimeout(LAYOUT_MS);
     for (const colorScheme of ['dark', 'light'] as const) {
@@ -40,6 +44,7 @@ async function savePictures(page: Page, folder: string): Promise<void> {
       await page.screenshot({ path: path.join(folder, `${name}-${sizeName}-${colorScheme}.png`) });
     }
   }
+  await page.setViewportSize(ownSize);
 }
 
 /**

@@ -18,7 +18,7 @@ type ChoicesProps<Value> = {
 };
 
 const INKS = {
-  segments: { chosen: 'ink', other: 'secondaryInk' },
+  segments: { chosen: 'tint', other: 'secondaryInk' },
   chips: { chosen: 'surface', other: 'ink' },
 } as const;
 
@@ -71,8 +71,8 @@ const styles = StyleSheet.create({
 
 const useSegments = themedStyles((colors) => ({
   set: { backgroundColor: colors.pressed, borderRadius: radius.group },
-  choice: { borderWidth: 3, borderColor: colors.pressed },
-  chosen: { backgroundColor: colors.surface },
+  choice: { borderWidth: 2, borderColor: colors.pressed },
+  chosen: { backgroundColor: colors.tintWash, borderColor: colors.tint },
 }));
 
 const useChips = themedStyles((colors) => ({

@@ -87,7 +87,7 @@ export function Comparison({ claim, shopper, children, twin, action, onTwinShown
       const receipt = { claim: otherClaim, firstKey: otherPhotoKey, onShown: onTwinShown };
       return <ComparedReceipt key={otherPhotoKey} name="Other receipt" {...receipt} />;
     }
-    if (otherClaim) return <Banner tone="grey" icon="image" message="Its photos were erased with its account." />;
+    if (otherClaim) return <Text variant="subhead">Its photos were erased with its account.</Text>;
     const failure = isFetching ? undefined : messageOf(error);
     if (!failure) return <LoadingState />;
     return (

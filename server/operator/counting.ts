@@ -55,7 +55,11 @@ const addToTally = prepared((db, change: Tally) =>
 );
 
 export async function storeChanges(trx: Trx, changes: Tallies): Promise<void> {
-  await Promise.all(changes.all().map((change) => addToTally(trx, change)));
+  const all = changes.all();
+  // Kysely's queue for a transaction takes time by the square of its length.
+  for (let start = 0; start < all.length; start += BATCH_SIZE) {
+    await Promise.all(all.slice(start, start + BATCH_SIZE).map((change) => addToTally(trx, change)));
+  }
 }
 
 function recount(tallies: Tallies, submission: Uncounted): Facts {

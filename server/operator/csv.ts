@@ -1,30 +1,24 @@
+import { randomBytes } from 'node:crypto';
 import { stringify } from 'csv-stringify/sync';
-import { type AliasedRawBuilder, type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 /** With no `toCell`, its value must need no quoting: a number, an id, a date or one of the program's own words. */
 export type Column = [heading: string, value: RawBuilder<unknown>, toCell?: (text: string) => string];
 
-type Fields = Record<string, string | null>;
-
-/** What to select for some columns, and how to make their cells of a row. */
-export type Layout = {
-  headings: string;
-  selections: AliasedRawBuilder<string, string>[];
-  cellsOf(row: Fields): string;
-};
-
 /** Without it Excel reads the file in the machine's own code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
-export const LINE_END = '\r\n';
+const LINE_END = '\r\n';
+/** New for each run, so that nobody can have typed it. */
+const MARK = `~${randomBytes(9).toString('base64url')}`;
 
-const WORDS_IN_A_VALUE =
-  /^(?:[aet]|[ap]m|p|jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sept?(?:ember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)$/i;
+const ONLY_WORDS_OF_A_VALUE =
+  /^(?:[^\p{L}]|(?:[aetp]|[ap]m|jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sept?(?:ember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)(?!\p{L}))*$/iu;
 const NEEDS_NO_CARE = /^[\p{L}\d][^",\r\n]*$/u;
 
 /** Whether Excel would turn it into a number, a date, a time, a truth value or an error: "365", "7-11", "May 5". */
 function isLikeValue(text: string): boolean {
   if (/^(?:true$|false$|#)/i.test(text)) return true;
-  return /\d/.test(text) && (text.match(/\p{L}+/gu) ?? []).every((word) => WORDS_IN_A_VALUE.test(word));
+  return ONLY_WORDS_OF_A_VALUE.test(text) && /\d/.test(text);
 }
 
 /** For anything that someone typed. What a spreadsheet would run or convert gets an apostrophe before it. */
@@ -46,29 +40,24 @@ export function time(column: string): RawBuilder<unknown> {
   return sql`replace(substr(${sql.ref(column)}, 1, 19), 'T', ' ')`;
 }
 
-export function joined(values: RawBuilder<unknown>[]): RawBuilder<string> {
-  return sql`concat(${sql.join(values, sql`, ',', `)})`;
+/**
+ * The database makes the whole line, since each field of a row costs time to fetch. It puts a mark on both sides of
+ * each value that has a `toCell`, for `csvChunks` to find.
+ */
+export function line(columns: Column[]): RawBuilder<string> {
+  const values = columns.map(([, value, toCell]) => (toCell ? sql.join([sql.lit(MARK), value, sql.lit(MARK)]) : value));
+  return sql`concat(${sql.join(values, sql`, ',', `)}, ${sql.lit(LINE_END)})`;
 }
 
-/** The database joins neighbouring cells that need no care, since each field of a row costs time to fetch. */
-export function layout(columns: Column[]): Layout {
-  const runs: { name: string; values: RawBuilder<unknown>[]; toCell: Column[2] }[] = [];
-  for (const [heading, value, toCell] of columns) {
-    const last = runs.at(-1);
-    if (last && !last.toCell && !toCell) last.values.push(value);
-    else runs.push({ name: heading, values: [value], toCell });
-  }
-  return {
-    headings: columns.map(([heading]) => heading).join(','),
-    selections: runs.map(({ name, values }) => joined(values).as(name)),
-    cellsOf: (row) => runs.map(({ name, toCell }) => (toCell ? toCell(row[name] ?? '') : row[name])).join(','),
-  };
-}
-
+/** Each row holds one or more of `line`, with a `toCell` in the same places as `columns`. */
 export async function* csvChunks(
-  batches: AsyncIterable<Fields[]>,
-  { headings, cellsOf }: Omit<Layout, 'selections'>,
+  columns: Column[],
+  batches: AsyncIterable<{ lines: string }[]>,
 ): AsyncGenerator<string> {
-  yield BYTE_ORDER_MARK + headings + LINE_END;
-  for await (const batch of batches) yield batch.map((row) => cellsOf(row) + LINE_END).join('');
+  yield BYTE_ORDER_MARK + columns.map(([heading]) => heading).join(',') + LINE_END;
+  // Between the marks, finished text and values take turns.
+  const turns = columns.flatMap(([, , toCell]) => (toCell ? [undefined, toCell] : []));
+  const add = (text: string, piece: string, index: number): string =>
+    text + (turns[index % turns.length]?.(piece) ?? piece);
+  for await (const batch of batches) yield batch.reduce((text, { lines }) => lines.split(MARK).reduce(add, text), '');
 }

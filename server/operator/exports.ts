@@ -1,14 +1,14 @@
 import { type RawBuilder, sql } from 'kysely';
 import { inBatches } from '../database/snapshot';
 import type { Db } from '../database/tables';
-import { type Column, csvChunks, digits, joined, LINE_END, layout, textCell, time } from './csv';
+import { type Column, csvChunks, digits, line, textCell, time } from './csv';
 import { storeGroup } from './storeGroup';
 
 // Rows come in the order stored, since a sort would have to hold them all. No note is exported: one may name a person.
 
 const { ref } = sql;
 
-const SUBMISSION = layout([
+const SUBMISSION: Column[] = [
   ['submission_id', ref('id')],
   ['kind', ref('kind')],
   ['status', ref('status')],
@@ -20,7 +20,7 @@ const SUBMISSION = layout([
   ['purchase_date', ref('purchaseDate')],
   ['store', ref('storeName'), textCell],
   ['store_group', ref('storeName'), (name) => textCell(storeGroup(name).key)],
-]);
+];
 
 const ITEM_FACTS: Column[] = [
   ['barcode', digits('upc')],
@@ -41,47 +41,44 @@ function earning(cents: RawBuilder<number>): Column[] {
 }
 
 const keptCents = sql<number>`items."rewardCents" * (1 - declined)`;
-const ITEM = layout([['line', sql`position + 1`], ...ITEM_FACTS, ...earning(keptCents)]);
+const ITEM: Column[] = [...SUBMISSION, ['line', sql`position + 1`], ...ITEM_FACTS, ...earning(keptCents)];
 
 /** What the reviewer added to the rewards of the items that were kept, or took off. */
 const adjustmentCents = sql<number>`submissions."rewardCents" - case "itemCount" when 1 then ${keptCents}
   else (select sum(${keptCents}) from items where "submissionId" = submissions.id) end`;
 
-/** The end of a line of its own, after a submission's last item. */
-const adjustment = sql<string | null>`case
+/** A line of its own, after a submission's last item. */
+const ADJUSTMENT: Column[] = [
+  ...SUBMISSION,
+  ['line', sql`'adjustment'`],
+  ...ITEM_FACTS.map(([heading, , toCell]): Column => [heading, sql`''`, toCell]),
+  ...earning(adjustmentCents),
+];
+
+const itemLines = sql<string>`${line(ITEM)} || case
   when position = "itemCount" - 1 and status in ('pending', 'approved') and ${adjustmentCents} <> 0
-  then ${joined([sql`'adjustment'`, ...ITEM_FACTS.map(() => sql`''`), ...earning(adjustmentCents).map(([, value]) => value)])} end`;
+  then ${line(ADJUSTMENT)} else '' end`;
 
 function items(snapshot: Db): AsyncGenerator<string> {
-  const rows = snapshot
-    .selectFrom('items')
-    // Every item has its submission. A left join keeps the items' order, which updates do not disturb.
-    .leftJoin('submissions', 'submissions.id', 'items.submissionId')
-    .select([...SUBMISSION.selections, ...ITEM.selections, adjustment.as('adjustment')]);
-  return csvChunks(inBatches(snapshot, rows), {
-    headings: `${SUBMISSION.headings},${ITEM.headings}`,
-    cellsOf(row) {
-      const submission = SUBMISSION.cellsOf(row);
-      const line = `${submission},${ITEM.cellsOf(row)}`;
-      return row.adjustment ? `${line}${LINE_END}${submission},${row.adjustment}` : line;
-    },
-  });
+  // Every item has its submission. A left join keeps the items' order, which updates do not disturb.
+  const rows = snapshot.selectFrom('items').leftJoin('submissions', 'submissions.id', 'items.submissionId');
+  return csvChunks(ITEM, inBatches(snapshot, rows.select(itemLines.as('lines'))));
 }
 
-const ENTRY = layout([
+const ENTRY: Column[] = [
   ['time_utc', time('createdAt')],
   ['event', ref('event')],
   ['subject_id', ref('subjectId')],
   ['account_id', ref('userId')],
   ['pending_cents', ref('pendingCents')],
   ['available_cents', ref('availableCents')],
-]);
+];
 
 function ledger(snapshot: Db): AsyncGenerator<string> {
-  return csvChunks(inBatches(snapshot, snapshot.selectFrom('ledger').select(ENTRY.selections)), ENTRY);
+  return csvChunks(ENTRY, inBatches(snapshot, snapshot.selectFrom('ledger').select(line(ENTRY).as('lines'))));
 }
 
-const PAYOUT = layout([
+const PAYOUT: Column[] = [
   ['payout_id', ref('payouts.id')],
   ['status', ref('status')],
   ['account_id', ref('userId')],
@@ -95,11 +92,11 @@ const PAYOUT = layout([
   ['failure_reason', ref('failureReason'), textCell],
   ['amount_cents', ref('amountCents')],
   ['withdrawn_cents', sql`case status when 'failed' then 0 else "amountCents" end`],
-]);
+];
 
 function payouts(snapshot: Db): AsyncGenerator<string> {
-  const rows = snapshot.selectFrom('payouts').leftJoin('users', 'users.id', 'payouts.userId').select(PAYOUT.selections);
-  return csvChunks(inBatches(snapshot, rows), PAYOUT);
+  const rows = snapshot.selectFrom('payouts').leftJoin('users', 'users.id', 'payouts.userId');
+  return csvChunks(PAYOUT, inBatches(snapshot, rows.select(line(PAYOUT).as('lines'))));
 }
 
 /** Each gives its CSV in pieces. */

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { stringify } from 'csv-stringify/sync';
 import { type RawBuilder, sql } from 'kysely';
+import { remembering } from './remembering';
 
 /** With no `toCell`, its value must need no quoting: a number, an id, a date or one of the program's own words. */
 export type Column = [heading: string, value: RawBuilder<unknown>, toCell?: (text: string) => string];
@@ -45,8 +46,8 @@ export function time(column: string): RawBuilder<unknown> {
  * each value that has a `toCell`, for `csvChunks` to find.
  */
 export function line(columns: Column[]): RawBuilder<string> {
-  const values = columns.map(([, value, toCell]) => (toCell ? sql.join([sql.lit(MARK), value, sql.lit(MARK)]) : value));
-  return sql`concat(${sql.join(values, sql`, ',', `)}, ${sql.lit(LINE_END)})`;
+  const form = columns.map(([, , toCell]) => (toCell ? `${MARK}%s${MARK}` : '%s')).join(',') + LINE_END;
+  return sql`format(${sql.lit(form)}, ${sql.join(columns.map(([, value]) => value))})`;
 }
 
 /** Each row holds one or more of `line`, with a `toCell` in the same places as `columns`. */
@@ -56,7 +57,7 @@ export async function* csvChunks(
 ): AsyncGenerator<string> {
   yield BYTE_ORDER_MARK + columns.map(([heading]) => heading).join(',') + LINE_END;
   // Between the marks, finished text and values take turns.
-  const turns = columns.flatMap(([, , toCell]) => (toCell ? [undefined, toCell] : []));
+  const turns = columns.flatMap(([, , toCell]) => (toCell ? [undefined, remembering(toCell)] : []));
   const add = (text: string, piece: string, index: number): string =>
     text + (turns[index % turns.length]?.(piece) ?? piece);
   for await (const batch of batches) yield batch.reduce((text, { lines }) => lines.split(MARK).reduce(add, text), '');

@@ -1,15 +1,14 @@
 import { storeKey, withoutKindOfStore } from '../../src/utils/domain/storeName';
 import { CHAIN_FORMS } from '../reading/receipt/chains';
+import { remembering } from './remembering';
 
 /** The stores that count as one, and this spelling's name for them. */
 export type StoreGroup = { key: string; name: string };
 
 // A bare number is a branch's only if it is too long to be part of a name such as "Market 32".
 const BRANCH = /(?:\b(?:store|str)\.?\s*)?(?:#|\bno\b\.?)\s*\d+|\bstore\s+\d+|[\s-]\d{3,}\s*$/gi;
-const MOST_REMEMBERED = 20_000;
 
 const CHAINS = new Map(CHAIN_FORMS.map((chain) => [chain.form.toLowerCase(), chain]));
-const remembered = new Map<string, StoreGroup>();
 
 /** Any words may follow a chain's name, as in "Safeway Oakland", unless the name is also a common word. */
 function chainOf(name: string): string | undefined {
@@ -37,11 +36,4 @@ function findGroup(storeName: string): StoreGroup {
  * "Safe Way #1234" counts with Safeway. This is for figures alone: duplicates go by `storeKey`, which keeps branches
  * apart.
  */
-export function storeGroup(storeName: string): StoreGroup {
-  const known = remembered.get(storeName);
-  if (known) return known;
-  if (remembered.size >= MOST_REMEMBERED) remembered.clear();
-  const group = findGroup(storeName);
-  remembered.set(storeName, group);
-  return group;
-}
+export const storeGroup: (storeName: string) => StoreGroup = remembering(findGroup);

@@ -74,6 +74,19 @@ export function isRead(photo: ReadPhoto, sought: Sought): boolean {
   return (sought === 'receipt' ? photo.receipt : labelFindings(photo, sought)) !== null;
 }
 
+const fingerprintSetter = (table: ReadingRow['table']) =>
+  prepared((db, { key, fingerprint }: { key: string; fingerprint: Fingerprint }) =>
+    db.updateTable(table).set({ fingerprint }).where('key', '=', key).where('fingerprint', 'is', null).returning('key'),
+  );
+const SET_FINGERPRINT = { photos: fingerprintSetter('photos'), longReceipts: fingerprintSetter('longReceipts') };
+
+const insertPaperKeys = prepared((db, { rows }: { rows: Row<'paperKeys'>[] }) =>
+  db
+    .insertInto('paperKeys')
+    .values(rows)
+    .onConflict((conflict) => conflict.doNothing()),
+);
+
 /** Keeps a row's first fingerprint, and indexes it under `photoKey`. */
 export async function storeFingerprint(
   trx: Trx,
@@ -81,20 +94,9 @@ export async function storeFingerprint(
   photoKey: string,
   { findings, fingerprint }: OwnReading,
 ): Promise<void> {
-  const isFirst = await trx
-    .updateTable(table)
-    .set({ fingerprint })
-    .where('key', '=', key)
-    .where('fingerprint', 'is', null)
-    .returning('key')
-    .executeTakeFirst();
+  const [isFirst] = await SET_FINGERPRINT[table](trx, { key, fingerprint });
   const keys = isFirst ? paperKeys([fingerprint], printedPurchases(findings)) : [];
-  if (keys.length === 0) return;
-  await trx
-    .insertInto('paperKeys')
-    .values(keys.map((paperKey) => ({ paperKey, photoKey })))
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  if (keys.length > 0) await insertPaperKeys(trx, { rows: keys.map((paperKey) => ({ paperKey, photoKey })) });
 }
 
 /** A photo's first reading stands, so that asking again cannot change what the reviewer is shown. */

@@ -2,11 +2,12 @@ import { sql } from 'kysely';
 import type { User } from '../../src/utils/domain/schemas/account';
 import { countOf } from '../../src/utils/domain/wording';
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import type { Db } from '../database/tables';
 import { sha256 } from '../hash';
 import { ApiError } from '../http/apiError';
 import { HOUR_MS, MINUTE_MS, SECOND_MS, shifted, type Timestamp } from '../time';
-import { countsToward, userDay } from './userDay';
+import { countsToward, type UserDay, userDay } from './userDay';
 
 /** Counts live in the database, so that every process shares them and a restart resets nothing. */
 async function count(db: Db, key: string, windowMs: number, now: Date): Promise<{ used: number; resetsAt: Timestamp }> {
@@ -73,23 +74,18 @@ type DailyAllowance = {
   limitText?: string;
 };
 
-/** Counts by the user's own day. A use that does not fit is refused, and takes nothing. */
-export async function spendDailyAllowance(
-  { db, now }: Pick<Context, 'db' | 'now'>,
-  user: Pick<User, 'id' | 'timeZone'>,
-  { noun, most, amount = 1, limitText = countOf(most, noun) }: DailyAllowance,
-): Promise<void> {
-  const day = userDay(now(), user.timeZone);
+type DailyUse = { userId: string; noun: string; day: UserDay; amount: number; mostBefore: number };
+
+const addDailyUse = prepared((db, { userId, noun, day, amount, mostBefore }: DailyUse) => {
   const isSameDay = countsToward(day, 'dailyUsage', 'lastUsedAt');
   const usedBefore = sql<number>`case when ${isSameDay} then "dailyUsage".used else 0 end`;
   const later = (column: 'localDate' | 'dayEndsAt') => {
     const [stored, given] = [sql.id('dailyUsage', column), sql.id('excluded', column)];
     return sql<string>`case when ${isSameDay} and ${stored} > ${given} then ${stored} else ${given} end`;
   };
-
-  const spent = await db
+  return db
     .insertInto('dailyUsage')
-    .values({ userId: user.id, noun, localDate: day.date, dayEndsAt: day.endsAt, lastUsedAt: day.now, used: amount })
+    .values({ userId, noun, localDate: day.date, dayEndsAt: day.endsAt, lastUsedAt: day.now, used: amount })
     .onConflict((conflict) =>
       conflict
         .columns(['userId', 'noun'])
@@ -99,10 +95,19 @@ export async function spendDailyAllowance(
           lastUsedAt: day.now,
           used: sql`${usedBefore} + excluded.used`,
         })
-        .where(usedBefore, '<=', most - amount),
+        .where(usedBefore, '<=', mostBefore),
     )
-    .returning('used')
-    .executeTakeFirst();
+    .returning('used');
+});
+
+/** Counts by the user's own day. A use that does not fit is refused, and takes nothing. */
+export async function spendDailyAllowance(
+  { db, now }: Pick<Context, 'db' | 'now'>,
+  user: Pick<User, 'id' | 'timeZone'>,
+  { noun, most, amount = 1, limitText = countOf(most, noun) }: DailyAllowance,
+): Promise<void> {
+  const day = userDay(now(), user.timeZone);
+  const [spent] = await addDailyUse(db, { userId: user.id, noun, day, amount, mostBefore: most - amount });
   if (!spent) throw tooMany(`The limit is ${limitText} a day.`, Date.parse(day.endsAt) - now().getTime());
 }
 

@@ -61,21 +61,20 @@ test('sections keep their order through a retake and a removal, and stop at five
   expect(sectionsOf(app, draftId).map(({ id }) => id)).toEqual([retaken, ...ids.slice(2, 5)]);
 });
 
-test('a reading of the first section alone is dropped once there is a second, and both are read as one', async () => {
+test('a reading of the first section alone is dropped, and the sections added meanwhile are read once, as one', async () => {
   const { app, network } = await useApp();
   const draftId = app.dispatch(startDraft('claim'));
   const alone = network.holdReply('POST /receipts/read');
   await addSection(app, draftId, 0);
   await alone.isHeld;
   const together = network.holdReply('POST /receipts/read');
-  await addSection(app, draftId, 1);
-  await together.isHeld;
+  for (const section of [1, 2, 3]) await addSection(app, draftId, section);
   alone.release();
-  await eventually(() => expect(Object.values(app.getState().readings.asked)[0].state).not.toBe('reading'));
+  await together.isHeld;
   expect(sectionsOf(app, draftId)[0].reading).toBeNull();
   together.release();
   await eventually(() => expect(sectionsOf(app, draftId)[0].reading).not.toBeNull());
-  expect([network.count('POST /photos'), network.count('POST /receipts/read')]).toEqual([2, 2]);
+  expect([network.count('POST /photos'), network.count('POST /receipts/read')]).toEqual([4, 2]);
 });
 
 test('a draft stored without units, sections or corrections opens whole and is sent', async () => {

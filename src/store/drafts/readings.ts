@@ -9,7 +9,7 @@ import { type Draft, type DraftPhoto, photoSchema } from './draft';
 import { devicePhotoIds, photoName, readTogether } from './draftPhotos';
 import { photoRead, uploadsChanged } from './draftsSlice';
 import { claimOnReceipt, receiptValues } from './draftValues';
-import { type Asking, askingChanged, askingKey } from './readingsSlice';
+import { type Asking, askingChanged, askingKey, isReadingReceipt } from './readingsSlice';
 
 const ROUTES: Record<PhotoRole, string> = {
   receipt: '/receipts/read',
@@ -86,7 +86,9 @@ export function readNextPhoto(): AppThunk<Promise<void>> {
     const holders = draft.photos.filter((photo) => readTogether(draft, photo)[0] === photo);
     const underWay = holders.filter((photo) => readings.asked[askingKey(draft, photo)]?.state === 'reading');
     const due = holders.filter((photo) => needsReading(draft, photo) && !readings.asked[askingKey(draft, photo)]);
-    const photo = due.find(({ role }) => role === 'receipt') ?? due.at(-1);
+    // The server would read every passing set of sections in turn, and the last could run out of time.
+    const ready = isReadingReceipt(readings) ? due.filter(({ role }) => role !== 'receipt') : due;
+    const photo = ready.find(({ role }) => role === 'receipt') ?? ready.at(-1);
     if (!photo || underWay.length >= MOST_AT_ONCE) return;
 
     const client = sessionClient({ dispatch, getState });

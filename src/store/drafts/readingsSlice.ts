@@ -18,6 +18,11 @@ export function askingKey(draft: Draft, photo: DraftPhoto): string {
   return [photo.role, ...readTogether(draft, photo).map(({ id }) => id)].join(' ');
 }
 
+/** Any receipt, even one whose photos have changed since. */
+export function isReadingReceipt({ asked }: ReadingsState): boolean {
+  return Object.entries(asked).some(([key, { state }]) => key.startsWith('receipt ') && state === 'reading');
+}
+
 function forgetEnded(state: ReadingsState): void {
   for (const [key, asking] of Object.entries(state.asked)) if (asking.state !== 'reading') delete state.asked[key];
 }

@@ -15,4 +15,4 @@ function phone(platform) {
 }
 
 // The first test of a file also waits for React Native to be compiled.
-module.exports = { projects: [phone('ios'), phone('android')], testTimeout: 120_000 };
+module.exports = { projects: [phone('ios'), phone('android')], testTimeout: 120_000, maxWorkers: 2 };

@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 
 const NOT_ABOUT_THE_DATABASE = [
   'server/reading/{fingerprint,label,receipt,text}/**',
-  'server/{check,services,workers}/**',
+  'server/{check,demo,services,workers}/**',
   'server/photos/{hardFiles,pdf}.test.ts',
 ];
 

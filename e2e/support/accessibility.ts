@@ -14,6 +14,11 @@ const SIZES = {
 
 let screensSeen = 0;
 
+/** The app has no frames, so axe need not open a second page to put their results together. */
+function axeOn(page: Page): AxeBuilder {
+  return new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+}
+
 async function expectNothingSerious(axe: AxeBuilder): Promise<void> {
   const serious = (await axe.analyze()).violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -52,9 +57,9 @@ async function savePictures(page: Page, folder: string): Promise<void> {
  * With `SCREENSHOTS_DIR`, it also saves pictures of the page in both, at three sizes.
  */
 export async function expectAccessible(page: Page): Promise<void> {
-  await expectNothingSerious(new AxeBuilder({ page }));
+  await expectNothingSerious(axeOn(page));
   await turnTo(page, 'dark');
-  await expectNothingSerious(new AxeBuilder({ page }).withRules(RULES_ABOUT_COLOR));
+  await expectNothingSerious(axeOn(page).withRules(RULES_ABOUT_COLOR));
   await turnTo(page, 'light');
   if (process.env.SCREENSHOTS_DIR) await savePictures(page, process.env.SCREENSHOTS_DIR);
 }

@@ -17,14 +17,18 @@ export type Parts = {
 
 type Occasion = { userId: string; today: UserDay; readTurn: number; replaced: Submission | null };
 
-/** What a new submission's row is left to hold by default. */
-const UNTOUCHED = {
+export const NO_DECISION = {
   reviewedAt: null,
   reviewerId: null,
   rejectReason: null,
   rejectNote: null,
   rejectPhotoKey: null,
   approvalNote: null,
+} as const;
+
+/** What a new submission's row is left to hold by default. */
+const UNTOUCHED = {
+  ...NO_DECISION,
   replacedBy: null,
   readLeaseEndsAt: null,
   readFailures: 0,

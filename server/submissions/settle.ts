@@ -10,6 +10,7 @@ import { ledger } from '../ledger/ledger';
 import { queueNotice } from '../notices/queue';
 import { releasePhotos } from '../photos/uses';
 import { withUserLocked } from '../users/users';
+import { NO_DECISION } from './newRecord';
 import { findOwn, findRecord, type Sender, type SubmissionRecord, toSubmission } from './records';
 
 export type Outcome =
@@ -28,16 +29,6 @@ export type Outcome =
       rejectPhotoKey: string | null;
     }
   | { status: 'deleted' };
-
-const UNDECIDED = {
-  status: 'pending',
-  reviewedAt: null,
-  reviewerId: null,
-  rejectReason: null,
-  rejectNote: null,
-  rejectPhotoKey: null,
-  approvalNote: null,
-} as const;
 
 /** Any change of status ends its hold, and has the queue's marks worked out again. */
 async function changeStatus(
@@ -103,7 +94,7 @@ export async function settleSubmission(
 /** The one way back, under the owner's lock. It rejoins the reading queue, which skips a decided submission's labels. */
 export async function unsettleSubmission(trx: Trx, record: SubmissionRecord, now: Date): Promise<Revised> {
   const rewardCents = await ledger.reopen(trx, record.submission, now);
-  return changeStatus(trx, record, { ...UNDECIDED, rewardCents, readTurn: 0, readFailures: 0 });
+  return changeStatus(trx, record, { ...NO_DECISION, status: 'pending', rewardCents, readTurn: 0, readFailures: 0 });
 }
 
 export function deleteSubmission({ db, now }: Context, { id, kind, userId }: Sender): Promise<Submission> {

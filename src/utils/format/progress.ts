@@ -1,11 +1,5 @@
-import { formatCents } from '../domain/money';
-import type { Rescued, UsualWaits } from '../domain/schemas/progress';
+import type { UsualWaits } from '../domain/schemas/progress';
 import { countOf } from '../domain/wording';
-
-/** "12 items rescued, worth $48.10". Null before the first. */
-export function rescuedSummary({ items, valueCents }: Rescued): string | null {
-  return items > 0 ? `${countOf(items, 'item')} rescued, worth ${formatCents(valueCents)}` : null;
-}
 
 /** Loosely, since half of all waits are longer than their median. */
 function roughly(minutes: number): string {

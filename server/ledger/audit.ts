@@ -102,19 +102,15 @@ export const findAdvances = sql<Unsettled>`
     from advances join users on users.id = advances."userId"
   ) as sent where "amountCents" > 0`;
 
+/** For a row of `payouts`: what went wrong at its latest attempt, if anything. */
+export const lastFault = sql<string | null>`(
+  select fault from "payoutAttempts" where "payoutId" = payouts.id order by number desc limit 1)`.as('lastFault');
+
 function findStuckPayouts(db: Db, now: Date): Promise<StuckPayout[]> {
   return db
     .selectFrom('payouts')
     .selectAll()
-    .select((payout) =>
-      payout
-        .selectFrom('payoutAttempts')
-        .select('fault')
-        .whereRef('payoutId', '=', 'payouts.id')
-        .orderBy('number', 'desc')
-        .limit(1)
-        .as('lastFault'),
-    )
+    .select(lastFault)
     .select((payout) =>
       payout
         .selectFrom('users')

@@ -2,6 +2,7 @@ import { formatCents } from '../../../src/utils/domain/money';
 import { tidyLine } from '../../../src/utils/domain/typedText';
 import { countOf } from '../../../src/utils/domain/wording';
 import type { Db, Row } from '../../database/tables';
+import { lastFault } from '../../ledger/audit';
 import { recordsAbout, type ShownRecord } from '../../records/records';
 import { countsByStatus } from '../../submissions/lists';
 import type { Timestamp } from '../../time';
@@ -49,14 +50,7 @@ async function payoutLines(db: Db, userId: string, most: number): Promise<string
   const payouts = await db
     .selectFrom('payouts')
     .selectAll()
-    .select(({ selectFrom }) =>
-      selectFrom('payoutAttempts')
-        .select('fault')
-        .whereRef('payoutId', '=', 'payouts.id')
-        .orderBy('number', 'desc')
-        .limit(1)
-        .as('lastFault'),
-    )
+    .select(lastFault)
     .where('userId', '=', userId)
     .orderBy('createdAt', 'desc')
     .limit(most)

@@ -1,5 +1,13 @@
 import { expectAccessible } from './support/accessibility';
-import { enterItem, enterReceipt, expectPending, fillClaim, submissionsOf, YOGURT } from './support/claimSteps';
+import {
+  enterItem,
+  enterReceipt,
+  expectPending,
+  fillClaim,
+  holdRequest,
+  submissionsOf,
+  YOGURT,
+} from './support/claimSteps';
 import { storedRecords } from './support/deviceSteps';
 import { expect, test } from './support/fixtures';
 import { chooseFromLibrary, takePhoto } from './support/photoSteps';
@@ -289,7 +297,32 @@ test('a draft open in two tabs follows the other tab as it is changed and sent',
   await field(otherTab, 'Price paid').fill('5');
 
   await expect(figure(page, 'reward')).toContainText('$1.00');
+  const claim = await holdRequest(page, '/claims');
   await button(page, 'Submit').click();
+  await expect(button(otherTab, 'Done')).toBeVisible();
+  await claim.release();
   for (const tab of [page, otherTab]) await expectPending(tab, '$1.00');
+  expect(await submissionsOf(shopper)).toHaveLength(1);
+});
+
+test('a reading that lands in a tab that is behind does not bring back a sent draft', async ({
+  page,
+  context,
+  shopper,
+}) => {
+  await page.route('/dates/read', () => {});
+  await fillClaim(page, shopper.today(2));
+  await expect.poll(() => storedRecords(page)).toContain(shopper.today(2));
+  const otherTab = await context.newPage();
+  await otherTab.addInitScript('BroadcastChannel.prototype.addEventListener = () => {}');
+  const reading = await holdRequest(otherTab, '/dates/read');
+  await openApp(otherTab);
+  await Promise.all([otherTab.waitForRequest('/dates/read'), button(otherTab, /^Greek yogurt.*Draft/).click()]);
+
+  await button(page, 'Submit').click();
+  await expectPending(page, '$0.80');
+  await reading.release();
+  await expect(button(otherTab, 'Submit')).toBeHidden();
+  await expect.poll(() => storedRecords(page)).not.toContain('"delivery"');
   expect(await submissionsOf(shopper)).toHaveLength(1);
 });

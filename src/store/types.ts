@@ -1,12 +1,14 @@
 import type { ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
 import type { PhotoId } from '../utils/photos/photoFiles';
 import type { Result } from './api/failure';
-import type { Draft } from './drafts/draft';
+import type { DraftChange } from './drafts/draftChanges';
 import type { RootState } from './rootReducer';
 
 export interface KeeperService {
-  /** Stores the draft as it is now, or its absence. Resolves to whether the device has it. */
-  save(draftId: string, before?: Draft): Promise<boolean>;
+  /** Stores a change that has just been made in memory. */
+  note(change: DraftChange): void;
+  /** Resolves to whether the device has the draft's changes. Memory then has those of other tabs too. */
+  save(draftId: string): Promise<boolean>;
   /** Takes in the stored drafts, except where this tab holds something newer. */
   load(): Promise<void>;
 }

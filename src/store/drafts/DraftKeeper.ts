@@ -1,7 +1,8 @@
-import { readRecords, removeRecord, writeRecord } from '../../utils/device/deviceStorage';
-import { type PhotoId, removePhotos } from '../../utils/photos/photoFiles';
+import { readRecords, updateRecord } from '../../utils/device/deviceStorage';
+import { removePhotos } from '../../utils/photos/photoFiles';
 import type { KeeperService, StoreAccess } from '../types';
-import { DRAFT_FORMAT_VERSION, type Draft, isBlank } from './draft';
+import { DRAFT_FORMAT_VERSION, type Draft } from './draft';
+import { type DraftChange, holdsEntries, withChanges } from './draftChanges';
 import { devicePhotoIds } from './draftPhotos';
 import { draftsLoaded, type SaveState, saveStateChanged, selectSaveState } from './draftsSlice';
 import { storedDraftSchema } from './storedDraft';
@@ -13,25 +14,36 @@ function keyOf(userId: string, draftId = ''): string {
   return `${DRAFT_KEY_PREFIX}${userId}:${draftId}`;
 }
 
-/** What a record should hold, and the photos that can go once it does. */
-type Change = { draft: Draft | undefined; unusedPhotoIds: PhotoId[] };
+/** The changes that a record lacks, and this tab's copy, which has them. */
+type Due = { changes: DraftChange[]; draft: Draft | undefined; hasFailed: boolean };
 
 /** Keeps the device's copy of the signed-in account's drafts. Reads and writes happen in the order they were asked. */
 export class DraftKeeper implements KeeperService {
   private lastTask: Promise<unknown> = Promise.resolve();
-  /** Only each record's newest change is written, so that fast typing builds no queue before a slow disk. */
-  private readonly due = new Map<string, Change>();
+  /** One write takes all of a record's changes, so that fast typing builds no queue before a slow disk. */
+  private readonly due = new Map<string, Due>();
 
   constructor(private readonly store: StoreAccess) {}
 
-  save(draftId: string, before?: Draft): Promise<boolean> {
+  note(change: DraftChange): void {
+    const { session, drafts } = this.store.getState();
+    if (!session.user) return;
+    const key = keyOf(session.user.id, change.draftId);
+    const draft = drafts.byId[change.draftId];
+    // Opening a correction makes a blank draft, which must not replace another tab's changes to that submission.
+    if (!this.due.has(key) && ![change.before, draft].some(holdsEntries)) return;
+    const due = this.due.get(key) ?? { changes: [], draft, hasFailed: false };
+    due.changes.push(change);
+    due.draft = draft;
+    this.due.set(key, due);
+    this.save(change.draftId);
+  }
+
+  save(draftId: string): Promise<boolean> {
     const state = this.store.getState();
     const userId = state.session.user?.id;
     if (!userId) return Promise.resolve(false);
     const key = keyOf(userId, draftId);
-    const draft = state.drafts.byId[draftId];
-    const held = [...(this.due.get(key)?.unusedPhotoIds ?? []), ...devicePhotoIds(before?.photos)];
-    this.due.set(key, { draft, unusedPhotoIds: held.filter((id) => !devicePhotoIds(draft?.photos).includes(id)) });
 
     const report = (saveState: SaveState): void => {
       const now = this.store.getState();
@@ -40,30 +52,23 @@ export class DraftKeeper implements KeeperService {
     };
     if (selectSaveState(state, draftId) === 'saved') report('saving');
     return this.inTurn(async () => {
-      const isSaved = await this.write(key);
+      const isSaved = await this.write(userId, draftId);
       if (!isSaved || !this.due.has(key)) report(isSaved ? 'saved' : 'failed');
       return isSaved;
     });
   }
 
   async load(): Promise<void> {
-    const { session } = this.store.getState();
-    const userId = session.user?.id;
+    const userId = this.store.getState().session.user?.id;
     if (!userId) return;
     this.resumeUnsaved(userId);
-    const before = this.store.getState().drafts;
-    const stored = await this.inTurn(() => readRecords(keyOf(userId), storedDraftSchema).catch(() => null));
-    const { session: sessionNow, drafts: now } = this.store.getState();
-    if (!stored || sessionNow.token !== session.token) return;
-
-    const isSettled = (id: string): boolean => now.byId[id] === before.byId[id] && !now.unsaved[id];
-    const drafts = stored.filter(
-      (draft) => isSettled(draft.id) && JSON.stringify(draft) !== JSON.stringify(now.byId[draft.id]),
-    );
-    const goneIds = Object.values(now.byId)
-      .filter((draft) => isSettled(draft.id) && !isBlank(draft) && !stored.some(({ id }) => id === draft.id))
-      .map(({ id }) => id);
-    if (drafts.length + goneIds.length > 0) this.store.dispatch(draftsLoaded({ drafts, goneIds }));
+    await this.inTurn(async () => {
+      const stored = await readRecords(keyOf(userId), storedDraftSchema).catch(() => null);
+      if (!stored) return;
+      const held = Object.values(this.store.getState().drafts.byId).filter(holdsEntries);
+      const settledIds = [...stored, ...held].map(({ id }) => id).filter((id) => !this.due.has(keyOf(userId, id)));
+      this.takeIn(userId, new Map(settledIds.map((id) => [id, stored.find((draft) => draft.id === id)])));
+    });
   }
 
   /** Changes that the device failed to store left memory when their account signed out, and are newer than its copy. */
@@ -72,23 +77,47 @@ export class DraftKeeper implements KeeperService {
     for (const [key, { draft }] of [...this.due]) {
       const draftId = key.slice(prefix.length);
       if (!key.startsWith(prefix) || this.store.getState().drafts.unsaved[draftId]) continue;
-      if (draft) this.store.dispatch(draftsLoaded({ drafts: [draft], goneIds: [] }));
+      this.takeIn(userId, new Map([[draftId, draft]]));
       this.save(draftId);
     }
   }
 
-  private async write(key: string): Promise<boolean> {
-    const change = this.due.get(key);
-    if (!change) return true;
-    const { draft, unusedPhotoIds } = change;
+  private async write(userId: string, draftId: string): Promise<boolean> {
+    const key = keyOf(userId, draftId);
+    const due = this.due.get(key);
+    if (!due) return true;
+    let { draft, changes } = due;
     try {
-      await (draft && !isBlank(draft) ? writeRecord(key, { version: DRAFT_FORMAT_VERSION, draft }) : removeRecord(key));
+      await updateRecord(key, storedDraftSchema, (stored, isUnreadable) => {
+        changes = [...due.changes];
+        // On iOS a write that failed shows in later reads, and its changes must not be made twice.
+        draft = due.hasFailed || isUnreadable ? due.draft : withChanges(stored ?? undefined, changes);
+        return holdsEntries(draft) ? { version: DRAFT_FORMAT_VERSION, draft } : null;
+      });
     } catch {
+      due.hasFailed = true;
       return false;
     }
-    if (this.due.get(key) === change) this.due.delete(key);
-    await removePhotos(unusedPhotoIds);
+    const later = due.changes.slice(changes.length);
+    const latest = withChanges(draft, later);
+    if (later.length === 0) this.due.delete(key);
+    else this.due.set(key, { changes: later, draft: latest, hasFailed: false });
+    this.takeIn(userId, new Map([[draftId, latest]]));
+
+    const kept = devicePhotoIds(draft?.photos);
+    const held = new Set(changes.flatMap(({ before }) => devicePhotoIds(before?.photos)));
+    await removePhotos([...held].filter((id) => !kept.includes(id)));
     return true;
+  }
+
+  /** Puts these in the place of this tab's copies, where they differ. */
+  private takeIn(userId: string, draftsById: Map<string, Draft | undefined>): void {
+    const { session, drafts: now } = this.store.getState();
+    if (session.user?.id !== userId) return;
+    const differing = [...draftsById].filter(([id, draft]) => JSON.stringify(draft) !== JSON.stringify(now.byId[id]));
+    const drafts = differing.flatMap(([, draft]) => draft ?? []);
+    const goneIds = differing.filter(([, draft]) => !draft).map(([id]) => id);
+    if (differing.length > 0) this.store.dispatch(draftsLoaded({ drafts, goneIds }));
   }
 
   private inTurn<Value>(task: () => Promise<Value>): Promise<Value> {

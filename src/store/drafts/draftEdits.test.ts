@@ -195,11 +195,14 @@ test('a submitted draft takes no reading, and none changes it once it is taken b
   act('draftSubmitted', { submissionId: 'first' });
   const frozen = draft();
   unread.read({ upc: `00${YOGURT}`, bestByDate: null });
-  act('deliveryMoved', { submissionId: 'earlier', to: { state: 'reopened' } });
-  act('deliveryMoved', { submissionId: 'first', to: { state: 'held', day: '2027-01-04', message: '' } });
+  const recall = { submissionId: 'first', from: 'queued', to: { state: 'reopened' } };
+  act('deliveryMoved', { ...recall, submissionId: 'earlier' });
+  act('deliveryMoved', { ...recall, from: 'held' });
+  act('deliveryMoved', { ...recall, to: { state: 'held', day: '2027-01-04', message: '' } });
   expect(draft()).toBe(frozen);
 
-  act('deliveryMoved', { submissionId: 'first', to: { state: 'reopened' } });
+  act('deliveryMoved', recall);
+  expect(draft().delivery).toEqual({ state: 'reopened' });
   takePhoto('date').read({ bestByDate: '2027-01-09', printed: null });
   expect(item().bestByDate).toBe('2027-01-06');
 });

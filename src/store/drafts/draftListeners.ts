@@ -4,7 +4,6 @@ import { submissionsApi } from '../api/submissionsApi';
 import { isSessionChange } from '../rootReducer';
 import type { StartListening } from '../types';
 import { noteOriginal, noteOriginalGone } from './correctionActions';
-import { isBlank } from './draft';
 import { draftsLoaded, submissionDeleted } from './draftsSlice';
 import { readNextPhoto } from './readings';
 import { readingsRenewed } from './readingsSlice';
@@ -14,13 +13,11 @@ export function listenToDrafts(startListening: StartListening): void {
   startListening({
     predicate: (action, state, before) =>
       state.drafts.byId !== before.drafts.byId && !isSessionChange(action) && !draftsLoaded.match(action),
-    effect: (_action, { getState, getOriginalState, extra: { keeper } }) => {
+    effect: (action, { getState, getOriginalState, extra: { keeper } }) => {
       const before = getOriginalState().drafts.byId;
       const now = getState().drafts.byId;
-      for (const id of Object.keys({ ...before, ...now })) {
-        // Storing a blank draft removes its record, in which another tab may have changes to the same submission.
-        const holdsEntries = [before[id], now[id]].some((draft) => draft && !isBlank(draft));
-        if (before[id] !== now[id] && holdsEntries) keeper.save(id, before[id]);
+      for (const draftId of Object.keys({ ...before, ...now })) {
+        if (before[draftId] !== now[draftId]) keeper.note({ draftId, action, before: before[draftId] });
       }
     },
   });

@@ -9,12 +9,13 @@ import {
   itemEdited,
   itemRemoved,
   OTHER,
+  photoAdded,
   recallDraft,
   saveDraftsAgain,
+  sectionRemoved,
   selectSaveState,
   signOut,
   startDraft,
-  submitDraft,
   useApp,
 } from '../testing/testApp';
 
@@ -101,6 +102,32 @@ describe('saving', () => {
     expect(app.rows()).toMatchObject([{ status: 'draft' }]);
     expect(device.storedDrafts()).toMatchObject([{ total: '12' }]);
     expect(device.photos.has(oldPhotoId)).toBe(false);
+  });
+
+  test('a change is made once, though the save that failed had stored it', async () => {
+    const { app } = await useApp();
+    const draftId = await app.fillDraft();
+    for (const section of [1, 2]) {
+      app.dispatch(photoAdded({ draftId, role: 'receipt', itemId: null, section, photoId: await device.takePhoto() }));
+    }
+    await app.saved();
+
+    Object.assign(device, { isFull: true, keepsFailedWrites: true });
+    app.dispatch(sectionRemoved({ draftId, section: 0 }));
+    await app.saved();
+    device.isFull = false;
+    await app.dispatch(saveDraftsAgain());
+    expect(device.storedDrafts()[0].photos.filter(({ role }) => role === 'receipt')).toHaveLength(2);
+  });
+
+  test("an open draft's next change mends its damaged record", async () => {
+    const { app } = await useApp();
+    const draftId = await app.fillDraft();
+    const key = [...device.records.keys()].find((name) => name.endsWith(draftId));
+    device.records.set(key, '{"version":2,"dra');
+    app.dispatch(detailsEdited({ draftId, changes: { total: '12' } }));
+    await app.saved();
+    expect(device.storedDrafts()).toMatchObject([{ storeName: 'Corner Market', total: '12' }]);
   });
 
   test('changes that a full device could not store outlast a sign-out, and a draft taken back is not sent', async () => {
@@ -191,34 +218,5 @@ describe('saving', () => {
     await eventually(() => expect(device.photos.size).toBe(3));
     expect(device.storedDrafts()).toMatchObject([{ id: keptId }]);
     expect(app.getState().session.user).toBeNull();
-  });
-});
-
-describe('two browser tabs', () => {
-  test("keep each other's drafts, and see them on coming to the front", async () => {
-    const { app, openApp } = await useApp();
-    const otherTab = await openApp();
-    const ids = [await app.fillDraft(), await otherTab.fillDraft()];
-    expect(device.storedDrafts().map(({ id }) => id)).toEqual(ids);
-
-    await app.dispatch(deleteDraft(ids[0]));
-    await app.saved();
-    device.comeToForeground();
-    for (const tab of [app, otherTab]) await eventually(() => expect(tab.rows()).toMatchObject([{ id: ids[1] }]));
-  });
-
-  test('that both hold a waiting draft make one claim and leave nothing behind', async () => {
-    const { app, openApp, shopper } = await useApp();
-    device.setOnline(false);
-    app.dispatch(submitDraft(await app.fillDraft()));
-    await app.saved();
-    const otherTab = await openApp();
-    expect(otherTab.rows()).toMatchObject([{ status: 'waiting' }]);
-
-    device.setOnline(true);
-    await Promise.all([app.hasNoDrafts(), otherTab.hasNoDrafts()]);
-    await Promise.all([app.saved(), otherTab.saved()]);
-    expect((await shopper.balances()).pendingCents).toBe(80);
-    expect(device.storedDrafts()).toEqual([]);
   });
 });

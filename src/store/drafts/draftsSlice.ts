@@ -41,10 +41,10 @@ export const draftsSlice = createSlice({
       draft.submissionId = submissionId;
       draft.delivery = { state: 'queued' };
     }),
-    /** News of an earlier submission of the draft, or of one that has left the outbox, moves nothing. */
-    deliveryMoved(state, { payload }: About<Pick<Draft, 'submissionId'> & { to: Delivery }>) {
+    /** News of an earlier submission of the draft, or of one that another tab has moved on, moves nothing. */
+    deliveryMoved(state, { payload }: About<Pick<Draft, 'submissionId'> & { from: Delivery['state']; to: Delivery }>) {
       const draft = state.byId[payload.draftId];
-      if (draft?.submissionId !== payload.submissionId) return;
+      if (draft?.submissionId !== payload.submissionId || draft.delivery.state !== payload.from) return;
       if (outboxMayMove(draft, payload.to.state)) draft.delivery = payload.to;
     },
     /** It may have a draft that still waits for its reply, one that corrects it, or one refused for repeating it. */

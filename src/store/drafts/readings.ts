@@ -36,7 +36,7 @@ export function readingStatus(
   if (readTogether(draft, photo)[0]?.reading) return READ;
   if (!connection.isOnline) return OFFLINE;
   const asking = readings.asked[askingKey(draft, photo)] ?? READING;
-  // Another tab may have stored its unread copy over the answer.
+  // The answer was not taken in, as when another tab had just submitted the draft.
   return asking.state === 'read' ? FAILED : asking;
 }
 

@@ -2,7 +2,7 @@ import type { PhotoId } from '../../utils/photos/photoFiles';
 import { type Result, UNREACHABLE } from '../api/failure';
 import { sessionClient } from '../api/http';
 import { uploadsChanged } from '../drafts/draftsSlice';
-import type { KeeperService, StoreAccess } from '../types';
+import type { StoreAccess } from '../types';
 import { type UploadOptions, uploadPhoto } from './uploadPhoto';
 
 type Upload = { key: Promise<Result<string>>; signal?: AbortSignal };
@@ -11,10 +11,7 @@ type Upload = { key: Promise<Result<string>>; signal?: AbortSignal };
 export class DraftUploads {
   private readonly underWay = new Map<PhotoId, Upload>();
 
-  constructor(
-    private readonly store: StoreAccess,
-    private readonly keeper: KeeperService,
-  ) {}
+  constructor(private readonly store: StoreAccess) {}
 
   async keyFor(draftId: string, photoId: PhotoId, options: UploadOptions = {}): Promise<Result<string>> {
     const known = this.store.getState().drafts.byId[draftId]?.photos.find(({ id }) => id === photoId)?.key;
@@ -29,8 +26,6 @@ export class DraftUploads {
 
   private async upload(draftId: string, photoId: PhotoId, options: UploadOptions): Promise<Result<string>> {
     const { data, error } = await uploadPhoto(sessionClient(this.store), photoId, options);
-    // Another tab may have sent or changed the draft meanwhile, and saving this tab's copy would undo that.
-    await this.keeper.load();
     if (error) return { error };
     if (typeof data?.photoKey !== 'string') return { error: UNREACHABLE };
     this.store.dispatch(uploadsChanged({ draftId, photoIds: [photoId], key: data.photoKey }));

@@ -29,7 +29,7 @@ export class Outbox implements OutboxService {
     private readonly store: StoreAccess,
     private readonly keeper: KeeperService,
   ) {
-    this.uploads = new DraftUploads(store, keeper);
+    this.uploads = new DraftUploads(store);
   }
 
   wake(): void {

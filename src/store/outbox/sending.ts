@@ -21,8 +21,11 @@ export type Attempt = { client: SessionClient; uploads: DraftUploads; draft: Dra
 /** Resolves to the failure to try again after, or null when there is none. */
 type Step = AppThunk<Promise<Failure | null>>;
 
-export function move({ id, submissionId }: Draft, to: Delivery): ReturnType<typeof deliveryMoved> {
-  return deliveryMoved({ draftId: id, submissionId, to });
+export function move({ id: draftId, submissionId }: Draft, to: Delivery): AppThunk {
+  return (dispatch, getState) => {
+    const from = getState().drafts.byId[draftId]?.delivery.state;
+    if (from) dispatch(deliveryMoved({ draftId, submissionId, from, to }));
+  };
 }
 
 /** The draft as it now stands, unless the attempt was called off or another tab has dealt with it. */
@@ -109,6 +112,7 @@ function postDraft(attempt: Attempt): Step {
       if (draft.delivery.state === 'queued') dispatch(move(draft, { state: 'queued' }));
       return STORAGE_FAILED;
     }
+    if (!dispatch(stillDue(attempt))) return null;
 
     const { data, error } = await post(attempt.client, draft, attempt.signal);
     await keeper.load();

@@ -3,6 +3,7 @@ import type { Result } from '../api/failure';
 import { type SessionClient, sessionClient } from '../api/http';
 import { submissionUrl } from '../api/submissionsApi';
 import { originalOf } from '../drafts/correctionDraft';
+import { isInOutbox } from '../drafts/delivery';
 import type { Draft } from '../drafts/draft';
 import { originalChanged } from '../drafts/draftsSlice';
 import type { AppThunk, Recall, RecallPurpose } from '../types';
@@ -29,9 +30,9 @@ async function finish(
 /** The server's copy stays in review, and the draft becomes its correction where it can have one. */
 function reopenBeside(draft: Draft, stored: Submission): AppThunk<Recall> {
   return (dispatch, getState) => {
-    const { program } = getState();
+    const { program, drafts } = getState();
     const original = program && stored.status === 'pending' ? originalOf(stored, program) : null;
-    if (!original || original.obstacle) {
+    if (!original || original.obstacle || !drafts.byId[draft.id]) {
       dispatch(settleAsStored(draft, stored));
       return wasWithdrawn(stored) ? 'recalled' : 'sent';
     }
@@ -52,12 +53,17 @@ export function takeBack(draftId: string, purpose: RecallPurpose): AppThunk<Prom
     if (!draft) return 'sent';
 
     const mayBeStored = draft.delivery.state === 'posted' || draft.delivery.state === 'recalling';
-    if (mayBeStored) {
-      // Another tab must not take its own reply for the end of the draft.
-      dispatch(move(draft, { state: 'recalling', purpose }));
-      await keeper.save(draftId);
+    // Another tab must neither post it, nor take its own reply for the end of the draft.
+    dispatch(move(draft, mayBeStored ? { state: 'recalling', purpose } : { state: 'reopened' }));
+    await keeper.save(draftId);
+    if (!client.isCurrent()) return 'unknown';
+    if (!mayBeStored) {
+      const now = getState().drafts.byId[draftId];
+      const isOvertaken = !now || (isInOutbox(now) && now.submissionId === draft.submissionId);
+      return isOvertaken ? dispatch(takeBack(draftId, purpose)) : 'recalled';
     }
-    const outcome = mayBeStored ? await finish(client, draft, purpose) : 'absent';
+
+    const outcome = await finish(client, draft, purpose);
     if (!client.isCurrent()) return 'unknown';
     if (outcome === 'absent') {
       dispatch(move(draft, { state: 'reopened' }));

@@ -8,6 +8,8 @@ const blank = () => ({
   photos: new Map<string, Buffer>(),
   token: null as string | null,
   isFull: false,
+  /** As on iOS, where a value is read from memory though it never reached the disk. */
+  keepsFailedWrites: false,
   isOnline: true,
   timeZone: 'America/Chicago',
   now: () => new Date(),
@@ -32,6 +34,13 @@ export const device = {
   comeToForeground() {
     for (const listener of device.onForeground) listener();
   },
+  /** Another tab's write, at a moment that the test chooses. Null removes the draft. */
+  changeStoredDraft(draftId: string, changes: object | null) {
+    const [key, text] = [...device.records].find(([name]) => name.endsWith(`:${draftId}`));
+    const record = JSON.parse(text);
+    if (!changes) device.records.delete(key);
+    else device.records.set(key, JSON.stringify({ ...record, draft: { ...record.draft, ...changes } }));
+  },
   storedDrafts: () =>
     [...device.records].filter(([key]) => key.startsWith('draft:')).map(([, text]) => JSON.parse(text).draft),
 };
@@ -47,8 +56,8 @@ vi.mock('@react-native-async-storage/async-storage', () => ({
     getItem: async (key) => device.records.get(key) ?? null,
     removeItem: async (key) => void device.records.delete(key),
     async setItem(key, value) {
+      if (!device.isFull || device.keepsFailedWrites) device.records.set(key, value);
       if (device.isFull) throw new Error('The disk is full');
-      device.records.set(key, value);
     },
   },
 }));

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { readText, removeText, textKeys, writeText } from './textStorage';
+import { readText, removeText, textKeys, updateText, writeText } from './textStorage';
 
 function parseRecord<Value>(text: string | null, schema: z.ZodType<Value>): Value | null {
   try {
@@ -29,6 +29,19 @@ export async function readRecords<Value>(keyPrefix: string, schema: z.ZodType<Va
 /** Resolves once the record would outlive the app being killed. */
 export function writeRecord(key: string, value: unknown): Promise<void> {
   return writeText(key, JSON.stringify(value));
+}
+
+/** Stores what `change` makes of the record, with no other tab's write between. Null is no record. */
+export function updateRecord<Value>(
+  key: string,
+  schema: z.ZodType<Value>,
+  change: (stored: Value | null, isUnreadable: boolean) => object | null,
+): Promise<void> {
+  return updateText(key, (text) => {
+    const stored = parseRecord(text, schema);
+    const record = change(stored, stored === null && text !== null);
+    return record && JSON.stringify(record);
+  });
 }
 
 export function removeRecord(key: string): Promise<void> {

@@ -13,6 +13,12 @@ export function removeText(key: string): Promise<void> {
   return AsyncStorage.removeItem(key);
 }
 
+/** Stores what `change` makes of the text. Null is no text. */
+export async function updateText(key: string, change: (text: string | null) => string | null): Promise<void> {
+  const text = change(await readText(key));
+  await (text === null ? removeText(key) : writeText(key, text));
+}
+
 export function textKeys(): Promise<readonly string[]> {
   return AsyncStorage.getAllKeys();
 }

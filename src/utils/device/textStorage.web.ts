@@ -1,4 +1,4 @@
-import { del, get, keys, set } from 'idb-keyval';
+import { get, keys, promisifyRequest, set } from 'idb-keyval';
 import { createDurableStore } from './durableStore';
 
 // localStorage reaches the disk many seconds late, so nothing is written there. Release 0.1.0 kept its records in it,
@@ -6,9 +6,12 @@ import { createDurableStore } from './durableStore';
 const texts = createDurableStore('food-waste-rewards-records', 'texts');
 const otherTabs = new BroadcastChannel('records');
 
+function shownText(key: string, entry: string | null | undefined): string | null {
+  return entry === undefined ? localStorage.getItem(key) : entry;
+}
+
 export async function readText(key: string): Promise<string | null> {
-  const text = await get<string | null>(key, texts);
-  return text === undefined ? localStorage.getItem(key) : text;
+  return shownText(key, await get(key, texts));
 }
 
 export async function writeText(key: string, text: string): Promise<void> {
@@ -16,11 +19,21 @@ export async function writeText(key: string, text: string): Promise<void> {
   otherTabs.postMessage(key);
 }
 
-export async function removeText(key: string): Promise<void> {
-  // A kill can undo a removal from localStorage, so a null stays behind to cover it.
-  await (localStorage.getItem(key) === null ? del(key, texts) : set(key, null, texts));
-  localStorage.removeItem(key);
+/** One transaction, so that no other tab writes between the reading and the writing. */
+export async function updateText(key: string, change: (text: string | null) => string | null): Promise<void> {
+  await texts('readwrite', async (store) => {
+    const text = change(shownText(key, await promisifyRequest(store.get(key))));
+    // A kill can undo a removal from localStorage, so a null stays behind to cover it.
+    if (text === null && localStorage.getItem(key) === null) store.delete(key);
+    else store.put(text, key);
+    await promisifyRequest(store.transaction);
+    if (text === null) localStorage.removeItem(key);
+  });
   otherTabs.postMessage(key);
+}
+
+export function removeText(key: string): Promise<void> {
+  return updateText(key, () => null);
 }
 
 export async function textKeys(): Promise<readonly string[]> {

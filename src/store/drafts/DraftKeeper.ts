@@ -15,7 +15,7 @@ function keyOf(userId: string, draftId = ''): string {
 }
 
 /** The changes that a record lacks, and this tab's copy, which has them. */
-type Due = { changes: DraftChange[]; draft: Draft | undefined; hasFailed: boolean };
+type Due = { changes: DraftChange[]; draft: Draft | undefined };
 
 /** Keeps the device's copy of the signed-in account's drafts. Reads and writes happen in the order they were asked. */
 export class DraftKeeper implements KeeperService {
@@ -32,7 +32,7 @@ export class DraftKeeper implements KeeperService {
     const draft = drafts.byId[change.draftId];
     // Opening a correction makes a blank draft, which must not replace another tab's changes to that submission.
     if (!this.due.has(key) && ![change.before, draft].some(holdsEntries)) return;
-    const due = this.due.get(key) ?? { changes: [], draft, hasFailed: false };
+    const due = this.due.get(key) ?? { changes: [], draft };
     due.changes.push(change);
     due.draft = draft;
     this.due.set(key, due);
@@ -86,22 +86,21 @@ export class DraftKeeper implements KeeperService {
     const key = keyOf(userId, draftId);
     const due = this.due.get(key);
     if (!due) return true;
-    let { draft, changes } = due;
+    let changes: DraftChange[] = [];
+    let draft: Draft | undefined;
     try {
       await updateRecord(key, storedDraftSchema, (stored, isUnreadable) => {
         changes = [...due.changes];
-        // On iOS a write that failed shows in later reads, and its changes must not be made twice.
-        draft = due.hasFailed || isUnreadable ? due.draft : withChanges(stored ?? undefined, changes);
+        draft = isUnreadable ? due.draft : withChanges(stored ?? undefined, changes);
         return holdsEntries(draft) ? { version: DRAFT_FORMAT_VERSION, draft } : null;
       });
     } catch {
-      due.hasFailed = true;
       return false;
     }
     const later = due.changes.slice(changes.length);
     const latest = withChanges(draft, later);
     if (later.length === 0) this.due.delete(key);
-    else this.due.set(key, { changes: later, draft: latest, hasFailed: false });
+    else this.due.set(key, { changes: later, draft: latest });
     this.takeIn(userId, new Map([[draftId, latest]]));
 
     const kept = devicePhotoIds(draft?.photos);

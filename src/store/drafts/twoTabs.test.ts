@@ -10,6 +10,7 @@ import {
   itemRemoved,
   photoRead,
   recallDraft,
+  saveDraftsAgain,
   submissionsOf,
   submitDraft,
   useApp,
@@ -81,6 +82,18 @@ describe("a tab that has not heard of the other's change", () => {
     expect([device.storedDrafts(), otherTab.rows()]).toEqual([[], []]);
   });
 
+  test('does not bring one back by trying a failed save again', async () => {
+    const { app, otherTab, draftId, readInOtherTab } = await useTwoTabs();
+    device.isFull = true;
+    await readInOtherTab();
+    device.isFull = false;
+    app.submit(draftId);
+    await app.hasNoDrafts();
+    await app.saved();
+    await otherTab.dispatch(saveDraftsAgain());
+    expect([device.storedDrafts(), otherTab.rows()]).toEqual([[], []]);
+  });
+
   test('keeps what was typed there beside its own changes', async () => {
     const { app, otherTab, draftId, reading, readInOtherTab } = await useTwoTabs();
     app.dispatch(itemEdited({ draftId, itemId: ITEM, changes: { price: '5' } }));
@@ -133,7 +146,10 @@ describe("a tab that has not heard of the other's change", () => {
     expect(network.count('POST /claims')).toBe(0);
   });
 
-  test('does not call a draft unsent whose request has just left there', async () => {
+  test.each([
+    ['edit', recallDraft, {}],
+    ['delete', deleteDraft, { submissionId: 'resubmitted' }],
+  ])('does not %s a draft whose request has just left there', async (_purpose, takeBack, changes) => {
     const { otherTab, draftId } = await useTwoTabs();
     device.setOnline(false);
     otherTab.submit(draftId);
@@ -141,10 +157,10 @@ describe("a tab that has not heard of the other's change", () => {
     const stopWatching = otherTab.subscribe(() => {
       if (otherTab.draft(draftId).delivery.state !== 'reopened') return;
       stopWatching();
-      device.changeStoredDraft(draftId, { delivery: { state: 'posted' } });
+      device.changeStoredDraft(draftId, { ...changes, delivery: { state: 'posted' } });
     });
 
-    expect(await otherTab.dispatch(recallDraft(draftId))).toBe('unknown');
+    expect(await otherTab.dispatch(takeBack(draftId))).toBe('unknown');
     expect(otherTab.rows()).toMatchObject([{ status: 'waiting' }]);
   });
 

@@ -59,7 +59,9 @@ export function takeBack(draftId: string, purpose: RecallPurpose): AppThunk<Prom
     if (!client.isCurrent()) return 'unknown';
     if (!mayBeStored) {
       const now = getState().drafts.byId[draftId];
-      const isOvertaken = !now || (isInOutbox(now) && now.submissionId === draft.submissionId);
+      // After Edit, a new submission is the shopper's own later word.
+      const isOvertaken =
+        !now || (isInOutbox(now) && (purpose === 'delete' || now.submissionId === draft.submissionId));
       return isOvertaken ? dispatch(takeBack(draftId, purpose)) : 'recalled';
     }
 

@@ -13,10 +13,20 @@ export function removeText(key: string): Promise<void> {
   return AsyncStorage.removeItem(key);
 }
 
+// On iOS a write that failed shows in later reads, so the next try starts from the text that stood before it.
+const beforeFailure = new Map<string, { text: string | null }>();
+
 /** Stores what `change` makes of the text. Null is no text. */
 export async function updateText(key: string, change: (text: string | null) => string | null): Promise<void> {
-  const text = change(await readText(key));
-  await (text === null ? removeText(key) : writeText(key, text));
+  const before = beforeFailure.get(key) ?? { text: await readText(key) };
+  const text = change(before.text);
+  try {
+    await (text === null ? removeText(key) : writeText(key, text));
+  } catch (error) {
+    beforeFailure.set(key, before);
+    throw error;
+  }
+  beforeFailure.delete(key);
 }
 
 export function textKeys(): Promise<readonly string[]> {

@@ -43,8 +43,11 @@ test('what was loaded ahead or covered cannot be approved until it has been chec
   await button(page, 'Reject').click({ trial: true });
   for (const name of [/^Approve/, 'Edit reward']) await expect(button(page, name)).toBeDisabled();
   for (const key of ['e', 'Enter', 'a', 'Enter']) await page.keyboard.press(key);
+  await expect(shown(page, 'Its photos are still loading')).toBeVisible();
+  await expectAccessible(page);
   letPhotoIn();
   await untilOpen(page, claims[2]);
+  await expect(shown(page, 'Its photos are still loading')).toBeHidden();
 
   await button(page, /^Greek yogurt.*Pending$/)
     .first()

@@ -14,7 +14,6 @@ import { ITEMS_WITH_KEYS } from './CheckedFacts';
 import { DeskFrame } from './DeskFrame';
 import { DeskLayout } from './DeskLayout';
 import { RejectDialog } from './RejectDialog';
-import { StaleNotice } from './StaleNotice';
 import { PHOTO_HINTS, ShiftButtons, shiftHints } from './shiftActions';
 import { TwinQuestion } from './TwinQuestion';
 import { type Terms, useDecision } from './useDecision';
@@ -23,6 +22,7 @@ import { useHasBeenSeen } from './useHasBeenSeen';
 import type { ReviewQuery } from './useOpenReview';
 import type { Shift } from './useShift';
 import { doubtsAbout } from './verdict';
+import { WaitNotice } from './WaitNotice';
 
 const PHOTO_MISSING: TagProps = { label: 'A photo failed to load', tone: 'red', icon: 'image' };
 
@@ -32,7 +32,7 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
   const { submission } = review;
   const photos = useDeskPhotos(submission);
   const loading = usePreloadedPhotos(submission);
-  const isSeen = useHasBeenSeen(!query.isFetching && !query.error && loading !== 'loading');
+  const isSeen = useHasBeenSeen(!query.isFetching && !query.error && (loading === 'loaded' || loading === 'failed'));
   const approval = useQuestion<{ focus?: ApprovalField }>();
   const rejection = useQuestion<{ reason?: RejectReason }>();
   const [failure, setFailure] = useState<unknown>();
@@ -108,7 +108,7 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
         />
       ) : (
         <DeskFrame
-          notice={isSeen ? banner : (banner ?? <StaleNotice query={query} />)}
+          notice={isSeen ? banner : (banner ?? <WaitNotice query={query} arePhotosSlow={loading === 'slow'} />)}
           hints={[
             ['A', 'Approve', canApprove && !isBusy],
             ['R', 'Reject'],

@@ -8,7 +8,9 @@ import { type LabelledPhotoKey, photosOf } from '../../../utils/format/submissio
 
 export type PhotoPlace = { photoKey: string; region?: Region | null };
 
-type Loading = 'loading' | 'loaded' | 'failed';
+type Loading = 'loading' | 'slow' | 'loaded' | 'failed';
+
+const SLOW_AFTER_MS = 2_000;
 
 /** Loads all the photos of a submission, and keeps them at hand. */
 export function usePreloadedPhotos(submission: Submission | undefined): Loading {
@@ -18,10 +20,13 @@ export function usePreloadedPhotos(submission: Submission | undefined): Loading 
   useEffect(() => {
     if (!keys) return;
     const photos = keys.split(',').map((key) => preloadPhoto(sourceOf(key)));
-    Promise.all(photos.map(({ isLoaded }) => isLoaded)).then((all) =>
-      setLoading(all.every(Boolean) ? 'loaded' : 'failed'),
-    );
+    const timer = setTimeout(() => setLoading('slow'), SLOW_AFTER_MS);
+    Promise.all(photos.map(({ isLoaded }) => isLoaded)).then((all) => {
+      clearTimeout(timer);
+      setLoading(all.every(Boolean) ? 'loaded' : 'failed');
+    });
     return () => {
+      clearTimeout(timer);
       for (const photo of photos) photo.release();
     };
   }, [keys, sourceOf]);

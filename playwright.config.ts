@@ -11,8 +11,8 @@ export default defineConfig({
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
-  // Longer than the 15 s that the server gives a reading.
-  expect: { timeout: 30_000 },
+  // Longer than the two tries of 15 s that a reading gets.
+  expect: { timeout: 45_000 },
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },

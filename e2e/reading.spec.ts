@@ -18,6 +18,7 @@ import {
 import { DEFAULT_SETTINGS, expect, test } from './support/fixtures';
 import { chooseFromLibrary } from './support/photoSteps';
 import { button, field, shown } from './support/screenParts';
+import { openApp } from './support/signIn';
 
 test.use(DEFAULT_SETTINGS);
 
@@ -93,7 +94,7 @@ test('a reader that could not run is not blamed on the photo, and can be asked a
     alreadyClaimed: false,
     ownClaimId: null,
   };
-  await page.route('/receipts/read', (route) => route.fulfill({ json: { ...empty, unavailable: true } }), { times: 1 });
+  await page.route('/receipts/read', (route) => route.fulfill({ json: { ...empty, unavailable: true } }), { times: 2 });
   await startWith(page, drawReceipt({ date: shopper.today() }));
   await expect(shown(page, 'We could not read it just now')).toBeVisible();
   await button(page, 'Try again').click();
@@ -170,7 +171,7 @@ test('offline, a recent store is one tap away', async ({ page, context, shopper 
   await shopper.claim({ receipt: { storeName: "Trader Joe's" } });
   await shopper.shelfie({ storeName: 'Hillside Foods' });
   await shopper.shelfie({ storeName: 'TRADER JOES' });
-  await page.reload();
+  await openApp(page);
   await expect(button(page, /^Whole milk/)).toBeVisible();
   await context.setOffline(true);
 

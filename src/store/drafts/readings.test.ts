@@ -38,6 +38,21 @@ test('a reading that failed is asked for again on return to the app, and not bef
   await hasStatuses(app, draftId, [READ]);
 });
 
+test.each([
+  [1, 'read'],
+  [2, 'failed'],
+])(
+  'a reading that was not ready in time is asked for once more: after %i such answers it is %s',
+  async (times, state) => {
+    const { app, network } = await useApp();
+    network.answer('POST /dates/read', 200, { bestByDate: null, printed: null, unavailable: true }, times);
+    const draftId = app.dispatch(startDraft('claim'));
+    await app.addPhoto(draftId, 'date', 'item');
+    await hasStatuses(app, draftId, [{ state }]);
+    expect(network.count('POST /dates/read')).toBe(2);
+  },
+);
+
 test('a photo that the server will not take says why as soon as it is added', async () => {
   const { app } = await useApp();
   const draftId = app.dispatch(startDraft('claim'));

@@ -9,7 +9,7 @@ import { type Draft, type DraftPhoto, photoSchema } from './draft';
 import { devicePhotoIds, photoName, readTogether } from './draftPhotos';
 import { photoRead, uploadsChanged } from './draftsSlice';
 import { claimOnReceipt, receiptValues } from './draftValues';
-import { type Asking, askingChanged, askingKey, isReadingReceipt } from './readingsSlice';
+import { type Asking, askingChanged, askingKey, isReadingReceipt, type Progress } from './readingsSlice';
 
 const ROUTES: Record<PhotoRole, string> = {
   receipt: '/receipts/read',
@@ -21,11 +21,12 @@ const ROUTES: Record<PhotoRole, string> = {
 // One item's photos. A draft that was made offline may have a hundred, which would starve the one on the screen.
 const MOST_AT_ONCE = 3;
 
-export type ReadingStatus = Asking | { state: 'offline' };
+export type ReadingStatus = Progress | { state: 'offline' };
 
-const READING: Asking = { state: 'reading' };
-const READ: Asking = { state: 'read' };
-const FAILED: Asking = { state: 'failed' };
+const READING: Progress = { state: 'reading' };
+const READ: Progress = { state: 'read' };
+const FAILED: Progress = { state: 'failed' };
+const LATE: Asking = { state: 'late' };
 const OFFLINE: ReadingStatus = { state: 'offline' };
 
 export function readingStatus(
@@ -36,6 +37,7 @@ export function readingStatus(
   if (readTogether(draft, photo)[0]?.reading) return READ;
   if (!connection.isOnline) return OFFLINE;
   const asking = readings.asked[askingKey(draft, photo)] ?? READING;
+  if (asking.state === 'late') return READING;
   // The answer was not taken in, as when another tab had just submitted the draft.
   return asking.state === 'read' ? FAILED : asking;
 }
@@ -64,9 +66,10 @@ function ask(client: SessionClient, draft: Draft, photo: DraftPhoto, isRepeat = 
       dispatch(uploadsChanged({ draftId: draft.id, photoIds: devicePhotoIds(photos), key: null }));
       return dispatch(ask(client, draft, photo, true));
     }
+    if (data?.unavailable) return LATE;
     // An answer that does not fit the stored format would make the whole draft unreadable.
     const reading = photoSchema.safeParse({ ...photo, reading: data }).data?.reading;
-    if (!reading || data?.unavailable) return FAILED;
+    if (!reading) return FAILED;
     dispatch(photoRead({ draftId: draft.id, photo, photoIds, reading }));
     return READ;
   };
@@ -84,8 +87,9 @@ export function readNextPhoto(): AppThunk<Promise<void>> {
     const draft = drafts.byId[readings.openDraftId ?? ''];
     if (!draft || isInOutbox(draft) || !connection.isOnline) return;
     const holders = draft.photos.filter((photo) => readTogether(draft, photo)[0] === photo);
-    const underWay = holders.filter((photo) => readings.asked[askingKey(draft, photo)]?.state === 'reading');
-    const due = holders.filter((photo) => needsReading(draft, photo) && !readings.asked[askingKey(draft, photo)]);
+    const stateOf = (photo: DraftPhoto): Asking['state'] | undefined => readings.asked[askingKey(draft, photo)]?.state;
+    const underWay = holders.filter((photo) => stateOf(photo) === 'reading');
+    const due = holders.filter((photo) => needsReading(draft, photo) && [undefined, 'late'].includes(stateOf(photo)));
     // The server would read every passing set of sections in turn, and the last could run out of time.
     const ready = isReadingReceipt(readings) ? due.filter(({ role }) => role !== 'receipt') : due;
     const photo = ready.find(({ role }) => role === 'receipt') ?? ready.at(-1);
@@ -94,7 +98,8 @@ export function readNextPhoto(): AppThunk<Promise<void>> {
     const client = sessionClient({ dispatch, getState });
     const key = askingKey(draft, photo);
     dispatch(askingChanged({ key, asking: READING }));
-    const asking = await dispatch(ask(client, draft, photo));
+    const outcome = await dispatch(ask(client, draft, photo));
+    const asking = outcome === LATE && stateOf(photo) === 'late' ? FAILED : outcome;
     if (client.isCurrent()) dispatch(askingChanged({ key, asking }));
   };
 }

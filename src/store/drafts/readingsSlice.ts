@@ -4,7 +4,10 @@ import { readTogether } from './draftPhotos';
 import { deliveryMoved, draftStarted } from './draftsSlice';
 
 /** `failed` says nothing about the photo. `refused`: the server will never take it, for the reason given. */
-export type Asking = { state: 'reading' | 'read' | 'failed' } | { state: 'refused'; message: string };
+export type Progress = { state: 'reading' | 'read' | 'failed' } | { state: 'refused'; message: string };
+
+/** `late`: the server had not finished, perhaps for the photos before it, and is due to be asked once more. */
+export type Asking = Progress | { state: 'late' };
 
 type ReadingsState = {
   /** Only the draft that the shopper last opened has its photos read. */

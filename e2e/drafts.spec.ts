@@ -8,7 +8,7 @@ import {
   submissionsOf,
   YOGURT,
 } from './support/claimSteps';
-import { storedRecords } from './support/deviceSteps';
+import { storedRecords, untilStored } from './support/deviceSteps';
 import { expect, test } from './support/fixtures';
 import { chooseFromLibrary, takePhoto } from './support/photoSteps';
 import { receiptPicture } from './support/pictures';
@@ -169,6 +169,7 @@ test("a photo that a killed app left behind is gone a day later, and a draft's s
     }, strayName);
   await button(page, 'New claim').click();
   await takePhoto(page);
+  await untilStored(page, { role: 'receipt' });
   await storedPhotoCount(`${Date.now()}-stray.jpg`);
   await openApp(page);
   expect(await storedPhotoCount()).toBe(2);
@@ -231,6 +232,7 @@ test("a draft already begun can be sent when the device's date is past the progr
 }) => {
   await fillClaim(page, shopper.today(2));
   await expect(button(page, 'Submit')).toBeEnabled();
+  await untilStored(page, { bestByDate: shopper.today(2) });
   await page.clock.setSystemTime(`${shopper.today(120)}T20:00:00Z`);
   await openApp(page);
   await expect(button(page, 'New claim')).toBeDisabled();
@@ -290,6 +292,7 @@ test('a claim whose reply is slow is listed once, and deleting it meanwhile dele
 
 test('a draft open in two tabs follows the other tab as it is changed and sent', async ({ page, context, shopper }) => {
   await fillClaim(page, shopper.today(2));
+  await untilStored(page, { bestByDate: shopper.today(2) });
   const otherTab = await context.newPage();
   await openApp(otherTab);
   await button(otherTab, /^Greek yogurt.*Draft/).click();
@@ -312,7 +315,7 @@ test('a reading that lands in a tab that is behind does not bring back a sent dr
 }) => {
   await page.route('/dates/read', () => {});
   await fillClaim(page, shopper.today(2));
-  await expect.poll(() => storedRecords(page)).toContain(shopper.today(2));
+  await untilStored(page, { bestByDate: shopper.today(2) });
   const otherTab = await context.newPage();
   await otherTab.addInitScript('BroadcastChannel.prototype.addEventListener = () => {}');
   const reading = await holdRequest(otherTab, '/dates/read');

@@ -19,12 +19,16 @@ test.beforeEach(async ({ shopper }) => {
 
 test('photos change by swipe and by keyboard, and a swipe opens nothing', async ({ page }) => {
   await openClaim(page);
-  await page.getByRole('img', { name: /^Receipt/ }).hover({ position: { x: 300, y: 150 } });
-  const { x, y } = await page.getByRole('img', { name: /^Receipt/ }).boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(x + 30, y + 150, { steps: 12 });
-  await page.mouse.up();
-  await expect(page.getByText('2 of 3')).toBeVisible();
+  // A still photo stands in until the gestures have loaded.
+  await expect(async () => {
+    const receipt = page.getByRole('img', { name: /^Receipt/ });
+    await receipt.hover({ position: { x: 300, y: 150 } });
+    const { x, y } = await receipt.boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x + 30, y + 150, { steps: 12 });
+    await page.mouse.up();
+    await expect(page.getByText('2 of 3')).toBeVisible({ timeout: 10_000 });
+  }).toPass();
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await button(page, 'Next photo').press('Enter');

@@ -11,7 +11,7 @@ import { enterBestBy, enterItem, enterReceipt, expectPending, submissionsOf, YOG
 import { DEFAULT_SETTINGS, expect, test } from './support/fixtures';
 import { chooseFromLibrary, offerPdf, takePhoto } from './support/photoSteps';
 import { labelPicture } from './support/pictures';
-import { button, expectErrorBeside, field, shown } from './support/screenParts';
+import { button, expectErrorBeside, field, shown, tapTwice } from './support/screenParts';
 
 test.use(DEFAULT_SETTINGS);
 
@@ -186,14 +186,14 @@ test("units are counted by hand, from the receipt or by scanning again, up to th
   await field(page, 'Barcode number').fill(`(01)00${YOGURT}(15)${coded(shopper.today(2))}`);
   await expectErrorBeside(page, 'Barcode number', /with another date/);
   await field(page, 'Barcode number').fill(YOGURT);
-  await button(page, 'Count it as one more unit').dblclick({ delay: 60 });
+  await tapTwice(button(page, 'Count it as one more unit'));
   await expect(shown(page, 'One more added: 4 units')).toBeVisible();
 
   await camera.showBarcode(YOGURT);
   await button(page, 'Add another item').click();
   await expectErrorBeside(page, 'Barcode number', /with 4 units, and no more can earn/);
   await expectAccessible(page);
-  await button(page, 'Leave this one out').dblclick({ delay: 60 });
+  await tapTwice(button(page, 'Leave this one out'));
   expect((await submitted(page, shopper, '$1.04')).items).toMatchObject([{ quantity: 4, priceCents: 129 }]);
 });
 
@@ -227,7 +227,7 @@ test('a long receipt is taken in sections, which can be retaken and removed', as
   await expect(shown(page, 'at most 5 photos')).toBeVisible();
   await expectAccessible(page);
 
-  await button(page, 'Remove Receipt photo 2').dblclick({ delay: 60 });
+  await tapTwice(button(page, 'Remove Receipt photo 2'));
   await button(page, 'Remove Receipt photo 4').click();
   await button(page, 'Remove Receipt photo 3').click();
   await button(section(2), 'Retake').click();

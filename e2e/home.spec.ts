@@ -73,9 +73,12 @@ test('Home keeps its balances while the server is away, and catches up by itself
   await expect(figure(page, 'pending-balance')).toContainText('$0.80');
   await expectAccessible(page);
 
+  // Home stops asking once it has an answer, so it must not get one before the second claim.
+  await page.route('/home', (route) => route.abort());
   await server.resume();
   await shopper.claim();
-  await expect(figure(page, 'pending-balance')).toContainText('$1.60', { timeout: 30_000 });
+  await page.unroute('/home');
+  await expect(figure(page, 'pending-balance')).toContainText('$1.60');
   await expect(shown(page, 'We cannot reach the server')).toBeHidden();
 });
 

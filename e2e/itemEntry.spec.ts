@@ -12,7 +12,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { chooseFromLibrary } from './support/photoSteps';
 import { labelPicture } from './support/pictures';
-import { button, field, shown } from './support/screenParts';
+import { button, field, shown, tapTwice } from './support/screenParts';
 
 test("a double tap on a second item's Next, or on Edit, submits nothing", async ({ page, context, shopper }) => {
   await context.setOffline(true);
@@ -21,10 +21,10 @@ test("a double tap on a second item's Next, or on Edit, submits nothing", async 
   await enterItem(page, { barcode: SPINACH, name: 'Baby spinach' });
   await chooseFromLibrary(page, labelPicture());
   await field(page, 'Best-by date').fill(shopper.today(2));
-  await button(page, 'Next').dblclick({ delay: 60 });
+  await tapTwice(button(page, 'Next'));
   await button(page, 'Submit').click();
 
-  await button(page, 'Edit').dblclick({ delay: 60 });
+  await tapTwice(button(page, 'Edit'));
   await button(page, 'Submit').click({ trial: true });
   expect(await submissionsOf(shopper)).toEqual([]);
 });

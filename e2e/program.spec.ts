@@ -14,8 +14,10 @@ const CLAIMS_BY_DAY = [2, 5, 0, 3, 8, 6, 4];
 test('staff follow the budget, the days and the stores, from an empty program to a busy one', async ({
   page,
   server,
+  timezoneId,
 }) => {
-  const [shopper, reviewer] = [await server.signIn(), await server.reviewer()];
+  // The chart counts claims by their shoppers' days, and ends on the reviewer's.
+  const [shopper, reviewer] = [await server.signIn(undefined, { timeZone: timezoneId }), await server.reviewer()];
   await server.setProgram({ startDate: shopper.today(-10), endDate: shopper.today(60) });
   await openAs(page, server, reviewer);
   await button(page, /^Reviewer queue/).click();

@@ -95,7 +95,7 @@ test.describe('with the deletion dialog open, nothing is lost unannounced to', (
 
   async function expectAskedAgain(page: Page, change: string, fate: string): Promise<void> {
     await confirmDeletion(page);
-    await expect(page.getByRole('dialog').getByRole('alert')).toContainText(change);
+    await expect(page.getByRole('dialog').getByRole('alert').filter({ hasText: change })).toBeVisible();
     await expect(shown(page, fate)).toBeVisible();
     await expect(field(page, CONFIRMATION)).toHaveValue('');
     await expectAccessible(page);
@@ -128,8 +128,9 @@ test.describe('with the deletion dialog open, nothing is lost unannounced to', (
 });
 
 test('an account deleted on another device is called deleted here', async ({ page, shopper }) => {
+  await page.goto('about:blank');
   await shopper.ok('DELETE', '/me', { confirm: 'DELETE' });
-  await page.reload();
+  await page.goto('/');
   await expect(shown(page, 'Your account has been deleted')).toBeVisible();
   await expect(field(page, 'E-mail address')).toHaveValue('');
   await expectAccessible(page);

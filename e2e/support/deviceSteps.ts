@@ -27,3 +27,8 @@ export function storedRecords(page: Page): Promise<string> {
     return (await resultOf(database.transaction('texts').objectStore('texts').getAll())).join();
   });
 }
+
+/** Waits until a record on the device has these fields, side by side. */
+export async function untilStored(page: Page, fields: object): Promise<void> {
+  await expect.poll(() => storedRecords(page)).toContain(JSON.stringify(fields).slice(1, -1));
+}

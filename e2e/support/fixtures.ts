@@ -1,9 +1,12 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { type BrowserContext, test as base, expect, type Page } from '@playwright/test';
 import type { Account } from '../../server/testing/account';
 import { startTestServer, type TestServer, type TestServerOptions } from '../../server/testing/testServer';
+import { MINUTE_MS, SECOND_MS } from '../../server/time';
+import { dateInZone } from '../../src/utils/domain/calendarDate';
 import { trustedImageUrl } from '../../src/utils/domain/productImage';
 import { type ProductStandIn, startProductStandIn } from '../../src/utils/testing/productStandIn';
 import { type CameraMode, createFakeCamera, type FakeCamera } from './camera';
@@ -16,6 +19,8 @@ import { PRODUCT_API_URL, PRODUCT_HOST } from './webBuild';
 type Options = { cameraMode: CameraMode; serverOptions: TestServerOptions };
 
 type Fixtures = {
+  /** A journey picks "Today" and is judged by it later, so none starts just before midnight. */
+  clearOfMidnight: undefined;
   /** A server with a database of its own. */
   newServer: () => Promise<TestServer>;
   server: TestServer;
@@ -29,6 +34,12 @@ type Fixtures = {
   shopper: Account;
 };
 
+const MIDNIGHT_MARGIN_MS = 2 * MINUTE_MS;
+
+function isDayEnding(timeZone: string): boolean {
+  return dateInZone(new Date(), timeZone) !== dateInZone(new Date(Date.now() + MIDNIGHT_MARGIN_MS), timeZone);
+}
+
 /** Open Food Facts' photos are on fixed HTTPS hosts, so they are answered inside the browser. */
 async function standInForProductPhotos(context: BrowserContext): Promise<void> {
   await context.route(/^https:\/\/[\w.]*openfoodfacts\./, async (route) =>
@@ -39,6 +50,14 @@ async function standInForProductPhotos(context: BrowserContext): Promise<void> {
 export const test = base.extend<Options & Fixtures>({
   cameraMode: ['working', { option: true }],
   serverOptions: [{}, { option: true }],
+
+  clearOfMidnight: [
+    async ({ timezoneId }, use) => {
+      while (['UTC', timezoneId ?? 'UTC'].some(isDayEnding)) await sleep(SECOND_MS);
+      await use(undefined);
+    },
+    { auto: true, timeout: 2 * MIDNIGHT_MARGIN_MS },
+  ],
 
   newServer: async ({ serverOptions }, use) => {
     const servers: TestServer[] = [];

@@ -9,6 +9,12 @@ async function openClaim(page) {
   await expect(page.getByText('1 of 3')).toBeVisible();
 }
 
+/** A still photo stands in until the gestures have been downloaded, and is then replaced. */
+async function openClaimWithGestures(page) {
+  await openClaim(page);
+  await expect(page.locator('[style*="touch-action: pan-y"]').first()).toBeAttached();
+}
+
 test.beforeEach(async ({ shopper }) => {
   const pictures = [receiptPicture(), barcodePicture('050000463916'), labelPicture()];
   const [photoKey, upcPhotoKey, datePhotoKey] = await Promise.all(
@@ -18,17 +24,17 @@ test.beforeEach(async ({ shopper }) => {
 });
 
 test('photos change by swipe and by keyboard, and a swipe opens nothing', async ({ page }) => {
-  await openClaim(page);
-  // A still photo stands in until the gestures have loaded.
-  await expect(async () => {
-    const receipt = page.getByRole('img', { name: /^Receipt/ });
-    await receipt.hover({ position: { x: 300, y: 150 } });
-    const { x, y } = await receipt.boundingBox();
-    await page.mouse.down();
-    await page.mouse.move(x + 30, y + 150, { steps: 12 });
-    await page.mouse.up();
-    await expect(page.getByText('2 of 3')).toBeVisible({ timeout: 10_000 });
-  }).toPass();
+  await openClaimWithGestures(page);
+  const { x, y } = await page.getByRole('img', { name: /^Receipt/ }).boundingBox();
+  // The carousel turns only for a pointer that is still moving, so each event says when it happened.
+  const browser = await page.context().newCDPSession(page);
+  const startSeconds = Date.now() / 1000;
+  const types = ['mouseMoved', 'mousePressed', ...Array(12).fill('mouseMoved'), 'mouseReleased'];
+  for (const [step, type] of types.entries()) {
+    const at = { x: x + 300 - step * 20, y: y + 150, timestamp: startSeconds + step * 0.016 };
+    await browser.send('Input.dispatchMouseEvent', { type, ...at, button: step ? 'left' : 'none', clickCount: 1 });
+  }
+  await expect(page.getByText('2 of 3')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await button(page, 'Next photo').press('Enter');
@@ -38,11 +44,9 @@ test('photos change by swipe and by keyboard, and a swipe opens nothing', async 
 });
 
 test('a press opens the photo, which zooms, moves by key and wheel, and closes with Escape', async ({ page }) => {
-  await openClaim(page);
-  await expect(async () => {
-    await page.getByRole('img', { name: /^Receipt/ }).click();
-    await expect(button(page, 'Zoom in')).toBeVisible({ timeout: 1_000 });
-  }).toPass();
+  await openClaimWithGestures(page);
+  await page.getByRole('img', { name: /^Receipt/ }).click();
+  await expect(button(page, 'Zoom in')).toBeVisible();
   const shownWidth = async () => Math.round((await page.getByRole('dialog').getByRole('img').boundingBox()).width);
   await expect.poll(shownWidth).toBe(390);
   await expectAccessible(page);
@@ -63,7 +67,7 @@ test('a press opens the photo, which zooms, moves by key and wheel, and closes w
 
 test('a photo that failed to load can be tried again', async ({ page }) => {
   await page.route('/photos/*', (route) => route.abort());
-  await openClaim(page);
+  await openClaimWithGestures(page);
   await expect(button(page, 'Try again to load Receipt')).toBeVisible();
   await expectAccessible(page);
 

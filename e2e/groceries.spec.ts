@@ -11,7 +11,8 @@ import { enterBestBy, enterItem, enterReceipt, expectPending, submissionsOf, YOG
 import { DEFAULT_SETTINGS, expect, test } from './support/fixtures';
 import { chooseFromLibrary, offerPdf, takePhoto } from './support/photoSteps';
 import { labelPicture } from './support/pictures';
-import { button, expectErrorBeside, field, shown, tapTwice } from './support/screenParts';
+import { button, expectErrorBeside, field, shown } from './support/screenParts';
+import { tapTwice } from './support/tapTwice';
 
 test.use(DEFAULT_SETTINGS);
 

@@ -12,7 +12,8 @@ import {
 import { expect, test } from './support/fixtures';
 import { chooseFromLibrary } from './support/photoSteps';
 import { labelPicture } from './support/pictures';
-import { button, field, shown, tapTwice } from './support/screenParts';
+import { button, field, shown } from './support/screenParts';
+import { tapTwice } from './support/tapTwice';
 
 test("a double tap on a second item's Next, or on Edit, submits nothing", async ({ page, context, shopper }) => {
   await context.setOffline(true);

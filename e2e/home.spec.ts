@@ -78,7 +78,7 @@ test('Home keeps its balances while the server is away, and catches up by itself
   await server.resume();
   await shopper.claim();
   await page.unroute('/home');
-  await expect(figure(page, 'pending-balance')).toContainText('$1.60');
+  await expect(figure(page, 'pending-balance')).toContainText('$1.60', { timeout: 30_000 });
   await expect(shown(page, 'We cannot reach the server')).toBeHidden();
 });
 

@@ -2,9 +2,10 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const NOT_ABOUT_THE_DATABASE = [
-  'server/reading/{fingerprint,label,receipt,text}/**',
-  'server/{check,demo,services,workers}/**',
-  'server/photos/{hardFiles,pdf}.test.ts',
+  'server/features/reading/{fingerprint,label,receipt,text}/**',
+  'server/commands/{check,demo}/**',
+  'server/platform/{services,workers}/**',
+  'server/features/photos/conversion/**',
 ];
 
 export default defineConfig({

@@ -1,15 +1,15 @@
-import { existsSync, readdirSync, rmSync } from 'node:fs';
+import { readdirSync, rmSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
 import { buildSync } from 'esbuild';
 
 const outdir = process.argv[2] ?? 'dist/server';
-const workers = readdirSync('server')
-  .map((folder) => `server/${folder}/worker.ts`)
-  .filter(existsSync);
+const workers = readdirSync('server/features', { recursive: true, encoding: 'utf8' })
+  .filter((path) => basename(path) === 'worker.ts')
+  .map((path) => ({ in: join('server/features', path), out: join('features', dirname(path), 'worker') }));
 
 rmSync(outdir, { recursive: true, force: true });
 buildSync({
-  entryPoints: ['server/cli.ts', ...workers],
-  outbase: 'server',
+  entryPoints: [{ in: 'server/commands/cli.ts', out: 'cli' }, ...workers],
   outdir,
   outExtension: { '.js': '.mjs' },
   bundle: true,
@@ -18,7 +18,7 @@ buildSync({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  // server/workers/entry.ts finds the workers by this.
+  // server/platform/workers/entry.ts finds the workers by this.
   define: { __filename: 'import.meta.filename' },
   logLevel: 'warning',
 });

@@ -4,8 +4,8 @@ import { mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { drawLabel } from '../server/drawn/labelPicture';
-import { drawReceipt } from '../server/drawn/receiptPicture';
+import { drawLabel } from '../server/commands/drawn/labelPicture';
+import { drawReceipt } from '../server/commands/drawn/receiptPicture';
 import { runCommand, startServe } from '../server/testing/command';
 import { signInFromTerminal } from '../server/testing/trialSignIn';
 import type { ReceiptReading } from '../src/utils/domain/schemas/photos';

@@ -31,14 +31,17 @@ function isRefused(file, imported) {
   return lint({ [file]: source }).includes('noRestrictedImports');
 }
 
-test.each(['src/store', 'server/ledger'])('in %s an import circle is refused, even one of types alone', (folder) => {
-  const outer = { [`${folder}/outer.ts`]: "import type { Inner } from './inner';\n\nexport type Outer = Inner[];\n" };
-  const withInner = (source) => lint({ ...outer, [`${folder}/inner.ts`]: source });
-  expect(withInner('export type Inner = string;\n')).not.toContain('noImportCycles');
-  expect(withInner("import type { Outer } from './outer';\n\nexport type Inner = { outer: Outer };\n")).toContain(
-    'noImportCycles',
-  );
-});
+test.each(['src/store', 'server/features/money'])(
+  'in %s an import circle is refused, even one of types alone',
+  (folder) => {
+    const outer = { [`${folder}/outer.ts`]: "import type { Inner } from './inner';\n\nexport type Outer = Inner[];\n" };
+    const withInner = (source) => lint({ ...outer, [`${folder}/inner.ts`]: source });
+    expect(withInner('export type Inner = string;\n')).not.toContain('noImportCycles');
+    expect(withInner("import type { Outer } from './outer';\n\nexport type Inner = { outer: Outer };\n")).toContain(
+      'noImportCycles',
+    );
+  },
+);
 
 test.each([
   ['src/App.tsx', './screens/HomeScreen', '../server/settings'],
@@ -52,7 +55,7 @@ test.each([
   ['src/utils/domain/money.ts', 'zod', 'axios'],
   ['src/utils/domain/money.ts', './schemas/program', '../settings'],
   ['src/utils/domain/schemas/home.ts', '../money', '../../settings'],
-  ['server/auth/guard.ts', '../../src/utils/domain/schemas/account', '../../src/utils/settings'],
+  ['server/app/buildApp.ts', '../../src/utils/domain/schemas/account', '../../src/utils/settings'],
 ])('%s may import %s and not %s', (file, allowed, refused) => {
   expect([isRefused(file, allowed), isRefused(file, refused)]).toEqual([false, true]);
 });

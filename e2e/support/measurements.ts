@@ -1,16 +1,24 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import type { IncomingMessage } from 'node:http';
 import { expect, type Page } from '@playwright/test';
-import { drawLabel } from '../../server/drawn/labelPicture';
-import { drawReceipt } from '../../server/drawn/receiptPicture';
+import { drawLabel } from '../../server/commands/drawn/labelPicture';
+import { drawReceipt } from '../../server/commands/drawn/receiptPicture';
 import type { Account } from '../../server/testing/account';
 import type { TestServer } from '../../server/testing/testServer';
 import type { ProductStandIn } from '../../src/utils/testing/productStandIn';
 import type { FakeCamera } from './camera';
-import { bestByRow, enterBestBy, enterItem, enterReceipt, expectPending, YOGURT, YOGURT_PRODUCT } from './claimSteps';
-import { takePhoto } from './photoSteps';
 import { asPhonePhoto, barcodePicture, labelPicture, receiptPicture } from './pictures';
-import { button, field, shown } from './screenParts';
+import {
+  bestByRow,
+  enterBestBy,
+  enterItem,
+  enterReceipt,
+  expectPending,
+  YOGURT,
+  YOGURT_PRODUCT,
+} from './steps/claimSteps';
+import { takePhoto } from './steps/photoSteps';
+import { button, field, shown } from './steps/screenParts';
 
 export const BUDGETS = {
   firstScreenBytes: 650_000,

@@ -1,8 +1,8 @@
 import { join } from 'node:path';
-import { type AirwallexClient, createAirwallexClient } from '../services/airwallex/client';
-import { startAirwallexStandIn } from '../services/airwallex/standIn/standIn';
-import type { Settings } from '../settings';
-import { SECOND_MS } from '../time';
+import { type AirwallexClient, createAirwallexClient } from '../platform/services/airwallex/client';
+import { startAirwallexStandIn } from '../platform/services/airwallex/standIn/standIn';
+import type { Settings } from '../platform/settings/settings';
+import { SECOND_MS } from '../platform/time';
 
 const TRIAL_PAYS_AFTER_MS = 2 * SECOND_MS;
 

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { POSTGRES_URL } from '../testing/storage';
-import { useDatabase, useStorage } from '../testing/useDatabase';
+import { POSTGRES_URL } from '../testing/database/storage';
+import { useDatabase, useStorage } from '../testing/database/useDatabase';
 import { describeDatabase } from './openDatabase';
 
 async function useNewDatabase() {

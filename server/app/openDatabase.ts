@@ -3,14 +3,14 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Kysely, Migrator } from 'kysely';
 import type { Mode } from '../../src/utils/domain/schemas/program';
-import { COMMAND_DEADLINES, type Deadlines } from '../database/deadlines';
-import { MIGRATIONS } from '../database/migrations';
-import { postgresDialect } from '../database/postgres';
-import { sqliteDialect } from '../database/sqlite';
-import type { Db } from '../database/tables';
-import { OperatorError } from '../operatorError';
-import { seedTrial } from '../program/trial';
-import type { StorageSettings } from '../settings';
+import { COMMAND_DEADLINES, type Deadlines } from '../platform/database/deadlines';
+import { MIGRATIONS } from '../platform/database/migrations';
+import { postgresDialect } from '../platform/database/postgres';
+import { sqliteDialect } from '../platform/database/sqlite';
+import type { Db } from '../platform/database/tables';
+import { OperatorError } from '../platform/operatorError';
+import type { StorageSettings } from '../platform/settings/settings';
+import { seedTrial } from './trial';
 
 type Options = {
   mustExist?: boolean;

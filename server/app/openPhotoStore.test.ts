@@ -1,15 +1,15 @@
 import { expect, test } from 'vitest';
-import { movePhotos } from '../photos/movePhotos';
-import { removeUnneededPhotos } from '../photos/photoRecords';
-import { filesIn } from '../photos/testing/uploads';
-import { openPhotoBucket } from '../services/photoBucket';
-import { readSettings } from '../settings';
-import { startServer } from '../startServer';
-import { TEST_BUCKET_KEYS } from '../testing/bucketSettings';
-import { useBucketStandIn } from '../testing/bucketStandIn';
+import { movePhotos } from '../features/photos/movePhotos';
+import { removeUnneededPhotos } from '../features/photos/storedPhotos';
+import { filesIn } from '../features/photos/testing/uploads';
+import { openPhotoBucket } from '../platform/services/photoBucket';
+import { readSettings } from '../platform/settings/settings';
 import { photoForm, uniquePhoto } from '../testing/fixtures';
+import { TEST_BUCKET_KEYS } from '../testing/standIns/bucketSettings';
+import { useBucketStandIn } from '../testing/standIns/bucketStandIn';
 import { useServer } from '../testing/useServer';
 import { bucketInUse } from './openPhotoStore';
+import { startServer } from './startServer';
 
 const bucketOptions = { credentials: TEST_BUCKET_KEYS };
 

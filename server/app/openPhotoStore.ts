@@ -1,8 +1,8 @@
-import type { Db } from '../database/tables';
-import { OperatorError } from '../operatorError';
-import { type BucketOptions, openPhotoBucket } from '../services/photoBucket';
-import { openPhotoFolder, type PhotoStore, PhotoStoreUnavailable } from '../services/photoStore';
-import type { Settings } from '../settings';
+import type { Db } from '../platform/database/tables';
+import { OperatorError } from '../platform/operatorError';
+import { type BucketOptions, openPhotoBucket } from '../platform/services/photoBucket';
+import { openPhotoFolder, type PhotoStore, PhotoStoreUnavailable } from '../platform/services/photoStore';
+import type { Settings } from '../platform/settings/settings';
 
 const PHOTOS_TRIED = 10;
 

@@ -11,7 +11,7 @@ export function fromSource(file: string): string[] {
   return ['--import', pathToFileURL(resolve('node_modules/tsx/dist/loader.mjs')).href, resolve(file)];
 }
 
-export const CLI = fromSource('server/cli.ts');
+export const CLI = fromSource('server/commands/cli.ts');
 
 export type NodeProcess = {
   child: ChildProcess;

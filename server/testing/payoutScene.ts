@@ -1,9 +1,9 @@
 import { expect } from 'vitest';
 import type { Payout } from '../../src/utils/domain/schemas/payouts';
-import { type Audit, audit } from '../ledger/audit';
-import type { StandInTransfer } from '../services/airwallex/standIn/books';
-import type { AirwallexStandIn } from '../services/airwallex/standIn/standIn';
-import { DAY_MS, HOUR_MS } from '../time';
+import { type Audit, audit } from '../features/money/ledger/audit';
+import type { StandInTransfer } from '../platform/services/airwallex/standIn/books';
+import type { AirwallexStandIn } from '../platform/services/airwallex/standIn/standIn';
+import { DAY_MS, HOUR_MS } from '../platform/time';
 import type { Account } from './account';
 import type { TestServer, TestServerOptions } from './testServer';
 import { useServer } from './useServer';

@@ -1,22 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '../../src/utils/domain/schemas/account';
 import type { ProgramTerms } from '../../src/utils/domain/schemas/program';
-import { startSession } from '../auth/sessions';
-import type { Context } from '../context';
-import { createLog } from '../log';
-import { setTerms } from '../program/program';
-import { TRIAL_REVIEWER } from '../program/trial';
-import { type AirwallexStandIn, startAirwallexStandIn } from '../services/airwallex/standIn/standIn';
-import { type AirwallexSettings, readSettings } from '../settings';
-import { startServer } from '../startServer';
-import { SWEEPS } from '../sweeps';
-import { toUser, upsertUser } from '../users/users';
+import { startServer } from '../app/startServer';
+import { SWEEPS } from '../app/sweeps';
+import { TRIAL_REVIEWER } from '../app/trial';
+import { startSession } from '../features/accounts/signIn/sessions';
+import { toUser, upsertUser } from '../features/accounts/users';
+import { setTerms } from '../features/program/program';
+import type { Context } from '../platform/context';
+import { createLog } from '../platform/log';
+import { type AirwallexStandIn, startAirwallexStandIn } from '../platform/services/airwallex/standIn/standIn';
+import { type AirwallexSettings, readSettings } from '../platform/settings/settings';
 import { Account } from './account';
-import { type BedrockStandIn, clientConfigFor, startBedrockStandIn } from './bedrockStandIn';
-import { TEST_BUCKET_KEYS } from './bucketSettings';
 import { Client } from './client';
-import { type Mailbox, startMailbox } from './mailbox';
-import { createStorage } from './storage';
+import { createStorage } from './database/storage';
+import { type BedrockStandIn, clientConfigFor, startBedrockStandIn } from './standIns/bedrockStandIn';
+import { TEST_BUCKET_KEYS } from './standIns/bucketSettings';
+import { type Mailbox, startMailbox } from './standIns/mailbox';
 
 export type TestServerOptions = {
   /** Settings, by their environment names. */

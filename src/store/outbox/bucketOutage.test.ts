@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { useBucketStandIn } from '../../../server/testing/bucketStandIn';
+import { useBucketStandIn } from '../../../server/testing/standIns/bucketStandIn';
 import { device, eventually, submissionsOf, useApp } from '../testing/testApp';
 
 test("a claim waits out the bucket's outage on the device, and is then sent with no tap", async () => {

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { changeProgram } from '../../../server/ledger/changeProgram';
-import { commandActor } from '../../../server/records/records';
+import { setSuspended } from '../../../server/features/accounts/suspension';
+import { changeProgram } from '../../../server/features/program/changeProgram';
+import { commandActor } from '../../../server/features/records/records';
 import { uniquePhoto } from '../../../server/testing/fixtures';
-import { setSuspended } from '../../../server/users/suspension';
 import {
   api,
   DAY_MS,

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { heicFile } from '../../../server/photos/testing/heicFile';
+import { heicFile } from '../../../server/features/photos/testing/heicFile';
 import { heicSize } from './heicSize';
 import { requireWhole } from './photoChecks';
 

@@ -4,7 +4,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { NativeModules, Platform } from 'react-native';
 import { startServe } from '../../../../server/testing/command';
-import { createStorage } from '../../../../server/testing/storage';
+import { createStorage } from '../../../../server/testing/database/storage';
 import { App } from '../../../App';
 import { settle, waitOutDoubleTap } from '../../../components/testing/renderOnScreen';
 import { SoftAuthenticator } from '../../../utils/testing/softAuthenticator';

@@ -1,0 +1,79 @@
+import type { Page } from '@playwright/test';
+import type { Account } from '../../server/testing/account';
+import type { Claim } from '../../src/utils/domain/schemas/submissions';
+import { expect, test } from '../support/fixtures';
+import { enterBestBy, expectPending, submissionsOf } from '../support/steps/claimSteps';
+import { button, field, shown } from '../support/steps/screenParts';
+import { openApp } from '../support/steps/signIn';
+// What that release's web build left in a browser. Such data is on people's devices, so the file never changes.
+import release1 from './stored/release-0.1.0.json';
+
+const DAY_MS = 86_400_000;
+
+test.use({ serverOptions: { startAt: release1.capturedAt } });
+
+/** Puts the stored data back as it was, with this server's user id and token in place of the old server's. */
+async function restoreStorage(page: Page, { user, token }: Account): Promise<void> {
+  const [oldUserId, oldToken] = release1.localStorage.sessionToken.split(' ');
+  const stored = JSON.stringify(release1).replaceAll(oldUserId, user.id).replaceAll(oldToken, token);
+  await page.goto('/program');
+  await page.evaluate(async ({ localStorage: texts, photos }) => {
+    for (const [key, text] of Object.entries(texts)) localStorage.setItem(key, text);
+    const request = indexedDB.open('food-waste-rewards');
+    request.onupgradeneeded = () => {
+      const store = request.result.createObjectStore('photos');
+      for (const [name, { type, base64 }] of Object.entries(photos)) {
+        store.put({ type, bytes: Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0)).buffer }, name);
+      }
+    };
+    await new Promise((resolve) => request.addEventListener('success', resolve));
+  }, JSON.parse(stored));
+}
+
+test('the sign-in and the drafts of release 0.1.0, in every state, open and are sent', async ({
+  page,
+  server,
+  timezoneId,
+}) => {
+  const shopper = await server.signIn('shopper@example.com', { timeZone: timezoneId });
+  const sentNames = async () => (await submissionsOf(shopper)).map(({ productName }) => productName).sort();
+  await page.clock.setSystemTime(server.clock.now());
+  await restoreStorage(page, shopper);
+  await openApp(page);
+
+  await expect(shown(page, 'Hi, Test Shopper')).toBeVisible();
+  await expect.poll(sentNames).toEqual(['Queued cream', 'Unanswered eggs']);
+  await expect(button(page, /^Held ham.*Waiting to send, You have reached today's limit/)).toBeVisible();
+
+  await button(page, /^Refused rolls.*Refused, This receipt has already been claimed/).click();
+  await button(page, 'Submit again').click();
+  await expectPending(page, '$0.80');
+  await button(page, 'Back').click();
+
+  await button(page, /^Greek yogurt.*Corner Market.*Draft/).click();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('checkbox', { name: /GREEK YOGURT/ })).toBeChecked();
+  await expect(field(page, 'Price paid')).toHaveValue('4.00');
+  await button(page, 'Next').click();
+  await enterBestBy(page, shopper.today(1));
+  await button(page, 'Submit').click();
+  await expectPending(page, '$0.80');
+  const [{ id }] = await submissionsOf(shopper);
+  expect(await shopper.ok<Claim>('GET', `/claims/${id}`)).toMatchObject({
+    receipt: { storeName: 'Corner Market', totalCents: 1048 },
+    items: [{ productName: 'Greek yogurt', brand: 'Meadow Dairy', priceCents: 400 }],
+  });
+
+  server.clock.advance(DAY_MS);
+  await page.clock.setSystemTime(server.clock.now());
+  await openApp(page);
+  await expect
+    .poll(sentNames)
+    .toEqual(['Greek yogurt', 'Held ham', 'Queued cream', 'Refused rolls', 'Unanswered eggs']);
+  await expect(shown(page, 'Not sent yet')).toBeHidden();
+
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Send code')).toBeVisible();
+  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual(['program']);
+});

@@ -1,0 +1,90 @@
+import type { Command } from 'commander';
+import { formatCents } from '../../../src/utils/domain/money';
+import { idField, noteField } from '../../../src/utils/domain/schemas/fields';
+import { countOf } from '../../../src/utils/domain/wording';
+import { type Audit, audit, type Mismatch, type Unsettled } from '../../features/money/ledger/audit';
+import { settleAccount } from '../../features/money/ledger/settlements';
+import type { Db } from '../../platform/database/tables';
+import { checked, withDatabase } from '../command';
+
+function describeMismatch(mismatch: Mismatch): string {
+  const balances = (['pending', 'available'] as const).map((name) => {
+    const [stored, ledger, records] = (['Stored', 'InLedger', 'InRecords'] as const).map((source) =>
+      formatCents(mismatch[`${name}${source}`]),
+    );
+    return `${name} is ${stored} (ledger ${ledger}, records ${records})`;
+  });
+  return `MISMATCH for user ${mismatch.userId}: ${balances.join('; ')}`;
+}
+
+function describeAdvance({ id, email, amountCents, transferId }: Unsettled): string {
+  const whose = email ?? 'deleted, or made after the backup that was restored';
+  return `Paid beyond its rewards, account ${id} (${whose}): ${formatCents(amountCents)}, by transfer ${transferId}`;
+}
+
+function describeStuck(payout: Audit['stuckPayouts'][number]): string {
+  const { id, amountCents, status, createdAt, lastFault, ownerSuspendedAt } = payout;
+  const obstacle = ownerSuspendedAt ? 'it waits while its account is suspended' : lastFault;
+  const cause = status === 'requested' && obstacle ? ` (${obstacle})` : '';
+  return `Stuck payout ${id}: ${formatCents(amountCents)}, ${status}, made ${createdAt}${cause}`;
+}
+
+function describeBudget({ storedCents, countedCents }: NonNullable<Audit['budgetMismatch']>): string {
+  const figures = `${formatCents(storedCents ?? 0)} is recorded as used, and rewards add up to ${formatCents(countedCents)}`;
+  return `MISMATCH in the budget: ${figures}. Setting it again with --budget-cents counts afresh.`;
+}
+
+function report({ totals, mismatches, budgetMismatch, stuckPayouts, owedToErased, advances }: Audit): string[] {
+  return [
+    `Pending: ${formatCents(totals.pendingCents)}`,
+    `Owed:    ${formatCents(totals.availableCents + totals.onItsWayCents)} (${formatCents(totals.availableCents)} available, ${formatCents(totals.onItsWayCents)} on its way)`,
+    `Paid:    ${formatCents(totals.paidCents)}`,
+    ...owedToErased.map(
+      ({ id, amountCents, transferId }) =>
+        `Owed to deleted account ${id}: ${formatCents(amountCents)}, from transfer ${transferId}`,
+    ),
+    ...advances.map(describeAdvance),
+    ...stuckPayouts.map(describeStuck),
+    ...mismatches.map(describeMismatch),
+    ...(budgetMismatch ? [describeBudget(budgetMismatch)] : []),
+    mismatches.length === 0
+      ? `Every balance agrees with the ledger (${countOf(totals.users, 'account')}).`
+      : `Balances do not agree for ${countOf(mismatches.length, 'account')}.`,
+  ];
+}
+
+export async function runAudit(db: Db): Promise<void> {
+  const result = await audit(db, new Date());
+  console.log(report(result).join('\n'));
+  const unsettledCount = result.owedToErased.length + result.advances.length;
+  if (unsettledCount > 0) {
+    console.log(`To be settled: ${countOf(unsettledCount, 'account')}. Record each with: settle ACCOUNT --note "HOW"`);
+  }
+  if (unsettledCount + result.mismatches.length > 0 || result.budgetMismatch) process.exitCode = 1;
+}
+
+async function runSettle(db: Db, userId: string, note: string): Promise<void> {
+  const { amountCents } = await settleAccount(db, userId, note, new Date());
+  const what = amountCents < 0 ? 'that it was owed is recorded as settled' : 'that it was paid is written off';
+  console.log(`Account ${userId}: the ${formatCents(Math.abs(amountCents))} ${what}.`);
+}
+
+export function auditCommand(cli: Command): void {
+  cli
+    .command('audit')
+    .description('check every balance against the ledger; exits with 1 on a mismatch or an account to settle')
+    .action(() => withDatabase(runAudit));
+}
+
+export function settleCommand(cli: Command): void {
+  cli
+    .command('settle')
+    .description('record how an account that the audit names was settled')
+    .argument('<account>', 'its id, as the audit prints it', checked(idField))
+    .requiredOption(
+      '--note <text>',
+      'how it was settled, such as the reference of a payment',
+      checked(noteField('Say how it was settled.')),
+    )
+    .action((userId: string, { note }: { note: string }) => withDatabase((db) => runSettle(db, userId, note)));
+}

@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+import type { User } from '../../../src/utils/domain/schemas/account';
+import type { ProgramTerms } from '../../../src/utils/domain/schemas/program';
+import { withLastStep } from '../../platform/database/lastStep';
+import { prepared } from '../../platform/database/prepared';
+import type { Db, Row, Trx } from '../../platform/database/tables';
+import { inTurn } from '../../platform/database/turns';
+import { accountClosing, accountDeleted, accountSuspended } from '../../platform/http/apiError';
+import { addMailboxKey } from './links/links';
+
+export const USER_COLUMNS = [
+  'users.id',
+  'email',
+  'displayName',
+  'role',
+  'timeZone',
+  'availableCents',
+  'pendingCents',
+  'payoutLast4',
+  'payoutAccountType',
+  'createdAt',
+  'deletionRequestedAt',
+  'suspendedAt',
+  'mailsDecisions',
+] as const;
+
+export function toUser(row: Omit<Row<'users'>, 'payoutAccountId' | 'deletedAt'>): User {
+  if (row.email === null) throw accountDeleted();
+  const { payoutLast4: last4, payoutAccountType: accountType } = row;
+  return {
+    id: row.id,
+    email: row.email,
+    displayName: row.displayName,
+    role: row.role,
+    country: 'US',
+    timeZone: row.timeZone,
+    availableCents: row.availableCents,
+    pendingCents: row.pendingCents,
+    payoutAccount: last4 && accountType ? { last4, accountType } : null,
+    createdAt: row.createdAt,
+    deletionRequestedAt: row.deletionRequestedAt,
+    suspendedAt: row.suspendedAt,
+    mailsDecisions: row.mailsDecisions === 1,
+  };
+}
+
+/** Makes the account if the address has none, and applies `changes` either way. */
+export async function upsertUser(
+  db: Db,
+  email: string,
+  now: Date,
+  changes: { role?: User['role'] } = {},
+): Promise<Row<'users'>> {
+  const user = await db
+    .insertInto('users')
+    .values({ id: randomUUID(), email, createdAt: now.toISOString(), ...changes })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email, ...changes }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await addMailboxKey(db, user.id, email);
+  return user;
+}
+
+export async function addReviewer(db: Db, email: string, now: Date): Promise<void> {
+  await upsertUser(db, email, now, { role: 'reviewer' });
+}
+
+export type LockedUser = Pick<
+  Row<'users'>,
+  'id' | 'availableCents' | 'payoutAccountId' | 'deletionRequestedAt' | 'deletedAt' | 'suspendedAt'
+>;
+
+const lockRow = prepared((db, { userId }: { userId: string }) =>
+  db
+    .updateTable('users')
+    .set((row) => ({ pendingCents: row.ref('pendingCents') }))
+    .where('id', '=', userId)
+    .returning(['id', 'availableCents', 'payoutAccountId', 'deletionRequestedAt', 'deletedAt', 'suspendedAt']),
+);
+
+/** An UPDATE of the user's row, which locks on both databases. It must be the first statement of `inUsersTurn`. */
+export async function lockUser(trx: Trx, userId: string): Promise<LockedUser> {
+  const [user] = await lockRow(trx, { userId });
+  if (!user) throw new Error(`There is no user ${userId}`);
+  return user;
+}
+
+/** `withUserLocked` for work that calls `lockUser` itself, so that its first query can travel with the lock. */
+export function inUsersTurn<Result>(db: Db, userId: string, work: (trx: Trx) => Promise<Result>): Promise<Result> {
+  return inTurn(db, `user ${userId}`, () => db.transaction().execute((trx) => withLastStep(trx, work)));
+}
+
+/** Runs `work` in a transaction that no other change to this user's money can overlap, in any process. */
+export function withUserLocked<Result>(
+  db: Db,
+  userId: string,
+  work: (trx: Trx, user: LockedUser) => Promise<Result>,
+): Promise<Result> {
+  return inUsersTurn(db, userId, async (trx) => work(trx, await lockUser(trx, userId)));
+}
+
+/** The guard has checked this already, but a deletion may have won the lock since. */
+export function requireOpenAccount(user: LockedUser): void {
+  if (user.deletionRequestedAt) throw accountClosing();
+}
+
+/** Comes after the look-up of a repeated id, so that what was taken before the suspension is still answered. */
+export function requireNotSuspended(
+  user: Pick<User, 'suspendedAt'>,
+  program: Pick<ProgramTerms, 'supportEmail'>,
+): void {
+  if (user.suspendedAt) throw accountSuspended(program.supportEmail);
+}

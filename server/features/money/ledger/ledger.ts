@@ -1,0 +1,124 @@
+import { prepared } from '../../../platform/database/prepared';
+import type { Db, Row, Trx } from '../../../platform/database/tables';
+import type { LedgerEvent } from '../../../platform/database/tables/money';
+import { countAgainstBudget } from '../../program/budget';
+
+/** A submission, payout or settlement, and the amount of it that moves. */
+type Subject = { id: string; userId: string; amountCents: number };
+
+const insertEntry = prepared((db, entry: Row<'ledger'>) => db.insertInto('ledger').values(entry));
+
+type Change = { pendingCents?: number; availableCents?: number };
+
+type Posting = Change & { shortfallCents?: number; round?: number };
+
+const moveBalances = prepared((db, move: { userId: string } & Required<Change>) =>
+  db
+    .updateTable('users')
+    .set((user) => ({
+      pendingCents: user('pendingCents', '+', move.pendingCents),
+      availableCents: user('availableCents', '+', move.availableCents),
+    }))
+    .where('id', '=', move.userId)
+    // It rides along to cost no statement. It has to be read after the entry is inserted: see `setBudget`.
+    .returning((user) => user.selectFrom('program').select('budgetCents').as('budgetCents')),
+);
+
+const selectAdvance = prepared((db, { userId }: { userId: string }) =>
+  db.selectFrom('advances').select('amountCents').where('userId', '=', userId),
+);
+
+/** What this user has been paid beyond their recorded rewards. While there is any, their available balance is zero. */
+export async function advanceCentsOf(db: Db, userId: string): Promise<number> {
+  const [advance] = await selectAdvance(db, { userId });
+  return advance?.amountCents ?? 0;
+}
+
+async function setAdvance(trx: Trx, userId: string, amountCents: number): Promise<void> {
+  await trx.deleteFrom('advances').where('userId', '=', userId).execute();
+  if (amountCents > 0) await trx.insertInto('advances').values({ userId, amountCents }).execute();
+}
+
+const selectEntries = prepared((db, { id }: { id: string }) =>
+  db
+    .selectFrom('ledger')
+    .select(['event', 'round', 'pendingCents', 'availableCents'])
+    .where('subjectId', '=', id)
+    .orderBy('round'),
+);
+
+/**
+ * A credit pays off any advance first. `shortfallCents` is the part of a debit that becomes one.
+ * The tables refuse a second entry for one subject, event and round, and a balance below zero.
+ */
+async function post(
+  trx: Trx,
+  event: LedgerEvent,
+  { id, userId }: Pick<Subject, 'id' | 'userId'>,
+  { pendingCents = 0, availableCents = 0, shortfallCents = 0, round = 0 }: Posting,
+  now: Date,
+): Promise<void> {
+  const advanceCents = availableCents > 0 || shortfallCents > 0 ? await advanceCentsOf(trx, userId) : 0;
+  const advanceChange = shortfallCents - Math.min(advanceCents, Math.max(availableCents, 0));
+  if (advanceChange !== 0) await setAdvance(trx, userId, advanceCents + advanceChange);
+  const createdAt = now.toISOString();
+  const [, [program]] = await Promise.all([
+    insertEntry(trx, { subjectId: id, event, round, userId, pendingCents, availableCents, createdAt }),
+    moveBalances(trx, { userId, pendingCents, availableCents: availableCents + advanceChange }),
+  ]);
+  if (typeof program?.budgetCents === 'number') countAgainstBudget(trx, event, pendingCents + availableCents, now);
+}
+
+/**
+ * The only writer of balances. Each call belongs in the transaction that changes its subject's status.
+ * A transaction whose rewards would pass the budget fails as it ends, with `budget_spent`.
+ */
+export const ledger = {
+  reserve: (trx: Trx, reward: Subject, now: Date): Promise<void> =>
+    post(trx, 'submitted', reward, { pendingCents: reward.amountCents }, now),
+
+  /** Ends a reservation. `grantedCents` is what the reviewer allowed, which may be more or less than it. */
+  async release(
+    trx: Trx,
+    event: 'approved' | 'rejected' | 'deleted',
+    reward: Subject,
+    grantedCents: number,
+    now: Date,
+  ): Promise<void> {
+    const round = (await selectEntries(trx, { id: reward.id })).filter((entry) => entry.event === 'reopened').length;
+    await post(trx, event, reward, { pendingCents: -reward.amountCents, availableCents: grantedCents, round }, now);
+  },
+
+  /** Undoes the last decision, and gives the reward as it was submitted, which is pending again. */
+  async reopen(trx: Trx, submission: Pick<Subject, 'id' | 'userId'>, now: Date): Promise<number> {
+    const entries = await selectEntries(trx, { id: submission.id });
+    const decision = entries.findLast(({ event }) => event === 'approved' || event === 'rejected');
+    if (!decision) throw new Error(`Submission ${submission.id} has no decision to undo`);
+    const { round } = decision;
+    const pendingCents = Math.abs(decision.pendingCents);
+    await post(trx, 'reopened', submission, { pendingCents, availableCents: -decision.availableCents, round }, now);
+    return pendingCents;
+  },
+
+  withdraw: (trx: Trx, payout: Subject, now: Date): Promise<void> =>
+    post(trx, 'withdrawn', payout, { availableCents: -payout.amountCents }, now),
+
+  /** A withdrawal that Airwallex has already made, and that may be more than the `balanceCents` on record. */
+  recordWithdrawn: (trx: Trx, payout: Subject, balanceCents: number, now: Date): Promise<void> =>
+    post(
+      trx,
+      'withdrawn',
+      payout,
+      { availableCents: -payout.amountCents, shortfallCents: Math.max(payout.amountCents - balanceCents, 0) },
+      now,
+    ),
+
+  refund: (trx: Trx, payout: Subject, now: Date): Promise<void> =>
+    post(trx, 'returned', payout, { availableCents: payout.amountCents }, now),
+
+  forfeit: (trx: Trx, balance: Subject, now: Date): Promise<void> =>
+    post(trx, 'forfeited', balance, { availableCents: -balance.amountCents }, now),
+
+  settle: (trx: Trx, settlement: Subject, now: Date): Promise<void> =>
+    post(trx, 'settled', settlement, { availableCents: settlement.amountCents }, now),
+};

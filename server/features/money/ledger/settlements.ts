@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+import type { Db, Row } from '../../../platform/database/tables';
+import { OperatorError } from '../../../platform/operatorError';
+import { withUserLocked } from '../../accounts/users';
+import { findAdvances } from './audit';
+import { ledger } from './ledger';
+
+/**
+ * Records that the operator has squared what the program cannot: money owed to an erased account,
+ * or an advance that no reward will pay off. The amount is negative for the first, and positive for the second.
+ */
+export async function settleAccount(db: Db, userId: string, note: string, now: Date): Promise<Row<'settlements'>> {
+  const isKnown = await db.selectFrom('users').select('id').where('id', '=', userId).executeTakeFirst();
+  if (!isKnown) throw new OperatorError(`There is no account ${userId}. Copy its id from the line in the audit.`);
+
+  return withUserLocked(db, userId, async (trx, user) => {
+    const advance = (await findAdvances.execute(trx)).rows.find(({ id }) => id === userId);
+    const amountCents = (advance?.amountCents ?? 0) - (user.deletedAt ? user.availableCents : 0);
+    if (amountCents === 0) throw new OperatorError(`Account ${userId} has nothing to settle.`);
+    const settlement = { id: randomUUID(), userId, amountCents, note, createdAt: now.toISOString() };
+    await trx.insertInto('settlements').values(settlement).execute();
+    await ledger.settle(trx, settlement, now);
+    return settlement;
+  });
+}

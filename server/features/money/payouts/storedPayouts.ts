@@ -1,0 +1,55 @@
+import type { Payout, PayoutStatus } from '../../../../src/utils/domain/schemas/payouts';
+import type { Context } from '../../../platform/context';
+import type { Db, Row, Trx } from '../../../platform/database/tables';
+import { type LockedUser, withUserLocked } from '../../accounts/users';
+
+export type PayoutRow = Row<'payouts'>;
+
+/** All that the care of payouts needs, so that a command can do it with no server. */
+export type PayoutContext = Pick<Context, 'db' | 'log' | 'now' | 'airwallex'>;
+
+export const OPEN_STATUSES: PayoutStatus[] = ['requested', 'processing'];
+
+export function toPayout(row: PayoutRow): Payout {
+  const { accountLast4: last4, accountType } = row;
+  return {
+    ...row,
+    account: last4 && accountType ? { last4, accountType } : null,
+    paidAt: row.status === 'paid' ? row.paidAt : null,
+  };
+}
+
+export function findPayout(db: Db, id: string): Promise<PayoutRow | undefined> {
+  return db.selectFrom('payouts').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+/** The payouts that have one of these transfers, or the request id of one. */
+export async function payoutsNamedBy(db: Db, transfers: { id: string; requestId: string }[]): Promise<PayoutRow[]> {
+  if (transfers.length === 0) return [];
+  const transferIds = transfers.map(({ id }) => id);
+  const requestIds = transfers.map(({ requestId }) => requestId);
+  return db
+    .selectFrom('payouts')
+    .selectAll()
+    .where((payout) => payout('providerRef', 'in', transferIds).or('id', 'in', requestIds))
+    .execute();
+}
+
+/** Runs `work` on the payout as it stands once its owner is locked, and logs any change of status that it commits. */
+export async function withPayoutLocked<Result>(
+  { db, log }: PayoutContext,
+  { id, userId }: PayoutRow,
+  work: (trx: Trx, current: PayoutRow, owner: LockedUser) => Promise<Result>,
+): Promise<Result> {
+  const { before, result, after } = await withUserLocked(db, userId, async (trx, owner) => {
+    const before = (await findPayout(trx, id)) as PayoutRow;
+    return { before, result: await work(trx, before, owner), after: (await findPayout(trx, id)) as PayoutRow };
+  });
+  if (after.status !== before.status) {
+    log.info(
+      { payoutId: id, userId, transferId: after.providerRef, amountCents: after.amountCents },
+      `A payout is now ${after.status}`,
+    );
+  }
+  return result;
+}

@@ -1,0 +1,37 @@
+import type { Context } from '../../platform/context';
+import { sha256 } from '../../platform/hash';
+import { faultOf } from '../../platform/services/mail';
+import type { Timestamp } from '../../platform/time';
+import type { Addressee, Letter } from './letters';
+
+/** What became of a notice. `needless`: it is no longer true, or has no one to go to. `until`: it is to wait. */
+export type Outcome = 'sent' | 'needless' | 'unacknowledged' | ReturnType<typeof faultOf> | { until: Timestamp };
+
+export async function findAddressee({ db, publicUrl }: Context, userId: string): Promise<Addressee> {
+  const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+  return { user, program: await db.selectFrom('program').selectAll().executeTakeFirstOrThrow(), publicUrl };
+}
+
+/** `key` names what is told, so that a mailbox can see that a second try at it is the same mail. */
+export async function deliver({ sendMail, log }: Context, to: string, letter: Letter, key: string): Promise<Outcome> {
+  const text = `${letter.paragraphs.filter(Boolean).join('\n\n')}\n`;
+  try {
+    const handover = await sendMail({ to, subject: letter.subject, text, id: sha256(key).slice(0, 32) });
+    return handover === 'acknowledged' ? 'sent' : handover;
+  } catch (error) {
+    // The mail server's own words often quote the address, which the log must not outlive its account with.
+    const { code, responseCode, command } = error as Record<string, unknown>;
+    log.warn({ code, responseCode, command }, 'A notice could not be mailed');
+    return faultOf(error);
+  }
+}
+
+export async function deliverTo(context: Context, to: Addressee, letter: Letter, key: string): Promise<Outcome> {
+  const { supportEmail } = to.program;
+  const paragraphs = [
+    ...letter.paragraphs,
+    supportEmail && `Questions? Write to ${supportEmail}.`,
+    'Food Waste Rewards',
+  ];
+  return to.user.email ? deliver(context, to.user.email, { ...letter, paragraphs }, key) : 'needless';
+}

@@ -1,0 +1,107 @@
+import { APP_PATHS } from '../../../src/utils/domain/appPaths';
+import { dateInZone, formatDate } from '../../../src/utils/domain/calendarDate';
+import { formatCents } from '../../../src/utils/domain/money';
+import { lastDayToClaim } from '../../../src/utils/domain/programWindow';
+import type { Row } from '../../platform/database/tables';
+import type { Timestamp } from '../../platform/time';
+
+/** No subject holds what a user wrote. */
+export type Letter = { subject: string; paragraphs: (string | false | null)[] };
+
+/** Whom a letter is for, and the program, as they stand when it is sent. */
+export type Addressee = { user: Row<'users'>; program: Row<'program'>; publicUrl: string | null };
+
+export function linkTo({ publicUrl }: Addressee, label: string, path: string): string | null {
+  return publicUrl && `${label}: ${publicUrl}${path}`;
+}
+
+export function dayOf({ user }: Addressee, instant: Timestamp): string {
+  return formatDate(dateInZone(new Date(instant), user.timeZone));
+}
+
+function walletLink(to: Addressee): string | null {
+  return linkTo(to, 'Your Wallet', APP_PATHS.wallet);
+}
+
+function withdrawal(to: Addressee, { amountCents, createdAt, accountLast4 }: Row<'payouts'>): string {
+  const destination = accountLast4 ? ` to your account ending in ${accountLast4}` : '';
+  return `The ${formatCents(amountCents)} that you withdrew on ${dayOf(to, createdAt)}${destination}`;
+}
+
+export function paidLetter(to: Addressee, payout: Row<'payouts'>): Letter {
+  return {
+    subject: `Your ${formatCents(payout.amountCents)} has been paid`,
+    paragraphs: [
+      `${withdrawal(to, payout)} has been paid. Your bank may take a little longer to show it.`,
+      to.user.deletionRequestedAt &&
+        'You asked us to delete your account. It is erased once your last payout has stood for a week, in case the bank returns it.',
+      walletLink(to),
+    ],
+  };
+}
+
+export function failedLetter(to: Addressee, payout: Row<'payouts'>): Letter {
+  const { availableCents, deletionRequestedAt } = to.user;
+  return {
+    subject: `Your withdrawal of ${formatCents(payout.amountCents)} did not go through`,
+    paragraphs: [
+      `${withdrawal(to, payout)} did not go through, and was returned to your balance.`,
+      payout.failureReason,
+      `You now have ${formatCents(availableCents)} available.`,
+      availableCents > 0 && deletionRequestedAt && 'Your account will not be deleted until you have withdrawn it.',
+      walletLink(to),
+    ],
+  };
+}
+
+export function bankAccountLetter(to: Addressee, { subject: last4, createdAt }: Row<'notices'>): Letter {
+  return {
+    subject: 'A bank account was added to Food Waste Rewards',
+    paragraphs: [
+      `On ${dayOf(to, createdAt)}, the bank account ending in ${last4} was set to receive your withdrawals.`,
+      'If that was not you, sign in and change it at once.',
+      walletLink(to),
+    ],
+  };
+}
+
+export function passkeyLetter(to: Addressee, { subject: name, createdAt }: Row<'notices'>): Letter {
+  return {
+    subject: 'A passkey was added to Food Waste Rewards',
+    paragraphs: [
+      `On ${dayOf(to, createdAt)}, the passkey "${name}" was added to your account. It signs in without a code.`,
+      'If that was not you, remove it in Settings at once, and check the bank account in your Wallet.',
+      linkTo(to, 'Settings', APP_PATHS.settings),
+    ],
+  };
+}
+
+export function noMinimum({ user, program }: Addressee): string {
+  const how = user.payoutAccountId ? 'Open your Wallet' : 'Add your bank details in your Wallet';
+  return `Claims closed on ${formatDate(lastDayToClaim(program))}, so there is no minimum any more. ${how} to withdraw your ${formatCents(user.availableCents)}.`;
+}
+
+export function moneyLeftLetter(to: Addressee): Letter {
+  const { availableCents, pendingCents } = to.user;
+  return {
+    subject: `You have ${formatCents(availableCents)} left to withdraw`,
+    paragraphs: [
+      noMinimum(to),
+      pendingCents > 0 && `Another ${formatCents(pendingCents)} is waiting for review.`,
+      walletLink(to),
+    ],
+  };
+}
+
+export function budgetLetter({ kind, createdAt }: Row<'notices'>, budgetCents: number, usedCents: number): Letter {
+  const isSpent = kind === 'budget_spent';
+  const news = isSpent ? 'was spent' : 'was 80% used';
+  return {
+    subject: `The Food Waste Rewards budget is ${isSpent ? 'spent' : '80% used'}`,
+    paragraphs: [
+      `The budget of ${formatCents(budgetCents)} ${news} on ${formatDate(createdAt.slice(0, 10))} (UTC). Pending and approved rewards now come to ${formatCents(usedCents)}.`,
+      'A submission that does not fit is refused, and stays on its phone as a draft. What has been approved is still paid, and a rejection frees its share.',
+      'To raise the budget, run: food-waste-rewards program set --budget-cents CENTS',
+    ],
+  };
+}

@@ -1,0 +1,52 @@
+import type { Context } from '../../platform/context';
+import type { Row } from '../../platform/database/tables';
+import { MINUTE_MS, shifted } from '../../platform/time';
+import { hasMoneyLeft } from './closing';
+import { tellDecisions } from './decisions';
+import { deliver, deliverTo, findAddressee, type Outcome } from './deliver';
+import {
+  type Addressee,
+  bankAccountLetter,
+  budgetLetter,
+  failedLetter,
+  type Letter,
+  moneyLeftLetter,
+  paidLetter,
+  passkeyLetter,
+} from './letters';
+
+type Notice = Row<'notices'>;
+
+/** For a notice that waits on the operator: for a support address, or for its shopper to be restored. */
+const LOOK_AGAIN_MS = 5 * MINUTE_MS;
+
+async function tellOperator(context: Context, notice: Notice): Promise<Outcome> {
+  const program = await context.db.selectFrom('program').selectAll().executeTakeFirstOrThrow();
+  const { budgetCents, budgetUsedCents, supportEmail } = program;
+  if (budgetCents === null) return 'needless';
+  if (!supportEmail) return { until: shifted(context.now(), LOOK_AGAIN_MS) };
+  return deliver(context, supportEmail, budgetLetter(notice, budgetCents, budgetUsedCents ?? 0), notice.id);
+}
+
+async function letterFor({ db, now }: Context, to: Addressee, notice: Notice): Promise<Letter | null> {
+  if (notice.kind === 'bank_account') return bankAccountLetter(to, notice);
+  if (notice.kind === 'passkey') return passkeyLetter(to, notice);
+  if (notice.kind === 'money_left') return hasMoneyLeft(to, now()) ? moneyLeftLetter(to) : null;
+
+  const payout = await db.selectFrom('payouts').selectAll().where('id', '=', notice.subject).executeTakeFirstOrThrow();
+  if (notice.kind === 'payout_failed') return failedLetter(to, payout);
+  // A bank may have returned it while the mail waited.
+  return payout.status === 'paid' ? paidLetter(to, payout) : null;
+}
+
+/** Makes one try at a notice, in the words that are true now. */
+export async function tell(context: Context, notice: Notice): Promise<Outcome> {
+  if (!notice.userId) return tellOperator(context, notice);
+  if (notice.kind === 'decision') return tellDecisions(context, notice);
+
+  const to = await findAddressee(context, notice.userId);
+  const letter = await letterFor(context, to, notice);
+  if (!letter) return 'needless';
+  if (notice.kind === 'money_left' && to.user.suspendedAt) return { until: shifted(context.now(), LOOK_AGAIN_MS) };
+  return deliverTo(context, to, letter, notice.id);
+}

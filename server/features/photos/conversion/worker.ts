@@ -1,0 +1,4 @@
+import { serveJobs } from '../../../platform/workers/serveTasks';
+import { convert } from './convert';
+
+serveJobs({ convert });

@@ -1,0 +1,64 @@
+import fastifyMultipart from '@fastify/multipart';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { LIMITS, megabytes } from '../../../src/utils/domain/limits';
+import { photoKeySchema, type UploadedPhoto, uploadedPhotoSchema } from '../../../src/utils/domain/schemas/photos';
+import type { Context } from '../../platform/context';
+import type { Api } from '../../platform/http/api';
+import { type ApiError, fieldError, notFound } from '../../platform/http/apiError';
+import { hangUpSignal } from '../../platform/workers/hangUp';
+import { canSee } from '../accounts/signIn/visibility';
+import { spendDailyAllowance } from '../accounts/usage/allowances';
+import { withIncomingPhoto, withRoomFor } from './incoming';
+import { ownerOfPhoto } from './storedPhotos';
+import { storePhoto } from './storePhoto';
+
+const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
+
+function tooLarge(): ApiError {
+  return fieldError('too_large', 'photo', `A photo or a PDF can be at most ${megabytes(LIMITS.photoBytes)}.`);
+}
+
+async function receivePhoto(context: Context, request: FastifyRequest, hangUp: AbortSignal): Promise<UploadedPhoto> {
+  const { user } = request.caller;
+  await spendDailyAllowance(context, user, { noun: 'photo', most: LIMITS.uploadsPerDay });
+  const part = await request.file().catch(() => undefined);
+  if (part?.fieldname !== 'photo') {
+    throw fieldError('invalid', 'photo', 'Send the photo as a file, in a multipart field named "photo".');
+  }
+  return withIncomingPhoto(context, part.file, (photo) => {
+    if (part.file.truncated) throw tooLarge();
+    return storePhoto(context, user, photo, hangUp);
+  });
+}
+
+export async function photoRoutes(api: Api, context: Context): Promise<void> {
+  await api.register(fastifyMultipart, {
+    limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 10, fieldSize: 1024 },
+  });
+
+  api.post(
+    '/photos',
+    {
+      config: { documented: { consumes: ['multipart/form-data'], body: z.object({ photo: z.file() }) } },
+      schema: { summary: 'Upload a photo, or a PDF receipt', response: { 200: uploadedPhotoSchema } },
+    },
+    async (request, reply) => {
+      // An upload that does not announce its length may be as long as any.
+      const bytes = Number(request.headers['content-length'] ?? LIMITS.photoBytes);
+      if (bytes > LIMITS.photoBytes + MULTIPART_OVERHEAD_BYTES) throw tooLarge();
+      return withRoomFor(request.caller.user.id, bytes, () => receivePhoto(context, request, hangUpSignal(reply)));
+    },
+  );
+
+  api.get(
+    '/photos/:photoKey',
+    { schema: { summary: 'A photo, as JPEG', params: photoKeySchema } },
+    async ({ caller, params }, reply) => {
+      const owner = await ownerOfPhoto(context.db, params.photoKey);
+      const jpeg = owner && canSee(caller.user, owner) && (await context.photoStore.read(params.photoKey));
+      if (!jpeg) throw notFound();
+      return reply.type('image/jpeg').send(jpeg);
+    },
+  );
+}

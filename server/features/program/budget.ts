@@ -1,0 +1,110 @@
+import { sql } from 'kysely';
+import { formatCents } from '../../../src/utils/domain/money';
+import { setLastStep } from '../../platform/database/lastStep';
+import { prepared } from '../../platform/database/prepared';
+import { isPostgres } from '../../platform/database/snapshot';
+import type { Db, Row, Trx } from '../../platform/database/tables';
+import type { BudgetAlert, LedgerEvent } from '../../platform/database/tables/money';
+import { ApiError } from '../../platform/http/apiError';
+import { queueNotice } from '../notices/queue';
+
+const LOW_AT_PERCENT = 80;
+/** Stands in for a Shelfie's reward in a program whose Shelfies earn nothing. */
+const SMALL_REWARD_CENTS = 25;
+const REWARD_EVENTS: LedgerEvent[] = ['submitted', 'approved', 'rejected', 'deleted', 'reopened'];
+
+export const BUDGET_COLUMNS = ['budgetCents', 'budgetUsedCents'] as const;
+const FUNDS_COLUMNS = [...BUDGET_COLUMNS, 'budgetAlert', 'shelfieRewardCents', 'rewardCapCents'] as const;
+
+type Funds = Pick<Row<'program'>, (typeof FUNDS_COLUMNS)[number]>;
+
+export type Budget = { budgetCents: number; usedCents: number };
+
+/** What a budget counts: every pending and approved reward. It reads all submissions. */
+export const rewardsStanding = sql<number>`(
+  select coalesce(sum("rewardCents"), 0) from submissions where status in ('pending', 'approved'))`;
+
+export async function readBudget(db: Db): Promise<Budget | null> {
+  const row = await db.selectFrom('program').select(BUDGET_COLUMNS).executeTakeFirst();
+  return row && row.budgetCents !== null ? { budgetCents: row.budgetCents, usedCents: row.budgetUsedCents ?? 0 } : null;
+}
+
+function roomIn({ budgetCents, budgetUsedCents }: Pick<Funds, 'budgetCents' | 'budgetUsedCents'>): number {
+  return (budgetCents ?? Number.POSITIVE_INFINITY) - (budgetUsedCents ?? 0);
+}
+
+/** A budget seldom ends at zero, so it is spent once it cannot pay the smallest usual reward. */
+export function isBudgetSpent(funds: Omit<Funds, 'budgetAlert'>): boolean {
+  const smallCents = funds.shelfieRewardCents || SMALL_REWARD_CENTS;
+  return roomIn(funds) < Math.min(smallCents, funds.rewardCapCents || smallCents);
+}
+
+function alertFor(funds: Funds): BudgetAlert | null {
+  const { budgetCents, budgetUsedCents, budgetAlert } = funds;
+  if (budgetCents === null || budgetAlert === 'budget_spent') return null;
+  if (isBudgetSpent(funds)) return 'budget_spent';
+  return !budgetAlert && (budgetUsedCents ?? 0) * 100 >= budgetCents * LOW_AT_PERCENT ? 'budget_low' : null;
+}
+
+/** The caller holds the program's row, so each alert is raised once. */
+async function alertIfDue(trx: Trx, funds: Funds, now: Date): Promise<void> {
+  const kind = alertFor(funds);
+  if (!kind) return;
+  await trx.updateTable('program').set({ budgetAlert: kind }).execute();
+  await queueNotice(trx, { kind }, now);
+}
+
+const addToUsed = prepared((db, { cents }: { cents: number }) =>
+  db
+    .updateTable('program')
+    .set((program) => ({ budgetUsedCents: program('budgetUsedCents', '+', cents) }))
+    .returning(FUNDS_COLUMNS),
+);
+
+function budgetSpent(event: LedgerEvent, neededCents: number, leftCents: number): ApiError {
+  const message =
+    event === 'submitted'
+      ? "The program's budget has no room for this reward. Some may come free, so you can try again later."
+      : `This takes ${formatCents(neededCents)} more from the budget, which has ${formatCents(leftCents)} left.`;
+  return new ApiError('budget_spent', message);
+}
+
+const netChanges = new WeakMap<Trx, number>();
+
+/** A transaction is judged by its net change, so a correction that asks for no more is taken however little is left. */
+export function countAgainstBudget(trx: Trx, event: LedgerEvent, changeCents: number, now: Date): void {
+  if (!REWARD_EVENTS.includes(event)) return;
+  const cents = (netChanges.get(trx) ?? 0) + changeCents;
+  netChanges.set(trx, cents);
+  setLastStep(trx, async () => {
+    const [funds] = cents === 0 ? [] : await addToUsed(trx, { cents });
+    if (!funds) return;
+    if (cents > 0 && roomIn(funds) < 0) throw budgetSpent(event, cents, Math.max(roomIn(funds) + cents, 0));
+    await alertIfDue(trx, funds, now);
+  });
+}
+
+/**
+ * Must come before `setBudget` and any other write of its transaction. It waits for those who have written to the
+ * ledger, whose rewards the count then sees. Later writers wait for it, and then see the budget.
+ * On SQLite every transaction is alone already.
+ */
+export async function pauseLedger(trx: Trx): Promise<void> {
+  if (isPostgres(trx)) await sql`lock table ledger in share mode`.execute(trx);
+}
+
+/** Counts afresh what is used. A budget below that takes nothing back, and refuses whatever would add to it. */
+export async function setBudget(trx: Trx, budgetCents: number | null, now: Date): Promise<void> {
+  const { numUpdatedRows } = await trx
+    .updateTable('program')
+    .set({ budgetCents, budgetAlert: null })
+    .where('budgetCents', 'is distinct from', budgetCents)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0) await trx.deleteFrom('notices').where('kind', 'in', ['budget_low', 'budget_spent']).execute();
+  const funds = await trx
+    .updateTable('program')
+    .set({ budgetUsedCents: budgetCents === null ? null : rewardsStanding })
+    .returning(FUNDS_COLUMNS)
+    .executeTakeFirstOrThrow();
+  await alertIfDue(trx, funds, now);
+}

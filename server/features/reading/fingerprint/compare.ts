@@ -1,0 +1,61 @@
+import { type Evidence, evidenceOf, type Overlap } from './agreements';
+import type { Fingerprint } from './fingerprint';
+import { unpackMarks } from './traits';
+
+/**
+ * `same`: one paper, beyond doubt. `likely`: probably one paper, for a reviewer to settle. `different`: the readings
+ * show two papers. `unknown`: too little was read to say.
+ */
+export type Likeness = 'same' | 'likely' | 'different' | 'unknown';
+
+/** Nobody buys a basket with this many amounts twice in a minute. */
+const LARGE_BASKET = 7;
+const FAIR_BASKET = 5;
+
+function mostly({ shared, fewer }: Overlap, share: number): boolean {
+  return shared >= share * fewer;
+}
+
+function isBeyondDoubt(evidence: Evidence): boolean {
+  const { date, time, total, second, amounts, numbers, changedNumbers, changedSerials } = evidence;
+  if (date !== 'agrees' || time !== 'agrees' || total !== 'agrees' || second === 'differs') return false;
+  if (!mostly(amounts, 0.75) || !mostly(numbers, 0.6)) return false;
+  if (amounts.shared >= LARGE_BASKET && changedSerials === 0) return true;
+  // The next shopper in the queue may buy the same one thing, and then only a number tells the papers apart.
+  if (changedNumbers > 0) return false;
+  const hasEveryNumber = numbers.shared === numbers.more && numbers.shared + amounts.shared >= 4;
+  return evidence.sharedSerialDigits > 0 || second === 'agrees' || hasEveryNumber || amounts.shared >= FAIR_BASKET;
+}
+
+/** Roughly, how many times ten the odds of one paper are, against two from one store. */
+function weightOf(evidence: Evidence): number {
+  const { store, date, total, time, second, amounts, numbers } = evidence;
+  const unmatched = ({ shared, fewer }: Overlap): number => fewer - shared;
+  return (
+    { agrees: 0, close: 0, unread: 0, differs: -1 }[store] +
+    { agrees: 1.5, close: 0, unread: 0, differs: -2.5 }[date] +
+    { agrees: 1.5, close: 0, unread: 0, differs: -2 }[total] +
+    { agrees: 2.5, close: 0.5, unread: 0, differs: -4 }[time] +
+    { agrees: 1.5, close: 0, unread: 0, differs: -1 }[second] +
+    Math.min(4, 0.5 * Math.max(0, amounts.shared - 2)) -
+    (mostly(amounts, 0.6) ? 0 : Math.min(5, unmatched(amounts))) +
+    Math.min(4, evidence.sharedSerialDigits / 3) -
+    Math.min(3, evidence.changedSerials) +
+    (numbers.shared >= 2 && mostly(numbers, 0.6) && mostly(amounts, 0.75) ? 1 : 0) -
+    (mostly(numbers, 0.5) ? 0 : Math.min(3, 0.75 * unmatched(numbers)))
+  );
+}
+
+export function compareFingerprints(a: Fingerprint, b: Fingerprint): Likeness {
+  const evidence = evidenceOf(unpackMarks(a), unpackMarks(b));
+  if (isBeyondDoubt(evidence)) return 'same';
+  const { date, time, total, changedNumbers, changedSerials } = evidence;
+  // However alike the baskets are, this takes two misreadings to be one paper.
+  if (time === 'differs' && changedNumbers > 0) return 'different';
+  const weight = weightOf(evidence);
+  if (weight >= 4) return 'likely';
+  const mayBeMisreadDate = time === 'agrees' && total === 'agrees';
+  if (time === 'differs' || (date === 'differs' && !mayBeMisreadDate)) return 'different';
+  // The top and the bottom of one long paper share nothing, so that counts only when both photos show a total.
+  return total !== 'unread' && (changedSerials >= 2 || weight <= -2) ? 'different' : 'unknown';
+}

@@ -1,0 +1,49 @@
+import { sha256 } from '../../../platform/hash';
+import type { Fingerprint } from './fingerprint';
+import { HALF_DAY_MINUTES } from './printedNumbers';
+import { unpackMarks } from './traits';
+
+export const MOST_INDEX_KEYS = 12;
+
+/** A small purchase with its tax, cash and change has this many amounts, and many shoppers make the same one. */
+const COMMON_AMOUNTS = 5;
+
+type Part = number | string | undefined;
+
+/**
+ * Whole numbers under 2^48, of which two photos of one paper share at least one. Each joins enough facts that few
+ * receipts have it, and each fact is missing from some of them, so that one misreading does not hide a twin.
+ */
+export function indexKeys(fingerprint: Fingerprint): number[] {
+  const marks = unpackMarks(fingerprint);
+  const { amounts, serials, others } = marks;
+  const [[date], [total], [time]] = [marks.date, marks.total, marks.time];
+  // A time on the hour or the half hour may be when the store opens.
+  const minute = time === undefined ? marks.minutes.find((printed) => printed % 30 !== 0) : time % HALF_DAY_MINUTES;
+  const numbers = [...serials, ...others];
+  const price = amounts.find((amount) => amount !== total);
+  const basket = amounts.length > COMMON_AMOUNTS ? amounts : [];
+
+  const recipes: [name: string, ...parts: Part[]][] = [
+    ['sale', date, minute, total],
+    ['moment and amount', date, minute, price ?? numbers.at(-1)],
+    ['moment and number', date, minute, numbers[0]],
+    ['time and number', minute, total, numbers.at(-1)],
+    ['time and amount', minute, total, price ?? numbers[0]],
+    ['day and serial', date, total, serials[0]],
+    ['day and serial', date, total, serials.at(-1)],
+    // A number may be the store's own, so one alone is relied on only where there is no time.
+    minute === undefined
+      ? ['day and number', date, total, numbers[0] ?? marks.store[0]]
+      : ['day and numbers', date, total, numbers.toSorted().join() || marks.store[0]],
+    ['serials', serials[0], serials[1], serials[2] ?? total ?? minute],
+    ['day and basket', date, total, basket[0]],
+    // Popular prices are in many baskets, so amounts alone are no key.
+    ['total and basket', total, basket[0], basket[1], basket[2]],
+    ['time and basket', minute ?? date, basket.at(-1), basket.at(-2), basket.at(-3)],
+  ];
+  const keys = recipes
+    .filter((recipe) => !recipe.includes(undefined))
+    .map((recipe) => Number.parseInt(sha256(recipe.join(' ')).slice(0, 12), 16));
+  return [...new Set(keys)];
+}

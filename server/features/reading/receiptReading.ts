@@ -1,0 +1,51 @@
+import type { CalendarDate } from '../../../src/utils/domain/calendarDate';
+import type { ReceiptFields } from '../../../src/utils/domain/schemas/photos';
+import { isSameStore } from '../../../src/utils/domain/storeName';
+import type { Found, ReceiptLine, Region } from './findings';
+import type { ReceiptAnswers } from './stored/storedReadings';
+
+/** Bedrock gives no region, so its value has one only where the server's own reader agrees. */
+export type Placed<Value> = { value: Value; region: Region | null };
+export type PlacedLine = Omit<ReceiptLine, 'region'> & { region: Region | null };
+
+export type PlacedReceipt = {
+  storeName: Placed<string> | null;
+  purchaseDate: Placed<CalendarDate> | null;
+  totalCents: Placed<number> | null;
+  lines: PlacedLine[];
+};
+
+function placed<Value>(
+  first: Value | null | undefined,
+  own: Found<Value> | null | undefined,
+  agree: (a: Value, b: Value) => boolean = Object.is,
+): Placed<Value> | null {
+  if (!first) return own ?? null;
+  return { value: first, region: own && agree(first, own.value) ? own.region : null };
+}
+
+function placedLine(line: ReceiptFields['lines'][number], ownLines: ReceiptLine[]): PlacedLine {
+  const [own, another] = ownLines.filter(({ priceCents }) => priceCents === line.priceCents);
+  return own && !another ? { ...line, upc: own.upc, region: own.region } : { ...line, region: null };
+}
+
+/** What a receipt says. Bedrock's answer comes first, and the server's own reader fills what that leaves empty. */
+export function placedReceipt({ bedrock, receipt }: ReceiptAnswers): PlacedReceipt {
+  const ownLines = receipt?.lines ?? [];
+  return {
+    storeName: placed(bedrock?.storeName, receipt?.storeName, isSameStore),
+    purchaseDate: placed(bedrock?.purchaseDate, receipt?.purchaseDate),
+    totalCents: placed(bedrock?.totalCents, receipt?.totalCents),
+    lines: bedrock?.lines.length ? bedrock.lines.map((line) => placedLine(line, ownLines)) : ownLines,
+  };
+}
+
+export function receiptFields(answers: ReceiptAnswers): ReceiptFields {
+  const { storeName, purchaseDate, totalCents, lines } = placedReceipt(answers);
+  return {
+    storeName: storeName?.value ?? null,
+    purchaseDate: purchaseDate?.value ?? null,
+    totalCents: totalCents?.value ?? null,
+    lines: lines.map(({ region: _, ...line }) => line),
+  };
+}

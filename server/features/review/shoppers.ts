@@ -1,0 +1,62 @@
+import type { Shopper } from '../../../src/utils/domain/schemas/staff';
+import type { Context } from '../../platform/context';
+import type { Db, Row } from '../../platform/database/tables';
+import { ApiError, notFound } from '../../platform/http/apiError';
+import { linkedAccounts } from '../accounts/links/links';
+import type { Caller } from '../accounts/signIn/sessions';
+import { type SuspensionChange, setSuspended } from '../accounts/suspension';
+import { lastSuspensionNote } from '../records/records';
+import { countsByStatus, historyPage } from '../submissions/lists';
+import { isOwnOrLinked } from './access';
+
+const MOST_SUBMISSIONS = 10;
+const MOST_LINKS = 20;
+
+function findUser(db: Db, id: string): Promise<Row<'users'>> {
+  return db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
+}
+
+async function suspensionRefusal(db: Db, reviewer: Caller, user: Row<'users'>): Promise<ApiError | null> {
+  if (user.deletedAt) return new ApiError('already_handled', 'This account has been deleted.');
+  if (await isOwnOrLinked(db, reviewer, user.id)) {
+    return new ApiError('own_submission', 'You cannot suspend or restore your own account, or one linked to it.');
+  }
+  // Otherwise one reviewer could lock all the others out.
+  if (user.role === 'reviewer') return new ApiError('invalid', 'Only the operator can suspend or restore a reviewer.');
+  return null;
+}
+
+export async function showShopper(db: Db, reviewer: Caller, userId: string, underReview?: string): Promise<Shopper> {
+  const user = await findUser(db, userId);
+  const [counts, history, links, refusal, suspensionNote] = await Promise.all([
+    countsByStatus(db, userId),
+    historyPage(db, userId, {}),
+    linkedAccounts(db, userId),
+    suspensionRefusal(db, reviewer, user),
+    user.suspendedAt && lastSuspensionNote(db, userId),
+  ]);
+  return {
+    id: user.id,
+    name: user.displayName,
+    email: user.email,
+    createdAt: user.createdAt,
+    suspendedAt: user.suspendedAt,
+    suspensionNote,
+    canSuspend: !refusal,
+    ...counts,
+    submissions: history.items.filter(({ id }) => id !== underReview).slice(0, MOST_SUBMISSIONS),
+    linkedAccounts: links.slice(0, MOST_LINKS),
+    linkedCount: links.length,
+  };
+}
+
+export async function changeSuspension(
+  { db, now }: Context,
+  reviewer: Caller,
+  change: SuspensionChange,
+): Promise<Shopper> {
+  const refusal = await suspensionRefusal(db, reviewer, await findUser(db, change.userId));
+  if (refusal) throw refusal;
+  await setSuspended(db, { userId: reviewer.user.id }, change, now());
+  return showShopper(db, reviewer, change.userId);
+}

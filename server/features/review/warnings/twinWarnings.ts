@@ -1,0 +1,53 @@
+import type { Warning } from '../../../../src/utils/domain/schemas/review';
+import type { Claim } from '../../../../src/utils/domain/schemas/submissions';
+import { isSameStore } from '../../../../src/utils/domain/storeName';
+import type { Db } from '../../../platform/database/tables';
+import { printedPurchases } from '../../reading/fingerprint/paper';
+import { receiptFields } from '../../reading/receiptReading';
+import type { ReadReceipt } from '../../reading/stored/storedReceipts';
+import { findLookAlikes, type LookAlike, type SoughtReceipt } from '../../submissions/duplicates/twins';
+import { findReplaced } from '../../submissions/replacing';
+
+/** What was read counts as well as what was typed, since whoever sends a receipt twice types something else. */
+export function soughtReceipt({ id, receipt, items }: Claim, paper: ReadReceipt): SoughtReceipt {
+  const { purchaseDate, totalCents } = receiptFields(paper);
+  const read = purchaseDate && totalCents ? [{ purchaseDate, totalCents }] : [];
+  return {
+    paper,
+    claimId: id,
+    purchases: [receipt, ...read, ...(paper.bedrock ? printedPurchases(paper.receipt) : [])],
+    upcs: items.flatMap(({ upc }) => upc ?? []),
+  };
+}
+
+function describe(claim: Claim, storeNames: string[], other: LookAlike): Pick<Warning, 'code' | 'message'> | null {
+  const whose = other.userId === claim.userId ? 'This shopper has another' : 'Another shopper has a';
+  if (other.likeness === 'same' || other.likeness === 'likely') {
+    const shows = other.likeness === 'same' ? 'shows' : 'seems to show';
+    const code = other.status === 'rejected' ? 'rejected_before' : 'same_receipt';
+    return { code, message: `${whose} claim, ${other.status}, that ${shows} the same paper receipt.` };
+  }
+  const isSimilar =
+    other.likeness === 'unknown' &&
+    other.status !== 'rejected' &&
+    (other.sharesPurchase || other.printsPurchase) &&
+    (other.sharesItem || storeNames.some((name) => isSameStore(name, other.storeName)));
+  const message = `${whose} claim, ${other.status}, with this date and total, and the same store or an item in common.`;
+  return isSimilar ? { code: 'similar_receipt', message } : null;
+}
+
+/** One for each other claim that may show this claim's paper, approved ones first. */
+export async function twinWarnings(db: Db, claim: Claim, paper: ReadReceipt): Promise<Warning[]> {
+  const storeNames = [claim.receipt.storeName, receiptFields(paper).storeName].filter((name) => name !== null);
+  const replacedIds = (await findReplaced(db, claim)).map(({ id }) => id);
+  return (await findLookAlikes(db, soughtReceipt(claim, paper))).flatMap((other) => {
+    if (other.status === 'rejected' && replacedIds.includes(other.id)) return [];
+    const described = describe(claim, storeNames, other);
+    const about = {
+      photoKey: other.photoKey,
+      submissionId: other.id,
+      otherPhotoKey: other.photoOwnerId ? other.otherPhotoKey : undefined,
+    };
+    return described ? { ...described, ...about, blocksApproval: other.status === 'approved' } : [];
+  });
+}

@@ -1,0 +1,108 @@
+import { sql } from 'kysely';
+import { prepared } from '../../../platform/database/prepared';
+import { isPostgres } from '../../../platform/database/snapshot';
+import type { Db, Row, Trx } from '../../../platform/database/tables';
+import { MOST_INDEX_KEYS } from '../../reading/fingerprint/indexKeys';
+import {
+  comparePapers,
+  fingerprintsOf,
+  keyOfHash,
+  type Paper,
+  type PaperMatch,
+  type Purchase,
+  paperKeys,
+  purchaseKey,
+} from '../../reading/fingerprint/paper';
+import { findReadReceipt } from '../../reading/stored/storedReceipts';
+import { receiptKeysIn } from '../storedSubmissions';
+import { type FoundClaim, selectLookAlikes } from './lookAlikeQuery';
+
+/** A receipt's photos, and what is known of the claim that they are for. */
+export type SoughtReceipt = { paper: Paper; claimId?: string; purchases?: Purchase[]; upcs?: string[] };
+
+/** Another claim that shares a picture, a part of a fingerprint, or a date and total. */
+export type LookAlike = Pick<Row<'submissions'>, 'id' | 'userId' | 'status' | 'storeName' | 'storeKey' | 'readTurn'> &
+  PaperMatch & {
+    receiptKeys: string[];
+    /** Null once the photos have gone with their account. */
+    photoOwnerId: string | null;
+    hasFingerprint: boolean;
+    /** Whether one of the sought purchases is what was typed for it, and whether one is what was read. */
+    sharesPurchase: boolean;
+    printsPurchase: boolean;
+    sharesItem: boolean;
+  };
+
+/** With a key that no paper has, so that one statement serves every receipt with as many photos. */
+function filledUp(keys: number[], length: number): number[] {
+  return Array.from({ length: Math.max(length, keys.length) }, (_, index) => keys[index] ?? -1);
+}
+
+async function paperOf(db: Db, claim: FoundClaim): Promise<Paper> {
+  const { receiptPhotoKey, receiptHash, pictureHash, fingerprint } = claim;
+  const long = claim.morePhotoKeys && (await findReadReceipt(db, receiptKeysIn(claim)));
+  // The casts are of columns that are null for a Shelfie only.
+  const photo = { key: receiptPhotoKey as string, imageHash: receiptHash as string, pictureHash, fingerprint };
+  return long || { fingerprint, sections: [photo] };
+}
+
+async function toLookAlike(db: Db, sought: SoughtReceipt, claim: FoundClaim): Promise<LookAlike> {
+  const { purchases = [], upcs = [] } = sought;
+  const { id, userId, status, storeName, storeKey, readTurn, photoOwnerId } = claim;
+  const paper = await paperOf(db, claim);
+  return {
+    id,
+    userId,
+    status,
+    storeName,
+    storeKey,
+    readTurn,
+    photoOwnerId,
+    receiptKeys: receiptKeysIn(claim),
+    hasFingerprint: paper.fingerprint !== null,
+    sharesPurchase: purchases.some(
+      ({ purchaseDate, totalCents }) => purchaseDate === claim.purchaseDate && totalCents === claim.totalCents,
+    ),
+    printsPurchase: Boolean(claim.printedPurchases),
+    sharesItem: (claim.upcs?.split(' ') ?? []).some((upc) => upcs.includes(upc)),
+    ...comparePapers(sought.paper, paper),
+  };
+}
+
+/** Pending, approved and rejected claims, approved ones first. A rejected one is found by its photos alone. */
+export async function findLookAlikes(db: Db, sought: SoughtReceipt): Promise<LookAlike[]> {
+  const { paper, claimId = '', purchases = [] } = sought;
+  const fingerprints = fingerprintsOf(paper);
+  const found = await selectLookAlikes(db, {
+    claimId,
+    photoKeys: paper.sections.map(({ key }) => key),
+    pictureHashes: paper.sections.map(({ pictureHash }) => pictureHash),
+    keys: filledUp(paperKeys(fingerprints, purchases), MOST_INDEX_KEYS * fingerprints.length + purchases.length),
+    purchaseKeys: filledUp(purchases.map(purchaseKey), 1),
+    purchases: purchases.map(({ purchaseDate, totalCents }) => ({ purchaseDate, totalCents })),
+  });
+  const claims = [...new Map(found.map((claim) => [claim.id, claim])).values()].sort(
+    (a, b) => a.status.localeCompare(b.status) || a.id.localeCompare(b.id),
+  );
+  return Promise.all(claims.map((claim) => toLookAlike(db, sought, claim)));
+}
+
+export function isCertainTwin({ status, likeness }: LookAlike): boolean {
+  return likeness === 'same' && status !== 'rejected';
+}
+
+const lockKeys = prepared((db, { keys }: { keys: string }) =>
+  db.selectFrom(sql`unnest(${keys}::bigint[])`.as('key')).select(sql`pg_advisory_xact_lock(key)`.as('locked')),
+);
+
+/**
+ * Until the transaction ends, no other gets past this for a receipt that could be a twin of this one, whoever's it is.
+ * Call it once, after the owner's lock and before writing to `submissions`. SQLite has one writer at a time anyway.
+ */
+export async function lockTwins(trx: Trx, { paper, purchases = [] }: SoughtReceipt): Promise<void> {
+  if (!isPostgres(trx)) return;
+  const pictureKeys = paper.sections.map(({ pictureHash, imageHash }) => keyOfHash(pictureHash ?? imageHash));
+  // In one order everywhere, so that two transactions cannot wait for each other.
+  const keys = [...pictureKeys, ...paperKeys(fingerprintsOf(paper), purchases)].sort((a, b) => a - b);
+  await lockKeys(trx, { keys: `{${keys}}` });
+}

@@ -1,0 +1,34 @@
+import { replacementProblem } from '../../../src/utils/domain/corrections';
+import type { Submission } from '../../../src/utils/domain/schemas/submissions';
+import type { Db, Trx } from '../../platform/database/tables';
+import { fieldError } from '../../platform/http/apiError';
+import { settleSubmission } from './settle';
+import { findRecord, type Sender, toSubmission } from './storedSubmissions';
+
+/** Under the sender's lock, which a decision takes too: so of a correction and an approval, the first wins. */
+export async function findReplaceable(trx: Trx, { kind, userId }: Sender, id: string): Promise<Submission> {
+  const record = await findRecord(trx, id);
+  if (record?.submission.userId !== userId || record.submission.kind !== kind) {
+    throw fieldError('not_found', 'replaces', 'We could not find the submission that this corrects.');
+  }
+  const submission = toSubmission(record);
+  const problem = replacementProblem(submission);
+  if (problem) throw fieldError(problem.code, problem.path, problem.message);
+  return submission;
+}
+
+/** A rejected submission stays as it is, so that the shopper and the reviewer can still see why. */
+export async function giveWay(trx: Trx, { id, status }: Submission, replacedBy: string, now: Date): Promise<void> {
+  if (status === 'pending') await settleSubmission(trx, id, { status: 'deleted' }, now);
+  await trx.updateTable('submissions').set({ replacedBy }).where('id', '=', id).execute();
+}
+
+/** A submission, what it replaces, what that one replaced, and so on. */
+export async function findVersions(db: Db, id: string | null): Promise<Submission[]> {
+  const record = id && (await findRecord(db, id));
+  return record ? [toSubmission(record), ...(await findReplaced(db, record.submission))] : [];
+}
+
+export function findReplaced(db: Db, { replaces }: Pick<Submission, 'replaces'>): Promise<Submission[]> {
+  return findVersions(db, replaces);
+}

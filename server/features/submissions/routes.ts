@@ -1,0 +1,96 @@
+import { pageOf } from '../../../src/utils/domain/schemas/fields';
+import {
+  type Claim,
+  claimRequestSchema,
+  claimSchema,
+  historyQuerySchema,
+  type Shelfie,
+  type Submission,
+  shelfieRequestSchema,
+  shelfieSchema,
+  submissionRowSchema,
+} from '../../../src/utils/domain/schemas/submissions';
+import type { Context } from '../../platform/context';
+import { type Api, idParams } from '../../platform/http/api';
+import { notFound } from '../../platform/http/apiError';
+import { storedOrInvalid } from '../../platform/http/repeatedId';
+import type { Caller } from '../accounts/signIn/sessions';
+import { canSee } from '../accounts/signIn/visibility';
+import { historyPage } from './lists';
+import { submitClaim } from './sending/claims';
+import { submitShelfie } from './sending/shelfies';
+import { deleteSubmission } from './settle';
+import { findOwn, findRecord, toSubmission } from './storedSubmissions';
+
+export function submissionRoutes(api: Api, context: Context): void {
+  const { db } = context;
+
+  async function show(caller: Caller, kind: Submission['kind'], id: string): Promise<Submission> {
+    const record = await findRecord(db, id);
+    const isShown = record?.submission.kind === kind && record.submission.status !== 'deleted';
+    if (!isShown || !canSee(caller.user, record.submission.userId)) throw notFound();
+    return toSubmission(record);
+  }
+
+  api.post(
+    '/claims',
+    {
+      attachValidation: true,
+      schema: { summary: 'Submit a claim', body: claimRequestSchema, response: { 200: claimSchema } },
+    },
+    (request) =>
+      (request.validationError
+        ? storedOrInvalid(request, (id) => findOwn(db, { id, kind: 'claim', userId: request.caller.user.id }))
+        : submitClaim(context, request.caller, request.body)) as Promise<Claim>,
+  );
+
+  api.get(
+    '/claims/:id',
+    { schema: { summary: 'A claim', params: idParams, response: { 200: claimSchema } } },
+    ({ caller, params }) => show(caller, 'claim', params.id) as Promise<Claim>,
+  );
+
+  api.delete(
+    '/claims/:id',
+    { schema: { summary: 'Delete a pending claim', params: idParams, response: { 200: claimSchema } } },
+    ({ caller, params }) =>
+      deleteSubmission(context, { id: params.id, kind: 'claim', userId: caller.user.id }) as Promise<Claim>,
+  );
+
+  api.post(
+    '/shelfies',
+    {
+      attachValidation: true,
+      schema: { summary: 'Submit a Shelfie', body: shelfieRequestSchema, response: { 200: shelfieSchema } },
+    },
+    (request) =>
+      (request.validationError
+        ? storedOrInvalid(request, (id) => findOwn(db, { id, kind: 'shelfie', userId: request.caller.user.id }))
+        : submitShelfie(context, request.caller, request.body)) as Promise<Shelfie>,
+  );
+
+  api.get(
+    '/shelfies/:id',
+    { schema: { summary: 'A Shelfie', params: idParams, response: { 200: shelfieSchema } } },
+    ({ caller, params }) => show(caller, 'shelfie', params.id) as Promise<Shelfie>,
+  );
+
+  api.delete(
+    '/shelfies/:id',
+    { schema: { summary: 'Delete a pending Shelfie', params: idParams, response: { 200: shelfieSchema } } },
+    ({ caller, params }) =>
+      deleteSubmission(context, { id: params.id, kind: 'shelfie', userId: caller.user.id }) as Promise<Shelfie>,
+  );
+
+  api.get(
+    '/submissions',
+    {
+      schema: {
+        summary: 'Your claims and Shelfies, newest first',
+        querystring: historyQuerySchema,
+        response: { 200: pageOf(submissionRowSchema) },
+      },
+    },
+    ({ caller, query }) => historyPage(db, caller.user.id, query),
+  );
+}

@@ -1,0 +1,58 @@
+import { daysBetween } from '../../../../src/utils/domain/calendarDate';
+import { itemRewardCents } from '../../../../src/utils/domain/rewards';
+import type { CheckedClaim, Submission } from '../../../../src/utils/domain/schemas/submissions';
+import { receiptKeys, submissionPhotos } from '../../../../src/utils/domain/submissionPhotos';
+import { claimProblems } from '../../../../src/utils/domain/submissionRules';
+import type { Context } from '../../../platform/context';
+import type { Caller } from '../../accounts/signIn/sessions';
+import { type RetainedPhoto, retainPhotos } from '../../photos/uses';
+import { findReadReceipt } from '../../reading/stored/storedReceipts';
+import { refuseTwins, withReceiptsRead } from '../duplicates/duplicateReceipts';
+import { type Candidate, submit } from './submit';
+
+function candidateFor({ user, program }: Caller, claim: CheckedClaim, tried: Set<string>): Candidate {
+  const { receipt, items } = claim;
+  const keys = receiptKeys(receipt);
+  return {
+    id: claim.id,
+    kind: 'claim',
+    replaces: claim.replaces ?? null,
+    storeName: receipt.storeName,
+    purchase: receipt,
+    receiptKeys: keys,
+    dailyLimit: { most: program.maxClaimsPerDay, noun: 'claim' },
+    problems: (today, countsFrom) => claimProblems(claim, program, today, countsFrom),
+    async assemble(trx, _today, { samePurchases }) {
+      const sections = keys.map(await retainPhotos(trx, user.id, submissionPhotos(claim)));
+      const [first, ...later] = sections as [RetainedPhoto, ...RetainedPhoto[]];
+      // The insert refuses a copy of another receipt's first picture, and most claims can be nothing worse. A correction
+      // always asks, since two that swap their receipts would wait for each other there.
+      if (first.fingerprint || first.isLaterSection || later.length > 0 || samePurchases > 0 || claim.replaces) {
+        const paper = (later.length > 0 && (await findReadReceipt(trx, keys))) || { ...first, sections };
+        await refuseTwins(trx, { userId: user.id, claim, paper, exceptId: claim.replaces ?? undefined }, tried);
+      }
+      return {
+        sections,
+        items: items.map((item) => ({
+          upc: item.upc,
+          productName: item.productName,
+          brand: item.brand,
+          imageUrl: item.imageUrl,
+          priceCents: item.priceCents,
+          quantity: item.quantity,
+          declined: 0,
+          bestByDate: item.bestByDate,
+          daysBefore: daysBetween(receipt.purchaseDate, item.bestByDate),
+          rewardCents: itemRewardCents(item.priceCents, program, item.quantity),
+          photoKey: item.upcPhotoKey,
+          datePhotoKey: item.datePhotoKey,
+          shelfieUpcPhotoKey: null,
+        })),
+      };
+    },
+  };
+}
+
+export function submitClaim(context: Context, caller: Caller, claim: CheckedClaim): Promise<Submission> {
+  return withReceiptsRead(context, (tried) => submit(context, caller, candidateFor(caller, claim, tried)));
+}

@@ -1,0 +1,58 @@
+import { daysBetween } from '../../../../src/utils/domain/calendarDate';
+import { LIMITS } from '../../../../src/utils/domain/limits';
+import type { CheckedShelfie, Submission } from '../../../../src/utils/domain/schemas/submissions';
+import { submissionPhotos } from '../../../../src/utils/domain/submissionPhotos';
+import { shelfieProblems } from '../../../../src/utils/domain/submissionRules';
+import type { Context } from '../../../platform/context';
+import type { Trx } from '../../../platform/database/tables';
+import { ApiError } from '../../../platform/http/apiError';
+import type { Caller } from '../../accounts/signIn/sessions';
+import { countsToward, type UserDay } from '../../accounts/usage/userDay';
+import { retainPhotos } from '../../photos/uses';
+import { isReported } from '../duplicates/repeatedShelfies';
+import { submit } from './submit';
+
+async function refuseRepeat(trx: Trx, userId: string, shelfie: CheckedShelfie, today: UserDay): Promise<void> {
+  const report = { ...shelfie, userId, exceptId: shelfie.replaces ?? null };
+  if (await isReported(trx, report, countsToward(today, 'submissions', 'submittedAt'))) {
+    throw new ApiError('duplicate_shelfie', 'You have already reported this item at this store today.');
+  }
+}
+
+export function submitShelfie(context: Context, caller: Caller, shelfie: CheckedShelfie): Promise<Submission> {
+  const { user, program } = caller;
+
+  return submit(context, caller, {
+    id: shelfie.id,
+    kind: 'shelfie',
+    replaces: shelfie.replaces ?? null,
+    receiptKeys: [],
+    storeName: shelfie.storeName,
+    dailyLimit: { most: LIMITS.shelfiesPerDay, noun: 'Shelfie' },
+    problems: (today) => shelfieProblems(shelfie.bestByDate, program, today),
+    async assemble(trx, today) {
+      await refuseRepeat(trx, user.id, shelfie, today);
+      await retainPhotos(trx, user.id, submissionPhotos(shelfie));
+      return {
+        sections: [],
+        items: [
+          {
+            upc: shelfie.upc,
+            productName: shelfie.productName,
+            brand: null,
+            imageUrl: null,
+            priceCents: shelfie.shelfPriceCents,
+            quantity: 1,
+            declined: 0,
+            bestByDate: shelfie.bestByDate,
+            daysBefore: daysBetween(today.date, shelfie.bestByDate),
+            rewardCents: program.shelfieRewardCents,
+            photoKey: shelfie.photoKey,
+            datePhotoKey: null,
+            shelfieUpcPhotoKey: shelfie.upcPhotoKey ?? null,
+          },
+        ],
+      };
+    },
+  });
+}

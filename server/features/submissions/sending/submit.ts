@@ -1,0 +1,80 @@
+import { type CalendarDate, dateInZone } from '../../../../src/utils/domain/calendarDate';
+import { correctionOf } from '../../../../src/utils/domain/corrections';
+import type { Submission } from '../../../../src/utils/domain/schemas/submissions';
+import type { Problem } from '../../../../src/utils/domain/submissionRules';
+import { countOf } from '../../../../src/utils/domain/wording';
+import type { Context } from '../../../platform/context';
+import type { Trx } from '../../../platform/database/tables';
+import { isUniqueViolation } from '../../../platform/database/uniqueViolation';
+import { ApiError, notFound } from '../../../platform/http/apiError';
+import type { Caller } from '../../accounts/signIn/sessions';
+import { type UserDay, userDay } from '../../accounts/usage/userDay';
+import { inUsersTurn, lockUser, requireNotSuspended, requireOpenAccount } from '../../accounts/users';
+import { ledger } from '../../money/ledger/ledger';
+import { duplicateReceipt } from '../duplicates/duplicateReceipts';
+import { findReplaceable, giveWay } from '../replacing';
+import { findOwn, findRecord } from '../storedSubmissions';
+import { asStored, type Heading, insertRecord, newRecord, type Parts } from './newSubmission';
+import { findStanding, type Standing } from './recentlySent';
+
+/** What sets a claim or a Shelfie apart. The rest of submitting is the same for both. */
+export type Candidate = Heading & {
+  replaces: string | null;
+  receiptKeys: string[];
+  dailyLimit: { most: number; noun: string };
+  problems(today: CalendarDate, countsFrom: CalendarDate): Problem[];
+  /** Runs under the sender's lock, once the rules have passed. */
+  assemble(trx: Trx, today: UserDay, standing: Standing): Promise<Parts>;
+};
+
+function refuseProblems(problems: Problem[]): void {
+  const [first] = problems;
+  if (first)
+    throw new ApiError(first.code, first.message, { fields: problems.map(({ path, message }) => ({ path, message })) });
+}
+
+function refusePastLimit({ most, noun }: Candidate['dailyLimit'], sentToday: number): void {
+  if (sentToday < most) return;
+  throw new ApiError('daily_limit', `You have reached today's limit of ${countOf(most, noun)}. Try again tomorrow.`);
+}
+
+async function store(trx: Trx, candidate: Candidate, { user, program }: Caller, now: Date): Promise<Submission> {
+  const sender = { id: candidate.id, kind: candidate.kind, userId: user.id };
+  const today = userDay(now, user.timeZone);
+  const [lockedUser, standing] = await Promise.all([
+    lockUser(trx, user.id),
+    findStanding(trx, sender, today, candidate),
+  ]);
+  requireOpenAccount(lockedUser);
+  // The outbox takes a refusal to mean that nothing is stored, so every rule comes after this.
+  const resent = standing.storedId && (await findOwn(trx, sender));
+  if (resent) return resent;
+
+  requireNotSuspended(lockedUser, program);
+  const replaced = candidate.replaces ? await findReplaceable(trx, sender, candidate.replaces) : null;
+  const days = { today: today.date, dateAt: (instant: Date) => dateInZone(instant, user.timeZone) };
+  refuseProblems(
+    candidate.problems(today.date, replaced ? correctionOf(replaced, program, days).countsFrom : today.date),
+  );
+  const parts = await candidate.assemble(trx, today, standing);
+  const record = newRecord(candidate, parts, { userId: user.id, today, readTurn: standing.queued, replaced });
+
+  if (replaced) await giveWay(trx, replaced, sender.id, now);
+  await Promise.all([
+    insertRecord(trx, record),
+    ledger.reserve(trx, { id: sender.id, userId: user.id, amountCents: record.submission.rewardCents }, now),
+  ]);
+  // Last, because this refusal promises that tomorrow will do.
+  if (!replaced) refusePastLimit(candidate.dailyLimit, standing.sentToday);
+  return asStored(record);
+}
+
+export async function submit({ db, now }: Context, caller: Caller, candidate: Candidate): Promise<Submission> {
+  try {
+    return await inUsersTurn(db, caller.user.id, (trx) => store(trx, candidate, caller, now()));
+  } catch (error) {
+    // The unique indexes on the id and the receipt's hashes decide between shoppers, whose locks do not exclude each other.
+    if (!isUniqueViolation(error)) throw error;
+    throw (await findRecord(db, candidate.id)) ? notFound() : duplicateReceipt();
+  }
+}

@@ -1,4 +1,0 @@
-import { serveJobs } from '../workers/serveJobs';
-import { convert } from './convert';
-
-serveJobs({ convert });

@@ -1,0 +1,59 @@
+import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { POSTGRES_URL } from '../../testing/database/storage';
+import { useDatabase, useStorage } from '../../testing/database/useDatabase';
+
+const add = (db, key) => db.insertInto('usageCounts').values({ key, used: 1, resetsAt: '' }).execute();
+const keys = (db) => db.selectFrom('usageCounts').select('key').orderBy('key').execute();
+const writeBothWays = (db) => [add(db, 'a'), db.transaction().execute((trx) => add(trx, 'b'))];
+
+async function useLockedDatabase(deadlines) {
+  const environment = await useStorage();
+  const db = await useDatabase(environment, { deadlines });
+  const outsider = new Sqlite(`${environment.DATA_DIR}/database.sqlite`).exec('begin immediate');
+  onTestFinished(() => outsider.close());
+  return { db, outsider, unlock: () => outsider.exec('commit') };
+}
+
+describe.skipIf(POSTGRES_URL)('SQLite', () => {
+  test("answers reads while writes wait for an outsider's lock, and then makes the writes", async () => {
+    const { db, unlock } = await useLockedDatabase();
+    const writes = Promise.all(writeBothWays(db));
+    await new Promise((resolve) => setTimeout(resolve, 50));
+    expect(await keys(db)).toEqual([]);
+    unlock();
+    await writes;
+    expect(await keys(db)).toEqual([{ key: 'a' }, { key: 'b' }]);
+  });
+
+  test("ends a wait for an outsider's lock at its deadline", async () => {
+    const { db, unlock } = await useLockedDatabase({ lockMs: 100 });
+    const failure = { reason: { name: 'DatabaseUnavailable' } };
+    expect(await Promise.allSettled(writeBothWays(db))).toMatchObject([failure, failure]);
+    unlock();
+    await add(db, 'c');
+    expect(await keys(db)).toEqual([{ key: 'c' }]);
+  });
+
+  test('ends a wait for its one connection at the deadline', async () => {
+    const db = await useDatabase(await useStorage(), { deadlines: { queueMs: 100 } });
+    await expect(db.transaction().execute(() => keys(db))).rejects.toMatchObject({ name: 'DatabaseUnavailable' });
+    expect(await keys(db)).toEqual([]);
+  });
+
+  test('reads that run together fail alone, and see what was committed before the last was asked for', async () => {
+    const { db, outsider, unlock } = await useLockedDatabase();
+    const earlier = [keys(db), sql`select missing`.execute(db)];
+    outsider.exec(`insert into "usageCounts" values ('a', 1, '')`);
+    unlock();
+    expect(await Promise.allSettled([...earlier, keys(db)])).toMatchObject([
+      { status: 'fulfilled' },
+      { reason: { message: 'no such column: missing' } },
+      { value: [{ key: 'a' }] },
+    ]);
+
+    await db.transaction().execute((trx) => add(trx, 'b'));
+    expect(await Promise.all([keys(db), keys(db)])).toEqual(Array(2).fill([{ key: 'a' }, { key: 'b' }]));
+  });
+});

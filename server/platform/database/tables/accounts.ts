@@ -1,0 +1,44 @@
+import type { Generated } from 'kysely';
+import type { User } from '../../../../src/utils/domain/schemas/account';
+import type { AccountType } from '../../../../src/utils/domain/schemas/payouts';
+import type { Timestamp } from '../../time';
+
+type UsersTable = {
+  id: string;
+  /** Null once the account is erased. */
+  email: string | null;
+  displayName: string | null;
+  role: Generated<User['role']>;
+  timeZone: Generated<string>;
+  availableCents: Generated<number>;
+  pendingCents: Generated<number>;
+  /** Airwallex's id for the beneficiary. */
+  payoutAccountId: string | null;
+  payoutLast4: string | null;
+  payoutAccountType: AccountType | null;
+  createdAt: Timestamp;
+  deletionRequestedAt: Timestamp | null;
+  deletedAt: Timestamp | null;
+  suspendedAt: Timestamp | null;
+  mailsDecisions: Generated<0 | 1>;
+};
+
+type PasscodesTable = {
+  email: string;
+  salt: string;
+  codeHash: string;
+  /** Of the network that asked for it. */
+  networkHash: string;
+  /** For each network that tries it. */
+  triesAllowed: number;
+  expiresAt: Timestamp;
+};
+
+export type AccountTables = {
+  users: UsersTable;
+  passcodes: PasscodesTable;
+  /** `guesses` is a JSON list of the last day's wrong guesses at one address. */
+  wrongGuesses: { emailHash: string; guesses: string; expiresAt: Timestamp };
+  sessions: { tokenHash: string; userId: string; expiresAt: Timestamp };
+  usageCounts: { key: string; used: number; resetsAt: Timestamp };
+};

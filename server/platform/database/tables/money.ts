@@ -1,0 +1,100 @@
+import type { Generated } from 'kysely';
+import type { CalendarDate } from '../../../../src/utils/domain/calendarDate';
+import type { AccountType, PayoutStatus } from '../../../../src/utils/domain/schemas/payouts';
+import type { Timestamp } from '../../time';
+
+export type LedgerEvent =
+  'submitted' | 'approved' | 'rejected' | 'deleted' | 'reopened' | 'withdrawn' | 'returned' | 'forfeited' | 'settled';
+
+type LedgerTable = {
+  /** The submission, payout or settlement that the entry is about; for a forfeit, the user. */
+  subjectId: string;
+  event: LedgerEvent;
+  /** How often the submission had been reopened before. A reopening has the round of the decision that it undoes. */
+  round: Generated<number>;
+  userId: string;
+  /** The change to each balance. */
+  pendingCents: number;
+  availableCents: number;
+  createdAt: Timestamp;
+};
+
+type PayoutsTable = {
+  id: string;
+  userId: string;
+  amountCents: number;
+  status: PayoutStatus;
+  beneficiaryId: string | null;
+  accountLast4: string | null;
+  accountType: AccountType | null;
+  providerRef: string | null;
+  failureReason: string | null;
+  createdAt: Timestamp;
+  paidAt: Timestamp | null;
+  failedAt: Timestamp | null;
+  /** When Airwallex was first seen to call it still paid, 7 days or more after `paidAt`. */
+  stoodPaidAt: Timestamp | null;
+  /** When the sweep next turns to this payout; null when nothing more can happen to it. */
+  nextCheckAt: Timestamp | null;
+  /** Checks since the last change of status, which sets the back-off. */
+  checkCount: number;
+};
+
+/** `unknown`: a transfer may exist. `not_made`: this call made none. `duplicate`: an earlier call made one. */
+export type AttemptOutcome = 'unknown' | 'not_made' | 'duplicate';
+
+type PayoutAttemptsTable = {
+  payoutId: string;
+  number: number;
+  startedAt: Timestamp;
+  outcome: AttemptOutcome;
+  /** What went wrong, for the operator. */
+  fault: string | null;
+};
+
+export type BudgetAlert = 'budget_low' | 'budget_spent';
+
+/** The columns of the program's row that shoppers are not shown. */
+export type ProgramFunds = {
+  budgetCents: number | null;
+  /** Pending and approved rewards. It is kept only while there is a budget. */
+  budgetUsedCents: number | null;
+  /** The last that the operator was told of this budget. */
+  budgetAlert: BudgetAlert | null;
+  /** The end date whose closing shoppers have been told of. */
+  closingToldFor: CalendarDate | null;
+};
+
+export type NoticeKind =
+  'decision' | 'payout_paid' | 'payout_failed' | 'bank_account' | 'passkey' | 'money_left' | BudgetAlert;
+
+/** Mail still to be sent. Its words and its address are found when it is sent, so no row holds either. */
+type NoticesTable = {
+  id: string;
+  kind: NoticeKind;
+  /** Null for mail to the support address. */
+  userId: string | null;
+  /** What it is about: see `NewNotice`. */
+  subject: string | null;
+  createdAt: Timestamp;
+  dueAt: Timestamp;
+  /** Tries that met an outage, or were put off. */
+  tries: Generated<number>;
+  /** Tries that the mail server answered with a refusal of this mail, or took without an answer. */
+  refusals: Generated<number>;
+};
+
+export type MoneyTables = {
+  notices: NoticesTable;
+  /** When each user may next be mailed about decisions. */
+  decisionMails: { userId: string; nextAt: Timestamp };
+  ledger: LedgerTable;
+  payouts: PayoutsTable;
+  payoutAttempts: PayoutAttemptsTable;
+  /** What Airwallex has paid a user beyond their recorded rewards. Later credits pay it off first. */
+  advances: { userId: string; amountCents: number };
+  /** Money that the operator squared outside the program: negative when paid to a user, positive when written off. */
+  settlements: { id: string; userId: string; amountCents: number; note: string; createdAt: Timestamp };
+  /** Beneficiaries to delete at Airwallex once no open payout needs them. */
+  retiredBeneficiaries: { id: string; userId: string };
+};

@@ -1,0 +1,80 @@
+import type { Generated } from 'kysely';
+import type { CalendarDate } from '../../../../src/utils/domain/calendarDate';
+import type { RejectReason, Submission, SubmissionStatus } from '../../../../src/utils/domain/schemas/submissions';
+import type { Timestamp } from '../../time';
+import type { DeskColumns } from './staff';
+
+/** Claims and Shelfies. A Shelfie has one item and no receipt. */
+type SubmissionsTable = DeskColumns & {
+  id: string;
+  kind: Submission['kind'];
+  userId: string;
+  status: SubmissionStatus;
+  rewardCents: number;
+  submittedAt: Timestamp;
+  /** The shopper's date at submission, by which daily limits count. */
+  localDate: CalendarDate;
+  /** When that date ends in the zone that it was sent from. Null in what 0.1.0 stored. */
+  dayEndsAt: Timestamp | null;
+  storeName: string;
+  storeKey: string;
+  /** The first item's name and picture, and the number of items, so that a list reads this table alone. */
+  productName: string;
+  imageUrl: string | null;
+  itemCount: number;
+  receiptPhotoKey: string | null;
+  /** A long receipt's photos after the first, with spaces between their keys. */
+  morePhotoKeys: string | null;
+  /** The receipt photo's `imageHash` and `pictureHash`. No two pending or approved claims share either. */
+  receiptHash: string | null;
+  pictureHash: string | null;
+  purchaseDate: CalendarDate | null;
+  totalCents: number | null;
+  reviewedAt: Timestamp | null;
+  reviewerId: string | null;
+  rejectReason: RejectReason | null;
+  rejectNote: string | null;
+  rejectPhotoKey: string | null;
+  approvalNote: string | null;
+  replaces: string | null;
+  replacedBy: string | null;
+  /** How many came before it in its row of corrections, and the `localDate` of the first. Null for the first itself. */
+  replacementNumber: number | null;
+  firstSentOn: CalendarDate | null;
+  /** Its place in the queue of `reading/queue.ts`, or null once it has left that. */
+  readTurn: Generated<number | null>;
+  readLeaseEndsAt: Timestamp | null;
+  readFailures: Generated<number>;
+};
+
+type ItemsTable = {
+  submissionId: string;
+  position: number;
+  upc: string | null;
+  productName: string;
+  brand: string | null;
+  imageUrl: string | null;
+  priceCents: number;
+  quantity: number;
+  declined: 0 | 1;
+  bestByDate: CalendarDate;
+  daysBefore: number;
+  rewardCents: number;
+  /** A claim's barcode photo, or a Shelfie's shelf photo. */
+  photoKey: string;
+  datePhotoKey: string | null;
+  shelfieUpcPhotoKey: string | null;
+};
+
+/** The index by which a receipt's twins are found. Each receipt photo that has been read has a few rows. */
+type PaperKeysTable = { paperKey: number; photoKey: string };
+
+/** The index by which a claim is found from its `morePhotoKeys`, whatever its status. */
+type LaterSectionsTable = { imageHash: string; submissionId: string; pictureHash: string | null };
+
+export type SubmissionTables = {
+  laterSections: LaterSectionsTable;
+  submissions: SubmissionsTable;
+  items: ItemsTable;
+  paperKeys: PaperKeysTable;
+};

@@ -1,0 +1,128 @@
+import { expect, test } from 'vitest';
+import { storeReading } from '../../features/reading/stored/storedReadings';
+import { claimPaper, drawPapers } from '../../features/submissions/testing/papers';
+import { printedReading } from '../../features/submissions/testing/printedReading';
+import { uniquePhoto } from '../fixtures';
+import { useServer } from '../useServer';
+import { useProcesses } from './support/processes';
+import { twoProcesses } from './support/racing';
+
+const PAIRS = 15;
+const processes = useProcesses();
+const { morning, morningAgain } = await drawPapers();
+
+const forEachPair = async (make) => (await Promise.all(Array.from({ length: PAIRS }, (_, pair) => make(pair)))).flat();
+const twice = (make) => Promise.all([make(0), make(1)]);
+const approval = (reviewer, { id }) => [reviewer, 'POST', `/review/${id}/approve`];
+
+async function twoReviewers(server) {
+  const other = await server.signIn();
+  await server.context.db.updateTable('users').set({ role: 'reviewer' }).where('id', '=', other.user.id).execute();
+  return [await server.reviewer(), other];
+}
+
+/** Each number gives a paper of its own. */
+function readAsPaper(server, shopper, { receipt }, paper) {
+  const reading = printedReading({ date: shopper.today(), time: `10:${10 + 3 * paper}`, taxCents: paper });
+  return storeReading(server.context.db, receipt.photoKey, 'receipt', reading);
+}
+
+test('two reviewers approve the two halves of a pair at once, in two processes: one wins', async () => {
+  const { server, race } = await twoProcesses(processes);
+  const reviewers = await twoReviewers(server);
+  const claims = await twice(async (half) => claimPaper(await server.signIn(), [morning, morningAgain][half], {}));
+  // So that a slow machine cannot run either approval into its wait's end.
+  const queued = () => server.context.db.selectFrom('submissions').select('id').where('readTurn', '>=', 0).execute();
+  await expect.poll(queued, { timeout: 50_000 }).toEqual([]);
+
+  const { counts } = await race(claims.map((claim, half) => approval(reviewers[half], claim)));
+  expect(counts).toEqual({ won: 1, possible_duplicate: 1 });
+}, 90_000);
+
+test('of each pair of twins approved at once one wins, whether they are known by readings or by typed fields', async () => {
+  const { server, race } = await twoProcesses(processes);
+  const reviewers = await twoReviewers(server);
+  const requests = await forEachPair(async (pair) => [
+    ...(await twice(async (half) => {
+      const claim = await (await server.signIn()).claim({ receipt: { totalCents: 500 + pair } });
+      return approval(reviewers[half], claim);
+    })),
+    ...(await twice(async (half) => {
+      const shopper = await server.signIn();
+      const claim = await shopper.claim();
+      await readAsPaper(server, shopper, claim, pair);
+      return approval(reviewers[half], claim);
+    })),
+  ]);
+  expect((await race(requests)).counts).toEqual({ won: 2 * PAIRS, possible_duplicate: 2 * PAIRS });
+});
+
+test('of each pair of shoppers sending one paper at once one wins, be it one picture or two that were read', async () => {
+  const { server, race } = await twoProcesses(processes);
+  const requests = await forEachPair(async (pair) => {
+    const picture = await uniquePhoto();
+    return [
+      ...(await twice(async (half) => {
+        const shopper = await server.signIn();
+        const photoKey = await shopper.upload(Buffer.concat([picture, Buffer.alloc(half)]));
+        return [shopper, 'POST', '/claims', await shopper.claimRequest({ receipt: { photoKey } })];
+      })),
+      ...(await twice(async () => {
+        const shopper = await server.signIn();
+        const request = await shopper.claimRequest();
+        await readAsPaper(server, shopper, request, pair);
+        return [shopper, 'POST', '/claims', request];
+      })),
+    ];
+  });
+  expect((await race(requests)).counts).toEqual({ won: 2 * PAIRS, duplicate_receipt: 2 * PAIRS });
+});
+
+test("of one shopper's racing repeats of a purchase one wins", async () => {
+  const { server, race } = await twoProcesses(processes);
+  const shopper = await server.signIn();
+  const repeat = async () => [
+    [shopper, 'POST', '/claims', await shopper.claimRequest({ receipt: { totalCents: 500 } })],
+  ];
+  expect((await race(await forEachPair(repeat))).counts).toEqual({ won: 1, duplicate_receipt: PAIRS - 1 });
+});
+
+test('a server that is killed while it reads loses no reading', async () => {
+  const server = await useServer();
+  const { id } = await claimPaper(await server.signIn(), morning, {});
+  const doomed = await processes.serve(server.environment);
+  const stored = server.context.db.selectFrom('submissions');
+  const lease = async () => (await stored.select('readLeaseEndsAt').executeTakeFirst()).readLeaseEndsAt;
+  await expect.poll(lease, { interval: 10, timeout: 20_000 }).not.toBeNull();
+  await doomed.stop('SIGKILL');
+
+  server.clock.set(await lease());
+  server.clock.advance(1);
+  await server.sweep();
+  expect(await stored.select('readTurn').execute()).toEqual([{ readTurn: null }]);
+  expect((await (await server.reviewer()).ok('GET', `/review/${id}`)).reading).toMatchObject({ totalCents: 1048 });
+}, 90_000);
+
+const WITHOUT_RUNTIME = `const { dlopen } = process;
+  process.dlopen = (module, file, ...rest) => {
+    if (file.includes('onnxruntime')) throw new Error('No build for this platform');
+    return dlopen(module, file, ...rest);
+  };`;
+
+test('where the runtime cannot load, the server says so, shoppers type, and readings stay queued', async () => {
+  const server = await useServer();
+  const NODE_OPTIONS = `--import=data:text/javascript,${encodeURIComponent(WITHOUT_RUNTIME)}`;
+  const { url, printed } = await processes.serve({ ...server.environment, NODE_OPTIONS });
+  const [shopper, reviewer] = [(await server.signIn()).at(url), (await server.reviewer()).at(url)];
+
+  const photoKey = await shopper.upload(morning);
+  expect(await shopper.ok('POST', '/receipts/read', { photoKey })).toMatchObject({
+    totalCents: null,
+    unavailable: true,
+  });
+  expect(await printed(/.*The photo reader cannot load.*/)).toContain('No build for this platform');
+  await reviewer.ok('POST', `/review/${(await shopper.claim({ receipt: { photoKey } })).id}/approve`);
+  await shopper.ok('GET', '/health');
+  const queued = server.context.db.selectFrom('submissions').select('readFailures').where('readTurn', 'is not', null);
+  expect(await queued.execute()).toEqual([{ readFailures: 0 }]);
+});

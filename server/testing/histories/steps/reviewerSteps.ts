@@ -1,0 +1,84 @@
+import { approvalVerdict, reopeningVerdict } from '../modelReviews';
+import { type ModelSubmission, total } from '../moneyModel';
+import { expectReply, type Request } from '../replies';
+import type { World } from '../world';
+import { pick, type Steps } from '.';
+
+function review({ reviewer }: World, { id }: ModelSubmission, action: string, body?: object): Request {
+  return [reviewer, 'POST', `/review/${id}/${action}`, body];
+}
+
+function choose(world: World, { who, back, isAimed }: Steps['reject']): ModelSubmission | undefined {
+  const choices = world.shopper(who).model.submissions.filter(({ status }) => !isAimed || status === 'pending');
+  return pick(choices, back);
+}
+
+export async function approveChosen(
+  world: World,
+  chosen: ModelSubmission,
+  rewardCents?: number,
+  declined: number[] = [],
+): Promise<void> {
+  const accepted = chosen.items.filter((_item, index) => !declined.includes(index));
+  const fields = { status: 'approved', rewardCents: rewardCents ?? total(accepted.map((item) => item.rewardCents)) };
+  const reply = await expectReply(world, review(world, chosen, 'approve', { rewardCents, declinedItems: declined }), {
+    tried: [
+      'approval',
+      fields.rewardCents > chosen.rewardCents && 'increase',
+      declined.length > 0 && 'declined items',
+      chosen.status === 'pending' && chosen.decidedAt !== undefined && 'approval after a reopening',
+    ],
+    verdict: approvalVerdict(chosen, declined, fields.rewardCents, world.program),
+    fields,
+  });
+  if (reply) Object.assign(chosen, fields, { decidedAt: reply.reviewedAt });
+}
+
+export async function approve(world: World, step: Steps['approve']): Promise<void> {
+  const chosen = choose(world, step);
+  if (chosen) await approveChosen(world, chosen, step.rewardCents, step.declined);
+}
+
+export async function reject(world: World, step: Steps['reject']): Promise<void> {
+  const chosen = choose(world, step);
+  if (!chosen) return;
+  const fields = { status: 'rejected' };
+  const reply = await expectReply(world, review(world, chosen, 'reject', { reason: 'other', note: 'No.' }), {
+    tried: ['rejection'],
+    verdict: chosen.status === 'pending' ? 'ok' : 'already_handled',
+    fields,
+  });
+  if (reply) Object.assign(chosen, fields, { decidedAt: reply.reviewedAt });
+}
+
+export async function reopen(world: World, { who, back, aim, approvedAgain }: Steps['reopen']): Promise<void> {
+  const { model } = world.shopper(who);
+  const rejected = model.submissions.filter(({ status }) => status === 'rejected');
+  const aimedAt = {
+    any: undefined,
+    rejected: pick(rejected, back),
+    'first approved': model.submissions.find(({ status }) => status === 'approved'),
+  }[aim];
+  const chosen = aimedAt ?? pick(model.submissions, back);
+  if (!chosen) return;
+  const fields = { status: 'pending', rewardCents: total(chosen.items.map((item) => item.rewardCents)) };
+  const isCovered =
+    model.state === 'open' && chosen.status === 'approved' && model.availableCents >= chosen.rewardCents;
+  const reply = await expectReply(world, review(world, chosen, 'reopen'), {
+    tried: ['reopening', `reopening of what is ${chosen.status}`, isCovered && 'reopening that the balance covers'],
+    verdict: reopeningVerdict(chosen, model, world.program),
+    fields,
+  });
+  if (!reply) return;
+  Object.assign(chosen, fields);
+  if (approvedAgain) await approveChosen(world, chosen);
+}
+
+export async function setSuspension(world: World, { who, isSuspended }: Steps['setSuspension']): Promise<void> {
+  const { account, model } = world.shopper(who);
+  if (model.state === 'erased' || model.isSuspended === isSuspended) return;
+  const action = isSuspended ? 'suspend' : 'restore';
+  const request: Request = [world.reviewer, 'POST', `/review/shoppers/${account.user.id}/${action}`];
+  await expectReply(world, request, { tried: [action], verdict: 'ok' });
+  model.isSuspended = isSuspended;
+}

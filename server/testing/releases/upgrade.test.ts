@@ -1,0 +1,141 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { describe, expect, type TestContext, test } from 'vitest';
+import { connect } from '../../app/openDatabase';
+import { audit } from '../../features/money/ledger/audit';
+import { readBudget } from '../../features/program/budget';
+import { changeProgram } from '../../features/program/changeProgram';
+import { readStorageSettings } from '../../platform/settings/settings';
+import { HOUR_MS } from '../../platform/time';
+import { Account } from '../account';
+import { POSTGRES_URL } from '../database/storage';
+import { useStorage } from '../database/useDatabase';
+import { useServer } from '../useServer';
+
+// Each archive was written by that release's own server, and is never changed. It holds the data folder, a dump for
+// PostgreSQL, the books of the stand-in for Airwallex, and `seen.json`: tokens, and the replies that the release gave.
+const RELEASES = ['0.1.0'];
+
+async function upgradeFrom(release: string, { skip }: TestContext, beforehand?: (db) => Promise<unknown>) {
+  skip(Boolean(POSTGRES_URL && spawnSync('pg_restore', ['--version']).error), 'needs pg_restore');
+  const { DATA_DIR: folder, DATABASE_URL } = await useStorage();
+  const archive = `server/testing/releases/${release}-${DATABASE_URL ? 'postgres' : 'sqlite'}.tar.gz`;
+  execFileSync('tar', ['-xzf', archive, '-C', folder]);
+  if (DATABASE_URL)
+    execFileSync('pg_restore', ['--no-owner', `--dbname=${DATABASE_URL}`, join(folder, 'database.dump')]);
+
+  const seen = JSON.parse(readFileSync(join(folder, 'seen.json'), 'utf8'));
+  const environment = { DATA_DIR: join(folder, 'data'), ...(DATABASE_URL && { DATABASE_URL }) };
+  if (beforehand) {
+    const db = connect(readStorageSettings(environment));
+    await beforehand(db).finally(() => db.destroy());
+  }
+  const server = await useServer({
+    startAt: seen.at,
+    airwallexFile: join(folder, 'airwallex.sqlite'),
+    environment,
+  });
+  const as = (who) => {
+    const user = seen.replies.find((reply) => reply.who === who && reply.path === '/me')?.body;
+    return new Account(server.url, seen.tokens[who], user, server.clock.now);
+  };
+  return { server, seen, as, photosFolder: join(folder, 'data', 'photos') };
+}
+
+describe.each(RELEASES)('what %s stored', (release) => {
+  test('gives every reply that it gave, to the same tokens, and every photo', async (context) => {
+    const { server, seen, as, photosFolder } = await upgradeFrom(release, context);
+    for (const { who, path, body } of seen.replies) expect(await as(who).ok('GET', path), path).toMatchObject(body);
+
+    const files = readdirSync(photosFolder, { recursive: true }).filter((name) => name.endsWith('.jpg'));
+    const shown = files.filter((name) => JSON.stringify(seen).includes(basename(name, '.jpg')));
+    expect(shown.length).toBeGreaterThan(10);
+    for (const name of shown) {
+      const photo = await as('reviewer').ok('GET', `/photos/${basename(name, '.jpg')}`);
+      expect(photo.equals(readFileSync(join(photosFolder, name)))).toBe(true);
+    }
+    expect((await audit(server.context.db, server.clock.now())).mismatches).toEqual([]);
+  });
+
+  test('is in the figures, to the cent', async (context) => {
+    const { server, as } = await upgradeFrom(release, context);
+    const stored = await server.context.db.selectFrom('submissions').selectAll().execute();
+    const centsOf = (status) => stored.reduce((sum, row) => sum + (row.status === status ? row.rewardCents : 0), 0);
+    const { budget, rescued } = await as('reviewer').ok('GET', '/figures');
+    expect(budget).toMatchObject({ approvedCents: centsOf('approved'), pendingCents: centsOf('pending') });
+    expect(rescued.items).toBeGreaterThan(0);
+  });
+
+  test('carries on: codes, repeated ids, duplicates, decisions and unused uploads', async (context) => {
+    const { server, seen, as } = await upgradeFrom(release, context);
+    const shopper = as('shopper');
+    const signedIn = await server.stranger.ok('POST', '/auth/verify', { email: shopper.user.email, code: seen.code });
+    expect(signedIn.user.id).toBe(shopper.user.id);
+    expect(await shopper.ok('POST', '/claims', seen.pendingRequest)).toMatchObject({ status: 'pending' });
+
+    const photoKey = await shopper.upload(Buffer.from(seen.receiptBase64, 'base64'));
+    const again = await shopper.send('POST', '/claims', await shopper.claimRequest({ receipt: { photoKey } }));
+    expect(again.body.code).toBe('duplicate_receipt');
+    await shopper.claim({ receipt: { photoKey: seen.unusedPhotoKey } });
+    const { rewardCents } = await as('reviewer').ok('POST', `/review/${seen.pendingRequest.id}/approve`);
+    expect(await shopper.withdraw()).toMatchObject({ amountCents: shopper.user.availableCents + rewardCents });
+  });
+
+  test('lets its decisions be reopened and its claims be corrected, within a budget that counts them', async (context) => {
+    const { server, seen, as } = await upgradeFrom(release, context);
+    const { db, now } = server.context;
+    const [shopper, reviewer] = [as('shopper'), as('reviewer')];
+    const claims = seen.replies.filter(({ path }) => path.startsWith('/claims/')).map(({ body }) => body);
+    const [pending, rejected, available, withdrawn] = claims;
+    const reopen = ({ id }) => reviewer.send('POST', `/review/${id}/reopen`);
+    await changeProgram(db, { budgetCents: 100_000 }, now());
+    const { usedCents } = await readBudget(db);
+
+    expect((await reopen(withdrawn)).body.code).toBe('already_handled');
+    expect((await reopen(rejected)).body).toMatchObject({ status: 'pending', rewardCents: 80 });
+    expect((await reopen(available)).body).toMatchObject({ status: 'pending' });
+    await reviewer.ok('POST', `/review/${available.id}/approve`, { rewardCents: available.rewardCents });
+    await reviewer.ok('POST', `/review/${rejected.id}/reject`, { reason: 'other', note: 'Still no.' });
+    expect(await shopper.correct(rejected, { priceCents: 450 })).toMatchObject({ rewardCents: 90 });
+    expect(await shopper.correct(pending)).toMatchObject({ replaces: pending.id, rewardCents: pending.rewardCents });
+
+    const { pendingCents, availableCents } = shopper.user;
+    expect(await shopper.balances()).toEqual({ pendingCents: pendingCents + 90, availableCents });
+    expect(await readBudget(db)).toMatchObject({ usedCents: usedCents + 90 });
+    expect(await audit(db, now())).toMatchObject({ mismatches: [], budgetMismatch: null });
+    await expect(db.deleteFrom('ledger').execute()).rejects.toThrow('append-only');
+  });
+
+  test('brings no mail about what had already happened, the closing of claims included', async (context) => {
+    const { server } = await upgradeFrom(release, context, (db) =>
+      db.updateTable('program').set({ startDate: '2020-01-01', endDate: '2020-03-31' }).execute(),
+    );
+    await server.sweep();
+    server.clock.advance(25 * HOUR_MS);
+    await server.sweep();
+    expect(server.mailbox.messages).toEqual([]);
+  });
+
+  test('has each open payout sent once, and knows the account of those that went to the one on file', async (context) => {
+    const { server, as } = await upgradeFrom(release, context);
+    const { books } = server.airwallex;
+    const madeBefore = books.transfers().length;
+    await server.sweep();
+    books.payTransfersMadeBy(server.clock.now().toISOString());
+    server.clock.advance(HOUR_MS);
+    await server.sweep();
+
+    expect(books.transfers()).toHaveLength(madeBefore + 1);
+    for (const who of ['closing', 'unanswered', 'unsent'])
+      expect(await as(who).payouts()).toMatchObject([{ status: 'paid' }]);
+    expect(await as('shopper').payouts()).toMatchObject([
+      { status: 'paid', account: { last4: '7070' }, paidAt: expect.any(String) },
+      { status: 'failed', account: null, failedAt: expect.any(String) },
+    ]);
+    expect(await audit(server.context.db, server.clock.now())).toMatchObject({ mismatches: [], advances: [] });
+    // That release's stand-in for Airwallex kept no account numbers.
+    const lines = server.logLines.filter((line) => !line.includes('did not give the numbers'));
+    expect(lines.filter((line) => JSON.parse(line).level >= 40)).toEqual([]);
+  });
+});

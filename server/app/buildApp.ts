@@ -14,6 +14,7 @@ import { wellKnownRoutes } from '../features/accounts/passkeys/wellKnown';
 import { accountRoutes } from '../features/accounts/routes';
 import { guardRoutes } from '../features/accounts/signIn/guard';
 import { authRoutes } from '../features/accounts/signIn/routes';
+import { erasureRoutes } from '../features/erasure/routes';
 import { figureRoutes } from '../features/figures/routes';
 import { payoutRoutes } from '../features/money/payouts/routes';
 import { webhookRoutes } from '../features/money/transfers/webhook';
@@ -40,6 +41,7 @@ const FEATURES = [
   passkeyRoutes,
   wellKnownRoutes,
   accountRoutes,
+  erasureRoutes,
   photoRoutes,
   readingRoutes,
   submissionRoutes,

@@ -1,45 +1,36 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { dirname, join, relative, sep } from 'node:path';
+import { dirname, join, sep } from 'node:path';
 import { expect, test } from 'vitest';
 
-/** From the bottom up. A part imports only from the rows before its own. */
-const LAYERS = [
-  ['time', 'hash', 'log', 'operatorError', 'drawn'],
-  ['settings', 'dotEnv', 'database', 'sweepWatch'],
-  ['services', 'http'],
-  ['workers'],
-  ['context'],
-  ['records', 'notices'],
-  ['users', 'usage'],
-  ['program'],
-  ['ledger'],
-  ['auth', 'health'],
-  ['photos', 'payouts', 'passkeys'],
-  ['reading'],
-  ['submissions'],
-  ['review', 'accounts'],
-  ['operator'],
-  ['app', 'sweeps'],
-  ['startServer'],
-  ['demo', 'check'],
-  ['admin'],
-  ['cli'],
+/** From the bottom up. A part imports only from those before it. */
+const PARTS = [
+  'platform',
+  ...['records', 'notices', 'program', 'accounts', 'money', 'photos', 'reading', 'submissions'].map(feature),
+  ...['review', 'figures', 'erasure'].map(feature),
+  'app',
+  'commands',
 ];
 
-const partOf = (path) => path.split(sep)[0].replace(/\.ts$/, '');
-const layerOf = (part) => LAYERS.findIndex((parts) => parts.includes(part));
+function feature(name) {
+  return join('features', name);
+}
 
-test("the server's folders import one way, types included", () => {
-  const sources = readdirSync('server', { recursive: true }).filter(
-    (path) => path.endsWith('.ts') && !/\.test\.ts$|testing/.test(path),
+const partOf = (path) => PARTS.find((part) => path.startsWith(part + sep));
+
+const sources = readdirSync('server', { recursive: true })
+  .filter((path) => path.endsWith('.ts') && !/\.test\.ts$|testing/.test(path))
+  .map((path) => ({ path, part: partOf(path), text: readFileSync(join('server', path), 'utf8') }));
+
+test('every source file is in a known part', () => {
+  expect(sources.filter(({ part }) => !part).map(({ path }) => path)).toEqual([]);
+});
+
+test("the server's parts import one way, types included", () => {
+  const wrongWay = sources.flatMap(({ path, part, text }) =>
+    [...text.matchAll(/(?:from |import\()'(\.[^']*)'/g)]
+      .map(([, target]) => partOf(join(dirname(path), target)))
+      .filter((imported) => PARTS.indexOf(imported) > PARTS.indexOf(part))
+      .map((imported) => `${path} imports ${imported}`),
   );
-  const wrongWay = sources.flatMap((path) => {
-    const part = partOf(path);
-    expect(layerOf(part), `${part} needs a row`).not.toBe(-1);
-    return [...readFileSync(join('server', path), 'utf8').matchAll(/(?:from |import\()'(\.[^']*)'/g)]
-      .map(([, target]) => partOf(relative('server', join('server', dirname(path), target))))
-      .filter((imported) => imported !== part && layerOf(imported) >= layerOf(part))
-      .map((imported) => `${path} imports ${imported}`);
-  });
   expect(wrongWay).toEqual([]);
 });

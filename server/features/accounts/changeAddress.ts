@@ -5,9 +5,8 @@ import { type Actor, addRecord } from '../records/records';
 import { addressChangeNote } from './addresses';
 import { addMailboxKey } from './links/links';
 import { forgetPasskeys } from './passkeys/storedPasskeys';
-import { readUser } from './readUser';
 import { forgetSignIns } from './signIn/signIn';
-import { withUserLocked } from './users';
+import { readUser, withUserLocked } from './users';
 
 type AddressChange = { userId: string; from: string; to: string };
 

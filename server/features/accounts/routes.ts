@@ -1,31 +1,11 @@
-import {
-  deletionRequestSchema,
-  deletionSchema,
-  profileRequestSchema,
-  userSchema,
-} from '../../../src/utils/domain/schemas/account';
-import { homeSchema } from '../../../src/utils/domain/schemas/home';
+import { profileRequestSchema, userSchema } from '../../../src/utils/domain/schemas/account';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { accountDeleted } from '../../platform/http/apiError';
-import { requestDeletion } from '../erasure/deletion';
-import { latestSubmissions } from '../submissions/lists';
 import { toUser, withUserLocked } from './users';
 
-export function accountRoutes(api: Api, context: Context): void {
-  const { db } = context;
+export function accountRoutes(api: Api, { db }: Context): void {
   const config = { access: 'any account' } as const;
-
-  api.get(
-    '/home',
-    { schema: { summary: 'Balances, the program and the latest submissions', response: { 200: homeSchema } } },
-    async ({ caller: { user, program, isBudgetSpent } }) => ({
-      user,
-      program,
-      latest: await latestSubmissions(db, { userId: user.id }),
-      budgetSpent: isBudgetSpent,
-    }),
-  );
 
   api.get(
     '/me',
@@ -53,14 +33,5 @@ export function accountRoutes(api: Api, context: Context): void {
       );
       return toUser(row);
     },
-  );
-
-  api.delete(
-    '/me',
-    {
-      config,
-      schema: { summary: 'Delete the account', body: deletionRequestSchema, response: { 200: deletionSchema } },
-    },
-    ({ caller, body }) => requestDeletion(context, caller, body),
   );
 }

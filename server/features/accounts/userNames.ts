@@ -7,7 +7,7 @@ const selectPeople = prepared((db, { ids }: { ids: string[] }) =>
 );
 
 /** Gives a look-up of these accounts' names and addresses, for staff. */
-export async function findPeople(db: Db, ids: (string | null)[]): Promise<(id: string) => Person> {
+export async function findUserNames(db: Db, ids: (string | null)[]): Promise<(id: string) => Person> {
   const known = [...new Set(ids)].filter((id) => id !== null);
   const people = known.length > 0 ? await selectPeople(db, { ids: known }) : [];
   return (id) => people.find((person) => person.id === id) ?? { id, name: null, email: null };

@@ -111,3 +111,7 @@ export function requireNotSuspended(
 ): void {
   if (user.suspendedAt) throw accountSuspended(program.supportEmail);
 }
+
+export function readUser(db: Db, id: string): Promise<Row<'users'>> {
+  return db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+}

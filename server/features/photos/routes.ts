@@ -1,13 +1,12 @@
 import fastifyMultipart from '@fastify/multipart';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { LIMITS, megabytes } from '../../../src/utils/domain/limits';
 import { photoKeySchema, type UploadedPhoto, uploadedPhotoSchema } from '../../../src/utils/domain/schemas/photos';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
-import { type ApiError, fieldError, notFound } from '../../platform/http/apiError';
-import { hangUpSignal } from '../../platform/workers/hangUp';
-import { canSee } from '../accounts/signIn/visibility';
+import { ApiError, fieldError, notFound } from '../../platform/http/apiError';
+import { canSee } from '../accounts/signIn/sessions';
 import { spendDailyAllowance } from '../accounts/usage/allowances';
 import { withIncomingPhoto, withRoomFor } from './incoming';
 import { ownerOfPhoto } from './storedPhotos';
@@ -61,4 +60,15 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
       return reply.type('image/jpeg').send(jpeg);
     },
   );
+}
+
+/** Aborts when the sender goes before the reply. Its reason is a refusal, so that no failure of ours is logged. */
+function hangUpSignal({ raw: response }: FastifyReply): AbortSignal {
+  const hangUp = new AbortController();
+  const abort = (): void => {
+    if (!response.writableEnded) hangUp.abort(new ApiError('bad_request', 'The sender hung up.'));
+  };
+  if (response.destroyed) abort();
+  else response.once('close', abort);
+  return hangUp.signal;
 }

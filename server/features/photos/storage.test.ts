@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { photoForm, uniquePhoto } from '../../testing/fixtures';
 import { useGate } from '../../testing/gate';
 import { useServer } from '../../testing/useServer';
-import { recordPictureHash } from './pictureHash';
+import { recordPictureHash } from './storedPhotos';
 import { beginUpload, expectIncoming, filesIn } from './testing/uploads';
 
 const MB = 1024 * 1024;

@@ -7,8 +7,7 @@ import { returnDailyAllowance, spendDailyAllowance } from '../accounts/usage/all
 import { requireOpenAccount, withUserLocked } from '../accounts/users';
 import { toStoredJpeg } from './conversion/converters';
 import type { IncomingPhoto } from './incoming';
-import { pictureHashOf } from './pictureHash';
-import { discardPhoto, newPhotoKey, ownerOfPhoto } from './storedPhotos';
+import { discardPhoto, newPhotoKey, ownerOfPhoto, pictureHashOf } from './storedPhotos';
 
 const STORAGE_ALLOWANCE = {
   noun: 'stored photo byte',

@@ -1,6 +1,6 @@
 import type { Context } from '../../platform/context';
-import type { JobOptions } from '../../platform/workers/options';
-import { recordPictureHash } from '../photos/pictureHash';
+import type { TaskOptions } from '../../platform/workers/options';
+import { recordPictureHash } from '../photos/storedPhotos';
 import { canRead, MOST_READER_BYTES, readers, reportFailure } from './readers';
 import { findReadPhoto, isRead, type ReadPhoto, type Sought, storeReading } from './stored/storedReadings';
 import { findReadReceipt, storeLongReading } from './stored/storedReceipts';
@@ -12,18 +12,18 @@ const FEWEST_LEGIBLE_BYTES = 1024;
 /** `done` includes finding nothing. `failed` is this photo's fault, and `postponed` is not. */
 export type ReadOutcome = 'done' | 'failed' | 'postponed';
 
-type Job<Reading> = {
+type Task<Reading> = {
   /** The photos, or nothing once they are read. */
   findUnread(): Promise<ReadPhoto[] | undefined>;
-  read(jpegs: Buffer[], turn: JobOptions): Promise<Reading>;
+  read(jpegs: Buffer[], turn: TaskOptions): Promise<Reading>;
   store(reading: Reading): Promise<void>;
 };
 
 async function readUnread<Reading extends object>(
   context: Context,
-  job: Job<Reading>,
+  task: Task<Reading>,
   keys: string[],
-  turn: JobOptions,
+  turn: TaskOptions,
 ): Promise<ReadOutcome> {
   const files = await Promise.all(keys.map((key) => context.photoStore.read(key)));
   const jpegs = files.flatMap((jpeg) => jpeg ?? []);
@@ -35,26 +35,30 @@ async function readUnread<Reading extends object>(
   if (jpegs.every(({ length }) => length < FEWEST_LEGIBLE_BYTES)) return 'done';
   if (!canRead()) return 'postponed';
 
-  const reading = await job
+  const reading = await task
     .read(jpegs, turn)
     .catch((error: unknown): ReadOutcome => (reportFailure(context.log, error) ? 'postponed' : 'failed'));
   if (typeof reading === 'string') return reading;
-  await job.store(reading);
+  await task.store(reading);
   return 'done';
 }
 
-/** An owner's jobs go one at a time, so that nothing is read twice and only one job's photos are held in memory. */
-async function runJob<Reading extends object>(context: Context, job: Job<Reading>, wait?: Wait): Promise<ReadOutcome> {
-  const photos = (await job.findUnread()) ?? [];
+/** An owner's tasks go one at a time, so that nothing is read twice and only one task's photos are held in memory. */
+async function runTask<Reading extends object>(
+  context: Context,
+  task: Task<Reading>,
+  wait?: Wait,
+): Promise<ReadOutcome> {
+  const photos = (await task.findUnread()) ?? [];
   const userId = photos[0]?.userId;
   if (!userId) return 'done';
   for (const { key, pictureHash } of photos) if (!pictureHash) await recordPictureHash(context, key);
 
   return inLine(`photos of ${userId}`, wait, async (isAwaited) => {
     if (wait?.aborted) return 'postponed';
-    if (!(await job.findUnread())?.[0]?.userId) return 'done';
+    if (!(await task.findUnread())?.[0]?.userId) return 'done';
     const keys = photos.map(({ key }) => key);
-    return readUnread(context, job, keys, {
+    return readUnread(context, task, keys, {
       userId,
       mostBytes: MOST_READER_BYTES,
       get isBackground() {
@@ -67,7 +71,7 @@ async function runJob<Reading extends object>(context: Context, job: Job<Reading
 /** Has the server's own reader read a photo and store what it finds, unless that is stored already. */
 export function readPhoto(context: Context, key: string, sought: Sought, wait?: Wait): Promise<ReadOutcome> {
   const { db } = context;
-  return runJob(
+  return runTask(
     context,
     {
       findUnread: () => findReadPhoto(db, key).then((photo) => (photo && !isRead(photo, sought) ? [photo] : undefined)),
@@ -82,7 +86,7 @@ export function readPhoto(context: Context, key: string, sought: Sought, wait?: 
 export function readReceiptPhotos(context: Context, keys: string[], wait?: Wait): Promise<ReadOutcome> {
   const { db } = context;
   if (keys.length === 1) return readPhoto(context, keys[0] as string, 'receipt', wait);
-  return runJob(
+  return runTask(
     context,
     {
       findUnread: () => findReadReceipt(db, keys).then((found) => (found?.receipt ? undefined : found?.sections)),

@@ -3,10 +3,10 @@ import { LIMITS } from '../../../src/utils/domain/limits';
 import { MINUTE_MS, SECOND_MS } from '../../platform/time';
 import { WorkerPool } from '../../platform/workers/pool';
 import { WorkerError } from '../../platform/workers/tasks';
-import type { ReadingJobs } from './worker';
+import type { ReadingTasks } from './worker';
 
 /** Two, so that one shopper's slow photo, or the background's, never holds up everyone else. */
-export const readers = new WorkerPool<ReadingJobs>({
+export const readers = new WorkerPool<ReadingTasks>({
   folder: 'features/reading',
   size: 2,
   deadlineMs: LIMITS.secondsPerPhoto * SECOND_MS,

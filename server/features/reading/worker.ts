@@ -1,4 +1,4 @@
-import { serveJobs } from '../../platform/workers/serveTasks';
+import { serveTasks } from '../../platform/workers/serveTasks';
 import type { ReceiptFindings } from './findings';
 import { fingerprintOf, type OwnReading } from './fingerprint/fingerprint';
 import type { LabelFindings } from './label/findings';
@@ -10,7 +10,7 @@ import { rowsOf } from './text/rows';
 import { loadTextReader, type TextReader } from './text/textReader';
 
 /** A page's text never leaves the worker: only fields and a fingerprint do. */
-export type ReadingJobs = {
+export type ReadingTasks = {
   receipt(jpeg: Buffer): Promise<OwnReading>;
   longReceipt(jpegs: Buffer[]): Promise<{ whole: OwnReading; sections: OwnReading[] }>;
   barcode(jpeg: Buffer): Promise<{ findings: LabelFindings }>;
@@ -22,7 +22,7 @@ function readingOf({ findings, page }: { findings: ReceiptFindings; page: Page }
   return { findings, fingerprint: fingerprintOf(rows, findings) };
 }
 
-function readingJobs(reader: TextReader): ReadingJobs {
+function readingTasks(reader: TextReader): ReadingTasks {
   return {
     receipt: async (jpeg) => readingOf(await readReceipt(reader, jpeg)),
     async longReceipt(jpegs) {
@@ -34,4 +34,4 @@ function readingJobs(reader: TextReader): ReadingJobs {
   };
 }
 
-serveJobs(loadTextReader().then(readingJobs));
+serveTasks(loadTextReader().then(readingTasks));

@@ -3,15 +3,15 @@ import type { Submission } from '../../../src/utils/domain/schemas/submissions';
 import type { Db, Trx } from '../../platform/database/tables';
 import { fieldError } from '../../platform/http/apiError';
 import { settleSubmission } from './settle';
-import { findRecord, type Sender, toSubmission } from './storedSubmissions';
+import { findStored, type Sender, toSubmission } from './storedSubmissions';
 
 /** Under the sender's lock, which a decision takes too: so of a correction and an approval, the first wins. */
 export async function findReplaceable(trx: Trx, { kind, userId }: Sender, id: string): Promise<Submission> {
-  const record = await findRecord(trx, id);
-  if (record?.submission.userId !== userId || record.submission.kind !== kind) {
+  const stored = await findStored(trx, id);
+  if (stored?.submission.userId !== userId || stored.submission.kind !== kind) {
     throw fieldError('not_found', 'replaces', 'We could not find the submission that this corrects.');
   }
-  const submission = toSubmission(record);
+  const submission = toSubmission(stored);
   const problem = replacementProblem(submission);
   if (problem) throw fieldError(problem.code, problem.path, problem.message);
   return submission;
@@ -25,8 +25,8 @@ export async function giveWay(trx: Trx, { id, status }: Submission, replacedBy: 
 
 /** A submission, what it replaces, what that one replaced, and so on. */
 export async function findVersions(db: Db, id: string | null): Promise<Submission[]> {
-  const record = id && (await findRecord(db, id));
-  return record ? [toSubmission(record), ...(await findReplaced(db, record.submission))] : [];
+  const stored = id && (await findStored(db, id));
+  return stored ? [toSubmission(stored), ...(await findReplaced(db, stored.submission))] : [];
 }
 
 export function findReplaced(db: Db, { replaces }: Pick<Submission, 'replaces'>): Promise<Submission[]> {

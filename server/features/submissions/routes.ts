@@ -1,4 +1,5 @@
 import { pageOf } from '../../../src/utils/domain/schemas/fields';
+import { homeSchema } from '../../../src/utils/domain/schemas/home';
 import {
   type Claim,
   claimRequestSchema,
@@ -15,22 +16,33 @@ import { type Api, idParams } from '../../platform/http/api';
 import { notFound } from '../../platform/http/apiError';
 import { storedOrInvalid } from '../../platform/http/repeatedId';
 import type { Caller } from '../accounts/signIn/sessions';
-import { canSee } from '../accounts/signIn/visibility';
-import { historyPage } from './lists';
+import { canSee } from '../accounts/signIn/sessions';
+import { historyPage, latestSubmissions } from './lists';
 import { submitClaim } from './sending/claims';
 import { submitShelfie } from './sending/shelfies';
 import { deleteSubmission } from './settle';
-import { findOwn, findRecord, toSubmission } from './storedSubmissions';
+import { findOwn, findStored, toSubmission } from './storedSubmissions';
 
 export function submissionRoutes(api: Api, context: Context): void {
   const { db } = context;
 
   async function show(caller: Caller, kind: Submission['kind'], id: string): Promise<Submission> {
-    const record = await findRecord(db, id);
-    const isShown = record?.submission.kind === kind && record.submission.status !== 'deleted';
-    if (!isShown || !canSee(caller.user, record.submission.userId)) throw notFound();
-    return toSubmission(record);
+    const stored = await findStored(db, id);
+    const isShown = stored?.submission.kind === kind && stored.submission.status !== 'deleted';
+    if (!isShown || !canSee(caller.user, stored.submission.userId)) throw notFound();
+    return toSubmission(stored);
   }
+
+  api.get(
+    '/home',
+    { schema: { summary: 'Balances, the program and the latest submissions', response: { 200: homeSchema } } },
+    async ({ caller: { user, program, isBudgetSpent } }) => ({
+      user,
+      program,
+      latest: await latestSubmissions(db, { userId: user.id }),
+      budgetSpent: isBudgetSpent,
+    }),
+  );
 
   api.post(
     '/claims',

@@ -11,7 +11,7 @@ import { ledger } from '../money/ledger/ledger';
 import { queueNotice } from '../notices/queue';
 import { releasePhotos } from '../photos/uses';
 import { NO_DECISION } from './sending/newSubmission';
-import { findOwn, findRecord, type Sender, type SubmissionRecord, toSubmission } from './storedSubmissions';
+import { findOwn, findStored, type Sender, type StoredSubmission, toSubmission } from './storedSubmissions';
 
 export type Outcome =
   | {
@@ -33,7 +33,7 @@ export type Outcome =
 /** Any change of status ends its hold, and has the queue's marks worked out again. */
 async function changeStatus(
   trx: Trx,
-  { submission: { id }, items }: SubmissionRecord,
+  { submission: { id }, items }: StoredSubmission,
   changes: Updateable<Tables['submissions']>,
   declinedItems: number[] = [],
 ): Promise<Revised> {
@@ -69,12 +69,12 @@ export async function settleSubmission(
   now: Date,
   shownRevision?: number,
 ): Promise<Revised> {
-  const record = await findRecord(trx, id);
-  if (!record) throw notFound();
-  const { status, userId, rewardCents, revision } = record.submission;
-  const noun = nounOf(record.submission);
+  const stored = await findStored(trx, id);
+  if (!stored) throw notFound();
+  const { status, userId, rewardCents, revision } = stored.submission;
+  const noun = nounOf(stored.submission);
   if (status !== 'pending') {
-    throw new ApiError('already_handled', `This ${noun} has already been ${fateOf(record.submission)}.`);
+    throw new ApiError('already_handled', `This ${noun} has already been ${fateOf(stored.submission)}.`);
   }
   if (shownRevision !== undefined && shownRevision !== revision) {
     throw new ApiError('already_handled', `This ${noun} has been reopened since you last saw it. Look at it again.`);
@@ -82,7 +82,7 @@ export async function settleSubmission(
 
   const { declinedItems, ...changes } = { declinedItems: [], ...outcome };
   const reviewedAt = outcome.status === 'deleted' ? null : now.toISOString();
-  const settled = await changeStatus(trx, record, { ...changes, reviewedAt }, declinedItems);
+  const settled = await changeStatus(trx, stored, { ...changes, reviewedAt }, declinedItems);
   const grantedCents = outcome.status === 'approved' ? outcome.rewardCents : 0;
   await ledger.release(trx, outcome.status, { id, userId, amountCents: rewardCents }, grantedCents, now);
   const photoKeys = submissionPhotos(settled).map(({ key }) => key);
@@ -92,9 +92,9 @@ export async function settleSubmission(
 }
 
 /** The one way back, under the owner's lock. It rejoins the reading queue, which skips a decided submission's labels. */
-export async function unsettleSubmission(trx: Trx, record: SubmissionRecord, now: Date): Promise<Revised> {
-  const rewardCents = await ledger.reopen(trx, record.submission, now);
-  return changeStatus(trx, record, { ...NO_DECISION, status: 'pending', rewardCents, readTurn: 0, readFailures: 0 });
+export async function unsettleSubmission(trx: Trx, stored: StoredSubmission, now: Date): Promise<Revised> {
+  const rewardCents = await ledger.reopen(trx, stored.submission, now);
+  return changeStatus(trx, stored, { ...NO_DECISION, status: 'pending', rewardCents, readTurn: 0, readFailures: 0 });
 }
 
 export function deleteSubmission({ db, now }: Context, { id, kind, userId }: Sender): Promise<Submission> {

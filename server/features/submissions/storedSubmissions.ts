@@ -6,7 +6,7 @@ import type { Db, Row } from '../../platform/database/tables';
 import { notFound } from '../../platform/http/apiError';
 
 export type Sender = { id: string; kind: Submission['kind']; userId: string };
-export type SubmissionRecord = { submission: Row<'submissions'>; items: Row<'items'>[] };
+export type StoredSubmission = { submission: Row<'submissions'>; items: Row<'items'>[] };
 
 // Spelled as in the partial indexes on a receipt's hashes, which are used only when the two match.
 export const isStanding = sql<boolean>`status in ('pending', 'approved')`;
@@ -22,7 +22,7 @@ function replacementsLeft({ replacementNumber }: Row<'submissions'>): number {
 }
 
 // The casts below are of columns that are null for a Shelfie only.
-function toClaim({ submission, items }: SubmissionRecord): Claim {
+function toClaim({ submission, items }: StoredSubmission): Claim {
   return {
     kind: 'claim',
     id: submission.id,
@@ -52,7 +52,7 @@ function toClaim({ submission, items }: SubmissionRecord): Claim {
   };
 }
 
-function toShelfie({ submission, items }: SubmissionRecord): Shelfie {
+function toShelfie({ submission, items }: StoredSubmission): Shelfie {
   const item = items[0] as Row<'items'>;
   return {
     ...item,
@@ -67,8 +67,8 @@ function toShelfie({ submission, items }: SubmissionRecord): Shelfie {
   };
 }
 
-export function toSubmission(record: SubmissionRecord): Submission {
-  return record.submission.kind === 'claim' ? toClaim(record) : toShelfie(record);
+export function toSubmission(stored: StoredSubmission): Submission {
+  return stored.submission.kind === 'claim' ? toClaim(stored) : toShelfie(stored);
 }
 
 const selectSubmission = prepared((db, { id }: { id: string }) =>
@@ -79,14 +79,14 @@ const selectItems = prepared((db, { id }: { id: string }) =>
   db.selectFrom('items').selectAll().where('submissionId', '=', id).orderBy('position'),
 );
 
-export async function findRecord(db: Db, id: string): Promise<SubmissionRecord | undefined> {
+export async function findStored(db: Db, id: string): Promise<StoredSubmission | undefined> {
   const [submission] = await selectSubmission(db, { id });
   return submission && { submission, items: await selectItems(db, { id }) };
 }
 
 /** What this sender stored under this id, if anything. An id that is someone else's, or of the other kind, is refused. */
 export async function findOwn(db: Db, { id, kind, userId }: Sender): Promise<Submission | undefined> {
-  const record = await findRecord(db, id);
-  if (record && (record.submission.userId !== userId || record.submission.kind !== kind)) throw notFound();
-  return record && toSubmission(record);
+  const stored = await findStored(db, id);
+  if (stored && (stored.submission.userId !== userId || stored.submission.kind !== kind)) throw notFound();
+  return stored && toSubmission(stored);
 }

@@ -3,9 +3,9 @@ import type { Socket } from 'node:net';
 import { constants, getPriority, setPriority } from 'node:os';
 import { MINUTE_MS } from '../time';
 import { workerArguments } from './entry';
-import { type JobReply, type JobRequest, WorkerError } from './tasks';
+import { type TaskReply, type TaskRequest, WorkerError } from './tasks';
 
-/** A third of the server's share of a busy core. Much less, and a busy machine would run jobs into their deadlines. */
+/** A third of the server's share of a busy core. Much less, and a busy machine would run tasks into their deadlines. */
 const NICER_BY = 5;
 const LOADS_WITHIN_MS = MINUTE_MS;
 const KEPT_ERROR_CHARACTERS = 4000;
@@ -21,7 +21,7 @@ export type Child = {
   /** Rejects if the entry does not load. */
   ready: Promise<unknown>;
   /** One request at a time. Rejects if the process ends first. */
-  ask(request: JobRequest): Promise<JobReply>;
+  ask(request: TaskRequest): Promise<TaskReply>;
   /** Resolves once the process is gone, and its memory with it, with the signal that ended it. */
   ended: Promise<string | null>;
   kill(): Promise<unknown>;
@@ -39,15 +39,15 @@ function attend(child: ChildProcess, folder: string): Child {
   // At once, because on Linux a priority is one thread's, and passes only to the threads that it starts later.
   if (child.pid) setPriority(child.pid, Math.min(getPriority() + NICER_BY, constants.priority.PRIORITY_LOW));
 
-  let awaited: { resolve(reply: JobReply): void; reject(ending: string): void } | undefined;
-  const nextReply = (reason: 'cannot start' | 'crashed'): Promise<JobReply> =>
+  let awaited: { resolve(reply: TaskReply): void; reject(ending: string): void } | undefined;
+  const nextReply = (reason: 'cannot start' | 'crashed'): Promise<TaskReply> =>
     new Promise((resolve, reject) => {
       awaited = {
         resolve,
         reject: (ending) => reject(new WorkerError(reason, `The ${folder} worker ended with ${ending}. ${errors}`)),
       };
     });
-  child.on('message', (reply: JobReply) => awaited?.resolve(reply));
+  child.on('message', (reply: TaskReply) => awaited?.resolve(reply));
   const ended = new Promise<string | null>((resolve) => {
     child.on('close', (code, signal) => {
       awaited?.reject(signal ?? `code ${code}`);

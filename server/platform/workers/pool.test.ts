@@ -23,7 +23,7 @@ function usePool(options = {}) {
   return pool;
 }
 
-/** The input of a `block` job, with the means to see it start and to let it finish. */
+/** The input of a `block` task, with the means to see it start and to let it finish. */
 function useBlock() {
   const file = join(tmpdir(), `block-${randomUUID()}`);
   const release = () => rmSync(file, { force: true });
@@ -45,7 +45,7 @@ function isRunning(pid) {
 const expectToEnd = (pid) => expect.poll(() => isRunning(pid), PATIENTLY).toBe(false);
 const pidIn = async (pool, turn = ann) => (await pool.run('describe', null, turn)).pid;
 
-test('one child, of lower priority, runs job after job, and outlives one that throws', async () => {
+test('one child, of lower priority, runs task after task, and outlives one that throws', async () => {
   const pool = usePool();
   await pool.start();
   const child = await pool.run('describe', null, ann);
@@ -61,26 +61,26 @@ test('one child, of lower priority, runs job after job, and outlives one that th
 test('users take turns, and the background goes last', async () => {
   const pool = usePool();
   const order = [];
-  const jobs = [{ ...cat, isBackground: true }, ann, ann, ann, bob, bob, cat];
+  const tasks = [{ ...cat, isBackground: true }, ann, ann, ann, bob, bob, cat];
   await Promise.all(
-    jobs.map(async (turn) => order.push(await pool.run('echo', turn.isBackground ? 'background' : turn.userId, turn))),
+    tasks.map(async (turn) => order.push(await pool.run('echo', turn.isBackground ? 'background' : turn.userId, turn))),
   );
   expect(order).toEqual(['ann', 'bob', 'cat', 'ann', 'bob', 'ann', 'background']);
 });
 
-test('a background job moves up when someone starts to wait for it', async () => {
+test('a background task moves up when someone starts to wait for it', async () => {
   const pool = usePool();
   const order = [];
   const turns = [ann, bob].map((turn) => ({ ...turn, isBackground: true }));
-  const jobs = turns.map(async (turn) => order.push(await pool.run('echo', turn.userId, turn)));
+  const tasks = turns.map(async (turn) => order.push(await pool.run('echo', turn.userId, turn)));
   turns[1].isBackground = false;
-  await Promise.all(jobs);
+  await Promise.all(tasks);
   expect(order).toEqual(['bob', 'ann']);
 });
 
 test.each([
-  ["one user's jobs", [ann, ann]],
-  ['heavy jobs', [ann, bob].map((turn) => ({ ...turn, isHeavy: true }))],
+  ["one user's tasks", [ann, ann]],
+  ['heavy tasks', [ann, bob].map((turn) => ({ ...turn, isHeavy: true }))],
 ])('%s leave a child for others', async (_, turns) => {
   const pool = usePool({ size: 2 });
   const [first, second] = [useBlock(), useBlock()];
@@ -94,7 +94,7 @@ test.each([
   await blocked;
 });
 
-test('a job is killed at its deadline, and the next one runs', async () => {
+test('a task is killed at its deadline, and the next one runs', async () => {
   const pool = usePool({ deadlineMs: 2000 });
   const block = useBlock();
   const [overran, next] = [pool.run('block', block.file, ann), pidIn(pool)];
@@ -103,28 +103,28 @@ test('a job is killed at its deadline, and the next one runs', async () => {
   expect(isRunning(await block.pid())).toBe(false);
 });
 
-test('hanging up kills a running job, and drops one that waits', async () => {
+test('hanging up kills a running task, and drops one that waits', async () => {
   const pool = usePool();
   const hangUp = new AbortController();
   const turn = { ...ann, signal: hangUp.signal };
   const [running, waiting] = [useBlock(), useBlock()];
-  const jobs = [running, waiting].map(({ file }) => pool.run('block', file, turn).catch((reason) => reason));
+  const tasks = [running, waiting].map(({ file }) => pool.run('block', file, turn).catch((reason) => reason));
   const pid = await running.pid();
   hangUp.abort('gone');
-  expect(await Promise.all(jobs)).toEqual(['gone', 'gone']);
+  expect(await Promise.all(tasks)).toEqual(['gone', 'gone']);
   await expect(pool.run('echo', 'late', turn)).rejects.toBe('gone');
   await pidIn(pool);
   expect([isRunning(pid), existsSync(waiting.file)]).toEqual([false, false]);
 });
 
-test('a job that outgrows its memory is killed', async () => {
+test('a task that outgrows its memory is killed', async () => {
   await expect(usePool().run('growForEver', null, { ...ann, mostBytes: 300e6 })).rejects.toMatchObject({
     reason: 'crashed',
     message: expect.stringContaining('needed more than'),
   });
 });
 
-test('a crash fails its own job alone', async () => {
+test('a crash fails its own task alone', async () => {
   const pool = usePool();
   const [crashed, next] = [pool.run('crash', null, ann), pool.run('echo', 'served', ann)];
   await expect(crashed).rejects.toMatchObject({ reason: 'crashed' });
@@ -132,7 +132,7 @@ test('a crash fails its own job alone', async () => {
 });
 
 test.each([
-  ['after a heavy job', {}, (pool) => pool.run('echo', 0, { ...ann, isHeavy: true })],
+  ['after a heavy task', {}, (pool) => pool.run('echo', 0, { ...ann, isHeavy: true })],
   ['once it holds too much', { keptBytes: 300e6 }, (pool) => pool.run('hoard', 300e6, ann)],
   ['when it is idle', { idleMs: 50 }, () => {}],
 ])('a child gives its memory back %s', async (_, options, act) => {
@@ -143,7 +143,7 @@ test.each([
   expect(await pidIn(pool)).not.toBe(pid);
 });
 
-test('an entry that cannot load says why, at the start and to each job', async () => {
+test('an entry that cannot load says why, at the start and to each task', async () => {
   vi.stubEnv('LOAD_FAILURE', 'No runtime for this platform');
   const pool = usePool({ size: 2 });
   const failure = { reason: 'cannot start', message: expect.stringContaining('No runtime for this platform') };
@@ -151,31 +151,34 @@ test('an entry that cannot load says why, at the start and to each job', async (
   await expect(pidIn(pool)).rejects.toMatchObject(failure);
 });
 
-test.skipIf(process.platform !== 'linux')('a process that the system refuses to start fails only the job', async () => {
-  const pool = usePool();
-  vi.stubEnv('TOO_LONG_FOR_LINUX', 'x'.repeat(200_000));
-  await expect(pidIn(pool)).rejects.toMatchObject({
-    reason: 'cannot start',
-    message: expect.stringContaining('E2BIG'),
-  });
-  vi.unstubAllEnvs();
-  expect(await pool.run('echo', 'served', ann)).toBe('served');
-});
+test.skipIf(process.platform !== 'linux')(
+  'a process that the system refuses to start fails only the task',
+  async () => {
+    const pool = usePool();
+    vi.stubEnv('TOO_LONG_FOR_LINUX', 'x'.repeat(200_000));
+    await expect(pidIn(pool)).rejects.toMatchObject({
+      reason: 'cannot start',
+      message: expect.stringContaining('E2BIG'),
+    });
+    vi.unstubAllEnvs();
+    expect(await pool.run('echo', 'served', ann)).toBe('served');
+  },
+);
 
 test('a child works on through the signals that ask the server to stop, and is gone after the stop', async () => {
   const pool = usePool();
   const pid = await pidIn(pool);
   for (const signal of ['SIGINT', 'SIGTERM']) process.kill(pid, signal);
   const block = useBlock();
-  const jobs = [pool.run('block', block.file, ann), pidIn(pool)].map((job) => job.catch(({ reason }) => reason));
+  const tasks = [pool.run('block', block.file, ann), pidIn(pool)].map((task) => task.catch(({ reason }) => reason));
   expect(await block.pid()).toBe(pid);
   await pool.stop();
   expect(isRunning(pid)).toBe(false);
-  expect(await Promise.all(jobs)).toEqual(['stopped', 'stopped']);
+  expect(await Promise.all(tasks)).toEqual(['stopped', 'stopped']);
 });
 
 test.each([
-  ['is killed in the middle of a job', (parent) => parent.child.kill('SIGKILL'), null],
+  ['is killed in the middle of a task', (parent) => parent.child.kill('SIGKILL'), null],
   ['has nothing left to do', (_, block) => block.release(), 0],
 ])('no child outlives a server that %s', async (_, end, exitCode) => {
   const block = useBlock();

@@ -1,24 +1,24 @@
 import { SECOND_MS } from '../time';
 import { type Child, startChild } from './child';
 import { nextInLine, sentToBack, type Turn } from './line';
-import type { JobOptions, PoolOptions } from './options';
-import { type JobRequest, type Jobs, STOP_SIGNALS, WorkerError } from './tasks';
+import type { PoolOptions, TaskOptions } from './options';
+import { STOP_SIGNALS, type TaskRequest, type Tasks, WorkerError } from './tasks';
 
-type Job = Turn & { request: JobRequest; resolve(result: unknown): void; reject(error: unknown): void };
+type Task = Turn & { request: TaskRequest; resolve(result: unknown): void; reject(error: unknown): void };
 
-type Slot = { child: Child; state: 'loading' | 'ready' | 'ending'; job?: Job; timer?: NodeJS.Timeout };
+type Slot = { child: Child; state: 'loading' | 'ready' | 'ending'; task?: Task; timer?: NodeJS.Timeout };
 
 /**
  * Child processes, because only a process can be stopped in the middle of native code, or be made to give all its
  * memory back. Make one pool for each entry, for the whole process: idle children do not keep that from exiting.
  */
-export class WorkerPool<Work extends Jobs> {
+export class WorkerPool<Work extends Tasks> {
   private readonly slots = new Set<Slot>();
-  private waiting: Job[] = [];
+  private waiting: Task[] = [];
 
   constructor(private readonly options: PoolOptions) {}
 
-  /** Has a child ready before the first job, which would otherwise start one. Rejects if the entry cannot load. */
+  /** Has a child ready before the first task, which would otherwise start one. Rejects if the entry cannot load. */
   async start(): Promise<void> {
     const [slot = this.addChild()] = [...this.slots].filter(({ state }) => state !== 'ending');
     await slot.child.ready;
@@ -27,13 +27,13 @@ export class WorkerPool<Work extends Jobs> {
   run<Name extends keyof Work & string>(
     name: Name,
     input: Parameters<Work[Name]>[0],
-    options: JobOptions,
+    options: TaskOptions,
   ): Promise<Awaited<ReturnType<Work[Name]>>> {
     const { userId, isHeavy, mostBytes, signal } = options;
     let hangUp = (): void => {};
     return new Promise<Awaited<ReturnType<Work[Name]>>>((resolve, reject) => {
       signal?.throwIfAborted();
-      const job: Job = {
+      const task: Task = {
         userId,
         isHeavy,
         get isBackground() {
@@ -43,30 +43,30 @@ export class WorkerPool<Work extends Jobs> {
         resolve,
         reject,
       };
-      hangUp = () => this.cancel(job, signal?.reason);
+      hangUp = () => this.cancel(task, signal?.reason);
       signal?.addEventListener('abort', hangUp);
-      this.waiting.push(job);
+      this.waiting.push(task);
       this.dispatch();
     }).finally(() => signal?.removeEventListener('abort', hangUp));
   }
 
-  /** Fails the jobs in hand, and resolves once every child is gone. */
+  /** Fails the tasks in hand, and resolves once every child is gone. */
   async stop(): Promise<void> {
     const error = new WorkerError('stopped', `The ${this.options.folder} workers were stopped.`);
-    for (const job of [...this.waiting, ...this.running()]) this.cancel(job, error);
+    for (const task of [...this.waiting, ...this.running()]) this.cancel(task, error);
     const slots = [...this.slots];
     this.slots.clear();
     await Promise.all(slots.map((slot) => this.end(slot)));
   }
 
-  private running(): Job[] {
-    return [...this.slots].flatMap(({ job }) => job ?? []);
+  private running(): Task[] {
+    return [...this.slots].flatMap(({ task }) => task ?? []);
   }
 
-  private cancel(job: Job, error: unknown): void {
-    job.reject(error);
-    this.waiting = this.waiting.filter((other) => other !== job);
-    for (const slot of this.slots) if (slot.job === job) this.end(slot);
+  private cancel(task: Task, error: unknown): void {
+    task.reject(error);
+    this.waiting = this.waiting.filter((other) => other !== task);
+    for (const slot of this.slots) if (slot.task === task) this.end(slot);
   }
 
   private end(slot: Slot): Promise<unknown> {
@@ -93,60 +93,60 @@ export class WorkerPool<Work extends Jobs> {
     // A child cannot ignore Ctrl-C until it has loaded, so that is no fault of its entry.
     if (loadError && !STOP_SIGNALS.some((other) => other === signal)) {
       // With another child alive the line still moves. With none, it would wait for ever.
-      if (this.slots.size === 0) for (const job of this.waiting) this.cancel(job, loadError);
+      if (this.slots.size === 0) for (const task of this.waiting) this.cancel(task, loadError);
       return;
     }
-    if (slot.job) this.waiting = sentToBack(this.waiting, slot.job.userId);
-    // One that died by itself with no job is replaced only on demand, so that a broken entry does not start for ever.
-    if (this.slots.size === 0 && (slot.job || slot.state === 'ending')) this.addChild();
+    if (slot.task) this.waiting = sentToBack(this.waiting, slot.task.userId);
+    // One that died by itself with no task is replaced only on demand, so that a broken entry does not start for ever.
+    if (this.slots.size === 0 && (slot.task || slot.state === 'ending')) this.addChild();
     this.dispatch();
   }
 
   private free(slot: Slot): void {
     const { idleMs = 20 * SECOND_MS } = this.options;
-    const { job } = slot;
-    if (job) this.waiting = sentToBack(this.waiting, job.userId);
+    const { task } = slot;
+    if (task) this.waiting = sentToBack(this.waiting, task.userId);
     clearTimeout(slot.timer);
-    const standsBy = !job && this.slots.size === 1;
+    const standsBy = !task && this.slots.size === 1;
     slot.timer = standsBy ? undefined : setTimeout(() => this.end(slot), idleMs).unref();
     slot.state = 'ready';
-    slot.job = undefined;
+    slot.task = undefined;
     slot.child.holdOpen(false);
     this.dispatch();
   }
 
   private dispatch(): void {
     const { size } = this.options;
-    const job = nextInLine(this.waiting, this.running(), size);
-    if (!job) return;
-    const unused = [...this.slots].filter((slot) => !slot.job);
+    const task = nextInLine(this.waiting, this.running(), size);
+    if (!task) return;
+    const unused = [...this.slots].filter((slot) => !slot.task);
     const slot = unused.find(({ state }) => state === 'ready');
     if (slot) {
-      const others = this.waiting.filter((other) => other !== job);
-      this.waiting = sentToBack(others, job.userId);
-      this.work(slot, job);
+      const others = this.waiting.filter((other) => other !== task);
+      this.waiting = sentToBack(others, task.userId);
+      this.work(slot, task);
       this.dispatch();
     } else if (this.slots.size < size && !unused.some(({ state }) => state === 'loading')) {
       this.addChild();
     }
   }
 
-  /** A child that has to go keeps its job until it is gone, so that the memory of two heavy jobs never overlaps. */
-  private async work(slot: Slot, job: Job): Promise<void> {
+  /** A child that has to go keeps its task until it is gone, so that the memory of two heavy tasks never overlaps. */
+  private async work(slot: Slot, task: Task): Promise<void> {
     const { deadlineMs, keptBytes } = this.options;
     const overran = (): void =>
-      this.cancel(job, new WorkerError('deadline', `The job "${job.request.name}" ran past ${deadlineMs} ms.`));
+      this.cancel(task, new WorkerError('deadline', `The task "${task.request.name}" ran past ${deadlineMs} ms.`));
     clearTimeout(slot.timer);
     slot.timer = setTimeout(overran, deadlineMs);
-    slot.job = job;
+    slot.task = task;
     try {
-      const { result, failure, residentBytes } = await slot.child.ask(job.request);
-      if (failure === undefined) job.resolve(result);
-      else job.reject(new WorkerError('failed', failure));
-      if (slot.state === 'ending' || job.isHeavy || residentBytes > keptBytes) this.end(slot);
+      const { result, failure, residentBytes } = await slot.child.ask(task.request);
+      if (failure === undefined) task.resolve(result);
+      else task.reject(new WorkerError('failed', failure));
+      if (slot.state === 'ending' || task.isHeavy || residentBytes > keptBytes) this.end(slot);
       else this.free(slot);
     } catch (error) {
-      this.cancel(job, error);
+      this.cancel(task, error);
     }
   }
 }

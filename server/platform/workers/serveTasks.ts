@@ -1,7 +1,7 @@
 import { Worker } from 'node:worker_threads';
-import { type JobReply, type JobRequest, type Jobs, STOP_SIGNALS } from './tasks';
+import { STOP_SIGNALS, type TaskReply, type TaskRequest, type Tasks } from './tasks';
 
-// A thread of its own, since a job may hold the main one. It kills, since an exit would wait for native code to finish.
+// A thread of its own, since a task may hold the main one. It kills, since an exit would wait for native code to finish.
 // Standard input closes when the server dies, however it dies. Each message is a limit on memory, or the end of one.
 const WATCHDOG = `
   const die = () => process.kill(process.pid, 'SIGKILL');
@@ -20,22 +20,22 @@ const WATCHDOG = `
   });
 `;
 
-function reply(outcome: Omit<JobReply, 'residentBytes'>): void {
-  process.send?.({ ...outcome, residentBytes: process.memoryUsage.rss() } satisfies JobReply);
+function reply(outcome: Omit<TaskReply, 'residentBytes'>): void {
+  process.send?.({ ...outcome, residentBytes: process.memoryUsage.rss() } satisfies TaskReply);
 }
 
-/** The last line of a `worker.ts`. The child counts as started once `jobs` has resolved. */
-export async function serveJobs(jobs: Jobs | Promise<Jobs>): Promise<void> {
+/** The last line of a `worker.ts`. The child counts as started once `tasks` has resolved. */
+export async function serveTasks(tasks: Tasks | Promise<Tasks>): Promise<void> {
   for (const signal of STOP_SIGNALS) process.on(signal, () => {});
   const watchdog = new Worker(WATCHDOG, { eval: true, execArgv: [] });
 
-  const loaded = await jobs;
+  const loaded = await tasks;
   // An idle child would otherwise hold on to whatever loading left behind.
   globalThis.gc?.();
-  process.on('message', async ({ name, input, mostBytes }: JobRequest) => {
+  process.on('message', async ({ name, input, mostBytes }: TaskRequest) => {
     watchdog.postMessage(mostBytes);
     try {
-      reply({ result: await (loaded[name] as Jobs[string])(input as never) });
+      reply({ result: await (loaded[name] as Tasks[string])(input as never) });
     } catch (error) {
       reply({ failure: (error instanceof Error && error.stack) || String(error) });
     }

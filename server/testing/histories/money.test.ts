@@ -3,7 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { type Snapshot, takeSnapshot } from '../database/snapshot';
 import { startTestServer, type TestServer } from '../testServer';
 import { TERMS } from './moneyModel';
-import { histories, SHOPPER_COUNT, type Step } from './steps';
+import { histories, SHOPPER_COUNT, type Step } from './randomSteps';
 import * as operatorSteps from './steps/operatorSteps';
 import * as providerSteps from './steps/providerSteps';
 import * as reviewerSteps from './steps/reviewerSteps';

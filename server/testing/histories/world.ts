@@ -12,7 +12,7 @@ import { checkBalances, checkLog, checkNotOverpaid, checkPayouts, checkSettled, 
 import { ModelShopper } from './modelShopper';
 import { ModelProgram } from './moneyModel';
 import { checkBudget, checkMail, heldPayoutIds } from './programChecks';
-import { SHOPPER_COUNT } from './steps';
+import { SHOPPER_COUNT } from './randomSteps';
 
 /** One history's shoppers, as the server, the provider and the model each see them. */
 export class World {

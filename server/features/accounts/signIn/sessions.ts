@@ -70,3 +70,8 @@ export async function removeExpiredSessions({ db, now }: Context): Promise<void>
   if (isBorneOut) await db.deleteFrom('sessions').where('expiresAt', '<=', earlier).execute();
   if (isBorneOut || earlier === undefined || reading < earlier) earlierReadings.set(db, reading);
 }
+
+/** Photos and submissions are seen only by their owner and by reviewers who are not suspended. */
+export function canSee(viewer: User, ownerId: string): boolean {
+  return viewer.id === ownerId || (viewer.role === 'reviewer' && !viewer.suspendedAt);
+}

@@ -6,9 +6,8 @@ import { type PayoutTerms, withdrawalProblem, withdrawalTerms } from '../../../.
 import type { Context } from '../../../platform/context';
 import type { Row, Trx } from '../../../platform/database/tables';
 import { ApiError, notFound, signedOut } from '../../../platform/http/apiError';
-import { readUser } from '../../accounts/readUser';
 import type { Caller } from '../../accounts/signIn/sessions';
-import { requireNotSuspended, withUserLocked } from '../../accounts/users';
+import { readUser, requireNotSuspended, withUserLocked } from '../../accounts/users';
 import { ledger } from '../ledger/ledger';
 import { findPayout, type PayoutRow, toPayout } from './storedPayouts';
 

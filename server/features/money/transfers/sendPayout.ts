@@ -2,7 +2,7 @@ import type { Context } from '../../../platform/context';
 import type { Transfer } from '../../../platform/services/airwallex/transfers';
 import type { AirwallexRefusal } from '../../../platform/services/airwallex/transport';
 import { HOUR_MS } from '../../../platform/time';
-import { readUser } from '../../accounts/readUser';
+import { readUser } from '../../accounts/users';
 import { advanceCentsOf } from '../ledger/ledger';
 import { ALREADY_PAID_REASON, refundPayout } from '../payouts/refund';
 import { type PayoutRow, withPayoutLocked } from '../payouts/storedPayouts';

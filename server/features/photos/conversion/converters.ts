@@ -7,7 +7,7 @@ import { WorkerError } from '../../../platform/workers/tasks';
 import { type Conversion, formatOfFile } from './conversion';
 import type { convert } from './convert';
 
-/** One heavy job runs at a time, so the two children never hold more than the sum of these. */
+/** One heavy task runs at a time, so the two children never hold more than the sum of these. */
 const MOST_BYTES = { light: 280e6, heavy: 670e6 };
 
 export const converters = new WorkerPool<{ convert: typeof convert }>({
@@ -28,7 +28,7 @@ async function givenUp(path: string, isOutOfTime: boolean): Promise<Conversion> 
   return { outcome: 'photo_unreadable', message: `${cause} ${advice}` };
 }
 
-/** Every file starts as a light job. It comes back as a heavy one if its header says so, or if it outgrows the first. */
+/** Every file starts as a light task. It comes back as a heavy one if its header says so, or if it outgrows the first. */
 export async function toStoredJpeg(
   { log }: Context,
   path: string,

@@ -1,4 +1,4 @@
-import { serveJobs } from '../../../platform/workers/serveTasks';
+import { serveTasks } from '../../../platform/workers/serveTasks';
 import { convert } from './convert';
 
-serveJobs({ convert });
+serveTasks({ convert });

@@ -1,5 +1,5 @@
 import { HALF_DAY_MINUTES } from './printedNumbers';
-import { digitCount, type Marks } from './traits';
+import { digitCount, type Traits } from './traits';
 
 /** `close` is a difference that one misread character would explain. */
 export type Agreement = 'agrees' | 'close' | 'differs' | 'unread';
@@ -12,7 +12,7 @@ export type Overlap = {
 };
 
 /** What two readings have in common, and where they part. */
-export type Evidence = {
+export type Agreements = {
   store: Agreement;
   date: Agreement;
   total: Agreement;
@@ -30,7 +30,7 @@ export type Evidence = {
 const LOOK_ALIKE_DIGITS = ['03689', '568', '147', '27', '35', '59'];
 
 function overlap(a: number[], b: number[]): Overlap {
-  const shared = a.filter((mark) => b.includes(mark)).length;
+  const shared = a.filter((trait) => b.includes(trait)).length;
   return { shared, fewer: Math.min(a.length, b.length), more: Math.max(a.length, b.length) };
 }
 
@@ -56,11 +56,11 @@ function isMisreading(face: string, other: string, sharesSerial: boolean): boole
   );
 }
 
-function timeAgreement(a: Marks, b: Marks, sharesSerial: boolean): Agreement {
+function timeAgreement(a: Traits, b: Traits, sharesSerial: boolean): Agreement {
   const [[one], [other]] = [a.time, b.time];
   if (one !== undefined && one === other) return 'agrees';
   // A card slip has its own time, which either reading may have taken for the sale's.
-  const isPrintedOn = ({ minutes }: Marks, time?: number): boolean =>
+  const isPrintedOn = ({ minutes }: Traits, time?: number): boolean =>
     time !== undefined && minutes.includes(time % HALF_DAY_MINUTES);
   if (isPrintedOn(a, other) || isPrintedOn(b, one)) return 'close';
   if (one === undefined || other === undefined)
@@ -73,17 +73,17 @@ function timeAgreement(a: Marks, b: Marks, sharesSerial: boolean): Agreement {
 
 function countChanged(onlyA: number[], onlyB: number[]): number {
   const lengths = onlyB.map(digitCount);
-  return onlyA.filter((mark) => {
-    const at = lengths.indexOf(digitCount(mark));
+  return onlyA.filter((trait) => {
+    const at = lengths.indexOf(digitCount(trait));
     return at >= 0 && lengths.splice(at, 1);
   }).length;
 }
 
-export function evidenceOf(a: Marks, b: Marks): Evidence {
-  const numbersOf = ({ serials, others }: Marks): number[] => [...new Set([...serials, ...others])];
+export function agreementsOf(a: Traits, b: Traits): Agreements {
+  const numbersOf = ({ serials, others }: Traits): number[] => [...new Set([...serials, ...others])];
   const [inA, inB] = [numbersOf(a), numbersOf(b)];
-  const without = (marks: number[], gone: number[]): number[] => marks.filter((mark) => !gone.includes(mark));
-  const sharedSerials = inA.filter((mark) => inB.includes(mark) && [...a.serials, ...b.serials].includes(mark));
+  const without = (traits: number[], gone: number[]): number[] => traits.filter((trait) => !gone.includes(trait));
+  const sharedSerials = inA.filter((trait) => inB.includes(trait) && [...a.serials, ...b.serials].includes(trait));
   const changedSerials = countChanged(without(a.serials, inB), without(b.serials, inA));
   return {
     store: agreement(a.store, b.store),
@@ -93,7 +93,7 @@ export function evidenceOf(a: Marks, b: Marks): Evidence {
     second: agreement(a.seconds, b.seconds),
     amounts: overlap(a.amounts, b.amounts),
     numbers: overlap(inA, inB),
-    sharedSerialDigits: sharedSerials.reduce((sum, mark) => sum + digitCount(mark), 0),
+    sharedSerialDigits: sharedSerials.reduce((sum, trait) => sum + digitCount(trait), 0),
     changedNumbers: countChanged(without(inA, inB), without(inB, inA)),
     changedSerials,
   };

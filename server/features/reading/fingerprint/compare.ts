@@ -1,6 +1,6 @@
-import { type Evidence, evidenceOf, type Overlap } from './agreements';
+import { type Agreements, agreementsOf, type Overlap } from './agreements';
 import type { Fingerprint } from './fingerprint';
-import { unpackMarks } from './traits';
+import { unpackTraits } from './traits';
 
 /**
  * `same`: one paper, beyond doubt. `likely`: probably one paper, for a reviewer to settle. `different`: the readings
@@ -16,20 +16,20 @@ function mostly({ shared, fewer }: Overlap, share: number): boolean {
   return shared >= share * fewer;
 }
 
-function isBeyondDoubt(evidence: Evidence): boolean {
-  const { date, time, total, second, amounts, numbers, changedNumbers, changedSerials } = evidence;
+function isBeyondDoubt(agreements: Agreements): boolean {
+  const { date, time, total, second, amounts, numbers, changedNumbers, changedSerials } = agreements;
   if (date !== 'agrees' || time !== 'agrees' || total !== 'agrees' || second === 'differs') return false;
   if (!mostly(amounts, 0.75) || !mostly(numbers, 0.6)) return false;
   if (amounts.shared >= LARGE_BASKET && changedSerials === 0) return true;
   // The next shopper in the queue may buy the same one thing, and then only a number tells the papers apart.
   if (changedNumbers > 0) return false;
   const hasEveryNumber = numbers.shared === numbers.more && numbers.shared + amounts.shared >= 4;
-  return evidence.sharedSerialDigits > 0 || second === 'agrees' || hasEveryNumber || amounts.shared >= FAIR_BASKET;
+  return agreements.sharedSerialDigits > 0 || second === 'agrees' || hasEveryNumber || amounts.shared >= FAIR_BASKET;
 }
 
 /** Roughly, how many times ten the odds of one paper are, against two from one store. */
-function weightOf(evidence: Evidence): number {
-  const { store, date, total, time, second, amounts, numbers } = evidence;
+function weightOf(agreements: Agreements): number {
+  const { store, date, total, time, second, amounts, numbers } = agreements;
   const unmatched = ({ shared, fewer }: Overlap): number => fewer - shared;
   return (
     { agrees: 0, close: 0, unread: 0, differs: -1 }[store] +
@@ -39,20 +39,20 @@ function weightOf(evidence: Evidence): number {
     { agrees: 1.5, close: 0, unread: 0, differs: -1 }[second] +
     Math.min(4, 0.5 * Math.max(0, amounts.shared - 2)) -
     (mostly(amounts, 0.6) ? 0 : Math.min(5, unmatched(amounts))) +
-    Math.min(4, evidence.sharedSerialDigits / 3) -
-    Math.min(3, evidence.changedSerials) +
+    Math.min(4, agreements.sharedSerialDigits / 3) -
+    Math.min(3, agreements.changedSerials) +
     (numbers.shared >= 2 && mostly(numbers, 0.6) && mostly(amounts, 0.75) ? 1 : 0) -
     (mostly(numbers, 0.5) ? 0 : Math.min(3, 0.75 * unmatched(numbers)))
   );
 }
 
 export function compareFingerprints(a: Fingerprint, b: Fingerprint): Likeness {
-  const evidence = evidenceOf(unpackMarks(a), unpackMarks(b));
-  if (isBeyondDoubt(evidence)) return 'same';
-  const { date, time, total, changedNumbers, changedSerials } = evidence;
+  const agreements = agreementsOf(unpackTraits(a), unpackTraits(b));
+  if (isBeyondDoubt(agreements)) return 'same';
+  const { date, time, total, changedNumbers, changedSerials } = agreements;
   // However alike the baskets are, this takes two misreadings to be one paper.
   if (time === 'differs' && changedNumbers > 0) return 'different';
-  const weight = weightOf(evidence);
+  const weight = weightOf(agreements);
   if (weight >= 4) return 'likely';
   const mayBeMisreadDate = time === 'agrees' && total === 'agrees';
   if (time === 'differs' || (date === 'differs' && !mayBeMisreadDate)) return 'different';

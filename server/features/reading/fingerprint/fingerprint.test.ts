@@ -4,7 +4,7 @@ import { receiptRows, USUAL_LINES } from '../../../commands/drawn/receiptPicture
 import { compareFingerprints } from './compare';
 import { fingerprintOf } from './fingerprint';
 import { indexKeys, MOST_INDEX_KEYS } from './indexKeys';
-import { numberMark } from './traits';
+import { numberTrait } from './traits';
 
 const MILK = { date: '2027-01-05', time: '09:10', lines: [{ name: 'WHOLE MILK', priceCents: 399 }] };
 
@@ -108,8 +108,8 @@ describe('cards and members', () => {
   });
 
   test('four digits on a row too blurred to be known cannot be guessed back', () => {
-    const guesses = Array.from({ length: 10_000 }, (_, guess) => numberMark(String(guess).padStart(4, '0')));
-    expect(guesses.filter((mark) => mark === numberMark('4242')).length).toBeGreaterThanOrEqual(100);
+    const guesses = Array.from({ length: 10_000 }, (_, guess) => numberTrait(String(guess).padStart(4, '0')));
+    expect(guesses.filter((trait) => trait === numberTrait('4242')).length).toBeGreaterThanOrEqual(100);
   });
 
   test('no word or number of the receipt can be read in a fingerprint', () => {

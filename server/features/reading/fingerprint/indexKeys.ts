@@ -1,7 +1,7 @@
 import { sha256 } from '../../../platform/hash';
 import type { Fingerprint } from './fingerprint';
 import { HALF_DAY_MINUTES } from './printedNumbers';
-import { unpackMarks } from './traits';
+import { unpackTraits } from './traits';
 
 export const MOST_INDEX_KEYS = 12;
 
@@ -15,11 +15,11 @@ type Part = number | string | undefined;
  * receipts have it, and each fact is missing from some of them, so that one misreading does not hide a twin.
  */
 export function indexKeys(fingerprint: Fingerprint): number[] {
-  const marks = unpackMarks(fingerprint);
-  const { amounts, serials, others } = marks;
-  const [[date], [total], [time]] = [marks.date, marks.total, marks.time];
+  const traits = unpackTraits(fingerprint);
+  const { amounts, serials, others } = traits;
+  const [[date], [total], [time]] = [traits.date, traits.total, traits.time];
   // A time on the hour or the half hour may be when the store opens.
-  const minute = time === undefined ? marks.minutes.find((printed) => printed % 30 !== 0) : time % HALF_DAY_MINUTES;
+  const minute = time === undefined ? traits.minutes.find((printed) => printed % 30 !== 0) : time % HALF_DAY_MINUTES;
   const numbers = [...serials, ...others];
   const price = amounts.find((amount) => amount !== total);
   const basket = amounts.length > COMMON_AMOUNTS ? amounts : [];
@@ -34,8 +34,8 @@ export function indexKeys(fingerprint: Fingerprint): number[] {
     ['day and serial', date, total, serials.at(-1)],
     // A number may be the store's own, so one alone is relied on only where there is no time.
     minute === undefined
-      ? ['day and number', date, total, numbers[0] ?? marks.store[0]]
-      : ['day and numbers', date, total, numbers.toSorted().join() || marks.store[0]],
+      ? ['day and number', date, total, numbers[0] ?? traits.store[0]]
+      : ['day and numbers', date, total, numbers.toSorted().join() || traits.store[0]],
     ['serials', serials[0], serials[1], serials[2] ?? total ?? minute],
     ['day and basket', date, total, basket[0]],
     // Popular prices are in many baskets, so amounts alone are no key.

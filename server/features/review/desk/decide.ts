@@ -66,19 +66,19 @@ function describe(items: Items, { rewardCents, declinedItems }: Grant, distinctF
 
 export async function approve(context: Context, reviewer: Caller, id: string, approval: Approval): Promise<Revised> {
   const { db, now } = context;
-  const record = await findDecidable(db, reviewer, id);
-  const submission = toSubmission(record);
+  const stored = await findDecidable(db, reviewer, id);
+  const submission = toSubmission(stored);
   const { userId } = submission;
   const reviewerId = reviewer.user.id;
-  const grant = grantFor(record.items, approval, reviewer);
+  const grant = grantFor(stored.items, approval, reviewer);
   const distinctFrom = [...new Set(approval.distinctFrom)];
-  if (submission.status === 'pending') await awaitReadings(context, record);
+  if (submission.status === 'pending') await awaitReadings(context, stored);
 
   return withUserLocked(db, userId, (trx) => {
     const settle = async (): Promise<Revised> => {
       const outcome = { status: 'approved', reviewerId, ...grant } as const;
       const approved = await settleSubmission(trx, id, outcome, now(), approval.revision);
-      const facts = { detail: describe(record.items, grant, distinctFrom), note: approval.note };
+      const facts = { detail: describe(stored.items, grant, distinctFrom), note: approval.note };
       await addRecord(trx, { userId: reviewerId }, { action: 'approved', userId, submissionId: id, ...facts }, now());
       return approved;
     };

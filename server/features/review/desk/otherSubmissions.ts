@@ -3,7 +3,7 @@ import type { Submission } from '../../../../src/utils/domain/schemas/submission
 import { submissionPhotos } from '../../../../src/utils/domain/submissionPhotos';
 import type { Db } from '../../../platform/database/tables';
 import type { Timestamp } from '../../../platform/time';
-import { findPeople } from '../../accounts/userNames';
+import { findUserNames } from '../../accounts/userNames';
 import { findVersions } from '../../submissions/replacing';
 
 /** A submission, and then what it replaced, latest first. */
@@ -18,7 +18,7 @@ function firstSentAt(versions: Versions, photoKey: string | undefined): Timestam
 /** Says of each other submission whose it is, and which came first. */
 export async function withOthersNamed(db: Db, own: Versions, warnings: Warning[]): Promise<Warning[]> {
   const others = await Promise.all(warnings.map(({ submissionId = null }) => findVersions(db, submissionId)));
-  const personOf = await findPeople(
+  const personOf = await findUserNames(
     db,
     others.map(([latest]) => latest?.userId ?? null),
   );

@@ -11,7 +11,7 @@ import { addRecord } from '../../records/records';
 import { duplicateReceipt } from '../../submissions/duplicates/duplicateReceipts';
 import { requireStillFree } from '../../submissions/duplicates/stillFree';
 import { unsettleSubmission } from '../../submissions/settle';
-import { findRecord, type SubmissionRecord } from '../../submissions/storedSubmissions';
+import { findStored, type StoredSubmission } from '../../submissions/storedSubmissions';
 import { findDecidable } from '../access';
 import { hold } from '../queue/holds';
 
@@ -51,13 +51,13 @@ export async function reopen(context: Context, reviewer: Caller, id: string, sho
   const { userId } = (await findDecidable(db, reviewer, id)).submission;
 
   return withUserLocked(db, userId, async (trx, owner) => {
-    const record = (await findRecord(trx, id)) as SubmissionRecord;
-    const { status } = record.submission;
-    const refusal = await obstacle(trx, record.submission, owner, shown.revision);
+    const stored = (await findStored(trx, id)) as StoredSubmission;
+    const { status } = stored.submission;
+    const refusal = await obstacle(trx, stored.submission, owner, shown.revision);
     if (refusal) throw new ApiError('already_handled', refusal);
-    if (status === 'rejected') await requireStillFree(trx, record);
+    if (status === 'rejected') await requireStillFree(trx, stored);
 
-    const reopened = await unsettleSubmission(trx, record, now());
+    const reopened = await unsettleSubmission(trx, stored, now());
     await hold(trx, id, reviewer.user.id, now());
     const entry = { action: 'reopened', userId, submissionId: id, detail: `it was ${status}` } as const;
     await addRecord(trx, { userId: reviewer.user.id }, entry, now());

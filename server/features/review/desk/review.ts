@@ -3,7 +3,7 @@ import type { Review } from '../../../../src/utils/domain/schemas/review';
 import type { Context } from '../../../platform/context';
 import { notFound } from '../../../platform/http/apiError';
 import type { Caller } from '../../accounts/signIn/sessions';
-import { findPeople } from '../../accounts/userNames';
+import { findUserNames } from '../../accounts/userNames';
 import { receiptFields } from '../../reading/receiptReading';
 import type { ReadReceipt } from '../../reading/stored/storedReceipts';
 import { findReplaced } from '../../submissions/replacing';
@@ -28,18 +28,18 @@ export async function showReview(context: Context, reviewer: Caller, id: string)
   if (canDecide && opened.submission.status === 'pending') await hold(db, id, reviewer.user.id, now());
   const isRead = await awaitReadings(context, opened);
   // Found again, since someone may have decided during the wait.
-  const record = await findReviewable(db, reviewer, id);
-  const { status, userId, reviewerId, heldBy, revision } = record.submission;
+  const stored = await findReviewable(db, reviewer, id);
+  const { status, userId, reviewerId, heldBy, revision } = stored.submission;
   if (status === 'deleted') throw notFound();
 
-  const evidence = await findEvidence(db, record);
+  const evidence = await findEvidence(db, stored);
   const { submission } = evidence;
   const checks = checksOf(evidence);
   const [shopper, warnings, replaced, personOf] = await Promise.all([
     showShopper(db, reviewer, userId, id),
     warningsFor(db, evidence, checks),
     findReplaced(db, submission),
-    findPeople(db, [reviewerId, heldBy]),
+    findUserNames(db, [reviewerId, heldBy]),
   ]);
   return {
     submission,
@@ -47,11 +47,11 @@ export async function showReview(context: Context, reviewer: Caller, id: string)
     shopperName: shopper.name,
     shopper,
     canDecide,
-    hold: heldBy === reviewer.user.id ? null : holdOf(record.submission, personOf, now()),
+    hold: heldBy === reviewer.user.id ? null : holdOf(stored.submission, personOf, now()),
     decidedBy: reviewerId ? personOf(reviewerId) : null,
     replaced,
     reading: readingOf(evidence.receipt),
-    maxRewardCents: mostAllowed(record.items, reviewer),
+    maxRewardCents: mostAllowed(stored.items, reviewer),
     warnings: await withOthersNamed(db, [submission, ...replaced], warnings),
     checks,
     stillReading: !isRead,

@@ -10,7 +10,7 @@ import { findReadReceipt, type ReadReceipt, receiptAmong } from '../../reading/s
 import { endsWithin, startWait, type Wait } from '../../reading/waiting';
 import { findLookAlikes } from '../../submissions/duplicates/twins';
 import { readSubmission } from '../../submissions/reading/photoReading';
-import { receiptKeysIn, type SubmissionRecord, toSubmission } from '../../submissions/storedSubmissions';
+import { receiptKeysIn, type StoredSubmission, toSubmission } from '../../submissions/storedSubmissions';
 import { soughtReceipt } from '../warnings/twinWarnings';
 
 const MOST_OTHERS_READ = 20;
@@ -18,21 +18,21 @@ const MOST_OTHERS_READ = 20;
 /** A submission, and what has been read of its photos. */
 export type Evidence = { submission: Submission; photos: Map<string, ReadPhoto>; receipt: ReadReceipt | undefined };
 
-export async function findEvidence(db: Db, record: SubmissionRecord): Promise<Evidence> {
-  const submission = toSubmission(record);
+export async function findEvidence(db: Db, stored: StoredSubmission): Promise<Evidence> {
+  const submission = toSubmission(stored);
   const keys = submissionPhotos(submission).map(({ key }) => key);
   const photos = await findReadPhotos(db, keys);
-  return { submission, photos, receipt: await receiptAmong(db, photos, receiptKeysIn(record.submission)) };
+  return { submission, photos, receipt: await receiptAmong(db, photos, receiptKeysIn(stored.submission)) };
 }
 
 /** A twin is known only once both are read: so also those with this date and total, and any that were paid unread. */
-async function readOtherReceipts(context: Context, record: SubmissionRecord, wait: Wait): Promise<void> {
+async function readOtherReceipts(context: Context, stored: StoredSubmission, wait: Wait): Promise<void> {
   const { db } = context;
-  const submission = toSubmission(record);
+  const submission = toSubmission(stored);
   if (submission.kind !== 'claim' || submission.status !== 'pending') return;
 
-  const keys = receiptKeysIn(record.submission);
-  if (record.submission.readTurn !== null) await readReceiptPhotos(context, keys, wait);
+  const keys = receiptKeysIn(stored.submission);
+  if (stored.submission.readTurn !== null) await readReceiptPhotos(context, keys, wait);
   const receipt = await findReadReceipt(db, keys);
   // Without a fingerprint of this receipt there is nothing to compare theirs with.
   if (!receipt?.fingerprint) return;
@@ -53,10 +53,10 @@ async function readOtherReceipts(context: Context, record: SubmissionRecord, wai
 }
 
 /** Reads whatever a decision rests on, ahead of the background. Says whether that ended in time. */
-export function awaitReadings(context: Context, record: SubmissionRecord): Promise<boolean> {
+export function awaitReadings(context: Context, stored: StoredSubmission): Promise<boolean> {
   const wait = startWait();
   return endsWithin(
     wait,
-    Promise.all([readSubmission(context, record, { wait }), readOtherReceipts(context, record, wait)]),
+    Promise.all([readSubmission(context, stored, { wait }), readOtherReceipts(context, stored, wait)]),
   );
 }

@@ -4,7 +4,7 @@ import type { Context } from '../../../platform/context';
 import type { Db, Row } from '../../../platform/database/tables';
 import { linksOf } from '../../accounts/links/links';
 import { findReplaced } from '../../submissions/replacing';
-import { findRecord, type SubmissionRecord } from '../../submissions/storedSubmissions';
+import { findStored, type StoredSubmission } from '../../submissions/storedSubmissions';
 import { resemblances, warningsFor } from '../warnings/warnings';
 import { noteApprovedTwins } from './approvedTwins';
 import { checksOf } from './checks';
@@ -46,22 +46,22 @@ async function markAgain(db: Db, id: string): Promise<void> {
     .where('status', '=', 'pending')
     .returning(['id', 'marksVersion', 'marksDue'])
     .executeTakeFirst();
-  const record = raised?.marksDue === 0 && (await findRecord(db, id));
-  if (!raised || !record) return;
+  const stored = raised?.marksDue === 0 && (await findStored(db, id));
+  if (!raised || !stored) return;
   await unchangedSince(db, raised)
-    .set(await marksOf(db, await findEvidence(db, record)))
+    .set(await marksOf(db, await findEvidence(db, stored)))
     .execute();
 }
 
 /** For one that has been read, decided, reopened or deleted, which also changes the warnings of those that resemble it. */
-async function markChanged(db: Db, record: SubmissionRecord): Promise<void> {
-  const evidence = await findEvidence(db, record);
+async function markChanged(db: Db, stored: StoredSubmission): Promise<void> {
+  const evidence = await findEvidence(db, stored);
   const warnings = await resemblances(db, evidence);
-  await noteApprovedTwins(db, record.submission, warnings);
+  await noteApprovedTwins(db, stored.submission, warnings);
   const others = new Set(warnings.flatMap(({ submissionId }) => submissionId ?? []));
   for (const id of others) await markAgain(db, id);
-  const own = record.submission.status === 'pending' && (await marksOf(db, evidence));
-  await unchangedSince(db, record.submission)
+  const own = stored.submission.status === 'pending' && (await marksOf(db, evidence));
+  await unchangedSince(db, stored.submission)
     .set({ ...own, marksDue: 0 })
     .execute();
 }
@@ -99,8 +99,8 @@ export async function markSubmissions({ db }: Context, stopping?: AbortSignal, p
     }
     const ids = await dueIds(db);
     for (const id of ids) {
-      const record = await findRecord(db, id);
-      if (record?.submission.marksDue === 1 && record.submission.readTurn === null) await markChanged(db, record);
+      const stored = await findStored(db, id);
+      if (stored?.submission.marksDue === 1 && stored.submission.readTurn === null) await markChanged(db, stored);
     }
     isBehind = Math.max(accounts.length, ids.length) >= PER_BATCH;
   }

@@ -6,7 +6,7 @@ import { prepared } from '../../../platform/database/prepared';
 import type { Db } from '../../../platform/database/tables';
 import { PAGE_SIZE, type Position, past, positionOf, toPage } from '../../../platform/http/paging';
 import { linkedIds } from '../../accounts/links/links';
-import { findPeople } from '../../accounts/userNames';
+import { findUserNames } from '../../accounts/userNames';
 import { ROW_COLUMNS } from '../../submissions/lists';
 import { storedMarks } from '../judging/marks';
 import { holdOf } from './holds';
@@ -36,7 +36,7 @@ export async function queuePage(context: Context, reviewerId: string, query: Que
     linkedIds(db, reviewerId),
   ]);
   const { items, nextCursor } = toPage(rows, (row) => row.submittedAt);
-  const personOf = await findPeople(
+  const personOf = await findUserNames(
     db,
     items.flatMap(({ userId, heldBy }) => [userId, heldBy]),
   );
@@ -71,7 +71,7 @@ const selectDecisions = prepared((db, { reviewerId, from }: { reviewerId: string
 export async function decisionsPage(db: Db, reviewerId: string, cursor?: string): Promise<Page<DecisionRow>> {
   const from = positionOf(cursor, 'newest first');
   const [rows, linked] = await Promise.all([selectDecisions(db, { reviewerId, from }), linkedIds(db, reviewerId)]);
-  const personOf = await findPeople(
+  const personOf = await findUserNames(
     db,
     rows.flatMap((row) => [row.userId, row.reviewerId]),
   );

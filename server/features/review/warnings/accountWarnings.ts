@@ -4,7 +4,7 @@ import { submissionPhotos } from '../../../../src/utils/domain/submissionPhotos'
 import { countOf } from '../../../../src/utils/domain/wording';
 import type { Db } from '../../../platform/database/tables';
 import { linkedAccounts, whatIsShared } from '../../accounts/links/links';
-import { readUser } from '../../accounts/readUser';
+import { readUser } from '../../accounts/users';
 
 export async function accountWarnings(db: Db, submission: Submission): Promise<Warning[]> {
   const [user, links] = await Promise.all([readUser(db, submission.userId), linkedAccounts(db, submission.userId)]);

@@ -5,7 +5,7 @@ import { receiptKeys } from '../../../../src/utils/domain/submissionPhotos';
 import type { Trx } from '../../../platform/database/tables';
 import { ApiError } from '../../../platform/http/apiError';
 import { findReadReceipt } from '../../reading/stored/storedReceipts';
-import { type SubmissionRecord, toSubmission } from '../storedSubmissions';
+import { type StoredSubmission, toSubmission } from '../storedSubmissions';
 import { duplicateReceipt, findRivals } from './duplicateReceipts';
 import { isReported } from './repeatedShelfies';
 
@@ -17,13 +17,13 @@ async function isClaimed(trx: Trx, claim: Claim): Promise<boolean> {
 }
 
 /** Refuses to bring back a rejected submission whose place another has taken. Call it under the owner's lock, first. */
-export async function requireStillFree(trx: Trx, record: SubmissionRecord): Promise<void> {
-  const submission = toSubmission(record);
+export async function requireStillFree(trx: Trx, stored: StoredSubmission): Promise<void> {
+  const submission = toSubmission(stored);
   if (submission.kind === 'claim') {
     if (await isClaimed(trx, submission)) throw duplicateReceipt('Another claim has taken this receipt since.');
     return;
   }
-  const { localDate } = record.submission;
+  const { localDate } = stored.submission;
   const isOfDay = sql<boolean>`"localDate" = ${localDate} and "submittedAt" >= ${addDays(localDate, -1)}`;
   if (await isReported(trx, { ...submission, exceptId: submission.id }, isOfDay)) {
     throw new ApiError('duplicate_shelfie', 'The shopper has reported this item again, at the same store that day.');

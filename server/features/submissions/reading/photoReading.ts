@@ -16,15 +16,15 @@ import { canRead } from '../../reading/readers';
 import { type ReadOutcome, readPhoto, readReceiptPhotos } from '../../reading/readPhoto';
 import { findReadPhoto } from '../../reading/stored/storedReadings';
 import { endsWithin, type Wait } from '../../reading/waiting';
-import { findRecord, receiptKeysIn, type SubmissionRecord, toSubmission } from '../storedSubmissions';
+import { findStored, receiptKeysIn, type StoredSubmission, toSubmission } from '../storedSubmissions';
 
 type Reading = (wait?: Wait) => Promise<ReadOutcome>;
 
 /** Once a submission is decided, only its receipt's fingerprint is of use. */
-function readingsFor(context: Context, record: SubmissionRecord): Reading[] {
-  const { status } = record.submission;
-  const keys = status === 'deleted' ? [] : receiptKeysIn(record.submission);
-  const photos = status === 'pending' ? submissionPhotos(toSubmission(record)) : [];
+function readingsFor(context: Context, stored: StoredSubmission): Reading[] {
+  const { status } = stored.submission;
+  const keys = status === 'deleted' ? [] : receiptKeysIn(stored.submission);
+  const photos = status === 'pending' ? submissionPhotos(toSubmission(stored)) : [];
   const labels = photos.flatMap(({ key, role }): Reading[] =>
     role === 'receipt' ? [] : [(wait) => readPhoto(context, key, role === 'barcode' ? 'barcode' : 'date', wait)],
   );
@@ -47,9 +47,9 @@ async function copyPictureHash(db: Db, { id, receiptPhotoKey, pictureHash }: Row
 
 type Pace = { wait?: Wait; stopping?: AbortSignal };
 
-async function readEach(context: Context, record: SubmissionRecord, { wait, stopping }: Pace): Promise<ReadOutcome> {
+async function readEach(context: Context, stored: StoredSubmission, { wait, stopping }: Pace): Promise<ReadOutcome> {
   let outcome: ReadOutcome = 'done';
-  for (const read of readingsFor(context, record)) {
+  for (const read of readingsFor(context, stored)) {
     const ofPhoto = stopping?.aborted ? 'postponed' : await read(wait);
     if (ofPhoto === 'postponed') return ofPhoto;
     if (ofPhoto === 'failed') outcome = ofPhoto;
@@ -58,16 +58,16 @@ async function readEach(context: Context, record: SubmissionRecord, { wait, stop
 }
 
 /** Reads what is still unread of a queued submission's photos, and takes it off the queue if they all could be. */
-export async function readSubmission(context: Context, record: SubmissionRecord, pace: Pace): Promise<ReadOutcome> {
-  const { id, status, receiptPhotoKey, readTurn } = record.submission;
+export async function readSubmission(context: Context, stored: StoredSubmission, pace: Pace): Promise<ReadOutcome> {
+  const { id, status, receiptPhotoKey, readTurn } = stored.submission;
   if (readTurn === null) return 'done';
   // Each call to Bedrock is charged for, so an upgrade makes none.
   const needsBedrock = receiptPhotoKey && status === 'pending' && readTurn !== BACKLOG_TURN;
   const [outcome] = await Promise.all([
-    readEach(context, record, pace),
-    needsBedrock && askBedrock(context, receiptKeysIn(record.submission), pace),
+    readEach(context, stored, pace),
+    needsBedrock && askBedrock(context, receiptKeysIn(stored.submission), pace),
   ]);
-  await copyPictureHash(context.db, record.submission);
+  await copyPictureHash(context.db, stored.submission);
   if (outcome === 'done') await leaveQueue(context.db, id);
   return outcome;
 }
@@ -75,17 +75,17 @@ export async function readSubmission(context: Context, record: SubmissionRecord,
 /** The background rightly waits for as long as shoppers keep the readers busy, so time alone shows that it is alive. */
 async function readUnderLease(
   context: Context,
-  record: SubmissionRecord,
+  stored: StoredSubmission,
   stopping: AbortSignal,
   progressed: () => void,
 ): Promise<ReadOutcome> {
   const { db, log, now } = context;
   const renew = (): Promise<void> =>
-    renewLease(db, record.submission.id, now()).then(progressed, (error: unknown) =>
+    renewLease(db, stored.submission.id, now()).then(progressed, (error: unknown) =>
       log.warn({ err: error }, "A reading's lease could not be renewed"),
     );
   const renewing = setInterval(renew, RENEW_LEASE_EVERY_MS);
-  const reading = readSubmission(context, record, { stopping });
+  const reading = readSubmission(context, stored, { stopping });
   try {
     return (await endsWithin(stopping, reading)) ? await reading : 'postponed';
   } finally {
@@ -102,10 +102,10 @@ export async function readQueuedSubmissions(
   const { db, log, now } = context;
   while (canRead() && !stopping.aborted) {
     const id = await leaseNext(db, now());
-    const record = id && (await findRecord(db, id));
-    if (!record) return;
+    const stored = id && (await findStored(db, id));
+    if (!stored) return;
 
-    const outcome = await readUnderLease(context, record, stopping, progressed);
+    const outcome = await readUnderLease(context, stored, stopping, progressed);
     progressed();
     if (outcome === 'postponed') await endLease(db, id);
     if (outcome === 'failed' && (await countFailure(db, id))) {

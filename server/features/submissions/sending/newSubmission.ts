@@ -41,17 +41,17 @@ const UNTOUCHED = {
   marksVersion: 0,
 } as const;
 
-type NewRecord = {
+type NewSubmission = {
   submission: Omit<Row<'submissions'>, keyof typeof UNTOUCHED>;
   items: Row<'items'>[];
   laterSections: Row<'laterSections'>[];
 };
 
-export function newRecord(
+export function newSubmission(
   { id, kind, storeName, purchase }: Heading,
   { sections: [first, ...later], items }: Parts,
   { userId, today, readTurn, replaced }: Occasion,
-): NewRecord {
+): NewSubmission {
   return {
     submission: {
       id,
@@ -83,27 +83,27 @@ export function newRecord(
   };
 }
 
-const insertSubmission = prepared((db, submission: NewRecord['submission']) =>
+const insertRow = prepared((db, submission: NewSubmission['submission']) =>
   db.insertInto('submissions').values(submission),
 );
 
 const insertItems = prepared((db, { items }: { items: Row<'items'>[] }) => db.insertInto('items').values(items));
 
-const insertLaterSections = prepared((db, { laterSections }: Pick<NewRecord, 'laterSections'>) =>
+const insertLaterSections = prepared((db, { laterSections }: Pick<NewSubmission, 'laterSections'>) =>
   db
     .insertInto('laterSections')
     .values(laterSections)
     .onConflict((conflict) => conflict.doNothing()),
 );
 
-export async function insertRecord(trx: Trx, { submission, items, laterSections }: NewRecord): Promise<void> {
+export async function insertSubmission(trx: Trx, { submission, items, laterSections }: NewSubmission): Promise<void> {
   await Promise.all([
-    insertSubmission(trx, submission),
+    insertRow(trx, submission),
     insertItems(trx, { items }),
     laterSections.length > 0 && insertLaterSections(trx, { laterSections }),
   ]);
 }
 
-export function asStored({ submission, items }: NewRecord): Submission {
+export function asStored({ submission, items }: NewSubmission): Submission {
   return toSubmission({ submission: Object.assign(submission, UNTOUCHED), items });
 }

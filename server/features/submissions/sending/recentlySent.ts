@@ -8,7 +8,7 @@ import { countsToward, type UserDay } from '../../accounts/usage/userDay';
 import type { Purchase } from '../../reading/fingerprint/paper';
 import { isStanding, type Sender } from '../storedSubmissions';
 
-export type Standing = {
+export type RecentlySent = {
   /** Set when a submission has this id already. */
   storedId: string | null;
   /** Of this kind, corrections aside. */
@@ -38,7 +38,7 @@ function lockPictures(db: Db, keys: string[]): Expression<number> {
   ) as pictures)`;
 }
 
-const selectStanding = prepared((db, given: Given) => {
+const selectRecentlySent = prepared((db, given: Given) => {
   const countWhere = (condition: Expression<SqlBool>) => sql<number>`count(*) filter (where ${condition})`;
   const isOfToday = countsToward(given.today, 'submissions', 'submittedAt');
   const isSamePurchase = sql`"purchaseDate" = ${given.purchaseDate} and "totalCents" = ${given.totalCents}`;
@@ -56,15 +56,15 @@ const selectStanding = prepared((db, given: Given) => {
 });
 
 /** All that a new submission needs to know of its sender's recent ones, from one pass over them. */
-export async function findStanding(
+export async function findRecentlySent(
   trx: Trx,
   sender: Sender,
   today: UserDay,
   { purchase, receiptKeys }: { purchase?: Purchase; receiptKeys: string[] },
-): Promise<Standing> {
+): Promise<RecentlySent> {
   const { purchaseDate = null, totalCents = null } = purchase ?? {};
   // No zone is a whole day ahead of UTC, so no claim for a purchase was sent before the day before.
   const since = purchaseDate && purchaseDate < today.date ? addDays(purchaseDate, -1) : today.earliest;
-  const [standing] = await selectStanding(trx, { sender, today, since, purchaseDate, totalCents, receiptKeys });
-  return standing as Standing;
+  const [recent] = await selectRecentlySent(trx, { sender, today, since, purchaseDate, totalCents, receiptKeys });
+  return recent as RecentlySent;
 }

@@ -13,9 +13,9 @@ import { inUsersTurn, lockUser, requireNotSuspended, requireOpenAccount } from '
 import { ledger } from '../../money/ledger/ledger';
 import { duplicateReceipt } from '../duplicates/duplicateReceipts';
 import { findReplaceable, giveWay } from '../replacing';
-import { findOwn, findRecord } from '../storedSubmissions';
-import { asStored, type Heading, insertRecord, newRecord, type Parts } from './newSubmission';
-import { findStanding, type Standing } from './recentlySent';
+import { findOwn, findStored } from '../storedSubmissions';
+import { asStored, type Heading, insertSubmission, newSubmission, type Parts } from './newSubmission';
+import { findRecentlySent, type RecentlySent } from './recentlySent';
 
 /** What sets a claim or a Shelfie apart. The rest of submitting is the same for both. */
 export type Candidate = Heading & {
@@ -24,7 +24,7 @@ export type Candidate = Heading & {
   dailyLimit: { most: number; noun: string };
   problems(today: CalendarDate, countsFrom: CalendarDate): Problem[];
   /** Runs under the sender's lock, once the rules have passed. */
-  assemble(trx: Trx, today: UserDay, standing: Standing): Promise<Parts>;
+  assemble(trx: Trx, today: UserDay, recent: RecentlySent): Promise<Parts>;
 };
 
 function refuseProblems(problems: Problem[]): void {
@@ -41,13 +41,13 @@ function refusePastLimit({ most, noun }: Candidate['dailyLimit'], sentToday: num
 async function store(trx: Trx, candidate: Candidate, { user, program }: Caller, now: Date): Promise<Submission> {
   const sender = { id: candidate.id, kind: candidate.kind, userId: user.id };
   const today = userDay(now, user.timeZone);
-  const [lockedUser, standing] = await Promise.all([
+  const [lockedUser, recent] = await Promise.all([
     lockUser(trx, user.id),
-    findStanding(trx, sender, today, candidate),
+    findRecentlySent(trx, sender, today, candidate),
   ]);
   requireOpenAccount(lockedUser);
   // The outbox takes a refusal to mean that nothing is stored, so every rule comes after this.
-  const resent = standing.storedId && (await findOwn(trx, sender));
+  const resent = recent.storedId && (await findOwn(trx, sender));
   if (resent) return resent;
 
   requireNotSuspended(lockedUser, program);
@@ -56,17 +56,17 @@ async function store(trx: Trx, candidate: Candidate, { user, program }: Caller, 
   refuseProblems(
     candidate.problems(today.date, replaced ? correctionOf(replaced, program, days).countsFrom : today.date),
   );
-  const parts = await candidate.assemble(trx, today, standing);
-  const record = newRecord(candidate, parts, { userId: user.id, today, readTurn: standing.queued, replaced });
+  const parts = await candidate.assemble(trx, today, recent);
+  const stored = newSubmission(candidate, parts, { userId: user.id, today, readTurn: recent.queued, replaced });
 
   if (replaced) await giveWay(trx, replaced, sender.id, now);
   await Promise.all([
-    insertRecord(trx, record),
-    ledger.reserve(trx, { id: sender.id, userId: user.id, amountCents: record.submission.rewardCents }, now),
+    insertSubmission(trx, stored),
+    ledger.reserve(trx, { id: sender.id, userId: user.id, amountCents: stored.submission.rewardCents }, now),
   ]);
   // Last, because this refusal promises that tomorrow will do.
-  if (!replaced) refusePastLimit(candidate.dailyLimit, standing.sentToday);
-  return asStored(record);
+  if (!replaced) refusePastLimit(candidate.dailyLimit, recent.sentToday);
+  return asStored(stored);
 }
 
 export async function submit({ db, now }: Context, caller: Caller, candidate: Candidate): Promise<Submission> {
@@ -75,6 +75,6 @@ export async function submit({ db, now }: Context, caller: Caller, candidate: Ca
   } catch (error) {
     // The unique indexes on the id and the receipt's hashes decide between shoppers, whose locks do not exclude each other.
     if (!isUniqueViolation(error)) throw error;
-    throw (await findRecord(db, candidate.id)) ? notFound() : duplicateReceipt();
+    throw (await findStored(db, candidate.id)) ? notFound() : duplicateReceipt();
   }
 }

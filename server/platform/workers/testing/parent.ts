@@ -1,7 +1,7 @@
 import { WorkerPool } from '../pool';
 import type { testJobs } from './tasks';
 
-// Stands for the server: it runs one blocking job, and never stops its pool.
+// Stands for the server: it runs one blocking task, and never stops its pool.
 const pool = new WorkerPool<typeof testJobs>({
   folder: 'platform/workers/testing',
   size: 1,

@@ -1,4 +1,4 @@
-import { serveJobs } from '../serveTasks';
+import { serveTasks } from '../serveTasks';
 import { testJobs } from './tasks';
 
-serveJobs(process.env.LOAD_FAILURE ? Promise.reject(new Error(process.env.LOAD_FAILURE)) : testJobs);
+serveTasks(process.env.LOAD_FAILURE ? Promise.reject(new Error(process.env.LOAD_FAILURE)) : testJobs);

@@ -3,8 +3,8 @@ import type { Fault } from '../../../platform/services/airwallex/standIn/standIn
 import { DAY_MS, MINUTE_MS, shifted } from '../../../platform/time';
 import { ANSWERS } from '../../standIns/airwallexAnswers';
 import { deliverWebhook, type TransferEvent, transferEvent } from '../../standIns/webhooks';
+import { pick, type Steps } from '../randomSteps';
 import type { World } from '../world';
-import { pick, type Steps } from '.';
 
 /** Where a transfer goes from each status when all is well, and when it is not. */
 const NEXT_STATUS: Record<string, [usual: string, failing: string]> = {

@@ -1,8 +1,8 @@
 import { approvalVerdict, reopeningVerdict } from '../modelReviews';
 import { type ModelSubmission, total } from '../moneyModel';
+import { pick, type Steps } from '../randomSteps';
 import { expectReply, type Request } from '../replies';
 import type { World } from '../world';
-import { pick, type Steps } from '.';
 
 function review({ reviewer }: World, { id }: ModelSubmission, action: string, body?: object): Request {
   return [reviewer, 'POST', `/review/${id}/${action}`, body];

@@ -3,9 +3,9 @@ import { newPhotoKey } from '../../../features/photos/storedPhotos';
 import { upcNumber } from '../../fixtures';
 import type { Shopper } from '../checks';
 import { type ModelSubmission, modelItem, TERMS, total } from '../moneyModel';
+import { pick, type Steps } from '../randomSteps';
 import { expectReply } from '../replies';
 import type { World } from '../world';
-import { pick, type Steps } from '.';
 import { approveChosen, reject, reopen } from './reviewerSteps';
 
 type Draft = Pick<ModelSubmission, 'path' | 'subject' | 'items'> & { request: { id: string } };

@@ -1,5 +1,5 @@
+import { isUniqueViolation } from '../../platform/database/dialects';
 import type { Db } from '../../platform/database/tables';
-import { isUniqueViolation } from '../../platform/database/uniqueViolation';
 import { OperatorError } from '../../platform/operatorError';
 import { type Actor, addRecord } from '../records/records';
 import { addressChangeNote } from './addresses';

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { isPostgres } from '../../platform/database/snapshot';
+import { isPostgres } from '../../platform/database/dialects';
 import type { Row, Trx } from '../../platform/database/tables';
 import { addressesOf } from '../accounts/addresses';
 import { linkedIds, noteAccountChanged } from '../accounts/links/links';

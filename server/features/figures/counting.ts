@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
+import { isPostgres } from '../../platform/database/dialects';
 import { prepared } from '../../platform/database/prepared';
-import { inBatches, isPostgres } from '../../platform/database/snapshot';
+import { inBatches } from '../../platform/database/snapshot';
 import type { Db, Trx } from '../../platform/database/tables';
 import type { FigureTables, Tally } from '../../platform/database/tables/figures';
 import { rescuedUnits, rescuedValueCents } from './progress/rescued';

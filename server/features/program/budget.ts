@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { formatCents } from '../../../src/utils/domain/money';
+import { isPostgres } from '../../platform/database/dialects';
 import { setLastStep } from '../../platform/database/lastStep';
 import { prepared } from '../../platform/database/prepared';
-import { isPostgres } from '../../platform/database/snapshot';
 import type { Db, Row, Trx } from '../../platform/database/tables';
 import type { BudgetAlert, LedgerEvent } from '../../platform/database/tables/money';
 import { ApiError } from '../../platform/http/apiError';

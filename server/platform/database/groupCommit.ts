@@ -21,12 +21,10 @@ export class GroupCommitDriver extends SqliteDriver {
   /** The first member has no savepoint: it needs none, and one makes a very large transaction slow. */
   private isFirstMember = false;
   private readonly turnstile = new Turnstile();
-  /** Fails at once on another process's lock, where `connection` waits. */
-  protected only!: DatabaseConnection;
   private connection!: DatabaseConnection;
 
   constructor(
-    protected readonly database: SqliteDatabase,
+    private readonly database: SqliteDatabase,
     private readonly deadlines: Deadlines,
   ) {
     super({ database });
@@ -36,7 +34,6 @@ export class GroupCommitDriver extends SqliteDriver {
     await super.init();
     // Taken for good. The turnstile shares it out, since Kysely's own queue has no deadline.
     const only = await super.acquireConnection();
-    this.only = only;
     this.connection = {
       executeQuery: (query) =>
         this.database.inTransaction ? only.executeQuery(query) : this.whenUnlocked(() => only.executeQuery(query)),
@@ -49,12 +46,12 @@ export class GroupCommitDriver extends SqliteDriver {
     return this.connection;
   }
 
-  override beginTransaction(_connection: DatabaseConnection): Promise<void> {
+  override beginTransaction(): Promise<void> {
     return this.whenUnlocked(() => this.joinGroup());
   }
 
   /** Waits out another process's lock. SQLite's own waiting would stop the event loop, and with it every read. */
-  protected async whenUnlocked<Result>(attempt: () => Promise<Result>): Promise<Result> {
+  private async whenUnlocked<Result>(attempt: () => Promise<Result>): Promise<Result> {
     let giveUpAtMs: number | undefined;
     for (let pauseMs = 1; ; pauseMs = Math.min(2 * pauseMs, LONGEST_PAUSE_MS)) {
       try {
@@ -129,7 +126,7 @@ export class GroupCommitDriver extends SqliteDriver {
     }
   }
 
-  protected run(statement: string): void {
+  private run(statement: string): void {
     this.database.prepare(statement).run([]);
   }
 }

@@ -1,5 +1,19 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { type Dialect, type Kysely, PostgresAdapter, PostgresDialect, type PostgresPoolClient, sql } from 'kysely';
+import {
+  AbortedTransactionError,
+  type CompiledQuery,
+  type DatabaseConnection,
+  type Dialect,
+  type Driver,
+  type Kysely,
+  PostgresAdapter,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+  type QueryResult,
+  SelectQueryNode,
+  sql,
+  type TransactionSettings,
+} from 'kysely';
 import type { Deadlines } from './deadlines';
 import { type Answer, type Connection, type ConnectionPool, openPool } from './postgresPool';
 
@@ -9,6 +23,7 @@ type Send = (text: string, values: unknown[]) => Promise<Answer>;
 
 /** The one that Kysely takes, so that every release waits for every other. */
 const MIGRATION_LOCK_ID = '3853314791062309107';
+const RAISED = 'P0001';
 
 /** Behind a pooler only a transaction can carry deadlines, so there a lone statement gets one of its own. */
 async function sendAlone(connection: Connection, text: string, values: unknown[]): Promise<Answer> {
@@ -41,45 +56,116 @@ function sharedReads(pool: ConnectionPool): Send {
   };
 }
 
-/** What Kysely holds for one statement or one transaction. It takes a connection of its own only to write. */
-function checkOut(pool: ConnectionPool, read: Send): PostgresPoolClient {
-  let connection: Connection | undefined;
-  let begun: Promise<unknown> | undefined;
+/** What Kysely holds for one statement or one transaction. It takes a connection for all but a lone `select`. */
+export class Checkout implements DatabaseConnection {
+  private connection: Connection | undefined;
+  /** The answer to `begin`, while a transaction is open. */
+  private begun: Promise<unknown> | undefined;
+  private isBroken = false;
 
-  const query: Send = async (text, values) => {
-    if (!connection && text.startsWith('select')) return read(text, values);
-    connection ??= await pool.connect();
-    if (text === 'begin' || text.startsWith('start transaction')) {
-      // It has nothing to report, so it travels with the next statement.
-      begun = connection.begin(text);
-      begun.catch(() => {});
-      return { command: 'BEGIN', rowCount: null, rows: [] };
+  constructor(
+    private readonly pool: ConnectionPool,
+    private readonly read: Send,
+  ) {}
+
+  async executeQuery<Row>({ query, sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+    const values = parameters as unknown[];
+    const isLoneRead = !this.connection && SelectQueryNode.is(query);
+    const { rows = [], rowCount } = await (isLoneRead ? this.read(sql, values) : this.send(sql, values));
+    return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
+  }
+
+  streamQuery(): never {
+    throw new Error('Use inBatches to read many rows');
+  }
+
+  /** Does not wait for the answer, so `begin` travels with the first statement, which reports a failure of either. */
+  async begin({ isolationLevel, accessMode = '' }: TransactionSettings = {}): Promise<void> {
+    this.connection ??= await this.pool.connect();
+    this.begun ??= this.connection.begin(`${isolationLevel ? `isolation level ${isolationLevel}` : ''} ${accessMode}`);
+    this.begun.catch(() => {});
+  }
+
+  async commit(): Promise<void> {
+    if (!this.begun) return;
+    const { command } = await this.send('commit');
+    this.begun = undefined;
+    // PostgreSQL's answer when an earlier statement has failed.
+    if (command === 'ROLLBACK') throw new AbortedTransactionError();
+  }
+
+  /** If the update matches no row, the error keeps PostgreSQL from the `commit`, and the savepoint keeps the rest. */
+  async commitWith(update: string): Promise<boolean> {
+    try {
+      await this.send(`savepoint last_update;
+        do $$ begin ${update}; if not found then raise 'Left for the server to decide'; end if; end $$; commit`);
+      this.begun = undefined;
+      return true;
+    } catch (error) {
+      if ((error as { code?: string }).code !== RAISED) throw error;
+      await this.send('rollback to last_update');
+      return false;
     }
-    if (!begun) return sendAlone(connection, text, values);
-    const answers = Promise.all([begun, connection.send(text, values)]);
-    if (text === 'commit' || text === 'rollback') begun = undefined;
-    return (await answers)[1];
-  };
+  }
 
-  // The cast drops the overload for cursors, which nothing here uses.
-  return { query: query as unknown as PostgresPoolClient['query'], release: (broken) => connection?.release(broken) };
+  async rollBack(): Promise<void> {
+    if (!this.begun) return;
+    this.isBroken = true;
+    await this.send('rollback').finally(() => {
+      this.begun = undefined;
+    });
+    this.isBroken = false;
+  }
+
+  release(): void {
+    this.connection?.release(this.isBroken);
+  }
+
+  private async send(text: string, values: unknown[] = []): Promise<Answer> {
+    this.connection ??= await this.pool.connect();
+    if (!this.begun) return sendAlone(this.connection, text, values);
+    return (await Promise.all([this.begun, this.connection.send(text, values)]))[1];
+  }
+}
+
+function createDriver(pool: ConnectionPool): Driver {
+  const read = sharedReads(pool);
+  return {
+    init: async () => {},
+    acquireConnection: async () => new Checkout(pool, read),
+    beginTransaction: (checkout: Checkout, settings) => checkout.begin(settings),
+    commitTransaction: (checkout: Checkout) => checkout.commit(),
+    rollbackTransaction: (checkout: Checkout) => checkout.rollBack(),
+    releaseConnection: async (checkout: Checkout) => checkout.release(),
+    destroy: pool.end,
+  };
+}
+
+/** For a transaction, or a connection that is held. */
+export function withCheckout<Tables, Result>(
+  db: Kysely<Tables>,
+  work: (checkout: Checkout) => Promise<Result>,
+): Promise<Result> {
+  return db.getExecutor().provideConnection((connection) => work(connection as Checkout));
 }
 
 /** Kysely's own lock belongs to a session. This one opens the migrations' transaction early, and ends with it. */
 class TransactionLockAdapter extends PostgresAdapter {
   override async acquireMigrationLock(db: Kysely<unknown>): Promise<void> {
-    await sql`begin`.execute(db);
+    await withCheckout(db, (checkout) => checkout.begin());
     await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK_ID})`.execute(db);
   }
 
-  override async releaseMigrationLock(db: Kysely<unknown>): Promise<void> {
-    await sql`rollback`.execute(db);
+  override releaseMigrationLock(db: Kysely<unknown>): Promise<void> {
+    return withCheckout(db, (checkout) => checkout.rollBack());
   }
 }
 
 export function postgresDialect(connectionString: string, deadlines: Deadlines): Dialect {
-  const pool = openPool(connectionString, deadlines);
-  const read = sharedReads(pool);
-  const dialect = new PostgresDialect({ pool: { connect: async () => checkOut(pool, read), end: pool.end } });
-  return Object.assign(dialect, { createAdapter: () => new TransactionLockAdapter() });
+  return {
+    createDriver: () => createDriver(openPool(connectionString, deadlines)),
+    createAdapter: () => new TransactionLockAdapter(),
+    createQueryCompiler: () => new PostgresQueryCompiler(),
+    createIntrospector: (db) => new PostgresIntrospector(db),
+  };
 }

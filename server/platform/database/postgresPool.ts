@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { DatabaseUnavailable, type Deadlines } from './deadlines';
-import { returnsEveryColumn } from './everyColumn';
+import { returnsEveryColumn } from './dialects';
 
 const POOL_SIZE = 16;
 /** Connection trouble, a deadlock, too many connections, a lock, statement or idle timeout, and a shutdown. */
@@ -12,7 +12,7 @@ export type Connection = {
   /** A pooler such as PgBouncer may give each transaction another session, so nothing can be kept in one. */
   isBehindPooler: boolean;
   /** Opens a transaction under the deadlines. */
-  begin(statement?: string): Promise<unknown>;
+  begin(modes?: string): Promise<unknown>;
   /** Statements sent before the event loop next runs leave in one write. */
   send(text: string, values?: unknown[]): Promise<Answer>;
   release(isBroken?: boolean): void;
@@ -94,7 +94,8 @@ export function openPool(connectionString: string, deadlines: Deadlines): Connec
       const isBehindPooler = behindPooler.has(client);
       return {
         isBehindPooler,
-        begin: (text = 'begin') => send(client, answerMs, isBehindPooler ? `${text}; ${localTimeouts}` : text, []),
+        begin: (modes = '') =>
+          send(client, answerMs, `begin ${modes}${isBehindPooler ? `; ${localTimeouts}` : ''}`, []),
         send: (text, values = []) =>
           send(client, answerMs, text, values, values.length > 0 && !isBehindPooler ? nameOf(text) : undefined),
         release: (isBroken) => client.release(isBroken),

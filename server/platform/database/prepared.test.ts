@@ -1,7 +1,9 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { useDatabase, useStorage } from '../../testing/database/useDatabase';
-import { prepared } from './prepared';
+import { inOneTrip, prepared } from './prepared';
 
 const counts = (db) => db.selectFrom('usageCounts').select('key').orderBy('key');
 const row = (key) => ({ key, used: 1, resetsAt: '' });
@@ -17,11 +19,11 @@ test('each call binds its own values, whatever the order of its keys and the len
   expect(await select(db, { used: 1, keys: ['a', 'b', 'd'] })).toEqual([{ key: 'a' }, { key: 'd' }]);
 });
 
-test('calls that a transaction makes together run in order, and the first failure takes them all back', async () => {
+test('statements sent in one trip run in order, and the first failure takes them all back', async () => {
   const db = await useDatabase(await useStorage());
   const insert = prepared((db, given) => db.insertInto('usageCounts').values(given));
   const select = prepared(counts);
-  const together = (work) => db.transaction().execute((trx) => Promise.all(work(trx)));
+  const together = (work) => db.transaction().execute((trx) => inOneTrip(...work(trx)));
   expect(await together((trx) => [select(trx, {}), insert(trx, row('a')), select(trx, {})])).toEqual([
     [],
     [],
@@ -49,7 +51,6 @@ test('bytes are one value', async () => {
 test.each([
   ['a nested array', (db, { of }) => counts(db).where('key', 'in', of.keys), { of: { keys: ['a'] } }],
   ['$if', (db, { only }) => counts(db).$if(only, (query) => query.where('used', '=', 1)), { only: true }],
-  ['$if on a comparison', (db, { by }) => counts(db).$if(by === 'a', (query) => query.limit(1)), { by: 'b' }],
   ['a branch', (db, { key }) => (key ? counts(db).where('key', '=', key) : counts(db)), { key: 'a' }],
   ['a default', (db, { key }) => counts(db).where('key', '=', key ?? 'a'), { key: 'b' }],
   ['a sum', (db, { used }) => counts(db).where('key', '=', used + 1), { used: 1 }],
@@ -71,4 +72,13 @@ test.each([
   const update = prepared((db, given) => db.updateTable('users').set(given));
   await update(db, { displayName: 'A' });
   await expect(update(db, changes)).rejects.toThrow('A prepared query cannot');
+});
+
+test('no prepared query of the server uses $if, whose condition could compare a parameter unnoticed', () => {
+  const declarations = readdirSync('server', { recursive: true })
+    .filter((path) => /(?<!\.test)\.ts$/.test(path))
+    .flatMap((path) => readFileSync(join('server', path), 'utf8').split(/\n\n(?=\S)/))
+    .filter((declaration) => declaration.includes('prepared('));
+  expect(declarations).not.toEqual([]);
+  expect(declarations.filter((declaration) => declaration.includes('.$if('))).toEqual([]);
 });

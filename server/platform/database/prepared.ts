@@ -1,4 +1,5 @@
-import { type Compilable, type CompiledQuery, PostgresAdapter, type QueryResult } from 'kysely';
+import type { Compilable, CompiledQuery, QueryResult } from 'kysely';
+import { isPostgres } from './dialects';
 import type { Db } from './tables';
 
 type Params = Record<string, unknown>;
@@ -62,8 +63,6 @@ function bind<Result>(template: Template<Result>, params: unknown): CompiledQuer
 }
 
 function toTemplate<Given, Result>(build: Build<Given, Result>, db: Db, params: Given): Template<Result> {
-  // JavaScript gives a slot no way to notice that it is being compared.
-  if (/\.\$if\b/.test(String(build))) throw misuse('use $if');
   let count = 0;
   const slots = replaceValues(params, () => new Slot(count++));
   const query = build(db, slots as Given).compile();
@@ -92,9 +91,8 @@ async function pipelined<Result>(trx: Db, query: CompiledQuery<Result>): Promise
  * Builds a query once and runs it many times, for the busiest routes, where building costs more than running.
  *
  * `build` is given placeholders, so it may pass its parameters to Kysely but not compute with them or branch on
- * them. Every call must pass the same keys. Top-level arrays may vary in length. Anything else throws.
- *
- * Calls that a transaction makes together, with `Promise.all`, run in order and share one trip to PostgreSQL.
+ * them. Every call must pass the same keys. Top-level arrays may vary in length. Anything else throws, except a
+ * comparison of a parameter, which JavaScript gives a placeholder no way to notice.
  */
 export function prepared<Given extends Params, Result>(
   build: Build<Given, Result>,
@@ -102,14 +100,23 @@ export function prepared<Given extends Params, Result>(
   const templates = new Map<string, Template<Result>>();
 
   return async (db, params) => {
-    const executor = db.getExecutor();
-    const isPostgres = executor.adapter instanceof PostgresAdapter;
-    let shape = isPostgres ? 'postgres' : 'sqlite';
+    let shape = isPostgres(db) ? 'postgres' : 'sqlite';
     for (const key in params) if (Array.isArray(params[key])) shape += `,${params[key].length}`;
 
     const template = templates.get(shape) ?? toTemplate(build, db, params);
     templates.set(shape, template);
     const query = bind(template, params);
-    return (await (isPostgres && db.isTransaction ? pipelined(db, query) : executor.executeQuery<Result>(query))).rows;
+    const isPipelined = isPostgres(db) && db.isTransaction;
+    return (await (isPipelined ? pipelined(db, query) : db.getExecutor().executeQuery<Result>(query))).rows;
   };
+}
+
+/**
+ * Awaits prepared statements of one transaction. They run in the order given, and share one trip to PostgreSQL.
+ * A function given here keeps its place only for what it sends before its first `await`.
+ */
+export function inOneTrip<Answers extends unknown[]>(
+  ...statements: Answers
+): Promise<{ [Index in keyof Answers]: Awaited<Answers[Index]> }> {
+  return Promise.all(statements);
 }

@@ -1,4 +1,5 @@
-import { PostgresAdapter, type SelectQueryBuilder, sql, type TableNode } from 'kysely';
+import { type SelectQueryBuilder, sql, type TableNode } from 'kysely';
+import { isPostgres } from './dialects';
 import { prepared } from './prepared';
 import type { Db, Tables } from './tables';
 
@@ -23,9 +24,7 @@ type Work<Result> = (snapshot: Db) => Promise<Result>;
 /** For each snapshot on PostgreSQL, the other transactions that have come to share it. */
 const sharers = new WeakMap<Db, Db[]>();
 
-export function isPostgres(db: Db): boolean {
-  return db.getExecutor().adapter instanceof PostgresAdapter;
-}
+export { isPostgres };
 
 /** Kysely's own transactions take SQLite's write lock. */
 async function inSqliteSnapshot<Result>(connection: Db, work: Work<Result>): Promise<Result> {

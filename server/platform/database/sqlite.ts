@@ -9,9 +9,8 @@ import {
 } from 'kysely';
 import { MINUTE_MS } from '../time';
 import type { Deadlines } from './deadlines';
-import { returnsEveryColumn } from './everyColumn';
-import { isBusy } from './groupCommit';
-import { SharedReadsDriver } from './sqliteReads';
+import { returnsEveryColumn } from './dialects';
+import { GroupCommitDriver, isBusy } from './groupCommit';
 
 const WAIT_TO_OPEN_MS = 15_000;
 
@@ -104,7 +103,7 @@ class AtomicMigrationAdapter extends SqliteAdapter {
 
 export function sqliteDialect(file: string, deadlines: Deadlines): Dialect {
   return {
-    createDriver: () => new SharedReadsDriver(open(file), deadlines),
+    createDriver: () => new GroupCommitDriver(open(file), deadlines),
     createAdapter: () => new AtomicMigrationAdapter(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: (db) => new SqliteIntrospector(db),

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
+import { isPostgres } from '../../../platform/database/dialects';
 import { prepared } from '../../../platform/database/prepared';
-import { isPostgres } from '../../../platform/database/snapshot';
 import type { Db, Row, Trx } from '../../../platform/database/tables';
 import { MOST_INDEX_KEYS } from '../../reading/fingerprint/indexKeys';
 import {

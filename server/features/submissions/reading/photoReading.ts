@@ -1,7 +1,7 @@
 import { submissionPhotos } from '../../../../src/utils/domain/submissionPhotos';
 import type { Context } from '../../../platform/context';
+import { isUniqueViolation } from '../../../platform/database/dialects';
 import type { Db, Row } from '../../../platform/database/tables';
-import { isUniqueViolation } from '../../../platform/database/uniqueViolation';
 import { askBedrock } from '../../reading/bedrockReadings';
 import {
   BACKLOG_TURN,

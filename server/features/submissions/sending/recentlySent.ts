@@ -1,7 +1,7 @@
 import { type Expression, type SqlBool, sql } from 'kysely';
 import { addDays } from '../../../../src/utils/domain/calendarDate';
+import { isPostgres } from '../../../platform/database/dialects';
 import { prepared } from '../../../platform/database/prepared';
-import { isPostgres } from '../../../platform/database/snapshot';
 import type { Db, Trx } from '../../../platform/database/tables';
 import type { Timestamp } from '../../../platform/time';
 import { countsToward, type UserDay } from '../../accounts/usage/userDay';

@@ -4,8 +4,8 @@ import type { Submission } from '../../../../src/utils/domain/schemas/submission
 import type { Problem } from '../../../../src/utils/domain/submissionRules';
 import { countOf } from '../../../../src/utils/domain/wording';
 import type { Context } from '../../../platform/context';
+import { isUniqueViolation } from '../../../platform/database/dialects';
 import type { Trx } from '../../../platform/database/tables';
-import { isUniqueViolation } from '../../../platform/database/uniqueViolation';
 import { ApiError, notFound } from '../../../platform/http/apiError';
 import type { Caller } from '../../accounts/signIn/sessions';
 import { type UserDay, userDay } from '../../accounts/usage/userDay';

@@ -1,0 +1,17 @@
+import { PostgresAdapter } from 'kysely';
+import type { Db } from './tables';
+
+const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'];
+
+export function isPostgres(db: Db): boolean {
+  return db.getExecutor().adapter instanceof PostgresAdapter;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return UNIQUE_VIOLATIONS.includes(String((error as { code?: string }).code));
+}
+
+/** What such a statement returns changes when a column is added, so neither driver may remember its columns. */
+export function returnsEveryColumn(sql: string): boolean {
+  return /\*(?!\))/.test(sql);
+}

@@ -148,15 +148,17 @@ test.runIf(POSTGRES_URL)('a new budget waits for a transaction that began withou
   expect(await usedCents()).toBe(0);
 });
 
-test('support is mailed at 80% and when it is spent, once each for a budget', async () => {
+test('support is mailed at 80% and when it is spent, and not again for a wobble or the same budget', async () => {
   const { server, shopper, change, reject, mailed } = await funded(400);
   for (let count = 0; count < 3; count++) await shopper.claim();
+  await shopper.claim({ items: [{ priceCents: 300 }] });
   expect(await mailed()).toEqual([]);
-  await reject(await shopper.claim());
-  await shopper.claim();
+  await reject(await shopper.shelfie());
+  await shopper.shelfie();
   expect(await mailed()).toEqual(['80% used']);
-  await reject(await shopper.claim());
-  await shopper.claim();
+  await shopper.claim({ items: [{ priceCents: 250 }] });
+  await reject(await shopper.shelfie({ storeName: 'Other Market' }));
+  await shopper.shelfie({ storeName: 'Other Market' });
   await change({ budgetCents: 400 });
   expect(await mailed()).toEqual(['80% used', 'spent']);
   expect(server.mailbox.noticesFor(SUPPORT)[1].text).toMatch(/budget of \$4\.00 was spent.*come to \$4\.00/);
@@ -165,6 +167,33 @@ test('support is mailed at 80% and when it is spent, once each for a budget', as
   expect(await mailed()).toHaveLength(2);
   await shopper.claim();
   expect(await mailed()).toEqual(['80% used', 'spent', '80% used']);
+});
+
+test('each alert is sent again once the budget has recovered from it by a tenth', async () => {
+  const { shopper, reject, mailed } = await funded(400);
+  await shopper.claim({ items: [{ priceCents: 1400 }] });
+  const [first, second] = [await shopper.claim(), await shopper.claim({ items: [{ priceCents: 200 }] })];
+  expect((await mailed()).sort()).toEqual(['80% used', 'spent']);
+
+  await reject(second);
+  expect(await mailed()).toHaveLength(2);
+  const third = await shopper.claim({ items: [{ priceCents: 200 }] });
+  expect((await mailed()).slice(2)).toEqual(['spent']);
+
+  await reject(first);
+  await shopper.ok('DELETE', `/claims/${third.id}`);
+  expect(await mailed()).toHaveLength(3);
+  await shopper.claim();
+  await shopper.claim({ items: [{ priceCents: 200 }] });
+  expect((await mailed()).slice(3).sort()).toEqual(['80% used', 'spent']);
+});
+
+test('an alert that is still on record for a budget with room is dropped by the next claim', async () => {
+  const { server, shopper, mailed } = await funded(160);
+  await server.context.db.updateTable('program').set({ budgetAlert: 'budget_spent' }).execute();
+  await shopper.claim();
+  await shopper.claim();
+  expect(await mailed()).toEqual(['spent']);
 });
 
 test('an alert waits for a support address, and lapses with its budget', async () => {

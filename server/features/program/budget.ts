@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { formatCents } from '../../../src/utils/domain/money';
 import { isPostgres } from '../../platform/database/dialects';
 import { setLastStep } from '../../platform/database/lastStep';
+import { tryToCommitWith } from '../../platform/database/postgres';
 import { prepared } from '../../platform/database/prepared';
 import type { Db, Row, Trx } from '../../platform/database/tables';
 import type { BudgetAlert, LedgerEvent } from '../../platform/database/tables/money';
@@ -9,6 +10,9 @@ import { ApiError } from '../../platform/http/apiError';
 import { queueNotice } from '../notices/queue';
 
 const LOW_AT_PERCENT = 80;
+/** An alert stands until the budget has recovered by a tenth, so that a wobble about its mark mails nobody. */
+const LOW_ABOVE_PERCENT = 70;
+const SPENT_ABOVE_PERCENT = 90;
 /** Stands in for a Shelfie's reward in a program whose Shelfies earn nothing. */
 const SMALL_REWARD_CENTS = 25;
 const REWARD_EVENTS: LedgerEvent[] = ['submitted', 'approved', 'rejected', 'deleted', 'reopened'];
@@ -39,19 +43,39 @@ export function isBudgetSpent(funds: Omit<Funds, 'budgetAlert'>): boolean {
   return roomIn(funds) < Math.min(smallCents, funds.rewardCapCents || smallCents);
 }
 
-function alertFor(funds: Funds): BudgetAlert | null {
+function usesMoreThan({ budgetCents, budgetUsedCents }: Funds, percent: number): boolean {
+  return (budgetUsedCents ?? 0) * 100 > (budgetCents ?? 0) * percent;
+}
+
+function standingAlert(funds: Funds): BudgetAlert | null {
   const { budgetCents, budgetUsedCents, budgetAlert } = funds;
-  if (budgetCents === null || budgetAlert === 'budget_spent') return null;
+  if (budgetCents === null) return null;
   if (isBudgetSpent(funds)) return 'budget_spent';
-  return !budgetAlert && (budgetUsedCents ?? 0) * 100 >= budgetCents * LOW_AT_PERCENT ? 'budget_low' : null;
+  if (budgetAlert === 'budget_spent' && usesMoreThan(funds, SPENT_ABOVE_PERCENT)) return 'budget_spent';
+  if (budgetAlert && usesMoreThan(funds, LOW_ABOVE_PERCENT)) return 'budget_low';
+  return (budgetUsedCents ?? 0) * 100 >= budgetCents * LOW_AT_PERCENT ? 'budget_low' : null;
 }
 
 /** The caller holds the program's row, so each alert is raised once. */
-async function alertIfDue(trx: Trx, funds: Funds, now: Date): Promise<void> {
-  const kind = alertFor(funds);
-  if (!kind) return;
+async function updateAlert(trx: Trx, funds: Funds, now: Date): Promise<void> {
+  const kind = standingAlert(funds);
+  if (kind === funds.budgetAlert) return;
   await trx.updateTable('program').set({ budgetAlert: kind }).execute();
-  await queueNotice(trx, { kind }, now);
+  if (kind && funds.budgetAlert !== 'budget_spent') await queueNotice(trx, { kind }, now);
+}
+
+/**
+ * Matches no row if the increase could spend the budget or change `standingAlert`. Any other needs no decision, so it can
+ * travel with the commit, and the claims behind it at the program's row wait for the disk alone.
+ */
+function uneventfulIncrease(cents: number): string {
+  const used = `("budgetUsedCents" + ${cents})`;
+  return `update program set "budgetUsedCents" = ${used}
+    where ${used} + greatest("shelfieRewardCents", ${SMALL_REWARD_CENTS}) <= "budgetCents"
+    and case "budgetAlert"
+      when 'budget_spent' then ${used} * 100 > "budgetCents" * ${SPENT_ABOVE_PERCENT}
+      when 'budget_low' then ${used} * 100 > "budgetCents" * ${LOW_ABOVE_PERCENT}
+      else ${used} * 100 < "budgetCents" * ${LOW_AT_PERCENT} end`;
 }
 
 const addToUsed = prepared((db, { cents }: { cents: number }) =>
@@ -77,10 +101,11 @@ export function countAgainstBudget(trx: Trx, event: LedgerEvent, changeCents: nu
   const cents = (netChanges.get(trx) ?? 0) + changeCents;
   netChanges.set(trx, cents);
   setLastStep(trx, async () => {
-    const [funds] = cents === 0 ? [] : await addToUsed(trx, { cents });
+    if (cents === 0 || (cents > 0 && (await tryToCommitWith(trx, uneventfulIncrease(cents))))) return;
+    const [funds] = await addToUsed(trx, { cents });
     if (!funds) return;
     if (cents > 0 && roomIn(funds) < 0) throw budgetSpent(event, cents, Math.max(roomIn(funds) + cents, 0));
-    await alertIfDue(trx, funds, now);
+    await updateAlert(trx, funds, now);
   });
 }
 
@@ -106,5 +131,5 @@ export async function setBudget(trx: Trx, budgetCents: number | null, now: Date)
     .set({ budgetUsedCents: budgetCents === null ? null : rewardsStanding })
     .returning(FUNDS_COLUMNS)
     .executeTakeFirstOrThrow();
-  await alertIfDue(trx, funds, now);
+  await updateAlert(trx, funds, now);
 }

@@ -15,7 +15,9 @@ import {
   type TransactionSettings,
 } from 'kysely';
 import type { Deadlines } from './deadlines';
+import { isPostgres } from './dialects';
 import { type Answer, type Connection, type ConnectionPool, openPool } from './postgresPool';
+import type { Trx } from './tables';
 
 // A write to a socket costs more than most of these queries do, so statements travel together where no caller can tell.
 
@@ -57,7 +59,7 @@ function sharedReads(pool: ConnectionPool): Send {
 }
 
 /** What Kysely holds for one statement or one transaction. It takes a connection for all but a lone `select`. */
-export class Checkout implements DatabaseConnection {
+class Checkout implements DatabaseConnection {
   private connection: Connection | undefined;
   /** The answer to `begin`, while a transaction is open. */
   private begun: Promise<unknown> | undefined;
@@ -80,9 +82,10 @@ export class Checkout implements DatabaseConnection {
   }
 
   /** Does not wait for the answer, so `begin` travels with the first statement, which reports a failure of either. */
-  async begin({ isolationLevel, accessMode = '' }: TransactionSettings = {}): Promise<void> {
+  async begin({ isolationLevel, accessMode }: TransactionSettings = {}): Promise<void> {
     this.connection ??= await this.pool.connect();
-    this.begun ??= this.connection.begin(`${isolationLevel ? `isolation level ${isolationLevel}` : ''} ${accessMode}`);
+    const modes = [isolationLevel && `isolation level ${isolationLevel}`, accessMode];
+    this.begun ??= this.connection.begin(modes.join(' '));
     this.begun.catch(() => {});
   }
 
@@ -142,11 +145,20 @@ function createDriver(pool: ConnectionPool): Driver {
 }
 
 /** For a transaction, or a connection that is held. */
-export function withCheckout<Tables, Result>(
-  db: Kysely<Tables>,
+function withCheckout<Result>(
+  db: Pick<Trx, 'getExecutor'>,
   work: (checkout: Checkout) => Promise<Result>,
 ): Promise<Result> {
   return db.getExecutor().provideConnection((connection) => work(connection as Checkout));
+}
+
+/**
+ * Commits with one last update, in one trip, so that its row is locked for no longer than the commit takes.
+ * Gives false, with the transaction as it was, if the update matches no row, and on SQLite, where no trip is saved.
+ * The update takes no parameters, so it must hold no user's text.
+ */
+export async function tryToCommitWith(trx: Trx, update: string): Promise<boolean> {
+  return isPostgres(trx) && withCheckout(trx, (checkout) => checkout.commitWith(update));
 }
 
 /** Kysely's own lock belongs to a session. This one opens the migrations' transaction early, and ends with it. */

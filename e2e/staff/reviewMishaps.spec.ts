@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../../server/platform/time';
 import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { openOldest, openQueue } from '../support/steps/accountSteps';
-import { cleanClaims, secondReviewer, statusesOf, untilOpen } from '../support/steps/deskSteps';
+import { cleanClaim, cleanClaims, secondReviewer, statusesOf, untilOpen } from '../support/steps/deskSteps';
 import { button, field, openedDialog, shown } from '../support/steps/screenParts';
 
 /** Requests for `url` wait until the function that this gives is called. */
@@ -147,4 +147,30 @@ test('an account with no name is not called erased, and a note that comes too la
   await (await secondReviewer(server)).ok('POST', `/review/shoppers/${user.id}/suspend`, { note: 'Aliases.' });
   await button(dialog, 'Suspend').click();
   await expect(shown(page, 'This account was already suspended, so your note was not added.')).toBeVisible();
+});
+
+test('a receipt that cannot be read is approved only after the reviewer is told so, and says to go on', async ({
+  page,
+  server,
+}) => {
+  const shopper = await server.signIn();
+  const claim = await cleanClaim(shopper, 0);
+  const { photoStore } = server.context;
+  await photoStore.write(claim.receipt.photoKey, Buffer.alloc(5000));
+  await openOldest(page, server);
+  await untilOpen(page, claim);
+  await page.keyboard.press('a');
+  await openedDialog(page);
+  await page.keyboard.press('Enter');
+  await expect(shown(page, /This receipt has not been read/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expectAccessible(page);
+  expect(await statusesOf(shopper, [claim])).toEqual(['pending']);
+
+  await button(page, 'Approve unread').click();
+  await openedDialog(page);
+  await expect(shown(page, 'Approve without a reading?')).toBeVisible();
+  await expectAccessible(page);
+  await page.keyboard.press('Enter');
+  await expect.poll(() => statusesOf(shopper, [claim])).toEqual(['approved']);
 });

@@ -1,8 +1,8 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { startSweeps } from '../platform/jobs/sweeps';
 import { DAY_MS, MINUTE_MS } from '../platform/time';
 import { useGate } from '../testing/gate';
 import { useServer } from '../testing/useServer';
-import { startSweeps } from './sweeps';
 
 const HEALTHY = { status: 200, body: { id: 'program' } };
 const STALLED = { status: 503, body: { code: 'unavailable', message: 'Background work has stalled: tidy.' } };
@@ -13,7 +13,7 @@ async function useSweep(tidy, everyMs) {
   const realNow = performance.now.bind(performance);
   let skippedMs = 0;
   const elapsed = vi.spyOn(performance, 'now').mockImplementation(() => realNow() + skippedMs);
-  const stop = startSweeps(server.context, [[tidy, everyMs]]);
+  const stop = startSweeps(server.context, [{ name: 'tidy', everyMs, run: tidy }]);
   onTestFinished(() => {
     elapsed.mockRestore();
     void stop();

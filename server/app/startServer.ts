@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import { readTerms } from '../features/program/program';
 import type { Context } from '../platform/context';
 import { REQUEST_DEADLINES } from '../platform/database/deadlines';
+import { startSweeps } from '../platform/jobs/sweeps';
 import { SweepWatch } from '../platform/jobs/sweepWatch';
 import { OperatorError } from '../platform/operatorError';
 import { createReceiptReader } from '../platform/services/bedrock';
@@ -15,7 +16,7 @@ import { buildApp } from './buildApp';
 import { connectAirwallex } from './connectAirwallex';
 import { openDatabase } from './openDatabase';
 import { openPhotoStore, recordBucketInUse } from './openPhotoStore';
-import { startSweeps } from './sweeps';
+import { SWEEPS } from './sweeps';
 
 /** Longer than a receipt reading, and shorter than the 30 s that most supervisors wait before a kill. */
 const REQUESTS_DRAIN_MS = 20 * SECOND_MS;
@@ -88,7 +89,7 @@ async function listen(context: Context, options: ServerOptions, onStop: OnStop):
   // Known only now, since PORT may be 0.
   if (mode === 'trial') context.publicUrl ??= onLocalhost(url);
   await recordBucketInUse(context.db, context.settings);
-  if (!options.manualSweeps) stopSweeps = startSweeps(context);
+  if (!options.manualSweeps) stopSweeps = startSweeps(context, SWEEPS);
   return url;
 }
 

@@ -142,7 +142,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       await setTerms(server.context.db, changes);
     },
     async sweep() {
-      for (const [sweep] of SWEEPS) await sweep(server.context);
+      for (const { run } of SWEEPS) await run(server.context);
     },
     pause: () => server.stop(),
     async resume() {

@@ -30,7 +30,7 @@ const ADDRESSES: Record<Exclude<Name, (typeof ROOTS)[number]>, Address> = {
   BankDetails: { path: `${APP_PATHS.wallet}/bank`, parent: 'Wallet' },
   Settings: { path: APP_PATHS.settings },
   ReviewQueue: { path: `/app/queue/${FILTER}` },
-  ReviewDetail: { path: `/app/review/${UUID}/${FILTER}`, parent: 'ReviewQueue' },
+  ReviewDetail: { path: `${APP_PATHS.review(UUID)}/${FILTER}`, parent: 'ReviewQueue' },
   Decisions: { path: '/app/decisions', parent: 'ReviewQueue' },
   Program: { path: '/app/program', parent: 'ReviewQueue' },
   Shopper: { path: `/app/shoppers/${UUID}`, parent: 'ReviewQueue' },

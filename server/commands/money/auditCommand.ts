@@ -4,7 +4,9 @@ import { idField, noteField } from '../../../src/utils/domain/schemas/fields';
 import { countOf } from '../../../src/utils/domain/wording';
 import { type Audit, audit, type Mismatch, type Unsettled } from '../../features/money/ledger/audit';
 import { settleAccount } from '../../features/money/ledger/settlements';
+import { uncomparedTwins } from '../../features/review/judging/approvedTwins';
 import type { Db } from '../../platform/database/tables';
+import { jobsSetAside } from '../../platform/jobs/jobs';
 import { checked, withDatabase } from '../command';
 
 function describeMismatch(mismatch: Mismatch): string {
@@ -53,9 +55,22 @@ function report({ totals, mismatches, budgetMismatch, stuckPayouts, owedToErased
   ];
 }
 
+/** What the server cannot put right by itself, though no balance is wrong for it. */
+async function leftForStaff(db: Db): Promise<string[]> {
+  return [
+    ...(await uncomparedTwins(db)).map(
+      ({ firstId, secondId }) => `May show one receipt, and both are approved: claims ${firstId} and ${secondId}`,
+    ),
+    ...(await jobsSetAside(db)).map(
+      ({ kind, subject, failures, createdAt }) =>
+        `Set aside: the job "${kind}" for ${subject}, which has failed ${failures} times since ${createdAt}`,
+    ),
+  ];
+}
+
 export async function runAudit(db: Db): Promise<void> {
   const result = await audit(db, new Date());
-  console.log(report(result).join('\n'));
+  console.log([...report(result), ...(await leftForStaff(db))].join('\n'));
   const unsettledCount = result.owedToErased.length + result.advances.length;
   if (unsettledCount > 0) {
     console.log(`To be settled: ${countOf(unsettledCount, 'account')}. Record each with: settle ACCOUNT --note "HOW"`);

@@ -18,7 +18,7 @@ export async function changeAddress(db: Db, actor: Actor, change: AddressChange,
   await withUserLocked(db, userId, async (trx) => {
     if ((await readUser(trx, userId)).email !== from) throw new OperatorError(`No account has the address ${from}.`);
     await trx.updateTable('users').set({ email: to }).where('id', '=', userId).execute();
-    await addMailboxKey(trx, userId, to);
+    await addMailboxKey(trx, userId, to, now);
     await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
     await forgetPasskeys(trx, userId);
     await forgetSignIns(trx, from);

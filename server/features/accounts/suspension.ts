@@ -17,7 +17,7 @@ export function setSuspended(
     const suspendedAt = isSuspended ? now.toISOString() : null;
     await trx.updateTable('users').set({ suspendedAt }).where('id', '=', userId).execute();
     await addRecord(trx, actor, { action: isSuspended ? 'suspended' : 'restored', userId, note }, now);
-    await noteAccountChanged(trx, userId);
+    await noteAccountChanged(trx, userId, now);
     return true;
   });
 }

@@ -57,7 +57,7 @@ export async function upsertUser(
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ email, ...changes }))
     .returningAll()
     .executeTakeFirstOrThrow();
-  await addMailboxKey(db, user.id, email);
+  await addMailboxKey(db, user.id, email, now);
   return user;
 }
 

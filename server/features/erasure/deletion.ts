@@ -45,7 +45,7 @@ async function erase(trx: Trx, userId: string, now: Date): Promise<void> {
   await trx.deleteFrom('dailyUsage').where('userId', '=', userId).execute();
   await forgetPasskeys(trx, userId);
   await forgetSignIns(trx, user.email);
-  await forgetStaffNotes(trx, user);
+  await forgetStaffNotes(trx, user, now);
   await forgetNotices(trx, userId);
   await trx
     .updateTable('payouts')

@@ -82,9 +82,9 @@ async function eraseMentions(trx: Trx, user: User): Promise<void> {
 }
 
 /** Removes what staff kept of an account that is being erased: its links, the notes about it, and its name in others. */
-export async function forgetStaffNotes(trx: Trx, user: User): Promise<void> {
+export async function forgetStaffNotes(trx: Trx, user: User, now: Date): Promise<void> {
   const { id } = user;
-  for (const linkedId of await linkedIds(trx, id)) await noteAccountChanged(trx, linkedId);
+  for (const linkedId of await linkedIds(trx, id)) await noteAccountChanged(trx, linkedId, now);
   await trx.deleteFrom('linkKeys').where('userId', '=', id).execute();
   await eraseMentions(trx, user);
   await trx.updateTable('records').set({ note: null }).where('userId', '=', id).execute();

@@ -1,48 +1,45 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { isPostgres } from '../../platform/database/dialects';
 import { prepared } from '../../platform/database/prepared';
 import { inBatches } from '../../platform/database/snapshot';
-import type { Db, Trx } from '../../platform/database/tables';
-import type { FigureTables, Tally } from '../../platform/database/tables/figures';
+import type { Db, Row, Trx } from '../../platform/database/tables';
+import type { Tally } from '../../platform/database/tables/figures';
+import { jobSweep, runNext } from '../../platform/jobs/jobSweep';
+import type { Job } from '../../platform/jobs/jobs';
+import { isAnyReady } from '../../platform/jobs/leases';
+import type { JobHandler } from '../../platform/jobs/runJob';
+import { SECOND_MS } from '../../platform/time';
 import { rescuedUnits, rescuedValueCents } from './progress/rescued';
-import { type Countable, type Facts, factsOf, Tallies } from './tallies';
+import { type Countable, FACTS_VERSION, type Facts, factsOf, parseFacts, Tallies } from './tallies';
 
-/** Few enough that a batch keeps no request waiting for more than a few milliseconds. */
-const BATCH_SIZE = 100;
-const BUSY_SHARE = 0.7;
+const CHANGES_AT_ONCE = 100;
 
-// Each row says for itself whether it has changed since it was counted. So no commit can come too late to be noticed,
-// and those who change it have nothing to do. Spelled as in the partial index, which is used only when the two match.
-const state = sql<string>`status || coalesce("reviewedAt", '')`;
-const isUncounted = sql<boolean>`"countedState" <> ${state}`;
+/** With what it added to the tallies when it was last counted, if it ever was. */
+type Recountable = Countable & { version: number | null; facts: string | null };
 
-type Uncounted = Countable & { countedFacts: string | null };
-
-function countables(db: Db) {
+function toBeCounted(db: Db) {
   return db
-    .withTables<FigureTables>()
-    .selectFrom('submissions')
-    .select(['kind', 'status', 'localDate', 'storeName', 'rewardCents', 'rejectReason', 'submittedAt', 'reviewedAt'])
-    .select(['countedFacts', rescuedUnits.as('units'), rescuedValueCents.as('valueCents')]);
+    .selectFrom('jobs')
+    .innerJoin('submissions', 'submissions.id', 'subject')
+    .leftJoin('countedSubmissions as counted', 'counted.submissionId', 'submissions.id')
+    .select(['id', 'submissions.kind', 'status', 'localDate', 'storeName', 'rewardCents', 'rejectReason'])
+    .select(['submittedAt', 'reviewedAt', 'version', 'facts'])
+    .select([rescuedUnits.as('units'), rescuedValueCents.as('valueCents')])
+    .where('jobs.kind', '=', sql.lit('count'));
 }
 
-function oldestUncounted(db: Db, count: number) {
-  return db.selectFrom('submissions').select('id').where(isUncounted).orderBy('submittedAt').limit(sql.lit(count));
-}
-
-const markCounted = prepared((db, { id, facts }: { id: string; facts: string }) =>
+const storeCounted = prepared((db, counted: Row<'countedSubmissions'>) =>
   db
-    .withTables<FigureTables>()
-    .updateTable('submissions')
-    .set({ countedState: state, countedFacts: facts })
-    .where('id', '=', id),
+    .insertInto('countedSubmissions')
+    .values(counted)
+    .onConflict((conflict) =>
+      conflict.column('submissionId').doUpdateSet({ version: counted.version, facts: counted.facts }),
+    ),
 );
 
 const addToTally = prepared((db, change: Tally) =>
   db
-    .withTables<FigureTables>()
     .insertInto('tallies')
     .values(change)
     .onConflict((conflict) =>
@@ -58,62 +55,62 @@ const addToTally = prepared((db, change: Tally) =>
 export async function storeChanges(trx: Trx, changes: Tallies): Promise<void> {
   const all = changes.all();
   // Kysely's queue for a transaction takes time by the square of its length.
-  for (let start = 0; start < all.length; start += BATCH_SIZE) {
-    await Promise.all(all.slice(start, start + BATCH_SIZE).map((change) => addToTally(trx, change)));
+  for (let start = 0; start < all.length; start += CHANGES_AT_ONCE) {
+    await Promise.all(all.slice(start, start + CHANGES_AT_ONCE).map((change) => addToTally(trx, change)));
   }
 }
 
-function recount(tallies: Tallies, submission: Uncounted): Facts {
-  if (submission.countedFacts) tallies.count(submission, JSON.parse(submission.countedFacts), -1);
+/** Changes nothing if it throws. */
+function recount(tallies: Tallies, submission: Recountable): Facts {
+  const earlier = submission.facts === null ? undefined : parseFacts(submission.version, submission.facts);
   const facts = factsOf(submission);
+  if (earlier) tallies.count(submission, earlier, -1);
   tallies.count(submission, facts);
   return facts;
 }
 
-/** Gives how many it counted. It takes no user's lock, so it must not wait for a row: what is in use is left for later. */
-async function countBatch(trx: Trx): Promise<number> {
-  const oldest = oldestUncounted(trx, BATCH_SIZE);
-  const ids = (await (isPostgres(trx) ? oldest.forNoKeyUpdate().skipLocked() : oldest).execute()).map(({ id }) => id);
-  if (ids.length === 0) return 0;
-
-  // Read only now, since the statement that took the locks may have seen older items.
-  const batch = await countables(trx).select('id').where('id', 'in', ids).execute();
-  const changes = new Tallies();
-  await Promise.all(batch.map((row) => markCounted(trx, { id: row.id, facts: JSON.stringify(recount(changes, row)) })));
-  await storeChanges(trx, changes);
-  return ids.length;
+function count({ db }: Context, jobs: Job[]): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    // A server that has outstayed its lease must not take out what another has just taken out.
+    if (isPostgres(trx)) await sql`lock table tallies in exclusive mode`.execute(trx);
+    const subjects = jobs.map(({ subject }) => subject);
+    const changes = new Tallies();
+    const counted = (await toBeCounted(trx).where('subject', 'in', subjects).execute()).map((submission) => ({
+      submissionId: submission.id,
+      version: FACTS_VERSION,
+      facts: JSON.stringify(recount(changes, submission)),
+    }));
+    await Promise.all(counted.map((row) => storeCounted(trx, row)));
+    await storeChanges(trx, changes);
+  });
 }
+
+const counting: JobHandler = {
+  kind: 'count',
+  run: (context, job) => count(context, [job]).then(() => 'done'),
+  runTogether: count,
+};
+
+export const countingSweep = jobSweep('counting', 2 * SECOND_MS, [counting]);
 
 /** Brings the tallies up to date by one batch, and says whether that was all. */
-export async function countSome(db: Db): Promise<boolean> {
-  const isBehind = await oldestUncounted(db, 1).executeTakeFirst();
-  return !isBehind || (await db.transaction().execute(countBatch)) < BATCH_SIZE;
+export async function countSome(context: Context): Promise<boolean> {
+  await runNext(context, counting);
+  return !(await isAnyReady(context.db, 'count', context.now()));
 }
 
-/**
- * Also fills in what an earlier release stored. Requests come first: it rests between batches, and if they keep the
- * process busy meanwhile, what is left waits for a later pass.
- */
-export async function countSubmissions(
-  { db }: Context,
-  stopping?: AbortSignal,
-  progressed?: () => void,
-): Promise<void> {
-  while (!stopping?.aborted) {
-    const startMs = performance.now();
-    if (await countSome(db)) return;
-    progressed?.();
-    const beforeRest = performance.eventLoopUtilization();
-    await sleep(2 * (performance.now() - startMs));
-    if (performance.eventLoopUtilization(beforeRest).utilization > BUSY_SHARE) return;
+/** The tallies as they would be with everything counted, and the submissions that cannot be. It writes nothing. */
+export async function completeTallies(snapshot: Db): Promise<{ tallies: Tallies; uncountedIds: string[] }> {
+  const tallies = new Tallies(await snapshot.selectFrom('tallies').selectAll().execute());
+  const uncountedIds: string[] = [];
+  for await (const batch of inBatches(snapshot, toBeCounted(snapshot))) {
+    for (const submission of batch) {
+      try {
+        recount(tallies, submission);
+      } catch {
+        uncountedIds.push(submission.id);
+      }
+    }
   }
-}
-
-/** The tallies as they would be with everything counted. It writes nothing. */
-export async function completeTallies(snapshot: Db): Promise<Tallies> {
-  const tallies = new Tallies(await snapshot.withTables<FigureTables>().selectFrom('tallies').selectAll().execute());
-  for await (const batch of inBatches(snapshot, countables(snapshot).where(isUncounted))) {
-    for (const submission of batch) recount(tallies, submission);
-  }
-  return tallies;
+  return { tallies, uncountedIds };
 }

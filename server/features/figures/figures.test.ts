@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { connect } from '../../app/openDatabase';
 import { inSnapshot } from '../../platform/database/snapshot';
@@ -6,7 +5,7 @@ import { readStorageSettings } from '../../platform/settings/settings';
 import { MINUTE_MS } from '../../platform/time';
 import { useServer } from '../../testing/useServer';
 import { changeProgram } from '../program/changeProgram';
-import { countSome, countSubmissions } from './counting';
+import { countingSweep, countSome } from './counting';
 import { completeReport } from './figures';
 import { Activity, quickClaim, STORES } from './testing/activity';
 import { outputOf } from './testing/commands';
@@ -75,9 +74,12 @@ function secondConnection(server) {
 
 async function expectExact(server, reviewer, db) {
   // The report goes first, since the route counts what is left.
-  const { uncomparedTwins: _, ...report } = await inSnapshot(db, (snapshot) =>
-    completeReport(snapshot, reviewer.today()),
-  );
+  const {
+    uncomparedTwins: _,
+    uncountedIds,
+    ...report
+  } = await inSnapshot(db, (snapshot) => completeReport(snapshot, reviewer.today()));
+  expect(uncountedIds).toEqual([]);
   expect(report).toMatchObject(await recount(server));
   expect(await reviewer.ok('GET', '/figures')).toEqual(report);
 }
@@ -98,7 +100,8 @@ test('they stay exact while several connections count at once, during the activi
   const server = await useServer();
   const activity = await Activity.begin(server, 2);
   const counters = [secondConnection(server), secondConnection(server)];
-  for (let round = 0; round < 40; round++) await Promise.all([activity.run(3), ...counters.map((db) => countSome(db))]);
+  for (let round = 0; round < 40; round++)
+    await Promise.all([activity.run(3), ...counters.map((db) => countSome({ ...server.context, db }))]);
   await expectExact(server, activity.reviewer, counters[0]);
 }, 120_000);
 
@@ -111,11 +114,8 @@ test('what has never been counted is whole in the report at once, and on the scr
   expect(JSON.parse(await outputOf(server, 'report', '--json'))).toMatchObject(await recount(server));
   expect(await reviewer.ok('GET', '/figures')).toMatchObject({ isCounting: true, claims: { pending: 100 } });
   // A pass counts at least one batch.
-  for (let pass = 0; pass < 2; pass++) await countSubmissions(server.context);
-  const { rows } = await sql`select count(*) as count from submissions where "countedState" = ''`.execute(
-    server.context.db,
-  );
-  expect(rows).toEqual([{ count: 0 }]);
+  for (let pass = 0; pass < 2; pass++) await countingSweep.run(server.context);
+  expect(await server.context.db.selectFrom('jobs').selectAll().where('kind', '=', 'count').execute()).toEqual([]);
   expect(await reviewer.ok('GET', '/figures')).toMatchObject(await recount(server));
 }, 120_000);
 

@@ -2,18 +2,18 @@ import { sql } from 'kysely';
 import type { CalendarDate } from '../../../src/utils/domain/calendarDate';
 import type { DayFigures, Figures } from '../../../src/utils/domain/schemas/figures';
 import type { ListedStatus, Submission } from '../../../src/utils/domain/schemas/submissions';
+import type { Context } from '../../platform/context';
 import type { Db, Row } from '../../platform/database/tables';
-import type { FigureTables } from '../../platform/database/tables/figures';
 import { OperatorError } from '../../platform/operatorError';
 import { isBudgetSpent } from '../program/budget';
+import { type TwinPair, uncomparedTwins } from '../review/judging/approvedTwins';
 import { completeTallies, countSome } from './counting';
 import { forecast, spendOf } from './forecast';
 import { Tallies, TOPICS } from './tallies';
-import { type TwinPair, uncomparedTwins } from './uncomparedTwins';
 
 const TOP_STORES = 10;
 
-export type Report = Figures & { uncomparedTwins: TwinPair[] };
+export type Report = Figures & { uncomparedTwins: TwinPair[]; uncountedIds: string[] };
 
 type Totals = Pick<Figures, 'claims' | 'shelfies' | 'rescued' | 'days'> & { pendingCents: number };
 
@@ -97,7 +97,7 @@ function figuresFrom(tallies: Tallies, program: Row<'program'>, today: CalendarD
 
 /** Those that the figures show. There can be any number of stores, so the rest of them are not read. */
 async function leadingTallies(db: Db): Promise<Tallies> {
-  const tallies = db.withTables<FigureTables>().selectFrom('tallies').selectAll();
+  const tallies = db.selectFrom('tallies').selectAll();
   const [bounded, stores] = await Promise.all([
     tallies.where('topic', 'in', [TOPICS.day, TOPICS.reason, TOPICS.wait]).execute(),
     tallies
@@ -121,14 +121,16 @@ async function leadingTallies(db: Db): Promise<Tallies> {
 }
 
 /** For a request, whose cost must not grow with the program. It counts one batch first, to show the latest decisions. */
-export async function currentFigures(db: Db, today: CalendarDate): Promise<Figures> {
-  const isCounted = await countSome(db);
+export async function currentFigures(context: Context, today: CalendarDate): Promise<Figures> {
+  const { db } = context;
+  const isCounted = await countSome(context);
   const [tallies, program] = await Promise.all([leadingTallies(db), readProgram(db)]);
   return { ...figuresFrom(tallies, program, today), isCounting: !isCounted };
 }
 
 /** For a command, which has the time to count whatever no server has. */
 export async function completeReport(snapshot: Db, today: CalendarDate): Promise<Report> {
-  const figures = figuresFrom(await completeTallies(snapshot), await readProgram(snapshot), today);
-  return { ...figures, uncomparedTwins: await uncomparedTwins(snapshot) };
+  const { tallies, uncountedIds } = await completeTallies(snapshot);
+  const figures = figuresFrom(tallies, await readProgram(snapshot), today);
+  return { ...figures, uncomparedTwins: await uncomparedTwins(snapshot), uncountedIds };
 }

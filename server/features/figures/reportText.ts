@@ -50,6 +50,15 @@ function twinLines(pairs: Report['uncomparedTwins']): string[] {
   ];
 }
 
+function uncountedLines(ids: string[]): string[] {
+  if (ids.length === 0) return [];
+  return [
+    '',
+    `The latest change to ${countOf(ids.length, 'submission')} could not be counted, because of damaged data:`,
+    ...ids,
+  ];
+}
+
 export function reportText(figures: Report): string {
   const { claims, shelfies, topStores, rejections, days } = figures;
   return [
@@ -76,5 +85,6 @@ export function reportText(figures: Report): string {
       days.map((day) => [day.date, day.claims, day.shelfies, formatCents(day.spendCents)]),
     ),
     ...twinLines(figures.uncomparedTwins),
+    ...uncountedLines(figures.uncountedIds),
   ].join('\n');
 }

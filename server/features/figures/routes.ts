@@ -7,7 +7,9 @@ import { currentFigures } from './figures';
 import { rescuedBy } from './progress/rescued';
 import { usualWaits } from './progress/usualWaits';
 
-export function figureRoutes(api: Api, { db, now }: Context): void {
+export function figureRoutes(api: Api, context: Context): void {
+  const { db, now } = context;
+
   api.get(
     '/rescued',
     { schema: { summary: 'What the caller has rescued and earned so far', response: { 200: rescuedSchema } } },
@@ -26,6 +28,6 @@ export function figureRoutes(api: Api, { db, now }: Context): void {
   api.get(
     '/figures',
     { config: { access: 'reviewer' }, schema: { summary: "The program's figures", response: { 200: figuresSchema } } },
-    ({ caller }) => currentFigures(db, dateInZone(now(), caller.user.timeZone)),
+    ({ caller }) => currentFigures(context, dateInZone(now(), caller.user.timeZone)),
   );
 }

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { CalendarDate } from '../../../src/utils/domain/calendarDate';
 import type { Row } from '../../platform/database/tables';
 import type { Tally } from '../../platform/database/tables/figures';
@@ -25,15 +26,25 @@ export type Countable = Pick<
  * All that a submission adds to the tallies, beyond its date and kind. It is stored with the submission, so that
  * exactly that is taken out again after a change, even if a later release groups stores in another way.
  */
-export type Facts = [
-  status: Row<'submissions'>['status'],
-  rewardCents: number,
-  units: number,
-  valueCents: number,
-  waitMinutes: number | null,
-  reason: string | null,
-  store: [key: string, name: string] | null,
-];
+export type Facts = z.infer<typeof factsSchema>;
+
+/** A change to `factsSchema` needs a new version, and a way to take out what the old one counted. */
+export const FACTS_VERSION = 1;
+
+const factsSchema = z.tuple([
+  z.enum(['pending', 'approved', 'rejected', 'deleted']),
+  z.int().describe('reward, in cents'),
+  z.int().describe('units rescued'),
+  z.int().describe('their value, in cents'),
+  z.number().nullable().describe('minutes to its decision'),
+  z.string().nullable().describe('reason for its rejection'),
+  z.tuple([z.string(), z.string()]).nullable().describe("its store's key and name"),
+]);
+
+export function parseFacts(version: number | null, json: string): Facts {
+  if (version !== FACTS_VERSION) throw new Error(`Counted facts of version ${version} are not known`);
+  return factsSchema.parse(JSON.parse(json));
+}
 
 export function factsOf(submission: Countable): Facts {
   const { kind, status, rewardCents, units, valueCents, submittedAt, reviewedAt } = submission;

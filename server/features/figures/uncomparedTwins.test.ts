@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { upcNumber } from '../../testing/fixtures';
+import { uncomparedTwins } from '../review/judging/approvedTwins';
 import { claimPaper, drawPapers, RETYPED, runOutOfTime, useReaders, useScene } from '../submissions/testing/papers';
 import { outputOf } from './testing/commands';
-import { uncomparedTwins } from './uncomparedTwins';
 
 useReaders();
 
@@ -12,7 +12,7 @@ test('two photos of one paper that were approved unread are named, until a revie
   const restoreTime = runOutOfTime();
   const earlier = await claimPaper(first, morning);
   const later = await claimPaper(second, morningAgain, { ...RETYPED, items: [{ upc: upcNumber(2) }] });
-  for (const { id } of [earlier, later]) await reviewer.ok('POST', `/review/${id}/approve`);
+  for (const { id } of [earlier, later]) await reviewer.ok('POST', `/review/${id}/approve`, { despiteUnread: true });
   restoreTime();
   await server.sweep();
   expect(await outputOf(server, 'report')).toContain([earlier.id, later.id].sort().join(' and '));

@@ -105,3 +105,15 @@ export function budgetLetter({ kind, createdAt }: Row<'notices'>, budgetCents: n
     ],
   };
 }
+
+export function paidTwinLetter({ subject }: Row<'notices'>, publicUrl: string | null): Letter {
+  const claims = (subject ?? '').split(' ').map((id) => (publicUrl ? publicUrl + APP_PATHS.review(id) : id));
+  return {
+    subject: 'One receipt may have been approved twice',
+    paragraphs: [
+      'These two claims were both approved before it was known that they may show one receipt. No reviewer had compared them.',
+      claims.join('\n'),
+      'If they do, reopen the later one and reject it, before its money is withdrawn. The audit command lists them until then.',
+    ],
+  };
+}

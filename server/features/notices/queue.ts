@@ -7,6 +7,8 @@ export type NewNotice =
   /** `subject` is the id of the submission or payout, the bank account's last four digits, or the passkey's name. */
   | { kind: 'decision' | 'payout_paid' | 'payout_failed' | 'bank_account' | 'passkey'; userId: string; subject: string }
   | { kind: 'money_left'; userId: string }
+  /** `subject` is the two claims' ids, with a space between. */
+  | { kind: 'paid_twin'; subject: string }
   | { kind: BudgetAlert };
 
 /** Gives a reviewer time to undo a slip before it is mailed. */

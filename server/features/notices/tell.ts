@@ -12,6 +12,7 @@ import {
   type Letter,
   moneyLeftLetter,
   paidLetter,
+  paidTwinLetter,
   passkeyLetter,
 } from './letters';
 
@@ -23,9 +24,13 @@ const LOOK_AGAIN_MS = 5 * MINUTE_MS;
 async function tellOperator(context: Context, notice: Notice): Promise<Outcome> {
   const program = await context.db.selectFrom('program').selectAll().executeTakeFirstOrThrow();
   const { budgetCents, budgetUsedCents, supportEmail } = program;
-  if (budgetCents === null) return 'needless';
+  const letter =
+    notice.kind === 'paid_twin'
+      ? paidTwinLetter(notice, context.publicUrl)
+      : budgetCents !== null && budgetLetter(notice, budgetCents, budgetUsedCents ?? 0);
+  if (!letter) return 'needless';
   if (!supportEmail) return { until: shifted(context.now(), LOOK_AGAIN_MS) };
-  return deliver(context, supportEmail, budgetLetter(notice, budgetCents, budgetUsedCents ?? 0), notice.id);
+  return deliver(context, supportEmail, letter, notice.id);
 }
 
 async function letterFor({ db, now }: Context, to: Addressee, notice: Notice): Promise<Letter | null> {

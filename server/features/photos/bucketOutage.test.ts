@@ -1,12 +1,12 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { startSweeps } from '../../app/sweeps';
+import { startSweeps } from '../../platform/jobs/sweeps';
 import { DAY_MS, MINUTE_MS } from '../../platform/time';
 import { photoForm, uniquePhoto } from '../../testing/fixtures';
 import { useGate } from '../../testing/gate';
 import { useBucketStandIn } from '../../testing/standIns/bucketStandIn';
 import { useServer } from '../../testing/useServer';
-import { readQueuedSubmissions } from '../submissions/reading/photoReading';
-import { claimPaper, drawPapers, useReaders, useScene } from '../submissions/testing/papers';
+import { readingSweep } from '../submissions/reading/photoReading';
+import { claimPaper, drawPapers, readingJobs, useReaders, useScene } from '../submissions/testing/papers';
 import { removeUnneededPhotos } from './storedPhotos';
 import { filesIn } from './testing/uploads';
 
@@ -73,7 +73,9 @@ test('a sweep that waits for the bucket does not make the server unhealthy', asy
   await shopper.upload();
   await shopper.ok('DELETE', '/me', { confirm: 'DELETE' });
   bucket.faultFor = () => 'AccessDenied';
-  onTestFinished(startSweeps(server.context, [[removeUnneededPhotos, MINUTE_MS]]));
+  onTestFinished(
+    startSweeps(server.context, [{ name: 'removeUnneededPhotos', everyMs: MINUTE_MS, run: removeUnneededPhotos }]),
+  );
   await expect.poll(() => server.logLines.join(), { timeout: 20_000 }).toContain('removeUnneededPhotos failed');
   vi.spyOn(performance, 'now').mockReturnValue(performance.now() + 10 * MINUTE_MS);
   expect(server.context.sweepWatch.stalled()).toEqual([]);
@@ -84,20 +86,20 @@ test('a reading outlasts any outage, and no claim is approved unread meanwhile',
   const { server, first, reviewer } = await useScene({ environment: { ...bucket.environment, BEDROCK_MODEL_ID: '' } });
   const { id, receipt } = await claimPaper(first, (await drawPapers()).morning);
   const { db } = server.context;
-  const queued = () => db.selectFrom('submissions').select(['readTurn', 'readFailures']).executeTakeFirst();
+  const queued = () => readingJobs(db).execute();
 
   bucket.faultFor = () => 'NoSuchBucket';
   for (let pass = 0; pass < 5; pass++) {
-    await expect(readQueuedSubmissions(server.context)).rejects.toThrow('NoSuchBucket');
-    server.clock.advance(2 * MINUTE_MS);
+    await readingSweep.run(server.context);
+    server.clock.advance(15 * MINUTE_MS);
   }
   expect(await first.send('POST', '/receipts/read', { photoKey: receipt.photoKey })).toMatchObject(UNAVAILABLE);
   expect(await reviewer.send('POST', `/review/${id}/approve`)).toMatchObject(UNAVAILABLE);
-  expect(await queued()).toEqual({ readTurn: 0, readFailures: 0 });
+  expect(await queued()).toMatchObject([{ tries: 5, failures: 0 }]);
 
   bucket.faultFor = undefined;
   await server.sweep();
-  expect(await queued()).toEqual({ readTurn: null, readFailures: 0 });
+  expect(await queued()).toEqual([]);
   const photo = db.selectFrom('photos').select('fingerprint').where('key', '=', receipt.photoKey);
   expect(await photo.executeTakeFirst()).toEqual({ fingerprint: expect.any(String) });
 });

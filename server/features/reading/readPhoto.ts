@@ -1,6 +1,7 @@
 import type { Context } from '../../platform/context';
 import type { TaskOptions } from '../../platform/workers/options';
 import { recordPictureHash } from '../photos/storedPhotos';
+import type { OwnReading } from './fingerprint/fingerprint';
 import { canRead, MOST_READER_BYTES, readers, reportFailure } from './readers';
 import { findReadPhoto, isRead, type ReadPhoto, type Sought, storeReading } from './stored/storedReadings';
 import { findReadReceipt, storeLongReading } from './stored/storedReceipts';
@@ -9,6 +10,12 @@ import { inLine, type Wait } from './waiting';
 /** A JPEG's headers take about half of this, which leaves too little for a word or a barcode. */
 const FEWEST_LEGIBLE_BYTES = 1024;
 
+const BLANK_RECEIPT: OwnReading = {
+  findings: { storeName: null, purchaseDate: null, totalCents: null, minuteOfDay: null, lines: [] },
+  fingerprint: '',
+};
+const BLANK_LABEL = { findings: { barcode: null, dates: [] } };
+
 /** `done` includes finding nothing. `failed` is this photo's fault, and `postponed` is not. */
 export type ReadOutcome = 'done' | 'failed' | 'postponed';
 
@@ -16,6 +23,8 @@ type Task<Reading> = {
   /** The photos, or nothing once they are read. */
   findUnread(): Promise<ReadPhoto[] | undefined>;
   read(jpegs: Buffer[], turn: TaskOptions): Promise<Reading>;
+  /** What is stored for photos that are too small to show anything. */
+  nothing: Reading;
   store(reading: Reading): Promise<void>;
 };
 
@@ -32,7 +41,7 @@ async function readUnread<Reading extends object>(
     context.log.warn({ photoKey }, 'A photo could not be read, because its file is missing');
     return 'failed';
   }
-  if (jpegs.every(({ length }) => length < FEWEST_LEGIBLE_BYTES)) return 'done';
+  if (jpegs.every(({ length }) => length < FEWEST_LEGIBLE_BYTES)) return task.store(task.nothing).then(() => 'done');
   if (!canRead()) return 'postponed';
 
   const reading = await task
@@ -76,6 +85,7 @@ export function readPhoto(context: Context, key: string, sought: Sought, wait?: 
     {
       findUnread: () => findReadPhoto(db, key).then((photo) => (photo && !isRead(photo, sought) ? [photo] : undefined)),
       read: ([jpeg], turn) => readers.run(sought, jpeg as Buffer, turn),
+      nothing: sought === 'receipt' ? BLANK_RECEIPT : BLANK_LABEL,
       store: (reading) => storeReading(db, key, sought, reading),
     },
     wait,
@@ -91,6 +101,7 @@ export function readReceiptPhotos(context: Context, keys: string[], wait?: Wait)
     {
       findUnread: () => findReadReceipt(db, keys).then((found) => (found?.receipt ? undefined : found?.sections)),
       read: (jpegs, turn) => readers.run('longReceipt', jpegs, turn),
+      nothing: { whole: BLANK_RECEIPT, sections: keys.map(() => BLANK_RECEIPT) },
       store: (reading) => storeLongReading(db, keys, reading),
     },
     wait,

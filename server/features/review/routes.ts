@@ -17,10 +17,11 @@ import {
 } from '../../../src/utils/domain/schemas/staff';
 import type { Context } from '../../platform/context';
 import { type Api, idParams, noContent } from '../../platform/http/api';
+import { releaseHolds } from '../submissions/queueEntries';
 import { approve, reject } from './desk/decide';
 import { reopen } from './desk/reopen';
 import { showReview } from './desk/review';
-import { holdNext, releaseHolds } from './queue/holds';
+import { holdNext } from './queue/holds';
 import { decisionsPage, queuePage } from './queue/queue';
 import { changeSuspension, showShopper } from './shoppers';
 

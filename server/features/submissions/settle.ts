@@ -10,6 +10,7 @@ import { withUserLocked } from '../accounts/users';
 import { ledger } from '../money/ledger/ledger';
 import { queueNotice } from '../notices/queue';
 import { releasePhotos } from '../photos/uses';
+import { enterQueue, leaveQueue } from './queueEntries';
 import { NO_DECISION } from './sending/newSubmission';
 import { findOwn, findStored, type Sender, type StoredSubmission, toSubmission } from './storedSubmissions';
 
@@ -30,7 +31,6 @@ export type Outcome =
     }
   | { status: 'deleted' };
 
-/** Any change of status ends its hold, and has the queue's marks worked out again. */
 async function changeStatus(
   trx: Trx,
   { submission: { id }, items }: StoredSubmission,
@@ -39,8 +39,8 @@ async function changeStatus(
 ): Promise<Revised> {
   const submission = await trx
     .updateTable('submissions')
-    .set({ ...changes, heldBy: null, holdEndsAt: null, marks: null, isClean: 0, marksDue: 1 })
-    .set((row) => ({ revision: row('revision', '+', 1), marksVersion: row('marksVersion', '+', 1) }))
+    .set(changes)
+    .set((row) => ({ revision: row('revision', '+', 1) }))
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -83,6 +83,7 @@ export async function settleSubmission(
   const { declinedItems, ...changes } = { declinedItems: [], ...outcome };
   const reviewedAt = outcome.status === 'deleted' ? null : now.toISOString();
   const settled = await changeStatus(trx, stored, { ...changes, reviewedAt }, declinedItems);
+  await leaveQueue(trx, stored.submission, now);
   const grantedCents = outcome.status === 'approved' ? outcome.rewardCents : 0;
   await ledger.release(trx, outcome.status, { id, userId, amountCents: rewardCents }, grantedCents, now);
   const photoKeys = submissionPhotos(settled).map(({ key }) => key);
@@ -91,10 +92,11 @@ export async function settleSubmission(
   return settled;
 }
 
-/** The one way back, under the owner's lock. It rejoins the reading queue, which skips a decided submission's labels. */
+/** The one way back, under the owner's lock. */
 export async function unsettleSubmission(trx: Trx, stored: StoredSubmission, now: Date): Promise<Revised> {
   const rewardCents = await ledger.reopen(trx, stored.submission, now);
-  return changeStatus(trx, stored, { ...NO_DECISION, status: 'pending', rewardCents, readTurn: 0, readFailures: 0 });
+  await enterQueue(trx, stored.submission, now);
+  return changeStatus(trx, stored, { ...NO_DECISION, status: 'pending', rewardCents });
 }
 
 export function deleteSubmission({ db, now }: Context, { id, kind, userId }: Sender): Promise<Submission> {

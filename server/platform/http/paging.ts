@@ -20,8 +20,13 @@ export function positionOf(cursor: string | undefined, order: 'newest first' | '
   return cursor ? decode(cursor) : { at: order === 'newest first' ? '9999' : '', id: '' };
 }
 
-export function past(timeColumn: string, direction: '<' | '>', { at, id }: Position): Expression<SqlBool> {
-  return sql`(${sql.ref(timeColumn)}, id) ${sql.raw(direction)} (${at}, ${id})`;
+export function past(
+  timeColumn: string,
+  direction: '<' | '>',
+  { at, id }: Position,
+  idColumn = 'id',
+): Expression<SqlBool> {
+  return sql`(${sql.ref(timeColumn)}, ${sql.ref(idColumn)}) ${sql.raw(direction)} (${at}, ${id})`;
 }
 
 /** `rows` holds one more than a page when there is a next page. */

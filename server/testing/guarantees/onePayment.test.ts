@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { storeReading } from '../../features/reading/stored/storedReadings';
-import { claimPaper, drawPapers } from '../../features/submissions/testing/papers';
+import { claimPaper, drawPapers, readingJobs } from '../../features/submissions/testing/papers';
 import { printedReading } from '../../features/submissions/testing/printedReading';
 import { uniquePhoto } from '../fixtures';
 import { useServer } from '../useServer';
@@ -32,7 +32,7 @@ test('two reviewers approve the two halves of a pair at once, in two processes: 
   const reviewers = await twoReviewers(server);
   const claims = await twice(async (half) => claimPaper(await server.signIn(), [morning, morningAgain][half], {}));
   // So that a slow machine cannot run either approval into its wait's end.
-  const queued = () => server.context.db.selectFrom('submissions').select('id').where('readTurn', '>=', 0).execute();
+  const queued = () => readingJobs(server.context.db).execute();
   await expect.poll(queued, { timeout: 50_000 }).toEqual([]);
 
   const { counts } = await race(claims.map((claim, half) => approval(reviewers[half], claim)));
@@ -91,15 +91,15 @@ test('a server that is killed while it reads loses no reading', async () => {
   const server = await useServer();
   const { id } = await claimPaper(await server.signIn(), morning, {});
   const doomed = await processes.serve(server.environment);
-  const stored = server.context.db.selectFrom('submissions');
-  const lease = async () => (await stored.select('readLeaseEndsAt').executeTakeFirst()).readLeaseEndsAt;
+  const jobs = readingJobs(server.context.db);
+  const lease = async () => (await jobs.executeTakeFirst()).leaseEndsAt;
   await expect.poll(lease, { interval: 10, timeout: 20_000 }).not.toBeNull();
   await doomed.stop('SIGKILL');
 
   server.clock.set(await lease());
   server.clock.advance(1);
   await server.sweep();
-  expect(await stored.select('readTurn').execute()).toEqual([{ readTurn: null }]);
+  expect(await jobs.execute()).toEqual([]);
   expect((await (await server.reviewer()).ok('GET', `/review/${id}`)).reading).toMatchObject({ totalCents: 1048 });
 }, 90_000);
 
@@ -121,8 +121,9 @@ test('where the runtime cannot load, the server says so, shoppers type, and read
     unavailable: true,
   });
   expect(await printed(/.*The photo reader cannot load.*/)).toContain('No build for this platform');
-  await reviewer.ok('POST', `/review/${(await shopper.claim({ receipt: { photoKey } })).id}/approve`);
+  const { id } = await shopper.claim({ receipt: { photoKey } });
+  expect((await reviewer.send('POST', `/review/${id}/approve`)).body.code).toBe('receipt_unread');
+  await reviewer.ok('POST', `/review/${id}/approve`, { despiteUnread: true });
   await shopper.ok('GET', '/health');
-  const queued = server.context.db.selectFrom('submissions').select('readFailures').where('readTurn', 'is not', null);
-  expect(await queued.execute()).toEqual([{ readFailures: 0 }]);
+  expect(await readingJobs(server.context.db).execute()).toMatchObject([{ failures: 0 }]);
 });

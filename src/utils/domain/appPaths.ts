@@ -3,5 +3,6 @@ export const APP_PATHS = {
   history: '/app/history',
   wallet: '/app/wallet',
   settings: '/app/settings',
+  review: (id: string): string => `/app/review/${id}`,
   submission: (kind: string, id: string): string => `/app/${kind}/${id}`,
 };

@@ -13,9 +13,9 @@ export function secretIdOf(airwallex: AirwallexClient): string {
 }
 
 /** Under the user's lock. Banks ignore leading zeros. */
-export function addBankKey(trx: Db, airwallex: AirwallexClient, userId: string, bank: BankNumbers): Promise<void> {
+export function addBankKey(trx: Db, { airwallex, now }: Context, userId: string, bank: BankNumbers): Promise<void> {
   const linkKey = airwallex.keyedHash(`bank account ${bank.routingNumber} ${bank.accountNumber.replace(/^0+/, '')}`);
-  return addLinkKey(trx, { userId, linkKey, kind: 'bank', secretId: secretIdOf(airwallex) });
+  return addLinkKey(trx, { userId, linkKey, kind: 'bank', secretId: secretIdOf(airwallex) }, now());
 }
 
 function unkeyedAccounts({ db, airwallex }: Context): Promise<{ id: string; payoutAccountId: string }[]> {
@@ -56,7 +56,7 @@ export async function keyBankAccounts(
     } catch (error) {
       if (isOutage(error)) return log.warn({ err: error }, 'Bank accounts could not be compared, and will be later');
     }
-    if (bank) await withUserLocked(db, id, async (trx, user) => user.deletedAt ?? addBankKey(trx, airwallex, id, bank));
+    if (bank) await withUserLocked(db, id, async (trx, user) => user.deletedAt ?? addBankKey(trx, context, id, bank));
     else unreadCount++;
     progressed?.();
   }

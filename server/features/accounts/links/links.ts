@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import type { LinkedAccount } from '../../../../src/utils/domain/schemas/staff';
 import { prepared } from '../../../platform/database/prepared';
 import type { Db, Row } from '../../../platform/database/tables';
+import { stageJobs } from '../../../platform/jobs/jobs';
 
 const GMAIL_HOSTS = ['gmail.com', 'googlemail.com'];
 
@@ -13,23 +13,23 @@ export function mailboxKey(email: string): string {
 }
 
 /** Has the queue's marks worked out again, for this account and those linked to it. */
-export async function noteAccountChanged(db: Db, userId: string): Promise<void> {
-  await db.insertInto('changedAccounts').values({ id: randomUUID(), userId }).execute();
+export async function noteAccountChanged(db: Db, userId: string, now: Date): Promise<void> {
+  await stageJobs(db, [{ kind: 'mark account', subject: userId, userId }], now);
 }
 
 /** An account keeps its keys until it is erased, so a new address or bank account sheds no link. */
-export async function addLinkKey(db: Db, key: Row<'linkKeys'>): Promise<void> {
+export async function addLinkKey(db: Db, key: Row<'linkKeys'>, now: Date): Promise<void> {
   const added = await db
     .insertInto('linkKeys')
     .values(key)
     .onConflict((conflict) => conflict.doNothing())
     .returning('userId')
     .executeTakeFirst();
-  if (added) await noteAccountChanged(db, key.userId);
+  if (added) await noteAccountChanged(db, key.userId, now);
 }
 
-export function addMailboxKey(db: Db, userId: string, email: string): Promise<void> {
-  return addLinkKey(db, { userId, linkKey: mailboxKey(email), kind: 'mailbox', secretId: null });
+export function addMailboxKey(db: Db, userId: string, email: string, now: Date): Promise<void> {
+  return addLinkKey(db, { userId, linkKey: mailboxKey(email), kind: 'mailbox', secretId: null }, now);
 }
 
 /** A row for each key that another account shares with this one. */

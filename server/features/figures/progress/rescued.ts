@@ -4,8 +4,8 @@ import { prepared } from '../../../platform/database/prepared';
 import type { Db } from '../../../platform/database/tables';
 
 function overRescuedItems(amount: RawBuilder<number>): RawBuilder<number> {
-  return sql`case when status = 'approved' and kind = 'claim' then (
-    select coalesce(sum(${amount}), 0) from items where "submissionId" = submissions.id and declined = 0
+  return sql`case when status = 'approved' and submissions.kind = 'claim' then (
+    select coalesce(sum(${amount}), 0) from items where items."submissionId" = submissions.id and declined = 0
   ) else 0 end`;
 }
 

@@ -35,8 +35,8 @@ const ACTIONS = [
 
 type Action = (typeof ACTIONS)[number];
 
-/** Records a photo with no file, since converting real ones would take most of the time. */
-async function photoOf({ context: { db }, clock }: TestServer, { user }: Account): Promise<string> {
+/** Stores the smallest of files as a photo, since converting real ones would take most of the time. */
+async function photoOf({ context: { db, photoStore }, clock }: TestServer, { user }: Account): Promise<string> {
   const photo = {
     key: newPhotoKey(clock.now()),
     userId: user.id,
@@ -44,6 +44,7 @@ async function photoOf({ context: { db }, clock }: TestServer, { user }: Account
     createdAt: clock.now().toISOString(),
   };
   await db.insertInto('photos').values(photo).execute();
+  await photoStore.write(photo.key, Buffer.from(photo.key));
   return photo.key;
 }
 

@@ -72,7 +72,7 @@ export async function savePayoutAccount(
   const saved = await withUserLocked(context.db, userId, async (trx, user) => {
     if (user.deletedAt) return retireBeneficiary(trx, { id: userId, payoutAccountId });
     if (user.payoutAccountId !== payoutAccountId) await retireBeneficiary(trx, user);
-    await addBankKey(trx, context.airwallex, userId, account);
+    await addBankKey(trx, context, userId, account);
     const payoutLast4 = account.accountNumber.slice(-4);
     await queueNotice(trx, { kind: 'bank_account', userId, subject: payoutLast4 }, context.now());
     return trx

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS, shifted, type Timestamp } from '../../../platform/time';
+import { backOffMs, DAY_MS, MINUTE_MS, SECOND_MS, shifted, type Timestamp } from '../../../platform/time';
 import type { PayoutRow } from '../payouts/storedPayouts';
 
 const FIRST_WAIT_MS = 4 * SECOND_MS;
@@ -10,7 +10,7 @@ const STANDS_PAID_AFTER_MS = 7 * DAY_MS;
 const CLOCK_MARGIN_MS = 5 * MINUTE_MS;
 
 export function nextCheckAfter(checkCount: number, now: Date): Timestamp {
-  return shifted(now, Math.min(FIRST_WAIT_MS * 2 ** checkCount, LONGEST_WAIT_MS));
+  return shifted(now, backOffMs(checkCount, FIRST_WAIT_MS, LONGEST_WAIT_MS));
 }
 
 /** No check is booked further ahead than these. One that is was booked by a wrong clock, and is due. */

@@ -56,11 +56,17 @@ function grantFor(items: Items, approval: Approval, reviewer: Caller): Grant {
   return { rewardCents, declinedItems, approvalNote };
 }
 
-function describe(items: Items, { rewardCents, declinedItems }: Grant, distinctFrom: string[]): string {
+function describe(
+  items: Items,
+  { rewardCents, declinedItems }: Grant,
+  { distinctFrom }: Approval,
+  isUnread: boolean,
+): string {
   return [
     `${formatCents(rewardCents)} (submitted at ${formatCents(submittedCents(items))})`,
     ...declinedItems.map((index) => `item ${index + 1} declined`),
-    ...distinctFrom.map((id) => `another receipt than ${id}`),
+    ...[...new Set(distinctFrom)].map((id) => `another receipt than ${id}`),
+    ...(isUnread ? ['receipt unread'] : []),
   ].join(', ');
 }
 
@@ -71,18 +77,17 @@ export async function approve(context: Context, reviewer: Caller, id: string, ap
   const { userId } = submission;
   const reviewerId = reviewer.user.id;
   const grant = grantFor(stored.items, approval, reviewer);
-  const distinctFrom = [...new Set(approval.distinctFrom)];
   if (submission.status === 'pending') await awaitReadings(context, stored);
 
   return withUserLocked(db, userId, (trx) => {
-    const settle = async (): Promise<Revised> => {
+    const settle = async (isUnread: boolean): Promise<Revised> => {
       const outcome = { status: 'approved', reviewerId, ...grant } as const;
       const approved = await settleSubmission(trx, id, outcome, now(), approval.revision);
-      const facts = { detail: describe(stored.items, grant, distinctFrom), note: approval.note };
+      const facts = { detail: describe(stored.items, grant, approval, isUnread), note: approval.note };
       await addRecord(trx, { userId: reviewerId }, { action: 'approved', userId, submissionId: id, ...facts }, now());
       return approved;
     };
-    return submission.kind === 'claim' ? approveClaim(trx, submission, distinctFrom, settle) : settle();
+    return submission.kind === 'claim' ? approveClaim(trx, submission, approval, settle, now()) : settle(false);
   });
 }
 

@@ -10,10 +10,10 @@ import { type LockedUser, withUserLocked } from '../../accounts/users';
 import { addRecord } from '../../records/records';
 import { duplicateReceipt } from '../../submissions/duplicates/duplicateReceipts';
 import { requireStillFree } from '../../submissions/duplicates/stillFree';
+import { hold } from '../../submissions/queueEntries';
 import { unsettleSubmission } from '../../submissions/settle';
 import { findStored, type StoredSubmission } from '../../submissions/storedSubmissions';
 import { findDecidable } from '../access';
-import { hold } from '../queue/holds';
 
 type Decided = Row<'submissions'>;
 

@@ -6,11 +6,12 @@ import type { Caller } from '../../accounts/signIn/sessions';
 import { findUserNames } from '../../accounts/userNames';
 import { receiptFields } from '../../reading/receiptReading';
 import type { ReadReceipt } from '../../reading/stored/storedReceipts';
+import { findQueueEntry, hold } from '../../submissions/queueEntries';
 import { findReplaced } from '../../submissions/replacing';
 import { findReviewable, isOwnOrLinked } from '../access';
 import { checksOf } from '../judging/checks';
 import { awaitReadings, findEvidence } from '../judging/evidence';
-import { hold, holdOf } from '../queue/holds';
+import { holdOf } from '../queue/holds';
 import { showShopper } from '../shoppers';
 import { warningsFor } from '../warnings/warnings';
 import { mostAllowed } from './decide';
@@ -29,7 +30,8 @@ export async function showReview(context: Context, reviewer: Caller, id: string)
   const isRead = await awaitReadings(context, opened);
   // Found again, since someone may have decided during the wait.
   const stored = await findReviewable(db, reviewer, id);
-  const { status, userId, reviewerId, heldBy, revision } = stored.submission;
+  const { status, userId, reviewerId, revision } = stored.submission;
+  const { heldBy = null, holdEndsAt = null } = (await findQueueEntry(db, id)) ?? {};
   if (status === 'deleted') throw notFound();
 
   const evidence = await findEvidence(db, stored);
@@ -47,7 +49,7 @@ export async function showReview(context: Context, reviewer: Caller, id: string)
     shopperName: shopper.name,
     shopper,
     canDecide,
-    hold: heldBy === reviewer.user.id ? null : holdOf(stored.submission, personOf, now()),
+    hold: heldBy === reviewer.user.id ? null : holdOf({ heldBy, holdEndsAt }, personOf, now()),
     decidedBy: reviewerId ? personOf(reviewerId) : null,
     replaced,
     reading: readingOf(evidence.receipt),

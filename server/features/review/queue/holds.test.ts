@@ -92,11 +92,11 @@ test("the queue counts and dates all but the reviewer's own, on every page", asy
 test('a queue of thousands is counted again after half a minute', async () => {
   const { server, shopper, reviewer, ids } = await useQueue(1);
   const { db } = server.context;
-  const row = await db.selectFrom('submissions').selectAll().executeTakeFirst();
-  const copy = () => ({ ...row, id: randomUUID(), receiptHash: null, pictureHash: null });
+  const row = await db.selectFrom('queue').selectAll().executeTakeFirst();
+  const copy = () => ({ ...row, submissionId: randomUUID() });
   for (let batch = 0; batch < 10; batch++)
     await db
-      .insertInto('submissions')
+      .insertInto('queue')
       .values(Array.from({ length: 200 }, copy))
       .execute();
   const count = async () => (await reviewer.ok('GET', '/review/queue')).count;

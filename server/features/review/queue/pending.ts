@@ -1,18 +1,18 @@
-import { sql } from 'kysely';
 import type { QueueFilter } from '../../../../src/utils/domain/schemas/staff';
 import type { Db, Row } from '../../../platform/database/tables';
 
 type Placed = Pick<Row<'submissions'>, 'id' | 'submittedAt'>;
 
+export const PLACE_COLUMNS = ['submissionId as id', 'sentAt as submittedAt'] as const;
+
 /** The queue's index keeps the clean apart from the flagged, so that either is found at once however rare it is. */
 export function pendingOfOthers(db: Db, reviewerId: string, isClean: 0 | 1) {
   return db
-    .selectFrom('submissions')
-    .where('status', '=', sql.lit('pending'))
+    .selectFrom('queue')
     .where('isClean', '=', isClean)
-    .where('userId', '<>', reviewerId)
-    .orderBy('submittedAt')
-    .orderBy('id');
+    .where('senderId', '<>', reviewerId)
+    .orderBy('sentAt')
+    .orderBy('submissionId');
 }
 
 /** Asks of each half of the queue that the filter takes in, and puts the answers in one order. */

@@ -8,22 +8,23 @@ import { PAGE_SIZE, type Position, past, positionOf, toPage } from '../../../pla
 import { linkedIds } from '../../accounts/links/links';
 import { findUserNames } from '../../accounts/userNames';
 import { ROW_COLUMNS } from '../../submissions/lists';
-import { storedMarks } from '../judging/marks';
+import { storedMarks } from '../../submissions/queueEntries';
 import { holdOf } from './holds';
-import { oldestFirst, pendingOfOthers } from './pending';
+import { oldestFirst, PLACE_COLUMNS, pendingOfOthers } from './pending';
 import { countQueue } from './queueCounts';
 
 type Half = { reviewerId: string; isClean: 0 | 1 };
 
 const selectPage = prepared((db, { reviewerId, isClean, from }: Half & { from: Position }) =>
   pendingOfOthers(db, reviewerId, isClean)
+    .innerJoin('submissions', 'id', 'submissionId')
     .select([...ROW_COLUMNS, 'userId', 'marks', 'heldBy', 'holdEndsAt'])
-    .where(past('submittedAt', '>', from))
+    .where(past('sentAt', '>', from, 'submissionId'))
     .limit(sql.lit(PAGE_SIZE + 1)),
 );
 
 const selectOldest = prepared((db, { reviewerId, isClean }: Half) =>
-  pendingOfOthers(db, reviewerId, isClean).select(['id', 'submittedAt']).limit(sql.lit(1)),
+  pendingOfOthers(db, reviewerId, isClean).select(PLACE_COLUMNS).limit(sql.lit(1)),
 );
 
 export async function queuePage(context: Context, reviewerId: string, query: QueueQuery): Promise<Queue> {

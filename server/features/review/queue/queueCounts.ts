@@ -14,13 +14,14 @@ const NONE: Counts = { count: 0, cleanCount: 0 };
 
 function pendingCounts(db: Db) {
   return db
-    .selectFrom('submissions')
-    .select([sql<number>`count(*)`.as('count'), sql<number>`count(*) filter (where "isClean" = 1)`.as('cleanCount')])
-    .where('status', '=', sql.lit('pending'));
+    .selectFrom('queue')
+    .select([sql<number>`count(*)`.as('count'), sql<number>`count(*) filter (where "isClean" = 1)`.as('cleanCount')]);
 }
 
 const selectAll = prepared(pendingCounts);
-const selectOwn = prepared((db, { userId }: { userId: string }) => pendingCounts(db).where('userId', '=', userId));
+const selectOwn = prepared((db, { userId }: { userId: string }) =>
+  pendingCounts(db).innerJoin('submissions', 'id', 'submissionId').where('userId', '=', userId),
+);
 
 const longCounts = new WeakMap<Db, { counts: Counts; atMs: number }>();
 

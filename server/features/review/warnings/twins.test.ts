@@ -62,13 +62,13 @@ test('an offline claim, a restart before its reading, then a reviewer: the warni
   expect(stillReading).toBe(false);
 });
 
-test('an approval goes on as "not read" when the wait runs out, and the next one reads that receipt too', async () => {
+test('after an approval that went on unread, the next one reads that receipt too', async () => {
   const { first, second, reviewer } = await useScene();
   const unread = await claimPaper(first, morning, RETYPED);
   const restoreTime = runOutOfTime();
   const { checks, stillReading } = await reviewer.ok('GET', `/review/${unread.id}`);
   expect([new Set(checks.map(({ result }) => result)), stillReading]).toEqual([new Set(['not_read']), true]);
-  expect((await approve(reviewer, unread)).status).toBe(200);
+  expect((await approve(reviewer, unread, { despiteUnread: true })).status).toBe(200);
   restoreTime();
 
   const twin = await claimPaper(second, morningAgain, { receipt: { storeName: 'Fresh Fare' } });

@@ -59,9 +59,9 @@ export async function refuseTwins(trx: Trx, claimant: Claimant, tried: Set<strin
   if (twins.length > 0) throw duplicateReceipt();
   if (repeats.length === 0) return;
 
-  // One that left the queue with no fingerprint has been tried enough.
-  const queued = repeats.filter(({ readTurn }) => readTurn !== null);
-  const unread = [{ receiptKeys: sections.map(({ key }) => key), hasFingerprint: fingerprint !== null }, ...queued]
+  // One whose photos have gone with its account can no longer be read.
+  const readable = repeats.filter(({ photoOwnerId }) => photoOwnerId !== null);
+  const unread = [{ receiptKeys: sections.map(({ key }) => key), hasFingerprint: fingerprint !== null }, ...readable]
     .filter(({ receiptKeys, hasFingerprint }) => !hasFingerprint && !tried.has(receiptName(receiptKeys)))
     .map(({ receiptKeys }) => receiptKeys);
   if (unread.length > 0) throw new UnreadReceipts(unread);

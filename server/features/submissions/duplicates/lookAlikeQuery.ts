@@ -17,7 +17,7 @@ function claimsWhere(db: Db, { claimId, purchaseKeys }: Search, conditions: Expr
   return db
     .selectFrom('submissions')
     .leftJoin('photos', 'photos.key', 'receiptPhotoKey')
-    .select(['id', 'submissions.userId', 'status', 'storeName', 'storeKey', 'purchaseDate', 'totalCents', 'readTurn'])
+    .select(['id', 'submissions.userId', 'status', 'storeName', 'storeKey', 'purchaseDate', 'totalCents'])
     .select(['receiptPhotoKey', 'morePhotoKeys', 'receiptHash'])
     .select(['photos.pictureHash', 'fingerprint', 'photos.userId as photoOwnerId'])
     .select(

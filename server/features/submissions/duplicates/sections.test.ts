@@ -7,7 +7,7 @@ import { pdfFile } from '../../photos/testing/pdfFile';
 import { readers } from '../../reading/readers';
 import { anotherPhoto } from '../../reading/testing/anotherPhoto';
 import { basketOf, sectionOf } from '../../reading/testing/longReceipt';
-import { readQueuedSubmissions } from '../reading/photoReading';
+import { readingSweep } from '../reading/photoReading';
 import { BOUGHT_ON, RETYPED, useReaders, useScene } from '../testing/papers';
 
 useReaders();
@@ -130,7 +130,7 @@ test('its photos are read once, as one paper; each check names its photo; and er
 test('new photos of a claimed paper are known: cut elsewhere, whole, or of its end alone', async () => {
   const { server, first, second, reviewer } = await useScene();
   const claim = await send(first, sections, AS_PRINTED);
-  await readQueuedSubmissions(server.context);
+  await readingSweep.run(server.context);
   await reviewer.ok('POST', `/review/${claim.id}/approve`, {});
 
   const recut = [await sectionOf(morning, 'top', 22), await sectionOf(morning, 18, 'bottom')];
@@ -166,7 +166,7 @@ test('Bedrock is given all the photos in one request, once, and its answer is fo
   const input = { storeName: 'Corner Market', purchaseDate: BOUGHT_ON, totalCents: 1234, lines: [] };
   server.bedrock.answerWith({ input });
   const claim = await send(first, await plainPhotos(3));
-  await readQueuedSubmissions(server.context);
+  await readingSweep.run(server.context);
   expect((await reviewer.ok('GET', `/review/${claim.id}`)).reading).toEqual(input);
 
   const { photoKey, morePhotoKeys } = claim.receipt;

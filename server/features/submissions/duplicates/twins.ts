@@ -21,7 +21,7 @@ import { type FoundClaim, selectLookAlikes } from './lookAlikeQuery';
 export type SoughtReceipt = { paper: Paper; claimId?: string; purchases?: Purchase[]; upcs?: string[] };
 
 /** Another claim that shares a picture, a part of a fingerprint, or a date and total. */
-export type LookAlike = Pick<Row<'submissions'>, 'id' | 'userId' | 'status' | 'storeName' | 'storeKey' | 'readTurn'> &
+export type LookAlike = Pick<Row<'submissions'>, 'id' | 'userId' | 'status' | 'storeName' | 'storeKey'> &
   PaperMatch & {
     receiptKeys: string[];
     /** Null once the photos have gone with their account. */
@@ -48,7 +48,7 @@ async function paperOf(db: Db, claim: FoundClaim): Promise<Paper> {
 
 async function toLookAlike(db: Db, sought: SoughtReceipt, claim: FoundClaim): Promise<LookAlike> {
   const { purchases = [], upcs = [] } = sought;
-  const { id, userId, status, storeName, storeKey, readTurn, photoOwnerId } = claim;
+  const { id, userId, status, storeName, storeKey, photoOwnerId } = claim;
   const paper = await paperOf(db, claim);
   return {
     id,
@@ -56,7 +56,6 @@ async function toLookAlike(db: Db, sought: SoughtReceipt, claim: FoundClaim): Pr
     status,
     storeName,
     storeKey,
-    readTurn,
     photoOwnerId,
     receiptKeys: receiptKeysIn(claim),
     hasFingerprint: paper.fingerprint !== null,

@@ -2,33 +2,47 @@ import { submissionPhotos } from '../../../../src/utils/domain/submissionPhotos'
 import type { Context } from '../../../platform/context';
 import { isUniqueViolation } from '../../../platform/database/dialects';
 import type { Db, Row } from '../../../platform/database/tables';
+import { jobSweep } from '../../../platform/jobs/jobSweep';
+import { BACKLOG_TURN, findJob, type Job, stageJobs } from '../../../platform/jobs/jobs';
+import type { JobOutcome } from '../../../platform/jobs/runJob';
+import { SECOND_MS } from '../../../platform/time';
+import { accountsOfPerson } from '../../accounts/links/person';
 import { askBedrock } from '../../reading/bedrockReadings';
-import {
-  BACKLOG_TURN,
-  countFailure,
-  endLease,
-  leaseNext,
-  leaveQueue,
-  RENEW_LEASE_EVERY_MS,
-  renewLease,
-} from '../../reading/queue';
 import { canRead } from '../../reading/readers';
 import { type ReadOutcome, readPhoto, readReceiptPhotos } from '../../reading/readPhoto';
-import { findReadPhoto } from '../../reading/stored/storedReadings';
+import { findReadPhoto, findReadPhotos, isRead, type ReadPhoto } from '../../reading/stored/storedReadings';
+import { type ReadReceipt, receiptAmong } from '../../reading/stored/storedReceipts';
 import { endsWithin, type Wait } from '../../reading/waiting';
 import { findStored, receiptKeysIn, type StoredSubmission, toSubmission } from '../storedSubmissions';
 
-type Reading = (wait?: Wait) => Promise<ReadOutcome>;
+/** What has been read of a submission's photos. */
+export type Readings = { photos: Map<string, ReadPhoto>; receipt: ReadReceipt | undefined };
 
-/** Once a submission is decided, only its receipt's fingerprint is of use. */
-function readingsFor(context: Context, stored: StoredSubmission): Reading[] {
-  const { status } = stored.submission;
-  const keys = status === 'deleted' ? [] : receiptKeysIn(stored.submission);
-  const photos = status === 'pending' ? submissionPhotos(toSubmission(stored)) : [];
-  const labels = photos.flatMap(({ key, role }): Reading[] =>
-    role === 'receipt' ? [] : [(wait) => readPhoto(context, key, role === 'barcode' ? 'barcode' : 'date', wait)],
-  );
-  return keys.length > 0 ? [(wait) => readReceiptPhotos(context, keys, wait), ...labels] : labels;
+type Unread = (context: Context, wait?: Wait) => Promise<ReadOutcome>;
+
+export async function findReadings(db: Db, stored: StoredSubmission): Promise<Readings> {
+  const keys = submissionPhotos(toSubmission(stored)).map(({ key }) => key);
+  const photos = await findReadPhotos(db, keys);
+  return { photos, receipt: await receiptAmong(db, photos, receiptKeysIn(stored.submission)) };
+}
+
+function unreadReceipt({ submission }: StoredSubmission, { receipt }: Readings): Unread[] {
+  const isWanted = submission.status !== 'deleted' && receipt?.userId && !receipt.receipt;
+  return isWanted ? [(context, wait) => readReceiptPhotos(context, receiptKeysIn(submission), wait)] : [];
+}
+
+/** Once a submission is decided, only its receipt is of use, for its fingerprint. */
+function unreadLabels(stored: StoredSubmission, { photos }: Readings): Unread[] {
+  if (stored.submission.status !== 'pending') return [];
+  return submissionPhotos(toSubmission(stored)).flatMap(({ key, role }): Unread[] => {
+    const [photo, sought] = [photos.get(key), role === 'barcode' ? 'barcode' : 'date'] as const;
+    const isWanted = role !== 'receipt' && photo?.userId && !isRead(photo, sought);
+    return isWanted ? [(context, wait) => readPhoto(context, key, sought, wait)] : [];
+  });
+}
+
+export function unreadOf(stored: StoredSubmission, readings: Readings): Unread[] {
+  return [...unreadReceipt(stored, readings), ...unreadLabels(stored, readings)];
 }
 
 /** 0.1.0 took copies of one picture as several claims. The first of them to get here stands for all. */
@@ -45,72 +59,61 @@ async function copyPictureHash(db: Db, { id, receiptPhotoKey, pictureHash }: Row
     });
 }
 
-type Pace = { wait?: Wait; stopping?: AbortSignal };
-
-async function readEach(context: Context, stored: StoredSubmission, { wait, stopping }: Pace): Promise<ReadOutcome> {
-  let outcome: ReadOutcome = 'done';
-  for (const read of readingsFor(context, stored)) {
-    const ofPhoto = stopping?.aborted ? 'postponed' : await read(wait);
-    if (ofPhoto === 'postponed') return ofPhoto;
-    if (ofPhoto === 'failed') outcome = ofPhoto;
-  }
-  return outcome;
+/** Each call to Bedrock is charged for, so what an upgrade has left to be read makes none. */
+async function askBedrockOf(context: Context, stored: StoredSubmission, job: Job, wait?: Wait): Promise<void> {
+  const keys = receiptKeysIn(stored.submission);
+  const isWanted = keys.length > 0 && stored.submission.status === 'pending' && job.turn < BACKLOG_TURN;
+  if (isWanted) await askBedrock(context, keys, { wait });
 }
 
-/** Reads what is still unread of a queued submission's photos, and takes it off the queue if they all could be. */
-export async function readSubmission(context: Context, stored: StoredSubmission, pace: Pace): Promise<ReadOutcome> {
-  const { id, status, receiptPhotoKey, readTurn } = stored.submission;
-  if (readTurn === null) return 'done';
-  // Each call to Bedrock is charged for, so an upgrade makes none.
-  const needsBedrock = receiptPhotoKey && status === 'pending' && readTurn !== BACKLOG_TURN;
-  const [outcome] = await Promise.all([
-    readEach(context, stored, pace),
-    needsBedrock && askBedrock(context, receiptKeysIn(stored.submission), pace),
-  ]);
-  await copyPictureHash(context.db, stored.submission);
-  if (outcome === 'done') await leaveQueue(context.db, id);
-  return outcome;
-}
-
-/** The background rightly waits for as long as shoppers keep the readers busy, so time alone shows that it is alive. */
-async function readUnderLease(
+/** Reads all that is unread for a reviewer who is waiting. `afterReceipt` runs beside the labels' readings. */
+export async function readSubmissionNow(
   context: Context,
   stored: StoredSubmission,
-  stopping: AbortSignal,
-  progressed: () => void,
-): Promise<ReadOutcome> {
-  const { db, log, now } = context;
-  const renew = (): Promise<void> =>
-    renewLease(db, stored.submission.id, now()).then(progressed, (error: unknown) =>
-      log.warn({ err: error }, "A reading's lease could not be renewed"),
-    );
-  const renewing = setInterval(renew, RENEW_LEASE_EVERY_MS);
-  const reading = readSubmission(context, stored, { stopping });
-  try {
-    return (await endsWithin(stopping, reading)) ? await reading : 'postponed';
-  } finally {
-    clearInterval(renewing);
-  }
-}
-
-/** One at a time, which leaves a reader for shoppers. A failure ends the pass, so a lost disk empties no queue at once. */
-export async function readQueuedSubmissions(
-  context: Context,
-  stopping: AbortSignal = new AbortController().signal,
-  progressed: () => void = () => {},
+  wait: Wait,
+  afterReceipt: () => Promise<void>,
 ): Promise<void> {
-  const { db, log, now } = context;
-  while (canRead() && !stopping.aborted) {
-    const id = await leaseNext(db, now());
-    const stored = id && (await findStored(db, id));
-    if (!stored) return;
-
-    const outcome = await readUnderLease(context, stored, stopping, progressed);
-    progressed();
-    if (outcome === 'postponed') await endLease(db, id);
-    if (outcome === 'failed' && (await countFailure(db, id))) {
-      log.warn({ submissionId: id }, 'Gave up reading a submission. Its reviewer will see "not read"');
-    }
-    if (outcome !== 'done') return;
+  const { db, now } = context;
+  const [job, readings] = await Promise.all([findJob(db, 'read', stored.submission.id), findReadings(db, stored)]);
+  async function readEach(unread: Unread[]): Promise<void> {
+    for (const read of unread) if ((await read(context, wait)) === 'postponed') return;
   }
+  async function readAll(): Promise<void> {
+    await readEach(unreadReceipt(stored, readings));
+    await Promise.all([readEach(unreadLabels(stored, readings)), afterReceipt()]);
+    // The job has the marks worked out, and after failures it would wait for hours.
+    const isAllRead = job?.dueAt && unreadOf(stored, await findReadings(db, stored)).length === 0;
+    if (isAllRead) await stageJobs(db, [{ ...job, dueAt: null }], now());
+  }
+  await Promise.all([readAll(), job && askBedrockOf(context, stored, job, wait)]);
 }
+
+/** One photo, so that no submission holds the queue. */
+async function readNextPhoto(context: Context, job: Job): Promise<JobOutcome> {
+  const { db } = context;
+  const stored = await findStored(db, job.subject);
+  if (!stored) return 'done';
+  const unread = unreadOf(stored, await findReadings(db, stored));
+  // After a failure another goes first, so that one bad photo does not keep the rest unread.
+  const read = unread[job.failures % unread.length];
+  const isLast = unread.length <= 1;
+  const [outcome = 'done'] = await Promise.all([read?.(context), isLast && askBedrockOf(context, stored, job)]);
+  await copyPictureHash(db, stored.submission);
+  if (outcome === 'done') return isLast ? 'done' : 'unfinished';
+  return outcome === 'postponed' ? 'outage' : 'failed';
+}
+
+/** One at a time, which leaves a reader for shoppers. */
+export const readingSweep = jobSweep('reading', SECOND_MS, [
+  {
+    kind: 'read',
+    async run(context, job, stopping) {
+      const reading = readNextPhoto(context, job);
+      return (await endsWithin(stopping, reading)) ? reading : 'unfinished';
+    },
+    isPossible: canRead,
+    sharesTurnWith: accountsOfPerson,
+    followedBy: 'compare',
+    isPatient: true,
+  },
+]);

@@ -15,7 +15,7 @@ export type Parts = {
   items: Omit<Row<'items'>, 'submissionId' | 'position'>[];
 };
 
-type Occasion = { userId: string; today: UserDay; readTurn: number; replaced: Submission | null };
+type Occasion = { userId: string; today: UserDay; replaced: Submission | null };
 
 export const NO_DECISION = {
   reviewedAt: null,
@@ -27,19 +27,7 @@ export const NO_DECISION = {
 } as const;
 
 /** What a new submission's row is left to hold by default. */
-const UNTOUCHED = {
-  ...NO_DECISION,
-  replacedBy: null,
-  readLeaseEndsAt: null,
-  readFailures: 0,
-  revision: 0,
-  heldBy: null,
-  holdEndsAt: null,
-  marks: null,
-  isClean: 0,
-  marksDue: 1,
-  marksVersion: 0,
-} as const;
+const UNTOUCHED = { ...NO_DECISION, replacedBy: null, revision: 0 } as const;
 
 type NewSubmission = {
   submission: Omit<Row<'submissions'>, keyof typeof UNTOUCHED>;
@@ -50,7 +38,7 @@ type NewSubmission = {
 export function newSubmission(
   { id, kind, storeName, purchase }: Heading,
   { sections: [first, ...later], items }: Parts,
-  { userId, today, readTurn, replaced }: Occasion,
+  { userId, today, replaced }: Occasion,
 ): NewSubmission {
   return {
     submission: {
@@ -73,7 +61,6 @@ export function newSubmission(
       productName: items[0]?.productName ?? '',
       imageUrl: items[0]?.imageUrl ?? null,
       itemCount: items.length,
-      readTurn,
       replaces: replaced?.id ?? null,
       replacementNumber: replaced && LIMITS.replacementsInARow - replaced.replacementsLeft + 1,
       firstSentOn: replaced?.firstSentOn ?? null,

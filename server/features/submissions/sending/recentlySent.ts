@@ -13,7 +13,6 @@ export type RecentlySent = {
   storedId: string | null;
   /** Of this kind, corrections aside. */
   sentToday: number;
-  queued: number;
   /** Pending and approved claims with this date and total. */
   samePurchases: number;
 };
@@ -47,7 +46,6 @@ const selectRecentlySent = prepared((db, given: Given) => {
     .select([
       db.selectFrom('submissions').select('id').where('id', '=', given.sender.id).as('storedId'),
       countWhere(sql`kind = ${given.sender.kind} and replaces is null and ${isOfToday}`).as('sentToday'),
-      sql<number>`count("readTurn")`.as('queued'),
       countWhere(sql`${isSamePurchase} and ${isStanding}`).as('samePurchases'),
       sql`${lockPictures(db, given.receiptKeys)}`.as('lockedPictures'),
     ])

@@ -12,6 +12,7 @@ import { type UserDay, userDay } from '../../accounts/usage/userDay';
 import { inUsersTurn, lockUser, requireNotSuspended, requireOpenAccount } from '../../accounts/users';
 import { ledger } from '../../money/ledger/ledger';
 import { duplicateReceipt } from '../duplicates/duplicateReceipts';
+import { enterQueue } from '../queueEntries';
 import { findReplaceable, giveWay } from '../replacing';
 import { findOwn, findStored } from '../storedSubmissions';
 import { asStored, type Heading, insertSubmission, newSubmission, type Parts } from './newSubmission';
@@ -57,11 +58,12 @@ async function store(trx: Trx, candidate: Candidate, { user, program }: Caller, 
     candidate.problems(today.date, replaced ? correctionOf(replaced, program, days).countsFrom : today.date),
   );
   const parts = await candidate.assemble(trx, today, recent);
-  const stored = newSubmission(candidate, parts, { userId: user.id, today, readTurn: recent.queued, replaced });
+  const stored = newSubmission(candidate, parts, { userId: user.id, today, replaced });
 
   if (replaced) await giveWay(trx, replaced, sender.id, now);
   await Promise.all([
     insertSubmission(trx, stored),
+    enterQueue(trx, stored.submission, now),
     ledger.reserve(trx, { id: sender.id, userId: user.id, amountCents: stored.submission.rewardCents }, now),
   ]);
   // Last, because this refusal promises that tomorrow will do.

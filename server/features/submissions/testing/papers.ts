@@ -1,11 +1,12 @@
 import { afterEach, beforeAll, beforeEach, vi } from 'vitest';
 import type { Claim } from '../../../../src/utils/domain/schemas/submissions';
 import { drawReceipt } from '../../../commands/drawn/receiptPicture';
+import type { Db } from '../../../platform/database/tables';
+import { BACKLOG_TURN } from '../../../platform/jobs/jobs';
 import { MINUTE_MS } from '../../../platform/time';
 import type { Account, ClaimChanges } from '../../../testing/account';
 import type { TestServer, TestServerOptions } from '../../../testing/testServer';
 import { useServer } from '../../../testing/useServer';
-import { BACKLOG_TURN } from '../../reading/queue';
 import { readers } from '../../reading/readers';
 import { anotherPhoto } from '../../reading/testing/anotherPhoto';
 import { LONG_WAIT_MS, WAIT_MS } from '../../reading/waiting';
@@ -65,10 +66,22 @@ export async function claimPaper(shopper: Account, photo: Buffer, changes: Claim
   return shopper.claim({ ...changes, receipt: { ...changes.receipt, photoKey: await shopper.upload(photo) } });
 }
 
+export function readingJobs(db: Db) {
+  return db.selectFrom('jobs').selectAll().where('kind', '=', 'read');
+}
+
 /** Leaves the rows as the migration leaves those of 0.1.0. */
 export async function asBeforeUpgrade({ context: { db } }: TestServer): Promise<void> {
-  await db.updateTable('submissions').set({ readTurn: BACKLOG_TURN, pictureHash: null, dayEndsAt: null }).execute();
+  await db.updateTable('submissions').set({ pictureHash: null, dayEndsAt: null }).execute();
   await db.updateTable('photos').set({ pictureHash: null }).execute();
+  for (const [age, { subject }] of (await readingJobs(db).orderBy('createdAt', 'desc').execute()).entries()) {
+    await db
+      .updateTable('jobs')
+      .set({ turn: BACKLOG_TURN + age })
+      .where('kind', '=', 'read')
+      .where('subject', '=', subject)
+      .execute();
+  }
 }
 
 /** Ends every wait for a reading at once, as if its time had run out, until the function that it gives is called. */

@@ -8,6 +8,7 @@ import { reviewDesk } from './0007-review-desk';
 import { budgetAndNotices } from './0008-budget-and-notices';
 import { passkeys } from './0009-passkeys';
 import { figures } from './0010-figures';
+import { jobs } from './0011-jobs';
 
 export const MIGRATIONS = {
   '0001-first-release': firstRelease,
@@ -20,4 +21,5 @@ export const MIGRATIONS = {
   '0008-budget-and-notices': budgetAndNotices,
   '0009-passkeys': passkeys,
   '0010-figures': figures,
+  '0011-jobs': jobs,
 };

@@ -8,11 +8,8 @@ export type Tally = {
   valueCents: number;
 };
 
-/** Only the figures see these, by `withTables`, so that no one else has to fill them in. */
 export type FigureTables = {
   tallies: Tally;
-  /** Claims that looked like one receipt while both were approved. The lower id is first. */
-  approvedTwins: { firstId: string; secondId: string };
-  /** The status and time of review when the row was last counted, and what it then added to the tallies, as JSON. */
-  submissions: { countedState: string; countedFacts: string | null };
+  /** What each submission added to the tallies when it was last counted: JSON, in that version of `Facts`. */
+  countedSubmissions: { submissionId: string; version: number; facts: string };
 };

@@ -3,6 +3,8 @@ import type { CalendarDate } from '../../../../src/utils/domain/calendarDate';
 import type { Mode, ProgramTerms } from '../../../../src/utils/domain/schemas/program';
 import type { Timestamp } from '../../time';
 import type { AccountTables } from './accounts';
+import type { FigureTables } from './figures';
+import type { JobTables } from './jobs';
 import type { MoneyTables, ProgramFunds } from './money';
 import type { PasskeyTables } from './passkeys';
 import type { PhotoTables } from './photos';
@@ -33,6 +35,8 @@ export type Tables = ProgramTables &
   PhotoTables &
   SubmissionTables &
   MoneyTables &
+  FigureTables &
+  JobTables &
   StaffTables;
 
 export type Db = Kysely<Tables>;

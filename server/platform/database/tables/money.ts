@@ -66,7 +66,7 @@ export type ProgramFunds = {
 };
 
 export type NoticeKind =
-  'decision' | 'payout_paid' | 'payout_failed' | 'bank_account' | 'passkey' | 'money_left' | BudgetAlert;
+  'decision' | 'payout_paid' | 'payout_failed' | 'bank_account' | 'passkey' | 'money_left' | 'paid_twin' | BudgetAlert;
 
 /** Mail still to be sent. Its words and its address are found when it is sent, so no row holds either. */
 type NoticesTable = {

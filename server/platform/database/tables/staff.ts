@@ -1,20 +1,4 @@
-import type { Generated } from 'kysely';
 import type { Timestamp } from '../../time';
-
-/** The columns of `submissions` that only the review desk uses. */
-export type DeskColumns = {
-  /** How many times its status has changed. */
-  revision: Generated<number>;
-  heldBy: Generated<string | null>;
-  holdEndsAt: Generated<Timestamp | null>;
-  /** Separated by spaces. Null until they are first worked out. */
-  marks: Generated<string | null>;
-  isClean: Generated<0 | 1>;
-  /** Set while its own marks, or those of the submissions that resemble it, may be behind a change. */
-  marksDue: Generated<0 | 1>;
-  /** Raised by each such change, so that marks worked out before it are not stored after it. */
-  marksVersion: Generated<number>;
-};
 
 export type RecordedAction =
   | 'approved'
@@ -56,6 +40,6 @@ type LinkKeysTable = {
 export type StaffTables = {
   records: RecordsTable;
   linkKeys: LinkKeysTable;
-  /** Accounts whose links or suspension have changed since the queue's marks were brought up to date. */
-  changedAccounts: { id: string; userId: string };
+  /** Claims that looked like one receipt while both were approved. The lower id is first. */
+  approvedTwins: { firstId: string; secondId: string };
 };

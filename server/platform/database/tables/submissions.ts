@@ -2,10 +2,9 @@ import type { Generated } from 'kysely';
 import type { CalendarDate } from '../../../../src/utils/domain/calendarDate';
 import type { RejectReason, Submission, SubmissionStatus } from '../../../../src/utils/domain/schemas/submissions';
 import type { Timestamp } from '../../time';
-import type { DeskColumns } from './staff';
 
 /** Claims and Shelfies. A Shelfie has one item and no receipt. */
-type SubmissionsTable = DeskColumns & {
+type SubmissionsTable = {
   id: string;
   kind: Submission['kind'];
   userId: string;
@@ -41,10 +40,21 @@ type SubmissionsTable = DeskColumns & {
   /** How many came before it in its row of corrections, and the `localDate` of the first. Null for the first itself. */
   replacementNumber: number | null;
   firstSentOn: CalendarDate | null;
-  /** Its place in the queue of `reading/queue.ts`, or null once it has left that. */
-  readTurn: Generated<number | null>;
-  readLeaseEndsAt: Timestamp | null;
-  readFailures: Generated<number>;
+  /** How many times its status has changed. */
+  revision: Generated<number>;
+};
+
+/** A row for each pending submission. Any change of status removes it, and so ends its hold and its marks. */
+type QueueTable = {
+  submissionId: string;
+  /** The submission's `userId` and `submittedAt`, so that the queue is searched in this table alone. */
+  senderId: string;
+  sentAt: Timestamp;
+  /** Separated by spaces. Null until they are first worked out. */
+  marks: string | null;
+  isClean: Generated<0 | 1>;
+  heldBy: string | null;
+  holdEndsAt: Timestamp | null;
 };
 
 type ItemsTable = {
@@ -75,6 +85,7 @@ type LaterSectionsTable = { imageHash: string; submissionId: string; pictureHash
 export type SubmissionTables = {
   laterSections: LaterSectionsTable;
   submissions: SubmissionsTable;
+  queue: QueueTable;
   items: ItemsTable;
   paperKeys: PaperKeysTable;
 };

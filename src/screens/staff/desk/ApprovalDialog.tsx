@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { Banner } from '../../../components/ui/Banner';
 import { Dialog } from '../../../components/ui/Dialog';
 import { centsToDecimal, formatCents, parseAmount } from '../../../utils/domain/money';
 import { typedAmountField } from '../../../utils/domain/schemas/fields';
@@ -15,6 +16,9 @@ import { type TagProps, Tags } from '../Tag';
 import type { QuestionProps } from '../useQuestion';
 import { SUBMITS_ON_ENTER, useFirstFocus } from './dialogFields';
 import type { Terms } from './useDecision';
+
+const UNREAD_MESSAGE =
+  'The receipt could not be read, so a second photo of a paid receipt would not be noticed. It is safer to try again later.';
 
 // The server holds the limits, and its refusals land on these fields.
 function termsSchema(submittedCents: number, hasDeclined: boolean) {
@@ -33,6 +37,7 @@ type ApprovalDialogProps = QuestionProps & {
   initialTerms: Terms;
   declinedNames: string[];
   doubts: TagProps[];
+  isUnread: boolean;
   /** The field that the reviewer came to fill. */
   focus: ApprovalField | undefined;
   /** Resolves to the failure to show, if there is one. */
@@ -41,7 +46,7 @@ type ApprovalDialogProps = QuestionProps & {
 
 /** For an approval that takes a second look, another reward, or a note. */
 export function ApprovalDialog(props: ApprovalDialogProps): ReactElement {
-  const { review, initialTerms, declinedNames, doubts, focus, onApprove, isVisible, onClose } = props;
+  const { review, initialTerms, declinedNames, doubts, isUnread, focus, onApprove, isVisible, onClose } = props;
   const { submission, maxRewardCents } = review;
   const hasDeclined = declinedNames.length > 0;
   const form = useForm({
@@ -65,7 +70,7 @@ export function ApprovalDialog(props: ApprovalDialogProps): ReactElement {
   return (
     <Dialog
       isVisible={isVisible}
-      title={`Approve this ${nounOf(submission)}?`}
+      title={isUnread ? 'Approve without a reading?' : `Approve this ${nounOf(submission)}?`}
       message={hasDeclined ? `Declined: ${declinedNames.join(', ')}.` : undefined}
       confirmLabel={reward.ok ? `Approve ${formatCents(reward.value)}` : 'Approve'}
       isBusy={isSubmitting}
@@ -73,6 +78,7 @@ export function ApprovalDialog(props: ApprovalDialogProps): ReactElement {
       onConfirm={approve}
       onCancel={onClose}
     >
+      {isUnread ? <Banner tone="amber" message={UNREAD_MESSAGE} /> : null}
       {doubts.length > 0 ? <Tags tags={doubts} /> : null}
       <FormTextField
         control={form.control}

@@ -43,7 +43,7 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
       shift.onSettled(decided);
     },
   });
-  const { declined, isAdjusted } = decision;
+  const { declined, isAdjusted, isUnread } = decision;
   const { rewardCents } = decision.terms;
   const items = submission.kind === 'claim' ? submission.items : [];
   const doubts = [...doubtsAbout(review), ...(loading === 'failed' ? [PHOTO_MISSING] : [])];
@@ -55,13 +55,16 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
   const editReward = (): void => approval.ask({ focus: 'rewardCents' });
   async function approve(): Promise<void> {
     if (isAdjusted) return approval.ask({ focus: 'note' });
+    if (isUnread) return approval.ask({});
     setFailure(undefined);
     setFailure(await decision.approve({ rewardCents }));
   }
   async function approveFromDialog(terms: Terms): Promise<unknown> {
     const error = await decision.approve(terms);
-    setFailure(undefined);
-    if (!error || hasCode(error, 'possible_duplicate')) approval.props.onClose();
+    // It closes, so that the second press of a double one cannot go on without the reading.
+    const isRefusedUnread = hasCode(error, 'receipt_unread');
+    setFailure(isRefusedUnread ? error : undefined);
+    if (!error || isRefusedUnread || hasCode(error, 'possible_duplicate')) approval.props.onClose();
     return error;
   }
   // In a run of clean submissions the hand moves before the eye, so one that is not clean takes a second key.
@@ -129,7 +132,7 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
               }
               main={
                 <Button
-                  label={`Approve ${formatCents(rewardCents)}`}
+                  label={isUnread ? 'Approve unread' : `Approve ${formatCents(rewardCents)}`}
                   disabled={!canApprove}
                   isBusy={isBusy}
                   onPress={approve}
@@ -149,6 +152,7 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
           initialTerms={decision.terms}
           declinedNames={items.filter((_, at) => declined.includes(at)).map(({ productName }) => productName)}
           doubts={doubts}
+          isUnread={isUnread}
           focus={approval.subject.focus}
           onApprove={approveFromDialog}
         />

@@ -20,6 +20,8 @@ export type Decision = {
   terms: Terms;
   /** Whether the terms are other than the shopper claimed. */
   isAdjusted: boolean;
+  /** The server has said that it could not read the receipt. Any approval from here on goes on without that. */
+  isUnread: boolean;
   isBusy: boolean;
   approve: (terms: Terms) => Promise<unknown>;
   reject: (rejection: Rejection) => Promise<unknown>;
@@ -43,6 +45,7 @@ export function useDecision(
   const [entered, setEntered] = useState<Partial<Terms>>({});
   // The twins found to differ so far, while an approval waits for the rest to be compared.
   const [passed, setPassed] = useState<string[] | null>(null);
+  const [isUnread, setIsUnread] = useState(false);
 
   function twinsBeyond(ids: string[]): Twin[] {
     return twinsAmong(warnings).filter(
@@ -64,7 +67,18 @@ export function useDecision(
       setPassed(distinctFrom);
     }
     if (twinsBeyond(distinctFrom).length > 0) return compare();
-    const result = await sendApproval({ id, revision, ...terms, declinedItems: declined, distinctFrom });
+    const result = await sendApproval({
+      id,
+      revision,
+      ...terms,
+      declinedItems: declined,
+      distinctFrom,
+      despiteUnread: isUnread,
+    });
+    if (hasCode(result.error, 'receipt_unread')) {
+      setEntered(terms);
+      setIsUnread(true);
+    }
     // The review is fetched again after a refusal, and a twin that was approved meanwhile is then asked about.
     if (hasCode(result.error, 'possible_duplicate')) compare();
     // A failure that may pass leaves the question for another try.
@@ -85,6 +99,7 @@ export function useDecision(
     },
     terms,
     isAdjusted: declined.length > 0 || terms.rewardCents !== submission.rewardCents,
+    isUnread,
     isBusy: approval.isLoading || rejection.isLoading,
     approve,
     reject: async (reasons) => settle(await sendRejection({ ...reasons, id, revision }), `${kind} rejected`),

@@ -23,6 +23,8 @@ export const approvalSchema = z.strictObject(
     note: noteField('Add a note that tells the shopper why.').optional(),
     /** Approved twins that the reviewer has seen beside this claim, and found to be other receipts. */
     distinctFrom: z.array(idField, 'Give the ids of the other claims as a list.').optional(),
+    /** The reviewer has been told that the receipt could not be read, and goes on. */
+    despiteUnread: z.boolean('Give true or false.').optional(),
     revision: shownRevisionField,
   },
   'An approval takes rewardCents, declinedItems, note, distinctFrom, revision and nothing else.',

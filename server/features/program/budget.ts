@@ -85,7 +85,7 @@ const addToUsed = prepared((db, { cents }: { cents: number }) =>
     .returning(FUNDS_COLUMNS),
 );
 
-function budgetSpent(event: LedgerEvent, neededCents: number, leftCents: number): ApiError {
+export function budgetSpent(event: LedgerEvent, neededCents: number, leftCents: number): ApiError {
   const message =
     event === 'submitted'
       ? "The program's budget has no room for this reward. Some may come free, so you can try again later."

@@ -19,7 +19,7 @@ type SubmitFooterProps = {
 };
 
 /** Refusals that say nothing against the draft, and may pass. */
-const PASSING: (string | null)[] = ['budget_spent', 'suspended'];
+const PASSING: (string | null)[] = ['budget_spent', 'pending_limit', 'suspended'];
 
 function Refusal({ code, message }: { code: string | null; message: string }): ReactElement {
   if (!PASSING.includes(code)) return <Banner tone="red" title="Refused" message={message} />;

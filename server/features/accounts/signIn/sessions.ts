@@ -14,7 +14,13 @@ import { toUser, USER_COLUMNS } from '../users';
 const SESSION_LASTS_MS = 180 * DAY_MS;
 
 /** Who is asking, and the program as it stands now. */
-export type Caller = { user: User; program: Program; isBudgetSpent: boolean; tokenHash: string };
+export type Caller = {
+  user: User;
+  program: Program;
+  budgetCents: number | null;
+  isBudgetSpent: boolean;
+  tokenHash: string;
+};
 
 export async function startSession(db: Db, userId: string, now: Date): Promise<string> {
   const token = randomBytes(32).toString('base64url');
@@ -40,7 +46,13 @@ export async function findCaller({ db, settings, now }: Context, token: string):
   const tokenHash = sha256(token);
   const [row] = await selectCaller(db, { tokenHash, at: now().toISOString() });
   return (
-    row && { user: toUser(row), program: toProgram(row, settings.mode), isBudgetSpent: isBudgetSpent(row), tokenHash }
+    row && {
+      user: toUser(row),
+      program: toProgram(row, settings.mode),
+      budgetCents: row.budgetCents,
+      isBudgetSpent: isBudgetSpent(row),
+      tokenHash,
+    }
   );
 }
 

@@ -11,6 +11,7 @@ import type { Caller } from '../../accounts/signIn/sessions';
 import { type UserDay, userDay } from '../../accounts/usage/userDay';
 import { inUsersTurn, lockUser, requireNotSuspended, requireOpenAccount } from '../../accounts/users';
 import { ledger } from '../../money/ledger/ledger';
+import { pendingOfPerson, refusePastPendingLimit } from '../../money/pendingLimit';
 import { duplicateReceipt } from '../duplicates/duplicateReceipts';
 import { enterQueue } from '../queueEntries';
 import { findReplaceable, giveWay } from '../replacing';
@@ -39,12 +40,14 @@ function refusePastLimit({ most, noun }: Candidate['dailyLimit'], sentToday: num
   throw new ApiError('daily_limit', `You have reached today's limit of ${countOf(most, noun)}. Try again tomorrow.`);
 }
 
-async function store(trx: Trx, candidate: Candidate, { user, program }: Caller, now: Date): Promise<Submission> {
+async function store(trx: Trx, candidate: Candidate, caller: Caller, now: Date): Promise<Submission> {
+  const { user, program, budgetCents } = caller;
   const sender = { id: candidate.id, kind: candidate.kind, userId: user.id };
   const today = userDay(now, user.timeZone);
-  const [lockedUser, recent] = await Promise.all([
+  const [lockedUser, recent, pending] = await Promise.all([
     lockUser(trx, user.id),
     findRecentlySent(trx, sender, today, candidate),
+    budgetCents === null ? [] : pendingOfPerson(trx, user.id),
   ]);
   requireOpenAccount(lockedUser);
   // The outbox takes a refusal to mean that nothing is stored, so every rule comes after this.
@@ -59,13 +62,18 @@ async function store(trx: Trx, candidate: Candidate, { user, program }: Caller, 
   );
   const parts = await candidate.assemble(trx, today, recent);
   const stored = newSubmission(candidate, parts, { userId: user.id, today, replaced });
+  const { rewardCents } = stored.submission;
 
   if (replaced) await giveWay(trx, replaced, sender.id, now);
   await Promise.all([
     insertSubmission(trx, stored),
     enterQueue(trx, stored.submission, now),
-    ledger.reserve(trx, { id: sender.id, userId: user.id, amountCents: stored.submission.rewardCents }, now),
+    ledger.reserve(trx, { id: sender.id, userId: user.id, amountCents: rewardCents }, now),
   ]);
+  if (budgetCents !== null) {
+    const replacedCents = replaced?.status === 'pending' ? replaced.rewardCents : 0;
+    await refusePastPendingLimit(trx, { userId: user.id, budgetCents, rewardCents, replacedCents }, pending);
+  }
   // Last, because this refusal promises that tomorrow will do.
   if (!replaced) refusePastLimit(candidate.dailyLimit, recent.sentToday);
   return asStored(stored);

@@ -1,6 +1,7 @@
+import { WITH_BEDROCK } from '../../server/testing/testServer';
 import type { Claim } from '../../src/utils/domain/schemas/submissions';
 import { expectAccessible } from '../support/accessibility';
-import { DEFAULT_SETTINGS, expect, test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { BUDGETS, claimTaps } from '../support/measurements';
 import { barcodePicture, labelPicture } from '../support/pictures';
 import {
@@ -26,8 +27,11 @@ function heldAnswer() {
   return { after, release };
 }
 
+// Some of these have the model say what a receipt shows.
+test.use({ serverOptions: WITH_BEDROCK });
+
 test.describe('on default settings', () => {
-  test.use(DEFAULT_SETTINGS);
+  test.use({ serverOptions: {} });
 
   test('a $4.00 item two days from best-by is pending at $0.80 after 7 taps and no typing', async ({
     page,

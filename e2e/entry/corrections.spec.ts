@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { drawReceipt } from '../../server/commands/drawn/receiptPicture';
 import { changeProgram } from '../../server/features/program/changeProgram';
 import { expectAccessible } from '../support/accessibility';
-import { DEFAULT_SETTINGS, expect, test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { labelPicture } from '../support/pictures';
 import { enterBestBy, enterItem, expectPending, fillClaim, SPINACH, submissionsOf } from '../support/steps/claimSteps';
 import { chooseFromLibrary } from '../support/steps/photoSteps';
@@ -185,8 +185,6 @@ test('a claim that the budget has no room for says why, and is submitted again l
 });
 
 test.describe('on default settings', () => {
-  test.use(DEFAULT_SETTINGS);
-
   test('a receipt that is already claimed leads to its claim, which takes a forgotten item as its last correction', async ({
     page,
     shopper,

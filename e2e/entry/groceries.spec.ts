@@ -7,7 +7,7 @@ import type { Account } from '../../server/testing/account';
 import type { CalendarDate } from '../../src/utils/domain/calendarDate';
 import type { Claim } from '../../src/utils/domain/schemas/submissions';
 import { expectAccessible } from '../support/accessibility';
-import { DEFAULT_SETTINGS, expect, test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { labelPicture } from '../support/pictures';
 import {
   enterBestBy,
@@ -20,8 +20,6 @@ import {
 import { chooseFromLibrary, offerPdf, takePhoto } from '../support/steps/photoSteps';
 import { button, expectErrorBeside, field, shown } from '../support/steps/screenParts';
 import { tapTwice } from '../support/steps/tapTwice';
-
-test.use(DEFAULT_SETTINGS);
 
 const coded = (date: CalendarDate): string => date.slice(2).replaceAll('-', '');
 

@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test';
+import { WITH_BEDROCK } from '../../server/testing/testServer';
 import { expect, test } from '../support/fixtures';
 import { labelPicture } from '../support/pictures';
 import { enterItem, enterReceipt, readingOf } from '../support/steps/claimSteps';
@@ -24,6 +25,9 @@ async function doubleTap(first: Locator, next: Locator): Promise<void> {
   await page.clock.runFor(1_000);
   await page.clock.resume();
 }
+
+// Some of these have the model say what a receipt shows.
+test.use({ serverOptions: WITH_BEDROCK });
 
 test.describe('a double tap', () => {
   test.beforeEach(({ page }) => page.clock.install());

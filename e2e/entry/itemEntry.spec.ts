@@ -1,3 +1,4 @@
+import { WITH_BEDROCK } from '../../server/testing/testServer';
 import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { labelPicture } from '../support/pictures';
@@ -14,6 +15,9 @@ import {
 import { chooseFromLibrary } from '../support/steps/photoSteps';
 import { button, field, shown } from '../support/steps/screenParts';
 import { tapTwice } from '../support/steps/tapTwice';
+
+// Some of these have the model say what a receipt shows.
+test.use({ serverOptions: WITH_BEDROCK });
 
 test("a double tap on a second item's Next, or on Edit, submits nothing", async ({ page, context, shopper }) => {
   await context.setOffline(true);

@@ -4,7 +4,7 @@ import { drawReceipt } from '../../server/commands/drawn/receiptPicture';
 import { anotherPhoto } from '../../server/features/reading/testing/anotherPhoto';
 import type { Claim } from '../../src/utils/domain/schemas/submissions';
 import { expectAccessible } from '../support/accessibility';
-import { DEFAULT_SETTINGS, expect, test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import {
   bestByRow,
   enterBestBy,
@@ -19,8 +19,6 @@ import {
 import { chooseFromLibrary } from '../support/steps/photoSteps';
 import { button, field, shown } from '../support/steps/screenParts';
 import { openApp } from '../support/steps/signIn';
-
-test.use(DEFAULT_SETTINGS);
 
 const STORE = /^Corner Market$/i;
 

@@ -1,8 +1,12 @@
+import { WITH_BEDROCK } from '../../server/testing/testServer';
 import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { openOldest, openQueue } from '../support/steps/accountSteps';
 import { button, expectErrorBeside, field, figure, openedDialog, shown } from '../support/steps/screenParts';
 import { openAs } from '../support/steps/signIn';
+
+// Some of these have the model say what a receipt shows.
+test.use({ serverOptions: WITH_BEDROCK });
 
 test('check 5: one tap approves, and $0.80 moves from pending to available', async ({
   page,

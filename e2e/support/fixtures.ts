@@ -125,9 +125,4 @@ export const test = base.extend<Options & Fixtures>({
   },
 });
 
-/** For `test.use`: a server with no Bedrock, as it is installed, so that its own reader fills the fields. */
-export const DEFAULT_SETTINGS: Pick<Options, 'serverOptions'> = {
-  serverOptions: { environment: { BEDROCK_MODEL_ID: '' } },
-};
-
 export { expect };

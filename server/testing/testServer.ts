@@ -55,6 +55,9 @@ export type TestServer = {
   stop(): Promise<void>;
 };
 
+/** A server has no model unless it is given this. */
+export const WITH_BEDROCK = { environment: { BEDROCK_MODEL_ID: 'test-model' } } satisfies TestServerOptions;
+
 export function serviceEnvironment({ smtpUrl }: Mailbox, airwallex: AirwallexSettings): Record<string, string> {
   return {
     SMTP_URL: smtpUrl,
@@ -104,7 +107,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   };
   const logLines: string[] = [];
   const start = (port: string) =>
-    startServer(readSettings({ BEDROCK_MODEL_ID: 'test-model', ...environment, PORT: port }), {
+    startServer(readSettings({ ...environment, PORT: port }), {
       log: createLog('info', { write: (line) => logLines.push(line) }),
       webDir: options.webDir,
       now: clock.now,

@@ -5,6 +5,7 @@ import { BANK_DETAILS, uniquePhoto } from '../../testing/fixtures';
 import { useGate } from '../../testing/gate';
 import { fundedShopper, PayoutScene } from '../../testing/payoutScene';
 import { ANSWERS } from '../../testing/standIns/airwallexAnswers';
+import { WITH_BEDROCK } from '../../testing/testServer';
 import { useServer } from '../../testing/useServer';
 import { eraseClosedAccounts } from './deletion';
 
@@ -171,7 +172,7 @@ describe('with less than the minimum', () => {
 
 describe('erasure', () => {
   test("takes the address, name, beneficiary, readings, notes and photos, and no one else's", async () => {
-    const server = await useServer();
+    const server = await useServer(WITH_BEDROCK);
     const reviewer = await server.reviewer();
     const bystander = await server.signIn();
     const keptKey = await bystander.upload();

@@ -83,7 +83,7 @@ test('a sweep that waits for the bucket does not make the server unhealthy', asy
 
 test('a reading outlasts any outage, and no claim is approved unread meanwhile', async () => {
   const bucket = await useBucketStandIn();
-  const { server, first, reviewer } = await useScene({ environment: { ...bucket.environment, BEDROCK_MODEL_ID: '' } });
+  const { server, first, reviewer } = await useScene({ environment: bucket.environment });
   const { id, receipt } = await claimPaper(first, (await drawPapers()).morning);
   const { db } = server.context;
   const queued = () => readingJobs(db).execute();

@@ -2,6 +2,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { createReceiptReader } from '../../platform/services/bedrock';
 import { everythingKeptBy } from '../../testing/database/storedText';
 import { clientConfigFor, startBedrockStandIn } from '../../testing/standIns/bedrockStandIn';
+import { WITH_BEDROCK } from '../../testing/testServer';
 import { useServer } from '../../testing/useServer';
 
 const READING = {
@@ -12,7 +13,7 @@ const READING = {
 };
 const NOTHING = { storeName: null, purchaseDate: null, totalCents: null, lines: [] };
 
-async function useReceipt(options) {
+async function useReceipt(options = WITH_BEDROCK) {
   const server = await useServer(options);
   const shopper = await server.signIn();
   const photoKey = await shopper.upload();
@@ -112,7 +113,7 @@ test('the model is asked once for a claim, whether or not the app asked', async 
 });
 
 test('with no model set, nothing is called', async () => {
-  const { server, read } = await useReceipt({ environment: { BEDROCK_MODEL_ID: '' } });
+  const { server, read } = await useReceipt({});
   expect(await read({ input: READING })).toEqual(NOTHING);
   expect(server.bedrock.requests).toEqual([]);
 });

@@ -6,7 +6,7 @@ import { removeUnneededPhotos } from '../photos/storedPhotos';
 import { changeProgram } from '../program/changeProgram';
 
 async function useShop(terms = {}) {
-  const server = await useServer({ startAt: '2027-03-15T18:00:00Z', environment: { BEDROCK_MODEL_ID: '' } });
+  const server = await useServer({ startAt: '2027-03-15T18:00:00Z' });
   await server.setProgram({ startDate: '2027-03-01', endDate: '2027-05-01', ...terms });
   const [shopper, reviewer] = [await server.signIn(), await server.reviewer()];
   const reject = ({ id }) =>

@@ -92,7 +92,7 @@ test(`no cent is lost or paid twice in ${HISTORIES} random histories from seed $
   const property = fc.asyncProperty(histories, async (steps) => {
     if (historiesLeft === 0) {
       await server?.stop();
-      server = await startTestServer({ startAt: '2027-03-01T12:00:00Z', environment: { BEDROCK_MODEL_ID: '' } });
+      server = await startTestServer({ startAt: '2027-03-01T12:00:00Z' });
       await server.setProgram({ ...TERMS, endDate: '2999-12-31' });
       emptyDatabase = await takeSnapshot(server.context);
     }

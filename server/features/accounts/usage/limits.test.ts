@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { HOUR_MS } from '../../../platform/time';
 import { BANK_DETAILS, photoForm, uniquePhoto, upcNumber } from '../../../testing/fixtures';
+import { WITH_BEDROCK } from '../../../testing/testServer';
 import { useServer } from '../../../testing/useServer';
 
 const MB = 1024 * 1024;
@@ -94,7 +95,7 @@ test('a user may upload 1,000 photos a day, and is told when tomorrow comes', as
 });
 
 test('a user may have 100 receipts read a day', async () => {
-  const server = await useServer(NOON);
+  const server = await useServer({ ...NOON, ...WITH_BEDROCK });
   const shopper = await server.signIn();
   const photoKey = await shopper.upload();
   await repeat(100, () => shopper.ok('POST', '/receipts/read', { photoKey }));

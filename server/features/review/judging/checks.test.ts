@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { drawLabel } from '../../../commands/drawn/labelPicture';
 import { upcNumber } from '../../../testing/fixtures';
+import { WITH_BEDROCK } from '../../../testing/testServer';
 import { AS_PRINTED, BOUGHT_ON, drawPapers, useReaders, useScene } from '../../submissions/testing/papers';
 
 useReaders();
@@ -67,7 +68,7 @@ test.each([
   ['another price, when the lines fill the total', 1048, 'differs'],
   ['another price, when a line went unread', 1648, 'not_read'],
 ])('an item with no line of its own and %s', async (_, totalCents, result) => {
-  const { server, first, reviewer } = await useScene({ environment: {} });
+  const { server, first, reviewer } = await useScene(WITH_BEDROCK);
   const lines = [648, 400].map((priceCents) => ({ name: 'GROCERY', priceCents }));
   server.bedrock.answerWith({ input: { storeName: null, purchaseDate: BOUGHT_ON, totalCents, lines } });
   const { checks } = await reviewer.ok('GET', `/review/${(await first.claim({ items: [{ priceCents: 600 }] })).id}`);

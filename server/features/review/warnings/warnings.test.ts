@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import { uniquePhoto, upcNumber } from '../../../testing/fixtures';
+import { WITH_BEDROCK } from '../../../testing/testServer';
 import { useServer } from '../../../testing/useServer';
 
-async function useReview() {
-  const server = await useServer();
+async function useReview(options) {
+  const server = await useServer(options);
   const reviewer = await server.reviewer();
   const warningsOn = async ({ id }) => (await reviewer.ok('GET', `/review/${id}`)).warnings;
   return { server, reviewer, warningsOn, first: await server.signIn(), second: await server.signIn() };
@@ -118,7 +119,7 @@ test.each([
   [0, 4107, [{ code: 'differs_from_receipt', message: expect.stringContaining('$41.07') }]],
   [-1, 1407, [{ code: 'differs_from_receipt', message: expect.stringContaining('the date') }]],
 ])('$14.07 typed for today, read as %i days off and %j cents', async (days, totalCents, warnings) => {
-  const { server, first, reviewer } = await useReview();
+  const { server, first, reviewer } = await useReview(WITH_BEDROCK);
   const reading = { storeName: 'Corner Market', purchaseDate: first.today(days), totalCents, lines: [] };
   server.bedrock.answerWith({ input: reading });
   const photoKey = await first.upload();

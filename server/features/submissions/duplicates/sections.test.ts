@@ -2,6 +2,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { drawReceipt } from '../../../commands/drawn/receiptPicture';
 import { everythingKeptBy, photoFilesOf } from '../../../testing/database/storedText';
 import { uniquePhoto } from '../../../testing/fixtures';
+import { WITH_BEDROCK } from '../../../testing/testServer';
 import { removeUnneededPhotos } from '../../photos/storedPhotos';
 import { pdfFile } from '../../photos/testing/pdfFile';
 import { readers } from '../../reading/readers';
@@ -162,7 +163,7 @@ test('a tall PDF whose short names stand far from their prices is read across it
 });
 
 test('Bedrock is given all the photos in one request, once, and its answer is for those photos alone', async () => {
-  const { server, first, reviewer } = await useScene({ environment: {} });
+  const { server, first, reviewer } = await useScene(WITH_BEDROCK);
   const input = { storeName: 'Corner Market', purchaseDate: BOUGHT_ON, totalCents: 1234, lines: [] };
   server.bedrock.answerWith({ input });
   const claim = await send(first, await plainPhotos(3));

@@ -6,6 +6,7 @@ import { RENEW_LEASE_EVERY_MS } from '../../../platform/jobs/runJob';
 import { DAY_MS, MINUTE_MS } from '../../../platform/time';
 import { uniquePhoto } from '../../../testing/fixtures';
 import { useGate } from '../../../testing/gate';
+import { WITH_BEDROCK } from '../../../testing/testServer';
 import { readers } from '../../reading/readers';
 import {
   asBeforeUpgrade,
@@ -116,7 +117,7 @@ test("the next shopper waits for one photo, not for a claim of many items or for
 });
 
 test("0.1.0's paid receipts get fingerprints and picture hashes, with no call to Bedrock, even where it paid a copy", async () => {
-  const { server, first, second } = await useScene({ environment: {} });
+  const { server, first, second } = await useScene(WITH_BEDROCK);
   const { db } = server.context;
   const tiny = await uniquePhoto();
   const withByte = (count) => Buffer.concat([tiny, Buffer.alloc(count)]);

@@ -4,13 +4,13 @@ import { drawLabel } from '../../../commands/drawn/labelPicture';
 import { drawReceipt } from '../../../commands/drawn/receiptPicture';
 import { everythingKeptBy } from '../../../testing/database/storedText';
 import { useGate } from '../../../testing/gate';
+import { WITH_BEDROCK } from '../../../testing/testServer';
 import { readers } from '../../reading/readers';
 import { BOUGHT_ON, claimPaper, drawPapers, runOutOfTime, useReaders, useScene } from '../testing/papers';
 
 useReaders();
 const { morning } = await drawPapers();
 const PRINTED = { purchaseDate: BOUGHT_ON, totalCents: 1048, unavailable: false };
-const WITH_BEDROCK = { environment: {} };
 
 const read = async (shopper, path, photo, more = {}) =>
   shopper.ok('POST', path, { photoKey: await shopper.upload(photo), ...more });

@@ -54,7 +54,6 @@ export type Scene = { server: TestServer; first: Account; second: Account; revie
 export async function useScene(options?: TestServerOptions): Promise<Scene> {
   const server = await useServer({
     startAt: `${BOUGHT_ON}T20:00:00Z`,
-    environment: { BEDROCK_MODEL_ID: '' },
     ...options,
   });
   await server.setProgram({ startDate: '2027-03-01' });

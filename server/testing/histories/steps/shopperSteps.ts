@@ -10,11 +10,12 @@ import { approveChosen, reject, reopen } from './reviewerSteps';
 
 type Draft = Pick<ModelSubmission, 'path' | 'subject' | 'items'> & { request: { id: string } };
 
-/** Records a photo with no file. Converting real ones would take most of a history's time, and moves no money. */
+/** Stores a few bytes as a photo. Converting real ones would take most of a history's time, and moves no money. */
 async function photoOf({ server }: World, { account }: Shopper, imageHash: string): Promise<string> {
   const now = server.clock.now();
   const photo = { key: newPhotoKey(now), userId: account.user.id, imageHash, createdAt: now.toISOString() };
   await server.context.db.insertInto('photos').values(photo).execute();
+  await server.context.photoStore.write(photo.key, Buffer.from(imageHash));
   return photo.key;
 }
 

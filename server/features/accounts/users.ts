@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '../../../src/utils/domain/schemas/account';
 import type { ProgramTerms } from '../../../src/utils/domain/schemas/program';
-import { withLastStep } from '../../platform/database/lastStep';
+import { takeLock, withLastStep } from '../../platform/database/locks';
 import { prepared } from '../../platform/database/prepared';
 import type { Db, Row, Trx } from '../../platform/database/tables';
 import { inTurn } from '../../platform/database/turns';
@@ -80,7 +80,7 @@ const lockRow = prepared((db, { userId }: { userId: string }) =>
 
 /** An UPDATE of the user's row, which locks on both databases. It must be the first statement of `inUsersTurn`. */
 export async function lockUser(trx: Trx, userId: string): Promise<LockedUser> {
-  const [user] = await lockRow(trx, { userId });
+  const [user] = await takeLock(trx, 'user', () => lockRow(trx, { userId }));
   if (!user) throw new Error(`There is no user ${userId}`);
   return user;
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { formatCents } from '../../../src/utils/domain/money';
 import { isPostgres } from '../../platform/database/dialects';
-import { setLastStep } from '../../platform/database/lastStep';
+import { lockProgramLast, takeLock } from '../../platform/database/locks';
 import { tryToCommitWith } from '../../platform/database/postgres';
 import { prepared } from '../../platform/database/prepared';
 import type { Db, Row, Trx } from '../../platform/database/tables';
@@ -100,7 +100,7 @@ export function countAgainstBudget(trx: Trx, event: LedgerEvent, changeCents: nu
   if (!REWARD_EVENTS.includes(event)) return;
   const cents = (netChanges.get(trx) ?? 0) + changeCents;
   netChanges.set(trx, cents);
-  setLastStep(trx, async () => {
+  lockProgramLast(trx, async () => {
     if (cents === 0 || (cents > 0 && (await tryToCommitWith(trx, uneventfulIncrease(cents))))) return;
     const [funds] = await addToUsed(trx, { cents });
     if (!funds) return;
@@ -115,7 +115,7 @@ export function countAgainstBudget(trx: Trx, event: LedgerEvent, changeCents: nu
  * On SQLite every transaction is alone already.
  */
 export async function pauseLedger(trx: Trx): Promise<void> {
-  if (isPostgres(trx)) await sql`lock table ledger in share mode`.execute(trx);
+  await takeLock(trx, 'ledger', async () => isPostgres(trx) && sql`lock table ledger in share mode`.execute(trx));
 }
 
 /** Counts afresh what is used. A budget below that takes nothing back, and refuses whatever would add to it. */

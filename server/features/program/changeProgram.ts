@@ -1,4 +1,5 @@
 import type { ProgramTerms } from '../../../src/utils/domain/schemas/program';
+import { takeLock } from '../../platform/database/locks';
 import type { Db } from '../../platform/database/tables';
 import { addRecord, commandActor } from '../records/records';
 import { pauseLedger, setBudget } from './budget';
@@ -21,11 +22,13 @@ export function changeProgram(db: Db, changes: Partial<ProgramSettings>, now: Da
   return db.transaction().execute(async (trx) => {
     if (budgetCents !== undefined) await pauseLedger(trx);
     // An update locks the row, so that what is recorded as the earlier terms is what these replace.
-    const before = await trx
-      .updateTable('program')
-      .set((program) => ({ startDate: program.ref('startDate') }))
-      .returning(SETTINGS)
-      .executeTakeFirst();
+    const before = await takeLock(trx, 'program', () =>
+      trx
+        .updateTable('program')
+        .set((program) => ({ startDate: program.ref('startDate') }))
+        .returning(SETTINGS)
+        .executeTakeFirst(),
+    );
     await setTerms(trx, termChanges);
     if (budgetCents !== undefined) await setBudget(trx, budgetCents, now);
 

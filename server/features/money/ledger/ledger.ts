@@ -1,4 +1,5 @@
-import { prepared } from '../../../platform/database/prepared';
+import { takeLock } from '../../../platform/database/locks';
+import { inOneTrip, prepared } from '../../../platform/database/prepared';
 import type { Db, Row, Trx } from '../../../platform/database/tables';
 import type { LedgerEvent } from '../../../platform/database/tables/money';
 import { countAgainstBudget } from '../../program/budget';
@@ -62,10 +63,12 @@ async function post(
   const advanceChange = shortfallCents - Math.min(advanceCents, Math.max(availableCents, 0));
   if (advanceChange !== 0) await setAdvance(trx, userId, advanceCents + advanceChange);
   const createdAt = now.toISOString();
-  const [, [program]] = await Promise.all([
-    insertEntry(trx, { subjectId: id, event, round, userId, pendingCents, availableCents, createdAt }),
+  const [, [program]] = await inOneTrip(
+    takeLock(trx, 'ledger', () =>
+      insertEntry(trx, { subjectId: id, event, round, userId, pendingCents, availableCents, createdAt }),
+    ),
     moveBalances(trx, { userId, pendingCents, availableCents: availableCents + advanceChange }),
-  ]);
+  );
   if (typeof program?.budgetCents === 'number') countAgainstBudget(trx, event, pendingCents + availableCents, now);
 }
 

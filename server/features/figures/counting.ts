@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { isPostgres } from '../../platform/database/dialects';
-import { prepared } from '../../platform/database/prepared';
+import { inOneTrip, prepared } from '../../platform/database/prepared';
 import { inBatches } from '../../platform/database/snapshot';
 import type { Db, Row, Trx } from '../../platform/database/tables';
 import type { Tally } from '../../platform/database/tables/figures';
@@ -56,7 +56,7 @@ export async function storeChanges(trx: Trx, changes: Tallies): Promise<void> {
   const all = changes.all();
   // Kysely's queue for a transaction takes time by the square of its length.
   for (let start = 0; start < all.length; start += CHANGES_AT_ONCE) {
-    await Promise.all(all.slice(start, start + CHANGES_AT_ONCE).map((change) => addToTally(trx, change)));
+    await inOneTrip(...all.slice(start, start + CHANGES_AT_ONCE).map((change) => addToTally(trx, change)));
   }
 }
 
@@ -80,7 +80,7 @@ function count({ db }: Context, jobs: Job[]): Promise<void> {
       version: FACTS_VERSION,
       facts: JSON.stringify(recount(changes, submission)),
     }));
-    await Promise.all(counted.map((row) => storeCounted(trx, row)));
+    await inOneTrip(...counted.map((row) => storeCounted(trx, row)));
     await storeChanges(trx, changes);
   });
 }

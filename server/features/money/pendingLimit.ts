@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { isPostgres } from '../../platform/database/dialects';
+import { takeLock } from '../../platform/database/locks';
 import { prepared } from '../../platform/database/prepared';
 import type { Db, Trx } from '../../platform/database/tables';
 import { ApiError } from '../../platform/http/apiError';
@@ -46,7 +47,7 @@ export async function refusePastPendingLimit(trx: Trx, reservation: Reservation,
   if (rewardCents <= replacedCents) return;
   const accounts = before.filter(({ id }) => id === userId);
   if (before.length > 1) {
-    await lockPerson(trx, userId);
+    await takeLock(trx, 'person', () => lockPerson(trx, userId));
     accounts.push(...(await pendingOfPerson(trx, userId)).filter(({ id }) => id !== userId));
   }
   const otherCents = accounts.reduce((sum, { pendingCents }) => sum + pendingCents, -replacedCents);

@@ -1,6 +1,6 @@
 import { type Expression, type SqlBool, sql } from 'kysely';
 import type { Mark } from '../../../src/utils/domain/schemas/staff';
-import { prepared } from '../../platform/database/prepared';
+import { inOneTrip, prepared } from '../../platform/database/prepared';
 import type { Db, Row, Trx } from '../../platform/database/tables';
 import { stageJobs } from '../../platform/jobs/jobs';
 import { MINUTE_MS, shifted, type Timestamp } from '../../platform/time';
@@ -17,7 +17,7 @@ const insertEntry = prepared((db, entry: Pick<Row<'queue'>, 'submissionId' | 'se
 
 /** For one that is new or reopened. It is compared with the others once it has been read. */
 export async function enterQueue(trx: Trx, { id, userId, submittedAt }: Sent, now: Date): Promise<void> {
-  await Promise.all([
+  await inOneTrip(
     insertEntry(trx, { submissionId: id, senderId: userId, sentAt: submittedAt }),
     stageJobs(
       trx,
@@ -27,7 +27,7 @@ export async function enterQueue(trx: Trx, { id, userId, submittedAt }: Sent, no
       ],
       now,
     ),
-  ]);
+  );
 }
 
 /** Its new status changes the warnings of those that resemble it. */

@@ -24,7 +24,8 @@ test.each([
   ['pictures', 'user'],
   ['papers', 'pictures'],
   ['ledger', 'papers'],
-  ['program', 'ledger'],
+  ['person', 'ledger'],
+  ['program', 'person'],
 ])('with the %s lock held, the %s lock is refused before it is asked for', async (first, second) => {
   const { taken, take, transact } = await useLocking();
   await expect(transact((trx) => inOneTrip(take(trx, first), take(trx, second)))).rejects.toThrow(

@@ -13,6 +13,8 @@ const LOCK_ORDER = [
   'papers',
   // The table: shared by all who write entries, and kept from them while a budget is counted afresh.
   'ledger',
+  // What a shopper shares with their linked accounts, while all of their pending rewards are added up.
+  'person',
   // The one row, which holds the budget's running total.
   'program',
 ] as const;

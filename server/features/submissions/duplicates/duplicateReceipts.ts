@@ -1,6 +1,7 @@
 import type { CheckedClaim, Claim } from '../../../../src/utils/domain/schemas/submissions';
 import { storeKey } from '../../../../src/utils/domain/storeName';
 import type { Context } from '../../../platform/context';
+import { inOneTrip } from '../../../platform/database/prepared';
 import type { Trx } from '../../../platform/database/tables';
 import { ApiError, fieldError } from '../../../platform/http/apiError';
 import type { Paper } from '../../reading/fingerprint/paper';
@@ -39,7 +40,7 @@ export async function findRivals(
     purchases: [receipt],
     upcs: items.flatMap(({ upc }) => upc ?? []),
   };
-  const [, others] = await Promise.all([lockTwins(trx, sought), findLookAlikes(trx, sought)]);
+  const [, others] = await inOneTrip(lockTwins(trx, sought), findLookAlikes(trx, sought));
   const repeats = others.filter(
     (other) =>
       other.userId === userId &&

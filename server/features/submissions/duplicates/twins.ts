@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { isPostgres } from '../../../platform/database/dialects';
+import { takeLock } from '../../../platform/database/locks';
 import { prepared } from '../../../platform/database/prepared';
 import type { Db, Row, Trx } from '../../../platform/database/tables';
 import { MOST_INDEX_KEYS } from '../../reading/fingerprint/indexKeys';
@@ -96,12 +97,14 @@ const lockKeys = prepared((db, { keys }: { keys: string }) =>
 
 /**
  * Until the transaction ends, no other gets past this for a receipt that could be a twin of this one, whoever's it is.
- * Call it once, after the owner's lock and before writing to `submissions`. SQLite has one writer at a time anyway.
+ * Call it once, before writing to `submissions`. SQLite has one writer at a time anyway.
  */
 export async function lockTwins(trx: Trx, { paper, purchases = [] }: SoughtReceipt): Promise<void> {
-  if (!isPostgres(trx)) return;
-  const pictureKeys = paper.sections.map(({ pictureHash, imageHash }) => keyOfHash(pictureHash ?? imageHash));
-  // In one order everywhere, so that two transactions cannot wait for each other.
-  const keys = [...pictureKeys, ...paperKeys(fingerprintsOf(paper), purchases)].sort((a, b) => a - b);
-  await lockKeys(trx, { keys: `{${keys}}` });
+  await takeLock(trx, 'papers', async () => {
+    if (!isPostgres(trx)) return;
+    const pictureKeys = paper.sections.map(({ pictureHash, imageHash }) => keyOfHash(pictureHash ?? imageHash));
+    // In one order everywhere, so that two transactions cannot wait for each other.
+    const keys = [...pictureKeys, ...paperKeys(fingerprintsOf(paper), purchases)].sort((a, b) => a - b);
+    await lockKeys(trx, { keys: `{${keys}}` });
+  });
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../../../src/utils/domain/limits';
 import type { Submission } from '../../../../src/utils/domain/schemas/submissions';
 import { storeKey } from '../../../../src/utils/domain/storeName';
-import { prepared } from '../../../platform/database/prepared';
+import { inOneTrip, prepared } from '../../../platform/database/prepared';
 import type { Row, Trx } from '../../../platform/database/tables';
 import type { UserDay } from '../../accounts/usage/userDay';
 import type { Picture, Purchase } from '../../reading/fingerprint/paper';
@@ -84,11 +84,11 @@ const insertLaterSections = prepared((db, { laterSections }: Pick<NewSubmission,
 );
 
 export async function insertSubmission(trx: Trx, { submission, items, laterSections }: NewSubmission): Promise<void> {
-  await Promise.all([
+  await inOneTrip(
     insertRow(trx, submission),
     insertItems(trx, { items }),
     laterSections.length > 0 && insertLaterSections(trx, { laterSections }),
-  ]);
+  );
 }
 
 export function asStored({ submission, items }: NewSubmission): Submission {

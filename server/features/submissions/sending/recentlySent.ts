@@ -1,6 +1,7 @@
 import { type Expression, type SqlBool, sql } from 'kysely';
 import { addDays } from '../../../../src/utils/domain/calendarDate';
 import { isPostgres } from '../../../platform/database/dialects';
+import { takeLock } from '../../../platform/database/locks';
 import { prepared } from '../../../platform/database/prepared';
 import type { Db, Trx } from '../../../platform/database/tables';
 import type { Timestamp } from '../../../platform/time';
@@ -28,7 +29,7 @@ type Given = {
 
 /**
  * A unique index decides between copies of a receipt's first photo only. So that a claim also sees a racing one that
- * has its picture further down, each takes its pictures' locks, which are apart from those of `lockTwins`, and first.
+ * has its picture further down, each takes its pictures' locks, which are apart from those of `lockTwins`.
  */
 function lockPictures(db: Db, keys: string[]): Expression<number> {
   if (!isPostgres(db) || keys.length === 0) return sql.lit(0);
@@ -63,6 +64,8 @@ export async function findRecentlySent(
   const { purchaseDate = null, totalCents = null } = purchase ?? {};
   // No zone is a whole day ahead of UTC, so no claim for a purchase was sent before the day before.
   const since = purchaseDate && purchaseDate < today.date ? addDays(purchaseDate, -1) : today.earliest;
-  const [recent] = await selectRecentlySent(trx, { sender, today, since, purchaseDate, totalCents, receiptKeys });
+  const [recent] = await takeLock(trx, 'pictures', () =>
+    selectRecentlySent(trx, { sender, today, since, purchaseDate, totalCents, receiptKeys }),
+  );
   return recent as RecentlySent;
 }

@@ -5,6 +5,7 @@ import type { Problem } from '../../../../src/utils/domain/submissionRules';
 import { countOf } from '../../../../src/utils/domain/wording';
 import type { Context } from '../../../platform/context';
 import { isUniqueViolation } from '../../../platform/database/dialects';
+import { inOneTrip } from '../../../platform/database/prepared';
 import type { Trx } from '../../../platform/database/tables';
 import { ApiError, notFound } from '../../../platform/http/apiError';
 import type { Caller } from '../../accounts/signIn/sessions';
@@ -44,11 +45,11 @@ async function store(trx: Trx, candidate: Candidate, caller: Caller, now: Date):
   const { user, program, budgetCents } = caller;
   const sender = { id: candidate.id, kind: candidate.kind, userId: user.id };
   const today = userDay(now, user.timeZone);
-  const [lockedUser, recent, pending] = await Promise.all([
+  const [lockedUser, recent, pending] = await inOneTrip(
     lockUser(trx, user.id),
     findRecentlySent(trx, sender, today, candidate),
     budgetCents === null ? [] : pendingOfPerson(trx, user.id),
-  ]);
+  );
   requireOpenAccount(lockedUser);
   // The outbox takes a refusal to mean that nothing is stored, so every rule comes after this.
   const resent = recent.storedId && (await findOwn(trx, sender));
@@ -65,11 +66,11 @@ async function store(trx: Trx, candidate: Candidate, caller: Caller, now: Date):
   const { rewardCents } = stored.submission;
 
   if (replaced) await giveWay(trx, replaced, sender.id, now);
-  await Promise.all([
+  await inOneTrip(
     insertSubmission(trx, stored),
     enterQueue(trx, stored.submission, now),
     ledger.reserve(trx, { id: sender.id, userId: user.id, amountCents: rewardCents }, now),
-  ]);
+  );
   if (budgetCents !== null) {
     const replacedCents = replaced?.status === 'pending' ? replaced.rewardCents : 0;
     await refusePastPendingLimit(trx, { userId: user.id, budgetCents, rewardCents, replacedCents }, pending);

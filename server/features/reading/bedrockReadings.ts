@@ -1,8 +1,10 @@
 import type { ReceiptFields } from '../../../src/utils/domain/schemas/photos';
 import { tidyLine } from '../../../src/utils/domain/typedText';
 import type { Context } from '../../platform/context';
+import { changeReadings, receiptName } from '../photos/readingRows';
 import { isPersonal } from './receipt/rows/personal';
-import { findReadReceipt, type ReadReceipt, receiptName, rowForReceipt } from './stored/storedReceipts';
+import { receiptAnswersIn } from './stored/storedForms';
+import { findReadReceipt, type ReadReceipt } from './stored/storedReceipts';
 import { inLine, type Wait } from './waiting';
 
 const LONG_NUMBER = /\d(?:[ -]?\d){7,}/g;
@@ -28,16 +30,10 @@ async function ask({ db, log, photoStore, readReceipt }: Context, keys: string[]
   if (!answer) return;
 
   const reading = answer.reading && withoutPersonalText(answer.reading);
-  await db.transaction().execute(async (trx) => {
-    const { table, key } = await rowForReceipt(trx, keys);
-    await trx
-      .updateTable(table)
-      .set({ ocrRaw: JSON.stringify(answer.rawWith(reading)), reading: reading && JSON.stringify(reading) })
-      .where('key', '=', key)
-      .where('userId', 'is not', null)
-      .where('reading', 'is', null)
-      .execute();
-  });
+  const columns = { ocrRaw: JSON.stringify(answer.rawWith(reading)), reading: reading && JSON.stringify(reading) };
+  await db
+    .transaction()
+    .execute((trx) => changeReadings(trx, keys, (row) => (receiptAnswersIn(row).bedrock ? {} : columns)));
 }
 
 /** Stores Bedrock's reading of a receipt's photos, if a model is set. Its first useful one stands. */

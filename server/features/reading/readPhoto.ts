@@ -2,7 +2,8 @@ import type { Context } from '../../platform/context';
 import type { OwnReading } from './fingerprint/fingerprint';
 import { readers } from './readers';
 import { type ReadOutcome, readInTurn } from './readInTurn';
-import { findReadPhoto, isRead, type Sought, storeReading } from './stored/storedReadings';
+import { isDue, type Sought } from './stored/storedForms';
+import { findingsOf, findReadPhoto, storeReading } from './stored/storedReadings';
 import { findReadReceipt, storeLongReading } from './stored/storedReceipts';
 import type { Wait } from './waiting';
 
@@ -18,7 +19,8 @@ export function readPhoto(context: Context, key: string, sought: Sought, wait?: 
   return readInTurn(
     context,
     {
-      findUnread: () => findReadPhoto(db, key).then((photo) => (photo && !isRead(photo, sought) ? [photo] : undefined)),
+      findUnread: () =>
+        findReadPhoto(db, key).then((photo) => (photo && isDue(findingsOf(photo, sought)) ? [photo] : undefined)),
       read: ([jpeg], turn) => readers.run(sought, jpeg as Buffer, turn),
       nothing: sought === 'receipt' ? BLANK_RECEIPT : BLANK_LABEL,
       store: (reading) => storeReading(db, key, sought, reading),
@@ -34,7 +36,8 @@ export function readReceiptPhotos(context: Context, keys: string[], wait?: Wait)
   return readInTurn(
     context,
     {
-      findUnread: () => findReadReceipt(db, keys).then((found) => (found?.receipt ? undefined : found?.sections)),
+      findUnread: () =>
+        findReadReceipt(db, keys).then((found) => (isDue(found?.receipt) ? found?.sections : undefined)),
       read: (jpegs, turn) => readers.run('longReceipt', jpegs, turn),
       nothing: { whole: BLANK_RECEIPT, sections: keys.map(() => BLANK_RECEIPT) },
       store: (reading) => storeLongReading(db, keys, reading),

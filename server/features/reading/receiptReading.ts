@@ -2,7 +2,7 @@ import type { CalendarDate } from '../../../src/utils/domain/calendarDate';
 import type { ReceiptFields } from '../../../src/utils/domain/schemas/photos';
 import { isSameStore } from '../../../src/utils/domain/storeName';
 import type { Found, ReceiptLine, Region } from './findings';
-import type { ReceiptAnswers } from './stored/storedReadings';
+import type { ReceiptAnswers } from './stored/storedForms';
 
 /** Bedrock gives no region, so its value has one only where the server's own reader agrees. */
 export type Placed<Value> = { value: Value; region: Region | null };

@@ -20,7 +20,7 @@ export async function approveClaim(
 ): Promise<Revised> {
   const receipt = await findReadReceipt(trx, receiptKeys(claim.receipt));
   if (receipt) await lockTwins(trx, soughtReceipt(claim, receipt));
-  const isUnread = (receipt?.fingerprint ?? null) === null;
+  const isUnread = !receipt?.receipt;
   // Before the refusals, so that a claim that was already decided is refused as that.
   const approved = await settle(isUnread);
   const twins = receipt ? await twinWarnings(trx, claim, receipt) : [];

@@ -8,7 +8,7 @@ import { SECOND_MS } from '../../../platform/time';
 import { linksOf } from '../../accounts/links/links';
 import { accountsOfPerson } from '../../accounts/links/person';
 import { storeMarks } from '../../submissions/queueEntries';
-import { unreadOf } from '../../submissions/reading/photoReading';
+import { hasUnreadPhoto } from '../../submissions/reading/photoReading';
 import { findReplaced } from '../../submissions/replacing';
 import { findStored, type StoredSubmission } from '../../submissions/storedSubmissions';
 import { resemblances, warningsFor } from '../warnings/warnings';
@@ -27,7 +27,7 @@ async function marksOf(db: Db, stored: StoredSubmission): Promise<Mark[]> {
   const isUnconfirmed = checks.some(({ field, result }) =>
     field === 'storeName' ? result !== 'agrees' : result === 'not_read',
   );
-  if (unreadOf(stored, evidence).length > 0) marks.add('unread');
+  if (hasUnreadPhoto(stored, evidence)) marks.add('unread');
   else if (isUnconfirmed) marks.add('unconfirmed');
   // Nor does a correction's own rejection, but no reader can tell whether what was objected to has been put right.
   const replaced = await findReplaced(db, evidence.submission);

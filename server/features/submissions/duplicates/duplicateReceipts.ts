@@ -4,9 +4,9 @@ import type { Context } from '../../../platform/context';
 import { inOneTrip } from '../../../platform/database/prepared';
 import type { Trx } from '../../../platform/database/tables';
 import { ApiError, fieldError } from '../../../platform/http/apiError';
+import { receiptName } from '../../photos/readingRows';
 import type { Paper } from '../../reading/fingerprint/paper';
 import { readReceiptPhotos } from '../../reading/readPhoto';
-import { receiptName } from '../../reading/stored/storedReceipts';
 import { endsWithin, LONG_WAIT_MS, startWait, type Wait } from '../../reading/waiting';
 import { findLookAlikes, isCertainTwin, type LookAlike, lockTwins } from './twins';
 

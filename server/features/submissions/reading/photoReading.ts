@@ -11,7 +11,8 @@ import { askBedrock } from '../../reading/bedrockReadings';
 import { canRead } from '../../reading/readers';
 import type { ReadOutcome } from '../../reading/readInTurn';
 import { readPhoto, readReceiptPhotos } from '../../reading/readPhoto';
-import { findReadPhoto, findReadPhotos, isRead, type ReadPhoto } from '../../reading/stored/storedReadings';
+import { isDue } from '../../reading/stored/storedForms';
+import { findingsOf, findReadPhoto, findReadPhotos, type ReadPhoto } from '../../reading/stored/storedReadings';
 import { type ReadReceipt, receiptAmong } from '../../reading/stored/storedReceipts';
 import { endsWithin, type Wait } from '../../reading/waiting';
 import { findStored, receiptKeysIn, type StoredSubmission, toSubmission } from '../storedSubmissions';
@@ -19,7 +20,8 @@ import { findStored, receiptKeysIn, type StoredSubmission, toSubmission } from '
 /** What has been read of a submission's photos. */
 export type Readings = { photos: Map<string, ReadPhoto>; receipt: ReadReceipt | undefined };
 
-type Unread = (context: Context, wait?: Wait) => Promise<ReadOutcome>;
+/** A reading that is to be made. With `isRenewal`, an earlier reader's serves until then. */
+type Due = { isRenewal: boolean; read(context: Context, wait?: Wait): Promise<ReadOutcome> };
 
 export async function findReadings(db: Db, stored: StoredSubmission): Promise<Readings> {
   const keys = submissionPhotos(toSubmission(stored)).map(({ key }) => key);
@@ -27,23 +29,31 @@ export async function findReadings(db: Db, stored: StoredSubmission): Promise<Re
   return { photos, receipt: await receiptAmong(db, photos, receiptKeysIn(stored.submission)) };
 }
 
-function unreadReceipt({ submission }: StoredSubmission, { receipt }: Readings): Unread[] {
-  const isWanted = submission.status !== 'deleted' && receipt?.userId && !receipt.receipt;
-  return isWanted ? [(context, wait) => readReceiptPhotos(context, receiptKeysIn(submission), wait)] : [];
+function dueReceipt({ submission }: StoredSubmission, { receipt }: Readings): Due[] {
+  if (submission.status === 'deleted' || !receipt?.userId || !isDue(receipt.receipt)) return [];
+  const isRenewal = receipt.receipt !== null;
+  if (isRenewal && submission.status !== 'pending') return [];
+  return [{ isRenewal, read: (context, wait) => readReceiptPhotos(context, receiptKeysIn(submission), wait) }];
 }
 
 /** Once a submission is decided, only its receipt is of use, for its fingerprint. */
-function unreadLabels(stored: StoredSubmission, { photos }: Readings): Unread[] {
+function dueLabels(stored: StoredSubmission, { photos }: Readings): Due[] {
   if (stored.submission.status !== 'pending') return [];
-  return submissionPhotos(toSubmission(stored)).flatMap(({ key, role }): Unread[] => {
+  return submissionPhotos(toSubmission(stored)).flatMap(({ key, role }): Due[] => {
     const [photo, sought] = [photos.get(key), role === 'barcode' ? 'barcode' : 'date'] as const;
-    const isWanted = role !== 'receipt' && photo?.userId && !isRead(photo, sought);
-    return isWanted ? [(context, wait) => readPhoto(context, key, sought, wait)] : [];
+    if (role === 'receipt' || !photo?.userId) return [];
+    const findings = findingsOf(photo, sought);
+    const read: Due['read'] = (context, wait) => readPhoto(context, key, sought, wait);
+    return isDue(findings) ? [{ isRenewal: findings !== null, read }] : [];
   });
 }
 
-export function unreadOf(stored: StoredSubmission, readings: Readings): Unread[] {
-  return [...unreadReceipt(stored, readings), ...unreadLabels(stored, readings)];
+function dueOf(stored: StoredSubmission, readings: Readings): Due[] {
+  return [...dueReceipt(stored, readings), ...dueLabels(stored, readings)];
+}
+
+export function hasUnreadPhoto(stored: StoredSubmission, readings: Readings): boolean {
+  return dueOf(stored, readings).some(({ isRenewal }) => !isRenewal);
 }
 
 /** 0.1.0 took copies of one picture as several claims. The first of them to get here stands for all. */
@@ -75,15 +85,18 @@ export async function readSubmissionNow(
   afterReceipt: () => Promise<void>,
 ): Promise<void> {
   const { db, now } = context;
-  const [job, readings] = await Promise.all([findJob(db, 'read', stored.submission.id), findReadings(db, stored)]);
-  async function readEach(unread: Unread[]): Promise<void> {
-    for (const read of unread) if ((await read(context, wait)) === 'postponed') return;
+  const { id, userId } = stored.submission;
+  const [job, readings] = await Promise.all([findJob(db, 'read', id), findReadings(db, stored)]);
+  async function readEach(due: Due[]): Promise<void> {
+    for (const { read } of due) if ((await read(context, wait)) === 'postponed') return;
   }
   async function readAll(): Promise<void> {
-    await readEach(unreadReceipt(stored, readings));
-    await Promise.all([readEach(unreadLabels(stored, readings)), afterReceipt()]);
+    // What is damaged or outdated has no job, to finish it and to have the marks worked out again.
+    if (!job && dueOf(stored, readings).length > 0) await stageJobs(db, [{ kind: 'read', subject: id, userId }], now());
+    await readEach(dueReceipt(stored, readings));
+    await Promise.all([readEach(dueLabels(stored, readings)), afterReceipt()]);
     // The job has the marks worked out, and after failures it would wait for hours.
-    const isAllRead = job?.dueAt && unreadOf(stored, await findReadings(db, stored)).length === 0;
+    const isAllRead = job?.dueAt && dueOf(stored, await findReadings(db, stored)).length === 0;
     if (isAllRead) await stageJobs(db, [{ ...job, dueAt: null }], now());
   }
   await Promise.all([readAll(), job && askBedrockOf(context, stored, job, wait)]);
@@ -94,10 +107,10 @@ async function readNextPhoto(context: Context, job: Job): Promise<JobOutcome> {
   const { db } = context;
   const stored = await findStored(db, job.subject);
   if (!stored) return 'done';
-  const unread = unreadOf(stored, await findReadings(db, stored));
+  const due = dueOf(stored, await findReadings(db, stored));
   // After a failure another goes first, so that one bad photo does not keep the rest unread.
-  const read = unread[job.failures % unread.length];
-  const isLast = unread.length <= 1;
+  const read = due[job.failures % due.length]?.read;
+  const isLast = due.length <= 1;
   const [outcome = 'done'] = await Promise.all([read?.(context), isLast && askBedrockOf(context, stored, job)]);
   await copyPictureHash(db, stored.submission);
   if (outcome === 'done') return isLast ? 'done' : 'unfinished';

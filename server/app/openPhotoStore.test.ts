@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import { movePhotos } from '../features/photos/movePhotos';
-import { removeUnneededPhotos } from '../features/photos/storedPhotos';
+import { photoRemovalSweep } from '../features/photos/storedPhotos';
 import { filesIn } from '../features/photos/testing/uploads';
 import { openPhotoBucket } from '../platform/services/photoBucket';
 import { readSettings } from '../platform/settings/settings';
+import { MINUTE_MS } from '../platform/time';
 import { photoForm, uniquePhoto } from '../testing/fixtures';
 import { TEST_BUCKET_KEYS } from '../testing/standIns/bucketSettings';
 import { useBucketStandIn } from '../testing/standIns/bucketStandIn';
@@ -39,7 +40,9 @@ test('a server that was left running without the bucket takes no moved photo for
   expect((await shopper.send('POST', '/photos', photoForm(await uniquePhoto()))).status).toBe(503);
   expect(server.logLines.join()).toContain('Restart this server with PHOTO_BUCKET=photos');
   await shopper.ok('DELETE', '/me', { confirm: 'DELETE' });
-  await expect(removeUnneededPhotos(server.context)).rejects.toMatchObject({ name: 'PhotoStoreUnavailable' });
+  await photoRemovalSweep.run(server.context);
+  expect(bucket.objects.size).toBe(1);
+  server.clock.advance(MINUTE_MS);
 
   await server.pause();
   Object.assign(server.environment, bucket.environment);

@@ -1,4 +1,4 @@
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS } from '../../platform/time';
 import { everythingKeptBy, photoFilesOf } from '../../testing/database/storedText';
 import { BANK_DETAILS, uniquePhoto } from '../../testing/fixtures';
@@ -7,7 +7,6 @@ import { fundedShopper, PayoutScene } from '../../testing/payoutScene';
 import { ANSWERS } from '../../testing/standIns/airwallexAnswers';
 import { WITH_BEDROCK } from '../../testing/testServer';
 import { useServer } from '../../testing/useServer';
-import { eraseClosedAccounts } from './deletion';
 
 const deleteAccount = (shopper) => shopper.send('DELETE', '/me', { confirm: 'DELETE' });
 const isSignedIn = async (shopper) => (await shopper.send('GET', '/me')).status === 200;
@@ -19,14 +18,6 @@ async function closingScene() {
   await scene.server.sweep();
   return scene;
 }
-
-test('the sweep of closing accounts reports each as progress, and stops when asked', async () => {
-  const [{ server }, progressed] = [await closingScene(), vi.fn()];
-  await eraseClosedAccounts(server.context, AbortSignal.abort(), progressed);
-  expect(progressed).not.toHaveBeenCalled();
-  await eraseClosedAccounts(server.context, undefined, progressed);
-  expect(progressed).toHaveBeenCalledOnce();
-});
 
 test('nothing happens unless DELETE is typed', async () => {
   const { shopper } = await PayoutScene.ready();

@@ -5,12 +5,14 @@ import { deletionTerms } from '../../../src/utils/domain/withdrawal';
 import type { Context } from '../../platform/context';
 import type { Trx } from '../../platform/database/tables';
 import { ApiError } from '../../platform/http/apiError';
-import { forgetPasskeys } from '../accounts/passkeys/storedPasskeys';
+import { jobSweep } from '../../platform/jobs/jobSweep';
+import { stageJobs } from '../../platform/jobs/jobs';
+import { MINUTE_MS, SECOND_MS, shifted } from '../../platform/time';
+import { forgetAccount, markClosing } from '../accounts/forget';
 import type { Caller } from '../accounts/signIn/sessions';
-import { forgetSignIns } from '../accounts/signIn/signIn';
 import { readUser, requireNotSuspended, toUser, withUserLocked } from '../accounts/users';
+import { forgetBankDetails } from '../money/forget';
 import { ledger } from '../money/ledger/ledger';
-import { retireBeneficiary } from '../money/payouts/payoutAccounts';
 import { OPEN_STATUSES } from '../money/payouts/storedPayouts';
 import { debitForPayout, termsNow } from '../money/payouts/withdraw';
 import { forgetNotices } from '../notices/queue';
@@ -35,42 +37,36 @@ async function isOwedNothing(trx: Trx, userId: string, now: Date): Promise<boole
   return availableCents === 0 && !unsettledPayout;
 }
 
-/**
- * The ledger, the hashes and the facts of each purchase stay, tied to an id that no longer names anyone.
- * So do its sessions until they expire: they open nothing, and let another device be told what became of the account.
- */
-async function erase(trx: Trx, userId: string, now: Date): Promise<void> {
-  const user = await readUser(trx, userId);
-  await retireBeneficiary(trx, user);
-  await trx.deleteFrom('dailyUsage').where('userId', '=', userId).execute();
-  await forgetPasskeys(trx, userId);
-  await forgetSignIns(trx, user.email);
-  await forgetStaffNotes(trx, user, now);
-  await forgetNotices(trx, userId);
-  await trx
-    .updateTable('payouts')
-    .set({ beneficiaryId: null, accountLast4: null, accountType: null, failureReason: null })
+/** Under the user's lock. Cancels what is pending, condemns the photos, and has the account erased once it is owed nothing. */
+export async function closeAccount(trx: Trx, userId: string, now: Date): Promise<void> {
+  const pending = await trx
+    .selectFrom('submissions')
+    .select('id')
     .where('userId', '=', userId)
+    .where('status', '=', 'pending')
     .execute();
-  await trx
-    .updateTable('users')
-    .set({
-      email: null,
-      displayName: null,
-      role: 'shopper',
-      timeZone: 'UTC',
-      payoutAccountId: null,
-      payoutLast4: null,
-      payoutAccountType: null,
-      deletedAt: now.toISOString(),
-    })
-    .where('id', '=', userId)
-    .execute();
+  for (const submission of pending) await settleSubmission(trx, submission.id, { status: 'deleted' }, now);
+  await condemnPhotosOf(trx, userId, now);
+  await markClosing(trx, userId, now);
+  await stageJobs(trx, [{ kind: 'erase', subject: userId }], now);
+}
+
+/**
+ * Under the user's lock, after `closeAccount`. It moves no money, and does not ask whether any is owed.
+ * The ledger, the hashes and the facts of each purchase stay, tied to an id that no longer names anyone.
+ */
+export async function eraseAccount(trx: Trx, userId: string, now: Date): Promise<void> {
+  const user = await readUser(trx, userId);
+  if (user.deletedAt) return;
+  await forgetStaffNotes(trx, user);
+  await forgetBankDetails(trx, user, now);
+  await forgetNotices(trx, userId);
+  await forgetAccount(trx, user, now);
 }
 
 async function eraseIfOwedNothing(trx: Trx, userId: string, now: Date): Promise<boolean> {
   const isDone = await isOwedNothing(trx, userId, now);
-  if (isDone) await erase(trx, userId, now);
+  if (isDone) await eraseAccount(trx, userId, now);
   return isDone;
 }
 
@@ -90,37 +86,20 @@ export async function requestDeletion(
     }
     if (terms.payoutCents > 0) await debitForPayout(trx, randomUUID(), user, program, now());
     if (terms.forfeitCents > 0) await ledger.forfeit(trx, { id, userId: id, amountCents: terms.forfeitCents }, now());
-    const pending = await trx
-      .selectFrom('submissions')
-      .select('id')
-      .where('userId', '=', id)
-      .where('status', '=', 'pending')
-      .execute();
-    for (const submission of pending) await settleSubmission(trx, submission.id, { status: 'deleted' }, now());
-    await condemnPhotosOf(trx, id);
-    await trx.updateTable('users').set({ deletionRequestedAt: now().toISOString() }).where('id', '=', id).execute();
+    await closeAccount(trx, id, now());
 
     return { status: (await eraseIfOwedNothing(trx, id, now())) ? 'deleted' : 'closing' };
   });
 }
 
-/** One that was suspended as it closed waits to be restored, since erasure would shed its suspension and its links. */
-export async function eraseClosedAccounts(
-  { db, now }: Context,
-  stopping?: AbortSignal,
-  progressed?: () => void,
-): Promise<void> {
-  const closing = await db
-    .selectFrom('users')
-    .select('id')
-    .where('deletionRequestedAt', 'is not', null)
-    .where('deletedAt', 'is', null)
-    .execute();
-  for (const { id } of closing) {
-    if (stopping?.aborted) return;
-    await withUserLocked(db, id, async (trx, user) => {
-      if (!user.deletedAt && !user.suspendedAt) await eraseIfOwedNothing(trx, id, now());
-    });
-    progressed?.();
-  }
-}
+export const erasureSweep = jobSweep('erasure', 5 * SECOND_MS, [
+  {
+    kind: 'erase',
+    run: ({ db, now }, { subject }) =>
+      withUserLocked(db, subject, async (trx, user) => {
+        // One that was suspended as it closed waits to be restored, since erasure would shed its suspension and its links.
+        const isErased = user.deletedAt || (!user.suspendedAt && (await eraseIfOwedNothing(trx, subject, now())));
+        return isErased ? 'done' : { until: shifted(now(), MINUTE_MS) };
+      }),
+  },
+]);

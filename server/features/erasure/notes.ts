@@ -2,7 +2,9 @@ import { sql } from 'kysely';
 import { isPostgres } from '../../platform/database/dialects';
 import type { Row, Trx } from '../../platform/database/tables';
 import { addressesOf } from '../accounts/addresses';
-import { linkedIds, noteAccountChanged } from '../accounts/links/links';
+import { forgetInSettlements } from '../money/forget';
+import { forgetNotesAbout, rewriteRecordedNote } from '../records/forget';
+import { forgetDecisionNotes, rewriteDecisionNote } from '../submissions/forget';
 
 type User = Row<'users'>;
 type Noted = Pick<Row<'records'>, 'id' | 'action' | 'userId' | 'submissionId'> & { note: string };
@@ -53,19 +55,6 @@ function lockNotes(trx: Trx, { id, createdAt, displayName }: User, addresses: st
   return (isPostgres(trx) ? notes.forUpdate() : notes).execute();
 }
 
-/** A decision's note is also on its submission, for as long as that decision stands. */
-async function rewriteNote(trx: Trx, { id, action, submissionId, note }: Noted, cleared: string): Promise<void> {
-  await trx.updateTable('records').set({ note: cleared }).where('id', '=', id).execute();
-  if (!submissionId) return;
-  const column = action === 'approved' ? 'approvalNote' : 'rejectNote';
-  await trx
-    .updateTable('submissions')
-    .set(column, cleared)
-    .where('id', '=', submissionId)
-    .where(column, '=', note)
-    .execute();
-}
-
 /** A note about someone else may name it too, as in "the same person as". */
 async function eraseMentions(trx: Trx, user: User): Promise<void> {
   const addresses = await addressesOf(trx, user);
@@ -73,25 +62,16 @@ async function eraseMentions(trx: Trx, user: User): Promise<void> {
     // Anyone can call themselves "the date", so a note to another shopper loses only what is written as a full name.
     const nameShape = noted.action === 'suspended' ? undefined : FULL_NAME;
     const cleared = withoutPerson(noted.note, addresses, user.displayName, nameShape);
-    if (noted.userId !== user.id && cleared !== noted.note) await rewriteNote(trx, noted, cleared);
+    if (noted.userId === user.id || cleared === noted.note) continue;
+    await rewriteRecordedNote(trx, noted.id, cleared);
+    if (noted.submissionId) await rewriteDecisionNote(trx, noted.submissionId, noted.note, cleared);
   }
-  for (const { id, note } of await trx.selectFrom('settlements').selectAll().where('userId', '=', user.id).execute()) {
-    const cleared = withoutPerson(note, addresses, user.displayName);
-    await trx.updateTable('settlements').set({ note: cleared }).where('id', '=', id).execute();
-  }
+  await forgetInSettlements(trx, user.id, (note) => withoutPerson(note, addresses, user.displayName));
 }
 
-/** Removes what staff kept of an account that is being erased: its links, the notes about it, and its name in others. */
-export async function forgetStaffNotes(trx: Trx, user: User, now: Date): Promise<void> {
-  const { id } = user;
-  for (const linkedId of await linkedIds(trx, id)) await noteAccountChanged(trx, linkedId, now);
-  await trx.deleteFrom('linkKeys').where('userId', '=', id).execute();
+/** Removes the notes about an account that is being erased, and its names and addresses from those about others. */
+export async function forgetStaffNotes(trx: Trx, user: User): Promise<void> {
   await eraseMentions(trx, user);
-  await trx.updateTable('records').set({ note: null }).where('userId', '=', id).execute();
-  await trx
-    .updateTable('submissions')
-    .set({ approvalNote: null, rejectNote: null })
-    .where('userId', '=', id)
-    .where((sent) => sent('approvalNote', 'is not', null).or('rejectNote', 'is not', null))
-    .execute();
+  await forgetNotesAbout(trx, user.id);
+  await forgetDecisionNotes(trx, user.id);
 }

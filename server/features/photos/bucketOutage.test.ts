@@ -7,7 +7,7 @@ import { useBucketStandIn } from '../../testing/standIns/bucketStandIn';
 import { useServer } from '../../testing/useServer';
 import { readingSweep } from '../submissions/reading/photoReading';
 import { claimPaper, drawPapers, readingJobs, useReaders, useScene } from '../submissions/testing/papers';
-import { removeUnneededPhotos } from './storedPhotos';
+import { photoRemovalSweep } from './storedPhotos';
 import { filesIn } from './testing/uploads';
 
 useReaders();
@@ -62,7 +62,9 @@ test('no removal is forgotten, not even of a photo that lands after its account 
   gate.open();
   expect([(await late).status, bucket.objects.size]).toEqual([403, 1]);
 
-  await expect(removeUnneededPhotos(server.context)).rejects.toThrow('could not remove');
+  await server.sweep();
+  expect(bucket.objects.size).toBe(1);
+  server.clock.advance(MINUTE_MS);
   bucket.faultFor = undefined;
   await server.sweep();
   expect([bucket.objects.size, await server.context.db.selectFrom('photos').selectAll().execute()]).toEqual([0, []]);
@@ -73,10 +75,10 @@ test('a sweep that waits for the bucket does not make the server unhealthy', asy
   await shopper.upload();
   await shopper.ok('DELETE', '/me', { confirm: 'DELETE' });
   bucket.faultFor = () => 'AccessDenied';
-  onTestFinished(
-    startSweeps(server.context, [{ name: 'removeUnneededPhotos', everyMs: MINUTE_MS, run: removeUnneededPhotos }]),
-  );
-  await expect.poll(() => server.logLines.join(), { timeout: 20_000 }).toContain('removeUnneededPhotos failed');
+  const finished = vi.spyOn(server.context.sweepWatch, 'finished');
+  onTestFinished(startSweeps(server.context, [{ ...photoRemovalSweep, everyMs: DAY_MS }]));
+  await expect.poll(() => finished.mock.calls, { timeout: 20_000 }).toHaveLength(1);
+  expect(bucket.objects.size).toBe(1);
   vi.spyOn(performance, 'now').mockReturnValue(performance.now() + 10 * MINUTE_MS);
   expect(server.context.sweepWatch.stalled()).toEqual([]);
 });

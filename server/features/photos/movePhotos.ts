@@ -11,19 +11,13 @@ export type MoveOutcome = 'moved' | 'left';
 type Places = { db: Db; folder: PhotoStore; bucket: PhotoStore };
 
 async function movePhoto({ db, folder, bucket }: Places, key: string): Promise<MoveOutcome> {
-  const photo = await db
-    .selectFrom('photos')
-    .select(['key', 'imageHash', 'createdAt'])
-    .where('key', '=', key)
-    .where('userId', 'is not', null)
-    .executeTakeFirst();
-  const jpeg = photo && (await folder.read(key));
-  if (!photo || !jpeg) return 'left';
+  const jpeg = (await ownerOfPhoto(db, key)) && (await folder.read(key));
+  if (!jpeg) return 'left';
 
   await bucket.write(key, jpeg);
   // A running server may have swept it since it was read.
   if (!(await ownerOfPhoto(db, key))) {
-    await discardPhoto({ db, photoStore: bucket }, photo);
+    await discardPhoto({ db, photoStore: bucket }, { key });
     return 'left';
   }
   if (!(await bucket.read(key))?.equals(jpeg)) {

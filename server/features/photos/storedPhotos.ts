@@ -1,11 +1,14 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { sql } from 'kysely';
+import { type SqlBool, sql } from 'kysely';
 import type { Context } from '../../platform/context';
-import type { Db, Row, Trx } from '../../platform/database/tables';
-import { DAY_MS, shifted } from '../../platform/time';
+import type { Db, Trx } from '../../platform/database/tables';
+import { jobSweep } from '../../platform/jobs/jobSweep';
+import { stageJobs } from '../../platform/jobs/jobs';
+import { DAY_MS, SECOND_MS, shifted } from '../../platform/time';
 
 const UNUSED_PHOTO_LASTS_MS = 7 * DAY_MS;
-const REMOVED_PER_BATCH = 500;
+const CONDEMNED_AT_ONCE = 500;
+const NO_PHOTOS_KEY = 'none-00';
 
 /** Starts with the time, so that new keys go at the end of every index that holds them. */
 export function newPhotoKey(now: Date): string {
@@ -21,60 +24,70 @@ export async function ownerOfPhoto(db: Db, key: string): Promise<string | null> 
 const FORGOTTEN = { userId: null, ocrRaw: null, reading: null, receiptFindings: null };
 const CONDEMNED = { ...FORGOTTEN, barcodeFindings: null, dateFindings: null };
 
-export async function condemnPhotosOf(trx: Trx, userId: string): Promise<void> {
-  await trx.updateTable('photos').set(CONDEMNED).where('userId', '=', userId).where('removedAt', 'is', null).execute();
-  await trx.updateTable('longReceipts').set(FORGOTTEN).where('userId', '=', userId).execute();
-}
-
-/** For a photo that was written after its row was condemned, and perhaps swept. If it cannot go now, it goes later. */
-export async function discardPhoto(
-  { db, photoStore }: Pick<Context, 'db' | 'photoStore'>,
-  { key, imageHash, createdAt }: Pick<Row<'photos'>, 'key' | 'imageHash' | 'createdAt'>,
-): Promise<void> {
-  await photoStore.remove(key).catch(() =>
-    db
-      .insertInto('photos')
-      .values({ key, imageHash, createdAt })
-      .onConflict((conflict) => conflict.column('key').doUpdateSet({ removedAt: null }))
-      .execute(),
+function stageRemovals(db: Db, photos: { key: string }[], now: Date): Promise<void> {
+  return stageJobs(
+    db,
+    photos.map(({ key }) => ({ kind: 'remove photo', subject: key })),
+    now,
   );
 }
 
-/** Condemning first means that no submission can take up a photo whose file is about to go. */
-export async function removeUnneededPhotos(
-  { db, now, photoStore }: Context,
-  stopping?: AbortSignal,
-  progressed?: () => void,
-): Promise<void> {
-  await db
-    .updateTable('photos')
-    .set(CONDEMNED)
-    .where('useCount', '=', sql.lit(0))
-    .where('createdAt', '<', shifted(now(), -UNUSED_PHOTO_LASTS_MS))
-    .execute();
+/** Condemning comes before removal, so that no submission can take up a photo whose file is about to go. */
+function condemning(trx: Trx) {
+  return trx.updateTable('photos').set(CONDEMNED).returning('key');
+}
 
+export async function condemnPhotosOf(trx: Trx, userId: string, now = new Date()): Promise<void> {
+  const photos = await condemning(trx).where('userId', '=', userId).where('removedAt', 'is', null).execute();
+  await trx.updateTable('longReceipts').set(FORGOTTEN).where('userId', '=', userId).execute();
+  await stageRemovals(trx, photos, now);
+}
+
+export async function condemnUnusedPhotos({ db, now }: Context, stopping?: AbortSignal): Promise<void> {
+  const isUnused = sql<SqlBool>`"useCount" = 0 and "createdAt" < ${shifted(now(), -UNUSED_PHOTO_LASTS_MS)}`;
+  const unused = db
+    .selectFrom('photos')
+    .select('key')
+    .where(isUnused)
+    .where('userId', 'is not', null)
+    .limit(CONDEMNED_AT_ONCE);
   while (!stopping?.aborted) {
-    const batch = await db
-      .selectFrom('photos')
-      .select('key')
-      .where('userId', 'is', null)
-      .where('removedAt', 'is', null)
-      .limit(REMOVED_PER_BATCH)
-      .execute();
-    if (batch.length === 0) return;
-    for (const { key } of batch) {
-      if (stopping?.aborted) return;
-      await photoStore.remove(key);
-      progressed?.();
-    }
+    const keys = (await unused.execute()).map(({ key }) => key);
+    if (keys.length === 0) return;
     await db.transaction().execute(async (trx) => {
-      for (const { key } of batch) {
-        await trx.deleteFrom('photos').where('key', '=', key).where('useCount', '=', 0).execute();
-        await trx.updateTable('photos').set({ removedAt: now().toISOString() }).where('key', '=', key).execute();
-      }
+      await stageRemovals(trx, await condemning(trx).where('key', 'in', keys).where(isUnused).execute(), now());
     });
   }
 }
+
+/** For a photo that was written after its row was condemned, and perhaps removed. If it cannot go now, it goes later. */
+export async function discardPhoto(
+  { db, photoStore }: Pick<Context, 'db' | 'photoStore'>,
+  photo: { key: string },
+): Promise<void> {
+  await photoStore.remove(photo.key).catch(() => stageRemovals(db, [photo], new Date()));
+}
+
+export const photoRemovalSweep = jobSweep('photo removal', 5 * SECOND_MS, [
+  {
+    kind: 'remove photo',
+    async run({ db, log, now, photoStore }, { subject: key }) {
+      try {
+        await photoStore.remove(key);
+      } catch (error) {
+        // A bucket words its refusal of one photo as it does an outage. If it cannot be read either, this throws as one.
+        await photoStore.read(NO_PHOTOS_KEY);
+        log.warn({ err: error, key }, 'A photo could not be removed, and will be tried again');
+        return 'failed';
+      }
+      const deleted = await db.deleteFrom('photos').where('key', '=', key).where('useCount', '=', 0).executeTakeFirst();
+      if (!deleted.numDeletedRows) {
+        await db.updateTable('photos').set({ removedAt: now().toISOString() }).where('key', '=', key).execute();
+      }
+      return 'done';
+    },
+  },
+]);
 
 /** Unlike the hash of an upload, this is blind to metadata and to bytes after the picture. */
 export function pictureHashOf(storedJpeg: Buffer): string {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { upcNumber } from '../../testing/fixtures';
 import { useServer } from '../../testing/useServer';
-import { removeUnneededPhotos } from '../photos/storedPhotos';
+import { removeUnneededPhotos } from '../photos/testing/uploads';
 import { changeProgram } from '../program/changeProgram';
 
 async function useShop(terms = {}) {

@@ -81,7 +81,7 @@ export async function renewLease(db: Db, job: Job, now: Date): Promise<void> {
 export async function releaseJob(
   db: Db,
   job: Job,
-  { dueAt = null, ...counts }: Partial<Pick<Job, 'dueAt' | 'tries' | 'failures'>> = {},
+  { dueAt = null, ...counts }: Partial<Pick<Job, 'dueAt' | 'tries' | 'failures' | 'turn'>> = {},
 ): Promise<void> {
   await updateOf(db, job)
     .set({ ...counts, leaseEndsAt: null })

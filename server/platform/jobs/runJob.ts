@@ -4,7 +4,7 @@ import type { Db } from '../database/tables';
 import type { JobKind } from '../database/tables/jobs';
 import { PhotoStoreUnavailable } from '../services/photoStore';
 import { backOffMs, MINUTE_MS, SECOND_MS, shifted, type Timestamp } from '../time';
-import { type Job, SET_ASIDE_AT_FAILURES, stageJobs } from './jobs';
+import { type Job, SET_ASIDE_AT_FAILURES, stageJobs, URGENT_TURN } from './jobs';
 import { LEASE_MS, LONGEST_WAIT_MS, releaseJob, removeJobs, renewLease } from './leases';
 
 /**
@@ -60,7 +60,9 @@ async function retryLater({ db, log, now }: Context, job: Job, isOwnFault: boole
   const failures = job.failures + Number(isOwnFault);
   const longestMs = failures >= SET_ASIDE_AT_FAILURES ? LONGEST_WAIT_MS : LONGEST_USUAL_WAIT_MS;
   const dueAt = shifted(now(), backOffMs(tries, FIRST_WAIT_MS, longestMs));
-  await releaseJob(db, job, { dueAt, tries: tries + 1, failures });
+  // It loses its place too, or a few that keep failing would end every pass before the rest were reached.
+  const place = job.turn !== URGENT_TURN && isOwnFault && { turn: Math.max(job.turn, now().getTime()) };
+  await releaseJob(db, job, { dueAt, tries: tries + 1, failures, ...place });
   if (isOwnFault && failures === SET_ASIDE_AT_FAILURES) log.error({ kind, subject }, 'A job has been set aside');
 }
 

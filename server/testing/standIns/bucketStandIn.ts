@@ -15,7 +15,7 @@ export type BucketStandIn = {
   /** By path, which begins with the bucket's name. */
   objects: Map<string, Buffer>;
   /** Asked before each request is served. */
-  faultFor?: (method?: string) => BucketFault | undefined | Promise<BucketFault | undefined>;
+  faultFor?: (method?: string, path?: string) => BucketFault | undefined | Promise<BucketFault | undefined>;
 };
 
 function refuse(response: ServerResponse, code: keyof typeof REFUSALS): void {
@@ -35,7 +35,7 @@ export async function useBucketStandIn(): Promise<BucketStandIn> {
 
   async function serve(request: IncomingMessage, response: ServerResponse): Promise<void> {
     const [path = '', body] = [request.url?.split('?')[0], await buffer(request)];
-    const fault = await standIn.faultFor?.(request.method);
+    const fault = await standIn.faultFor?.(request.method, path);
     if (fault === 'hang') return;
     if (fault && fault in REFUSALS) return refuse(response, fault as keyof typeof REFUSALS);
     if (request.method === 'GET') {

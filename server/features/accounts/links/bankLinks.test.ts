@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { connectAirwallex } from '../../../app/connectAirwallex';
 import { sha256 } from '../../../platform/hash';
 import { createAirwallexClient } from '../../../platform/services/airwallex/client';
+import { MINUTE_MS } from '../../../platform/time';
 import { everythingKeptBy } from '../../../testing/database/storedText';
 import { useStorage } from '../../../testing/database/useDatabase';
 import { BANK_DETAILS } from '../../../testing/fixtures';
@@ -59,6 +60,7 @@ test.each([
   server.airwallex.injectFault('getBeneficiary', { status: 503, body: {} });
   await server.sweep();
   expect(await links()).toEqual([]);
+  server.clock.advance(MINUTE_MS);
   await server.sweep();
   expect(await links()).toMatchObject([{ email: 'staff@example.com', by: ['bank'] }]);
   expect(server.airwallex.callCount('getBeneficiary')).toBe(2);
@@ -79,7 +81,7 @@ test.each([
   await server.sweep();
   expect(await links()).toEqual([]);
   expect(server.airwallex.callCount('getBeneficiary')).toBe(2);
-  expect(server.logLines.join()).toContain('"unreadCount":2');
+  expect(server.logLines.join()).toContain('links no one until saved again');
 });
 
 test("a trial's hashes outlast a restart, and are no other trial's", async () => {

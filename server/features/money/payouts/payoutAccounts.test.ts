@@ -1,4 +1,5 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
+import { jobsSetAside, SET_ASIDE_AT_FAILURES } from '../../../platform/jobs/jobs';
 import { invalid } from '../../../platform/services/airwallex/standIn/operations';
 import { HOUR_MS } from '../../../platform/time';
 import { everythingKeptBy } from '../../../testing/database/storedText';
@@ -7,7 +8,6 @@ import { PayoutScene } from '../../../testing/payoutScene';
 import { ANSWERS } from '../../../testing/standIns/airwallexAnswers';
 import { deliverWebhook, transferEvent } from '../../../testing/standIns/webhooks';
 import { useServer } from '../../../testing/useServer';
-import { deleteRetiredBeneficiaries } from './payoutAccounts';
 
 const OTHER_ACCOUNT = { ...BANK_DETAILS, accountNumber: '5555 0000-4321', accountType: 'savings' };
 
@@ -91,13 +91,16 @@ test('a payout goes to the beneficiary of its moment, which is deleted only once
   expect(airwallex.callCount('deleteBeneficiary')).toBe(3);
 });
 
-test('deleting beneficiaries through an outage at Airwallex is no stalled sweep', async () => {
+test.each([
+  ['an outage', ANSWERS.outageAs400, 0],
+  ['a refusal', ANSWERS.unlistedCode, 1],
+])('a beneficiary that %s keeps is tried again, and set aside only if it is at fault', async (_name, answer, count) => {
   const scene = await PayoutScene.ready();
-  for (let changes = 0; changes < 2; changes++) await scene.shopper.addBankDetails();
-  scene.airwallex.injectFault('deleteBeneficiary', 'unreachable', Infinity);
-  const progressed = vi.fn();
-  await deleteRetiredBeneficiaries(scene.server.context, undefined, progressed);
-  expect(progressed).toHaveBeenCalledTimes(2);
+  await scene.shopper.addBankDetails();
+  scene.airwallex.injectFault('deleteBeneficiary', answer, Infinity);
+  for (let hour = 0; hour < SET_ASIDE_AT_FAILURES; hour++) await scene.pass(HOUR_MS);
+  expect(scene.airwallex.callCount('deleteBeneficiary')).toBe(SET_ASIDE_AT_FAILURES);
+  expect(await jobsSetAside(scene.server.context.db)).toHaveLength(count);
 });
 
 test('no bank number or address reaches the database, its files or the log, even when Airwallex quotes them', async () => {

@@ -2,13 +2,12 @@ import type { User } from '../../../../src/utils/domain/schemas/account';
 import type { FieldError } from '../../../../src/utils/domain/schemas/errors';
 import type { PayoutAccountRequest } from '../../../../src/utils/domain/schemas/payouts';
 import type { Context } from '../../../platform/context';
-import type { Trx } from '../../../platform/database/tables';
 import { ApiError, signedOut } from '../../../platform/http/apiError';
 import { AirwallexRefusal } from '../../../platform/services/airwallex/transport';
 import { addBankKey } from '../../accounts/links/bankLinks';
-import { type LockedUser, toUser, withUserLocked } from '../../accounts/users';
+import { toUser, withUserLocked } from '../../accounts/users';
 import { queueNotice } from '../../notices/queue';
-import { OPEN_STATUSES } from './storedPayouts';
+import { retireBeneficiary } from './retiredBeneficiaries';
 
 /** Airwallex's name for a field, then ours and what a shopper calls it. */
 const PROVIDER_FIELDS: [source: string, path: string, label: string][] = [
@@ -50,18 +49,6 @@ async function createBeneficiary({ airwallex, log }: Context, account: PayoutAcc
   }
 }
 
-export async function retireBeneficiary(
-  trx: Trx,
-  { id, payoutAccountId }: Pick<LockedUser, 'id' | 'payoutAccountId'>,
-): Promise<void> {
-  if (!payoutAccountId) return;
-  await trx
-    .insertInto('retiredBeneficiaries')
-    .values({ id: payoutAccountId, userId: id })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-}
-
 /** The details go to Airwallex. Only its id for them, the last four digits, the type and a keyed hash stay here. */
 export async function savePayoutAccount(
   context: Context,
@@ -70,8 +57,8 @@ export async function savePayoutAccount(
 ): Promise<User> {
   const payoutAccountId = await createBeneficiary(context, account);
   const saved = await withUserLocked(context.db, userId, async (trx, user) => {
-    if (user.deletedAt) return retireBeneficiary(trx, { id: userId, payoutAccountId });
-    if (user.payoutAccountId !== payoutAccountId) await retireBeneficiary(trx, user);
+    if (user.deletedAt) return retireBeneficiary(trx, { id: userId, payoutAccountId }, context.now());
+    if (user.payoutAccountId !== payoutAccountId) await retireBeneficiary(trx, user, context.now());
     await addBankKey(trx, context, userId, account);
     const payoutLast4 = account.accountNumber.slice(-4);
     await queueNotice(trx, { kind: 'bank_account', userId, subject: payoutLast4 }, context.now());
@@ -84,38 +71,4 @@ export async function savePayoutAccount(
   });
   if (!saved) throw signedOut();
   return toUser(saved);
-}
-
-/** Waits for open payouts, since deleting a beneficiary might stop a transfer that is under way. */
-export async function deleteRetiredBeneficiaries(
-  { db, airwallex, log }: Context,
-  stopping?: AbortSignal,
-  progressed?: () => void,
-): Promise<void> {
-  const unused = await db
-    .selectFrom('retiredBeneficiaries as retired')
-    .select('id')
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('payouts')
-            .select('payouts.id')
-            .whereRef('payouts.userId', '=', 'retired.userId')
-            .whereRef('beneficiaryId', '=', 'retired.id')
-            .where('status', 'in', OPEN_STATUSES),
-        ),
-      ),
-    )
-    .execute();
-
-  for (const { id } of unused) {
-    if (stopping?.aborted) return;
-    try {
-      await airwallex.deleteBeneficiary(id);
-      await db.deleteFrom('retiredBeneficiaries').where('id', '=', id).execute();
-    } catch (error) {
-      log.warn({ err: error }, 'A beneficiary could not be deleted and will be tried again');
-    }
-    progressed?.();
-  }
 }

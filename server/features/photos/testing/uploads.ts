@@ -2,8 +2,10 @@ import { readdir } from 'node:fs/promises';
 import { type ClientRequest, request } from 'node:http';
 import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
+import type { Context } from '../../../platform/context';
 import type { Client } from '../../../testing/client';
 import type { TestServer } from '../../../testing/testServer';
+import { condemnUnusedPhotos, photoRemovalSweep } from '../storedPhotos';
 
 const OPENING = '--x\r\ncontent-disposition: form-data; name="photo"; filename="a"\r\n\r\n';
 const CLOSING = '\r\n--x--\r\n';
@@ -40,4 +42,9 @@ export async function filesIn({ context }: TestServer, folder: 'incoming' | 'pho
 
 export async function expectIncoming(server: TestServer, count: number, timeout = 20_000): Promise<void> {
   await expect.poll(() => filesIn(server, 'incoming'), { timeout }).toHaveLength(count);
+}
+
+export async function removeUnneededPhotos(context: Context): Promise<void> {
+  await condemnUnusedPhotos(context);
+  await photoRemovalSweep.run(context);
 }

@@ -9,6 +9,7 @@ import { budgetAndNotices } from './0008-budget-and-notices';
 import { passkeys } from './0009-passkeys';
 import { figures } from './0010-figures';
 import { jobs } from './0011-jobs';
+import { cleanUp } from './0015-clean-up';
 
 export const MIGRATIONS = {
   '0001-first-release': firstRelease,
@@ -22,4 +23,5 @@ export const MIGRATIONS = {
   '0009-passkeys': passkeys,
   '0010-figures': figures,
   '0011-jobs': jobs,
+  '0015-clean-up': cleanUp,
 };

@@ -3,6 +3,10 @@ import type { Timestamp } from '../../time';
 
 /** The kinds are stored, so a new name needs a migration. Beside each is what its subject is. */
 export type JobKind =
+  | 'erase' // a user
+  | 'remove photo' // a photo's key
+  | 'delete beneficiary' // Airwallex's id for it
+  | 'key bank account' // a user
   | 'read' // a submission
   | 'compare' // a submission
   | 'mark' // a submission

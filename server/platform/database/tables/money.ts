@@ -95,6 +95,4 @@ export type MoneyTables = {
   advances: { userId: string; amountCents: number };
   /** Money that the operator squared outside the program: negative when paid to a user, positive when written off. */
   settlements: { id: string; userId: string; amountCents: number; note: string; createdAt: Timestamp };
-  /** Beneficiaries to delete at Airwallex once no open payout needs them. */
-  retiredBeneficiaries: { id: string; userId: string };
 };

@@ -3,7 +3,7 @@ import type { Timestamp } from '../../time';
 
 type PhotosTable = {
   key: string;
-  /** Null once the photo is condemned: no one can reach it, and the sweep removes its file. */
+  /** Null once the photo is condemned: no one can reach it, and a job removes its file. */
   userId: string | null;
   /** SHA-256 of the bytes as they were sent. */
   imageHash: string;

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { AbortedTransactionError, sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { PGBOUNCER, usePgBouncer } from '../../testing/database/pgBouncer';
 import { POSTGRES_URL } from '../../testing/database/storage';
@@ -6,6 +6,7 @@ import { useDatabase, useStorage } from '../../testing/database/useDatabase';
 import { useGate } from '../../testing/gate';
 import { useTcpProxy } from '../../testing/standIns/tcpProxy';
 import { useServer } from '../../testing/useServer';
+import { tryToCommitWith } from './postgres';
 
 const UNAVAILABLE = { name: 'DatabaseUnavailable' };
 const rename = (db) => db.updateTable('users').set({ displayName: 'New Name' }).execute();
@@ -70,6 +71,26 @@ describe
       const commit = await holdLock(db, sql`select * from users for update`);
       await rename(other);
       await expect(commit()).rejects.toMatchObject(UNAVAILABLE);
+    });
+
+    test('commits with a last update that matches, and is left open by one that does not', async () => {
+      const { db, other } = await useRoute();
+      const firstName = async () => (await other.selectFrom('users').select('displayName').execute())[0].displayName;
+      const update = (condition) => `update program set "rewardPercent" = 7 where ${condition}`;
+      await db.transaction().execute(async (trx) => {
+        await rename(trx);
+        expect(await tryToCommitWith(trx, update('false'))).toBe(false);
+        expect(await firstName()).not.toBe('New Name');
+        expect(await tryToCommitWith(trx, update('true'))).toBe(true);
+        expect(await firstName()).toBe('New Name');
+      });
+      expect(await db.selectFrom('program').select('rewardPercent').execute()).toEqual([{ rewardPercent: 7 }]);
+    });
+
+    test('reports a commit that an earlier failure turned into a rollback', async () => {
+      const { db } = await useRoute();
+      const failing = (trx) => sql`select missing`.execute(trx).catch(() => {});
+      await expect(db.transaction().execute(failing)).rejects.toThrow(AbortedTransactionError);
     });
 
     test('answers a read while another, asked for just before it, is held up', async () => {

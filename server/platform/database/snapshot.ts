@@ -24,8 +24,6 @@ type Work<Result> = (snapshot: Db) => Promise<Result>;
 /** For each snapshot on PostgreSQL, the other transactions that have come to share it. */
 const sharers = new WeakMap<Db, Db[]>();
 
-export { isPostgres };
-
 /** Kysely's own transactions take SQLite's write lock. */
 async function inSqliteSnapshot<Result>(connection: Db, work: Work<Result>): Promise<Result> {
   await sql`begin`.execute(connection);

@@ -15,6 +15,8 @@ import { seedTrial } from './trial';
 type Options = {
   mustExist?: boolean;
   onMade?: () => void;
+  /** Only the restore itself may open what it has not finished. */
+  isRestoring?: boolean;
   /** For what follows the migrations, which always have a command's. */
   deadlines?: Deadlines;
 };
@@ -23,7 +25,10 @@ const NOTHING_STORED =
   'nothing has been stored there. Check DATA_DIR and DATABASE_URL, and the folder that holds .env. ' +
   'To begin a new database, run: program set --start DATE --end DATE';
 
-function sqliteFile(dataDir: string): string {
+/** A table that a restore makes before all else, and drops when it has finished. */
+export const UNFINISHED_RESTORE = 'unfinished_restore';
+
+export function sqliteFile(dataDir: string): string {
   return join(dataDir, 'database.sqlite');
 }
 
@@ -41,8 +46,13 @@ export function connect({ dataDir, databaseUrl }: StorageSettings, deadlines = C
 }
 
 /** A mistyped address can name a database that holds another program's tables. */
-async function isOurs(db: Db): Promise<boolean> {
+export async function isOurs(db: Db, isRestoring = false): Promise<boolean> {
   const names = (await db.introspection.getTables()).map(({ name }) => name);
+  if (names.includes(UNFINISHED_RESTORE) && !isRestoring) {
+    throw new OperatorError(
+      'a restore into it has not finished. If that was stopped, restore again into an empty place.',
+    );
+  }
   return names.includes('installation') && names.includes('ledger');
 }
 
@@ -71,14 +81,18 @@ async function adoptMode(db: Db, mode: Mode, now: Date): Promise<void> {
   });
 }
 
-async function bringUpToDate(settings: StorageSettings, now: Date, { mustExist, onMade }: Options): Promise<void> {
+async function bringUpToDate(
+  settings: StorageSettings,
+  now: Date,
+  { mustExist, onMade, isRestoring }: Options,
+): Promise<void> {
   const { dataDir, databaseUrl, mode } = settings;
   if (!mustExist) await mkdir(dataDir, { recursive: true, mode: 0o700 });
   else if (!databaseUrl && !existsSync(sqliteFile(dataDir))) throw new Error(NOTHING_STORED);
 
   const db = connect(settings);
   try {
-    const isNew = !(await isOurs(db));
+    const isNew = !(await isOurs(db, isRestoring));
     if (isNew && mustExist) throw new Error(NOTHING_STORED);
     await migrate(db);
     await adoptMode(db, mode, now);

@@ -63,7 +63,7 @@ async function requireCopies(db: Db, store: PhotoStore, from: string, to: string
 /** Asks nothing of the bucket that is already in use, so that a server starts during its outage. */
 export async function openPhotoStore(
   db: Db,
-  { dataDir, photoBucket }: Settings,
+  { dataDir, photoBucket }: Pick<Settings, 'dataDir' | 'photoBucket'>,
   options?: BucketOptions,
 ): Promise<PhotoStore> {
   const inUse = await bucketInUse(db);
@@ -81,7 +81,7 @@ export async function openPhotoStore(
 }
 
 /** Only for a server that has started: `photos move` takes this as its leave to empty the folder. */
-export async function recordBucketInUse(db: Db, { photoBucket }: Settings): Promise<void> {
+export async function recordBucketInUse(db: Db, { photoBucket }: Pick<Settings, 'photoBucket'>): Promise<void> {
   if (!photoBucket) return;
   const name = photoBucket === 'none' ? null : photoBucket.name;
   if (name !== (await bucketInUse(db))) await db.updateTable('installation').set({ photoBucket: name }).execute();

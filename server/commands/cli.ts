@@ -4,6 +4,7 @@ import { Command } from 'commander';
 import { version } from '../../package.json';
 import { OperatorError } from '../platform/operatorError';
 import { loadDotEnv } from '../platform/settings/dotEnv';
+import { backupCommands } from './backup/backupCommands';
 import { checkCommand } from './check/checkCommand';
 import { demoCommand } from './demo/demoCommand';
 import { exportCommand } from './figures/exportCommand';
@@ -37,6 +38,7 @@ exportCommand(cli);
 checkCommand(cli);
 demoCommand(cli);
 photosCommand(cli);
+backupCommands(cli);
 
 cli.hook('preAction', loadDotEnv);
 cli.parseAsync().catch((error: unknown) => {

@@ -8,8 +8,8 @@ import type { Db } from '../platform/database/tables';
 import { OperatorError } from '../platform/operatorError';
 import { openPhotoBucket } from '../platform/services/photoBucket';
 import { type BucketSettings, readBucketSettings, readStorageSettings } from '../platform/settings/settings';
-import { SECOND_MS } from '../platform/time';
 import { withDatabase } from './command';
+import { withProgress } from './progress';
 
 async function requireServedBucket(db: Db): Promise<BucketSettings> {
   const bucket = readBucketSettings(process.env);
@@ -28,27 +28,17 @@ async function runMove(db: Db): Promise<void> {
   const [bucket, total] = await Promise.all([openPhotoBucket(settings), countPhotoFiles(dataDir)]);
   console.log(`Moving ${countOf(total, 'photo')} from ${folder} to the bucket ${settings.name}.`);
 
-  const { default: progress } = await import('cli-progress');
-  const bar = new progress.SingleBar({
-    format: '[{bar}] {percentage}% | {value} of {total} | {eta_formatted} left',
-    etaBuffer: 1000,
-    // A log file gets a line now and then.
-    noTTYOutput: true,
-    notTTYSchedule: 10 * SECOND_MS,
-    // Otherwise Ctrl-C leaves the terminal without line wrapping.
-    linewrap: true,
-  });
   const counts = { moved: 0, left: 0 };
-  if (total > 0) bar.start(total, 0);
   try {
-    await movePhotos(db, dataDir, bucket, (outcome) => {
-      counts[outcome]++;
-      bar.increment();
-    });
+    await withProgress(total, (step) =>
+      movePhotos(db, dataDir, bucket, (outcome) => {
+        counts[outcome]++;
+        step();
+      }),
+    );
   } catch (error) {
     throw new OperatorError(`${(error as Error).message}.\nNothing is lost. Run the command again to carry on.`);
   } finally {
-    bar.stop();
     console.log(`Moved ${countOf(counts.moved, 'photo')}.`);
   }
   if (counts.left > 0) console.log(`Left ${countOf(counts.left, 'file')} that no account in this database has.`);

@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 const PARTS = [
   'platform',
   ...['records', 'notices', 'program', 'accounts', 'money', 'photos', 'reading', 'submissions'].map(feature),
-  ...['review', 'figures', 'erasure'].map(feature),
+  ...['review', 'figures', 'erasure', 'restore'].map(feature),
   'app',
   'commands',
 ];

@@ -5,6 +5,19 @@ import { discardPhoto, ownerOfPhoto } from './storedPhotos';
 
 const AT_ONCE = 8;
 
+/** Ends at the first failure, once the rest in hand have. */
+export async function severalAtOnce<Item>(
+  items: AsyncGenerator<Item>,
+  work: (item: Item) => Promise<void>,
+): Promise<void> {
+  // They share one generator, which the first to fail closes for them all.
+  const workers = Array.from({ length: AT_ONCE }, async () => {
+    for await (const item of items) await work(item);
+  });
+  await Promise.allSettled(workers);
+  await Promise.all(workers);
+}
+
 /** `left`: no account in this database has the photo, so it is about to be swept or is another database's. */
 export type MoveOutcome = 'moved' | 'left';
 
@@ -33,7 +46,7 @@ export async function countPhotoFiles(dataDir: string): Promise<number> {
   return count;
 }
 
-/** The files that remain are the only record of what is left to do. Ends at the first failure, once the rest in hand have. */
+/** The files that remain are the only record of what is left to do. */
 export async function movePhotos(
   db: Db,
   dataDir: string,
@@ -41,11 +54,5 @@ export async function movePhotos(
   onOutcome: (outcome: MoveOutcome) => void,
 ): Promise<void> {
   const places = { db, folder: await openPhotoFolder(dataDir), bucket };
-  const keys = photoKeysIn(dataDir);
-  // The movers share one generator, which the first to fail closes for them all.
-  const movers = Array.from({ length: AT_ONCE }, async () => {
-    for await (const key of keys) onOutcome(await movePhoto(places, key));
-  });
-  await Promise.allSettled(movers);
-  await Promise.all(movers);
+  await severalAtOnce(photoKeysIn(dataDir), async (key) => onOutcome(await movePhoto(places, key)));
 }

@@ -14,7 +14,7 @@ export class PhotoStoreUnavailable extends Error {
   override readonly name = 'PhotoStoreUnavailable';
 }
 
-async function syncFolder(path: string): Promise<void> {
+export async function syncFolder(path: string): Promise<void> {
   // Windows cannot open a folder to sync it, and journals new names by itself.
   if (process.platform === 'win32') return;
   const folder = await open(path);

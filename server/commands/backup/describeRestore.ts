@@ -1,0 +1,53 @@
+import type { Mode } from '../../../src/utils/domain/schemas/program';
+import { countOf } from '../../../src/utils/domain/wording';
+import type { Removed } from '../../features/restore/makeSafe';
+import type { PhotoCounts } from './copyPhotos';
+
+export type Restored = {
+  removed: Removed;
+  photos: PhotoCounts;
+  photosAt: string;
+  /** The file from which a trial's transfers were taken. */
+  trialBooks: string | null;
+};
+
+const WITHOUT_OLD = [
+  'Without --from, nothing that happened since the backup was carried over:',
+  '  Accounts that were deleted since are back, with their photos.',
+  '  Suspensions, changes of address and of terms, and settlements are undone. Repeat them.',
+  '  A receipt that was paid since is unknown, so another shopper could be paid for it again.',
+  '  Every passkey was removed, since any might have been. People sign in with a code.',
+  'If the old database can still be read, restore again into an empty place, with --from.',
+];
+
+function describePhotos({ photos: { copied, there, missing }, photosAt }: Restored): string[] {
+  const already = there > 0 ? `, which had ${countOf(there, 'other')} already` : '';
+  return [
+    `Restored the database, and ${countOf(copied, 'photo')} to ${photosAt}${already}.`,
+    ...(missing > 0 ? [`MISSING: the backup lacks ${countOf(missing, 'photo')} of claims and Shelfies.`] : []),
+  ];
+}
+
+function describeRemoved({ signIns, passkeys, notices, staffAddresses }: Removed): string[] {
+  return [
+    `Ended every sign-in (${signIns}) and every code, and removed ${countOf(passkeys, 'passkey')}.`,
+    `Dropped ${countOf(notices, 'waiting notice')} that may have been mailed already.`,
+    `Took away every staff role (${staffAddresses.length}). Give it back to those who should still have it:`,
+    ...(staffAddresses.length > 0 ? staffAddresses : ['EMAIL']).map((address) => `  reviewer add ${address}`),
+  ];
+}
+
+function describeBooks(trialBooks: string | null): string {
+  const taken = trialBooks ? `The trial's transfers were taken from ${trialBooks}. ` : '';
+  return `${taken}If the old data folder has a later trial-payouts.sqlite, copy it into the new one.`;
+}
+
+export function describeRestore(restored: Restored, mode: Mode): string[] {
+  return [
+    ...describePhotos(restored),
+    ...describeRemoved(restored.removed),
+    ...WITHOUT_OLD,
+    ...(mode === 'trial' ? [describeBooks(restored.trialBooks)] : []),
+    'Payouts made since the backup are not in this audit. The server finds them before it pays anyone, as does: reconcile',
+  ];
+}

@@ -1,0 +1,79 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { trialBooksFile } from '../../app/connectAirwallex';
+import { describeDatabase, openDatabase, sqliteFile } from '../../app/openDatabase';
+import { recordBucketInUse } from '../../app/openPhotoStore';
+import { makeSafe } from '../../features/restore/makeSafe';
+import type { Db } from '../../platform/database/tables';
+import { OperatorError } from '../../platform/operatorError';
+import { openPhotoBucket } from '../../platform/services/photoBucket';
+import { openPhotoFolder } from '../../platform/services/photoStore';
+import { readBucketSettings, readStorageSettings, type StorageSettings } from '../../platform/settings/settings';
+import { withDatabase } from '../command';
+import { runAudit } from '../money/auditCommand';
+import { copyPhotos } from './copyPhotos';
+import { copySqlite, databaseIn, loadDatabase } from './databaseCopies';
+import { describeRestore, type Restored } from './describeRestore';
+import { fillNewFolder, UNFINISHED } from './newFolder';
+import { type OldDatabase, openOldDatabase } from './oldDatabase';
+
+function findDatabase(folder: string, isPostgres: boolean): string {
+  const file = databaseIn(folder, isPostgres);
+  if (existsSync(databaseIn(folder, !isPostgres)) && !existsSync(file)) {
+    const advice = isPostgres ? 'SQLite. Unset DATABASE_URL.' : 'PostgreSQL. Set DATABASE_URL to an empty database.';
+    throw new OperatorError(`this is a backup of ${advice}`);
+  }
+  for (const part of [file, join(folder, 'photos')]) {
+    if (!existsSync(part)) throw new OperatorError(`there is no ${part}, so this is no backup, or was never finished.`);
+  }
+  return file;
+}
+
+async function restorePhotos(db: Db, folder: string, dataDir: string): Promise<Pick<Restored, 'photos' | 'photosAt'>> {
+  const photoBucket = readBucketSettings(process.env) ?? 'none';
+  const [source, own] = [await openPhotoFolder(folder), await openPhotoFolder(dataDir)];
+  await recordBucketInUse(db, { photoBucket });
+  if (photoBucket === 'none') return { photos: await copyPhotos(db, source, own), photosAt: join(dataDir, 'photos') };
+  const photos = await copyPhotos(db, source, await openPhotoBucket(photoBucket));
+  return { photos, photosAt: `the bucket ${photoBucket.name}` };
+}
+
+/** The old folder's are the later, and so hold the transfers that were made since the backup. */
+async function restoreTrialBooks(folder: string, settings: StorageSettings, old?: OldDatabase): Promise<string | null> {
+  const books = [old?.dataDir ?? folder, folder].map((dataDir) => trialBooksFile({ dataDir })).find(existsSync);
+  if (books) await copySqlite(books, trialBooksFile(settings));
+  return books ?? null;
+}
+
+async function prepare(folder: string, settings: StorageSettings, old?: OldDatabase): Promise<Restored> {
+  const now = new Date();
+  const db = await openDatabase(settings, now, { mustExist: true, isRestoring: true });
+  try {
+    const removed = await makeSafe(db, old?.db, now);
+    const trialBooks = await restoreTrialBooks(folder, settings, old);
+    // Last, so that no erased account's photo is copied.
+    return { removed, trialBooks, ...(await restorePhotos(db, folder, settings.dataDir)) };
+  } finally {
+    await db.destroy();
+  }
+}
+
+async function restoreInto(settings: StorageSettings, folder: string, from?: string): Promise<Restored> {
+  const { dataDir, databaseUrl } = settings;
+  const file = findDatabase(folder, Boolean(databaseUrl));
+  const old = from === undefined ? undefined : await openOldDatabase(from, settings);
+  return fillNewFolder(dataDir, databaseUrl ? null : sqliteFile(dataDir) + UNFINISHED, () => {
+    console.log(`Restoring ${folder} to ${describeDatabase(settings)}.`);
+    return loadDatabase(file, settings, () => prepare(folder, settings, old));
+  }).finally(() => old?.db.destroy());
+}
+
+export async function restore(folder: string, from?: string): Promise<void> {
+  const settings = readStorageSettings(process.env);
+  const restored = await restoreInto(settings, folder, from).catch(({ message, code }: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Not restored: ${message || code}`);
+  });
+  console.log(describeRestore(restored, settings.mode).join('\n'));
+  if (restored.photos.missing > 0) process.exitCode = 1;
+  await withDatabase(runAudit);
+}

@@ -1,54 +1,56 @@
-import { execFile, spawnSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { readFileSync, symlinkSync } from 'node:fs';
-import { delimiter, dirname, join } from 'node:path';
-import { promisify } from 'node:util';
-import { expect, onTestFinished, type TestContext, test } from 'vitest';
+import { cpSync, existsSync, mkdirSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { trialBooksFile } from '../../../app/connectAirwallex';
+import { connect } from '../../../app/openDatabase';
+import { setReviewer } from '../../../features/accounts/reviewers';
+import { commandActor } from '../../../features/records/records';
+import { Books } from '../../../platform/services/airwallex/standIn/books';
+import { readStorageSettings } from '../../../platform/settings/settings';
 import { DAY_MS, HOUR_MS } from '../../../platform/time';
-import { runCommand } from '../../command';
-import { createStorage, POSTGRES_URL } from '../../database/storage';
+import { runCommand, startNode } from '../../command';
+import { POSTGRES_URL } from '../../database/storage';
+import { photoFilesOf } from '../../database/storedText';
+import { useStorage } from '../../database/useDatabase';
 import { fundedShopper } from '../../payoutScene';
+import { useBucketStandIn } from '../../standIns/bucketStandIn';
 import { useServer } from '../../useServer';
 import { startLoad } from '../support/load';
+import { useOperator } from '../support/operator';
 import { expectWholeClaim, useProcesses } from '../support/processes';
 
-const DATABASE = POSTGRES_URL ? 'PostgreSQL' : 'SQLite';
-const PROGRAMS = POSTGRES_URL ? ['pg_dump', 'pg_restore', 'psql'] : ['sqlite3'];
-const MANUAL = readFileSync('docs/backup.md', 'utf8');
+const DATABASE_FILE = POSTGRES_URL ? 'database.dump' : 'database.sqlite';
 const PATIENTLY = { timeout: 20_000 };
 const { cliFile, serve } = useProcesses();
 
-/** The first shell block under a heading of the manual. */
-function commandsUnder(heading) {
-  const section = MANUAL.split(/^#+ /m).find((text) => text.startsWith(`${heading}\n`));
-  return /^```sh\n(.*?)^```/ms.exec(section)[1];
+const refusal = (words) => ({ code: 1, output: expect.stringContaining(words) });
+
+async function useClaimed(context, environment = {}) {
+  const server = await useServer({ environment });
+  const shopper = await server.signIn();
+  const claim = await shopper.claim();
+  return { server, shopper, claim, operator: await useOperator(context, cliFile, server.environment) };
 }
 
-/** Follows the manual in a folder of its own, backing up `server` and restoring to empty storage. */
-async function useOperator({ skip }: TestContext, server) {
-  const missing = ['sh', ...PROGRAMS].filter((program) => spawnSync(program, ['--version']).error);
-  skip(missing.length > 0, `needs ${missing.join(', ')}`);
-  const { environment, remove } = await createStorage();
-  onTestFinished(remove);
-  const folder = environment.DATA_DIR;
-  symlinkSync(cliFile, join(folder, 'food-waste-rewards'));
-  const restored = { ...server.environment, ...environment, DATA_DIR: join(folder, 'restored data') };
+/** Starts a command, and kills it when it first asks the bucket for anything. */
+async function killAtBucket(bucket, args, environment) {
+  const command = startNode([cliFile, ...args], { PATH: process.env.PATH, ...environment });
+  bucket.faultFor = () => command.stop('SIGKILL').then(() => 'hang');
+  expect(await command.exited, command.output()).toBeNull();
+  bucket.faultFor = undefined;
+}
 
-  async function run(script, settings) {
-    const PATH = [folder, dirname(process.execPath), process.env.PATH].join(delimiter);
-    const env = { ...settings, PATH, BACKUP: join(folder, 'the backup') };
-    return (await promisify(execFile)('sh', ['-euc', script], { cwd: folder, env })).stdout;
-  }
-  return {
-    restored,
-    backUp: () => run(commandsUnder(`Back up ${DATABASE}`), server.environment),
-    restore: () => run(commandsUnder(`Restore ${DATABASE}`), restored),
-  };
+async function migrationsOf(environment) {
+  const db = connect(readStorageSettings(environment));
+  return (await sql`select name from kysely_migration`.execute(db).finally(() => db.destroy())).rows;
 }
 
 test('a backup taken while claims are coming in restores whole', async (context) => {
   const server = await useServer();
-  const operator = await useOperator(context, server);
+  const operator = await useOperator(context, cliFile, server.environment);
   await server.setProgram({ maxClaimsPerDay: 1000, minPayoutCents: 1 });
   const { url } = await serve(server.environment);
   const reviewer = await server.reviewer();
@@ -66,14 +68,16 @@ test('a backup taken while claims are coming in restores whole', async (context)
   const stored = await restored.context.db.selectFrom('submissions').select('id').execute();
   expect(stored.map(({ id }) => id)).toEqual(expect.arrayContaining(acknowledgedIds));
   expect(stored.length).toBeLessThan(shoppers.length + load.claims.length);
-  for (const { id } of stored)
-    await expectWholeClaim(reviewer.at(restored.url), await reviewer.ok('GET', `/claims/${id}`));
+  await setReviewer(restored.context.db, commandActor(), reviewer.user.email, true, new Date());
+  const viewer = await restored.reviewer();
+  for (const { id } of stored) await expectWholeClaim(viewer, await reviewer.ok('GET', `/claims/${id}`));
+  for (const folder of [operator.folder, operator.restored.DATA_DIR]) expect(statSync(folder).mode & 0o777).toBe(0o700);
 });
 
-test('after a restore by the manual, no withdrawal made since the backup is paid again', async (context) => {
+test('after a restore, no withdrawal made since the backup is paid again', async (context) => {
   // In the past, so that Airwallex has forgotten every request id by the time of the restore.
   const server = await useServer({ startAt: new Date(Date.now() - 10 * DAY_MS).toISOString() });
-  const operator = await useOperator(context, server);
+  const operator = await useOperator(context, cliFile, server.environment);
   const { books } = server.airwallex;
   const reviewer = await server.reviewer();
   const withdraw = async (shopper, status) => {
@@ -112,12 +116,19 @@ test('after a restore by the manual, no withdrawal made since the backup is paid
   const transfers = books.transfers();
 
   await operator.restore();
+  const idleServer = await useServer({ environment: operator.restored });
+  await setReviewer(idleServer.context.db, commandActor(), reviewer.user.email, true, new Date());
+  const signedIn = new Map();
+  for (const account of [reviewer, idle, simple, failed, unsent, returned, earner]) {
+    signedIn.set(account, await idleServer.signIn(account.user.email));
+  }
   const { url } = await serve(operator.restored);
+  const again = (account) => signedIn.get(account).at(url);
   // Asked for the moment that the server is up, whether or not it has heard from Airwallex.
-  await Promise.all([simple, earner].map((shopper) => shopper.at(url).send('POST', '/payouts', { id: randomUUID() })));
-  await reviewer.at(url).ok('POST', `/review/${pending.id}/approve`);
+  await Promise.all([simple, earner].map((shopper) => again(shopper).send('POST', '/payouts', { id: randomUUID() })));
+  await again(reviewer).ok('POST', `/review/${pending.id}/approve`);
 
-  const statusesOf = async (shopper) => (await shopper.at(url).payouts()).map(({ status }) => status);
+  const statusesOf = async (shopper) => (await again(shopper).payouts()).map(({ status }) => status);
   for (const shopper of [simple, unsent, returned, earner]) {
     await expect.poll(() => statusesOf(shopper), PATIENTLY).toContain('paid');
     await expect.poll(() => statusesOf(shopper), PATIENTLY).not.toContain('requested');
@@ -132,10 +143,135 @@ test('after a restore by the manual, no withdrawal made since the backup is paid
   );
   expect([code, output]).toEqual([1, expect.stringContaining('Every balance agrees')]);
 
-  for (const shopper of [idle, failed])
-    expect(await shopper.at(url).balances()).toMatchObject({ availableCents: 1200 });
+  for (const shopper of [idle, failed]) expect(await again(shopper).balances()).toMatchObject({ availableCents: 1200 });
   for (const shopper of [simple, unsent, returned, earner]) {
-    expect(await shopper.at(url).balances()).toMatchObject({ availableCents: 0 });
+    expect(await again(shopper).balances()).toMatchObject({ availableCents: 0 });
   }
   expect(books.transfers()).toEqual(transfers);
 });
+
+test.for(['0.1.0', '0.2.0'])(
+  'a backup of %s restores, be it by the shell steps or the command',
+  async (release, context) => {
+    const { DATA_DIR: unpacked, ...database } = await useStorage();
+    const environment = { ...database, DATA_DIR: join(unpacked, 'data') };
+    const operator = await useOperator(context, cliFile, environment);
+    const archive = `server/testing/releases/${release}-${POSTGRES_URL ? 'postgres' : 'sqlite'}.tar.gz`;
+    execFileSync('tar', ['-xzf', archive, '-C', unpacked]);
+    const byShell = join(unpacked, 'by the shell');
+    cpSync(environment.DATA_DIR, byShell, { recursive: true });
+    if (POSTGRES_URL) {
+      cpSync(join(unpacked, DATABASE_FILE), join(byShell, DATABASE_FILE));
+      execFileSync('pg_restore', ['--no-owner', `--dbname=${database.DATABASE_URL}`, join(unpacked, DATABASE_FILE)]);
+    }
+    const migrations = await migrationsOf(environment);
+    const whole = /Restored the database, and [1-9]\d* photos.*Every balance agrees/s;
+
+    expect((await operator.run(['restore', byShell], await useStorage())).output).toMatch(whole);
+    await operator.backUp();
+    expect(await operator.restore(...(release === '0.1.0' ? [] : ['--from', operator.old]))).toMatch(whole);
+    expect(await migrationsOf(environment)).toEqual(migrations);
+  },
+);
+
+test('a restore writes over nothing, and neither does a backup', async (context) => {
+  const { server, shopper, claim, operator } = await useClaimed(context);
+  await operator.backUp();
+  const later = await shopper.claim();
+
+  expect(await operator.run(['backup', operator.folder], server.environment)).toEqual(refusal('is not empty'));
+  expect(await operator.run(['restore', operator.folder], server.environment)).toEqual(refusal('is not empty'));
+  if (POSTGRES_URL) {
+    const newFolderOnly = { ...server.environment, DATA_DIR: operator.restored.DATA_DIR };
+    expect(await operator.run(['restore', operator.folder], newFolderOnly)).toEqual(refusal('is not empty'));
+  }
+  for (const sent of [claim, later]) await expectWholeClaim(shopper, sent);
+  expect(await operator.restore()).toContain('3 photos');
+});
+
+test('a damaged backup, or one of another mode, is refused and leaves its place empty', async (context) => {
+  const { operator } = await useClaimed(context);
+  await operator.backUp();
+  const damaged = `${operator.folder} damaged`;
+  cpSync(operator.folder, damaged, { recursive: true });
+  truncateSync(join(damaged, DATABASE_FILE), statSync(join(damaged, DATABASE_FILE)).size - 3000);
+
+  expect(await operator.run(['restore', damaged], operator.restored)).toEqual(refusal('Not restored'));
+  const live = { ...operator.restored, MODE: 'live' };
+  expect(await operator.run(['restore', operator.folder], live)).toEqual(refusal('made in trial mode'));
+  expect(existsSync(operator.restored.DATA_DIR)).toBe(false);
+  expect(await operator.restore()).toContain('Every balance agrees');
+});
+
+test("a bucket's photos are backed up, and restored to another bucket or to the data folder", async (context) => {
+  const [bucket, another] = [await useBucketStandIn(), await useBucketStandIn()];
+  const { server, shopper, claim, operator } = await useClaimed(context, bucket.environment);
+  await operator.backUp();
+  expect(await photoFilesOf(server)).toEqual([]);
+
+  Object.assign(operator.restored, another.environment);
+  expect(await operator.restore()).toContain('3 photos to the bucket photos');
+  expect(another.objects).toEqual(bucket.objects);
+
+  const environment = await useStorage();
+  expect(await operator.run(['restore', operator.folder], environment)).toMatchObject({ code: 0 });
+  await expectWholeClaim(await (await useServer({ environment })).signIn(shopper.user.email), claim);
+});
+
+test('a backup that fails or is killed cannot be restored, and one that lacks photos says so', async (context) => {
+  const bucket = await useBucketStandIn();
+  const { server, operator } = await useClaimed(context, bucket.environment);
+  bucket.faultFor = () => 'AccessDenied';
+  expect(await operator.run(['backup', operator.folder], server.environment)).toEqual(refusal('No backup was made'));
+  expect(existsSync(operator.folder)).toBe(false);
+
+  await killAtBucket(bucket, ['backup', operator.folder], server.environment);
+  expect(await operator.run(['restore', operator.folder], operator.restored)).toEqual(refusal('never finished'));
+
+  bucket.objects.clear();
+  const lacking = `${operator.folder} lacking`;
+  expect(await operator.run(['backup', lacking], server.environment)).toEqual(refusal('MISSING: 3 photos'));
+  expect(await operator.run(['restore', lacking], operator.restored)).toEqual(refusal('lacks 3 photos'));
+});
+
+test('no server starts on a restore that was killed', async (context) => {
+  const bucket = await useBucketStandIn();
+  const { operator } = await useClaimed(context, bucket.environment);
+  await operator.backUp();
+
+  await killAtBucket(bucket, ['restore', operator.folder], operator.restored);
+  await expect(serve(operator.restored)).rejects.toThrow('a restore into it has not finished');
+});
+
+test("a trial's transfers are backed up with it", async (context) => {
+  const { server, operator } = await useClaimed(context);
+  const booksIn = (dataDir) => new Books(trialBooksFile({ dataDir }));
+  const key = booksIn(server.environment.DATA_DIR).apiKey();
+  await operator.backUp();
+  await operator.restore();
+  expect(booksIn(operator.restored.DATA_DIR).apiKey()).toBe(key);
+});
+
+test.runIf(POSTGRES_URL)(
+  "PostgreSQL's programs are named when missing, and given no password to show",
+  async (context) => {
+    const { server, operator } = await useClaimed(context);
+    const programs = `${operator.folder} programs`;
+    mkdirSync(programs);
+    const backUpFrom = (url) =>
+      operator.run(['backup', operator.folder], { ...server.environment, DATABASE_URL: url.href, PATH: programs });
+    const url = new URL(server.environment.DATABASE_URL);
+    expect(await backUpFrom(url)).toEqual(refusal('pg_dump is not installed'));
+
+    writeFileSync(join(programs, 'pg_dump'), '#!/bin/sh\necho "$@ with $PGPASSWORD." >&2; exit 1', { mode: 0o700 });
+    url.password ||= 'p@ss/word';
+    const password = decodeURIComponent(url.password);
+    const inQuery = Object.assign(new URL(url), { password: '', search: new URLSearchParams({ password }).toString() });
+    const bare = Object.assign(new URL(url), { password: '' });
+    for (const given of [url, inQuery]) {
+      const { output } = await backUpFrom(given);
+      expect(output).toContain(`--dbname=${bare} `);
+      expect(output).toContain(` with ${password}.`);
+    }
+  },
+);

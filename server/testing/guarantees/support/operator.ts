@@ -1,0 +1,57 @@
+import { spawnSync } from 'node:child_process';
+import { join } from 'node:path';
+import { expect, onTestFinished, type TestContext } from 'vitest';
+import { runCommand } from '../../command';
+import { createStorage, POSTGRES_URL } from '../../database/storage';
+import type { TestServer } from '../../testServer';
+import { useServer } from '../../useServer';
+
+type Environment = Record<string, string>;
+type Ran = Awaited<ReturnType<typeof runCommand>>;
+
+export type Operator = {
+  /** Where the backup goes. */
+  folder: string;
+  /** The settings of the empty place that it is restored to. */
+  restored: Environment;
+  /** What `--from` calls the database that was backed up. */
+  old: string;
+  run(args: string[], environment: Environment): Promise<Ran>;
+  backUp(): Promise<void>;
+  /** Gives what the command printed. */
+  restore(...options: string[]): Promise<string>;
+  /** Stops `server`, restores with `--from`, and starts another server, which has the same outside services. */
+  replace(server: TestServer): Promise<{ output: string; server: TestServer }>;
+};
+
+/** Runs the built commands on the storage that `environment` names. */
+export async function useOperator({ skip }: TestContext, cliFile: string, environment: Environment): Promise<Operator> {
+  skip(Boolean(POSTGRES_URL && spawnSync('pg_dump', ['--version']).error), 'needs pg_dump and pg_restore');
+  const storage = await createStorage();
+  onTestFinished(storage.remove);
+  const folder = join(storage.environment.DATA_DIR, 'the backup');
+  const restored = { ...environment, ...storage.environment, DATA_DIR: `${folder} restored` };
+  const old = environment.DATABASE_URL ?? (environment.DATA_DIR as string);
+
+  const run: Operator['run'] = (args, settings) => runCommand(args, { PATH: process.env.PATH, ...settings }, [cliFile]);
+  async function succeed(args: string[], settings: Environment): Promise<string> {
+    const { code, output } = await run(args, settings);
+    expect(code, output).toBe(0);
+    return output;
+  }
+  const restore: Operator['restore'] = (...options) => succeed(['restore', folder, ...options], restored);
+
+  return {
+    folder,
+    restored,
+    old,
+    run,
+    restore,
+    backUp: async () => void (await succeed(['backup', folder], environment)),
+    async replace(server) {
+      await server.pause();
+      const output = await restore('--from', old);
+      return { output, server: await useServer({ environment: restored, startAt: server.clock.now().toISOString() }) };
+    },
+  };
+}

@@ -2,6 +2,7 @@ import { removeSpentChallenges } from '../features/accounts/passkeys/challenges'
 import { removeExpiredPasscodes } from '../features/accounts/signIn/passcodes';
 import { removeExpiredSessions } from '../features/accounts/signIn/sessions';
 import { removeExpiredCounts } from '../features/accounts/usage/allowances';
+import { removeOldMailCounts } from '../features/notices/pace';
 import { removeAbandonedUploads } from '../features/photos/incoming';
 import { condemnUnusedPhotos } from '../features/photos/storedPhotos';
 import type { Sweep } from '../platform/jobs/sweeps';
@@ -13,6 +14,7 @@ const CHORES: Sweep['run'][] = [
   removeSpentChallenges,
   removeExpiredSessions,
   removeExpiredCounts,
+  removeOldMailCounts,
   condemnUnusedPhotos,
 ];
 

@@ -4,9 +4,9 @@ import { countingSweep } from '../features/figures/counting';
 import { beneficiarySweep } from '../features/money/payouts/retiredBeneficiaries';
 import { reconcileWhenDue } from '../features/money/reconciliation/reconcileSweep';
 import { sweepPayouts } from '../features/money/transfers/sweep';
-import { queueClosingNotices } from '../features/notices/closing';
-import { sendNotices } from '../features/notices/sweep';
+import { mailSweep } from '../features/notices/sweep';
 import { photoRemovalSweep } from '../features/photos/storedPhotos';
+import { announceClosing } from '../features/program/closing';
 import { judgingSweep } from '../features/review/judging/marks';
 import { readingSweep } from '../features/submissions/reading/photoReading';
 import type { Sweep } from '../platform/jobs/sweeps';
@@ -20,8 +20,8 @@ export const SWEEPS: Sweep[] = [
   judgingSweep,
   countingSweep,
 
-  { name: 'closing', everyMs: MINUTE_MS, run: queueClosingNotices },
-  { name: 'mail', everyMs: 2 * SECOND_MS, run: sendNotices },
+  { name: 'closing', everyMs: MINUTE_MS, run: announceClosing },
+  mailSweep,
 
   erasureSweep,
   beneficiarySweep,

@@ -4,8 +4,8 @@ import { MINUTE_MS, shifted, type Timestamp } from '../../platform/time';
 import { hasMoneyLeft, queueMoneyLeft } from './closing';
 import { decisionLetter } from './decisionLetter';
 import { deliverTo, findAddressee, type Outcome } from './deliver';
-import { moneyLeftLetter } from './letters';
-import { TIME_TO_UNDO_MS } from './queue';
+import { type Addressee, moneyLeftLetter } from './letters';
+import { dropNotices, TIME_TO_UNDO_MS } from './queue';
 
 const BETWEEN_MAILS_MS = 15 * MINUTE_MS;
 const MOST_GATHERED = 500;
@@ -49,17 +49,29 @@ async function awaitedTurn(db: Db, userId: string, now: Date): Promise<Timestamp
   return turn?.nextAt ?? nextAt;
 }
 
-async function gather(db: Db, userId: string): Promise<{ noticeIds: string[]; decided: Row<'submissions'>[] }> {
-  const rows = await db
+function canBeWorded(to: Addressee, submission: Row<'submissions'>): boolean {
+  try {
+    return Boolean(decisionLetter(to, [submission], false));
+  } catch {
+    return false;
+  }
+}
+
+type Gathered = { noticeIds: string[]; decided: Row<'submissions'>[] };
+
+async function gather(db: Db, to: Addressee, ownId: string): Promise<Gathered> {
+  const waiting = await db
     .selectFrom('notices')
     .innerJoin('submissions', 'submissions.id', 'notices.subject')
     .selectAll('submissions')
     .select('notices.id as noticeId')
-    .where('notices.userId', '=', userId)
+    .where('notices.userId', '=', to.user.id)
     .where('notices.kind', '=', 'decision')
     .orderBy('notices.createdAt')
     .limit(MOST_GATHERED)
     .execute();
+  // A damaged one fails in its own job alone.
+  const rows = waiting.filter((row) => row.noticeId === ownId || canBeWorded(to, row));
   // One that is pending again gets a new notice with its next decision, and one that was corrected has been seen.
   const standing = rows.filter(
     ({ status, replacedBy }) => status === 'approved' || (status === 'rejected' && !replacedBy),
@@ -70,15 +82,10 @@ async function gather(db: Db, userId: string): Promise<{ noticeIds: string[]; de
   };
 }
 
-/** Sends one mail for all of the user's waiting decisions, as they stand now. */
-export async function tellDecisions(context: Context, notice: Row<'notices'>): Promise<Outcome> {
+async function mailDecisions(context: Context, userId: string, ownId: string): Promise<Outcome> {
   const { db, now } = context;
-  const userId = notice.userId as string;
-  const until = (await awaitedUndo(db, userId, now())) ?? (await awaitedTurn(db, userId, now()));
-  if (until) return { until };
-
-  const { noticeIds, decided } = await gather(db, userId);
   const to = await findAddressee(context, userId);
+  const { noticeIds, decided } = await gather(db, to, ownId);
   const isMoneyNews = decided.some(({ status }) => status === 'approved') && hasMoneyLeft(to, now());
   const canWithdraw = isMoneyNews && !to.user.suspendedAt;
   const isWanted = decided.length > 0 && to.user.mailsDecisions === 1 && !to.user.deletionRequestedAt;
@@ -86,17 +93,27 @@ export async function tellDecisions(context: Context, notice: Row<'notices'>): P
   const letter = isWanted ? decisionLetter(to, decided, canWithdraw) : canWithdraw && moneyLeftLetter(to);
   const outcome = letter ? await deliverTo(context, to, letter, noticeIds.join()) : 'needless';
 
-  const mayHaveGone = outcome === 'sent' || outcome === 'unacknowledged';
+  if (outcome !== 'sent' && outcome !== 'needless') return outcome;
   await db.transaction().execute(async (trx) => {
-    if (outcome === 'sent' || outcome === 'needless') {
-      if (isMoneyNews && !canWithdraw) await queueMoneyLeft(trx, userId, now());
-      await trx
-        .deleteFrom('notices')
-        .where('id', 'in', [notice.id, ...noticeIds])
-        .execute();
-    }
-    const nextAt = shifted(now(), mayHaveGone ? BETWEEN_MAILS_MS : 0);
-    await trx.updateTable('decisionMails').set({ nextAt }).where('userId', '=', userId).execute();
+    if (isMoneyNews && !canWithdraw) await queueMoneyLeft(trx, userId, now());
+    await dropNotices(trx, { ids: [ownId, ...noticeIds] });
   });
   return outcome;
+}
+
+/** Sends one mail for all of the user's waiting decisions, as they stand now. */
+export async function tellDecisions(context: Context, notice: Row<'notices'>): Promise<Outcome> {
+  const { db, now } = context;
+  const userId = notice.userId as string;
+  const until = (await awaitedUndo(db, userId, now())) ?? (await awaitedTurn(db, userId, now()));
+  if (until) return { until };
+
+  let outcome: Outcome | undefined;
+  try {
+    outcome = await mailDecisions(context, userId, notice.id);
+    return outcome;
+  } finally {
+    const nextAt = shifted(now(), outcome === 'sent' ? BETWEEN_MAILS_MS : 0);
+    await db.updateTable('decisionMails').set({ nextAt }).where('userId', '=', userId).execute();
+  }
 }

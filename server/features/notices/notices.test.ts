@@ -1,4 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
+import { jobsSetAside } from '../../platform/jobs/jobs';
 import { printMail } from '../../platform/services/mail';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../platform/time';
 import { everythingKeptBy } from '../../testing/database/storedText';
@@ -6,7 +7,7 @@ import { useGate } from '../../testing/gate';
 import { PayoutScene } from '../../testing/payoutScene';
 import { ANSWERS } from '../../testing/standIns/airwallexAnswers';
 import { useServer } from '../../testing/useServer';
-import { sendNotices } from './sweep';
+import { mailSweep } from './sweep';
 
 const BANK_SUBJECT = 'A bank account was added to Food Waste Rewards';
 
@@ -15,7 +16,7 @@ const waiting = (server) => server.context.db.selectFrom('notices').selectAll().
 
 async function pass(server, ms) {
   server.clock.advance(ms);
-  await sendNotices(server.context);
+  await mailSweep.run(server.context);
 }
 
 /** A shopper with one notice waiting. */
@@ -101,7 +102,7 @@ describe('what is told', () => {
     const server = await useServer();
     const print = vi.fn();
     await withNotice(server, 'shopper@example.com');
-    await sendNotices({ ...server.context, sendMail: printMail(print), publicUrl: null });
+    await mailSweep.run({ ...server.context, sendMail: printMail(print), publicUrl: null });
     const [heading, ...lines] = print.mock.lastCall[0].split('\n');
     expect(heading).toBe(`Mail to shopper@example.com: ${BANK_SUBJECT}`);
     expect(lines.filter((line) => !line.startsWith('  | ') || /null|Wallet:/.test(line))).toEqual([]);
@@ -134,6 +135,7 @@ describe('delivery', () => {
     for (let hours = 0; hours < 48; hours++) await pass(server, HOUR_MS);
     expect(await waiting(server)).toMatchObject([{ userId: full.user.id }]);
     expect(server.logLines.join()).toContain('has been given up');
+    expect(await jobsSetAside(server.context.db)).toEqual([]);
   });
 
   test('a notice that one sweep is sending is left alone by another, until that one has clearly died', async () => {
@@ -141,10 +143,10 @@ describe('delivery', () => {
     const shopper = await withNotice(server);
     const gate = useGate();
     server.mailbox.beforeAnswer = gate.hold;
-    const first = sendNotices(server.context);
+    const first = mailSweep.run(server.context);
     await gate.reached;
     server.mailbox.beforeAnswer = undefined;
-    await pass(server, 4 * MINUTE_MS);
+    await pass(server, MINUTE_MS / 2);
     expect(subjects(server, shopper)).toHaveLength(1);
 
     await pass(server, 2 * MINUTE_MS);
@@ -154,6 +156,28 @@ describe('delivery', () => {
     expect(ids).toEqual([expect.stringContaining('@example.com>'), ids[0]]);
     gate.open();
     await first;
+  });
+
+  test('a damaged notice is set aside by name, and stops no other', async () => {
+    const server = await useServer();
+    const [damaged, sound] = [await withNotice(server), await withNotice(server)];
+    const { db } = server.context;
+    await db.updateTable('notices').set({ createdAt: 'damaged' }).where('userId', '=', damaged.user.id).execute();
+    await pass(server, 0);
+    expect(subjects(server, sound)).toEqual([BANK_SUBJECT]);
+    for (let hours = 0; hours < 5; hours++) await pass(server, HOUR_MS);
+    expect(await jobsSetAside(db)).toMatchObject([{ subject: (await waiting(server))[0].id }]);
+  });
+
+  test('a mail server that is slow to acknowledge gets a notice once', async () => {
+    const server = await useServer();
+    await server.pause();
+    server.environment.SMTP_URL += '?socketTimeout=1000';
+    await server.resume();
+    const shopper = await withNotice(server);
+    server.mailbox.beforeAnswer = useGate().hold;
+    for (let hours = 0; hours < 3; hours++) await pass(server, HOUR_MS);
+    expect(subjects(server, shopper)).toEqual([BANK_SUBJECT]);
   });
 
   test('a notice that a wrong clock dated far ahead is due at once', async () => {

@@ -1,76 +1,60 @@
-import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import type { Row } from '../../platform/database/tables';
-import { HOUR_MS, MINUTE_MS, SECOND_MS, shifted } from '../../platform/time';
-import type { Outcome } from './deliver';
+import type { MailJobKind } from '../../platform/database/tables/jobs';
+import { jobSweep } from '../../platform/jobs/jobSweep';
+import type { Job } from '../../platform/jobs/jobs';
+import { isAnyReady } from '../../platform/jobs/leases';
+import type { JobHandler, JobOutcome } from '../../platform/jobs/runJob';
+import { DAY_MS, HOUR_MS, SECOND_MS, shifted } from '../../platform/time';
+import { isWithinPace } from './pace';
+import { dropNotices, MAIL_JOBS } from './queue';
 import { tell } from './tell';
 
-type Notice = Row<'notices'>;
+const GIVEN_UP_AFTER_MS = 3 * DAY_MS;
 
-const BATCH = 20;
-/** Longer than a try can take. A notice whose process was killed is taken up again after this. */
-const LEASE_MS = 5 * MINUTE_MS;
-/** An outage is tried again for ever, and a mail that was refused for about three days. */
-const AFTER_OUTAGE = { firstMs: 10 * SECOND_MS, longestMs: 15 * MINUTE_MS };
-const AFTER_REFUSAL = { firstMs: MINUTE_MS, longestMs: 6 * HOUR_MS };
-const MOST_REFUSALS = 20;
+/** When each server last logged that mail is held back. */
+const warnedAtMs = new WeakMap<Context, number>();
 
-function findDue({ db, now }: Context): Promise<Notice[]> {
-  // One that is booked further ahead than any wait was booked by a wrong clock.
-  const latestBooking = shifted(now(), 2 * AFTER_REFUSAL.longestMs);
-  return (
-    db
-      .selectFrom('notices')
-      .selectAll()
-      .where((notice) => notice('dueAt', '<=', now().toISOString()).or('dueAt', '>', latestBooking))
-      // Closing mails everyone at once, and must not hold up word of a new bank account.
-      .orderBy(sql`kind = 'money_left'`)
-      .orderBy('dueAt')
-      .limit(BATCH)
-      .execute()
-  );
+/** A refusal may be the mail server's mistake, so it is believed only after days. */
+async function afterRefusal({ db, log, now }: Context, notice: Row<'notices'>): Promise<JobOutcome> {
+  const { id, kind, userId, refusedSince } = notice;
+  if (!refusedSince) {
+    await db.updateTable('notices').set({ refusedSince: now().toISOString() }).where('id', '=', id).execute();
+  }
+  if (!refusedSince || refusedSince > shifted(now(), -GIVEN_UP_AFTER_MS)) return 'put off';
+  log.error({ userId, kind }, 'A notice was refused for days, and has been given up');
+  await dropNotices(db, { ids: [id] });
+  return 'done';
 }
 
-/** Of two processes that find a notice due, one gets it. */
-async function lease({ db, now }: Context, { id, dueAt }: Notice): Promise<boolean> {
-  const { numUpdatedRows } = await db
-    .updateTable('notices')
-    .set({ dueAt: shifted(now(), LEASE_MS) })
-    .where('id', '=', id)
-    .where('dueAt', '=', dueAt)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
-}
-
-/** Null when the notice is done with. */
-function nextTry({ tries, refusals }: Notice, outcome: Outcome, now: Date): Partial<Notice> | null {
-  const after = ({ firstMs, longestMs }: typeof AFTER_OUTAGE, count: number): string =>
-    shifted(now, Math.min(firstMs * 2 ** count, longestMs));
-  if (typeof outcome === 'object') return { dueAt: outcome.until };
-  if (outcome === 'outage' || outcome === 'deferred') return { tries: tries + 1, dueAt: after(AFTER_OUTAGE, tries) };
-  if (outcome === 'sent' || outcome === 'needless' || refusals + 1 >= MOST_REFUSALS) return null;
-  return { refusals: refusals + 1, dueAt: after(AFTER_REFUSAL, refusals) };
-}
-
-async function attempt(context: Context, notice: Notice): Promise<Outcome> {
-  const { db, log, now } = context;
+async function send(context: Context, { subject: id }: Job): Promise<JobOutcome> {
+  const notice = await context.db.selectFrom('notices').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!notice) return 'done';
   const outcome = await tell(context, notice);
-  const changes = nextTry(notice, outcome, now());
-  if (changes) await db.updateTable('notices').set(changes).where('id', '=', notice.id).execute();
-  else await db.deleteFrom('notices').where('id', '=', notice.id).execute();
-  if (!changes && outcome === 'refused') {
-    log.error({ userId: notice.userId, kind: notice.kind }, 'A notice was refused for days, and has been given up');
-  }
-  return outcome;
+  if (typeof outcome === 'object') return outcome;
+  if (outcome === 'refused') return afterRefusal(context, notice);
+  if (outcome === 'deferred') return 'put off';
+  if (outcome !== 'sent' && outcome !== 'needless') return 'outage';
+  await dropNotices(context.db, { ids: [id] });
+  return 'done';
 }
 
-/** Sends the notices that are due. An outage ends the pass, since the rest would fare no better. */
-export async function sendNotices(context: Context, stopping?: AbortSignal, progressed?: () => void): Promise<void> {
-  for (let due = await findDue(context); due.length > 0; due = await findDue(context)) {
-    for (const notice of due) {
-      if (stopping?.aborted) return;
-      if ((await lease(context, notice)) && (await attempt(context, notice)) === 'outage') return;
-      progressed?.();
-    }
+async function isTurnOf(context: Context, kind: MailJobKind): Promise<boolean> {
+  const { db, log, now } = context;
+  if (!(await isAnyReady(db, kind, now()))) return false;
+  for (const before of MAIL_JOBS.slice(0, MAIL_JOBS.indexOf(kind))) {
+    if (await isAnyReady(db, before, now())) return false;
   }
+  if (await isWithinPace(context, kind)) return true;
+  if (Math.abs(now().getTime() - (warnedAtMs.get(context) ?? 0)) > HOUR_MS) {
+    warnedAtMs.set(context, now().getTime());
+    log.warn({ kind }, "Notices wait, to leave room for codes. If the provider's quota is larger, set MAIL_PER_DAY");
+  }
+  return false;
 }
+
+const handlers = MAIL_JOBS.map(
+  (kind): JobHandler => ({ kind, run: send, isPossible: (context) => isTurnOf(context, kind) }),
+);
+
+export const mailSweep = jobSweep('mail', 2 * SECOND_MS, handlers);

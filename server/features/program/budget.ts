@@ -7,7 +7,7 @@ import { prepared } from '../../platform/database/prepared';
 import type { Db, Row, Trx } from '../../platform/database/tables';
 import type { BudgetAlert, LedgerEvent } from '../../platform/database/tables/money';
 import { ApiError } from '../../platform/http/apiError';
-import { queueNotice } from '../notices/queue';
+import { dropNotices, queueNotice } from '../notices/queue';
 
 const LOW_AT_PERCENT = 80;
 /** An alert stands until the budget has recovered by a tenth, so that a wobble about its mark mails nobody. */
@@ -125,7 +125,7 @@ export async function setBudget(trx: Trx, budgetCents: number | null, now: Date)
     .set({ budgetCents, budgetAlert: null })
     .where('budgetCents', 'is distinct from', budgetCents)
     .executeTakeFirstOrThrow();
-  if (numUpdatedRows > 0) await trx.deleteFrom('notices').where('kind', 'in', ['budget_low', 'budget_spent']).execute();
+  if (numUpdatedRows > 0) await dropNotices(trx, { kinds: ['budget_low', 'budget_spent'] });
   const funds = await trx
     .updateTable('program')
     .set({ budgetUsedCents: budgetCents === null ? null : rewardsStanding })

@@ -21,7 +21,7 @@ type Step = { jobs: Job[]; outcomes: JobOutcome[] };
 export async function runNext(context: Context, handler: JobHandler, pace: Pace = UNHURRIED): Promise<Step> {
   const { db, now } = context;
   const { kind, runTogether, isPossible = () => true } = handler;
-  const jobs = isPossible() ? await leaseJobs(db, kind, runTogether ? BATCH_SIZE : 1, now()) : [];
+  const jobs = (await isPossible(context)) ? await leaseJobs(db, kind, runTogether ? BATCH_SIZE : 1, now()) : [];
   const outcomes: JobOutcome[] = [];
   const areDone =
     jobs.length > 1 &&

@@ -10,8 +10,9 @@ import { LEASE_MS, LONGEST_WAIT_MS, releaseJob, removeJobs, renewLease } from '.
 /**
  * `unfinished`: it made progress, and there is more. `until`: it is to wait, and nothing went wrong.
  * `outage`: it came to nothing through no fault of its own, and the others of its kind would fare no better.
+ * `put off`: someone outside will not take this one for now. It backs off as after a failure, but needs no mending.
  */
-export type JobOutcome = 'done' | 'unfinished' | 'failed' | 'outage' | { until: Timestamp };
+export type JobOutcome = 'done' | 'unfinished' | 'failed' | 'outage' | 'put off' | { until: Timestamp };
 
 export type JobHandler = {
   kind: JobKind;
@@ -20,7 +21,7 @@ export type JobHandler = {
   /** For jobs that are cheap in bulk, and that requests go before. If it throws, each is run alone. */
   runTogether?(context: Context, jobs: Job[]): Promise<void>;
   /** None is taken up while this is false. */
-  isPossible?(): boolean;
+  isPossible?(context: Context): boolean | Promise<boolean>;
   /** With this, jobs that have a `userId` are shared out by the time that they take. It gives who shares one turn. */
   sharesTurnWith?(db: Db, userId: string): Promise<string[]>;
   /** Staged for the same subject whenever a run is done or has failed. */
@@ -54,11 +55,13 @@ async function runUnderLease(context: Context, handler: JobHandler, job: Job, pa
   }
 }
 
-/** No job is ever given up. One that keeps failing is named, and then waits longer. */
-async function retryLater({ db, log, now }: Context, job: Job, isOwnFault: boolean): Promise<void> {
+/** Only its handler gives a job up. One that keeps failing is named, and then waits longer. */
+async function retryLater({ db, log, now }: Context, job: Job, outcome: JobOutcome): Promise<void> {
+  const isOwnFault = outcome === 'failed';
   const { kind, subject, tries } = job;
   const failures = job.failures + Number(isOwnFault);
-  const longestMs = failures >= SET_ASIDE_AT_FAILURES ? LONGEST_WAIT_MS : LONGEST_USUAL_WAIT_MS;
+  const longestMs =
+    failures >= SET_ASIDE_AT_FAILURES || outcome === 'put off' ? LONGEST_WAIT_MS : LONGEST_USUAL_WAIT_MS;
   const dueAt = shifted(now(), backOffMs(tries, FIRST_WAIT_MS, longestMs));
   // It loses its place too, or a few that keep failing would end every pass before the rest were reached.
   const place = job.turn !== URGENT_TURN && isOwnFault && { turn: Math.max(job.turn, now().getTime()) };
@@ -81,6 +84,6 @@ export async function runJob(context: Context, handler: JobHandler, job: Job, pa
   if (outcome === 'done') await finishJobs(db, job.kind, [job]);
   else if (outcome === 'unfinished') await releaseJob(db, job);
   else if (typeof outcome === 'object') await releaseJob(db, job, { dueAt: outcome.until });
-  else await retryLater(context, job, outcome === 'failed');
+  else await retryLater(context, job, outcome);
   return outcome;
 }

@@ -1,6 +1,7 @@
 import { createTransport, type SendMailOptions, type Transporter } from 'nodemailer';
 import type { MailSettings } from '../settings/settings';
 import { SECOND_MS } from '../time';
+import type { SmtpError } from './mailFaults';
 
 /** `unacknowledged`: the mail server was given the whole message and did not answer, so it has probably gone out. */
 type Handover = 'acknowledged' | 'unacknowledged';
@@ -13,23 +14,17 @@ export type SendMail = (mail: Mail) => Promise<Handover>;
 export type SendPasscode = (email: string, code: string, lastsMinutes: number) => Promise<Handover>;
 
 type Watched = SendMailOptions & { onWritten?: () => void };
-type SmtpError = { responseCode?: number; command?: string };
 
 const TIMEOUT_MS = 10 * SECOND_MS;
-const CLOSING_DOWN = 421;
+/** A server may check a mail for long before it answers, and drop one whose sender has hung up. */
+const PATIENT_SILENCE_MS = 60 * SECOND_MS;
 
-/** Whose fault a failure is. The mail server may put off or refuse one mail, and still take the others. */
-export function faultOf(error: unknown): 'outage' | 'deferred' | 'refused' {
-  const { responseCode, command } = error as SmtpError;
-  if (!responseCode || responseCode === CLOSING_DOWN || (command !== 'RCPT TO' && command !== 'DATA')) return 'outage';
-  return responseCode < 500 ? 'deferred' : 'refused';
-}
-
-function transportFor(smtpUrl: string): Transporter {
+function transportFor(smtpUrl: string, silenceMs = TIMEOUT_MS): Transporter {
   // Nodemailer takes the options of a URL transport from the URL's query.
   const url = new URL(smtpUrl);
-  for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
-    if (!url.searchParams.has(option)) url.searchParams.set(option, String(TIMEOUT_MS));
+  const timeouts = { connectionTimeout: TIMEOUT_MS, greetingTimeout: TIMEOUT_MS, socketTimeout: silenceMs };
+  for (const [option, ms] of Object.entries(timeouts)) {
+    if (!url.searchParams.has(option)) url.searchParams.set(option, String(ms));
   }
   // Otherwise anyone between the two could strike STARTTLS from the greeting, and be handed the password.
   if (url.password && !url.searchParams.has('requireTLS')) url.searchParams.set('requireTLS', 'true');
@@ -41,8 +36,8 @@ export async function verifySmtp({ smtpUrl }: MailSettings): Promise<void> {
   await transportFor(smtpUrl).verify();
 }
 
-export function smtpMail({ smtpUrl, from }: MailSettings): SendMail {
-  const transport = transportFor(smtpUrl);
+export function smtpMail({ smtpUrl, from }: MailSettings, silenceMs?: number): SendMail {
+  const transport = transportFor(smtpUrl, silenceMs);
   // Nodemailer's errors do not say how far a message got. It reads the message only once the server has asked for it.
   transport.use('stream', ({ data, message }, done) => {
     message.processFunc((stream) => stream.once('end', () => (data as Watched).onWritten?.()));
@@ -71,6 +66,11 @@ export function smtpMail({ smtpUrl, from }: MailSettings): SendMail {
       return 'unacknowledged';
     }
   };
+}
+
+/** No one is waiting on a notice, so it can wait for a slow answer. */
+export function mailNotices(settings: MailSettings): SendMail {
+  return smtpMail(settings, PATIENT_SILENCE_MS);
 }
 
 export function mailPasscodes(settings: MailSettings): SendPasscode {

@@ -22,6 +22,8 @@ export type Settings = StorageSettings & {
   /** `none` says that photos which were in a bucket have been put back in the data folder. */
   photoBucket?: BucketSettings | 'none';
   mail?: MailSettings;
+  /** The mail provider's quota, which codes and notices share. */
+  mailPerDay: number;
   bedrockModelId?: string;
   airwallex?: AirwallexSettings;
 };
@@ -120,6 +122,7 @@ export function readSettings(environment: Environment): Settings {
     productApiUrl: variables.EXPO_PUBLIC_PRODUCT_API_URL,
     photoBucket: toBucketSettings(variables),
     mail: smtpUrl && from ? { smtpUrl, from } : undefined,
+    mailPerDay: variables.MAIL_PER_DAY,
     bedrockModelId: variables.BEDROCK_MODEL_ID,
     airwallex:
       baseUrl && clientId && apiKey && webhookSecret ? { baseUrl, clientId, apiKey, webhookSecret } : undefined,

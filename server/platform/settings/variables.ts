@@ -12,6 +12,7 @@ function address(protocol: RegExp, example: string): z.ZodURL {
 }
 
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
+const QUOTA_MESSAGE = 'must be how many mails the provider takes in a day, like 50000';
 const PORT_MESSAGE = 'must be a whole number from 0 to 65535';
 
 export const storageSchema = z.object({
@@ -64,6 +65,7 @@ export const serverSchema = storageSchema.extend({
     .optional(),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
   MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
+  MAIL_PER_DAY: z.coerce.number(QUOTA_MESSAGE).int(QUOTA_MESSAGE).min(1, QUOTA_MESSAGE).default(500),
   BEDROCK_MODEL_ID: z.string().optional(),
   AIRWALLEX_BASE_URL: address(/^https?$/, 'https://api.airwallex.com')
     .refine((url) => new URL(url).pathname === '/', 'must have no path: leave out /api/v1')

@@ -13,6 +13,9 @@ export type Mailbox = {
   noticesFor(email: string): Received[];
   /** The SMTP code with which each of these addresses is refused. */
   refusals: Map<string, number>;
+  /** While set, the answer to every message, as from a provider whose limit is reached. */
+  limit?: [code: number, words: string];
+  limitedCount: number;
   /** While set, every connection is turned away. */
   isDown: boolean;
   /** Runs once a message is kept. The mail server acknowledges when it resolves, and refuses if it rejects. */
@@ -57,6 +60,10 @@ export async function startMailbox(): Promise<Mailbox> {
     },
     async onData(stream, session, done) {
       const raw = await text(stream);
+      if (mailbox.limit) {
+        mailbox.limitedCount++;
+        return done(smtpError(...mailbox.limit));
+      }
       messages.push(...session.envelope.rcptTo.map(({ address }) => ({ to: address, raw })));
       Promise.resolve(mailbox.beforeAnswer?.()).then(() => done(), done);
     },
@@ -70,6 +77,7 @@ export async function startMailbox(): Promise<Mailbox> {
     messages,
     noticesFor: (email) => mailTo(email).filter((mail) => !isPasscode(mail)),
     refusals: new Map(),
+    limitedCount: 0,
     isDown: false,
     codeFor(email) {
       const code = mailTo(email).findLast(isPasscode)?.subject.slice(0, 6);

@@ -4,12 +4,24 @@ import type { Row } from '../../../platform/database/tables';
 import { inTurn } from '../../../platform/database/turns';
 import { sha256 } from '../../../platform/hash';
 import { ApiError } from '../../../platform/http/apiError';
+import { faultOf, type MailFault, type SmtpError } from '../../../platform/services/mailFaults';
 import { DAY_MS, MINUTE_MS, shifted } from '../../../platform/time';
+import { countMail } from '../../notices/pace';
 import { returnAllowance, spendAllowance } from '../usage/allowances';
 import { networkHashOf, networkOf } from './network';
 
 const CODE_LASTS_MINUTES = 10;
 const TRIES_PER_CODE = 5;
+
+const CHECK_ADDRESS = 'Check the address, or try again in a moment.';
+const TRY_SOON = 'The trouble is on our side, so try again in a moment.';
+const ADVICE: Record<MailFault, string> = {
+  refused: CHECK_ADDRESS,
+  deferred: CHECK_ADDRESS,
+  outage: TRY_SOON,
+  throttled: TRY_SOON,
+  'over quota': 'The trouble is on our side: we have sent all the mail that we can for now. Try again in a few hours.',
+};
 
 type Passcode = Row<'passcodes'>;
 
@@ -55,12 +67,15 @@ export async function sendCode(context: Context, email: string, ip: string): Pro
   const removal = db.deleteFrom('passcodes').where('email', '=', email).where('networkHash', '=', passcode.networkHash);
   const handover = await sendPasscode(email, code, CODE_LASTS_MINUTES).catch(async (error: unknown) => {
     // A mail server's refusal can quote the message, and so the code.
-    const { code: cause, responseCode } = error as { code?: string; responseCode?: number };
+    const { code: cause, responseCode } = error as SmtpError;
+    const fault = faultOf(error);
     log.error({ cause, responseCode }, 'A passcode could not be mailed');
     await removal.where('salt', '=', salt).execute();
     for (const { key } of allowancesOfAddress(passcode)) await returnAllowance(db, key);
-    throw new ApiError('unavailable', 'We could not send the e-mail. Check the address, or try again in a moment.');
+    await countMail(context, fault);
+    throw new ApiError('unavailable', `We could not send the e-mail. ${ADVICE[fault]}`);
   });
+  await countMail(context, 'code');
   if (handover === 'acknowledged') await removal.where('expiresAt', '<', passcode.expiresAt).execute();
   else log.warn('The mail server took a passcode and did not acknowledge it');
 }

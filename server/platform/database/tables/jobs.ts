@@ -1,12 +1,15 @@
 import type { Generated } from 'kysely';
 import type { Timestamp } from '../../time';
 
+export type MailJobKind = 'urgent mail' | 'mail' | 'closing mail';
+
 /** The kinds are stored, so a new name needs a migration. Beside each is what its subject is. */
 export type JobKind =
   | 'erase' // a user
   | 'remove photo' // a photo's key
   | 'delete beneficiary' // Airwallex's id for it
   | 'key bank account' // a user
+  | MailJobKind // a notice
   | 'read' // a submission
   | 'compare' // a submission
   | 'mark' // a submission

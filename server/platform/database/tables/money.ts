@@ -77,17 +77,19 @@ type NoticesTable = {
   /** What it is about: see `NewNotice`. */
   subject: string | null;
   createdAt: Timestamp;
-  dueAt: Timestamp;
-  /** Tries that met an outage, or were put off. */
-  tries: Generated<number>;
-  /** Tries that the mail server answered with a refusal of this mail, or took without an answer. */
-  refusals: Generated<number>;
+  /** When the mail server first refused it outright. */
+  refusedSince: Timestamp | null;
 };
+
+/** A mail that the provider took, or its word that a limit is reached. */
+export type MailEvent = 'code' | 'notice' | 'over quota' | 'throttled';
 
 export type MoneyTables = {
   notices: NoticesTable;
   /** When each user may next be mailed about decisions. */
   decisionMails: { userId: string; nextAt: Timestamp };
+  /** The last day's, by the hour in UTC, as in 2027-01-05T19. */
+  mailCounts: { hour: string; event: MailEvent; count: number; lastAt: Timestamp };
   ledger: LedgerTable;
   payouts: PayoutsTable;
   payoutAttempts: PayoutAttemptsTable;

@@ -54,7 +54,9 @@ describe.each(RELEASES)('what %s stored', (release) => {
       expect(await as(who).ok('GET', path), path).toMatchObject(body);
 
     const files = readdirSync(photosFolder, { recursive: true }).filter((name) => name.endsWith('.jpg'));
-    const shown = files.filter((name) => JSON.stringify(seen).includes(basename(name, '.jpg')));
+    const shown = files.filter((name) =>
+      JSON.stringify([seen.replies, seen.unusedPhotoKey]).includes(basename(name, '.jpg')),
+    );
     expect(shown.length).toBeGreaterThan(10);
     for (const name of shown) {
       const photo = await as('reviewer').ok('GET', `/photos/${basename(name, '.jpg')}`);
@@ -82,7 +84,7 @@ describe.each(RELEASES)('what %s stored', (release) => {
     const photoKey = await shopper.upload(Buffer.from(seen.receiptBase64, 'base64'));
     const again = await shopper.send('POST', '/claims', await shopper.claimRequest({ receipt: { photoKey } }));
     expect(again.body.code).toBe('duplicate_receipt');
-    await shopper.claim({ receipt: { photoKey: seen.unusedPhotoKey } });
+    await shopper.claim({ receipt: { photoKey: seen.unusedPhotoKey, totalCents: 777 } });
     const { rewardCents } = await as('reviewer').ok('POST', `/review/${seen.pendingRequest.id}/approve`);
     expect(await shopper.withdraw()).toMatchObject({ amountCents: shopper.user.availableCents + rewardCents });
   });

@@ -16,9 +16,9 @@ export async function photoFilesOf({ context }: TestServer): Promise<string[]> {
 export async function everythingKeptBy(server: TestServer): Promise<string> {
   const { db, settings } = server.context;
   const tables = await db.introspection.getTables();
-  const rows = await Promise.all(tables.map(({ name }) => sql`select * from ${sql.table(name)}`.execute(db)));
+  const results = await Promise.all(tables.map(({ name }) => sql`select * from ${sql.table(name)}`.execute(db)));
   await server.pause();
   const files = await Promise.all((await filesIn(settings.dataDir)).map((file) => readFile(file, 'latin1')));
   await server.resume();
-  return [JSON.stringify(rows), ...files, ...server.logLines].join('\n');
+  return [JSON.stringify(results.map(({ rows }) => rows)), ...files, ...server.logLines].join('\n');
 }

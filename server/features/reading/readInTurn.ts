@@ -15,8 +15,8 @@ type Task<Reading> = {
   /** The photos, or nothing once they are read. */
   findUnread(): Promise<ReadPhoto[] | undefined>;
   read(jpegs: Buffer[], turn: TaskOptions): Promise<Reading>;
-  /** What is stored for photos that are too small to show anything. */
-  nothing: Reading;
+  /** What is stored for photos that are too small to show anything. Without it they are read like any other. */
+  nothing?: Reading;
   store(reading: Reading): Promise<void>;
 };
 
@@ -33,7 +33,8 @@ async function readUnread<Reading extends object>(
     context.log.warn({ photoKey }, 'A photo could not be read, because its file is missing');
     return 'failed';
   }
-  if (jpegs.every(({ length }) => length < FEWEST_LEGIBLE_BYTES)) return task.store(task.nothing).then(() => 'done');
+  if (task.nothing && jpegs.every(({ length }) => length < FEWEST_LEGIBLE_BYTES))
+    return task.store(task.nothing).then(() => 'done');
   if (!canRead()) return 'postponed';
 
   const reading = await task

@@ -1,16 +1,11 @@
 import type { Context } from '../../platform/context';
-import type { OwnReading } from './fingerprint/fingerprint';
 import { readers } from './readers';
 import { type ReadOutcome, readInTurn } from './readInTurn';
-import { isDue, type Sought } from './stored/storedForms';
+import { readAllSteps, readNextStep, type StepOutcome } from './receipt/long/readInSteps';
+import { BLANK_RECEIPT, isDue, type Sought } from './stored/storedForms';
 import { findingsOf, findReadPhoto, storeReading } from './stored/storedReadings';
-import { findReadReceipt, storeLongReading } from './stored/storedReceipts';
 import type { Wait } from './waiting';
 
-const BLANK_RECEIPT: OwnReading = {
-  findings: { storeName: null, purchaseDate: null, totalCents: null, minuteOfDay: null, lines: [] },
-  fingerprint: '',
-};
 const BLANK_LABEL = { findings: { barcode: null, dates: [] } };
 
 /** Has the server's own reader read a photo and store what it finds, unless that is stored already. */
@@ -29,19 +24,12 @@ export function readPhoto(context: Context, key: string, sought: Sought, wait?: 
   );
 }
 
-/** The same for a receipt, whose photos are read together. */
+/** The same for a receipt, whose photos are read as one paper. */
 export function readReceiptPhotos(context: Context, keys: string[], wait?: Wait): Promise<ReadOutcome> {
-  const { db } = context;
-  if (keys.length === 1) return readPhoto(context, keys[0] as string, 'receipt', wait);
-  return readInTurn(
-    context,
-    {
-      findUnread: () =>
-        findReadReceipt(db, keys).then((found) => (isDue(found?.receipt) ? found?.sections : undefined)),
-      read: (jpegs, turn) => readers.run('longReceipt', jpegs, turn),
-      nothing: { whole: BLANK_RECEIPT, sections: keys.map(() => BLANK_RECEIPT) },
-      store: (reading) => storeLongReading(db, keys, reading),
-    },
-    wait,
-  );
+  return keys.length > 1 ? readAllSteps(context, keys, wait) : readPhoto(context, keys[0] as string, 'receipt', wait);
+}
+
+/** As much of that as one photo takes, for the background, which has others to serve. */
+export function readNextOfReceipt(context: Context, keys: string[]): Promise<StepOutcome> {
+  return keys.length > 1 ? readNextStep(context, keys) : readReceiptPhotos(context, keys);
 }

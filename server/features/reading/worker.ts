@@ -1,18 +1,27 @@
+import { deserialize, serialize } from 'node:v8';
 import { serveTasks } from '../../platform/workers/serveTasks';
 import type { ReceiptFindings } from './findings';
 import { fingerprintOf, type OwnReading } from './fingerprint/fingerprint';
 import type { LabelFindings } from './label/findings';
 import { readLabel } from './label/readLabel';
-import { readLongReceipt } from './receipt/long/readLongReceipt';
+import { nextPhoto, nothingSeen, stepOfLongReceipt } from './receipt/long/readLongReceipt';
 import { readReceipt } from './receipt/readReceipt';
 import type { Page } from './text/page';
 import { rowsOf } from './text/rows';
 import { loadTextReader, type TextReader } from './text/textReader';
 
-/** A page's text never leaves the worker: only fields and a fingerprint do. */
+export type LongReading = { whole: OwnReading; sections: OwnReading[] };
+
+/** What the next step needs. Only a worker opens `sealed`, which holds the pages' text and must never be stored. */
+export type PartlyRead = { sealed: Buffer; next: number };
+
+/** One of `count` photos, with what the step before gave. */
+type Step = { jpeg: Buffer; count: number; sealed?: Buffer };
+
+/** A finished reading holds no page's text: only fields and a fingerprint. */
 export type ReadingTasks = {
   receipt(jpeg: Buffer): Promise<OwnReading>;
-  longReceipt(jpegs: Buffer[]): Promise<{ whole: OwnReading; sections: OwnReading[] }>;
+  longReceipt(step: Step): Promise<LongReading | PartlyRead>;
   barcode(jpeg: Buffer): Promise<{ findings: LabelFindings }>;
   date(jpeg: Buffer): Promise<{ findings: LabelFindings }>;
 };
@@ -25,8 +34,10 @@ function readingOf({ findings, page }: { findings: ReceiptFindings; page: Page }
 function readingTasks(reader: TextReader): ReadingTasks {
   return {
     receipt: async (jpeg) => readingOf(await readReceipt(reader, jpeg)),
-    async longReceipt(jpegs) {
-      const { findings, rows, sections } = await readLongReceipt(reader, jpegs);
+    async longReceipt({ jpeg, count, sealed }) {
+      const result = await stepOfLongReceipt(reader, jpeg, sealed ? deserialize(sealed) : nothingSeen(count));
+      if (!('findings' in result)) return { sealed: serialize(result), next: nextPhoto(result) };
+      const { findings, rows, sections } = result;
       return { whole: { findings, fingerprint: fingerprintOf(rows, findings) }, sections: sections.map(readingOf) };
     },
     barcode: async (jpeg) => ({ findings: await readLabel(reader, jpeg, 'barcode') }),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { type ReceiptFields, receiptFieldsSchema } from '../../../../src/utils/domain/schemas/photos';
 import type { ReadingColumns } from '../../photos/readingRows';
 import type { ReceiptFindings } from '../findings';
-import type { Fingerprint } from '../fingerprint/fingerprint';
+import type { Fingerprint, OwnReading } from '../fingerprint/fingerprint';
 import type { LabelFindings } from '../label/findings';
 
 /**
@@ -21,6 +21,11 @@ export type ReceiptAnswers = {
   receipt: Stored<ReceiptFindings> | null;
   bedrock: ReceiptFields | null;
   hasBedrockAnswered: boolean;
+};
+
+export const BLANK_RECEIPT: OwnReading = {
+  findings: { storeName: null, purchaseDate: null, totalCents: null, minuteOfDay: null, lines: [] },
+  fingerprint: '',
 };
 
 const date = z.iso.date();

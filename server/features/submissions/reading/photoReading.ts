@@ -10,7 +10,8 @@ import { accountsOfPerson } from '../../accounts/links/person';
 import { askBedrock } from '../../reading/bedrockReadings';
 import { canRead } from '../../reading/readers';
 import type { ReadOutcome } from '../../reading/readInTurn';
-import { readPhoto, readReceiptPhotos } from '../../reading/readPhoto';
+import { readNextOfReceipt, readPhoto, readReceiptPhotos } from '../../reading/readPhoto';
+import type { StepOutcome } from '../../reading/receipt/long/readInSteps';
 import { isDue } from '../../reading/stored/storedForms';
 import { findingsOf, findReadPhoto, findReadPhotos, type ReadPhoto } from '../../reading/stored/storedReadings';
 import { type ReadReceipt, receiptAmong } from '../../reading/stored/storedReceipts';
@@ -21,7 +22,12 @@ import { findStored, receiptKeysIn, type StoredSubmission, toSubmission } from '
 export type Readings = { photos: Map<string, ReadPhoto>; receipt: ReadReceipt | undefined };
 
 /** A reading that is to be made. With `isRenewal`, an earlier reader's serves until then. */
-type Due = { isRenewal: boolean; read(context: Context, wait?: Wait): Promise<ReadOutcome> };
+type Due = {
+  isRenewal: boolean;
+  read(context: Context, wait?: Wait): Promise<ReadOutcome>;
+  /** No more of it than one photo. */
+  step(context: Context): Promise<StepOutcome>;
+};
 
 export async function findReadings(db: Db, stored: StoredSubmission): Promise<Readings> {
   const keys = submissionPhotos(toSubmission(stored)).map(({ key }) => key);
@@ -33,7 +39,14 @@ function dueReceipt({ submission }: StoredSubmission, { receipt }: Readings): Du
   if (submission.status === 'deleted' || !receipt?.userId || !isDue(receipt.receipt)) return [];
   const isRenewal = receipt.receipt !== null;
   if (isRenewal && submission.status !== 'pending') return [];
-  return [{ isRenewal, read: (context, wait) => readReceiptPhotos(context, receiptKeysIn(submission), wait) }];
+  const keys = receiptKeysIn(submission);
+  return [
+    {
+      isRenewal,
+      read: (context, wait) => readReceiptPhotos(context, keys, wait),
+      step: (context) => readNextOfReceipt(context, keys),
+    },
+  ];
 }
 
 /** Once a submission is decided, only its receipt is of use, for its fingerprint. */
@@ -44,7 +57,7 @@ function dueLabels(stored: StoredSubmission, { photos }: Readings): Due[] {
     if (role === 'receipt' || !photo?.userId) return [];
     const findings = findingsOf(photo, sought);
     const read: Due['read'] = (context, wait) => readPhoto(context, key, sought, wait);
-    return isDue(findings) ? [{ isRenewal: findings !== null, read }] : [];
+    return isDue(findings) ? [{ isRenewal: findings !== null, read, step: read }] : [];
   });
 }
 
@@ -109,12 +122,12 @@ async function readNextPhoto(context: Context, job: Job): Promise<JobOutcome> {
   if (!stored) return 'done';
   const due = dueOf(stored, await findReadings(db, stored));
   // After a failure another goes first, so that one bad photo does not keep the rest unread.
-  const read = due[job.failures % due.length]?.read;
+  const step = due[job.failures % due.length]?.step;
   const isLast = due.length <= 1;
-  const [outcome = 'done'] = await Promise.all([read?.(context), isLast && askBedrockOf(context, stored, job)]);
+  const [outcome = 'done'] = await Promise.all([step?.(context), isLast && askBedrockOf(context, stored, job)]);
   await copyPictureHash(db, stored.submission);
   if (outcome === 'done') return isLast ? 'done' : 'unfinished';
-  return outcome === 'postponed' ? 'outage' : 'failed';
+  return outcome === 'postponed' ? 'outage' : outcome;
 }
 
 /** One at a time, which leaves a reader for shoppers. */

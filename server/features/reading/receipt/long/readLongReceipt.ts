@@ -1,42 +1,73 @@
 import type { ReceiptFindings } from '../../findings';
-import { openPhoto, type Photo } from '../../text/photo';
+import type { Page } from '../../text/page';
+import { openPhoto } from '../../text/photo';
 import type { TextReader } from '../../text/textReader';
-import { type ParsedBill, type ParsedReceipt, parseBill } from '../parseReceipt';
+import { type ParsedBill, type ParsedReceipt, parseBill, parseReceipt } from '../parseReceipt';
 import { ALLOWANCE_MS, closerAttempt, firstAttempt, isWanting, LEFT_FOR_ANOTHER, merge } from '../readReceipt';
 import { joinPages } from './joinPages';
 
-/** For all the photos together, which have the one deadline. */
+// A receipt's photos are read as one paper, in steps that each look at one photo or join what has been seen: a first
+// look at each from the top, and if the whole is wanting, closer looks from the bottom, where the total and dates are.
+
+/** For all the photos together, so that an ordinary receipt is read while its shopper waits. */
 const MOST_MS = 2 * ALLOWANCE_MS;
 
-/** `rows` and `sections` hold all that the receipt prints, and must never be stored. */
+/** Its pages hold all that the receipt prints, and must never be stored. */
+export type Progress = {
+  count: number;
+  leftMs: number;
+  first: Page[];
+  /** Of the last photos. Null until the first looks have been joined. */
+  closer: Page[] | null;
+};
+
+/** The same goes for `rows` and `sections`. */
 export type LongReceipt = { findings: ReceiptFindings; rows: string[]; sections: ParsedReceipt[] };
 
-function joined(sections: ParsedReceipt[]): ParsedBill {
-  return parseBill(joinPages(sections.map(({ page }) => page)));
+export function nothingSeen(count: number): Progress {
+  return { count, leftMs: MOST_MS, first: [], closer: null };
 }
 
-/** Reads a receipt's photos, top to bottom, as one paper. */
-export async function readLongReceipt(textReader: TextReader, jpegs: Uint8Array[]): Promise<LongReceipt> {
-  const looks: { photo: Photo; section: ParsedReceipt }[] = [];
-  const allowance = { ms: MOST_MS };
-  for (const jpeg of jpegs) {
-    const photo = await openPhoto(jpeg, 'b-w');
-    const share = { ms: Math.min(ALLOWANCE_MS, allowance.ms / (jpegs.length - looks.length)) };
-    allowance.ms -= share.ms;
-    looks.push({ photo, section: await firstAttempt(textReader.chargingTo(share), photo, share) });
-    allowance.ms += share.ms;
-  }
-  const sections = looks.map(({ section }) => section);
-  const first = joined(sections);
-  const rows = [...new Set(first.bill.entries.map(({ row }) => row))].map(({ text }) => text);
-  if (!isWanting(first)) return { findings: first.findings, rows, sections };
+/** Which photo the next step is to be given. One that only joins does not look at it. */
+export function nextPhoto({ count, first, closer }: Progress): number {
+  return closer ? Math.max(0, count - 1 - closer.length) : Math.min(count - 1, first.length);
+}
 
-  const reader = textReader.chargingTo(allowance);
-  const closer: ParsedReceipt[] = [];
-  // From the bottom, where the total and most dates are.
-  for (const { photo, section } of looks.toReversed()) {
-    const again = allowance.ms >= LEFT_FOR_ANOTHER.closerLook && (await closerAttempt(reader, photo, section));
-    closer.unshift(again || section);
-  }
-  return { findings: merge(first, joined(closer)), rows, sections };
+async function firstLook(reader: TextReader, jpeg: Uint8Array, progress: Progress): Promise<Progress> {
+  const { count, leftMs, first } = progress;
+  const shareMs = Math.min(ALLOWANCE_MS, leftMs / (count - first.length));
+  const share = { ms: shareMs };
+  const { page } = await firstAttempt(reader.chargingTo(share), await openPhoto(jpeg, 'b-w'), share);
+  return { ...progress, leftMs: leftMs - shareMs + share.ms, first: [...first, page] };
+}
+
+async function closerLook(reader: TextReader, jpeg: Uint8Array, progress: Progress): Promise<Progress> {
+  const share = { ms: Math.min(ALLOWANCE_MS, progress.leftMs) };
+  const keptMs = progress.leftMs - share.ms;
+  const section = parseReceipt(progress.first[nextPhoto(progress)] as Page);
+  const { page } = (await closerAttempt(reader.chargingTo(share), await openPhoto(jpeg, 'b-w'), section)) ?? section;
+  return { ...progress, leftMs: keptMs + share.ms, closer: [page, ...(progress.closer ?? [])] };
+}
+
+function joined(pages: Page[]): ParsedBill {
+  return parseBill(joinPages(pages));
+}
+
+export async function stepOfLongReceipt(
+  reader: TextReader,
+  jpeg: Uint8Array,
+  progress: Progress,
+): Promise<Progress | LongReceipt> {
+  const { count, leftMs, first, closer } = progress;
+  if (first.length < count) return firstLook(reader, jpeg, progress);
+  const canLookCloser = leftMs >= LEFT_FOR_ANOTHER.closerLook;
+  if (closer && closer.length < count && canLookCloser) return closerLook(reader, jpeg, progress);
+
+  const whole = joined(first);
+  if (!closer && canLookCloser && isWanting(whole)) return { ...progress, closer: [] };
+  return {
+    findings: closer ? merge(whole, joined([...first.slice(0, count - closer.length), ...closer])) : whole.findings,
+    rows: [...new Set(whole.bill.entries.map(({ row }) => row))].map(({ text }) => text),
+    sections: first.map(parseReceipt),
+  };
 }

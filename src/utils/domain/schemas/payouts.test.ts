@@ -25,6 +25,7 @@ test.each(['ny', 'N.Y.', ' New  York '])('details typed loosely, with the state 
 test.each([
   [{ routingNumber: '021000022' }, 'routingNumber', /not a valid routing number/],
   [{ routingNumber: '000000000' }, 'routingNumber', /not a valid routing number/],
+  [{ routingNumber: '501122335' }, 'routingNumber', /not a valid routing number/],
   [{ routingNumber: '21000021' }, 'routingNumber', /nine digits/],
   [{ accountNumber: '1'.repeat(18) }, 'accountNumber', /4 to 17/],
   [{ address: { ...address, street: 'P.O. Box 12' } }, 'address.street', /PO box/],
@@ -35,4 +36,14 @@ test.each([
   expect(issues.map((issue) => [issue.path.join('.'), issue.message])).toEqual([
     [path, expect.stringMatching(message)],
   ]);
+});
+
+test('a routing number begins with two digits that are given out', () => {
+  const isTaken = (prefix: number): boolean =>
+    [...'0123456789'].some((check) => {
+      const routingNumber = `${String(prefix).padStart(2, '0')}345678${check}`;
+      return payoutAccountRequestSchema.safeParse({ ...clean, routingNumber }).success;
+    });
+  expect([0, 12, 21, 29, 30, 32, 61, 72, 80].filter((prefix) => !isTaken(prefix))).toEqual([]);
+  expect([13, 20, 33, 60, 73, 79, 81, 99].filter(isTaken)).toEqual([]);
 });

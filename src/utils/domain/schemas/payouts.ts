@@ -6,10 +6,12 @@ const PO_BOX = /\b(p\.?\s*o\.?|post\s+office)\s*box\b/i;
 const ZIP_MESSAGE = 'Enter a five-digit ZIP code.';
 
 const ROUTING_WEIGHTS = [3, 7, 1, 3, 7, 1, 3, 7, 1];
+/** The first two digits that are given out: 00 to 12, 21 to 32, 61 to 72, and 80. */
+const ROUTING_PREFIX = /^(0\d|1[0-2]|[26][1-9]|[37][0-2]|80)/;
 
 function isRoutingNumber(digits: string): boolean {
   const sum = ROUTING_WEIGHTS.reduce((total, weight, place) => total + weight * Number(digits[place]), 0);
-  return sum > 0 && sum % 10 === 0;
+  return ROUTING_PREFIX.test(digits) && sum > 0 && sum % 10 === 0;
 }
 
 const EMOJI = /[\p{Extended_Pictographic}\p{Regional_Indicator}]/u;

@@ -6,6 +6,7 @@ import { type Audit, audit, type Mismatch, type Unsettled } from '../../features
 import { settleAccount } from '../../features/money/ledger/settlements';
 import { uncomparedTwins } from '../../features/review/judging/approvedTwins';
 import type { Db } from '../../platform/database/tables';
+import type { PayoutRefusal } from '../../platform/database/tables/money';
 import { jobsSetAside } from '../../platform/jobs/jobs';
 import { checked, withDatabase } from '../command';
 
@@ -24,6 +25,17 @@ function describeAdvance({ id, email, amountCents, transferId }: Unsettled): str
   return `Paid beyond its rewards, account ${id} (${whose}): ${formatCents(amountCents)}, by transfer ${transferId}`;
 }
 
+const REFUSALS: Record<PayoutRefusal, string> = {
+  too_small: 'which is too small for Airwallex',
+  too_large: 'which is over a limit at Airwallex',
+  account_type: 'since Airwallex does not pay its type of account',
+  called_off: 'since its last payout was called off',
+};
+
+function describeUnsendable({ id, email, amountCents, refusal }: Audit['unsendable'][number]): string {
+  return `Cannot be sent to account ${id} (${email}): ${formatCents(amountCents)}, ${REFUSALS[refusal]}`;
+}
+
 function describeStuck(payout: Audit['stuckPayouts'][number]): string {
   const { id, amountCents, status, createdAt, lastFault, ownerSuspendedAt } = payout;
   const obstacle = ownerSuspendedAt ? 'it waits while its account is suspended' : lastFault;
@@ -36,7 +48,8 @@ function describeBudget({ storedCents, countedCents }: NonNullable<Audit['budget
   return `MISMATCH in the budget: ${figures}. Setting it again with --budget-cents counts afresh.`;
 }
 
-function report({ totals, mismatches, budgetMismatch, stuckPayouts, owedToErased, advances }: Audit): string[] {
+function report(result: Audit): string[] {
+  const { totals, mismatches, budgetMismatch, stuckPayouts, owedToErased, advances, unsendable } = result;
   return [
     `Pending: ${formatCents(totals.pendingCents)}`,
     `Owed:    ${formatCents(totals.availableCents + totals.onItsWayCents)} (${formatCents(totals.availableCents)} available, ${formatCents(totals.onItsWayCents)} on its way)`,
@@ -45,6 +58,7 @@ function report({ totals, mismatches, budgetMismatch, stuckPayouts, owedToErased
       ({ id, amountCents, transferId }) =>
         `Owed to deleted account ${id}: ${formatCents(amountCents)}, from transfer ${transferId}`,
     ),
+    ...unsendable.map(describeUnsendable),
     ...advances.map(describeAdvance),
     ...stuckPayouts.map(describeStuck),
     ...mismatches.map(describeMismatch),
@@ -71,7 +85,7 @@ async function leftForStaff(db: Db): Promise<string[]> {
 export async function runAudit(db: Db): Promise<void> {
   const result = await audit(db, new Date());
   console.log([...report(result), ...(await leftForStaff(db))].join('\n'));
-  const unsettledCount = result.owedToErased.length + result.advances.length;
+  const unsettledCount = result.owedToErased.length + result.unsendable.length + result.advances.length;
   if (unsettledCount > 0) {
     console.log(`To be settled: ${countOf(unsettledCount, 'account')}. Record each with: settle ACCOUNT --note "HOW"`);
   }

@@ -1,25 +1,19 @@
 import type { Command } from 'commander';
 import { countOf } from '../../../src/utils/domain/wording';
+import { reconcile } from '../../features/money/reconciliation/reconcile';
 import type { Db } from '../../platform/database/tables';
 import { OperatorError } from '../../platform/operatorError';
-import { readSettings } from '../../platform/settings/settings';
 import { withDatabase } from '../command';
 import { runAudit } from './auditCommand';
+import { withAirwallex } from './withAirwallex';
 
 /** Ends with an audit, which names any account that has been paid beyond its rewards. */
 async function runReconcile(db: Db): Promise<void> {
-  const [{ connectAirwallex }, { createLog }, { reconcile }] = await Promise.all([
-    import('../../app/connectAirwallex'),
-    import('../../platform/log'),
-    import('../../features/money/reconciliation/reconcile'),
-  ]);
-  const now = (): Date => new Date();
-  const { airwallex, stop } = await connectAirwallex(readSettings(process.env), now);
-  const result = await reconcile({ db, now, airwallex, log: createLog('warn', process.stderr) })
-    .catch((error: Error) => {
+  const result = await withAirwallex(db, (context) =>
+    reconcile(context).catch((error: Error) => {
       throw new OperatorError(`Could not compare the payouts with Airwallex's transfers: ${error.message}`);
-    })
-    .finally(stop);
+    }),
+  );
 
   const { transferCount, adoptedCount, updatedCount, problems } = result;
   console.log(

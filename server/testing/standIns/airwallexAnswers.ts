@@ -5,6 +5,11 @@ function answer(status: number, code: string): Answer {
   return { status, body: { code, message: 'The request was not carried out.' } };
 }
 
+/** Such as `amount_below_transfer_method_limit`. */
+export function finalRefusal(code: string): Answer {
+  return answer(400, code);
+}
+
 /** Errors that Airwallex, or a gateway in front of it, can give in place of doing the work. */
 export const ANSWERS = {
   refusal: invalid('beneficiary_id'),

@@ -1,6 +1,7 @@
+import type { Insertable } from 'kysely';
 import type { LinkedAccount } from '../../../../src/utils/domain/schemas/staff';
 import { prepared } from '../../../platform/database/prepared';
-import type { Db, Row } from '../../../platform/database/tables';
+import type { Db, Tables } from '../../../platform/database/tables';
 import { stageJobs } from '../../../platform/jobs/jobs';
 
 const GMAIL_HOSTS = ['gmail.com', 'googlemail.com'];
@@ -18,7 +19,7 @@ export async function noteAccountChanged(db: Db, userId: string, now: Date): Pro
 }
 
 /** An account keeps its keys until it is erased, so a new address or bank account sheds no link. */
-export async function addLinkKey(db: Db, key: Row<'linkKeys'>, now: Date): Promise<void> {
+export async function addLinkKey(db: Db, key: Insertable<Tables['linkKeys']>, now: Date): Promise<void> {
   const added = await db
     .insertInto('linkKeys')
     .values(key)

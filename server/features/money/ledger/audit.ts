@@ -2,6 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Db, Row } from '../../../platform/database/tables';
 import { DAY_MS, HOUR_MS, shifted } from '../../../platform/time';
 import { rewardsStanding } from '../../program/budget';
+import { findUnsendable, type Unsendable } from './unsendable';
 
 // A transfer is normally made within seconds, and paid within two business days.
 const STUCK_REQUESTED_MS = HOUR_MS;
@@ -41,6 +42,7 @@ export type Audit = {
   owedToErased: Unsettled[];
   /** Payments for rewards that the database does not hold, as after a restore. */
   advances: Unsettled[];
+  unsendable: Unsendable[];
 };
 
 // Each check is one statement, so it sees one moment of the database while the server keeps writing.
@@ -138,5 +140,6 @@ export async function audit(db: Db, now: Date): Promise<Audit> {
     stuckPayouts: await findStuckPayouts(db, now),
     owedToErased: (await findOwedToErased.execute(db)).rows,
     advances: (await findAdvances.execute(db)).rows,
+    unsendable: await findUnsendable(db, now),
   };
 }

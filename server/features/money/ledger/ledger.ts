@@ -2,28 +2,21 @@ import { takeLock } from '../../../platform/database/locks';
 import { inOneTrip, prepared } from '../../../platform/database/prepared';
 import type { Db, Row, Trx } from '../../../platform/database/tables';
 import type { LedgerEvent } from '../../../platform/database/tables/money';
+import { type BalanceChange, moveBalances } from '../../accounts/wallet';
 import { countAgainstBudget } from '../../program/budget';
 
 /** A submission, payout or settlement, and the amount of it that moves. */
 type Subject = { id: string; userId: string; amountCents: number };
 
-const insertEntry = prepared((db, entry: Row<'ledger'>) => db.insertInto('ledger').values(entry));
+type Entry = Omit<Row<'ledger'>, 'budgetCents'>;
 
-type Change = { pendingCents?: number; availableCents?: number };
+const insertEntry = prepared((db, entry: Entry) => db.insertInto('ledger').values(entry));
 
-type Posting = Change & { shortfallCents?: number; round?: number };
-
-const moveBalances = prepared((db, move: { userId: string } & Required<Change>) =>
-  db
-    .updateTable('users')
-    .set((user) => ({
-      pendingCents: user('pendingCents', '+', move.pendingCents),
-      availableCents: user('availableCents', '+', move.availableCents),
-    }))
-    .where('id', '=', move.userId)
-    // It rides along to cost no statement. It has to be read after the entry is inserted: see `setBudget`.
-    .returning((user) => user.selectFrom('program').select('budgetCents').as('budgetCents')),
+const insertReservation = prepared((db, entry: Entry) =>
+  db.insertInto('ledger').values({ ...entry, budgetCents: db.selectFrom('program').select('budgetCents') }),
 );
+
+type Posting = Partial<BalanceChange> & { shortfallCents?: number; round?: number };
 
 const selectAdvance = prepared((db, { userId }: { userId: string }) =>
   db.selectFrom('advances').select('amountCents').where('userId', '=', userId),
@@ -63,9 +56,10 @@ async function post(
   const advanceChange = shortfallCents - Math.min(advanceCents, Math.max(availableCents, 0));
   if (advanceChange !== 0) await setAdvance(trx, userId, advanceCents + advanceChange);
   const createdAt = now.toISOString();
+  const insert = event === 'submitted' ? insertReservation : insertEntry;
   const [, [program]] = await inOneTrip(
     takeLock(trx, 'ledger', () =>
-      insertEntry(trx, { subjectId: id, event, round, userId, pendingCents, availableCents, createdAt }),
+      insert(trx, { subjectId: id, event, round, userId, pendingCents, availableCents, createdAt }),
     ),
     moveBalances(trx, { userId, pendingCents, availableCents: availableCents + advanceChange }),
   );

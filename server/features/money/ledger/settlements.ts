@@ -4,10 +4,11 @@ import { OperatorError } from '../../../platform/operatorError';
 import { withUserLocked } from '../../accounts/users';
 import { findAdvances } from './audit';
 import { ledger } from './ledger';
+import { findUnsendable } from './unsendable';
 
 /**
- * Records that the operator has squared what the program cannot: money owed to an erased account,
- * or an advance that no reward will pay off. The amount is negative for the first, and positive for the second.
+ * Records that the operator has squared what the program cannot: money that is owed to an erased account or cannot be
+ * sent, or an advance that no reward will pay off. The amount is negative for the first, and positive for the second.
  */
 export async function settleAccount(db: Db, userId: string, note: string, now: Date): Promise<Row<'settlements'>> {
   const isKnown = await db.selectFrom('users').select('id').where('id', '=', userId).executeTakeFirst();
@@ -15,7 +16,9 @@ export async function settleAccount(db: Db, userId: string, note: string, now: D
 
   return withUserLocked(db, userId, async (trx, user) => {
     const advance = (await findAdvances.execute(trx)).rows.find(({ id }) => id === userId);
-    const amountCents = (advance?.amountCents ?? 0) - (user.deletedAt ? user.availableCents : 0);
+    const unsendable = (await findUnsendable(trx, now)).find(({ id }) => id === userId);
+    const owedCents = user.deletedAt ? user.availableCents : (unsendable?.amountCents ?? 0);
+    const amountCents = (advance?.amountCents ?? 0) - owedCents;
     if (amountCents === 0) throw new OperatorError(`Account ${userId} has nothing to settle.`);
     const settlement = { id: randomUUID(), userId, amountCents, note, createdAt: now.toISOString() };
     await trx.insertInto('settlements').values(settlement).execute();

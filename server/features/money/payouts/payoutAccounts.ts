@@ -6,6 +6,7 @@ import { ApiError, signedOut } from '../../../platform/http/apiError';
 import { AirwallexRefusal } from '../../../platform/services/airwallex/transport';
 import { addBankKey } from '../../accounts/links/bankLinks';
 import { toUser, withUserLocked } from '../../accounts/users';
+import { setPayoutAccount } from '../../accounts/wallet';
 import { queueNotice } from '../../notices/queue';
 import { retireBeneficiary } from './retiredBeneficiaries';
 
@@ -62,12 +63,7 @@ export async function savePayoutAccount(
     await addBankKey(trx, context, userId, account);
     const payoutLast4 = account.accountNumber.slice(-4);
     await queueNotice(trx, { kind: 'bank_account', userId, subject: payoutLast4 }, context.now());
-    return trx
-      .updateTable('users')
-      .set({ payoutAccountId, payoutLast4, payoutAccountType: account.accountType })
-      .where('id', '=', userId)
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    return setPayoutAccount(trx, userId, { payoutAccountId, payoutLast4, payoutAccountType: account.accountType });
   });
   if (!saved) throw signedOut();
   return toUser(saved);

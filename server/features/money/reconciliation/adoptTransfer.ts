@@ -3,8 +3,9 @@ import type { Trx } from '../../../platform/database/tables';
 import { sha256 } from '../../../platform/hash';
 import type { Transfer } from '../../../platform/services/airwallex/transfers';
 import { readUser, withUserLocked } from '../../accounts/users';
+import { addNamelessAccount } from '../../accounts/wallet';
 import { ledger } from '../ledger/ledger';
-import { ALREADY_PAID_REASON, refundPayout } from '../payouts/refund';
+import { ALREADY_PAID, refundPayout } from '../payouts/refund';
 import { findPayout, type PayoutContext, type PayoutRow, payoutsNamedBy } from '../payouts/storedPayouts';
 import { accountsFor, followTransfer } from '../transfers/applyTransfer';
 
@@ -46,14 +47,7 @@ export async function adoptTransfer(
   userId: string,
   transfer: Transfer,
 ): Promise<boolean> {
-  const at = now().toISOString();
-  // A shopper who joined after a backup was taken gets an account with no name, to hold the record.
-  await db
-    .insertInto('users')
-    .values({ id: userId, createdAt: transfer.createdAt, deletionRequestedAt: at, deletedAt: at })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-
+  await addNamelessAccount(db, userId, transfer.createdAt, now());
   const payout = await withUserLocked(db, userId, async (trx) => {
     const named = await payoutsNamedBy(trx, [transfer]);
     if (named.some((known) => accountsFor(known, transfer)) || (await findPayout(trx, idFrom(transfer)))) return;
@@ -65,7 +59,7 @@ export async function adoptTransfer(
     await followTransfer(trx, adopted, transfer, now());
     // Asked for again after a restore, for another amount. Its request id is spent.
     if (namesake?.userId === userId && namesake.status === 'requested' && !namesake.providerRef) {
-      await refundPayout(trx, namesake, ALREADY_PAID_REASON, now());
+      await refundPayout(trx, namesake, ALREADY_PAID, now());
     }
     return adopted;
   });

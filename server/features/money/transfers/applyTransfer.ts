@@ -41,7 +41,8 @@ export async function followTransfer(trx: Trx, payout: PayoutRow, transfer: Tran
     await queueNotice(trx, { kind: 'payout_paid', userId: payout.userId, subject: payout.id }, now);
   }
   // A bank's wording may name the shopper, and erasing an account takes the beneficiary off its payouts.
-  if (hasFailed(transfer)) await refundPayout(trx, payout, payout.beneficiaryId && shopperSafeReason(transfer), now);
+  const failureReason = payout.beneficiaryId && shopperSafeReason(transfer);
+  if (hasFailed(transfer)) await refundPayout(trx, payout, { failureReason }, now);
 }
 
 /** Whether this payout's money is what the transfer moves. A refunded payout's is back in the balance. */

@@ -1,25 +1,36 @@
 import type { Context } from '../../../platform/context';
 import type { Transfer } from '../../../platform/services/airwallex/transfers';
-import type { AirwallexRefusal } from '../../../platform/services/airwallex/transport';
+import type { AirwallexRefusal, TransferLimit } from '../../../platform/services/airwallex/transport';
 import { HOUR_MS } from '../../../platform/time';
-import { readUser } from '../../accounts/users';
 import { advanceCentsOf } from '../ledger/ledger';
-import { ALREADY_PAID_REASON, refundPayout } from '../payouts/refund';
+import { ALREADY_PAID, CALLED_OFF, type Failure, refundPayout } from '../payouts/refund';
 import { type PayoutRow, withPayoutLocked } from '../payouts/storedPayouts';
 import { applyTransfer } from './applyTransfer';
-import { type Attempt, attemptsAt, mayHaveTransfer, meaningOf, recordFailure } from './attempts';
-import { isInFuture } from './schedule';
+import {
+  type Attempt,
+  attemptsAt,
+  isProvedUnsent,
+  lookUp,
+  meaningOf,
+  recordFailure,
+  searchForTransfer,
+} from './attempts';
 
 /** An older payout may have been sent after a backup was taken, with no attempt on record once that is restored. */
 const SENT_WITHOUT_LOOKING_MS = HOUR_MS;
 const BANK_DETAILS_REASON = 'Our payment provider refused the transfer. Check your bank details and try again.';
 const OUR_FAULT_REASON = 'The transfer could not be made, because of a fault on our side. Try again later.';
+const LIMIT_REASONS: Record<TransferLimit, string> = {
+  too_small:
+    'This is less than our payment provider can send. If you cannot add to it, ask support to pay it another way.',
+  too_large: 'This is over a limit on what our payment provider can send. Ask support to pay it another way.',
+  account_type:
+    'Our payment provider cannot pay this type of account. Try another, or ask support to pay it another way.',
+};
 
-/** Searches the payout's whole life, since a database restored from a backup does not know of every attempt. */
-async function lookUp({ db, airwallex, now }: Context, payout: PayoutRow): Promise<Transfer | undefined> {
-  // A wrong clock dated it, or is the one in use, so its life may have begun at any time since its owner's.
-  const { createdAt } = isInFuture(payout.createdAt, now()) ? await readUser(db, payout.userId) : payout;
-  return airwallex.findTransfer(payout.id, createdAt);
+function failureOf({ limit, faultsBankDetails }: AirwallexRefusal): Failure {
+  if (limit) return { failureReason: LIMIT_REASONS[limit], refusal: limit };
+  return { failureReason: faultsBankDetails ? BANK_DETAILS_REASON : OUR_FAULT_REASON };
 }
 
 /**
@@ -28,7 +39,8 @@ async function lookUp({ db, airwallex, now }: Context, payout: PayoutRow): Promi
  */
 function recordAttempt(context: Context, payout: PayoutRow, number: number): Promise<Attempt | undefined> {
   return withPayoutLocked(context, payout, async (trx, current, owner) => {
-    if (current.status !== 'requested' || current.providerRef || owner.suspendedAt) return undefined;
+    if (current.status !== 'requested' || current.providerRef || current.calledOffAt || owner.suspendedAt)
+      return undefined;
     if ((await advanceCentsOf(trx, payout.userId)) > 0) return undefined;
     return trx
       .insertInto('payoutAttempts')
@@ -39,18 +51,12 @@ function recordAttempt(context: Context, payout: PayoutRow, number: number): Pro
   });
 }
 
-/** Returns the money, unless the `attemptCount` attempts so far have made a transfer or still can. */
-async function giveUp(context: Context, payout: PayoutRow, attemptCount: number, reason: string): Promise<void> {
-  const searchedAt = context.now();
-  const transfer = await lookUp(context, payout);
-  if (transfer) return applyTransfer(context, payout, transfer);
-
+/** Returns the money, unless an attempt has made a transfer or still can. */
+async function giveUp(context: Context, payout: PayoutRow, failure: Failure): Promise<void> {
+  const search = await searchForTransfer(context, payout);
+  if (search.transfer) return applyTransfer(context, payout, search.transfer);
   await withPayoutLocked(context, payout, async (trx, current) => {
-    const attempts = await attemptsAt(trx, payout.id);
-    const isUnsent = attempts.length === attemptCount && !mayHaveTransfer(attempts, searchedAt);
-    if (current.status === 'requested' && !current.providerRef && isUnsent) {
-      await refundPayout(trx, current, reason, context.now());
-    }
+    if (await isProvedUnsent(trx, current, search)) await refundPayout(trx, current, failure, context.now());
   });
 }
 
@@ -64,8 +70,7 @@ async function attemptTransfer(context: Context, payout: PayoutRow, attempt: Att
     await recordFailure(context.db, attempt, error as Error);
     if (!meaningOf(error).isFinal) throw error;
     context.log.warn({ err: error, payoutId: id }, 'Airwallex refused a transfer');
-    const reason = (error as AirwallexRefusal).faultsBankDetails ? BANK_DETAILS_REASON : OUR_FAULT_REASON;
-    return giveUp(context, payout, attempt.number, reason);
+    return giveUp(context, payout, failureOf(error as AirwallexRefusal));
   }
   await applyTransfer(context, payout, transfer);
 }
@@ -75,12 +80,11 @@ async function attemptTransfer(context: Context, payout: PayoutRow, attempt: Att
  * payout then stays requested. Airwallex forgets a request id after 7 days, so every retry looks first.
  */
 export async function sendPayout(context: Context, payout: PayoutRow): Promise<void> {
-  const earlier = await attemptsAt(context.db, payout.id);
+  if (payout.calledOffAt) return giveUp(context, payout, CALLED_OFF);
   // Reconciliation has found that this money, or some of it, went out before.
-  if ((await advanceCentsOf(context.db, payout.userId)) > 0) {
-    return giveUp(context, payout, earlier.length, ALREADY_PAID_REASON);
-  }
+  if ((await advanceCentsOf(context.db, payout.userId)) > 0) return giveUp(context, payout, ALREADY_PAID);
 
+  const earlier = await attemptsAt(context.db, payout.id);
   const ageMs = Math.abs(context.now().getTime() - Date.parse(payout.createdAt));
   const existing = earlier.length === 0 && ageMs < SENT_WITHOUT_LOOKING_MS ? undefined : await lookUp(context, payout);
   if (existing) return applyTransfer(context, payout, existing);

@@ -11,6 +11,7 @@ import { figures } from './0010-figures';
 import { jobs } from './0011-jobs';
 import { mail } from './0014-mail';
 import { cleanUp } from './0015-clean-up';
+import { payouts } from './0016-payouts';
 
 export const MIGRATIONS = {
   '0001-first-release': firstRelease,
@@ -26,4 +27,5 @@ export const MIGRATIONS = {
   '0011-jobs': jobs,
   '0014-mail': mail,
   '0015-clean-up': cleanUp,
+  '0016-payouts': payouts,
 };

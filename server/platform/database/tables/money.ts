@@ -4,7 +4,17 @@ import type { AccountType, PayoutStatus } from '../../../../src/utils/domain/sch
 import type { Timestamp } from '../../time';
 
 export type LedgerEvent =
-  'submitted' | 'approved' | 'rejected' | 'deleted' | 'reopened' | 'withdrawn' | 'returned' | 'forfeited' | 'settled';
+  | 'submitted'
+  | 'approved'
+  | 'rejected'
+  | 'deleted'
+  | 'reopened'
+  | 'withdrawn'
+  | 'returned'
+  | 'forfeited'
+  | 'settled'
+  | 'advance_passed_on'
+  | 'advance_taken_over';
 
 type LedgerTable = {
   /** The submission, payout or settlement that the entry is about; for a forfeit, the user. */
@@ -17,7 +27,12 @@ type LedgerTable = {
   pendingCents: number;
   availableCents: number;
   createdAt: Timestamp;
+  /** The budget that a `submitted` entry was made under, and so the limit that its sender had. */
+  budgetCents: number | null;
 };
+
+/** Why a payout was returned unsent, where other bank details would not have helped. */
+export type PayoutRefusal = 'too_small' | 'too_large' | 'account_type' | 'called_off';
 
 type PayoutsTable = {
   id: string;
@@ -38,6 +53,12 @@ type PayoutsTable = {
   nextCheckAt: Timestamp | null;
   /** Checks since the last change of status, which sets the back-off. */
   checkCount: number;
+  refusal: PayoutRefusal | null;
+  /** When staff stopped its attempts, so that it can be returned once the last has had its time. */
+  calledOffAt: Timestamp | null;
+  /** Why it was kept for staff, in words for them. It is not sent until it has a `releasedAt`. */
+  heldFor: string | null;
+  releasedAt: Timestamp | null;
 };
 
 /** `unknown`: a transfer may exist. `not_made`: this call made none. `duplicate`: an earlier call made one. */
@@ -95,6 +116,12 @@ export type MoneyTables = {
   payoutAttempts: PayoutAttemptsTable;
   /** What Airwallex has paid a user beyond their recorded rewards. Later credits pay it off first. */
   advances: { userId: string; amountCents: number };
+  /** Keyed hashes of the mailboxes and bank accounts that an advance was paid to. They end with the advance. */
+  advanceKeys: { userId: string; hash: string; kind: 'mailbox' | 'bank' };
+  /** Advances that followed a mailbox to another account. Negative when one came back, its transfer having failed. */
+  advanceMoves: { id: string; fromUserId: string; toUserId: string; amountCents: number; createdAt: Timestamp };
+  /** One row, which tells this installation's transfers from another's. */
+  installationName: { name: string };
   /** Money that the operator squared outside the program: negative when paid to a user, positive when written off. */
   settlements: { id: string; userId: string; amountCents: number; note: string; createdAt: Timestamp };
 };

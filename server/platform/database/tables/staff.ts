@@ -1,3 +1,4 @@
+import type { Generated } from 'kysely';
 import type { Timestamp } from '../../time';
 
 export type RecordedAction =
@@ -7,6 +8,10 @@ export type RecordedAction =
   | 'suspended'
   | 'restored'
   | 'address_changed'
+  | 'unlinked'
+  | 'payout_cancelled'
+  | 'payout_stopped'
+  | 'payout_released'
   | 'reviewer_added'
   | 'reviewer_removed'
   | 'terms_changed';
@@ -35,11 +40,17 @@ type LinkKeysTable = {
   kind: 'mailbox' | 'bank';
   /** Which secret a bank account's key was made with. */
   secretId: string | null;
+  /** Airwallex's id for a bank account, as it was last saved. */
+  beneficiaryId: string | null;
+  /** Whether the account has asked for a payout to this bank account, and not merely typed its numbers. */
+  isPaidTo: Generated<0 | 1>;
 };
 
 export type StaffTables = {
   records: RecordsTable;
   linkKeys: LinkKeysTable;
+  /** Accounts that staff have found to be two people, with a row for each direction. */
+  cutLinks: { userId: string; otherId: string; cutAt: Timestamp };
   /** Claims that looked like one receipt while both were approved. The lower id is first. */
   approvedTwins: { firstId: string; secondId: string };
 };

@@ -8,7 +8,18 @@ const TIMEOUT_MS = 8 * SECOND_MS;
 const TOKEN_REUSED_FOR_MS = 25 * MINUTE_MS;
 
 const VALIDATION_CODES = ['validation_failed', 'invalid_argument'];
+/** Refusals of a transfer that is well formed, which would be given again however often it was asked for. */
+const LIMIT_CODES = new Map<string, TransferLimit>([
+  ['amount_below_transfer_method_limit', 'too_small'],
+  ['amount_beneficiary_receives_below_limit', 'too_small'],
+  ['transfer_amount_below_account_limit', 'too_small'],
+  ['amount_beneficiary_receives_above_cumulative_limit', 'too_large'],
+  ['transfer_amount_above_account_limit', 'too_large'],
+  ['beneficiary_type_unsupported', 'account_type'],
+]);
 const OUR_FIELDS = /^(transfer_|source_|fee_|payer|reason|reference|request_id|metadata)/;
+
+export type TransferLimit = 'too_small' | 'too_large' | 'account_type';
 
 const optionalText = z.string().optional().catch(undefined);
 const causeSchema = z.object({ code: optionalText, source: optionalText });
@@ -35,9 +46,16 @@ export class AirwallexRefusal extends Error {
     this.sources = sources;
   }
 
-  /** The only answers known to mean that nothing was done. Airwallex also gives a 400 for outages of its own. */
+  /** With `limit`, the only answers known to mean that nothing was done. Airwallex also gives a 400 for outages of its own. */
   get isValidationFailure(): boolean {
     return this.status === 400 && VALIDATION_CODES.includes(this.codes[0] ?? '');
+  }
+
+  /** Its code comes alone, or among the causes of a validation failure. */
+  get limit(): TransferLimit | undefined {
+    if (this.status !== 400) return undefined;
+    const codes = this.isValidationFailure ? this.codes : this.codes.slice(0, 1);
+    return codes.map((code) => LIMIT_CODES.get(code)).find(Boolean);
   }
 
   get isNotFound(): boolean {

@@ -18,7 +18,7 @@ buildSync({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  // server/platform/workers/entry.ts finds the workers by this.
+  // server/platform/workers/child.ts finds the workers by this.
   define: { __filename: 'import.meta.filename' },
   logLevel: 'warning',
 });

@@ -8,6 +8,7 @@ import { LIMITS, megabytes } from '../../../src/utils/domain/limits';
 import type { Context } from '../../platform/context';
 import { ApiError } from '../../platform/http/apiError';
 import { HOUR_MS } from '../../platform/time';
+import type { Sender } from './conversion/converters';
 
 /** An upload as it was sent. It waits on disk, so that memory does not grow with the number of uploads. */
 export type IncomingPhoto = { path: string; imageHash: string };
@@ -20,21 +21,21 @@ async function incomingFolder({ settings }: Context): Promise<string> {
 
 const bytesOnTheWay = new Map<string, number>();
 
-/** Bounds the disk that one user's uploads can take in this process while they arrive and wait. */
-export async function withRoomFor<Result>(userId: string, bytes: number, work: () => Promise<Result>): Promise<Result> {
-  const add = (change: number): number => {
-    const total = (bytesOnTheWay.get(userId) ?? 0) + change;
-    if (total === 0) bytesOnTheWay.delete(userId);
-    else bytesOnTheWay.set(userId, total);
-    return total;
-  };
-  try {
-    if (add(bytes) <= LIMITS.incomingPhotoBytes) return await work();
-  } finally {
-    add(-bytes);
+/** Bounds the disk that one person's uploads can take in this process while they arrive and wait. */
+export async function withRoomFor<Result>(sender: Sender, bytes: number, work: () => Promise<Result>): Promise<Result> {
+  const { userId, sharesTurnWith } = sender;
+  const bytesOf = (account: string): number => bytesOnTheWay.get(account) ?? 0;
+  if (sharesTurnWith.reduce((sum, account) => sum + bytesOf(account), bytes) > LIMITS.incomingPhotoBytes) {
+    const message = `Only ${megabytes(LIMITS.incomingPhotoBytes)} of photos can be on the way at once. Try again in a moment.`;
+    throw new ApiError('rate_limited', message, { retryAfterSeconds: 5 });
   }
-  const message = `Only ${megabytes(LIMITS.incomingPhotoBytes)} of photos can be on the way at once. Try again in a moment.`;
-  throw new ApiError('rate_limited', message, { retryAfterSeconds: 5 });
+  bytesOnTheWay.set(userId, bytesOf(userId) + bytes);
+  try {
+    return await work();
+  } finally {
+    bytesOnTheWay.set(userId, bytesOf(userId) - bytes);
+    if (bytesOf(userId) === 0) bytesOnTheWay.delete(userId);
+  }
 }
 
 export async function withIncomingPhoto<Result>(

@@ -6,8 +6,10 @@ import { photoKeySchema, type UploadedPhoto, uploadedPhotoSchema } from '../../.
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { ApiError, fieldError, notFound } from '../../platform/http/apiError';
+import { accountsOfPerson } from '../accounts/links/person';
 import { canSee } from '../accounts/signIn/sessions';
 import { spendDailyAllowance } from '../accounts/usage/allowances';
+import type { Sender } from './conversion/converters';
 import { withIncomingPhoto, withRoomFor } from './incoming';
 import { ownerOfPhoto } from './storedPhotos';
 import { storePhoto } from './storePhoto';
@@ -18,7 +20,7 @@ function tooLarge(): ApiError {
   return fieldError('too_large', 'photo', `A photo or a PDF can be at most ${megabytes(LIMITS.photoBytes)}.`);
 }
 
-async function receivePhoto(context: Context, request: FastifyRequest, hangUp: AbortSignal): Promise<UploadedPhoto> {
+async function receivePhoto(context: Context, request: FastifyRequest, sender: Sender): Promise<UploadedPhoto> {
   const { user } = request.caller;
   await spendDailyAllowance(context, user, { noun: 'photo', most: LIMITS.uploadsPerDay });
   const part = await request.file().catch(() => undefined);
@@ -27,7 +29,7 @@ async function receivePhoto(context: Context, request: FastifyRequest, hangUp: A
   }
   return withIncomingPhoto(context, part.file, (photo) => {
     if (part.file.truncated) throw tooLarge();
-    return storePhoto(context, user, photo, hangUp);
+    return storePhoto(context, user, photo, sender);
   });
 }
 
@@ -46,7 +48,13 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
       // An upload that does not announce its length may be as long as any.
       const bytes = Number(request.headers['content-length'] ?? LIMITS.photoBytes);
       if (bytes > LIMITS.photoBytes + MULTIPART_OVERHEAD_BYTES) throw tooLarge();
-      return withRoomFor(request.caller.user.id, bytes, () => receivePhoto(context, request, hangUpSignal(reply)));
+      const userId = request.caller.user.id;
+      const sender = {
+        userId,
+        sharesTurnWith: await accountsOfPerson(context.db, userId),
+        signal: hangUpSignal(reply),
+      };
+      return withRoomFor(sender, bytes, () => receivePhoto(context, request, sender));
     },
   );
 

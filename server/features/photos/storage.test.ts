@@ -65,11 +65,11 @@ test('a user may store 300 MB a day, counted as stored and not as sent', async (
   await shopper.upload(grain);
 });
 
-test('a user may have 200 MB of uploads on the way, and more as those end', async () => {
+test('a person may have 200 MB of uploads on the way, and more as those end', async () => {
   const server = await useServer();
-  const shopper = await server.signIn();
+  const [shopper, alias] = [await server.signIn('pat@example.com'), await server.signIn('pat+1@example.com')];
   const large = Buffer.concat([await uniquePhoto()], 20 * MB - 1000);
-  const [first] = Array.from({ length: 10 }, () => beginUpload(shopper, large));
+  const [first] = Array.from({ length: 10 }, (_, index) => beginUpload(index % 2 ? shopper : alias, large));
   await expectIncoming(server, 10);
   expect(await shopper.send('POST', '/photos', photoForm(large.subarray(0, 2 * MB)))).toMatchObject({
     status: 429,

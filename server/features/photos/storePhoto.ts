@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context';
 import { accountClosing } from '../../platform/http/apiError';
 import { returnDailyAllowance, spendDailyAllowance } from '../accounts/usage/allowances';
 import { requireOpenAccount, withUserLocked } from '../accounts/users';
-import { toStoredJpeg } from './conversion/converters';
+import { type Sender, toStoredJpeg } from './conversion/converters';
 import type { IncomingPhoto } from './incoming';
 import { discardPhoto, newPhotoKey, ownerOfPhoto, pictureHashOf } from './storedPhotos';
 
@@ -19,10 +19,10 @@ export async function storePhoto(
   context: Context,
   user: User,
   { path, imageHash }: IncomingPhoto,
-  signal: AbortSignal,
+  sender: Sender,
 ): Promise<UploadedPhoto> {
   const { db, now, photoStore } = context;
-  const jpeg = await toStoredJpeg(context, path, { userId: user.id, signal });
+  const jpeg = await toStoredJpeg(context, path, sender);
   const key = newPhotoKey(now());
   const row = { key, userId: user.id, imageHash, pictureHash: pictureHashOf(jpeg), createdAt: now().toISOString() };
   // The row comes first, so that a crash leaves no file that the sweep cannot find. No one has the key until both exist.

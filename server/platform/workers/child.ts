@@ -1,13 +1,19 @@
 import { type ChildProcess, spawn } from 'node:child_process';
+import { createRequire } from 'node:module';
 import type { Socket } from 'node:net';
 import { constants, getPriority, setPriority } from 'node:os';
+import { dirname, join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import { MINUTE_MS } from '../time';
-import { workerArguments } from './entry';
-import { type TaskReply, type TaskRequest, WorkerError } from './tasks';
+import { STOP_SIGNALS, type TaskReply, type TaskRequest, WorkerError } from './tasks';
 
 /** A third of the server's share of a busy core. Much less, and a busy machine would run tasks into their deadlines. */
 const NICER_BY = 5;
 const LOADS_WITHIN_MS = MINUTE_MS;
+/** These come from outside, where a broken entry exits or crashes. A child cannot ignore Ctrl-C until it has loaded. */
+const KILLS: (string | null)[] = ['SIGKILL', ...STOP_SIGNALS];
+/** More in a row have a lasting cause, such as too little memory. */
+const MOST_KILLS_WHILE_LOADING = 3;
 const KEPT_ERROR_CHARACTERS = 4000;
 /** glibc otherwise keeps what each thread has freed, and a child doubles in size within a few photos. */
 const THRIFTY_MALLOC = { MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: String(1024 * 1024) };
@@ -65,9 +71,8 @@ function attend(child: ChildProcess, folder: string): Child {
     return ended;
   }
 
-  const loading = setTimeout(kill, LOADS_WITHIN_MS).unref();
   return {
-    ready: nextReply('cannot start').finally(() => clearTimeout(loading)),
+    ready: nextReply('cannot start'),
     ask(request) {
       errors = '';
       child.send(request);
@@ -79,7 +84,18 @@ function attend(child: ChildProcess, folder: string): Child {
   };
 }
 
-export function startChild(folder: string): Child {
+/**
+ * Node's arguments for running `server/FOLDER/worker.ts`. The build makes `FOLDER/worker.mjs` of each such file, and
+ * defines `__filename`, which is used because Playwright loads the source as CommonJS.
+ */
+function workerArguments(folder: string): string[] {
+  const here = dirname(__filename);
+  if (!__filename.endsWith('.ts')) return [join(here, folder, 'worker.mjs')];
+  const tsx = pathToFileURL(createRequire(__filename).resolve('tsx')).href;
+  return ['--import', tsx, join(here, '..', '..', folder, 'worker.ts')];
+}
+
+function spawnChild(folder: string): Child {
   try {
     const child = spawn(process.execPath, [...THRIFTY_HEAP, ...workerArguments(folder)], {
       env: { ...THRIFTY_MALLOC, ...process.env },
@@ -93,4 +109,34 @@ export function startChild(folder: string): Child {
     const ended = Promise.resolve(null);
     return { ready: refused, ask: () => refused, ended, kill: () => ended, holdOpen() {} };
   }
+}
+
+/** A process that something else kills while it loads is replaced at once, since that says nothing of the entry. */
+export function startChild(folder: string): Child {
+  let child = spawnChild(folder);
+  let isWanted = true;
+  function kill(): Promise<unknown> {
+    isWanted = false;
+    return child.kill();
+  }
+  async function load(kills: number): Promise<unknown> {
+    try {
+      return await child.ready;
+    } catch (error) {
+      if (!KILLS.includes(await child.ended) || !isWanted || kills === MOST_KILLS_WHILE_LOADING) throw error;
+      child = spawnChild(folder);
+      return load(kills + 1);
+    }
+  }
+
+  const overdue = setTimeout(kill, LOADS_WITHIN_MS).unref();
+  const ready = load(0).finally(() => clearTimeout(overdue));
+  const ended = (): Promise<string | null> => child.ended;
+  return {
+    ready,
+    ask: (request) => child.ask(request),
+    ended: ready.then(ended, ended),
+    kill,
+    holdOpen: (isHeld) => child.holdOpen(isHeld),
+  };
 }

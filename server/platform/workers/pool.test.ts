@@ -8,6 +8,7 @@ import { WorkerPool } from './pool';
 
 const PATIENTLY = { timeout: 30_000 };
 const [ann, bob, cat] = ['ann', 'bob', 'cat'].map((userId) => ({ userId }));
+const annsAlias = { userId: 'ann+1', sharesTurnWith: ['ann'] };
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -58,14 +59,12 @@ test('one child, of lower priority, runs task after task, and outlives one that 
   expect(await pidIn(pool)).toBe(child.pid);
 });
 
-test('users take turns, and the background goes last', async () => {
+test('whoever has had a turn goes behind whoever has not, and the background goes last', async () => {
   const pool = usePool();
   const order = [];
-  const tasks = [{ ...cat, isBackground: true }, ann, ann, ann, bob, bob, cat];
-  await Promise.all(
-    tasks.map(async (turn) => order.push(await pool.run('echo', turn.isBackground ? 'background' : turn.userId, turn))),
-  );
-  expect(order).toEqual(['ann', 'bob', 'cat', 'ann', 'bob', 'ann', 'background']);
+  const tasks = [{ ...cat, isBackground: true }, ann, annsAlias, bob];
+  await Promise.all(tasks.map(async (turn) => order.push(await pool.run('echo', turn.userId, turn))));
+  expect(order).toEqual(['ann', 'bob', 'ann+1', 'cat']);
 });
 
 test('a background task moves up when someone starts to wait for it', async () => {
@@ -80,6 +79,7 @@ test('a background task moves up when someone starts to wait for it', async () =
 
 test.each([
   ["one user's tasks", [ann, ann]],
+  ["one person's accounts", [ann, annsAlias]],
   ['heavy tasks', [ann, bob].map((turn) => ({ ...turn, isHeavy: true }))],
 ])('%s leave a child for others', async (_, turns) => {
   const pool = usePool({ size: 2 });
@@ -92,6 +92,49 @@ test.each([
   await second.pid();
   second.release();
   await blocked;
+});
+
+test('whoever costs a child waits for its replacement, and leaves the loaded one to others', async () => {
+  const pool = usePool({ size: 2 });
+  const [heavy, loading] = [useBlock(), useBlock()];
+  const first = pool.run('block', heavy.file, { ...ann, isHeavy: true });
+  await heavy.pid();
+  const spare = await pidIn(pool, bob);
+  vi.stubEnv('LOAD_BLOCK', loading.file);
+  const order = [];
+  const second = pool.run('echo', 'ann', ann).then((name) => order.push(name));
+  heavy.release();
+  await Promise.all([first, loading.pid()]);
+  expect(await pidIn(pool, bob)).toBe(spare);
+  expect(order).toEqual([]);
+  loading.release();
+  await second;
+});
+
+test('a slow task has another child loaded before anyone needs it', async () => {
+  const pool = usePool({ size: 2 });
+  await pool.start();
+  const [slow, loading] = [useBlock(), useBlock()];
+  vi.stubEnv('LOAD_BLOCK', loading.file);
+  const running = pool.run('block', slow.file, ann);
+  expect(await loading.pid()).not.toBe(await slow.pid());
+  slow.release();
+  await running;
+});
+
+test('a child that is killed while it loads is replaced, and no task fails', async () => {
+  const pool = usePool();
+  const loading = useBlock();
+  vi.stubEnv('LOAD_BLOCK', loading.file);
+  const served = Promise.all([pool.start(), pool.run('echo', 'served', ann)]);
+  const pid = await loading.pid();
+  vi.unstubAllEnvs();
+  process.kill(pid, 'SIGKILL');
+  expect(await served).toEqual([undefined, 'served']);
+});
+
+test('a child takes no task before its watchdog runs', async () => {
+  expect(await usePool().run('isWatched', null, ann)).toBe(true);
 });
 
 test('a task is killed at its deadline, and the next one runs', async () => {
@@ -117,8 +160,11 @@ test('hanging up kills a running task, and drops one that waits', async () => {
   expect([isRunning(pid), existsSync(waiting.file)]).toEqual([false, false]);
 });
 
-test('a task that outgrows its memory is killed', async () => {
-  await expect(usePool().run('growForEver', null, { ...ann, mostBytes: 300e6 })).rejects.toMatchObject({
+test.each([
+  ['memory', 'growForEver', { mostBytes: 300e6 }],
+  ['processor time', 'spinForEver', { mostCpuMs: 100 }],
+])('a task that outgrows its %s is killed', async (_, name, limit) => {
+  await expect(usePool().run(name, null, { ...ann, ...limit })).rejects.toMatchObject({
     reason: 'crashed',
     message: expect.stringContaining('needed more than'),
   });

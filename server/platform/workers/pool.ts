@@ -1,12 +1,17 @@
 import { SECOND_MS } from '../time';
 import { type Child, startChild } from './child';
-import { nextInLine, sentToBack, type Turn } from './line';
-import type { PoolOptions, TaskOptions } from './options';
-import { STOP_SIGNALS, type TaskRequest, type Tasks, WorkerError } from './tasks';
+import { Line, type Turn } from './line';
+import { type PoolOptions, type TaskOptions, type TaskRequest, type Tasks, WorkerError } from './tasks';
+
+/** A task that runs for this long has another child loaded, so that whoever comes next does not wait for that. */
+const SLOW_MS = SECOND_MS;
 
 type Task = Turn & { request: TaskRequest; resolve(result: unknown): void; reject(error: unknown): void };
 
-type Slot = { child: Child; state: 'loading' | 'ready' | 'ending'; task?: Task; timer?: NodeJS.Timeout };
+/** A task that costs a child keeps its hold until another has loaded, so that its own person pays for that. */
+type Hold = { task: Task; sinceMs: number };
+
+type Slot = { child: Child; state: 'loading' | 'ready' | 'ending'; hold?: Hold; timer?: NodeJS.Timeout };
 
 /**
  * Child processes, because only a process can be stopped in the middle of native code, or be made to give all its
@@ -14,14 +19,16 @@ type Slot = { child: Child; state: 'loading' | 'ready' | 'ending'; task?: Task; 
  */
 export class WorkerPool<Work extends Tasks> {
   private readonly slots = new Set<Slot>();
-  private waiting: Task[] = [];
+  private readonly line = new Line<Task>();
 
   constructor(private readonly options: PoolOptions) {}
 
   /** Has a child ready before the first task, which would otherwise start one. Rejects if the entry cannot load. */
   async start(): Promise<void> {
     const [slot = this.addChild()] = [...this.slots].filter(({ state }) => state !== 'ending');
-    await slot.child.ready;
+    await slot.child.ready.catch((error: unknown) => {
+      throw slot.state === 'ending' ? this.stopped() : error;
+    });
   }
 
   run<Name extends keyof Work & string>(
@@ -29,44 +36,46 @@ export class WorkerPool<Work extends Tasks> {
     input: Parameters<Work[Name]>[0],
     options: TaskOptions,
   ): Promise<Awaited<ReturnType<Work[Name]>>> {
-    const { userId, isHeavy, mostBytes, signal } = options;
+    const { mostBytes, mostCpuMs, signal, ...turn } = options;
     let hangUp = (): void => {};
     return new Promise<Awaited<ReturnType<Work[Name]>>>((resolve, reject) => {
       signal?.throwIfAborted();
       const task: Task = {
-        userId,
-        isHeavy,
+        ...turn,
         get isBackground() {
           return options.isBackground;
         },
-        request: { name, input, mostBytes },
+        request: { name, input, limits: { mostBytes, mostCpuMs } },
         resolve,
         reject,
       };
       hangUp = () => this.cancel(task, signal?.reason);
       signal?.addEventListener('abort', hangUp);
-      this.waiting.push(task);
+      this.line.join(task);
       this.dispatch();
     }).finally(() => signal?.removeEventListener('abort', hangUp));
   }
 
   /** Fails the tasks in hand, and resolves once every child is gone. */
   async stop(): Promise<void> {
-    const error = new WorkerError('stopped', `The ${this.options.folder} workers were stopped.`);
-    for (const task of [...this.waiting, ...this.running()]) this.cancel(task, error);
+    for (const task of [...this.line.waiting(), ...this.running()]) this.cancel(task, this.stopped());
     const slots = [...this.slots];
     this.slots.clear();
     await Promise.all(slots.map((slot) => this.end(slot)));
   }
 
+  private stopped(): WorkerError {
+    return new WorkerError('stopped', `The ${this.options.folder} workers were stopped.`);
+  }
+
   private running(): Task[] {
-    return [...this.slots].flatMap(({ task }) => task ?? []);
+    return [...this.slots].flatMap(({ hold }) => hold?.task ?? []);
   }
 
   private cancel(task: Task, error: unknown): void {
     task.reject(error);
-    this.waiting = this.waiting.filter((other) => other !== task);
-    for (const slot of this.slots) if (slot.task === task) this.end(slot);
+    this.line.leave(task);
+    for (const slot of this.slots) if (slot.hold?.task === task) this.end(slot);
   }
 
   private end(slot: Slot): Promise<unknown> {
@@ -75,11 +84,16 @@ export class WorkerPool<Work extends Tasks> {
     return slot.child.kill();
   }
 
-  private addChild(): Slot {
-    const slot: Slot = { child: startChild(this.options.folder), state: 'loading' };
+  private addChild(hold?: Hold): Slot {
+    const slot: Slot = { child: startChild(this.options.folder), state: 'loading', hold };
     this.slots.add(slot);
     this.watch(slot);
     return slot;
+  }
+
+  private addSpareChild(): void {
+    const isAnyFree = [...this.slots].some(({ state, hold }) => state === 'loading' || (state === 'ready' && !hold));
+    if (!isAnyFree && this.slots.size < this.options.size) this.addChild();
   }
 
   private async watch(slot: Slot): Promise<void> {
@@ -87,47 +101,46 @@ export class WorkerPool<Work extends Tasks> {
       () => void (slot.state === 'loading' && this.free(slot)),
       (error: unknown) => error,
     );
-    const signal = await slot.child.ended;
+    await slot.child.ended;
     clearTimeout(slot.timer);
     if (!this.slots.delete(slot)) return;
-    // A child cannot ignore Ctrl-C until it has loaded, so that is no fault of its entry.
-    if (loadError && !STOP_SIGNALS.some((other) => other === signal)) {
+    if (loadError) {
       // With another child alive the line still moves. With none, it would wait for ever.
-      if (this.slots.size === 0) for (const task of this.waiting) this.cancel(task, loadError);
+      if (this.slots.size === 0) for (const task of this.line.waiting()) this.cancel(task, loadError);
+      else if (slot.hold) this.dispatch();
       return;
     }
-    if (slot.task) this.waiting = sentToBack(this.waiting, slot.task.userId);
     // One that died by itself with no task is replaced only on demand, so that a broken entry does not start for ever.
-    if (this.slots.size === 0 && (slot.task || slot.state === 'ending')) this.addChild();
+    if (slot.hold || (this.slots.size === 0 && slot.state === 'ending')) this.addChild(slot.hold);
     this.dispatch();
   }
 
   private free(slot: Slot): void {
     const { idleMs = 20 * SECOND_MS } = this.options;
-    const { task } = slot;
-    if (task) this.waiting = sentToBack(this.waiting, task.userId);
+    const { hold } = slot;
+    if (hold) this.line.charge(hold.task, performance.now() - hold.sinceMs);
     clearTimeout(slot.timer);
-    const standsBy = !task && this.slots.size === 1;
-    slot.timer = standsBy ? undefined : setTimeout(() => this.end(slot), idleMs).unref();
+    const standsBy = slot.state === 'loading' && this.slots.size === 1;
+    const endUnlessSpare = (): unknown => (this.running().length > 0 ? slot.timer?.refresh() : this.end(slot));
+    slot.timer = standsBy ? undefined : setTimeout(endUnlessSpare, idleMs).unref();
     slot.state = 'ready';
-    slot.task = undefined;
+    slot.hold = undefined;
     slot.child.holdOpen(false);
     this.dispatch();
   }
 
   private dispatch(): void {
-    const { size } = this.options;
-    const task = nextInLine(this.waiting, this.running(), size);
+    const task = this.line.next(this.running(), this.options.size);
     if (!task) return;
-    const unused = [...this.slots].filter((slot) => !slot.task);
-    const slot = unused.find(({ state }) => state === 'ready');
+    const free = [...this.slots].filter(({ state, hold }) => state === 'ready' && !hold);
+    // A heavy task costs its child, so it leaves the older one, which has warmed up.
+    const slot = free.at(task.isHeavy ? -1 : 0);
     if (slot) {
-      const others = this.waiting.filter((other) => other !== task);
-      this.waiting = sentToBack(others, task.userId);
+      this.line.serve(task);
       this.work(slot, task);
       this.dispatch();
-    } else if (this.slots.size < size && !unused.some(({ state }) => state === 'loading')) {
-      this.addChild();
+    } else {
+      this.addSpareChild();
     }
   }
 
@@ -138,7 +151,8 @@ export class WorkerPool<Work extends Tasks> {
       this.cancel(task, new WorkerError('deadline', `The task "${task.request.name}" ran past ${deadlineMs} ms.`));
     clearTimeout(slot.timer);
     slot.timer = setTimeout(overran, deadlineMs);
-    slot.task = task;
+    slot.hold = { task, sinceMs: performance.now() };
+    const slow = setTimeout(() => slot.state === 'ready' && this.addSpareChild(), SLOW_MS);
     try {
       const { result, failure, residentBytes } = await slot.child.ask(task.request);
       if (failure === undefined) task.resolve(result);
@@ -146,7 +160,9 @@ export class WorkerPool<Work extends Tasks> {
       if (slot.state === 'ending' || task.isHeavy || residentBytes > keptBytes) this.end(slot);
       else this.free(slot);
     } catch (error) {
-      this.cancel(task, error);
+      task.reject(error);
+      this.end(slot);
     }
+    clearTimeout(slow);
   }
 }

@@ -1,12 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { photoForm } from '../../../testing/fixtures';
 import { needsSamples, readSample } from '../../../testing/samples';
 import { useServer } from '../../../testing/useServer';
 import { blackPng, endlessJpeg, plain } from '../testing/files';
 import { heicFile } from '../testing/heicFile';
+import { endlessPdf, pdfFile } from '../testing/pdfFile';
 import { beginUpload, expectIncoming } from '../testing/uploads';
+import { converters } from './converters';
 
 /** The stored size and strongest colour, or the refusal. */
 async function outcomeOf(bytes) {
@@ -100,4 +102,25 @@ test("one shopper's thirty large WebPs do not go before another's photo", async 
   await other.upload();
   expect(stored).toBeLessThan(15);
   for (const { sending } of uploads) sending.destroy();
+});
+
+test.each([
+  ["a mailbox's aliases", (index) => `pat+${index}@example.com`],
+  ['strangers', (index) => `pat${index}@example.com`],
+])("endless PDFs from %s hold up neither another shopper's photo nor their PDF", async (_, addressOf) => {
+  const server = await useServer();
+  const other = await server.signIn();
+  const uploads = [];
+  for (const index of [1, 2, 3]) uploads.push(beginUpload(await server.signIn(addressOf(index)), endlessPdf()));
+  await expectIncoming(server, 3);
+  const run = vi.spyOn(converters, 'run');
+  onTestFinished(() => run.mockRestore());
+  for (const upload of uploads) upload.finish();
+  await expect.poll(() => run.mock.calls.length, { timeout: 20_000 }).toBeGreaterThanOrEqual(3);
+
+  const stored = other.upload().then(() => other.upload(pdfFile([{ lines: ['CORNER MARKET', 'TOTAL 10.48'] }])));
+  const refusals = uploads.map(({ status }) => status);
+  expect(await Promise.race([...refusals, stored.then(() => 'stored first')])).toBe('stored first');
+  for (const { sending } of uploads) sending.destroy();
+  await expectIncoming(server, 0);
 });

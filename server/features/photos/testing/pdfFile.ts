@@ -38,7 +38,8 @@ export function pdfFile(pages: PdfPage[], { isLocked, picture }: PdfOptions = {}
       const text = lines.map((line) => `(${line.replace(/[()\\]/g, '\\$&')}) '`).join('\n');
       return [
         `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 ${width} ${height}] /Rotate ${rotation} /Contents ${6 + 2 * index} 0 R
-          /Resources << /Font << /Till 3 0 R >> /XObject << /Picture 4 0 R >> >> >>`,
+          /Resources << /Font << /Till 3 0 R >> /XObject << /Picture 4 0 R >>
+          /ExtGState << /Translucent << /ca 0.5 /BM /Multiply >> >> >> >>`,
         stream('', deflateSync(`BT /Till 10 Tf 14 TL 72 ${height - 72} Td ${text} ET ${drawing}`)),
       ];
     }),
@@ -51,4 +52,9 @@ export function pdfFile(pages: PdfPage[], { isLocked, picture }: PdfOptions = {}
   }
   const trailer = `trailer\n<< /Size ${objects.length + 1} /Root 1 0 R ${isLocked ? LOCK : ''} >>`;
   return Buffer.from(`${file}${table}${trailer}\nstartxref\n${file.length}\n%%EOF\n`, 'latin1');
+}
+
+/** A few kilobytes that would take minutes to draw. */
+export function endlessPdf(): Buffer {
+  return pdfFile([{ drawing: `/Translucent gs ${'0 0 m 612 40 l 580 792 l 30 760 l f\n'.repeat(60_000)}` }]);
 }

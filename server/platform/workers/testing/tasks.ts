@@ -2,15 +2,25 @@ import { existsSync, writeFileSync } from 'node:fs';
 import { getPriority } from 'node:os';
 
 const hoard: Buffer[] = [];
+let isWatched = false;
+process.on('worker', (watchdog) =>
+  watchdog.on('online', () => {
+    isWatched = true;
+  }),
+);
 
 export const testJobs = {
   echo: (input: unknown): unknown => input,
   describe: (): { pid: number; priority: number } => ({ pid: process.pid, priority: getPriority() }),
+  isWatched: (): boolean => isWatched,
   hoard: (bytes: number): number => hoard.push(Buffer.alloc(bytes, 1)),
   growForEver(): never {
     for (;;) {
       if (hoard.length < 100) hoard.push(Buffer.alloc(10e6, 1));
     }
+  },
+  spinForEver(): never {
+    for (;;);
   },
   fail(message: string): never {
     throw new Error(message);

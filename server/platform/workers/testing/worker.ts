@@ -1,4 +1,7 @@
 import { serveTasks } from '../serveTasks';
 import { testJobs } from './tasks';
 
-serveTasks(process.env.LOAD_FAILURE ? Promise.reject(new Error(process.env.LOAD_FAILURE)) : testJobs);
+const { LOAD_FAILURE, LOAD_BLOCK } = process.env;
+
+if (LOAD_BLOCK) testJobs.block(LOAD_BLOCK);
+serveTasks(LOAD_FAILURE ? Promise.reject(new Error(LOAD_FAILURE)) : testJobs);

@@ -1,6 +1,9 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { drawLabel } from '../commands/drawn/labelPicture';
+import { readers } from '../features/reading/readers';
 import { startSweeps } from '../platform/jobs/sweeps';
 import { DAY_MS, MINUTE_MS } from '../platform/time';
+import { WorkerError } from '../platform/workers/tasks';
 import { useGate } from '../testing/gate';
 import { useServer } from '../testing/useServer';
 
@@ -8,20 +11,23 @@ const HEALTHY = { status: 200, body: { id: 'program' } };
 const STALLED = { status: 503, body: { code: 'unavailable', message: 'Background work has stalled: tidy.' } };
 
 /** Gives a function that lets minutes pass and then asks for /health. */
-async function useSweep(tidy, everyMs) {
-  const server = await useServer();
+function useHealth(server) {
   const realNow = performance.now.bind(performance);
   let skippedMs = 0;
-  const elapsed = vi.spyOn(performance, 'now').mockImplementation(() => realNow() + skippedMs);
-  const stop = startSweeps(server.context, [{ name: 'tidy', everyMs, run: tidy }]);
-  onTestFinished(() => {
-    elapsed.mockRestore();
-    void stop();
-  });
+  vi.spyOn(performance, 'now').mockImplementation(() => realNow() + skippedMs);
+  onTestFinished(() => void vi.restoreAllMocks());
   return (minutes) => {
     skippedMs += minutes * MINUTE_MS;
     return server.stranger.send('GET', '/health');
   };
+}
+
+async function useSweep(tidy, everyMs) {
+  const server = await useServer();
+  const healthAfter = useHealth(server);
+  const stop = startSweeps(server.context, [{ name: 'tidy', everyMs, run: tidy }]);
+  onTestFinished(() => void stop());
+  return healthAfter;
 }
 
 test('/health fails while a sweep hangs, and not while it rests', async () => {
@@ -58,4 +64,24 @@ test('/health passes during a long pass that makes progress', async () => {
     report();
     expect(await healthAfter(1)).toMatchObject(HEALTHY);
   }
+});
+
+test('/health fails while the reader cannot load, the rest is served, and it recovers with no one asking', async () => {
+  const server = await useServer();
+  const shopper = await server.signIn();
+  const photoKey = await shopper.upload(await drawLabel({ barcode: '036000291452' }));
+  const healthAfter = useHealth(server);
+  const failure = new WorkerError('cannot start', 'No runtime');
+  vi.spyOn(readers, 'run').mockRejectedValue(failure);
+  const start = vi.spyOn(readers, 'start').mockRejectedValue(failure);
+  expect(await shopper.ok('POST', '/barcodes/read', { photoKey })).toMatchObject({ unavailable: true });
+
+  expect(await healthAfter(1)).toMatchObject(HEALTHY);
+  expect(await healthAfter(1)).toMatchObject({
+    status: 503,
+    body: { message: 'Background work has stalled: the photo reader cannot load.' },
+  });
+  await shopper.ok('GET', '/home');
+  start.mockResolvedValue();
+  await expect.poll(() => healthAfter(0), { timeout: 20_000 }).toMatchObject(HEALTHY);
 });

@@ -1,11 +1,12 @@
 import type { ReceiptFields } from '../../../src/utils/domain/schemas/photos';
 import { tidyLine } from '../../../src/utils/domain/typedText';
 import type { Context } from '../../platform/context';
+import { inTurn } from '../../platform/database/turns';
 import { changeReadings, receiptName } from '../photos/readingRows';
 import { isPersonal } from './receipt/rows/personal';
 import { receiptAnswersIn } from './stored/storedForms';
 import { findReadReceipt, type ReadReceipt } from './stored/storedReceipts';
-import { inLine, type Wait } from './waiting';
+import type { Wait } from './waiting';
 
 const LONG_NUMBER = /\d(?:[ -]?\d){7,}/g;
 
@@ -46,7 +47,8 @@ export async function askBedrock(
   const isWanted = (receipt?: ReadReceipt): boolean =>
     Boolean(receipt?.userId && !receipt.bedrock && (evenIfAnswered || !receipt.hasBedrockAnswered));
 
-  await inLine(`Bedrock on ${receiptName(keys)}`, wait, async () => {
+  async function askIfWanted(): Promise<void> {
     if (!wait?.aborted && isWanted(await findReadReceipt(context.db, keys))) await ask(context, keys);
-  });
+  }
+  await inTurn(context.db, `Bedrock on ${receiptName(keys)}`, askIfWanted, { isPatient: true });
 }

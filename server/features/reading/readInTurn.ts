@@ -1,9 +1,11 @@
 import type { Context } from '../../platform/context';
-import type { TaskOptions } from '../../platform/workers/options';
+import { inTurn, type TurnKey } from '../../platform/database/turns';
+import type { TaskOptions } from '../../platform/workers/tasks';
+import { accountsOfPerson } from '../accounts/links/person';
 import { recordPictureHash } from '../photos/storedPhotos';
 import { canRead, MOST_READER_BYTES, reportFailure } from './readers';
 import type { ReadPhoto } from './stored/storedReadings';
-import { inLine, type Wait } from './waiting';
+import type { Wait } from './waiting';
 
 /** A JPEG's headers take about half of this, which leaves too little for a word or a barcode. */
 const FEWEST_LEGIBLE_BYTES = 1024;
@@ -45,27 +47,44 @@ async function readUnread<Reading extends object>(
   return 'done';
 }
 
-/** An owner's tasks go one at a time, so that nothing is read twice and only one task's photos are held in memory. */
+/** Every reading that has been asked for and has not ended, by the name of its photos. */
+const asked = new Set<{ name: string; wait?: Wait }>();
+
+/**
+ * Photos are read by one task at a time, so that nothing is read twice. Before that, a request waits for its own other
+ * readings and for its person's, so that neither fills the readers' line, or memory with photos. The background reads
+ * one at a time anyway, and must not be held up in one person's queue.
+ */
 export async function readInTurn<Reading extends object>(
   context: Context,
   task: Task<Reading>,
   wait?: Wait,
 ): Promise<ReadOutcome> {
+  const { db } = context;
   const photos = (await task.findUnread()) ?? [];
   const userId = photos[0]?.userId;
   if (!userId) return 'done';
   for (const { key, pictureHash } of photos) if (!pictureHash) await recordPictureHash(context, key);
 
-  return inLine(`photos of ${userId}`, wait, async (isAwaited) => {
+  const keys = photos.map(({ key }) => key);
+  const name = `reading of ${keys}`;
+  const accounts = await accountsOfPerson(db, userId);
+  const turn: TaskOptions = {
+    userId,
+    sharesTurnWith: accounts,
+    mostBytes: MOST_READER_BYTES,
+    get isBackground() {
+      return !wait && ![...asked].some((other) => other.name === name && other.wait?.aborted === false);
+    },
+  };
+  async function readAfter([queue, ...later]: TurnKey[]): Promise<ReadOutcome> {
     if (wait?.aborted) return 'postponed';
-    if (!(await task.findUnread())?.[0]?.userId) return 'done';
-    const keys = photos.map(({ key }) => key);
-    return readUnread(context, task, keys, {
-      userId,
-      mostBytes: MOST_READER_BYTES,
-      get isBackground() {
-        return !isAwaited();
-      },
-    });
-  });
+    if (queue) return inTurn(db, queue, () => readAfter(later), { isPatient: true });
+    return (await task.findUnread())?.[0]?.userId ? readUnread(context, task, keys, turn) : 'done';
+  }
+
+  const asking = { name, wait };
+  asked.add(asking);
+  const queues = wait ? [wait, `readings for ${accounts.toSorted()[0]}`, name] : [name];
+  return readAfter(queues).finally(() => asked.delete(asking));
 }

@@ -1,5 +1,4 @@
 import { LIMITS } from '../../../src/utils/domain/limits';
-import { Turnstile } from '../../platform/database/turns';
 import { SECOND_MS } from '../../platform/time';
 
 /** Someone is waiting for a reading until this aborts. The background has none. */
@@ -23,29 +22,4 @@ export function endsWithin(wait: Wait, work: Promise<unknown>): Promise<boolean>
     wait.addEventListener('abort', giveUp);
     work.then(() => resolve(true), reject).finally(() => wait.removeEventListener('abort', giveUp));
   });
-}
-
-type Line = { turnstile: Turnstile; members: Set<{ wait?: Wait }> };
-
-const lines = new Map<string, Line>();
-
-/** Runs one `work` at a time for each name. `isAwaited` says whether anyone in that line is waiting. */
-export async function inLine<Result>(
-  name: string,
-  wait: Wait | undefined,
-  work: (isAwaited: () => boolean) => Promise<Result>,
-): Promise<Result> {
-  const line = lines.get(name) ?? { turnstile: new Turnstile(), members: new Set() };
-  const member = { wait };
-  const isAwaited = (): boolean => [...line.members].some((each) => each.wait?.aborted === false);
-  line.members.add(member);
-  lines.set(name, line);
-  await line.turnstile.enter();
-  try {
-    return await work(isAwaited);
-  } finally {
-    line.turnstile.leave();
-    line.members.delete(member);
-    if (line.members.size === 0) lines.delete(name);
-  }
 }

@@ -32,18 +32,26 @@ export class Turnstile {
   }
 }
 
-const turnstiles = new WeakMap<Db, Map<string, Turnstile>>();
+/** A name, or a thing that stands for itself. */
+export type TurnKey = string | object;
+
+const turnstiles = new WeakMap<Db, Map<TurnKey, Turnstile>>();
 
 /**
- * Queues work that needs the same rows in memory, where waiting takes no connection. However many requests
- * pile up behind one stuck row, they hold one connection between them.
+ * Runs one `work` at a time for each key. It queues in memory, where waiting takes no connection: however many requests
+ * pile up behind one stuck row, they hold one between them. `isPatient` is for work that has deadlines of its own.
  */
-export async function inTurn<Result>(db: Db, key: string, work: () => Promise<Result>): Promise<Result> {
-  const byKey = turnstiles.get(db) ?? new Map<string, Turnstile>();
+export async function inTurn<Result>(
+  db: Db,
+  key: TurnKey,
+  work: () => Promise<Result>,
+  { isPatient = false } = {},
+): Promise<Result> {
+  const byKey = turnstiles.get(db) ?? new Map<TurnKey, Turnstile>();
   const turnstile = byKey.get(key) ?? new Turnstile();
   turnstiles.set(db, byKey.set(key, turnstile));
 
-  await turnstile.enter(REQUEST_DEADLINES.queueMs);
+  await turnstile.enter(isPatient ? undefined : REQUEST_DEADLINES.queueMs);
   try {
     return await work();
   } finally {

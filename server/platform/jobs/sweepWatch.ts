@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../time';
 
 /** Longer than any deadline that a sweep waits under, and than one failure and its retry. */
-const STALLED_AFTER_MS = 2 * MINUTE_MS;
+export const STALLED_AFTER_MS = 2 * MINUTE_MS;
 
 /** Knows which of this process's sweeps are getting nowhere. It goes by elapsed time, which a wrong clock leaves alone. */
 export class SweepWatch {

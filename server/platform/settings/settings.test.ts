@@ -24,6 +24,7 @@ test('with nothing set, or blanks, it is a trial on loopback with no outside ser
     dataDir: resolve('data'),
     androidCertificates: [],
     trustedProxies: [],
+    mailPerDay: 500,
     productApiUrl: 'https://world.openfoodfacts.org',
   });
 });

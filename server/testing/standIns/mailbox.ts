@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { domainToASCII } from 'node:url';
 import { SMTPServer } from 'smtp-server';
 
 type Received = { subject: string; text: string; headers: string };
@@ -40,6 +41,11 @@ function isPasscode({ subject }: Received): boolean {
   return /^\d{6} is your/.test(subject);
 }
 
+/** The library decodes an xn-- domain. */
+function asSent(address: string): string {
+  return address.replace(/[^@]*$/, domainToASCII);
+}
+
 function smtpError(responseCode: number, message: string): Error {
   return Object.assign(new Error(message), { responseCode });
 }
@@ -55,7 +61,7 @@ export async function startMailbox(): Promise<Mailbox> {
     closeTimeout: 100,
     onConnect: (_session, done) => done(mailbox.isDown ? smtpError(421, 'Not available') : null),
     onRcptTo({ address }, _session, done) {
-      const code = mailbox.refusals.get(address);
+      const code = mailbox.refusals.get(asSent(address));
       done(code ? smtpError(code, `<${address}> is not taken`) : null);
     },
     async onData(stream, session, done) {
@@ -64,7 +70,7 @@ export async function startMailbox(): Promise<Mailbox> {
         mailbox.limitedCount++;
         return done(smtpError(...mailbox.limit));
       }
-      messages.push(...session.envelope.rcptTo.map(({ address }) => ({ to: address, raw })));
+      messages.push(...session.envelope.rcptTo.map(({ address }) => ({ to: asSent(address), raw })));
       Promise.resolve(mailbox.beforeAnswer?.()).then(() => done(), done);
     },
   });

@@ -11,6 +11,7 @@ import { useRequestCodeMutation, useVerifyCodeMutation } from '../../store/api/s
 import { useAppDispatch } from '../../store/hooks';
 import { awaitCode } from '../../store/session/sessionActions';
 import { toastShown } from '../../store/toastSlice';
+import { withReadableDomain } from '../../utils/domain/mailDomain';
 import { verifyRequestSchema } from '../../utils/domain/schemas/account';
 import { messageOf, showFailure } from '../shared/failures';
 import { SubmitButton } from '../shared/SubmitButton';
@@ -40,7 +41,7 @@ export function CodeStep({ email, isTrial, onChangeAddress }: CodeStepProps): Re
 
   return (
     <Screen hasHeader={false} footer={<SubmitButton control={form.control} label="Sign in" onPress={signIn} />}>
-      <Intro title="Check your e-mail" message={`Enter the six-digit code sent to ${email}.`} />
+      <Intro title="Check your e-mail" message={`Enter the six-digit code sent to ${withReadableDomain(email)}.`} />
       <FormTextField
         control={form.control}
         name="code"

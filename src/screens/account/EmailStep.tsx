@@ -13,6 +13,7 @@ import { Screen } from '../../components/ui/Screen';
 import { useRequestCodeMutation } from '../../store/api/signInApi';
 import type { Ending } from '../../store/session/sessionSlice';
 import { formatDate } from '../../utils/domain/calendarDate';
+import { withReadableDomain } from '../../utils/domain/mailDomain';
 import { formatCents } from '../../utils/domain/money';
 import { programPhase } from '../../utils/domain/programWindow';
 import { codeRequestSchema } from '../../utils/domain/schemas/account';
@@ -63,7 +64,10 @@ type EmailStepProps = {
 
 export function EmailStep({ program, initialEmail, ending, onHasCode, onOpenHelp }: EmailStepProps): ReactElement {
   const [requestCode] = useRequestCodeMutation();
-  const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { email: initialEmail } });
+  const form = useForm({
+    resolver: zodResolver(codeRequestSchema),
+    defaultValues: { email: withReadableDomain(initialEmail) },
+  });
   const send = form.handleSubmit(async (request) => {
     const { error } = await requestCode(request);
     if (error) showFailure(form, error);

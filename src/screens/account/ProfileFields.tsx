@@ -10,6 +10,7 @@ import { FactRow } from '../../components/ui/Row';
 import { useSaveProfileMutation } from '../../store/api/accountApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/sessionSlice';
+import { withReadableDomain } from '../../utils/domain/mailDomain';
 import { displayNameField } from '../../utils/domain/schemas/account';
 import { useSaveOutcome } from '../shared/useSaveOutcome';
 
@@ -54,7 +55,7 @@ export function ProfileFields({ control, onSubmit }: ProfileFieldsProps): ReactE
         onSubmitEditing={onSubmit}
       />
       <Group footnote="The program runs in the United States only.">
-        <FactRow label="E-mail" value={email} />
+        <FactRow label="E-mail" value={withReadableDomain(email)} />
         <FactRow label="Country" value="United States" />
       </Group>
     </View>

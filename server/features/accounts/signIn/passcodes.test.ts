@@ -190,3 +190,37 @@ test('behind a trusted proxy each client counts alone, and an IPv6 subscriber co
   expect((await askForCode(server, email, { 'x-forwarded-for': '2001:db8::ffff' })).status).toBe(429);
   expect((await askForCode(server, email, { 'x-forwarded-for': '2001:db8:0:1::1' })).status).toBe(204);
 });
+
+const ACCENTED = 'ana@xn--piata-pta.example';
+
+async function signInByCode(server, email, mailbox) {
+  await server.stranger.ok('POST', '/auth/code', { email });
+  return (await server.stranger.ok('POST', '/auth/verify', { email, code: server.mailbox.codeFor(mailbox) })).user;
+}
+
+test('every spelling of an accented domain opens the account that is stored under xn--, which gets its mail', async () => {
+  const server = await useServer();
+  const shopper = await server.signIn(ACCENTED);
+  for (const email of [
+    'ana@piñata.example',
+    'ana@pin\u0303ata.example',
+    'ANA@PIÑATA.EXAMPLE',
+    ACCENTED.toUpperCase(),
+  ]) {
+    expect(await signInByCode(server, email, ACCENTED)).toMatchObject({ id: shopper.user.id });
+  }
+  await shopper.addBankDetails();
+  await server.sweep();
+  expect(server.mailbox.noticesFor(ACCENTED)).toMatchObject([{ headers: expect.stringContaining(`To: ${ACCENTED}`) }]);
+});
+
+test('a look-alike domain is another account, whose code goes elsewhere and opens no other', async () => {
+  const server = await useServer();
+  const { user } = await server.signIn('ana@example.com');
+  const [cyrillic, mailbox] = ['ana@ex\u0430mple.com', 'ana@xn--exmple-4nf.com'];
+  await server.stranger.ok('POST', '/auth/code', { email: cyrillic });
+  const code = server.mailbox.codeFor(mailbox);
+  expect((await server.stranger.send('POST', '/auth/verify', { email: user.email, code })).status).toBe(401);
+  expect((await signInByCode(server, cyrillic, mailbox)).id).not.toBe(user.id);
+  expect(server.mailbox.messages.map(({ to }) => to)).toEqual([mailbox, mailbox]);
+});

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { isTimeZone } from '../calendarDate';
+import { withAsciiDomain } from '../mailDomain';
 import { tidyLine, withoutInvisible } from '../typedText';
 import { digitsField, nameField, timestamp } from './fields';
 import { payoutAccountSchema, shownCentsField, shownLast4Field } from './payouts';
@@ -8,7 +9,7 @@ const EMAIL_MESSAGE = 'Enter an e-mail address, like name@example.com.';
 
 export const emailField = z
   .string(EMAIL_MESSAGE)
-  .overwrite((typed) => tidyLine(withoutInvisible(typed)))
+  .overwrite((typed) => withAsciiDomain(tidyLine(withoutInvisible(typed))))
   .toLowerCase()
   .max(254, EMAIL_MESSAGE)
   .check(z.email({ pattern: z.regexes.html5Email, error: EMAIL_MESSAGE, abort: true }))

@@ -160,7 +160,7 @@ test('a receipt that cannot be read is approved only after the reviewer is told 
   await openOldest(page, server);
   await untilOpen(page, claim);
   await page.keyboard.press('a');
-  await openedDialog(page);
+  await openedDialog(page, 'Approve this claim?');
   await page.keyboard.press('Enter');
   await expect(shown(page, /This receipt has not been read/)).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -168,8 +168,7 @@ test('a receipt that cannot be read is approved only after the reviewer is told 
   expect(await statusesOf(shopper, [claim])).toEqual(['pending']);
 
   await button(page, 'Approve unread').click();
-  await openedDialog(page);
-  await expect(shown(page, 'Approve without a reading?')).toBeVisible();
+  await openedDialog(page, 'Approve without a reading?');
   await expectAccessible(page);
   await page.keyboard.press('Enter');
   await expect.poll(() => statusesOf(shopper, [claim])).toEqual(['approved']);

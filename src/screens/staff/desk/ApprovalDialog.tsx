@@ -39,7 +39,7 @@ type ApprovalDialogProps = QuestionProps & {
   doubts: TagProps[];
   isUnread: boolean;
   /** The field that the reviewer came to fill. */
-  focus: ApprovalField | undefined;
+  focus?: ApprovalField;
   /** Resolves to the failure to show, if there is one. */
   onApprove: (terms: Terms) => Promise<unknown>;
 };

@@ -33,7 +33,7 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
   const photos = useDeskPhotos(submission);
   const loading = usePreloadedPhotos(submission);
   const isSeen = useHasBeenSeen(!query.isFetching && !query.error && (loading === 'loaded' || loading === 'failed'));
-  const approval = useQuestion<{ focus?: ApprovalField }>();
+  const approval = useQuestion<{ focus?: ApprovalField; isUnread: boolean }>();
   const rejection = useQuestion<{ reason?: RejectReason }>();
   const [failure, setFailure] = useState<unknown>();
   const decision = useDecision(review, {
@@ -52,10 +52,11 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
   const [twin, ...laterTwins] = decision.twinsToCompare;
 
   const askToReject = (reason?: RejectReason): void => rejection.ask({ reason });
-  const editReward = (): void => approval.ask({ focus: 'rewardCents' });
+  const askToApprove = (focus?: ApprovalField): void => approval.ask({ focus, isUnread });
+  const editReward = (): void => askToApprove('rewardCents');
   async function approve(): Promise<void> {
-    if (isAdjusted) return approval.ask({ focus: 'note' });
-    if (isUnread) return approval.ask({});
+    if (isAdjusted) return askToApprove('note');
+    if (isUnread) return askToApprove();
     setFailure(undefined);
     setFailure(await decision.approve({ rewardCents }));
   }
@@ -65,12 +66,12 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
     const isRefusedUnread = hasCode(error, 'receipt_unread');
     setFailure(isRefusedUnread ? error : undefined);
     if (!error || isRefusedUnread || hasCode(error, 'possible_duplicate')) approval.props.onClose();
-    return error;
+    return isRefusedUnread ? undefined : error;
   }
   // In a run of clean submissions the hand moves before the eye, so one that is not clean takes a second key.
   function approveByKey(): void {
     const needsSecondLook = doubts.length > 0 && !review.warnings.some(({ blocksApproval }) => blocksApproval);
-    if (needsSecondLook && !isAdjusted) approval.ask({});
+    if (needsSecondLook && !isAdjusted) askToApprove();
     else approve();
   }
 
@@ -152,8 +153,7 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
           initialTerms={decision.terms}
           declinedNames={items.filter((_, at) => declined.includes(at)).map(({ productName }) => productName)}
           doubts={doubts}
-          isUnread={isUnread}
-          focus={approval.subject.focus}
+          {...approval.subject}
           onApprove={approveFromDialog}
         />
       ) : null}

@@ -2,7 +2,7 @@ import { isUniqueViolation } from '../../platform/database/dialects';
 import type { Db } from '../../platform/database/tables';
 import { OperatorError } from '../../platform/operatorError';
 import { type Actor, addRecord } from '../records/records';
-import { addressChangeNote } from './addresses';
+import { addressChangeNote } from './aliases';
 import { addMailboxKey } from './links/links';
 import { forgetPasskeys } from './passkeys/storedPasskeys';
 import { forgetSignIns } from './signIn/signIn';

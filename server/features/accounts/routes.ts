@@ -2,9 +2,10 @@ import { profileRequestSchema, userSchema } from '../../../src/utils/domain/sche
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { accountDeleted } from '../../platform/http/apiError';
-import { toUser, withUserLocked } from './users';
+import { noteNewName } from './aliases';
+import { readUser, toUser, withUserLocked } from './users';
 
-export function accountRoutes(api: Api, { db }: Context): void {
+export function accountRoutes(api: Api, { db, now }: Context): void {
   const config = { access: 'any account' } as const;
 
   api.get(
@@ -22,15 +23,16 @@ export function accountRoutes(api: Api, { db }: Context): void {
     async ({ caller: { user }, body }) => {
       if (Object.keys(body).length === 0) return user;
       const { mailsDecisions, ...texts } = body;
-      const row = await withUserLocked(db, user.id, (trx) =>
-        trx
+      const row = await withUserLocked(db, user.id, async (trx) => {
+        if (texts.displayName) await noteNewName(trx, await readUser(trx, user.id), texts.displayName, now());
+        return trx
           .updateTable('users')
           .set({ ...texts, ...(mailsDecisions !== undefined && { mailsDecisions: mailsDecisions ? 1 : 0 }) })
           .where('id', '=', user.id)
           .where('deletedAt', 'is', null)
           .returningAll()
-          .executeTakeFirstOrThrow(accountDeleted),
-      );
+          .executeTakeFirstOrThrow(accountDeleted);
+      });
       return toUser(row);
     },
   );

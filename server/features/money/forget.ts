@@ -11,13 +11,6 @@ export async function forgetBankDetails(trx: Trx, user: Row<'users'>, now: Date)
     .execute();
 }
 
-/** The rest of each note stays, since it is the operator's account of the money. */
-export async function forgetInSettlements(trx: Trx, userId: string, clear: (note: string) => string): Promise<void> {
-  for (const { id, note } of await trx.selectFrom('settlements').selectAll().where('userId', '=', userId).execute()) {
-    await trx
-      .updateTable('settlements')
-      .set({ note: clear(note) })
-      .where('id', '=', id)
-      .execute();
-  }
+export async function rewriteSettlementNote(trx: Trx, id: string, note: string): Promise<void> {
+  await trx.updateTable('settlements').set({ note }).where('id', '=', id).execute();
 }

@@ -9,9 +9,8 @@ export async function forgetDecisionNotes(trx: Trx, userId: string): Promise<voi
     .execute();
 }
 
-/** Changes nothing once a later decision has brought another note. */
-export async function rewriteDecisionNote(trx: Trx, id: string, from: string, to: string): Promise<void> {
+export async function rewriteDecisionNote(trx: Trx, id: string, note: string): Promise<void> {
   for (const column of ['approvalNote', 'rejectNote'] as const) {
-    await trx.updateTable('submissions').set(column, to).where('id', '=', id).where(column, '=', from).execute();
+    await trx.updateTable('submissions').set(column, note).where('id', '=', id).where(column, 'is not', null).execute();
   }
 }

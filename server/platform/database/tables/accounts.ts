@@ -36,6 +36,8 @@ type PasscodesTable = {
 
 export type AccountTables = {
   users: UsersTable;
+  /** The names of an account that has changed its name, kept so that erasure finds them. The last has no `until`. */
+  heldNames: { id: string; userId: string; name: string; since: Timestamp; until: Timestamp | null };
   passcodes: PasscodesTable;
   /** `guesses` is a JSON list of the last day's wrong guesses at one address. */
   wrongGuesses: { emailHash: string; guesses: string; expiresAt: Timestamp };

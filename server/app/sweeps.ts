@@ -8,6 +8,7 @@ import { mailSweep } from '../features/notices/sweep';
 import { photoRemovalSweep } from '../features/photos/storedPhotos';
 import { announceClosing } from '../features/program/closing';
 import { judgingSweep } from '../features/review/judging/marks';
+import { indexingSweep } from '../features/submissions/duplicates/approvedKeys';
 import { readingSweep } from '../features/submissions/reading/photoReading';
 import type { Sweep } from '../platform/jobs/sweeps';
 import { MINUTE_MS, SECOND_MS } from '../platform/time';
@@ -17,6 +18,7 @@ export const SWEEPS: Sweep[] = [
   { name: 'reconciliation', everyMs: 5 * SECOND_MS, run: reconcileWhenDue },
   { name: 'payouts', everyMs: SECOND_MS / 2, run: sweepPayouts },
   readingSweep,
+  indexingSweep,
   judgingSweep,
   countingSweep,
 

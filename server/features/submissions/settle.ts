@@ -10,6 +10,7 @@ import { withUserLocked } from '../accounts/users';
 import { ledger } from '../money/ledger/ledger';
 import { queueNotice } from '../notices/queue';
 import { releasePhotos } from '../photos/uses';
+import { indexApproved } from './duplicates/approvedKeys';
 import { enterQueue, leaveQueue } from './queueEntries';
 import { NO_DECISION } from './sending/newSubmission';
 import { findOwn, findStored, type Sender, type StoredSubmission, toSubmission } from './storedSubmissions';
@@ -84,6 +85,7 @@ export async function settleSubmission(
   const reviewedAt = outcome.status === 'deleted' ? null : now.toISOString();
   const settled = await changeStatus(trx, stored, { ...changes, reviewedAt }, declinedItems);
   await leaveQueue(trx, stored.submission, now);
+  if (outcome.status === 'approved') await indexApproved(trx, stored);
   const grantedCents = outcome.status === 'approved' ? outcome.rewardCents : 0;
   await ledger.release(trx, outcome.status, { id, userId, amountCents: rewardCents }, grantedCents, now);
   const photoKeys = submissionPhotos(settled).map(({ key }) => key);

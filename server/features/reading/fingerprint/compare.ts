@@ -1,6 +1,7 @@
 import { type Agreements, agreementsOf, type Overlap } from './agreements';
 import type { Fingerprint } from './fingerprint';
-import { unpackTraits } from './traits';
+import { type SharedLines, sharedLines } from './sharedLines';
+import { type Traits, unpackTraits } from './traits';
 
 /**
  * `same`: one paper, beyond doubt. `likely`: probably one paper, for a reviewer to settle. `different`: the readings
@@ -11,6 +12,8 @@ export type Likeness = 'same' | 'likely' | 'different' | 'unknown';
 /** Nobody buys a basket with this many amounts twice in a minute. */
 const LARGE_BASKET = 7;
 const FAIR_BASKET = 5;
+/** A shorter number may be the store's or the register's. */
+const SALE_DIGITS = 6;
 
 function mostly({ shared, fewer }: Overlap, share: number): boolean {
   return shared >= share * fewer;
@@ -46,8 +49,7 @@ function weightOf(agreements: Agreements): number {
   );
 }
 
-export function compareFingerprints(a: Fingerprint, b: Fingerprint): Likeness {
-  const agreements = agreementsOf(unpackTraits(a), unpackTraits(b));
+function likenessOfFields(agreements: Agreements): Likeness {
   if (isBeyondDoubt(agreements)) return 'same';
   const { date, time, total, changedNumbers, changedSerials } = agreements;
   // However alike the baskets are, this takes two misreadings to be one paper.
@@ -58,4 +60,36 @@ export function compareFingerprints(a: Fingerprint, b: Fingerprint): Likeness {
   if (time === 'differs' || (date === 'differs' && !mayBeMisreadDate)) return 'different';
   // The top and the bottom of one long paper share nothing, so that counts only when both photos show a total.
   return total !== 'unread' && (changedSerials >= 2 || weight <= -2) ? 'different' : 'unknown';
+}
+
+export type Comparison = {
+  likeness: Likeness;
+  /** What the lines show that two trips to a store do not explain. */
+  lines: SharedLines;
+  /** The times or numbers differ, and each foot fits the lines above it. */
+  isTwoTrips: boolean;
+  /** They print one time or serial number, as two trips for one basket would not. */
+  sharesSale: boolean;
+};
+
+/** The lines of one paper above the foot of another do not add up. Of 0.2.0's fingerprints that is not known. */
+const mayAddUp = ({ addsUp: [addsUp] }: Traits): boolean => addsUp !== 0;
+
+export function comparisonOf(a: Fingerprint, b: Fingerprint): Comparison {
+  const both = [unpackTraits(a), unpackTraits(b)] as const;
+  const agreements = agreementsOf(...both);
+  const byFields = likenessOfFields(agreements);
+  const isTwoTrips = byFields === 'different' && (agreements.total === 'agrees' || both.every(mayAddUp));
+  const lines = isTwoTrips ? 'none' : sharedLines(...both);
+  const isPart = lines === 'many' || (lines === 'some' && byFields === 'unknown');
+  return {
+    likeness: isPart && byFields !== 'same' ? 'likely' : byFields,
+    lines,
+    isTwoTrips,
+    sharesSale: agreements.time === 'agrees' || agreements.sharedSerialDigits >= SALE_DIGITS,
+  };
+}
+
+export function compareFingerprints(a: Fingerprint, b: Fingerprint): Likeness {
+  return comparisonOf(a, b).likeness;
 }

@@ -1,6 +1,7 @@
 import { sha256 } from '../../../platform/hash';
 import type { Fingerprint } from './fingerprint';
 import { HALF_DAY_MINUTES } from './printedNumbers';
+import { AMOUNTS_OF_A_PART, FEW_LINES, hasOrder, LINES_OF_A_PART } from './sharedLines';
 import { unpackTraits } from './traits';
 
 export const MOST_INDEX_KEYS = 12;
@@ -9,6 +10,10 @@ export const MOST_INDEX_KEYS = 12;
 const COMMON_AMOUNTS = 5;
 
 type Part = number | string | undefined;
+
+function keyOf(recipe: Part[]): number {
+  return Number.parseInt(sha256(recipe.join(' ')).slice(0, 12), 16);
+}
 
 /**
  * Whole numbers under 2^48, of which two photos of one paper share at least one. Each joins enough facts that few
@@ -42,8 +47,40 @@ export function indexKeys(fingerprint: Fingerprint): number[] {
     ['total and basket', total, basket[0], basket[1], basket[2]],
     ['time and basket', minute ?? date, basket.at(-1), basket.at(-2), basket.at(-3)],
   ];
-  const keys = recipes
-    .filter((recipe) => !recipe.includes(undefined))
-    .map((recipe) => Number.parseInt(sha256(recipe.join(' ')).slice(0, 12), 16));
-  return [...new Set(keys)];
+  return [...new Set(recipes.filter((recipe) => !recipe.includes(undefined)).map(keyOf))];
+}
+
+/** By these a part of a paper is found from its lines alone. A price is popular, but four in one order are not. */
+export function lineKeys(fingerprint: Fingerprint): number[] {
+  const { prices, total, sums, shortfalls } = unpackTraits(fingerprint);
+  const runOf = (length: number, from: number): number[][] => {
+    const run = prices.slice(Math.max(0, from), from + length);
+    return new Set(run).size === length ? [run] : [];
+  };
+  const runs = [
+    ...prices.flatMap((_, from) => runOf(LINES_OF_A_PART, from)),
+    // A short receipt has no more than these, and two halves may overlap by no more.
+    ...runOf(FEW_LINES, 0),
+    ...(total.length === 0 ? runOf(FEW_LINES, prices.length - FEW_LINES) : []),
+  ];
+  const halves = [...sums, ...shortfalls].map((cents) => keyOf(['half', cents]));
+  return [...new Set([...runs.map((run) => keyOf(['lines', ...run])), ...halves])];
+}
+
+const NEIGHBOURS = [
+  [1, 2],
+  [1, 3],
+  [2, 3],
+] as const;
+
+/**
+ * A fingerprint of 0.2.0 has its amounts in the order of their hashes, and a part of its paper lacks some of them. So
+ * it is stored under each three of four neighbours, and sought by each three that follow one another.
+ */
+export function basketKeys(fingerprint: Fingerprint): { stored: number[]; sought: number[] } {
+  const traits = unpackTraits(fingerprint);
+  const amounts = traits.amounts.length >= AMOUNTS_OF_A_PART ? traits.amounts : [];
+  const keysBy = ([second, third]: readonly [number, number]): number[] =>
+    amounts.slice(0, -third).map((amount, at) => keyOf(['basket', amount, amounts[at + second], amounts[at + third]]));
+  return { stored: hasOrder(traits) ? [] : NEIGHBOURS.flatMap(keysBy), sought: keysBy(NEIGHBOURS[0]) };
 }

@@ -2,9 +2,10 @@ import type { CalendarDate } from '../../../../src/utils/domain/calendarDate';
 import type { Row } from '../../../platform/database/tables';
 import { sha256 } from '../../../platform/hash';
 import type { ReceiptFindings } from '../findings';
-import { compareFingerprints, type Likeness } from './compare';
+import { type Comparison, comparisonOf, type Likeness } from './compare';
 import type { Fingerprint } from './fingerprint';
-import { indexKeys } from './indexKeys';
+import { indexKeys, lineKeys } from './indexKeys';
+import { overlaps } from './sharedLines';
 
 export type Picture = Pick<Row<'photos'>, 'key' | 'imageHash' | 'pictureHash' | 'fingerprint'>;
 
@@ -16,7 +17,13 @@ export type Paper = {
 };
 
 /** How alike two papers are, and the photo of each that shows it best. */
-export type PaperMatch = { likeness: Likeness; photoKey: string; otherPhotoKey: string };
+export type PaperMatch = {
+  likeness: Likeness;
+  photoKey: string;
+  otherPhotoKey: string;
+  /** Their lines fit one paper, though perhaps too few of them to rule out chance. */
+  sharesLines: boolean;
+};
 
 export type Purchase = { purchaseDate: CalendarDate; totalCents: number };
 
@@ -38,19 +45,29 @@ export function fingerprintsOf({ fingerprint, sections }: Paper): (Fingerprint |
   return sections.length > 1 ? [fingerprint, ...sections.map((section) => section.fingerprint)] : [fingerprint];
 }
 
-/** Two photos of one paper share at least one of these. The date and total also find it for one that was only typed. */
+export function keysOfAll(fingerprints: (Fingerprint | null)[], keysOf: (one: Fingerprint) => number[]): number[] {
+  return [...new Set(fingerprints.flatMap((fingerprint) => (fingerprint ? keysOf(fingerprint) : [])))];
+}
+
+/** Those of `paperKeys` that name one sale. The date and total also find a paper for one that was only typed. */
+export function saleKeys(fingerprints: (Fingerprint | null)[], purchases: Purchase[]): number[] {
+  return [...new Set([...keysOfAll(fingerprints, indexKeys), ...purchases.map(purchaseKey)])];
+}
+
+/** Two photos of one paper, or of overlapping parts of it, share at least one of these. */
 export function paperKeys(fingerprints: (Fingerprint | null)[], purchases: Purchase[]): number[] {
-  const printed = fingerprints.flatMap((fingerprint) => (fingerprint ? indexKeys(fingerprint) : []));
-  return [...new Set([...printed, ...purchases.map(purchaseKey)])];
+  return [...saleKeys(fingerprints, purchases), ...keysOfAll(fingerprints, lineKeys)];
 }
 
 export function isOnePicture(a: Picture, b: Picture): boolean {
   return a.imageHash === b.imageHash || (a.pictureHash !== null && a.pictureHash === b.pictureHash);
 }
 
-function comparePictures(a: Picture, b: Picture): Likeness {
-  if (isOnePicture(a, b)) return 'same';
-  return a.fingerprint && b.fingerprint ? compareFingerprints(a.fingerprint, b.fingerprint) : 'unknown';
+const UNCOMPARED: Comparison = { likeness: 'unknown', lines: 'none', isTwoTrips: false, sharesSale: false };
+
+function comparePictures(a: Picture, b: Picture): Comparison {
+  if (isOnePicture(a, b)) return { ...UNCOMPARED, likeness: 'same' };
+  return a.fingerprint && b.fingerprint ? comparisonOf(a.fingerprint, b.fingerprint) : UNCOMPARED;
 }
 
 /** The whole paper, under its first photo's name, and then each of its parts. */
@@ -58,12 +75,21 @@ function viewsOf({ fingerprint, sections }: Paper): Picture[] {
   return [{ ...(sections[0] as Picture), fingerprint }, ...(sections.length > 1 ? sections : [])];
 }
 
+/** Whether each photo repeats some of the one above, which shows that they are of one paper. */
+function isUnbroken({ sections }: Paper): boolean {
+  const fingerprints = sections.map(({ fingerprint }) => fingerprint ?? '');
+  return fingerprints.slice(1).every((fingerprint, above) => overlaps(fingerprints[above] as string, fingerprint));
+}
+
 export function comparePapers(a: Paper, b: Paper): PaperMatch {
-  const matches = viewsOf(a).flatMap((one) =>
-    viewsOf(b).map((other) => ({ likeness: comparePictures(one, other), photoKey: one.key, otherPhotoKey: other.key })),
+  const views = viewsOf(a).flatMap((one) =>
+    viewsOf(b).map((other) => ({ ...comparePictures(one, other), photoKey: one.key, otherPhotoKey: other.key })),
   );
-  const whole = matches[0] as PaperMatch;
-  const first = (wanted: Likeness): PaperMatch | undefined => matches.find(({ likeness }) => likeness === wanted);
-  // The middles of two trips for one basket look alike, and the whole papers tell them apart.
-  return first('same') ?? (whole.likeness === 'different' ? whole : (first('likely') ?? whole));
+  const whole = views[0] as (typeof views)[number];
+  // The middles of two trips for one basket look alike. A foot tells them apart only if it is the same paper's.
+  const isTwoTrips = whole.isTwoTrips && isUnbroken(a) && isUnbroken(b);
+  const telling = views.filter(({ sharesSale }) => sharesSale || !isTwoTrips);
+  const { likeness, photoKey, otherPhotoKey } =
+    views.find(({ likeness }) => likeness === 'same') ?? telling.find(({ likeness }) => likeness === 'likely') ?? whole;
+  return { likeness, photoKey, otherPhotoKey, sharesLines: telling.some(({ lines }) => lines !== 'none') };
 }

@@ -2,10 +2,18 @@
 export type Traits = Record<(typeof KINDS)[number], number[]>;
 
 /** Stored fingerprints name a kind by its place here, so new kinds go at the end. */
-const KINDS = ['store', 'date', 'total', 'time', 'minutes', 'seconds', 'amounts', 'serials', 'others'] as const;
+const KINDS = [
+  ...(['store', 'date', 'total', 'time', 'minutes', 'seconds', 'amounts', 'serials', 'others'] as const),
+  // The lines' prices in their printed order, and 1 or 0 for whether they add up. 0.2.0 kept none of these four.
+  ...(['prices', 'addsUp'] as const),
+  // What the lines come to where no total is shown, and what they fall short by where one is.
+  ...(['sums', 'shortfalls'] as const),
+] as const;
 const TRAIT_BYTES = 3;
 const ENTRY_BYTES = 1 + TRAIT_BYTES;
 
+/** Of more than this many, the highest traits are kept. Prices are the exception. */
+export const MOST_OF_A_KIND = 40;
 export const TRAIT_VALUES = 2 ** (8 * TRAIT_BYTES);
 
 export function packTraits(traits: Traits): string {

@@ -19,7 +19,7 @@ export async function approveClaim(
   now: Date,
 ): Promise<Revised> {
   const receipt = await findReadReceipt(trx, receiptKeys(claim.receipt));
-  if (receipt) await lockTwins(trx, soughtReceipt(claim, receipt));
+  if (receipt) await lockTwins(trx, soughtReceipt(claim, receipt), 'approving');
   const isUnread = !receipt?.receipt;
   // Before the refusals, so that a claim that was already decided is refused as that.
   const approved = await settle(isUnread);

@@ -7,6 +7,7 @@ import type { JobOutcome } from '../../../platform/jobs/runJob';
 import { SECOND_MS } from '../../../platform/time';
 import { linksOf } from '../../accounts/links/links';
 import { accountsOfPerson } from '../../accounts/links/person';
+import { indexApproved } from '../../submissions/duplicates/approvedKeys';
 import { storeMarks } from '../../submissions/queueEntries';
 import { hasUnreadPhoto } from '../../submissions/reading/photoReading';
 import { findReplaced } from '../../submissions/replacing';
@@ -57,6 +58,8 @@ async function compare(context: Context, { subject: id }: Job): Promise<JobOutco
   const { db } = context;
   const stored = await findStored(db, id);
   if (!stored) return 'done';
+  // It may have been approved before it was read.
+  if (stored.submission.status === 'approved') await indexApproved(db, stored);
   const warnings = await resemblances(db, await findEvidence(db, stored));
   await noteApprovedTwins(context, stored.submission, warnings);
   const ids = [id, ...warnings.flatMap(({ submissionId }) => submissionId ?? [])];

@@ -27,13 +27,19 @@ function describe(claim: Claim, storeNames: string[], other: LookAlike): Pick<Wa
     const code = other.status === 'rejected' ? 'rejected_before' : 'same_receipt';
     return { code, message: `${whose} claim, ${other.status}, that ${shows} the same paper receipt.` };
   }
-  const isSimilar =
-    other.likeness === 'unknown' &&
-    other.status !== 'rejected' &&
-    (other.sharesPurchase || other.printsPurchase) &&
-    (other.sharesItem || storeNames.some((name) => isSameStore(name, other.storeName)));
-  const message = `${whose} claim, ${other.status}, with this date and total, and the same store or an item in common.`;
-  return isSimilar ? { code: 'similar_receipt', message } : null;
+  if (other.status === 'rejected') return null;
+  const similar = (how: string) => ({
+    code: 'similar_receipt' as const,
+    message: `${whose} claim, ${other.status}, ${how}.`,
+  });
+  const sharesStore = storeNames.some((name) => isSameStore(name, other.storeName));
+  const sharesPurchase = other.likeness === 'unknown' && (other.sharesPurchase || other.printsPurchase);
+  if (sharesPurchase && (other.sharesItem || sharesStore))
+    return similar('with this date and total, and the same store or an item in common');
+  // A few lines match a stranger's by chance, so something else has to tie the two claims.
+  const sharesTrip = sharesStore && other.purchaseDate === claim.receipt.purchaseDate;
+  const isTied = other.sharesItem || other.userId === claim.userId || sharesTrip;
+  return other.sharesLines && isTied ? similar('whose lines may be part of the same paper receipt') : null;
 }
 
 /** One for each other claim that may show this claim's paper, approved ones first. */

@@ -3,16 +3,16 @@ import { isPostgres } from '../../../platform/database/dialects';
 import { takeLock } from '../../../platform/database/locks';
 import { prepared } from '../../../platform/database/prepared';
 import type { Db, Row, Trx } from '../../../platform/database/tables';
-import { MOST_INDEX_KEYS } from '../../reading/fingerprint/indexKeys';
+import { basketKeys, lineKeys } from '../../reading/fingerprint/indexKeys';
 import {
   comparePapers,
   fingerprintsOf,
   keyOfHash,
+  keysOfAll,
   type Paper,
   type PaperMatch,
   type Purchase,
-  paperKeys,
-  purchaseKey,
+  saleKeys,
 } from '../../reading/fingerprint/paper';
 import { findReadReceipt } from '../../reading/stored/storedReceipts';
 import { receiptKeysIn } from '../storedSubmissions';
@@ -22,7 +22,10 @@ import { type FoundClaim, selectLookAlikes } from './lookAlikeQuery';
 export type SoughtReceipt = { paper: Paper; claimId?: string; purchases?: Purchase[]; upcs?: string[] };
 
 /** Another claim that shares a picture, a part of a fingerprint, or a date and total. */
-export type LookAlike = Pick<Row<'submissions'>, 'id' | 'userId' | 'status' | 'storeName' | 'storeKey'> &
+export type LookAlike = Pick<
+  Row<'submissions'>,
+  'id' | 'userId' | 'status' | 'storeName' | 'storeKey' | 'purchaseDate'
+> &
   PaperMatch & {
     receiptKeys: string[];
     /** Null once the photos have gone with their account. */
@@ -34,11 +37,6 @@ export type LookAlike = Pick<Row<'submissions'>, 'id' | 'userId' | 'status' | 's
     sharesItem: boolean;
   };
 
-/** With a key that no paper has, so that one statement serves every receipt with as many photos. */
-function filledUp(keys: number[], length: number): number[] {
-  return Array.from({ length: Math.max(length, keys.length) }, (_, index) => keys[index] ?? -1);
-}
-
 async function paperOf(db: Db, claim: FoundClaim): Promise<Paper> {
   const { receiptPhotoKey, receiptHash, pictureHash, fingerprint } = claim;
   const long = claim.morePhotoKeys && (await findReadReceipt(db, receiptKeysIn(claim)));
@@ -49,7 +47,7 @@ async function paperOf(db: Db, claim: FoundClaim): Promise<Paper> {
 
 async function toLookAlike(db: Db, sought: SoughtReceipt, claim: FoundClaim): Promise<LookAlike> {
   const { purchases = [], upcs = [] } = sought;
-  const { id, userId, status, storeName, storeKey, photoOwnerId } = claim;
+  const { id, userId, status, storeName, storeKey, purchaseDate, photoOwnerId } = claim;
   const paper = await paperOf(db, claim);
   return {
     id,
@@ -57,33 +55,22 @@ async function toLookAlike(db: Db, sought: SoughtReceipt, claim: FoundClaim): Pr
     status,
     storeName,
     storeKey,
+    purchaseDate,
     photoOwnerId,
     receiptKeys: receiptKeysIn(claim),
     hasFingerprint: paper.fingerprint !== null,
     sharesPurchase: purchases.some(
-      ({ purchaseDate, totalCents }) => purchaseDate === claim.purchaseDate && totalCents === claim.totalCents,
+      (purchase) => purchase.purchaseDate === purchaseDate && purchase.totalCents === claim.totalCents,
     ),
-    printsPurchase: Boolean(claim.printedPurchases),
+    printsPurchase: Boolean(claim.printsPurchase),
     sharesItem: (claim.upcs?.split(' ') ?? []).some((upc) => upcs.includes(upc)),
     ...comparePapers(sought.paper, paper),
   };
 }
 
-/** Pending, approved and rejected claims, approved ones first. A rejected one is found by its photos alone. */
+/** Approved claims, and then the closest pending and rejected ones. A rejected one is found by its photos alone. */
 export async function findLookAlikes(db: Db, sought: SoughtReceipt): Promise<LookAlike[]> {
-  const { paper, claimId = '', purchases = [] } = sought;
-  const fingerprints = fingerprintsOf(paper);
-  const found = await selectLookAlikes(db, {
-    claimId,
-    photoKeys: paper.sections.map(({ key }) => key),
-    pictureHashes: paper.sections.map(({ pictureHash }) => pictureHash),
-    keys: filledUp(paperKeys(fingerprints, purchases), MOST_INDEX_KEYS * fingerprints.length + purchases.length),
-    purchaseKeys: filledUp(purchases.map(purchaseKey), 1),
-    purchases: purchases.map(({ purchaseDate, totalCents }) => ({ purchaseDate, totalCents })),
-  });
-  const claims = [...new Map(found.map((claim) => [claim.id, claim])).values()].sort(
-    (a, b) => a.status.localeCompare(b.status) || a.id.localeCompare(b.id),
-  );
+  const claims = await selectLookAlikes(db, sought.paper, sought.purchases ?? [], sought.claimId ?? '');
   return Promise.all(claims.map((claim) => toLookAlike(db, sought, claim)));
 }
 
@@ -95,16 +82,33 @@ const lockKeys = prepared((db, { keys }: { keys: string }) =>
   db.selectFrom(sql`unnest(${keys}::bigint[])`.as('key')).select(sql`pg_advisory_xact_lock(key)`.as('locked')),
 );
 
+/** PostgreSQL has room for few locks, and a long receipt has hundreds of keys for its lines. So those share. */
+const LINE_LOCKS = 32;
+
+function lineLocks(paper: Paper): number[] {
+  const keys = keysOfAll(fingerprintsOf(paper), (one) => [...lineKeys(one), ...Object.values(basketKeys(one)).flat()]);
+  return [...new Set(keys.map((key) => key % LINE_LOCKS))];
+}
+
 /**
  * Until the transaction ends, no other gets past this for a receipt that could be a twin of this one, whoever's it is.
+ * Lines alone refuse no claim, so only an approval waits for those who share them.
  * Call it once, before writing to `submissions`. SQLite has one writer at a time anyway.
  */
-export async function lockTwins(trx: Trx, { paper, purchases = [] }: SoughtReceipt): Promise<void> {
+export async function lockTwins(
+  trx: Trx,
+  { paper, purchases = [] }: SoughtReceipt,
+  purpose: 'claiming' | 'approving' = 'claiming',
+): Promise<void> {
   await takeLock(trx, 'papers', async () => {
     if (!isPostgres(trx)) return;
     const pictureKeys = paper.sections.map(({ pictureHash, imageHash }) => keyOfHash(pictureHash ?? imageHash));
     // In one order everywhere, so that two transactions cannot wait for each other.
-    const keys = [...pictureKeys, ...paperKeys(fingerprintsOf(paper), purchases)].sort((a, b) => a - b);
+    const keys = [
+      ...pictureKeys,
+      ...saleKeys(fingerprintsOf(paper), purchases),
+      ...(purpose === 'approving' ? lineLocks(paper) : []),
+    ].sort((a, b) => a - b);
     await lockKeys(trx, { keys: `{${keys}}` });
   });
 }

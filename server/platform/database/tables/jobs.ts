@@ -12,6 +12,7 @@ export type JobKind =
   | MailJobKind // a notice
   | 'read' // a submission
   | 'compare' // a submission
+  | 'index' // an approved submission
   | 'mark' // a submission
   | 'mark account' // a user
   | 'count'; // a submission

@@ -79,10 +79,14 @@ type ItemsTable = {
 /** The index by which a receipt's twins are found. Each receipt photo that has been read has a few rows. */
 type PaperKeysTable = { paperKey: number; photoKey: string };
 
+/** The index by which an approved submission is found, however many others share its keys. Reopening leaves it. */
+type ApprovedKeysTable = { key: number; submissionId: string };
+
 /** The index by which a claim is found from its `morePhotoKeys`, whatever its status. */
 type LaterSectionsTable = { imageHash: string; submissionId: string; pictureHash: string | null };
 
 export type SubmissionTables = {
+  approvedKeys: ApprovedKeysTable;
   laterSections: LaterSectionsTable;
   submissions: SubmissionsTable;
   queue: QueueTable;

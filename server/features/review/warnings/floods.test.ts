@@ -1,0 +1,101 @@
+import { expect, test } from 'vitest';
+import { receiptRows } from '../../../commands/drawn/receiptPicture';
+import { uniquePhoto } from '../../../testing/fixtures';
+import { storeReading } from '../../reading/stored/storedReadings';
+import { readingOfRows } from '../../reading/testing/readingOfRows';
+import { findStored } from '../../submissions/storedSubmissions';
+import { AS_PRINTED, BOUGHT_ON, useScene } from '../../submissions/testing/papers';
+import { findEvidence } from '../judging/evidence';
+import { resemblances } from './warnings';
+
+const paper = readingOfRows(receiptRows({ date: BOUGHT_ON }));
+const picture = await uniquePhoto();
+
+/** Repeats a claim's rows under new ids, which sort before any real one, as if it had been sent so many times. */
+async function repeat(db, { id }, status, from, to) {
+  const { submission, items } = await findStored(db, id);
+  const keys = [submission.receiptPhotoKey, ...new Set(items.flatMap((item) => [item.photoKey, item.datePhotoKey]))];
+  const photos = await db.selectFrom('photos').selectAll().where('key', 'in', keys).execute();
+  const paperKeys = await db.selectFrom('paperKeys').selectAll().where('photoKey', 'in', keys).execute();
+  await db.transaction().execute(async (trx) => {
+    for (let copy = from; copy < to; copy++) {
+      const renamed = (name) => `-${status}-${copy}-${name}`;
+      const receiptHash = `${copy} ${status}`;
+      const hashes = (key) => key === keys[0] && { imageHash: receiptHash, pictureHash: receiptHash };
+      const rows = {
+        photos: photos.map((photo) => ({ ...photo, ...hashes(photo.key), key: renamed(photo.key) })),
+        paperKeys: paperKeys.map((row) => ({ ...row, photoKey: renamed(row.photoKey) })),
+        submissions: {
+          ...submission,
+          id: renamed(id),
+          status,
+          receiptPhotoKey: renamed(keys[0]),
+          receiptHash,
+          pictureHash: receiptHash,
+        },
+        items: items.map((item) => ({
+          ...item,
+          submissionId: renamed(id),
+          photoKey: renamed(item.photoKey),
+          datePhotoKey: renamed(item.datePhotoKey),
+        })),
+      };
+      for (const [table, values] of Object.entries(rows)) await trx.insertInto(table).values(values).execute();
+    }
+  });
+}
+
+/** A claim with the one picture for every item, the one date and total, and a new photo of the one paper. */
+async function useFlood() {
+  const scene = await useScene();
+  const { db } = scene.server.context;
+  async function claimBy(shopper, itemCount = 1) {
+    const key = await shopper.upload(picture);
+    const items = Array.from({ length: itemCount }, () => ({ upcPhotoKey: key, datePhotoKey: key, priceCents: 10 }));
+    const claim = await shopper.claim({ receipt: AS_PRINTED.receipt, items });
+    await storeReading(db, claim.receipt.photoKey, 'receipt', paper);
+    return claim;
+  }
+  const flooding = await claimBy(scene.first, 3);
+  const flood = async (from, to) => {
+    for (const status of ['pending', 'rejected', 'deleted']) await repeat(db, flooding, status, from, to);
+  };
+  async function search({ id }) {
+    const work = { statements: 0, rows: 0 };
+    const counting = db.withPlugin({
+      transformQuery: ({ node }) => node,
+      async transformResult({ result }) {
+        work.statements++;
+        work.rows += result.rows.length;
+        return result;
+      },
+    });
+    return { warnings: await resemblances(counting, await findEvidence(db, await findStored(db, id))), work };
+  }
+  return { ...scene, claimBy, flood, search };
+}
+
+test('a search reads few rows, and has few others judged again, whatever one person has sent', async () => {
+  const { second, claimBy, flood, search } = await useFlood();
+  const claim = await claimBy(second, 50);
+  await flood(0, 150);
+  const { warnings, work } = await search(claim);
+  expect(work.statements).toBeLessThanOrEqual(4);
+  expect(work.rows).toBeLessThan(100);
+  expect(warnings.length).toBeLessThanOrEqual(50);
+});
+
+test('no flood, before or after, hides an approved twin or the approved use of a picture', async () => {
+  const { server, second, reviewer, claimBy, flood, search } = await useFlood();
+  await flood(0, 30);
+  const paid = await claimBy(second);
+  await reviewer.ok('POST', `/review/${paid.id}/approve`);
+  await flood(30, 60);
+
+  const again = await claimBy(await server.signIn());
+  expect((await search(again)).warnings.filter(({ submissionId }) => submissionId === paid.id)).toMatchObject([
+    { code: 'same_receipt', blocksApproval: true },
+    { code: 'reused_photo' },
+  ]);
+  expect((await reviewer.send('POST', `/review/${again.id}/approve`)).body.code).toBe('possible_duplicate');
+});

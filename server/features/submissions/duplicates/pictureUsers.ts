@@ -1,0 +1,89 @@
+import { type SqlBool, sql } from 'kysely';
+import { prepared } from '../../../platform/database/prepared';
+import type { Db, Row } from '../../../platform/database/tables';
+import { allOf, packList, unpackList, type Values } from '../../../platform/database/valueLists';
+import type { Picture } from '../../reading/fingerprint/paper';
+import { receiptKeysIn } from '../storedSubmissions';
+import { hashesOf, pictureKey } from './approvedKeys';
+import {
+  approvedUnder,
+  claimsShowing,
+  closest,
+  distinct,
+  lookUp,
+  type PackedPictures,
+  packPictures,
+  uploadsOf,
+} from './searches';
+
+const MOST_PICTURE_USERS = 10;
+const ITEM_PHOTO_COLUMNS = ['photoKey', 'datePhotoKey', 'shelfieUpcPhotoKey'];
+
+export type UsedPicture = Picture & Pick<Row<'photos'>, 'userId'> & { isReceipt: boolean };
+export type PictureUser = Pick<Row<'submissions'>, 'id' | 'status'> & { pictures: UsedPicture[] };
+
+type Search = { exceptId: string; photoKeys: string; all: PackedPictures; labels: PackedPictures; keys: string };
+
+function userIds(db: Db, { exceptId, photoKeys, all, labels, keys }: Search): Values {
+  const copies = allOf(
+    unpackList(db, photoKeys, 'text'),
+    lookUp(db, unpackList(db, all.imageHashes, 'text'), 'photos', 'imageHash', 'key'),
+    lookUp(db, unpackList(db, all.pictureHashes, 'text'), 'photos', 'pictureHash', 'key'),
+  );
+  const ids = allOf(
+    approvedUnder(db, keys),
+    ...ITEM_PHOTO_COLUMNS.map((column) => lookUp(db, sql`select value from copies`, 'items', column, 'submissionId')),
+    claimsShowing(db, sql`select value from labels`, 'imageHash'),
+  );
+  return sql`with copies as (${distinct(copies)}), labels as (${uploadsOf(db, labels)})
+    ${closest(ids, exceptId, { approved: 1, pending: 2 }, MOST_PICTURE_USERS)}`;
+}
+
+const selectUsers = prepared((db, search: Search) =>
+  db
+    .selectFrom('submissions')
+    .select(['id', 'status', 'receiptPhotoKey', 'morePhotoKeys'])
+    .select(
+      sql<string>`(select string_agg(concat_ws(' ', ${sql.join(ITEM_PHOTO_COLUMNS.map((name) => sql.id(name)))}), ' ')
+        from items where "submissionId" = submissions.id)`.as('itemPhotoKeys'),
+    )
+    .where(sql<SqlBool>`id in (${userIds(db, search)})`)
+    .orderBy('status')
+    .orderBy('id'),
+);
+
+const selectPictures = prepared((db, { keys }: { keys: string }) =>
+  db
+    .selectFrom('photos')
+    .select(['key', 'userId', 'imageHash', 'pictureHash', 'fingerprint'])
+    .where(sql<SqlBool>`key in (${unpackList(db, keys, 'text')})`),
+);
+
+/** A few other standing submissions that have one of these pictures, where it is an item's in either. Approved first. */
+export async function findPictureUsers(db: Db, exceptId: string, own: UsedPicture[]): Promise<PictureUser[]> {
+  const labels = own.filter(({ isReceipt }) => !isReceipt);
+  const users = await selectUsers(db, {
+    exceptId,
+    photoKeys: packList(
+      db,
+      own.map(({ key }) => key),
+    ),
+    all: packPictures(db, own),
+    labels: packPictures(db, labels),
+    keys: packList(db, [
+      ...hashesOf(own).map((hash) => pictureKey(hash, false)),
+      ...hashesOf(labels).map((hash) => pictureKey(hash, true)),
+    ]),
+  });
+  if (users.length === 0) return [];
+
+  const keys = users.flatMap((user) => [...receiptKeysIn(user), ...user.itemPhotoKeys.split(' ')]);
+  const photos = new Map((await selectPictures(db, { keys: packList(db, keys) })).map((photo) => [photo.key, photo]));
+  const used = (some: string[], isReceipt: boolean): UsedPicture[] =>
+    some.flatMap((key) => photos.get(key) ?? []).map((photo) => ({ ...photo, isReceipt }));
+  return users.map(({ id, status, itemPhotoKeys, ...receipt }) => ({
+    id,
+    status,
+    pictures: [...used(itemPhotoKeys.split(' '), false), ...used(receiptKeysIn(receipt), true)],
+  }));
+}

@@ -2,12 +2,19 @@ import { createHash, generateKeyPairSync, type KeyObject, randomBytes, sign } fr
 import { isoCBOR } from '@simplewebauthn/server/helpers';
 import type { Assertion, CreationOptions, Registration, RequestOptions } from '../domain/schemas/passkeys';
 
-const FLAGS = { present: 0x01, verified: 0x04, holdsCredential: 0x40 };
+const FLAGS = { present: 0x01, verified: 0x04, synced: 0x18, holdsCredential: 0x40 };
 
 type Cbor = Parameters<typeof isoCBOR.encode>[0];
 
 /** How one answer departs from an honest device's. */
-type Quirks = { origin?: string; rpId?: string; isVerified?: boolean; counter?: number; format?: string };
+type Quirks = {
+  origin?: string;
+  rpId?: string;
+  isVerified?: boolean;
+  isSynced?: boolean;
+  counter?: number;
+  format?: string;
+};
 
 const sha256 = (data: string | Buffer): Buffer => createHash('sha256').update(data).digest();
 const cbor = (entries: [string | number, Cbor][]): Buffer => Buffer.from(isoCBOR.encode(new Map(entries)));
@@ -26,7 +33,7 @@ function coseKey(publicKey: KeyObject): Buffer {
 
 function authenticatorData(rpId: string, { isVerified = true, counter = 0, ...quirks }: Quirks, flag = 0): Buffer {
   const tail = Buffer.alloc(5);
-  tail.writeUInt8(FLAGS.present | (isVerified ? FLAGS.verified : 0) | flag);
+  tail.writeUInt8(FLAGS.present | (isVerified ? FLAGS.verified : 0) | (quirks.isSynced ? FLAGS.synced : 0) | flag);
   tail.writeUInt32BE(counter, 1);
   return Buffer.concat([sha256(quirks.rpId ?? rpId), tail]);
 }

@@ -57,7 +57,7 @@ function refuseCertificates(attestationObject: string): void {
 async function verify(
   party: RelyingParty,
   { id, response }: Registration,
-): Promise<{ credential: WebAuthnCredential; challenge: string }> {
+): Promise<{ credential: WebAuthnCredential; isSynced: boolean; challenge: string }> {
   refuseCertificates(response.attestationObject);
   const challenge = String(decodeClientDataJSON(response.clientDataJSON).challenge);
   const { registrationInfo } = await verifyRegistrationResponse({
@@ -69,7 +69,11 @@ async function verify(
     supportedAlgorithmIDs: ALGORITHMS,
   });
   if (registrationInfo?.credential.id !== id) throw new Error('The attestation does not bear out the credential');
-  return { credential: registrationInfo.credential, challenge };
+  return {
+    credential: registrationInfo.credential,
+    isSynced: registrationInfo.credentialDeviceType === 'multiDevice',
+    challenge,
+  };
 }
 
 export async function addPasskey(
@@ -80,10 +84,12 @@ export async function addPasskey(
 ): Promise<Passkey> {
   const { db, now, log } = context;
   const { user } = caller;
-  const { credential, challenge } = await verify(requireRelyingParty(context), registration).catch((error: Error) => {
-    log.warn({ cause: error.message }, 'A new passkey was refused');
-    throw notAdded();
-  });
+  const { credential, isSynced, challenge } = await verify(requireRelyingParty(context), registration).catch(
+    (error: Error) => {
+      log.warn({ cause: error.message }, 'A new passkey was refused');
+      throw notAdded();
+    },
+  );
   if (!(await isFreshChallenge(context, `add for ${user.id}`, challenge))) throw notAdded();
 
   return withUserLocked(db, user.id, async (trx, locked) => {
@@ -101,6 +107,7 @@ export async function addPasskey(
         credentialId: credential.id,
         publicKey: isoBase64URL.fromBuffer(credential.publicKey),
         useCounter: credential.counter,
+        isSynced: isSynced ? 1 : 0,
         name,
         createdAt: now().toISOString(),
       })

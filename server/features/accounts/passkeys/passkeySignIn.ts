@@ -1,5 +1,5 @@
 import { verifyAuthenticationResponse } from '@simplewebauthn/server';
-import { decodeClientDataJSON, isoBase64URL } from '@simplewebauthn/server/helpers';
+import { decodeClientDataJSON, isoBase64URL, parseAuthenticatorData } from '@simplewebauthn/server/helpers';
 import type { SignIn } from '../../../../src/utils/domain/schemas/account';
 import type { Assertion, RequestOptions } from '../../../../src/utils/domain/schemas/passkeys';
 import type { Context } from '../../../platform/context';
@@ -44,19 +44,22 @@ async function verify(
   party: RelyingParty,
   { id, response: { userHandle, ...response } }: Assertion,
   passkey: Row<'passkeys'>,
-): Promise<{ useCounter: number; challenge: string }> {
+): Promise<Pick<Row<'passkeys'>, 'useCounter' | 'isSynced'> & { challenge: string }> {
   if (userHandle && userHandle !== userHandleOf(passkey.userId)) throw new Error('It names another account');
   const challenge = String(decodeClientDataJSON(response.clientDataJSON).challenge);
+  const isSynced = parseAuthenticatorData(isoBase64URL.toBuffer(response.authenticatorData)).flags.be;
+  // Each device counts a synced passkey's uses apart. A copy of a bound one cannot get by through saying that it is synced.
+  const counter = isSynced && passkey.isSynced !== 0 ? 0 : passkey.useCounter;
   const { verified, authenticationInfo } = await verifyAuthenticationResponse({
     response: { id, rawId: id, type: 'public-key', response, clientExtensionResults: {} },
-    credential: { id, publicKey: isoBase64URL.toBuffer(passkey.publicKey), counter: passkey.useCounter },
+    credential: { id, publicKey: isoBase64URL.toBuffer(passkey.publicKey), counter },
     expectedChallenge: challenge,
     expectedOrigin: party.origins,
     expectedRPID: party.id,
     requireUserVerification: true,
   });
   if (!verified) throw new Error('The signature is wrong');
-  return { useCounter: authenticationInfo.newCounter, challenge };
+  return { useCounter: authenticationInfo.newCounter, isSynced: isSynced ? 1 : 0, challenge };
 }
 
 export async function signInWithPasskey(context: Context, assertion: Assertion, ip: string): Promise<SignIn> {
@@ -68,7 +71,7 @@ export async function signInWithPasskey(context: Context, assertion: Assertion, 
     .selectAll()
     .where('credentialId', '=', assertion.id)
     .executeTakeFirstOrThrow(unknownPasskey);
-  const { useCounter, challenge } = await verify(party, assertion, passkey).catch((error: Error) => {
+  const { challenge, ...state } = await verify(party, assertion, passkey).catch((error: Error) => {
     log.warn({ cause: error.message }, 'A passkey was refused');
     throw refused();
   });
@@ -79,7 +82,7 @@ export async function signInWithPasskey(context: Context, assertion: Assertion, 
     // It may have been removed since it was read.
     await trx
       .updateTable('passkeys')
-      .set({ useCounter, lastUsedAt: now().toISOString() })
+      .set({ ...state, lastUsedAt: now().toISOString() })
       .where('id', '=', passkey.id)
       .returning('id')
       .executeTakeFirstOrThrow(unknownPasskey);

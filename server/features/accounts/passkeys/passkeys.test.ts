@@ -150,6 +150,17 @@ test('a counter that goes back shows a copied key', async () => {
   const { server, device } = await withPasskey();
   expect((await signIn(server, device, { counter: 4_000_000_000 })).status).toBe(200);
   expect(await signIn(server, device, { counter: 5 })).toMatchObject(REFUSED);
+  expect(await signIn(server, device, { counter: 5, isSynced: true })).toMatchObject(REFUSED);
+});
+
+test.each(['now', 'by 0.2.0'])('a synced passkey that was added %s may have any counter', async (when) => {
+  const { server, shopper } = await withPasskey();
+  const device = new SoftAuthenticator(ORIGIN);
+  await add(shopper, device, { counter: 7, isSynced: true });
+  if (when !== 'now') await server.context.db.updateTable('passkeys').set({ isSynced: null }).execute();
+  for (const counter of [3, 3, 0, 9])
+    expect((await signIn(server, device, { counter, isSynced: true })).status).toBe(200);
+  expect(await signIn(server, device, { counter: 1 })).toMatchObject(REFUSED);
 });
 
 test('an attestation of a kind that carries certificates is refused unread', async () => {

@@ -21,4 +21,6 @@ export const cleanUp = migration(({ text }) => [
   'create index held_names_by_user on "heldNames" ("userId")',
   `create index submissions_with_notes on submissions ("reviewedAt")
     where coalesce("rejectNote", "approvalNote") is not null`,
+
+  'alter table passkeys add column "isSynced" integer',
 ]);

@@ -8,6 +8,8 @@ type PasskeysTable = {
   publicKey: string;
   /** Rises at each use where the authenticator counts, which shows up a copied key. */
   useCounter: number;
+  /** Whether it can be on several devices, as it last said. Null for one that 0.2.0 stored, until it is used. */
+  isSynced: 0 | 1 | null;
   /** Where it was made, such as "Chrome on Android". */
   name: string;
   createdAt: Timestamp;

@@ -6,25 +6,31 @@ import { connectionChanged } from './connectionSlice';
 import { DRAFT_KEY_PREFIX } from './drafts/DraftKeeper';
 import { removeStrayPhotos } from './drafts/strayPhotos';
 import { resumeWork } from './outbox/outboxActions';
+import { revokeKeptTokens } from './session/revocation';
 import { restoreSession } from './session/sessionActions';
 import type { AppThunk } from './types';
 
 /** Restores the last sign-in and follows the connection, the foreground and other tabs. Gives the function that stops it. */
 export function startApp(): AppThunk<() => void> {
   return (dispatch, getState, { keeper, outbox }) => {
+    const resume = (): void => {
+      dispatch(resumeWork());
+      revokeKeptTokens();
+    };
     const stopWatchingConnection = watchConnection((isOnline) => {
       if (isOnline === getState().connection.isOnline) return;
       dispatch(connectionChanged(isOnline));
       dispatch(isOnline ? api.internalActions.onOnline() : api.internalActions.onOffline());
-      if (isOnline) dispatch(resumeWork());
+      if (isOnline) resume();
     });
     const stopWatchingForeground = watchForeground(() => {
       dispatch(api.internalActions.onFocus());
-      dispatch(resumeWork());
+      resume();
     });
     const stopWatchingTabs = watchOtherTabs((key) => key.startsWith(DRAFT_KEY_PREFIX) && keeper.load());
     dispatch(restoreProgram());
     dispatch(restoreSession());
+    revokeKeptTokens();
     removeStrayPhotos();
 
     return () => {

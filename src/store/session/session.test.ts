@@ -47,6 +47,50 @@ describe('the session', () => {
     expect((await server.stranger.send('GET', '/me', undefined, { authorization })).status).toBe(401);
   });
 
+  describe('a sign-out that the server has not heard of', () => {
+    async function signedOutUnheard(cutOff) {
+      const setup = await useApp();
+      const { token } = setup.app.getState().session;
+      const headers = { authorization: `Bearer ${token}` };
+      const status = async () => (await setup.server.stranger.send('GET', '/me', undefined, headers)).status;
+      cutOff(setup.network);
+      await setup.app.dispatch(signOut());
+      expect(await status()).toBe(200);
+      expect([...device.records.values()].join()).not.toContain(token);
+      const expectRevoked = () =>
+        eventually(async () => expect([await status(), device.tokensToRevoke]).toEqual([401, []]));
+      return { ...setup, expectRevoked };
+    }
+
+    test('is sent when the connection returns', async () => {
+      const { expectRevoked } = await signedOutUnheard(() => device.setOnline(false));
+      device.setOnline(true);
+      await expectRevoked();
+    });
+
+    test.each([
+      ['a Wi-Fi sign-in page', (network) => network.lose('portal', 'POST /auth/sign-out', Infinity)],
+      ['an outage', (network) => network.answer('POST /auth/sign-out', 503, {}, Infinity)],
+    ])('outlasts %s, and is sent at the next launch, under another account', async (_name, cutOff) => {
+      const { app, openApp, network, expectRevoked } = await signedOutUnheard(cutOff);
+      await app.signIn(OTHER);
+      await app.close();
+      network.mend();
+      const reopened = await openApp();
+      await expectRevoked();
+      expect((await reopened.dispatch(getMe.initiate()).unwrap()).email).toBe(OTHER);
+    });
+
+    test('is dropped once the server says that the token is dead', async () => {
+      const { app, network } = await useApp();
+      network.lose('reply', 'POST /auth/sign-out');
+      await app.dispatch(signOut());
+      expect(device.tokensToRevoke).toHaveLength(1);
+      device.comeToForeground();
+      await eventually(() => expect(device.tokensToRevoke).toEqual([]));
+    });
+  });
+
   test("a 401 in an old tab returns it to sign-in and spares the other tab's newer sign-in", async () => {
     const { app, openApp } = await useApp();
     const oldTab = await openApp();

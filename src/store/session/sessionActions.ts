@@ -1,7 +1,7 @@
 import { loadAccount } from '../account/lastKnown';
-import { callServer } from '../api/http';
 import { submissionsKnown } from '../api/submissionsApi';
 import type { AppThunk } from '../types';
+import { keepToRevoke, revoke } from './revocation';
 import { signedIn, signedOut } from './sessionEvents';
 import { codeAwaited } from './sessionSlice';
 import { forgetSession, loadAwaitedCode, loadCredential, saveAwaitedCode } from './sessionStorage';
@@ -29,13 +29,14 @@ export function awaitCode(email: string | null): AppThunk<Promise<void>> {
   };
 }
 
-/** Takes effect on the device at once, whether or not the server can be told. */
+/** Takes effect on the device at once, and on the server as soon as that can be told. */
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { token } = getState().session;
+    if (token) await keepToRevoke(token);
     // Welcome must not show while a restart would still find the sign-in.
     if (token) await forgetSession(token).catch(() => {});
     dispatch(signedOut());
-    await callServer({ method: 'POST', url: '/auth/sign-out', data: {} }, token);
+    if (token) await revoke(token);
   };
 }

@@ -6,6 +6,7 @@ import { passkeysApi } from '../api/passkeysApi';
 import { signInApi } from '../api/signInApi';
 import { toastShown } from '../toastSlice';
 import type { StartListening } from '../types';
+import { revokeKeptTokens } from './revocation';
 import { signedIn, signedOut, tokenRefused } from './sessionEvents';
 import { forgetSession, saveAwaitedCode, saveCredential } from './sessionStorage';
 
@@ -25,6 +26,7 @@ export function listenToSession(startListening: StartListening): void {
         saveAwaitedCode(null),
       ]);
       dispatch(signedIn({ token, user, latest: null }));
+      revokeKeptTokens();
       if (credential.status === 'rejected') {
         dispatch(toastShown('This device could not save your sign-in, so it will ask again next time.'));
       }

@@ -7,6 +7,7 @@ const blank = () => ({
   records: new Map<string, string>(),
   photos: new Map<string, Buffer>(),
   token: null as string | null,
+  tokensToRevoke: [] as string[],
   isFull: false,
   /** As on iOS, where a value is read from memory though it never reached the disk. */
   keepsFailedWrites: false,
@@ -80,6 +81,8 @@ vi.mock('../../utils/device/sessionToken', () => ({
   loadToken: async () => device.token,
   saveToken: async (token) => void Object.assign(device, { token }),
   clearToken: async () => void Object.assign(device, { token: null }),
+  loadTokensToRevoke: async () => device.tokensToRevoke,
+  changeTokensToRevoke: async (change) => void Object.assign(device, { tokensToRevoke: change(device.tokensToRevoke) }),
 }));
 
 vi.mock('../../utils/device/connectivity', () => ({

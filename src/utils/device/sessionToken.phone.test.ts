@@ -1,5 +1,5 @@
 import { keychain, nativeModule } from '../testing/fakeKeychain';
-import { clearToken, loadToken, saveToken } from './sessionToken';
+import { changeTokensToRevoke, clearToken, loadToken, loadTokensToRevoke, saveToken } from './sessionToken';
 
 beforeEach(() => keychain.clear());
 
@@ -17,4 +17,14 @@ it('keeps the token in the secure store, on this device only', async () => {
   expect([...keychain.values()]).toEqual([
     { value: 'secret', options: { keychainAccessible: nativeModule.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } },
   ]);
+});
+
+it('keeps tokens to revoke in the secure store too, apart from the sign-in, and loses none to a race', async () => {
+  await Promise.all(['first', 'second'].map((token) => changeTokensToRevoke((tokens) => [...tokens, token])));
+  expect([await loadToken(), await loadTokensToRevoke()]).toEqual([null, ['first', 'second']]);
+  expect([...keychain.values()]).toMatchObject([
+    { options: { keychainAccessible: nativeModule.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } },
+  ]);
+  await changeTokensToRevoke(() => []);
+  expect([keychain.size, await loadTokensToRevoke()]).toEqual([0, []]);
 });

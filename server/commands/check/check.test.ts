@@ -108,6 +108,23 @@ test('what is let in but does not work is a failure too', async () => {
   expect(bucket.objects.size).toBe(0);
 });
 
+test('a bucket that only marks photos as deleted fails', async () => {
+  const bucket = await useBucketStandIn();
+  bucket.hidesVersions = true;
+  const { code, output } = await check(bucket.environment);
+  expect([code, output]).toEqual([1, expect.stringMatching(/only marked.*s3:DeleteObjectVersion/s)]);
+});
+
+test('the firewall is not blamed for an answer, however odd', async () => {
+  const { airwallex, bedrock, environment } = await useServices({ onConnect: (_, done) => done(new Error('Go away')) });
+  const bucket = await useBucketStandIn();
+  bucket.faultFor = () => 'NotImplemented';
+  airwallex.injectFault('listTransfers', { status: 404, body: {} });
+  bedrock.answerWith({ status: 408, exception: 'ModelTimeoutException' });
+  const { output } = await check({ ...environment, ...bucket.environment });
+  expect([output.match(/FAILED/g).length, output]).toEqual([4, expect.not.stringContaining('firewall')]);
+});
+
 test('services that hang are each given up on, and the command ends', async () => {
   const { airwallex, bedrock, environment } = await useServices({ onConnect: () => {} });
   const bucket = await useBucketStandIn();

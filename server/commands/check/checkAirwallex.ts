@@ -21,7 +21,7 @@ export async function checkAirwallex(settings: AirwallexSettings): Promise<Findi
     for await (const page of airwallex.listTransfers(shifted(new Date(), -DAY_MS)))
       for (const { id } of page) ids.add(id);
   } catch (error) {
-    return failure(error, ADVICE, 'Check AIRWALLEX_BASE_URL, which has no /api/v1, and the firewall.');
+    return failure(error, ADVICE, 'Check AIRWALLEX_BASE_URL, which has no /api/v1.');
   }
   return {
     said: `Signed in, and listed ${countOf(ids.size, 'transfer')} from the last two days. The wallet's funds and the webhook are not tried.`,

@@ -13,7 +13,8 @@ const ADVICE: [RegExp, string][] = [
     'Check BEDROCK_MODEL_ID and AWS_REGION. The model must take images and tools, and some need an inference profile.',
   ],
   [/Throttling|ServiceQuota|ServiceUnavailable/, "Try again later, or raise the account's quota for this model."],
-  [/Timeout|Abort/, 'Check the firewall, or choose a model that answers within 15 s.'],
+  [/ModelTimeout/, 'Choose a model that answers sooner.'],
+  [/Timeout|Abort/, 'Nothing answered. Check the firewall, or choose a model that answers within 15 s.'],
 ];
 
 export async function checkBedrock(modelId: string): Promise<Finding> {
@@ -32,6 +33,6 @@ export async function checkBedrock(modelId: string): Promise<Finding> {
       mend: 'Choose another model that takes images and tools, or unset BEDROCK_MODEL_ID.',
     };
   } catch (error) {
-    return failure(error, ADVICE, 'Check AWS_REGION and the firewall.');
+    return failure(error, ADVICE, 'Check AWS_REGION.');
   }
 }

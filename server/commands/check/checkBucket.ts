@@ -6,6 +6,10 @@ import { SECOND_MS } from '../../platform/time';
 import { type Finding, failure } from './finding';
 
 const ADVICE: [RegExp, string][] = [
+  [
+    /only marked/,
+    'Allow s3:ListBucketVersions on the bucket and s3:DeleteObjectVersion on its objects, or use a bucket that has never had versioning.',
+  ],
   [/NoSuchBucket/, 'Make the bucket, or correct PHOTO_BUCKET.'],
   [/Credentials|InvalidAccessKeyId|Signature|ExpiredToken/, "Check AWS's credential variables."],
   [
@@ -45,6 +49,6 @@ export async function checkBucket(settings: BucketSettings): Promise<Finding> {
     await bucket.read(key);
     return { said: 'Stored, read and removed an object, which a stranger could not read.' };
   } catch (error) {
-    return failure(error, ADVICE, 'Check AWS_ENDPOINT_URL_S3, AWS_REGION and the firewall.');
+    return failure(error, ADVICE, 'Check AWS_ENDPOINT_URL_S3 and AWS_REGION.');
   }
 }

@@ -1,6 +1,6 @@
 import { smtpMail, verifySmtp } from '../../platform/services/mail';
 import type { MailSettings } from '../../platform/settings/settings';
-import { type Finding, wordsOf } from './finding';
+import { type Finding, withFirewall, wordsOf } from './finding';
 
 const MAIL = {
   subject: 'Food Waste Rewards can send mail',
@@ -19,7 +19,7 @@ function adviceFor(error: unknown): string {
   if (command === 'MAIL FROM') return 'Check that SMTP_URL has a user and password that may send as MAIL_FROM.';
   if (command === 'RCPT TO' || command === 'DATA')
     return 'Check the address, and that the account may send to any address as MAIL_FROM.';
-  return 'Check the host and port in SMTP_URL, and the firewall. Port 465 needs smtps://, and 587 needs smtp://.';
+  return withFirewall(error, 'Check the host and port in SMTP_URL. Port 465 needs smtps://, and 587 needs smtp://.');
 }
 
 export async function checkMail(settings: MailSettings, to: string | undefined): Promise<Finding> {

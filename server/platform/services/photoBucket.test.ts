@@ -19,8 +19,8 @@ async function expectEachCallToFail(bucket, cause) {
   }
 }
 
-test.skipIf(!WEED)('a real store keeps a photo whole and private, and a mistake is no missing photo', async () => {
-  const { environment, paths } = await useSeaweed();
+test.skipIf(!WEED)('a real store keeps a photo whole and private, and no version of one that is removed', async () => {
+  const { environment, paths, keepVersions } = await useSeaweed();
   const bucket = await open(environment);
   const large = Buffer.alloc(6_000_000, 'a large photo');
   await bucket.write(KEY, large);
@@ -35,6 +35,12 @@ test.skipIf(!WEED)('a real store keeps a photo whole and private, and a mistake 
 
   for (const _again of [1, 2]) await bucket.remove(KEY);
   expect([await bucket.read(KEY), await paths()]).toEqual([undefined, []]);
+
+  await bucket.write(KEY, JPEG);
+  const versions = await keepVersions();
+  for (const key of [KEY, KEY, 'keptab']) await bucket.write(key, JPEG);
+  for (const _again of [1, 2]) await bucket.remove(KEY);
+  expect(await versions()).toEqual(['photos/ab/keptab.jpg']);
 });
 
 describe('against a stand-in', () => {
@@ -42,6 +48,16 @@ describe('against a stand-in', () => {
     const standIn = await useBucketStandIn();
     standIn.faultFor = () => code;
     await expectEachCallToFail(await open(standIn.environment), code);
+  });
+
+  test('a photo that is only marked as deleted is not removed', async () => {
+    const standIn = await useBucketStandIn();
+    standIn.hidesVersions = true;
+    const bucket = await open(standIn.environment);
+    await expect(bucket.remove(KEY)).rejects.toThrow('only marked');
+    // Some stores add no second marker.
+    standIn.hidesVersions = false;
+    await expect(bucket.remove(KEY)).rejects.toThrow('only marked');
   });
 
   test('a passing fault is tried again', async () => {

@@ -13,14 +13,47 @@ function unlessMissing(error: Error): undefined {
   if (error.name !== 'NoSuchKey') throw error;
 }
 
+function causeOf(error: unknown): string {
+  const { name, message, code } = error as NodeJS.ErrnoException;
+  return name === 'Error' ? message : `${code ?? name}: ${message}`;
+}
+
 /** No object is given an ACL or an address of its own: every photo is served through the API. */
 export async function openPhotoBucket(
   { name: Bucket, region, endpoint }: BucketSettings,
   { credentials, deadlineMs = DEADLINE_MS }: BucketOptions = {},
 ): Promise<PhotoStore> {
   // Loaded on demand, since it is large and a server without a bucket never needs it.
-  const { S3Client, PutObjectCommand, GetObjectCommand, DeleteObjectCommand } = await import('@aws-sdk/client-s3');
-  const client = new S3Client({ region, endpoint, forcePathStyle: endpoint !== undefined, credentials });
+  const { S3Client, PutObjectCommand, GetObjectCommand, DeleteObjectCommand, ListObjectVersionsCommand } = await import(
+    '@aws-sdk/client-s3'
+  );
+  const client = new S3Client({
+    region,
+    endpoint,
+    forcePathStyle: endpoint !== undefined,
+    credentials,
+    // Some stores refuse the SDK's CRC32 headers. The signature covers a photo's bytes anyway.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
+  });
+  // Remembered, since a store need not answer with a marker again when a removal is retried.
+  let keepsVersions = false;
+
+  /** The markers come last, so that a removal which is cut short uncovers no photo. */
+  async function versionsOf(Key: string, abortSignal: AbortSignal): Promise<(string | undefined)[]> {
+    const listed = await client.send(new ListObjectVersionsCommand({ Bucket, Prefix: Key }), { abortSignal });
+    const versions = [...(listed.Versions ?? []), ...(listed.DeleteMarkers ?? [])];
+    return versions.filter((version) => version.Key === Key).map(({ VersionId }) => VersionId);
+  }
+
+  async function removeVersions(Key: string, isMarked: boolean, abortSignal: AbortSignal): Promise<void> {
+    const versionIds = await versionsOf(Key, abortSignal);
+    if (isMarked && versionIds.length === 0) throw new Error('none was listed');
+    for (const VersionId of versionIds) {
+      await client.send(new DeleteObjectCommand({ Bucket, Key, VersionId }), { abortSignal });
+    }
+    if ((await versionsOf(Key, abortSignal)).length > 0) throw new Error('some are still listed');
+  }
 
   async function call<Result>(verb: string, work: (abortSignal: AbortSignal) => Promise<Result>): Promise<Result> {
     const stop = new AbortController();
@@ -32,9 +65,7 @@ export async function openPhotoBucket(
     try {
       return await Promise.race([work(stop.signal), deadline]);
     } catch (error) {
-      const { name, message, code } = error as NodeJS.ErrnoException;
-      const cause = name === 'Error' ? message : `${code ?? name}: ${message}`;
-      throw new PhotoStoreUnavailable(`The bucket ${Bucket} could not ${verb} a photo (${cause})`);
+      throw new PhotoStoreUnavailable(`The bucket ${Bucket} could not ${verb} a photo (${causeOf(error)})`);
     } finally {
       clearTimeout(timer);
     }
@@ -54,8 +85,14 @@ export async function openPhotoBucket(
       }),
     remove: (key) =>
       call('remove', async (abortSignal) => {
-        const command = new DeleteObjectCommand({ Bucket, Key: photoPath(key) });
-        await client.send(command, { abortSignal }).catch(unlessMissing);
+        const Key = photoPath(key);
+        const reply = await client.send(new DeleteObjectCommand({ Bucket, Key }), { abortSignal }).catch(unlessMissing);
+        const isMarked = reply?.DeleteMarker === true;
+        keepsVersions ||= isMarked;
+        if (!keepsVersions) return;
+        await removeVersions(Key, isMarked, abortSignal).catch((error: unknown) => {
+          throw new Error(`it is only marked as deleted, and its versions could not be removed: ${causeOf(error)}`);
+        });
       }),
   };
 }

@@ -5,7 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
 import { bucketEnvironment } from './bucketSettings';
 
-const REFUSALS = { AccessDenied: 403, NoSuchBucket: 404, NoSuchKey: 404, SlowDown: 503 };
+const REFUSALS = { AccessDenied: 403, NoSuchBucket: 404, NoSuchKey: 404, NotImplemented: 501, SlowDown: 503 };
 
 /** `stall` and `cut` strike in the middle of a photo. `lose the reply` does the work first. */
 export type BucketFault = keyof typeof REFUSALS | 'hang' | 'stall' | 'cut' | 'lose the reply' | 'corrupt';
@@ -14,6 +14,8 @@ export type BucketStandIn = {
   environment: Record<string, string>;
   /** By path, which begins with the bucket's name. */
   objects: Map<string, Buffer>;
+  /** With this, a deletion only adds a marker, and the versions cannot be listed. */
+  hidesVersions?: boolean;
   /** Asked before each request is served. */
   faultFor?: (method?: string, path?: string) => BucketFault | undefined | Promise<BucketFault | undefined>;
 };
@@ -29,7 +31,7 @@ function give(response: ServerResponse, object: Buffer, fault?: BucketFault): vo
   else response.write(object.subarray(0, 1), () => fault === 'cut' && response.destroy());
 }
 
-/** Enough of S3 to fail in chosen ways. It checks no signature: SeaweedFS shows that the calls are right. */
+/** Enough of S3 to fail in chosen ways. It checks no signature (SeaweedFS does), and like some stores takes no CRC32. */
 export async function useBucketStandIn(): Promise<BucketStandIn> {
   const objects: BucketStandIn['objects'] = new Map();
 
@@ -38,6 +40,10 @@ export async function useBucketStandIn(): Promise<BucketStandIn> {
     const fault = await standIn.faultFor?.(request.method, path);
     if (fault === 'hang') return;
     if (fault && fault in REFUSALS) return refuse(response, fault as keyof typeof REFUSALS);
+    if (request.headers['x-amz-checksum-crc32'] || request.headers['x-amz-checksum-mode'])
+      return refuse(response, 'NotImplemented');
+    if (request.url?.includes('versions')) return refuse(response, 'AccessDenied');
+    if (request.method === 'DELETE' && standIn.hidesVersions) response.setHeader('x-amz-delete-marker', 'true');
     if (request.method === 'GET') {
       const object = objects.get(path);
       return object ? give(response, object, fault) : refuse(response, 'NoSuchKey');

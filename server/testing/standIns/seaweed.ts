@@ -5,7 +5,14 @@ import { existsSync } from 'node:fs';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
-import { CreateBucketCommand, ListObjectsV2Command, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
+import {
+  CreateBucketCommand,
+  ListObjectsV2Command,
+  ListObjectVersionsCommand,
+  PutBucketVersioningCommand,
+  PutObjectCommand,
+  S3Client,
+} from '@aws-sdk/client-s3';
 import { onTestFinished, vi } from 'vitest';
 import { freePort } from '../../../scripts/postgres';
 import { bucketEnvironment, TEST_BUCKET_KEYS } from './bucketSettings';
@@ -23,6 +30,8 @@ export type Seaweed = {
   environment: Record<string, string>;
   /** Of every photo in the bucket. */
   paths(): Promise<string[]>;
+  /** Turns versioning on, and gives a way to list the path of every version and marker of a photo. */
+  keepVersions(): Promise<() => Promise<string[]>>;
 };
 
 async function loopbackPorts(): Promise<{ s3Port: number; flags: string[]; sockets: string[] }> {
@@ -85,6 +94,13 @@ export async function useSeaweed(): Promise<Seaweed> {
     async paths() {
       const { Contents = [] } = await client.send(new ListObjectsV2Command({ Bucket, Prefix: 'photos/' }));
       return Contents.flatMap(({ Key }) => Key ?? []);
+    },
+    async keepVersions() {
+      await client.send(new PutBucketVersioningCommand({ Bucket, VersioningConfiguration: { Status: 'Enabled' } }));
+      return async () => {
+        const listed = await client.send(new ListObjectVersionsCommand({ Bucket, Prefix: 'photos/' }));
+        return [listed.Versions ?? [], listed.DeleteMarkers ?? []].flat().flatMap(({ Key }) => Key ?? []);
+      };
     },
   };
 }

@@ -9,6 +9,7 @@ import { photoRemovalSweep } from '../features/photos/storedPhotos';
 import { announceClosing } from '../features/program/closing';
 import { judgingSweep } from '../features/review/judging/marks';
 import { indexingSweep } from '../features/submissions/duplicates/approvedKeys';
+import { bedrockSweep } from '../features/submissions/reading/bedrockAsking';
 import { readingSweep } from '../features/submissions/reading/photoReading';
 import type { Sweep } from '../platform/jobs/sweeps';
 import { MINUTE_MS, SECOND_MS } from '../platform/time';
@@ -18,6 +19,7 @@ export const SWEEPS: Sweep[] = [
   { name: 'reconciliation', everyMs: 5 * SECOND_MS, run: reconcileWhenDue },
   { name: 'payouts', everyMs: SECOND_MS / 2, run: sweepPayouts },
   readingSweep,
+  bedrockSweep,
   indexingSweep,
   judgingSweep,
   countingSweep,

@@ -1,6 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { createReceiptReader } from '../../platform/services/bedrock';
 import { everythingKeptBy } from '../../testing/database/storedText';
+import { uniquePhoto } from '../../testing/fixtures';
 import { clientConfigFor, startBedrockStandIn } from '../../testing/standIns/bedrockStandIn';
 import { WITH_BEDROCK } from '../../testing/testServer';
 import { useServer } from '../../testing/useServer';
@@ -126,5 +127,5 @@ test.each([
   onTestFinished(bedrock.stop);
   bedrock.answerWith({ input: READING, after: new Promise(() => {}) });
   const readReceipt = await createReceiptReader('test-model', { ...clientConfigFor(bedrock), ...config }, 200);
-  await expect(readReceipt(Buffer.from('photo'))).rejects.toThrow(/abort/i);
+  await expect(readReceipt(await uniquePhoto())).rejects.toThrow(/abort/i);
 });

@@ -1,12 +1,14 @@
 import type { ReceiptFields } from '../../../src/utils/domain/schemas/photos';
 import { tidyLine } from '../../../src/utils/domain/typedText';
 import type { Context } from '../../platform/context';
-import { inTurn } from '../../platform/database/turns';
+import { SECOND_MS } from '../../platform/time';
 import { changeReadings, receiptName } from '../photos/readingRows';
 import { isPersonal } from './receipt/rows/personal';
 import { receiptAnswersIn } from './stored/storedForms';
-import { findReadReceipt, type ReadReceipt } from './stored/storedReceipts';
-import type { Wait } from './waiting';
+import { findReadReceipt } from './stored/storedReceipts';
+import { startWait, type Wait } from './waiting';
+
+export const GRACE_MS = { short: 3 * SECOND_MS, long: 10 * SECOND_MS };
 
 const LONG_NUMBER = /\d(?:[ -]?\d){7,}/g;
 
@@ -37,18 +39,26 @@ async function ask({ db, log, photoStore, readReceipt }: Context, keys: string[]
     .execute((trx) => changeReadings(trx, keys, (row) => (receiptAnswersIn(row).bedrock ? {} : columns)));
 }
 
-/** Stores Bedrock's reading of a receipt's photos, if a model is set. Its first useful one stands. */
-export async function askBedrock(
-  context: Context,
-  keys: string[],
-  { wait, evenIfAnswered = false }: { wait?: Wait; evenIfAnswered?: boolean },
-): Promise<void> {
-  if (!context.readReceipt) return;
-  const isWanted = (receipt?: ReadReceipt): boolean =>
-    Boolean(receipt?.userId && !receipt.bedrock && (evenIfAnswered || !receipt.hasBedrockAnswered));
+/** Each call in progress, by its receipt's name. Whoever asks meanwhile shares it, and its failure too. */
+const calls = new Map<string, Promise<void>>();
 
-  async function askIfWanted(): Promise<void> {
-    if (!wait?.aborted && isWanted(await findReadReceipt(context.db, keys))) await ask(context, keys);
-  }
-  await inTurn(context.db, `Bedrock on ${receiptName(keys)}`, askIfWanted, { isPatient: true });
+async function askIfWanted(context: Context, keys: string[], evenIfAnswered: boolean): Promise<void> {
+  const receipt = await findReadReceipt(context.db, keys);
+  if (receipt?.userId && !receipt.bedrock && (evenIfAnswered || !receipt.hasBedrockAnswered)) await ask(context, keys);
+}
+
+/** Stores Bedrock's reading of a receipt's photos, if a model is set. Its first useful one stands. */
+export async function askBedrock(context: Context, keys: string[], { evenIfAnswered = false } = {}): Promise<void> {
+  if (!context.readReceipt) return;
+  const name = receiptName(keys);
+  const call = calls.get(name) ?? askIfWanted(context, keys, evenIfAnswered).finally(() => calls.delete(name));
+  calls.set(name, call);
+  await call;
+}
+
+/** How long anyone waits for Bedrock once the built-in reader has had its try. A later answer is still stored. */
+export async function startGrace({ db }: Context, keys: string[]): Promise<Wait> {
+  const own = (await findReadReceipt(db, keys))?.receipt;
+  const hasFound = own && (own.purchaseDate || own.totalCents || own.lines.length > 0);
+  return startWait(hasFound ? GRACE_MS.short : GRACE_MS.long);
 }

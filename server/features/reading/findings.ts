@@ -28,6 +28,8 @@ export type ReceiptFindings = {
   storeName: Found<string> | null;
   purchaseDate: Found<CalendarDate> | null;
   totalCents: Found<number> | null;
+  /** Whether the receipt's sums or its payment bear out the total. 0.2.0 did not store this. */
+  isTotalConfirmed?: boolean;
   /** The time printed with the purchase date, in minutes after midnight. */
   minuteOfDay: number | null;
   lines: ReceiptLine[];

@@ -4,7 +4,7 @@ import type { Context } from '../../platform/context';
 import { fieldError } from '../../platform/http/apiError';
 import { spendDailyAllowance } from '../accounts/usage/allowances';
 import { PHOTO_MISSING_MESSAGE } from '../photos/uses';
-import { askBedrock } from './bedrockReadings';
+import { askBedrock, startGrace } from './bedrockReadings';
 import type { ReadOutcome } from './readInTurn';
 import { readPhoto, readReceiptPhotos } from './readPhoto';
 import { findReadPhotos, type ReadPhoto } from './stored/storedReadings';
@@ -25,12 +25,12 @@ async function findOwnPhoto({ db }: Context, user: User, keys: string[]): Promis
 }
 
 /** Says whether the server's own reader failed to finish in time. */
-async function isUnavailable(wait: Wait, own: Promise<ReadOutcome>, bedrock?: Promise<void>): Promise<boolean> {
+async function isUnavailable(wait: Wait, own: Promise<ReadOutcome>): Promise<boolean> {
   let outcome: ReadOutcome | undefined;
   const noted = own.then((ended) => {
     outcome = ended;
   });
-  await endsWithin(wait, Promise.all([noted, bedrock]));
+  await endsWithin(wait, noted);
   return outcome !== 'done';
 }
 
@@ -48,17 +48,22 @@ export async function readLabelFor(
   return { unavailable, photo: await findOwnPhoto(context, user, [key]) };
 }
 
+/** `ended` also waits for whatever goes on after the reply, and never rejects. */
 export async function readReceiptFor(
   context: Context,
   user: User,
   keys: string[],
-): Promise<{ receipt: ReadReceipt; unavailable: boolean }> {
+): Promise<{ receipt: ReadReceipt; unavailable: boolean; ended: Promise<unknown> }> {
   const wait = startWait();
   await findOwnPhoto(context, user, keys);
   await spendDailyAllowance(context, user, RECEIPTS);
   const own = readReceiptPhotos(context, keys, wait);
-  const unavailable = await isUnavailable(wait, own, askBedrock(context, keys, { wait, evenIfAnswered: true }));
+  const asked = askBedrock(context, keys, { evenIfAnswered: true }).catch((error: unknown) =>
+    context.log.warn({ err: error }, "Bedrock's reading of a receipt came to nothing"),
+  );
+  const unavailable = await isUnavailable(wait, own);
+  if (context.readReceipt) await endsWithin(wait, endsWithin(await startGrace(context, keys), asked));
   const receipt = await findReadReceipt(context.db, keys);
   if (receipt?.userId !== user.id) throw fieldError('photo_missing', 'photoKey', PHOTO_MISSING_MESSAGE);
-  return { receipt, unavailable: unavailable && !receipt.bedrock };
+  return { receipt, unavailable: unavailable && !receipt.bedrock, ended: Promise.allSettled([own, asked]) };
 }

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../../../src/utils/domain/calendarDate';
 import type { ReceiptFields } from '../../../src/utils/domain/schemas/photos';
 import { isSameStore } from '../../../src/utils/domain/storeName';
-import type { Found, ReceiptLine, Region } from './findings';
+import type { Found, ReceiptFindings, ReceiptLine, Region } from './findings';
 import type { ReceiptAnswers } from './stored/storedForms';
 
 /** Bedrock gives no region, so its value has one only where the server's own reader agrees. */
@@ -29,8 +29,26 @@ function placedLine(line: ReceiptFields['lines'][number], ownLines: ReceiptLine[
   return own && !another ? { ...line, upc: own.upc, region: own.region } : { ...line, region: null };
 }
 
+function hasConfirmedTotal({ totalCents, lines, isTotalConfirmed }: ReceiptFindings): boolean {
+  const linesCents = lines.reduce((sum, { priceCents, quantity }) => sum + priceCents * quantity, 0);
+  return isTotalConfirmed ?? linesCents === totalCents?.value;
+}
+
+/** A model that contradicts a total which the receipt itself confirms has misread it, and may only fill gaps. */
+function trustedOf({ bedrock, receipt }: ReceiptAnswers): ReceiptFields | null {
+  if (!bedrock?.totalCents || !receipt?.totalCents) return bedrock;
+  if (bedrock.totalCents === receipt.totalCents.value || !hasConfirmedTotal(receipt)) return bedrock;
+  return {
+    storeName: receipt.storeName ? null : bedrock.storeName,
+    purchaseDate: receipt.purchaseDate ? null : bedrock.purchaseDate,
+    totalCents: null,
+    lines: receipt.lines.length > 0 ? [] : bedrock.lines,
+  };
+}
+
 /** What a receipt says. Bedrock's answer comes first, and the server's own reader fills what that leaves empty. */
-export function placedReceipt({ bedrock, receipt }: ReceiptAnswers): PlacedReceipt {
+export function placedReceipt(answers: ReceiptAnswers): PlacedReceipt {
+  const [bedrock, receipt] = [trustedOf(answers), answers.receipt];
   const ownLines = receipt?.lines ?? [];
   return {
     storeName: placed(bedrock?.storeName, receipt?.storeName, isSameStore),

@@ -16,7 +16,12 @@ const insertEntry = prepared((db, entry: Pick<Row<'queue'>, 'submissionId' | 'se
 );
 
 /** For one that is new or reopened. It is compared with the others once it has been read. */
-export async function enterQueue(trx: Trx, { id, userId, submittedAt }: Sent, now: Date): Promise<void> {
+export async function enterQueue(
+  trx: Trx,
+  { id, userId, submittedAt }: Sent,
+  now: Date,
+  { asksBedrock = false } = {},
+): Promise<void> {
   await inOneTrip(
     insertEntry(trx, { submissionId: id, senderId: userId, sentAt: submittedAt }),
     stageJobs(
@@ -24,6 +29,7 @@ export async function enterQueue(trx: Trx, { id, userId, submittedAt }: Sent, no
       [
         { kind: 'count', subject: id },
         { kind: 'read', subject: id, userId },
+        ...(asksBedrock ? [{ kind: 'ask bedrock', subject: id, userId } as const] : []),
       ],
       now,
     ),

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context';
 import type { Job } from './jobs';
-import { leaseJobs, sendBack } from './leases';
+import { leaseJob, leaseJobs, sendBack } from './leases';
 import { finishJobs, type JobHandler, type JobOutcome, type Pace, runJob } from './runJob';
 import type { Sweep } from './sweeps';
 
@@ -32,6 +32,16 @@ export async function runNext(context: Context, handler: JobHandler, pace: Pace 
   if (areDone) await finishJobs(db, kind, jobs);
   for (const job of jobs) outcomes.push(areDone ? 'done' : await runJob(context, handler, job, pace));
   return { jobs, outcomes };
+}
+
+/** Begins one job out of turn, if it is ready, and does not wait for its end. */
+export async function startJob(context: Context, handler: JobHandler, subject: string): Promise<void> {
+  const { kind } = handler;
+  const job = await leaseJob(context.db, { kind, subject }, context.now());
+  if (!job) return;
+  runJob(context, handler, job, UNHURRIED).catch((error: unknown) =>
+    context.log.warn({ err: error, kind, subject }, "A job's outcome could not be stored, so it will run again"),
+  );
 }
 
 /** Rests, and says whether requests kept the process busy meanwhile. */

@@ -66,8 +66,17 @@ export async function leaseJobs(db: Db, kind: JobKind, most: number, now: Date):
     .execute();
 }
 
-function updateOf(db: Db, { kind, subject }: Job) {
+function updateOf(db: Db, { kind, subject }: Pick<Job, 'kind' | 'subject'>) {
   return db.updateTable('jobs').where('kind', '=', kind).where('subject', '=', subject);
+}
+
+/** Out of turn. Gives nothing if there is no such job, or it must wait, or someone has it in hand. */
+export function leaseJob(db: Db, job: Pick<Job, 'kind' | 'subject'>, now: Date): Promise<Job | undefined> {
+  return updateOf(db, job)
+    .set({ leaseEndsAt: shifted(now, LEASE_MS) })
+    .where(isReady(momentOf(now)))
+    .returningAll()
+    .executeTakeFirst();
 }
 
 export async function renewLease(db: Db, job: Job, now: Date): Promise<void> {

@@ -4,6 +4,7 @@ import { json } from 'node:stream/consumers';
 import { z } from 'zod';
 
 const MOST_IMAGE_BYTES = 3_750_000;
+const MOST_IMAGES = 20;
 
 const imageSchema = z.object({
   format: z.enum(['jpeg', 'png', 'gif', 'webp']),
@@ -16,7 +17,9 @@ const requestSchema = z.object({
   messages: z.tuple([
     z.object({
       role: z.literal('user'),
-      content: z.tuple([imageBlock], z.union([imageBlock, z.object({ text: z.string() })])),
+      content: z
+        .tuple([imageBlock], z.union([imageBlock, z.object({ text: z.string() })]))
+        .refine((blocks) => blocks.filter((block) => 'image' in block).length <= MOST_IMAGES),
     }),
   ]),
   toolConfig: z.object({

@@ -20,6 +20,7 @@ export function parseBill(bill: Bill): ParsedBill {
     storeName: findStore(bill),
     purchaseDate: date && { value: date.date, region: regionAround(date.boxes.map(({ region }) => region)) },
     totalCents: total && { value: total.entry.amount.cents, region: total.entry.row.region },
+    isTotalConfirmed: total?.isConfirmed ?? false,
     minuteOfDay: date?.minuteOfDay ?? null,
     lines: toLines(bill.charges),
   };

@@ -101,6 +101,7 @@ export function merge(first: ParsedBill, second: ParsedBill): ReceiptFindings {
     purchaseDate,
     minuteOfDay,
     totalCents: confirmed?.findings.totalCents ?? (totalsDiffer ? null : (one.totalCents ?? other.totalCents)),
+    isTotalConfirmed: confirmed !== undefined,
     lines: hasBetterLines ? other.lines : one.lines,
   };
 }

@@ -47,6 +47,7 @@ const receiptSchema = z.object({
   storeName: found(z.string()),
   purchaseDate: found(date),
   totalCents: found(z.int()),
+  isTotalConfirmed: z.boolean().optional(),
   minuteOfDay: z.int().nullable(),
   lines: z.array(line.extend({ region })),
 }) satisfies z.ZodType<ReceiptFindings>;

@@ -3,11 +3,10 @@ import type { Context } from '../../../platform/context';
 import { isUniqueViolation } from '../../../platform/database/dialects';
 import type { Db, Row } from '../../../platform/database/tables';
 import { jobSweep } from '../../../platform/jobs/jobSweep';
-import { BACKLOG_TURN, findJob, type Job, stageJobs } from '../../../platform/jobs/jobs';
+import { findJob, type Job, stageJobs } from '../../../platform/jobs/jobs';
 import type { JobOutcome } from '../../../platform/jobs/runJob';
 import { SECOND_MS } from '../../../platform/time';
 import { accountsOfPerson } from '../../accounts/links/person';
-import { askBedrock } from '../../reading/bedrockReadings';
 import { canRead } from '../../reading/readers';
 import type { ReadOutcome } from '../../reading/readInTurn';
 import { readNextOfReceipt, readPhoto, readReceiptPhotos } from '../../reading/readPhoto';
@@ -17,6 +16,7 @@ import { findingsOf, findReadPhoto, findReadPhotos, type ReadPhoto } from '../..
 import { type ReadReceipt, receiptAmong } from '../../reading/stored/storedReceipts';
 import { endsWithin, type Wait } from '../../reading/waiting';
 import { findStored, receiptKeysIn, type StoredSubmission, toSubmission } from '../storedSubmissions';
+import { awaitBedrock } from './bedrockAsking';
 
 /** What has been read of a submission's photos. */
 export type Readings = { photos: Map<string, ReadPhoto>; receipt: ReadReceipt | undefined };
@@ -83,13 +83,6 @@ async function copyPictureHash(db: Db, { id, receiptPhotoKey, pictureHash }: Row
     });
 }
 
-/** Each call to Bedrock is charged for, so what an upgrade has left to be read makes none. */
-async function askBedrockOf(context: Context, stored: StoredSubmission, job: Job, wait?: Wait): Promise<void> {
-  const keys = receiptKeysIn(stored.submission);
-  const isWanted = keys.length > 0 && stored.submission.status === 'pending' && job.turn < BACKLOG_TURN;
-  if (isWanted) await askBedrock(context, keys, { wait });
-}
-
 /** Reads all that is unread for a reviewer who is waiting. `afterReceipt` runs beside the labels' readings. */
 export async function readSubmissionNow(
   context: Context,
@@ -103,16 +96,16 @@ export async function readSubmissionNow(
   async function readEach(due: Due[]): Promise<void> {
     for (const { read } of due) if ((await read(context, wait)) === 'postponed') return;
   }
-  async function readAll(): Promise<void> {
-    // What is damaged or outdated has no job, to finish it and to have the marks worked out again.
-    if (!job && dueOf(stored, readings).length > 0) await stageJobs(db, [{ kind: 'read', subject: id, userId }], now());
-    await readEach(dueReceipt(stored, readings));
+  // What is damaged or outdated has no job, to finish it and to have the marks worked out again.
+  if (!job && dueOf(stored, readings).length > 0) await stageJobs(db, [{ kind: 'read', subject: id, userId }], now());
+  const receipt = readEach(dueReceipt(stored, readings));
+  async function readRest(): Promise<void> {
     await Promise.all([readEach(dueLabels(stored, readings)), afterReceipt()]);
     // The job has the marks worked out, and after failures it would wait for hours.
     const isAllRead = job?.dueAt && dueOf(stored, await findReadings(db, stored)).length === 0;
     if (isAllRead) await stageJobs(db, [{ ...job, dueAt: null }], now());
   }
-  await Promise.all([readAll(), job && askBedrockOf(context, stored, job, wait)]);
+  await Promise.all([receipt.then(readRest), awaitBedrock(context, stored, wait, receipt)]);
 }
 
 /** One photo, so that no submission holds the queue. */
@@ -122,11 +115,9 @@ async function readNextPhoto(context: Context, job: Job): Promise<JobOutcome> {
   if (!stored) return 'done';
   const due = dueOf(stored, await findReadings(db, stored));
   // After a failure another goes first, so that one bad photo does not keep the rest unread.
-  const step = due[job.failures % due.length]?.step;
-  const isLast = due.length <= 1;
-  const [outcome = 'done'] = await Promise.all([step?.(context), isLast && askBedrockOf(context, stored, job)]);
+  const outcome = (await due[job.failures % due.length]?.step(context)) ?? 'done';
   await copyPictureHash(db, stored.submission);
-  if (outcome === 'done') return isLast ? 'done' : 'unfinished';
+  if (outcome === 'done') return due.length > 1 ? 'unfinished' : 'done';
   return outcome === 'postponed' ? 'outage' : outcome;
 }
 

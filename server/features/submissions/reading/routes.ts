@@ -10,11 +10,20 @@ import {
 import { receiptKeys } from '../../../../src/utils/domain/submissionPhotos';
 import type { Context } from '../../../platform/context';
 import type { Api } from '../../../platform/http/api';
+import { type NewJob, stageJobs } from '../../../platform/jobs/jobs';
 import { chooseBestBy } from '../../reading/label/date/chooseBestBy';
 import { readLabelFor, readReceiptFor } from '../../reading/readForOwner';
 import { receiptFields } from '../../reading/receiptReading';
 import { labelFindings } from '../../reading/stored/storedReadings';
-import { findLookAlikes, isCertainTwin } from '../duplicates/twins';
+import { findLookAlikes, isCertainTwin, type LookAlike } from '../duplicates/twins';
+
+/** Asking about the photos of a claim that has been sent can bring a new reading, which its marks must follow. */
+function compareAfter({ db, log, now }: Context, reading: Promise<unknown>, claims: LookAlike[]): void {
+  const jobs = claims.map(({ id, userId }): NewJob => ({ kind: 'compare', subject: id, userId }));
+  reading
+    .then(() => stageJobs(db, jobs, now()))
+    .catch((error: unknown) => log.warn({ err: error }, "A claim's marks could not be renewed"));
+}
 
 export function readingRoutes(api: Api, context: Context): void {
   api.post(
@@ -27,8 +36,13 @@ export function readingRoutes(api: Api, context: Context): void {
       },
     },
     async ({ caller: { user }, body }) => {
-      const { receipt, unavailable } = await readReceiptFor(context, user, receiptKeys(body));
+      const { receipt, unavailable, ended } = await readReceiptFor(context, user, receiptKeys(body));
       const twins = (await findLookAlikes(context.db, { paper: receipt })).filter(isCertainTwin);
+      compareAfter(
+        context,
+        ended,
+        twins.filter(({ receiptKeys: keys }) => keys[0] === body.photoKey),
+      );
       const isEditable = twins.every(({ userId, status }) => userId === user.id && status === 'pending');
       return {
         ...receiptFields(receipt),

@@ -41,7 +41,8 @@ function refusePastLimit({ most, noun }: Candidate['dailyLimit'], sentToday: num
   throw new ApiError('daily_limit', `You have reached today's limit of ${countOf(most, noun)}. Try again tomorrow.`);
 }
 
-async function store(trx: Trx, candidate: Candidate, caller: Caller, now: Date): Promise<Submission> {
+async function store(trx: Trx, candidate: Candidate, caller: Caller, context: Context): Promise<Submission> {
+  const now = context.now();
   const { user, program, budgetCents } = caller;
   const sender = { id: candidate.id, kind: candidate.kind, userId: user.id };
   const today = userDay(now, user.timeZone);
@@ -68,7 +69,7 @@ async function store(trx: Trx, candidate: Candidate, caller: Caller, now: Date):
   if (replaced) await giveWay(trx, replaced, sender.id, now);
   await inOneTrip(
     insertSubmission(trx, stored),
-    enterQueue(trx, stored.submission, now),
+    enterQueue(trx, stored.submission, now, { asksBedrock: context.readReceipt !== null && sender.kind === 'claim' }),
     ledger.reserve(trx, { id: sender.id, userId: user.id, amountCents: rewardCents }, now),
   );
   if (budgetCents !== null) {
@@ -80,9 +81,10 @@ async function store(trx: Trx, candidate: Candidate, caller: Caller, now: Date):
   return asStored(stored);
 }
 
-export async function submit({ db, now }: Context, caller: Caller, candidate: Candidate): Promise<Submission> {
+export async function submit(context: Context, caller: Caller, candidate: Candidate): Promise<Submission> {
+  const { db } = context;
   try {
-    return await inUsersTurn(db, caller.user.id, (trx) => store(trx, candidate, caller, now()));
+    return await inUsersTurn(db, caller.user.id, (trx) => store(trx, candidate, caller, context));
   } catch (error) {
     // The unique indexes on the id and the receipt's hashes decide between shoppers, whose locks do not exclude each other.
     if (!isUniqueViolation(error)) throw error;

@@ -73,6 +73,7 @@ export function readingJobs(db: Db) {
 export async function asBeforeUpgrade({ context: { db } }: TestServer): Promise<void> {
   await db.updateTable('submissions').set({ pictureHash: null, dayEndsAt: null }).execute();
   await db.updateTable('photos').set({ pictureHash: null }).execute();
+  await db.deleteFrom('jobs').where('kind', '=', 'ask bedrock').execute();
   for (const [age, { subject }] of (await readingJobs(db).orderBy('createdAt', 'desc').execute()).entries()) {
     await db
       .updateTable('jobs')

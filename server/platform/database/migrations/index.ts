@@ -9,6 +9,7 @@ import { budgetAndNotices } from './0008-budget-and-notices';
 import { passkeys } from './0009-passkeys';
 import { figures } from './0010-figures';
 import { jobs } from './0011-jobs';
+import { bedrockJobs } from './0012-bedrock-jobs';
 import { approvedKeys } from './0013-approved-keys';
 import { mail } from './0014-mail';
 import { cleanUp } from './0015-clean-up';
@@ -26,6 +27,7 @@ export const MIGRATIONS = {
   '0009-passkeys': passkeys,
   '0010-figures': figures,
   '0011-jobs': jobs,
+  '0012-bedrock-jobs': bedrockJobs,
   '0013-approved-keys': approvedKeys,
   '0014-mail': mail,
   '0015-clean-up': cleanUp,

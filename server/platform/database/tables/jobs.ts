@@ -11,6 +11,7 @@ export type JobKind =
   | 'key bank account' // a user
   | MailJobKind // a notice
   | 'read' // a submission
+  | 'ask bedrock' // a claim
   | 'compare' // a submission
   | 'index' // an approved submission
   | 'mark' // a submission

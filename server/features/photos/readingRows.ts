@@ -56,3 +56,13 @@ export async function changeReadings(
   await trx.updateTable(table).set(changes).where('key', '=', receiptName(keys)).execute();
   return changes;
 }
+
+/** For photos that no submission uses. A receipt that any of them was read as a part of can never be claimed. */
+export async function removeLongReceiptsWith(trx: Trx, userIds: string[], photos: { key: string }[]): Promise<void> {
+  const keys = new Set(photos.map(({ key }) => key));
+  const receipts = await trx.selectFrom('longReceipts').select('key').where('userId', 'in', userIds).execute();
+  for (const { key: name } of receipts) {
+    if (name.split(' ').some((key) => keys.has(key)))
+      await trx.deleteFrom('longReceipts').where('key', '=', name).execute();
+  }
+}

@@ -5,6 +5,7 @@ import type { Db, Trx } from '../../platform/database/tables';
 import { jobSweep } from '../../platform/jobs/jobSweep';
 import { stageJobs } from '../../platform/jobs/jobs';
 import { DAY_MS, SECOND_MS, shifted } from '../../platform/time';
+import { removeLongReceiptsWith } from './readingRows';
 
 const UNUSED_PHOTO_LASTS_MS = 7 * DAY_MS;
 const CONDEMNED_AT_ONCE = 500;
@@ -47,15 +48,18 @@ export async function condemnUnusedPhotos({ db, now }: Context, stopping?: Abort
   const isUnused = sql<SqlBool>`"useCount" = 0 and "createdAt" < ${shifted(now(), -UNUSED_PHOTO_LASTS_MS)}`;
   const unused = db
     .selectFrom('photos')
-    .select('key')
+    .select(['key', 'userId'])
     .where(isUnused)
     .where('userId', 'is not', null)
     .limit(CONDEMNED_AT_ONCE);
   while (!stopping?.aborted) {
-    const keys = (await unused.execute()).map(({ key }) => key);
+    const batch = await unused.execute();
+    const [keys, userIds] = [batch.map(({ key }) => key), batch.flatMap(({ userId }) => userId ?? [])];
     if (keys.length === 0) return;
     await db.transaction().execute(async (trx) => {
-      await stageRemovals(trx, await condemning(trx).where('key', 'in', keys).where(isUnused).execute(), now());
+      const photos = await condemning(trx).where('key', 'in', keys).where(isUnused).execute();
+      await removeLongReceiptsWith(trx, userIds, photos);
+      await stageRemovals(trx, photos, now());
     });
   }
 }

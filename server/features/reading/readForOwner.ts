@@ -7,7 +7,7 @@ import { PHOTO_MISSING_MESSAGE } from '../photos/uses';
 import { askBedrock, startGrace } from './bedrockReadings';
 import type { ReadOutcome } from './readInTurn';
 import { readPhoto, readReceiptPhotos } from './readPhoto';
-import { findReadPhotos, type ReadPhoto } from './stored/storedReadings';
+import { findReadPhotos, labelFindings, type ReadPhoto } from './stored/storedReadings';
 import { findReadReceipt, type ReadReceipt } from './stored/storedReceipts';
 import { endsWithin, startWait, type Wait } from './waiting';
 
@@ -45,7 +45,8 @@ export async function readLabelFor(
   await findOwnPhoto(context, user, [key]);
   await spendDailyAllowance(context, user, LABELS);
   const unavailable = await isUnavailable(wait, readPhoto(context, key, sought, wait));
-  return { unavailable, photo: await findOwnPhoto(context, user, [key]) };
+  const photo = await findOwnPhoto(context, user, [key]);
+  return { photo, unavailable: unavailable && !labelFindings(photo, sought) };
 }
 
 /** `ended` also waits for whatever goes on after the reply, and never rejects. */
@@ -65,5 +66,9 @@ export async function readReceiptFor(
   if (context.readReceipt) await endsWithin(wait, endsWithin(await startGrace(context, keys), asked));
   const receipt = await findReadReceipt(context.db, keys);
   if (receipt?.userId !== user.id) throw fieldError('photo_missing', 'photoKey', PHOTO_MISSING_MESSAGE);
-  return { receipt, unavailable: unavailable && !receipt.bedrock, ended: Promise.allSettled([own, asked]) };
+  return {
+    receipt,
+    unavailable: unavailable && !receipt.receipt && !receipt.bedrock,
+    ended: Promise.allSettled([own, asked]),
+  };
 }

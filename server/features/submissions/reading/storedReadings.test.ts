@@ -1,6 +1,9 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { drawLabel } from '../../../commands/drawn/labelPicture';
+import { DAY_MS } from '../../../platform/time';
 import { WorkerError } from '../../../platform/workers/tasks';
+import { everythingKeptBy } from '../../../testing/database/storedText';
+import { WITH_BEDROCK } from '../../../testing/testServer';
 import { readers } from '../../reading/readers';
 import { READER_VERSIONS } from '../../reading/stored/storedForms';
 import { sectionOf } from '../../reading/testing/longReceipt';
@@ -46,7 +49,7 @@ test.each([
 });
 
 test("a label's damaged reading is read again, and Bedrock's is asked for again", async () => {
-  const { server, first } = await useScene({ environment: { BEDROCK_MODEL_ID: 'test-model' } });
+  const { server, first } = await useScene(WITH_BEDROCK);
   const [labelKey, photoKey] = [await first.upload(label), await first.upload()];
   await overwrite(server, labelKey, { barcodeFindings: '[]', dateFindings: 'x' });
   await overwrite(server, photoKey, { reading: '{"lines":null}', ocrRaw: '{}' });
@@ -69,13 +72,17 @@ test('a reading with no version is of the first, and stands', async () => {
 test("a newer reader reads a pending claim's photos again, once, and until then the old reading serves", async () => {
   const { server, first, reviewer } = await useScene();
   readAs(MORNING);
-  const { id } = await claimPaper(first, morning);
+  const { id, receipt } = await claimPaper(first, morning);
   await server.sweep();
   raiseVersion('receipt');
   const totalShown = async () => (await reviewer.ok('GET', `/review/${id}`)).reading.totalCents;
 
   crash();
   expect(await totalShown()).toBe(1048);
+  expect(await first.ok('POST', '/receipts/read', { photoKey: receipt.photoKey })).toMatchObject({
+    totalCents: 1048,
+    unavailable: false,
+  });
   await server.sweep();
   const marksBefore = await marksIn(reviewer);
   expect(marksBefore).not.toContain('unread');
@@ -144,4 +151,22 @@ test('the background reads a long receipt and a label again for a new claim', as
   const photo = await db.selectFrom('photos').selectAll().where('key', '=', upcPhotoKey).executeTakeFirst();
   expect(JSON.parse(long.receiptFindings)).toMatchObject({ version: 2, totalCents: { value: 1048 } });
   expect(JSON.parse(photo.barcodeFindings)).toMatchObject({ version: 2 });
+});
+
+test('what was read of several photos together goes with any one of them, though the first is in use', async () => {
+  const { server, first } = await useScene(WITH_BEDROCK);
+  const [photoKey, unused, kept] = [await first.upload(), await first.upload(), await first.upload()];
+  for (const [storeName, key] of [
+    ['Left Behind', unused],
+    ['Still Claimed', kept],
+  ]) {
+    server.bedrock.answerWith({ input: { storeName } });
+    await first.ok('POST', '/receipts/read', { photoKey, morePhotoKeys: [key] });
+  }
+  await first.claim({ receipt: { photoKey, morePhotoKeys: [kept] } });
+  server.clock.advance(8 * DAY_MS);
+  await server.sweep();
+
+  const everything = await everythingKeptBy(server);
+  expect([everything.includes('Left Behind'), everything.includes('Still Claimed')]).toEqual([false, true]);
 });

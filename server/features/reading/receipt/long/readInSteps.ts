@@ -1,6 +1,8 @@
 import type { Context } from '../../../../platform/context';
+import { inTurn } from '../../../../platform/database/turns';
 import { HOUR_MS } from '../../../../platform/time';
 import { receiptName } from '../../../photos/readingRows';
+import { ownerOfPhoto } from '../../../photos/storedPhotos';
 import { readers } from '../../readers';
 import { type ReadOutcome, readInTurn } from '../../readInTurn';
 import { BLANK_RECEIPT, isDue } from '../../stored/storedForms';
@@ -58,15 +60,19 @@ async function takeStep(context: Context, keys: string[], wait?: Wait): Promise<
   return outcome === 'done' && (await dueSections(context, keys)) ? 'unfinished' : outcome;
 }
 
+/** An owner's go one at a time, since no request holds them back any longer. */
+async function finishUnawaited(context: Context, keys: string[]): Promise<ReadOutcome> {
+  const ownerId = await ownerOfPhoto(context.db, keys[0] as string);
+  return inTurn(context.db, `long receipts of ${ownerId}`, () => readAllSteps(context, keys), { isPatient: true });
+}
+
 /** Once it has begun, it goes on in the background when the wait ends. */
 export async function readAllSteps(context: Context, keys: string[], wait?: Wait): Promise<ReadOutcome> {
-  let outcome = await takeStep(context, keys, wait);
-  while (outcome === 'unfinished') {
-    const rest = wait?.aborted ? undefined : wait;
-    outcome = await takeStep(context, keys, rest);
-    if (outcome === 'postponed' && rest?.aborted) outcome = 'unfinished';
-  }
-  if (partlyRead.size > MOST_PARTLY_READ) forget(receiptName(keys));
+  const name = receiptName(keys);
+  let outcome: StepOutcome = 'unfinished';
+  while (outcome === 'unfinished') outcome = await takeStep(context, keys, wait);
+  if (outcome === 'postponed' && wait?.aborted && partlyRead.has(name)) return finishUnawaited(context, keys);
+  if (partlyRead.size > MOST_PARTLY_READ) forget(name);
   return outcome;
 }
 

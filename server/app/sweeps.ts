@@ -1,6 +1,7 @@
 import { bankKeyingSweep } from '../features/accounts/links/bankLinks';
 import { erasureSweep } from '../features/erasure/deletion';
 import { countingSweep } from '../features/figures/counting';
+import { advanceSweep } from '../features/money/advances/followMailbox';
 import { beneficiarySweep } from '../features/money/payouts/retiredBeneficiaries';
 import { reconcileWhenDue } from '../features/money/reconciliation/reconcileSweep';
 import { sweepPayouts } from '../features/money/transfers/sweep';
@@ -17,6 +18,7 @@ import { expirySweep } from './expiry';
 
 export const SWEEPS: Sweep[] = [
   { name: 'reconciliation', everyMs: 5 * SECOND_MS, run: reconcileWhenDue },
+  advanceSweep,
   { name: 'payouts', everyMs: SECOND_MS / 2, run: sweepPayouts },
   readingSweep,
   bedrockSweep,

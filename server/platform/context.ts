@@ -23,5 +23,9 @@ export type Context = {
   readReceipt: ReceiptReader | null;
   airwallex: AirwallexClient;
   /** When this process next compares the payouts with Airwallex's transfers. Unset until it has done so once. */
-  reconciliation: { dueAt?: Timestamp };
+  reconciliation: {
+    dueAt?: Timestamp;
+    /** Whether the database was found at the start to hold every outcome that shoppers have been told of. */
+    isUnbroken?: Promise<boolean>;
+  };
 };

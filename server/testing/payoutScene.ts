@@ -9,8 +9,8 @@ import type { TestServer, TestServerOptions } from './testServer';
 import { useServer } from './useServer';
 
 /** A new shopper with bank details and `cents` available. */
-export async function fundedShopper(server: TestServer, cents = 1200): Promise<Account> {
-  const shopper = await server.signIn();
+export async function fundedShopper(server: TestServer, cents = 1200, email?: string): Promise<Account> {
+  const shopper = await server.signIn(email);
   await shopper.earn(cents, await server.reviewer());
   await shopper.addBankDetails();
   return shopper;

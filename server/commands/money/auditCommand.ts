@@ -22,7 +22,12 @@ function describeMismatch(mismatch: Mismatch): string {
 
 function describeAdvance({ id, email, amountCents, transferId }: Unsettled): string {
   const whose = email ?? 'deleted, or made after the backup that was restored';
-  return `Paid beyond its rewards, account ${id} (${whose}): ${formatCents(amountCents)}, by transfer ${transferId}`;
+  const how = transferId ? `by transfer ${transferId}` : 'taken over from another account of its mailbox';
+  return `Paid beyond its rewards, account ${id} (${whose}): ${formatCents(amountCents)}, ${how}`;
+}
+
+function describeHeld({ id, amountCents, email, heldFor }: Audit['heldPayouts'][number]): string {
+  return `Waits for staff: payout ${id}, ${formatCents(amountCents)} for ${email}. ${heldFor}. Run: payout release ID, or payout cancel ID`;
 }
 
 const REFUSALS: Record<PayoutRefusal, string> = {
@@ -56,10 +61,11 @@ function report(result: Audit): string[] {
     `Paid:    ${formatCents(totals.paidCents)}`,
     ...owedToErased.map(
       ({ id, amountCents, transferId }) =>
-        `Owed to deleted account ${id}: ${formatCents(amountCents)}, from transfer ${transferId}`,
+        `Owed to deleted account ${id}: ${formatCents(amountCents)}${transferId ? `, from transfer ${transferId}` : ''}`,
     ),
     ...unsendable.map(describeUnsendable),
     ...advances.map(describeAdvance),
+    ...result.heldPayouts.map(describeHeld),
     ...stuckPayouts.map(describeStuck),
     ...mismatches.map(describeMismatch),
     ...(budgetMismatch ? [describeBudget(budgetMismatch)] : []),

@@ -14,5 +14,7 @@ export async function withAirwallex<Result>(
   const now = (): Date => new Date();
   const settings = readSettings(process.env);
   const { airwallex, stop } = await connectAirwallex(settings, now);
-  return work({ db, now, airwallex, log: createLog('warn', process.stderr) }).finally(stop);
+  return work({ db, now, airwallex, settings, reconciliation: {}, log: createLog('warn', process.stderr) }).finally(
+    stop,
+  );
 }

@@ -36,6 +36,9 @@ export async function describeMoney(db: Db, user: Row<'users'>, pending: string,
     .where('subjectId', '=', user.id)
     .where('event', '=', 'forfeited')
     .executeTakeFirst();
+  const moves = db.selectFrom('advanceMoves').select('amountCents as cents');
+  const takenOver = await moves.where('toUserId', '=', user.id).execute();
+  const passedOn = await moves.where('fromUserId', '=', user.id).execute();
   const sum = (rows: { cents: number }[]): number => rows.reduce((total, { cents }) => total + cents, 0);
   const inPayouts = (status: PayoutStatus): number => sum(payouts.filter((payout) => payout.status === status));
 
@@ -51,6 +54,8 @@ export async function describeMoney(db: Db, user: Row<'users'>, pending: string,
     ['  On its way', inPayouts('processing'), 'Airwallex has it'],
     ['  Forfeited', -(forfeit?.availableCents ?? 0), 'under the minimum when the account was deleted'],
     ['  Settled', -sum(others), 'by the operator'],
+    ['  Taken over', sum(takenOver), 'the advance of another account of its mailbox'],
+    ['  Passed on', -sum(passedOn), 'an advance that another account of its mailbox has taken over'],
     ['  Advance', -advanceCents, 'paid beyond its rewards, and taken from the next ones'],
   ];
   const { payoutAccountType, payoutLast4 } = user;

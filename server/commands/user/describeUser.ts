@@ -3,6 +3,7 @@ import { tidyLine } from '../../../src/utils/domain/typedText';
 import { countOf } from '../../../src/utils/domain/wording';
 import { linkedAccounts, whatIsShared } from '../../features/accounts/links/links';
 import { lastFault } from '../../features/money/ledger/audit';
+import { isHeld } from '../../features/money/payouts/storedPayouts';
 import { recordsAbout, type ShownRecord } from '../../features/records/records';
 import { countsByStatus } from '../../features/submissions/lists';
 import type { Db, Row } from '../../platform/database/tables';
@@ -61,6 +62,8 @@ async function payoutLines(db: Db, userId: string, most: number): Promise<string
       payout.id,
       `${formatCents(payout.amountCents)}${payout.accountLast4 ? ` to ${payout.accountLast4}` : ''}`,
       status === 'requested' && `not yet sent${payout.lastFault ? ` (${payout.lastFault})` : ''}`,
+      isHeld({ status, ...payout }) && `waits for staff. ${payout.heldFor}`,
+      status === 'requested' && payout.calledOffAt && 'being called off',
       status === 'processing' && 'sent, and not yet paid',
       status === 'paid' && `paid ${paidAt ? minute(paidAt) : ''}`,
       status === 'failed' && `failed, and back in the balance ${failedAt ? minute(failedAt) : ''}`,

@@ -2,6 +2,7 @@ import type { Command } from 'commander';
 import { emailField } from '../../../src/utils/domain/schemas/account';
 import { noteField } from '../../../src/utils/domain/schemas/fields';
 import { changeAddress } from '../../features/accounts/changeAddress';
+import { cutLink } from '../../features/accounts/links/cutLink';
 import { setSuspended } from '../../features/accounts/suspension';
 import { commandActor } from '../../features/records/records';
 import type { Db, Row } from '../../platform/database/tables';
@@ -11,16 +12,20 @@ import { describeUser } from './describeUser';
 
 const USUAL_ROWS = 20;
 
+async function requireUser(db: Db, email: string): Promise<Row<'users'>> {
+  const user = await db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+  if (!user) throw new OperatorError(`No account has the address ${email}.`);
+  return user;
+}
+
 function withUser(email: string, work: (db: Db, user: Row<'users'>) => Promise<string>): Promise<void> {
-  return withDatabase(async (db) => {
-    const user = await db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
-    if (!user) throw new OperatorError(`No account has the address ${email}.`);
-    console.log(await work(db, user));
-  });
+  return withDatabase(async (db) => console.log(await work(db, await requireUser(db, email))));
 }
 
 export function userCommand(cli: Command): void {
-  const user = cli.command('user').description('look up, suspend or restore one account, or change its address');
+  const user = cli
+    .command('user')
+    .description('look up, suspend or restore one account, change its address or cut a link');
   const address = checked(emailField);
 
   user
@@ -55,6 +60,18 @@ export function userCommand(cli: Command): void {
           ? `${email} is restored.`
           : `${email} was not suspended.`,
       ),
+    );
+
+  user
+    .command('unlink')
+    .description('treat two linked accounts as two people, who share no limit, turn or warning')
+    .argument('<email>', "one account's address", address)
+    .argument('<other>', "the other's", address)
+    .action((email: string, other: string) =>
+      withUser(email, async (db, found) => {
+        await cutLink(db, commandActor(), found, await requireUser(db, other), new Date());
+        return `${email} and ${other} are no longer linked. A payout that waits for staff still needs: payout release`;
+      }),
     );
 
   user

@@ -99,6 +99,19 @@ export function withUserLocked<Result>(
   return inUsersTurn(db, userId, async (trx) => work(trx, await lockUser(trx, userId)));
 }
 
+/** The same for two users. They are locked in the order of their ids, so that two such transactions cannot deadlock. */
+export function withUsersLocked<Result>(
+  db: Db,
+  userIds: [string, string],
+  work: (trx: Trx) => Promise<Result>,
+): Promise<Result> {
+  const [first, second] = userIds.toSorted() as [string, string];
+  return withUserLocked(db, first, async (trx) => {
+    await lockUser(trx, second);
+    return work(trx);
+  });
+}
+
 /** The guard has checked this already, but a deletion may have won the lock since. */
 export function requireOpenAccount(user: LockedUser): void {
   if (user.deletionRequestedAt) throw accountClosing();

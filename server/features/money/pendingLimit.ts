@@ -22,6 +22,11 @@ export function pendingLimitCents(budgetCents: number): number {
   return Math.max(Math.floor(budgetCents / BUDGET_SHARES), LEAST_LIMIT_CENTS);
 }
 
+/** A single submission may be of any size. */
+export function isOverPendingLimit(otherCents: number, rewardCents: number, budgetCents: number): boolean {
+  return otherCents > 0 && otherCents + rewardCents > pendingLimitCents(budgetCents);
+}
+
 const selectPending = prepared((db, { userId }: { userId: string }) =>
   db
     .selectFrom('users')
@@ -51,7 +56,7 @@ export async function refusePastPendingLimit(trx: Trx, reservation: Reservation,
     accounts.push(...(await pendingOfPerson(trx, userId)).filter(({ id }) => id !== userId));
   }
   const otherCents = accounts.reduce((sum, { pendingCents }) => sum + pendingCents, -replacedCents);
-  if (otherCents === 0 || otherCents + rewardCents <= pendingLimitCents(budgetCents)) return;
+  if (!isOverPendingLimit(otherCents, rewardCents, budgetCents)) return;
 
   // This refusal promises that a review will make room, so a budget that has none is named first.
   const budget = await readBudget(trx);

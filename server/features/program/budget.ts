@@ -15,7 +15,8 @@ const LOW_ABOVE_PERCENT = 70;
 const SPENT_ABOVE_PERCENT = 90;
 /** Stands in for a Shelfie's reward in a program whose Shelfies earn nothing. */
 const SMALL_REWARD_CENTS = 25;
-const REWARD_EVENTS: LedgerEvent[] = ['submitted', 'approved', 'rejected', 'deleted', 'reopened'];
+/** Only these can be refused. Any other tells of money that has gone already. */
+export const REWARD_EVENTS: LedgerEvent[] = ['submitted', 'approved', 'rejected', 'deleted', 'reopened'];
 
 export const BUDGET_COLUMNS = ['budgetCents', 'budgetUsedCents'] as const;
 const FUNDS_COLUMNS = [...BUDGET_COLUMNS, 'budgetAlert', 'shelfieRewardCents', 'rewardCapCents'] as const;
@@ -24,9 +25,11 @@ type Funds = Pick<Row<'program'>, (typeof FUNDS_COLUMNS)[number]>;
 
 export type Budget = { budgetCents: number; usedCents: number };
 
-/** What a budget counts: every pending and approved reward. It reads all submissions. */
+/** What a budget counts: every pending and approved reward, and advances, written off or not. It reads all submissions. */
 export const rewardsStanding = sql<number>`(
-  select coalesce(sum("rewardCents"), 0) from submissions where status in ('pending', 'approved'))`;
+  (select coalesce(sum("rewardCents"), 0) from submissions where status in ('pending', 'approved'))
+  + (select coalesce(sum("amountCents"), 0) from advances)
+  + (select coalesce(sum("amountCents"), 0) from settlements where "amountCents" > 0))`;
 
 export async function readBudget(db: Db): Promise<Budget | null> {
   const row = await db.selectFrom('program').select(BUDGET_COLUMNS).executeTakeFirst();
@@ -97,14 +100,14 @@ const netChanges = new WeakMap<Trx, number>();
 
 /** A transaction is judged by its net change, so a correction that asks for no more is taken however little is left. */
 export function countAgainstBudget(trx: Trx, event: LedgerEvent, changeCents: number, now: Date): void {
-  if (!REWARD_EVENTS.includes(event)) return;
   const cents = (netChanges.get(trx) ?? 0) + changeCents;
   netChanges.set(trx, cents);
   lockProgramLast(trx, async () => {
     if (cents === 0 || (cents > 0 && (await tryToCommitWith(trx, uneventfulIncrease(cents))))) return;
     const [funds] = await addToUsed(trx, { cents });
     if (!funds) return;
-    if (cents > 0 && roomIn(funds) < 0) throw budgetSpent(event, cents, Math.max(roomIn(funds) + cents, 0));
+    if (cents > 0 && roomIn(funds) < 0 && REWARD_EVENTS.includes(event))
+      throw budgetSpent(event, cents, Math.max(roomIn(funds) + cents, 0));
     await updateAlert(trx, funds, now);
   });
 }

@@ -40,3 +40,11 @@ export async function restoreSnapshot(context: Context, snapshot: Snapshot): Pro
   });
   context.reconciliation = {};
 }
+
+/** Does `work` after a backup, and then restores that backup. */
+export async function forgetting<Result>(server: { context: Context }, work: () => Promise<Result>): Promise<Result> {
+  const backup = await takeSnapshot(server.context);
+  const result = await work();
+  await restoreSnapshot(server.context, backup);
+  return result;
+}

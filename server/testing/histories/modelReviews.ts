@@ -2,16 +2,18 @@ import type { ModelShopper } from './modelShopper';
 import { type ModelProgram, type ModelSubmission, TERMS, total, type Verdict } from './moneyModel';
 
 export function approvalVerdict(
-  { items, status, rewardCents }: ModelSubmission,
+  submission: ModelSubmission,
   declined: number[],
   grantedCents: number,
   program: ModelProgram,
 ): Verdict {
+  const { items, status, rewardCents } = submission;
   const accepted = items.filter((_item, index) => !declined.includes(index));
   const mostCents = total(accepted.map(({ quantity }) => quantity)) * TERMS.rewardCapCents;
   if (accepted.length === 0 || declined.some((index) => index >= items.length) || grantedCents > mostCents)
     return 'invalid';
-  return status === 'pending' ? program.budgetVerdict(grantedCents - rewardCents) : 'already_handled';
+  const addedCents = grantedCents - rewardCents - program.repaidCents(submission, grantedCents);
+  return status === 'pending' ? program.budgetVerdict(addedCents) : 'already_handled';
 }
 
 /** A withdrawal takes the whole balance, so it takes the money of every approval before it. */

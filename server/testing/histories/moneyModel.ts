@@ -51,7 +51,7 @@ export function modelItem({ priceCents, ...item }: Omit<ModelItem, 'rewardCents'
 /** What all shoppers share. Like a balance, what is used of the budget follows from what has happened. */
 export class ModelProgram {
   constructor(
-    readonly shoppers: { submissions: ModelSubmission[] }[],
+    readonly shoppers: { submissions: ModelSubmission[]; netCents: number }[],
     readonly budgetCents: number | null,
   ) {}
 
@@ -60,7 +60,14 @@ export class ModelProgram {
   }
 
   get usedCents(): number {
-    return total(this.standing.map(({ rewardCents }) => rewardCents));
+    const advanceCents = total(this.shoppers.map(({ netCents }) => Math.max(-netCents, 0)));
+    return total(this.standing.map(({ rewardCents }) => rewardCents)) + advanceCents;
+  }
+
+  /** What of a reward for this submission would pay off its owner's advance, which the budget has counted already. */
+  repaidCents(submission: ModelSubmission, grantedCents: number): number {
+    const owner = this.shoppers.find(({ submissions }) => submissions.includes(submission));
+    return Math.min(Math.max(-(owner?.netCents ?? 0), 0), grantedCents);
   }
 
   budgetVerdict(addedCents: number): Verdict {

@@ -19,7 +19,7 @@ export async function heldPayoutIds({ context }: TestServer, shoppers: Shopper[]
   return unsent.map(({ id }) => id).filter((id) => !attempts.some(({ payoutId }) => payoutId === id));
 }
 
-/** Once everything has settled. A restore may have a payout told of twice, but never not at all. */
+/** Once everything has settled. After a restore, what may have been told of already is not. */
 export function checkMail({ account, model }: Shopper, mail: Mail[]): void {
   const toldCount = mail.filter(({ to, subject }) => to === account.user.email && subject.endsWith('been paid')).length;
   const paidCount = model.payouts.filter(({ status }) => status === 'paid').length;

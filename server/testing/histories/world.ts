@@ -109,7 +109,7 @@ export class World {
 
     for (const shopper of this.shoppers) {
       await checkSettled(this, shopper, this.transfers().filter(isLive));
-      checkMail(shopper, this.mail);
+      if (!this.reached.has('restored')) checkMail(shopper, this.mail);
     }
     const { mismatches, budgetMismatch, stuckPayouts } = await audit(this.server.context.db, this.server.clock.now());
     assert.deepEqual([budgetMismatch, ...mismatches, ...stuckPayouts], [null]);

@@ -10,6 +10,7 @@ import { AirwallexRefusal } from '../../../platform/services/airwallex/transport
 import { SECOND_MS } from '../../../platform/time';
 import { readUser, withUserLocked } from '../users';
 import { addLinkKey } from './links';
+import { markPaidTo } from './person';
 
 // Account numbers are few enough to try them all, so their hash is keyed, with Airwallex's API key. That is on every
 // machine and not in the database, and whoever has it can ask Airwallex for the numbers anyway.
@@ -18,10 +19,17 @@ export function secretIdOf(airwallex: AirwallexClient): string {
   return airwallex.keyedHash('secret id').slice(0, 16);
 }
 
+type SavedBank = BankNumbers & { userId: string; beneficiaryId: string };
+
 /** Under the user's lock. Banks ignore leading zeros. */
-export function addBankKey(trx: Db, { airwallex, now }: Context, userId: string, bank: BankNumbers): Promise<void> {
+export async function addBankKey(trx: Db, { airwallex, now }: Context, bank: SavedBank): Promise<string> {
+  const { userId, beneficiaryId } = bank;
   const linkKey = airwallex.keyedHash(`bank account ${bank.routingNumber} ${bank.accountNumber.replace(/^0+/, '')}`);
-  return addLinkKey(trx, { userId, linkKey, kind: 'bank', secretId: secretIdOf(airwallex) }, now());
+  const saved = { secretId: secretIdOf(airwallex), beneficiaryId };
+  if (!(await addLinkKey(trx, { userId, linkKey, kind: 'bank', ...saved }, now()))) {
+    await trx.updateTable('linkKeys').set(saved).where('userId', '=', userId).where('linkKey', '=', linkKey).execute();
+  }
+  return linkKey;
 }
 
 const OUTAGE_STATUSES = [401, 408, 429];
@@ -38,24 +46,45 @@ function isWithheld(error: unknown): boolean {
   return error instanceof AirwallexRefusal && (error.status === 403 || error.isNotFound || error.isValidationFailure);
 }
 
+/** Asks Airwallex for the numbers if their key is not on record. Undefined when it will not give them. */
+export async function bankKeyOf(context: Context, userId: string, beneficiaryId: string): Promise<string | undefined> {
+  const { db, airwallex } = context;
+  const known = await db
+    .selectFrom('linkKeys')
+    .select('linkKey')
+    .where('userId', '=', userId)
+    .where('beneficiaryId', '=', beneficiaryId)
+    .where('secretId', '=', secretIdOf(airwallex))
+    .executeTakeFirst();
+  if (known) return known.linkKey;
+
+  const bank = await airwallex.getBankNumbers(beneficiaryId).catch((error: unknown) => {
+    if (!isWithheld(error)) throw error;
+  });
+  if (!bank) return undefined;
+  return withUserLocked(db, userId, async (trx, user) => {
+    if (user.deletedAt) return undefined;
+    const linkKey = await addBankKey(trx, context, { ...bank, userId, beneficiaryId });
+    const payouts = trx.selectFrom('payouts').select('id').where('userId', '=', userId);
+    if (await payouts.where('beneficiaryId', '=', beneficiaryId).executeTakeFirst())
+      await markPaidTo(trx, userId, beneficiaryId);
+    return linkKey;
+  });
+}
+
 async function keyBankAccount(context: Context, job: Job): Promise<JobOutcome> {
-  const { db, airwallex, log, settings } = context;
+  const { db, log, settings } = context;
   const { id, payoutAccountId } = await readUser(db, job.subject);
-  if (!payoutAccountId) return 'done';
-  let bank: BankNumbers | undefined;
   try {
-    bank = await airwallex.getBankNumbers(payoutAccountId);
+    if (!payoutAccountId || (await bankKeyOf(context, id, payoutAccountId))) return 'done';
   } catch (error) {
-    if (!isWithheld(error)) return outcomeOfAirwallexFault(log, job, error);
+    return outcomeOfAirwallexFault(log, job, error);
   }
-  if (bank) await withUserLocked(db, id, async (trx, user) => user.deletedAt ?? addBankKey(trx, context, id, bank));
-  else {
-    // A trial's stand-in keeps no numbers, so there this is to be expected.
-    log[settings.mode === 'live' ? 'warn' : 'info'](
-      { userId: id },
-      'Airwallex did not give the numbers of a bank account, which links no one until saved again',
-    );
-  }
+  // A trial's stand-in keeps no numbers, so there this is to be expected.
+  log[settings.mode === 'live' ? 'warn' : 'info'](
+    { userId: id },
+    'Airwallex did not give the numbers of a bank account, which links no one until saved again',
+  );
   return 'done';
 }
 
@@ -65,7 +94,9 @@ async function stageUnkeyedAccounts({ db, airwallex, now }: Context): Promise<vo
     .selectFrom('users')
     .select('id')
     .where('payoutAccountId', 'is not', null)
-    .where(({ not, exists, ref }) => not(exists(keys.where('userId', '=', ref('users.id')))))
+    .where(({ not, exists, ref }) =>
+      not(exists(keys.where('userId', '=', ref('users.id')).where('beneficiaryId', '=', ref('users.payoutAccountId')))),
+    )
     .execute();
   await stageJobs(
     db,
@@ -77,7 +108,7 @@ async function stageUnkeyedAccounts({ db, airwallex, now }: Context): Promise<vo
 const keying = jobSweep('bank links', 5 * SECOND_MS, [{ kind: 'key bank account', run: keyBankAccount }]);
 const started = new WeakSet<AirwallexClient>();
 
-/** Keys the bank accounts that were saved by 0.1.0 or under another API key. The cause of that work is a start. */
+/** Keys the bank accounts that were saved by an earlier release or under another API key. The cause of that work is a start. */
 export const bankKeyingSweep: Sweep = {
   ...keying,
   async run(context, stopping, progressed) {

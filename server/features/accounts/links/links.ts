@@ -1,4 +1,4 @@
-import type { Insertable } from 'kysely';
+import { type Insertable, type RawBuilder, sql } from 'kysely';
 import type { LinkedAccount } from '../../../../src/utils/domain/schemas/staff';
 import { prepared } from '../../../platform/database/prepared';
 import type { Db, Tables } from '../../../platform/database/tables';
@@ -19,7 +19,7 @@ export async function noteAccountChanged(db: Db, userId: string, now: Date): Pro
 }
 
 /** An account keeps its keys until it is erased, so a new address or bank account sheds no link. */
-export async function addLinkKey(db: Db, key: Insertable<Tables['linkKeys']>, now: Date): Promise<void> {
+export async function addLinkKey(db: Db, key: Insertable<Tables['linkKeys']>, now: Date): Promise<boolean> {
   const added = await db
     .insertInto('linkKeys')
     .values(key)
@@ -27,10 +27,20 @@ export async function addLinkKey(db: Db, key: Insertable<Tables['linkKeys']>, no
     .returning('userId')
     .executeTakeFirst();
   if (added) await noteAccountChanged(db, key.userId, now);
+  return added !== undefined;
 }
 
-export function addMailboxKey(db: Db, userId: string, email: string, now: Date): Promise<void> {
-  return addLinkKey(db, { userId, linkKey: mailboxKey(email), kind: 'mailbox', secretId: null }, now);
+export async function addMailboxKey(db: Db, userId: string, email: string, now: Date): Promise<void> {
+  const isNew = await addLinkKey(db, { userId, linkKey: mailboxKey(email), kind: 'mailbox', secretId: null }, now);
+  if (isNew && (await db.selectFrom('advanceKeys').select('userId').limit(1).executeTakeFirst())) {
+    await stageJobs(db, [{ kind: 'follow advance', subject: userId }], now);
+  }
+}
+
+/** Whether staff have not cut the link between this account and the one in that column. */
+export function isUncut(userId: string, otherColumn: string): RawBuilder<boolean> {
+  return sql`not exists (select 1 from "cutLinks" as cut
+    where cut."userId" = ${userId} and cut."otherId" = ${sql.ref(otherColumn)})`;
 }
 
 /** A row for each key that another account shares with this one. */
@@ -39,7 +49,8 @@ export function linksOf(db: Db, userId: string) {
     .selectFrom('linkKeys as own')
     .innerJoin('linkKeys as other', 'other.linkKey', 'own.linkKey')
     .where('own.userId', '=', userId)
-    .where('other.userId', '<>', userId);
+    .where('other.userId', '<>', userId)
+    .where(isUncut(userId, 'other.userId'));
 }
 
 const selectLinkedIds = prepared((db, { userId }: { userId: string }) =>

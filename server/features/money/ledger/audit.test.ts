@@ -12,6 +12,8 @@ test('adds up what is pending, available, on its way and paid', async () => {
   expect(await scene.audit()).toEqual({
     totals: { users: 4, pendingCents: 80, availableCents: 700, onItsWayCents: 1100, paidCents: 1200 },
     mismatches: [],
+    heldPayouts: [],
+    unsendable: [],
     budgetMismatch: null,
     stuckPayouts: [],
     owedToErased: [],

@@ -2,6 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Db, Row } from '../../../platform/database/tables';
 import { DAY_MS, HOUR_MS, shifted } from '../../../platform/time';
 import { rewardsStanding } from '../../program/budget';
+import { findHeldPayouts, type HeldPayout, isHeld } from '../payouts/storedPayouts';
 import { findUnsendable, type Unsendable } from './unsendable';
 
 // A transfer is normally made within seconds, and paid within two business days.
@@ -38,6 +39,8 @@ export type Audit = {
   /** The budget's running total, if it is not what the submissions add up to. */
   budgetMismatch: { storedCents: number | null; countedCents: number } | null;
   stuckPayouts: StuckPayout[];
+  /** They wait for staff, and are not among the stuck. */
+  heldPayouts: HeldPayout[];
   /** Payments that a bank returned after their account was erased. */
   owedToErased: Unsettled[];
   /** Payments for rewards that the database does not hold, as after a restore. */
@@ -65,6 +68,10 @@ const findMismatches = sql<Mismatch>`
       select "userId", 0, 0, 0, 0, 0, -"amountCents" from payouts where status <> 'failed'
       union all
       select "userId", 0, 0, 0, 0, 0, "amountCents" from settlements
+      union all
+      select "fromUserId", 0, 0, 0, 0, 0, "amountCents" from "advanceMoves"
+      union all
+      select "toUserId", 0, 0, 0, 0, 0, -"amountCents" from "advanceMoves"
       union all
       select "userId", 0, 0, 0, -"amountCents", 0, 0 from advances
     ) as amounts
@@ -94,13 +101,15 @@ const findOwedToErased = sql<Unsettled>`
   select id, email, "availableCents" as "amountCents", ${lastTransfer(sql`status = 'failed'`)} as "transferId"
   from users where "deletedAt" is not null and "availableCents" > 0`;
 
+/** For a row of `users`. */
+export const unsentCents = sql<number>`(select coalesce(sum(payouts."amountCents"), 0) from payouts
+  where payouts."userId" = users.id and status = 'requested' and "providerRef" is null)`;
+
 /** Leaves out unsent payouts: while there is an advance they are called off, and their money pays it off. */
 export const findAdvances = sql<Unsettled>`
   select * from (
-    select id, email, ${lastTransfer(sql`status <> 'failed'`)} as "transferId", advances."amountCents" - (
-      select coalesce(sum(payouts."amountCents"), 0) from payouts
-      where payouts."userId" = users.id and status = 'requested' and "providerRef" is null
-    ) as "amountCents"
+    select id, email, ${lastTransfer(sql`status <> 'failed'`)} as "transferId",
+      advances."amountCents" - ${unsentCents} as "amountCents"
     from advances join users on users.id = advances."userId"
   ) as sent where "amountCents" > 0`;
 
@@ -137,7 +146,8 @@ export async function audit(db: Db, now: Date): Promise<Audit> {
     totals: (await addUp.execute(db)).rows[0] as Totals,
     mismatches: (await findMismatches.execute(db)).rows,
     budgetMismatch: (await findBudgetMismatch.execute(db)).rows[0] ?? null,
-    stuckPayouts: await findStuckPayouts(db, now),
+    stuckPayouts: (await findStuckPayouts(db, now)).filter((payout) => !isHeld(payout)),
+    heldPayouts: await findHeldPayouts(db),
     owedToErased: (await findOwedToErased.execute(db)).rows,
     advances: (await findAdvances.execute(db)).rows,
     unsendable: await findUnsendable(db, now),

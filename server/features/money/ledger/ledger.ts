@@ -2,8 +2,9 @@ import { takeLock } from '../../../platform/database/locks';
 import { inOneTrip, prepared } from '../../../platform/database/prepared';
 import type { Db, Row, Trx } from '../../../platform/database/tables';
 import type { LedgerEvent } from '../../../platform/database/tables/money';
+import { stageJobs } from '../../../platform/jobs/jobs';
 import { type BalanceChange, moveBalances } from '../../accounts/wallet';
-import { countAgainstBudget } from '../../program/budget';
+import { countAgainstBudget, REWARD_EVENTS } from '../../program/budget';
 
 /** A submission, payout or settlement, and the amount of it that moves. */
 type Subject = { id: string; userId: string; amountCents: number };
@@ -31,6 +32,23 @@ export async function advanceCentsOf(db: Db, userId: string): Promise<number> {
 async function setAdvance(trx: Trx, userId: string, amountCents: number): Promise<void> {
   await trx.deleteFrom('advances').where('userId', '=', userId).execute();
   if (amountCents > 0) await trx.insertInto('advances').values({ userId, amountCents }).execute();
+  else await trx.deleteFrom('advanceKeys').where('userId', '=', userId).execute();
+}
+
+const selectAdvances = prepared((db, { userId }: { userId: string }) =>
+  db.selectNoFrom((query) => [
+    query.selectFrom('advances').select('amountCents').where('userId', '=', userId).as('ownCents'),
+    query.selectFrom('advanceKeys').select('userId').where('userId', '<>', userId).limit(1).as('otherHolderId'),
+  ]),
+);
+
+/** Gives the user's own advance, and has any other account's looked at, which this money may have to pay off too. */
+async function beforeCredit(trx: Trx, event: LedgerEvent, userId: string, now: Date): Promise<number> {
+  const [found] = await selectAdvances(trx, { userId });
+  const mayBeOthers =
+    event === 'approved' ? found?.otherHolderId : event === 'returned' || event === 'advance_passed_on';
+  if (mayBeOthers) await stageJobs(trx, [{ kind: 'follow advance', subject: userId }], now);
+  return found?.ownCents ?? 0;
 }
 
 const selectEntries = prepared((db, { id }: { id: string }) =>
@@ -52,7 +70,8 @@ async function post(
   { pendingCents = 0, availableCents = 0, shortfallCents = 0, round = 0 }: Posting,
   now: Date,
 ): Promise<void> {
-  const advanceCents = availableCents > 0 || shortfallCents > 0 ? await advanceCentsOf(trx, userId) : 0;
+  let advanceCents = shortfallCents > 0 ? await advanceCentsOf(trx, userId) : 0;
+  if (availableCents > 0) advanceCents = await beforeCredit(trx, event, userId, now);
   const advanceChange = shortfallCents - Math.min(advanceCents, Math.max(availableCents, 0));
   if (advanceChange !== 0) await setAdvance(trx, userId, advanceCents + advanceChange);
   const createdAt = now.toISOString();
@@ -63,7 +82,15 @@ async function post(
     ),
     moveBalances(trx, { userId, pendingCents, availableCents: availableCents + advanceChange }),
   );
-  if (typeof program?.budgetCents === 'number') countAgainstBudget(trx, event, pendingCents + availableCents, now);
+  if (typeof program?.budgetCents !== 'number') return;
+  const rewardChange = REWARD_EVENTS.includes(event) ? pendingCents + availableCents : 0;
+  const writtenOffCents = event === 'settled' ? Math.max(availableCents, 0) : 0;
+  const usedChange = rewardChange + advanceChange + writtenOffCents;
+  if (usedChange !== 0) countAgainstBudget(trx, event, usedChange, now);
+}
+
+function debit(amountCents: number, balanceCents: number): Posting {
+  return { availableCents: -amountCents, shortfallCents: Math.max(amountCents - balanceCents, 0) };
 }
 
 /**
@@ -102,13 +129,14 @@ export const ledger = {
 
   /** A withdrawal that Airwallex has already made, and that may be more than the `balanceCents` on record. */
   recordWithdrawn: (trx: Trx, payout: Subject, balanceCents: number, now: Date): Promise<void> =>
-    post(
-      trx,
-      'withdrawn',
-      payout,
-      { availableCents: -payout.amountCents, shortfallCents: Math.max(payout.amountCents - balanceCents, 0) },
-      now,
-    ),
+    post(trx, 'withdrawn', payout, debit(payout.amountCents, balanceCents), now),
+
+  /** `balanceCents` is that of the account which takes it over, and pays what it can at once. */
+  async moveAdvance(trx: Trx, move: Row<'advanceMoves'>, balanceCents: number, now: Date): Promise<void> {
+    const { id, fromUserId, toUserId, amountCents } = move;
+    await post(trx, 'advance_passed_on', { id, userId: fromUserId }, { availableCents: amountCents }, now);
+    await post(trx, 'advance_taken_over', { id, userId: toUserId }, debit(amountCents, balanceCents), now);
+  },
 
   refund: (trx: Trx, payout: Subject, now: Date): Promise<void> =>
     post(trx, 'returned', payout, { availableCents: payout.amountCents }, now),

@@ -60,7 +60,7 @@ export async function savePayoutAccount(
   const saved = await withUserLocked(context.db, userId, async (trx, user) => {
     if (user.deletedAt) return retireBeneficiary(trx, { id: userId, payoutAccountId }, context.now());
     if (user.payoutAccountId !== payoutAccountId) await retireBeneficiary(trx, user, context.now());
-    await addBankKey(trx, context, userId, account);
+    await addBankKey(trx, context, { ...account, userId, beneficiaryId: payoutAccountId });
     const payoutLast4 = account.accountNumber.slice(-4);
     await queueNotice(trx, { kind: 'bank_account', userId, subject: payoutLast4 }, context.now());
     return setPayoutAccount(trx, userId, { payoutAccountId, payoutLast4, payoutAccountType: account.accountType });

@@ -1,23 +1,30 @@
 import type { Trx } from '../../../platform/database/tables';
 import type { PayoutRefusal } from '../../../platform/database/tables/money';
+import type { Timestamp } from '../../../platform/time';
 import { queueNotice } from '../../notices/queue';
 import { ledger } from '../ledger/ledger';
 import type { PayoutRow } from './storedPayouts';
 
 /** `failureReason` is for the shopper. */
-export type Failure = { failureReason: string | null; refusal?: PayoutRefusal };
+export type Failure = { failureReason: string | null; refusal?: PayoutRefusal; failedAt?: Timestamp };
 
 export const ALREADY_PAID: Failure = { failureReason: 'An earlier payout had already sent this money, or part of it.' };
 export const CALLED_OFF: Failure = { failureReason: "The program's staff called it off.", refusal: 'called_off' };
 
 /** The only way that money goes back. Failed is final, so it goes back once. */
-export async function refundPayout(trx: Trx, payout: PayoutRow, failure: Failure, now: Date): Promise<void> {
+export async function refundPayout(
+  trx: Trx,
+  payout: PayoutRow,
+  failure: Failure,
+  now: Date,
+  isNews = true,
+): Promise<void> {
   if (payout.status === 'failed') return;
   await trx
     .updateTable('payouts')
-    .set({ status: 'failed', ...failure, failedAt: now.toISOString(), nextCheckAt: null })
+    .set({ status: 'failed', failedAt: now.toISOString(), ...failure, nextCheckAt: null })
     .where('id', '=', payout.id)
     .execute();
   await ledger.refund(trx, payout, now);
-  await queueNotice(trx, { kind: 'payout_failed', userId: payout.userId, subject: payout.id }, now);
+  if (isNews) await queueNotice(trx, { kind: 'payout_failed', userId: payout.userId, subject: payout.id }, now);
 }

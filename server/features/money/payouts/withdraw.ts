@@ -6,6 +6,7 @@ import { type PayoutTerms, withdrawalProblem, withdrawalTerms } from '../../../.
 import type { Context } from '../../../platform/context';
 import type { Row, Trx } from '../../../platform/database/tables';
 import { ApiError, notFound, signedOut } from '../../../platform/http/apiError';
+import { markPaidTo } from '../../accounts/links/person';
 import type { Caller } from '../../accounts/signIn/sessions';
 import { readUser, requireNotSuspended, withUserLocked } from '../../accounts/users';
 import { ledger } from '../ledger/ledger';
@@ -45,6 +46,7 @@ export async function debitForPayout(
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirstOrThrow(notFound);
+  await markPaidTo(trx, user.id, user.payoutAccountId as string);
   await ledger.withdraw(trx, payout, now);
   return payout;
 }

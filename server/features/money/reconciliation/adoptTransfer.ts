@@ -2,8 +2,10 @@ import { z } from 'zod';
 import type { Trx } from '../../../platform/database/tables';
 import { sha256 } from '../../../platform/hash';
 import type { Transfer } from '../../../platform/services/airwallex/transfers';
+import { addPaidBankKey } from '../../accounts/links/person';
 import { readUser, withUserLocked } from '../../accounts/users';
 import { addNamelessAccount } from '../../accounts/wallet';
+import { keepWithAdvance } from '../advances/advanceKeys';
 import { ledger } from '../ledger/ledger';
 import { ALREADY_PAID, refundPayout } from '../payouts/refund';
 import { findPayout, type PayoutContext, type PayoutRow, payoutsNamedBy } from '../payouts/storedPayouts';
@@ -34,7 +36,19 @@ async function insertPayout(trx: Trx, id: string, userId: string, transfer: Tran
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  await ledger.recordWithdrawn(trx, payout, user.availableCents, now);
+  await ledger.recordWithdrawn(trx, payout, user.availableCents, new Date(transfer.createdAt));
+
+  const { mailboxHash, bankHash } = transfer;
+  if (bankHash && !user.deletedAt) await addPaidBankKey(trx, userId, bankHash, now);
+  const hashes = [
+    ['mailbox', mailboxHash],
+    ['bank', bankHash],
+  ] as const;
+  await keepWithAdvance(
+    trx,
+    userId,
+    hashes.flatMap(([kind, hash]) => (hash ? { kind, hash } : [])),
+  );
   return payout;
 }
 
@@ -56,7 +70,8 @@ export async function adoptTransfer(
     const namesake = named.find(({ id }) => id === transfer.requestId);
     const id = namesake || !z.uuid().safeParse(transfer.requestId).success ? idFrom(transfer) : transfer.requestId;
     const adopted = await insertPayout(trx, id, userId, transfer, now());
-    await followTransfer(trx, adopted, transfer, now());
+    // The database that made the transfer has told of it.
+    await followTransfer(trx, adopted, transfer, now(), false);
     // Asked for again after a restore, for another amount. Its request id is spent.
     if (namesake?.userId === userId && namesake.status === 'requested' && !namesake.providerRef) {
       await refundPayout(trx, namesake, ALREADY_PAID, now());

@@ -2,17 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../platform/time';
 import { runCommand } from '../../../testing/command';
-import { restoreSnapshot, takeSnapshot } from '../../../testing/database/snapshot';
+import { forgetting } from '../../../testing/database/snapshot';
 import { fundedShopper, PayoutScene } from '../../../testing/payoutScene';
 import { ANSWERS } from '../../../testing/standIns/airwallexAnswers';
-
-/** Does `work` after a backup, and then restores that backup. */
-async function forgetting(scene, work) {
-  const backup = await takeSnapshot(scene.server.context);
-  const result = await work();
-  await restoreSnapshot(scene.server.context, backup);
-  return result;
-}
 
 const command = (scene, ...args) => runCommand(args, scene.server.environment);
 const sentDollars = (scene) => scene.airwallex.books.transfers().map((transfer) => transfer.transfer_amount);
@@ -27,7 +19,7 @@ function addTransfer(scene, changes) {
 describe('after a restore', () => {
   test('a forgotten withdrawal becomes a payout again, under its own id, and leaves the balance', async () => {
     const scene = await PayoutScene.ready();
-    await forgetting(scene, () => scene.withdraw());
+    await forgetting(scene.server, () => scene.withdraw());
     await scene.server.sweep();
     await scene.expectStatus('processing');
     const again = await scene.shopper.ok('POST', '/payouts', { id: scene.transfer.request_id });
@@ -37,7 +29,7 @@ describe('after a restore', () => {
 
   test('nothing is sent until the listing succeeds, and a withdrawal made meanwhile is called off', async () => {
     const scene = await PayoutScene.ready();
-    await forgetting(scene, () => scene.withdraw());
+    await forgetting(scene.server, () => scene.withdraw());
     scene.airwallex.injectFault('listTransfers', ANSWERS.outage, Infinity);
     await scene.shopper.earn(300, await scene.server.reviewer());
     await scene.withdraw();
@@ -57,7 +49,7 @@ describe('after a restore', () => {
 
   test('a withdrawal sent again under its old id, for more, is not taken for the old transfer', async () => {
     const scene = await PayoutScene.ready();
-    await forgetting(scene, () => scene.withdraw());
+    await forgetting(scene.server, () => scene.withdraw());
     await scene.shopper.earn(300, await scene.server.reviewer());
     await scene.shopper.ok('POST', '/payouts', { id: scene.transfer.request_id });
     await scene.server.sweep();
@@ -68,7 +60,7 @@ describe('after a restore', () => {
   test('a payout that was unsent in the backup, then refused and withdrawn again, is not sent as well', async () => {
     const scene = await PayoutScene.ready();
     await scene.shopper.withdraw();
-    await forgetting(scene, async () => {
+    await forgetting(scene.server, async () => {
       scene.airwallex.injectFault('createTransfer', ANSWERS.refusal);
       await scene.server.sweep();
       await scene.withdraw();
@@ -81,7 +73,7 @@ describe('after a restore', () => {
 
   test('money that an unsent payout is about to give back is neither named by the audit nor written off', async () => {
     const scene = await PayoutScene.ready();
-    await forgetting(scene, async () => {
+    await forgetting(scene.server, async () => {
       await scene.shopper.earn(300, await scene.server.reviewer());
       await scene.withdraw();
     });
@@ -98,7 +90,7 @@ describe('after a restore', () => {
     const scene = await PayoutScene.ready();
     const reviewer = await scene.server.reviewer();
     const { id } = await scene.shopper.claim();
-    await forgetting(scene, async () => {
+    await forgetting(scene.server, async () => {
       await reviewer.ok('POST', `/review/${id}/approve`);
       await scene.withdraw();
     });
@@ -112,7 +104,7 @@ describe('after a restore', () => {
 
   test('the transfer of a shopper who joined after the backup is recorded, and named until it is settled', async () => {
     const scene = await PayoutScene.ready();
-    const { user } = await forgetting(scene, async () => {
+    const { user } = await forgetting(scene.server, async () => {
       const newcomer = await fundedShopper(scene.server, 1005);
       await newcomer.withdraw();
       await scene.server.sweep();
@@ -130,7 +122,7 @@ describe('after a restore', () => {
   test('a call that was still running at the start is found an hour later', async () => {
     const scene = await PayoutScene.ready();
     scene.airwallex.injectFault('createTransfer', 'late');
-    await forgetting(scene, () => scene.withdraw());
+    await forgetting(scene.server, () => scene.withdraw());
     await scene.server.sweep();
     scene.airwallex.finishLateCalls();
     await scene.pass(HOUR_MS);

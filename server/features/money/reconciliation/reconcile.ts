@@ -1,10 +1,13 @@
 import { formatCents } from '../../../../src/utils/domain/money';
 import type { Db } from '../../../platform/database/tables';
 import type { Transfer } from '../../../platform/services/airwallex/transfers';
-import type { Timestamp } from '../../../platform/time';
+import { DAY_MS, shifted, type Timestamp } from '../../../platform/time';
+import { passOnAdvances } from '../advances/followMailbox';
 import { type PayoutContext, type PayoutRow, payoutsNamedBy } from '../payouts/storedPayouts';
 import { accountsFor, applyTransfer, hasFailed } from '../transfers/applyTransfer';
 import { adoptTransfer } from './adoptTransfer';
+import { isNews } from './lastTold';
+import { listOwnTransfers, type OwnTransfer } from './ownTransfers';
 
 export type Reconciliation = {
   transferCount: number;
@@ -16,7 +19,7 @@ export type Reconciliation = {
   problems: string[];
 };
 
-type Differences = { unaccounted: Transfer[]; behind: [PayoutRow, Transfer][]; problems: string[] };
+type Differences = { unaccounted: OwnTransfer[]; behind: [PayoutRow, Transfer][]; problems: string[] };
 
 /** No transfer is older than the first account. A backup can be older than that, but not than its program. */
 async function firstPossibleTransfer(db: Db, now: Date): Promise<Timestamp> {
@@ -29,7 +32,7 @@ function isBehind(payout: PayoutRow, transfer: Transfer): boolean {
   return !payout.providerRef || hasFailed(transfer) || (transfer.status === 'PAID' && payout.status !== 'paid');
 }
 
-function compare(transfer: Transfer, payouts: PayoutRow[], { unaccounted, behind, problems }: Differences): void {
+function compare(transfer: OwnTransfer, payouts: PayoutRow[], { unaccounted, behind, problems }: Differences): void {
   const payout = payouts.find((known) => accountsFor(known, transfer));
   if (payout?.providerRef && payout.amountCents !== transfer.amountCents) {
     const [recorded, sent] = [payout, transfer].map(({ amountCents }) => formatCents(amountCents));
@@ -54,15 +57,15 @@ async function payoutsByTransfer(db: Db): Promise<Map<string | null, string>> {
 /** Reads the transfer again first: a payout may have been refunded since it was listed. */
 async function adoptIfStillUnaccounted(
   context: PayoutContext,
-  listed: Transfer,
-  result: Reconciliation,
+  listed: OwnTransfer,
+  result: Pick<Reconciliation, 'adoptedCount' | 'problems'>,
 ): Promise<void> {
   const wasRefunded = (await payoutsNamedBy(context.db, [listed])).some(({ providerRef }) => providerRef === listed.id);
   const transfer = wasRefunded ? await context.airwallex.getTransfer(listed.id) : listed;
   // A failed transfer passes through other statuses on its way to being cancelled.
   if (wasRefunded && transfer.status !== 'PAID') return;
 
-  if (await adoptTransfer(context, listed.userId as string, transfer)) result.adoptedCount++;
+  if (await adoptTransfer(context, listed.userId, transfer)) result.adoptedCount++;
   else if (!(await payoutsNamedBy(context.db, [transfer])).some((payout) => accountsFor(payout, transfer))) {
     result.problems.push(`Transfer ${transfer.id} is ${transfer.status}, but its money has been returned to a balance`);
   }
@@ -73,12 +76,14 @@ async function adoptIfStillUnaccounted(
  * has seen every transfer. `onProgress` is called after each step, and may throw to stop it.
  */
 export async function reconcile(context: PayoutContext, onProgress: () => void = () => {}): Promise<Reconciliation> {
-  const { db, now, airwallex } = context;
+  const { db, now } = context;
+  // Settled first, since what is mended here would change the answer.
+  await isNews(context);
   const unlisted = await payoutsByTransfer(db);
   const seen = new Set<string>();
   const differences: Differences = { unaccounted: [], behind: [], problems: [] };
 
-  for await (const page of airwallex.listTransfers(await firstPossibleTransfer(db, now()))) {
+  for await (const page of listOwnTransfers(context, await firstPossibleTransfer(db, now()))) {
     const transfers = page.filter(({ id }) => !seen.has(id));
     const payouts = await payoutsNamedBy(db, transfers);
     for (const transfer of transfers) {
@@ -102,5 +107,33 @@ export async function reconcile(context: PayoutContext, onProgress: () => void =
     await applyTransfer(context, payout, transfer);
     onProgress();
   }
+  await passOnAdvances(context, onProgress);
   return result;
+}
+
+/**
+ * If the shopper's last transfer failed, someone may have sent it again from Airwallex's own site since the last daily
+ * reconciliation. This records any such transfer before the same money goes out as `payout`.
+ */
+export async function adoptIfSentAgain(context: PayoutContext, { userId }: PayoutRow): Promise<void> {
+  const { db, now } = context;
+  const last = await db
+    .selectFrom('payouts')
+    .select('status')
+    .where('userId', '=', userId)
+    .where('providerRef', 'is not', null)
+    .orderBy('createdAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (last?.status !== 'failed') return;
+
+  const differences: Differences = { unaccounted: [], behind: [], problems: [] };
+  for await (const page of listOwnTransfers(context, shifted(now(), -DAY_MS))) {
+    const transfers = page.filter((transfer) => transfer.userId === userId);
+    const payouts = await payoutsNamedBy(db, transfers);
+    for (const transfer of transfers) compare(transfer, payouts, differences);
+  }
+  for (const transfer of differences.unaccounted) {
+    await adoptIfStillUnaccounted(context, transfer, { adoptedCount: 0, problems: [] });
+  }
 }

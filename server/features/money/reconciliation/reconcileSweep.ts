@@ -1,5 +1,6 @@
 import type { Context } from '../../../platform/context';
 import { DAY_MS, HOUR_MS, MINUTE_MS, shifted } from '../../../platform/time';
+import { noteCaughtUp } from './lastTold';
 import { reconcile } from './reconcile';
 
 const RETRY_AFTER_MS = 15 * MINUTE_MS;
@@ -22,6 +23,7 @@ export async function reconcileWhenDue(
       stopping?.throwIfAborted();
       progressed?.();
     });
+    await noteCaughtUp(context);
     reconciliation.dueAt = shifted(startedAt, dueAt ? DAY_MS : HOUR_MS);
     if (problems.length > 0) {
       const details = { count: problems.length, problems: problems.slice(0, MOST_PROBLEMS_LOGGED) };

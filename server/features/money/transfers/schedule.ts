@@ -23,19 +23,20 @@ export function isInFuture(instant: Timestamp, now: Date): boolean {
 }
 
 /** What is recorded each time that Airwallex calls a payout paid. Times that a wrong clock set are taken again. */
-export function stillPaid(payout: PayoutRow, now: Date): Partial<PayoutRow> {
+export function stillPaid(payout: PayoutRow, reportedAt: Timestamp | null, now: Date): Partial<PayoutRow> {
   const checkedAt = now.toISOString();
   const isClockBehind = isInFuture(payout.createdAt, now);
   const isPossible = (instant: Timestamp): boolean =>
     !isInFuture(payout.createdAt, new Date(instant)) && (isClockBehind || !isInFuture(instant, now));
   const believed = (instant: Timestamp | null): Timestamp | null => (instant && isPossible(instant) ? instant : null);
 
-  const paidAt = believed(payout.paidAt) ?? checkedAt;
+  const paidAt = believed(payout.paidAt) ?? believed(reportedAt) ?? checkedAt;
   const standsAt = shifted(paidAt, STANDS_PAID_AFTER_MS);
   const hadStoodAt = believed(payout.stoodPaidAt);
-  const stoodPaidAt = hadStoodAt ?? (checkedAt >= standsAt ? checkedAt : null);
+  // It takes two looks, since at the first Airwallex's date may only seem old, by a wrong clock.
+  const stoodPaidAt = hadStoodAt ?? (paidAt === payout.paidAt && checkedAt >= standsAt ? checkedAt : null);
   const tomorrow = shifted(now, DAY_MS);
-  const dueAt = !stoodPaidAt && standsAt < tomorrow ? standsAt : tomorrow;
+  const dueAt = !stoodPaidAt && standsAt > checkedAt && standsAt < tomorrow ? standsAt : tomorrow;
   const isWatched = !hadStoodAt || checkedAt < shifted(paidAt, PAID_WATCHED_FOR_MS);
   return { status: 'paid', paidAt, stoodPaidAt, checkCount: 0, nextCheckAt: isWatched ? dueAt : null };
 }

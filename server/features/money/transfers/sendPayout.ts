@@ -1,10 +1,14 @@
 import type { Context } from '../../../platform/context';
+import type { TransferOrder } from '../../../platform/services/airwallex/client';
 import type { Transfer } from '../../../platform/services/airwallex/transfers';
 import type { AirwallexRefusal, TransferLimit } from '../../../platform/services/airwallex/transport';
 import { HOUR_MS } from '../../../platform/time';
+import { advancesSharing, takeOverAdvances } from '../advances/followMailbox';
+import { holdIfDoubted } from '../holds/holds';
 import { advanceCentsOf } from '../ledger/ledger';
 import { ALREADY_PAID, CALLED_OFF, type Failure, refundPayout } from '../payouts/refund';
-import { type PayoutRow, withPayoutLocked } from '../payouts/storedPayouts';
+import { isHeld, type PayoutRow, withPayoutLocked } from '../payouts/storedPayouts';
+import { adoptIfSentAgain } from '../reconciliation/reconcile';
 import { applyTransfer } from './applyTransfer';
 import {
   type Attempt,
@@ -15,6 +19,7 @@ import {
   recordFailure,
   searchForTransfer,
 } from './attempts';
+import { orderFor } from './order';
 
 /** An older payout may have been sent after a backup was taken, with no attempt on record once that is restored. */
 const SENT_WITHOUT_LOOKING_MS = HOUR_MS;
@@ -41,7 +46,8 @@ function recordAttempt(context: Context, payout: PayoutRow, number: number): Pro
   return withPayoutLocked(context, payout, async (trx, current, owner) => {
     if (current.status !== 'requested' || current.providerRef || current.calledOffAt || owner.suspendedAt)
       return undefined;
-    if ((await advanceCentsOf(trx, payout.userId)) > 0) return undefined;
+    if (isHeld(current) || (await advanceCentsOf(trx, payout.userId)) > 0) return undefined;
+    if ((await advancesSharing({ ...context, db: trx }, payout.userId, 'mailbox')).length > 0) return undefined;
     return trx
       .insertInto('payoutAttempts')
       .values({ payoutId: payout.id, number, startedAt: context.now().toISOString(), outcome: 'unknown', fault: null })
@@ -60,16 +66,19 @@ async function giveUp(context: Context, payout: PayoutRow, failure: Failure): Pr
   });
 }
 
-async function attemptTransfer(context: Context, payout: PayoutRow, attempt: Attempt): Promise<void> {
-  const { id, userId, beneficiaryId, amountCents } = payout;
+async function attemptTransfer(
+  context: Context,
+  payout: PayoutRow,
+  order: TransferOrder,
+  attempt: Attempt,
+): Promise<void> {
   let transfer: Transfer;
   try {
-    const order = { requestId: id, userId, beneficiaryId: beneficiaryId as string, amountCents };
     transfer = await context.airwallex.createTransfer(order);
   } catch (error) {
     await recordFailure(context.db, attempt, error as Error);
     if (!meaningOf(error).isFinal) throw error;
-    context.log.warn({ err: error, payoutId: id }, 'Airwallex refused a transfer');
+    context.log.warn({ err: error, payoutId: payout.id }, 'Airwallex refused a transfer');
     return giveUp(context, payout, failureOf(error as AirwallexRefusal));
   }
   await applyTransfer(context, payout, transfer);
@@ -81,10 +90,16 @@ async function attemptTransfer(context: Context, payout: PayoutRow, attempt: Att
  */
 export async function sendPayout(context: Context, payout: PayoutRow): Promise<void> {
   if (payout.calledOffAt) return giveUp(context, payout, CALLED_OFF);
+  if (!isHeld(payout)) await adoptIfSentAgain(context, payout);
+  await takeOverAdvances(context, payout.userId);
   // Reconciliation has found that this money, or some of it, went out before.
   if ((await advanceCentsOf(context.db, payout.userId)) > 0) return giveUp(context, payout, ALREADY_PAID);
 
   const earlier = await attemptsAt(context.db, payout.id);
+  // The order comes first, since it may have to learn which bank account this is.
+  const order = await orderFor(context, payout);
+  if ((await holdIfDoubted(context, payout)) && earlier.length === 0) return;
+
   const ageMs = Math.abs(context.now().getTime() - Date.parse(payout.createdAt));
   const existing = earlier.length === 0 && ageMs < SENT_WITHOUT_LOOKING_MS ? undefined : await lookUp(context, payout);
   if (existing) return applyTransfer(context, payout, existing);
@@ -93,5 +108,5 @@ export async function sendPayout(context: Context, payout: PayoutRow): Promise<v
   }
 
   const attempt = await recordAttempt(context, payout, earlier.length + 1);
-  if (attempt) await attemptTransfer(context, payout, attempt);
+  if (attempt) await attemptTransfer(context, payout, order, attempt);
 }

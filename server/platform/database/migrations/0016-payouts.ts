@@ -42,6 +42,9 @@ export const payouts = migration(({ text, clustered }) => [
     "createdAt" ${text} not null
   )`,
 
+  `update program set "budgetUsedCents" = "budgetUsedCents" + (select coalesce(sum("amountCents"), 0) from advances)
+    + (select coalesce(sum("amountCents"), 0) from settlements where "amountCents" > 0)`,
+
   // The moment at which the database was made is in every backup of it, whichever release took that.
   `create table "installationName" (name ${text} primary key)`,
   `insert into "installationName" select "timestamp" from kysely_migration where name = '0001-first-release'`,

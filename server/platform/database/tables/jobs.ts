@@ -8,6 +8,7 @@ export type JobKind =
   | 'erase' // a user
   | 'remove photo' // a photo's key
   | 'delete beneficiary' // Airwallex's id for it
+  | 'follow advance' // a user
   | 'key bank account' // a user
   | MailJobKind // a notice
   | 'read' // a submission

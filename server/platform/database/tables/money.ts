@@ -118,7 +118,7 @@ export type MoneyTables = {
   advances: { userId: string; amountCents: number };
   /** Keyed hashes of the mailboxes and bank accounts that an advance was paid to. They end with the advance. */
   advanceKeys: { userId: string; hash: string; kind: 'mailbox' | 'bank' };
-  /** Advances that followed a mailbox to another account. Negative when one came back, its transfer having failed. */
+  /** Advances that followed a mailbox to another account, or went back when their transfers failed. */
   advanceMoves: { id: string; fromUserId: string; toUserId: string; amountCents: number; createdAt: Timestamp };
   /** One row, which tells this installation's transfers from another's. */
   installationName: { name: string };

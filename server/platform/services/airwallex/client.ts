@@ -8,7 +8,15 @@ import { isSignedWebhook } from './signature';
 import { findTransfer, listTransfers, TRANSFER_REFERENCE, type Transfer, transferSchema } from './transfers';
 import { AirwallexRefusal, createTransport } from './transport';
 
-type TransferOrder = { requestId: string; userId: string; beneficiaryId: string; amountCents: number };
+export type TransferOrder = {
+  requestId: string;
+  userId: string;
+  beneficiaryId: string;
+  amountCents: number;
+  installation?: string;
+  mailboxHash?: string;
+  bankHash?: string;
+};
 
 export type BankNumbers = Pick<PayoutAccountRequest, 'routingNumber' | 'accountNumber'>;
 
@@ -26,8 +34,11 @@ export type AirwallexClient = {
   getTransfer(id: string): Promise<Transfer>;
   /** Undefined only when there is certainly no such transfer. Any doubt rejects. */
   findTransfer(requestId: string, since: Timestamp): Promise<Transfer | undefined>;
-  /** The program's transfers, a page at a time. One may come twice. It rejects rather than leave any out. */
-  listTransfers(since: Timestamp): AsyncIterable<Transfer[]>;
+  /**
+   * Transfers to shoppers, a page at a time. One may come twice. It rejects rather than leave any out.
+   * `withOthers` adds, with no `userId`, those of other business that are to a saved beneficiary.
+   */
+  listTransfers(since: Timestamp, options?: { withOthers: boolean }): AsyncIterable<Transfer[]>;
   isGenuineWebhook(timestamp: string, body: Buffer, signature: string): boolean;
   /** A hash that cannot be made, and so cannot be tried against, without the API key. */
   keyedHash(text: string): string;
@@ -83,7 +94,7 @@ export function createAirwallexClient(settings: AirwallexSettings, now: () => Da
       });
     },
 
-    async createTransfer({ requestId, userId, beneficiaryId, amountCents }) {
+    async createTransfer({ requestId, userId, beneficiaryId, amountCents, installation, mailboxHash, bankHash }) {
       const reply = await call('POST', '/transfers/create', {
         request_id: requestId,
         beneficiary_id: beneficiaryId,
@@ -94,8 +105,7 @@ export function createAirwallexClient(settings: AirwallexSettings, now: () => Da
         fee_paid_by: 'PAYER',
         reason: 'other_services',
         reference: TRANSFER_REFERENCE,
-        // After a restore, this is all that ties a transfer that the backup never saw to its shopper.
-        metadata: { user_id: userId },
+        metadata: { user_id: userId, installation, mailbox_hash: mailboxHash, bank_hash: bankHash },
       });
       return transferSchema.parse(reply);
     },
@@ -106,7 +116,7 @@ export function createAirwallexClient(settings: AirwallexSettings, now: () => Da
 
     findTransfer: (requestId, since) => findTransfer(transport, requestId, since),
 
-    listTransfers: (since) => listTransfers(transport, since),
+    listTransfers: (since, options) => listTransfers(transport, since, options?.withOthers),
 
     isGenuineWebhook: (timestamp, body, signature) =>
       isSignedWebhook(settings.webhookSecret, timestamp, body, signature),

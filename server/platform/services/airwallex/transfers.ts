@@ -13,6 +13,8 @@ const RETRY_AFTER_MS = SECOND_MS;
 
 export const TRANSFER_REFERENCE = 'Rewards';
 
+const optionalText = z.string().nullish().catch(null);
+
 const transferFields = z.object({
   id: z.string().min(1),
   request_id: z.string(),
@@ -20,9 +22,13 @@ const transferFields = z.object({
   transfer_amount: z.coerce.number().positive(),
   // Its offset is written without a colon, which no ISO parser of zod's takes.
   created_at: z.coerce.date(),
-  beneficiary_id: z.string().nullish().catch(null),
-  metadata: z.object({ user_id: z.uuid() }).nullish().catch(null),
-  failure_reason: z.string().nullish().catch(null),
+  updated_at: z.string().pipe(z.coerce.date()).nullish().catch(null),
+  beneficiary_id: optionalText,
+  metadata: z
+    .object({ user_id: z.uuid(), installation: optionalText, mailbox_hash: optionalText, bank_hash: optionalText })
+    .nullish()
+    .catch(null),
+  failure_reason: optionalText,
   failure: z.object({ message: z.string() }).nullish().catch(null),
 });
 
@@ -32,8 +38,12 @@ export const transferSchema = transferFields.transform((transfer) => ({
   status: transfer.status,
   amountCents: Math.round(transfer.transfer_amount * 100),
   createdAt: transfer.created_at.toISOString(),
+  updatedAt: transfer.updated_at?.toISOString() ?? null,
   beneficiaryId: transfer.beneficiary_id ?? null,
   userId: transfer.metadata?.user_id ?? null,
+  installation: transfer.metadata?.installation ?? null,
+  mailboxHash: transfer.metadata?.mailbox_hash ?? null,
+  bankHash: transfer.metadata?.bank_hash ?? null,
   failureReason: transfer.failure_reason ?? transfer.failure?.message ?? null,
 }));
 
@@ -44,6 +54,11 @@ const oursSchema = z.object({
   metadata: z.object({ user_id: z.uuid() }),
   reference: z.literal(TRANSFER_REFERENCE).nullish(),
 });
+
+const othersSchema = z
+  .looseObject({ beneficiary_id: z.string(), request_id: z.string().catch('') })
+  .transform((transfer): unknown => ({ ...transfer, metadata: null }))
+  .pipe(transferSchema);
 
 const pageSchema = z.object({
   items: z.array(z.unknown()),
@@ -93,7 +108,11 @@ export async function findTransfer(
   return undefined;
 }
 
-export async function* listTransfers(transport: Transport, since: Timestamp): AsyncGenerator<Transfer[]> {
+export async function* listTransfers(
+  transport: Transport,
+  since: Timestamp,
+  withOthers = false,
+): AsyncGenerator<Transfer[]> {
   let retries = 0;
   for (const span of spansSince(since, transport)) {
     const bookmarks = new Set<string>();
@@ -102,7 +121,10 @@ export async function* listTransfers(transport: Transport, since: Timestamp): As
       const { items, has_more, page_after } = page;
       // There is progress to lose from here, and a thousand pages seldom pass without one error.
       retries = RETRIES_PER_PAGE;
-      yield items.filter((item) => oursSchema.safeParse(item).success).map((item) => transferSchema.parse(item));
+      yield items.flatMap((item) => {
+        if (oursSchema.safeParse(item).success) return transferSchema.parse(item);
+        return (withOthers && othersSchema.safeParse(item).data) || [];
+      });
       if (!page_after && !has_more) break;
       if (!page_after || bookmarks.has(page_after)) throw new Error('Airwallex has more transfers, but no next page');
       bookmarks.add(page_after);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { SECOND_MS } from '../../../platform/time';
 import { BANK_DETAILS } from '../../fixtures';
-import { PLAIN_WITHDRAWAL, pick, type Steps } from '../randomSteps';
+import { PLAIN_WITHDRAWAL, pick, SHOPPER_COUNT, type Steps } from '../randomSteps';
 import { expectReply } from '../replies';
 import type { World } from '../world';
 import { spoilSending } from './providerSteps';
@@ -11,7 +11,10 @@ import { claim } from './shopperSteps';
 
 export async function setBankDetails(world: World, { who }: Steps['setBankDetails']): Promise<void> {
   const { account, model } = world.shopper(who);
-  const { status } = await account.send('PUT', '/payout-account', BANK_DETAILS);
+  const { status } = await account.send('PUT', '/payout-account', {
+    ...BANK_DETAILS,
+    accountNumber: `9${who % SHOPPER_COUNT}0123`,
+  });
   // A spoiled login gives 503, and saves nothing.
   assert.ok((model.state === 'erased' ? [401] : [200, 503]).includes(status), `PUT /payout-account gave ${status}`);
   model.hasBankDetails ||= status === 200;

@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context';
 import type { Job } from './jobs';
 import { leaseJob, leaseJobs, sendBack } from './leases';
@@ -73,6 +73,8 @@ async function* stepsOf(context: Context, handler: JobHandler, pace: Pace): Asyn
     if (outcomes.includes('outage')) return;
     if (jobs.length === BATCH_SIZE && (await isBusyDuring(2 * tookMs))) return;
     if (jobs.length > 0) failuresInARow = outcomes.every((outcome) => outcome === 'failed') ? failuresInARow + 1 : 0;
+    // SQLite answers without a turn of the event loop, so a run of jobs would keep every request waiting.
+    if (jobs.length > 0) await nextTurn();
     yield jobs.length > 0 ? 'worked' : 'idle';
   }
 }

@@ -2,7 +2,7 @@ import type { Warning } from '../../../../src/utils/domain/schemas/review';
 import { submissionPhotos } from '../../../../src/utils/domain/submissionPhotos';
 import type { Db } from '../../../platform/database/tables';
 import { isOnePicture } from '../../reading/fingerprint/paper';
-import { findPictureUsers } from '../../submissions/duplicates/pictureUsers';
+import { findFlooded, findPictureUsers } from '../../submissions/duplicates/pictureUsers';
 import type { Evidence } from '../judging/evidence';
 
 /** One label may be both the barcode photo and the date photo, but a receipt is neither. */
@@ -34,6 +34,13 @@ async function usesElsewhere(db: Db, { submission, photos }: Evidence): Promise<
   });
 }
 
+async function manyCopies(db: Db, { photos }: Evidence): Promise<Warning[]> {
+  const flooded = await findFlooded(db, [...photos.values()]);
+  const message = 'This photo has been uploaded many times, and may be in another submission.';
+  return flooded ? [{ code: 'reused_photo', message, photoKey: flooded.key, blocksApproval: false }] : [];
+}
+
 export async function reusedPhotos(db: Db, evidence: Evidence): Promise<Warning[]> {
-  return [...receiptAsItemPhoto(evidence), ...(await usesElsewhere(db, evidence))];
+  const uses = await usesElsewhere(db, evidence);
+  return [...receiptAsItemPhoto(evidence), ...(uses.length > 0 ? uses : await manyCopies(db, evidence))];
 }

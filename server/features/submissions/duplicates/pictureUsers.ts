@@ -10,6 +10,7 @@ import {
   claimsShowing,
   closest,
   distinct,
+  FEW,
   lookUp,
   type PackedPictures,
   packPictures,
@@ -86,4 +87,20 @@ export async function findPictureUsers(db: Db, exceptId: string, own: UsedPictur
     status,
     pictures: [...used(itemPhotoKeys.split(' '), false), ...used(receiptKeysIn(receipt), true)],
   }));
+}
+
+const selectFlooded = prepared((db, { hashes }: { hashes: string }) =>
+  db
+    .selectFrom(sql<{ value: string }>`(${unpackList(db, hashes, 'text')})`.as('sought'))
+    .select('value')
+    .where(
+      sql<SqlBool>`(select 1 from photos where "pictureHash" = sought.value limit 1 offset ${sql.lit(FEW)}) is not null`,
+    )
+    .limit(sql.lit(1)),
+);
+
+/** One of these that has more copies than a search looks at, so that a pending use of it may have been missed. */
+export async function findFlooded(db: Db, pictures: Picture[]): Promise<Picture | undefined> {
+  const [flooded] = await selectFlooded(db, { hashes: packPictures(db, pictures).pictureHashes });
+  return flooded && pictures.find(({ pictureHash }) => pictureHash === flooded.value);
 }

@@ -38,7 +38,7 @@ function condemning(trx: Trx) {
   return trx.updateTable('photos').set(CONDEMNED).returning('key');
 }
 
-export async function condemnPhotosOf(trx: Trx, userId: string, now = new Date()): Promise<void> {
+export async function condemnPhotosOf(trx: Trx, userId: string, now: Date): Promise<void> {
   const photos = await condemning(trx).where('userId', '=', userId).where('removedAt', 'is', null).execute();
   await trx.updateTable('longReceipts').set(FORGOTTEN).where('userId', '=', userId).execute();
   await stageRemovals(trx, photos, now);

@@ -2,7 +2,9 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { trialBooksFile } from '../../app/connectAirwallex';
 import { describeDatabase, openDatabase, sqliteFile } from '../../app/openDatabase';
-import { recordBucketInUse } from '../../app/openPhotoStore';
+import { bucketInUse, recordBucketInUse } from '../../app/openPhotoStore';
+import { condemnStrayPhotos } from '../../features/photos/restoring';
+import { carryOver } from '../../features/restore/carryOver';
 import { makeSafe } from '../../features/restore/makeSafe';
 import type { Db } from '../../platform/database/tables';
 import { OperatorError } from '../../platform/operatorError';
@@ -10,7 +12,7 @@ import { openPhotoBucket } from '../../platform/services/photoBucket';
 import { openPhotoFolder } from '../../platform/services/photoStore';
 import { readBucketSettings, readStorageSettings, type StorageSettings } from '../../platform/settings/settings';
 import { withDatabase } from '../command';
-import { runAudit } from '../money/auditCommand';
+import { runAuditBeforeReconciling } from '../money/auditCommand';
 import { copyPhotos } from './copyPhotos';
 import { copySqlite, databaseIn, loadDatabase } from './databaseCopies';
 import { describeRestore, type Restored } from './describeRestore';
@@ -49,10 +51,15 @@ async function prepare(folder: string, settings: StorageSettings, old?: OldDatab
   const now = new Date();
   const db = await openDatabase(settings, now, { mustExist: true, isRestoring: true });
   try {
+    const carried = old ? await carryOver(db, old.db, now) : null;
     const removed = await makeSafe(db, old?.db, now);
     const trialBooks = await restoreTrialBooks(folder, settings, old);
-    // Last, so that no erased account's photo is copied.
-    return { removed, trialBooks, ...(await restorePhotos(db, folder, settings.dataDir)) };
+    // After the erasures, so that no erased account's photo is copied.
+    const photos = await restorePhotos(db, folder, settings.dataDir);
+    const bucket = await bucketInUse(db);
+    const strayPhotos =
+      old && bucket && bucket === (await bucketInUse(old.db)) ? await condemnStrayPhotos(db, old.db, now) : 0;
+    return { old, carried, removed, trialBooks, strayPhotos, ...photos };
   } finally {
     await db.destroy();
   }
@@ -75,5 +82,5 @@ export async function restore(folder: string, from?: string): Promise<void> {
   });
   console.log(describeRestore(restored, settings.mode).join('\n'));
   if (restored.photos.missing > 0) process.exitCode = 1;
-  await withDatabase(runAudit);
+  await withDatabase(runAuditBeforeReconciling);
 }

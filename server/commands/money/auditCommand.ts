@@ -98,6 +98,13 @@ export async function runAudit(db: Db): Promise<void> {
   if (unsettledCount + result.mismatches.length > 0 || result.budgetMismatch) process.exitCode = 1;
 }
 
+/** Names no account to settle, since after a restore only reconciling can show what each was paid. */
+export async function runAuditBeforeReconciling(db: Db): Promise<void> {
+  const result = await audit(db, new Date());
+  console.log(report({ ...result, owedToErased: [], unsendable: [], advances: [], stuckPayouts: [] }).join('\n'));
+  if (result.mismatches.length > 0 || result.budgetMismatch) process.exitCode = 1;
+}
+
 async function runSettle(db: Db, userId: string, note: string): Promise<void> {
   const { amountCents } = await settleAccount(db, userId, note, new Date());
   const what = amountCents < 0 ? 'that it was owed is recorded as settled' : 'that it was paid is written off';

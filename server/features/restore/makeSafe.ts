@@ -1,6 +1,6 @@
 import type { Db } from '../../platform/database/tables';
 import { endEverySignIn, removeDoubtfulPasskeys, removeEveryRole } from '../accounts/restoring/waysIn';
-import { dropWaitingNotices } from '../notices/restoring';
+import { dropSentNotices } from '../notices/restoring';
 import { commandActor } from '../records/records';
 
 export type Removed = { signIns: number; passkeys: number; notices: number; staffAddresses: string[] };
@@ -11,6 +11,6 @@ export async function makeSafe(db: Db, old: Db | undefined, now: Date): Promise<
     signIns: await endEverySignIn(db),
     passkeys: await removeDoubtfulPasskeys(db, old),
     staffAddresses: await removeEveryRole(db, commandActor(), now),
-    notices: await dropWaitingNotices(db),
+    notices: await dropSentNotices(db, old),
   };
 }

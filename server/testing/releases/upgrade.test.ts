@@ -1,4 +1,3 @@
-import { execFileSync, spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { sql } from 'kysely';
@@ -11,25 +10,16 @@ import { useReaders } from '../../features/submissions/testing/papers';
 import { readStorageSettings } from '../../platform/settings/settings';
 import { HOUR_MS } from '../../platform/time';
 import { Account } from '../account';
-import { POSTGRES_URL } from '../database/storage';
-import { useStorage } from '../database/useDatabase';
 import { useServer } from '../useServer';
+import { unpackRelease } from './unpackRelease';
 
 // Each archive was written by that release's own server, and is never changed. It holds the data folder, a dump for
 // PostgreSQL, the books of the stand-in for Airwallex, and `seen.json`: tokens, and the replies that the release gave.
 // 0.2.0's was stopped with work of every kind waiting, and `again/` has a second photo of each of its drawn receipts.
 const RELEASES = ['0.1.0', '0.2.0'];
 
-async function upgradeFrom(release: string, { skip }: TestContext, beforehand?: (db) => Promise<unknown>) {
-  skip(Boolean(POSTGRES_URL && spawnSync('pg_restore', ['--version']).error), 'needs pg_restore');
-  const { DATA_DIR: folder, DATABASE_URL } = await useStorage();
-  const archive = `server/testing/releases/${release}-${DATABASE_URL ? 'postgres' : 'sqlite'}.tar.gz`;
-  execFileSync('tar', ['-xzf', archive, '-C', folder]);
-  if (DATABASE_URL)
-    execFileSync('pg_restore', ['--no-owner', `--dbname=${DATABASE_URL}`, join(folder, 'database.dump')]);
-
-  const seen = JSON.parse(readFileSync(join(folder, 'seen.json'), 'utf8'));
-  const environment = { DATA_DIR: join(folder, 'data'), ...(DATABASE_URL && { DATABASE_URL }) };
+async function upgradeFrom(release: string, context: TestContext, beforehand?: (db) => Promise<unknown>) {
+  const { folder, seen, environment } = await unpackRelease(release, context);
   if (beforehand) {
     const db = connect(readStorageSettings(environment));
     await beforehand(db).finally(() => db.destroy());

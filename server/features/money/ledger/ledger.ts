@@ -144,6 +144,6 @@ export const ledger = {
   forfeit: (trx: Trx, balance: Subject, now: Date): Promise<void> =>
     post(trx, 'forfeited', balance, { availableCents: -balance.amountCents }, now),
 
-  settle: (trx: Trx, settlement: Subject, now: Date): Promise<void> =>
-    post(trx, 'settled', settlement, { availableCents: settlement.amountCents }, now),
+  settle: (trx: Trx, settlement: Subject, now: Date, shortfallCents = 0): Promise<void> =>
+    post(trx, 'settled', settlement, { availableCents: settlement.amountCents, shortfallCents }, now),
 };

@@ -6,14 +6,18 @@ import { queueNotice } from '../../notices/queue';
 
 export type TwinPair = Row<'approvedTwins'>;
 
-/** The record of an approval names each claim that its reviewer found to be another receipt. */
+/** The record of an approval names each claim that its reviewer found to be another receipt. A restore may have lost one. */
 function isApprovedUncompared(id: keyof TwinPair, otherId: keyof TwinPair): RawBuilder<boolean> {
-  return sql`exists (
+  return sql`(exists (
     select 1 from submissions where submissions.id = ${sql.ref(id)} and status = 'approved' and not exists (
       select 1 from records where records."userId" = submissions."userId" and "submissionId" = submissions.id
         and action = 'approved' and detail like '%' || ${sql.ref(otherId)} || '%'
     )
-  )`;
+  ) or ${sql.ref(id)} in (
+    select "claimId" from "paidReceipts" where not exists (
+      select 1 from submissions where submissions.id = "claimId" and status = 'approved'
+    )
+  ))`;
 }
 
 function uncompared(db: Db) {

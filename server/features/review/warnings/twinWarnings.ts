@@ -5,7 +5,8 @@ import type { Db } from '../../../platform/database/tables';
 import { printedPurchases } from '../../reading/fingerprint/paper';
 import { receiptFields } from '../../reading/receiptReading';
 import type { ReadReceipt } from '../../reading/stored/storedReceipts';
-import { findLookAlikes, type LookAlike, type SoughtReceipt } from '../../submissions/duplicates/twins';
+import { findLookAlikesAndPaid } from '../../submissions/duplicates/paidReceipts';
+import type { LookAlike, SoughtReceipt } from '../../submissions/duplicates/twins';
 import { findReplaced } from '../../submissions/replacing';
 
 /** What was read counts as well as what was typed, since whoever sends a receipt twice types something else. */
@@ -46,9 +47,11 @@ function describe(claim: Claim, storeNames: string[], other: LookAlike): Pick<Wa
 export async function twinWarnings(db: Db, claim: Claim, paper: ReadReceipt): Promise<Warning[]> {
   const storeNames = [claim.receipt.storeName, receiptFields(paper).storeName].filter((name) => name !== null);
   const replacedIds = (await findReplaced(db, claim)).map(({ id }) => id);
-  return (await findLookAlikes(db, soughtReceipt(claim, paper))).flatMap((other) => {
+  return (await findLookAlikesAndPaid(db, claim.userId, soughtReceipt(claim, paper))).flatMap((other) => {
     if (other.status === 'rejected' && replacedIds.includes(other.id)) return [];
     const described = describe(claim, storeNames, other);
+    if (described && other.isLostInRestore)
+      described.message += ` It was for ${other.storeName} on ${other.purchaseDate}. Its approval was lost when a backup was restored.`;
     const about = {
       photoKey: other.photoKey,
       submissionId: other.id,

@@ -35,6 +35,8 @@ export type LookAlike = Pick<
     sharesPurchase: boolean;
     printsPurchase: boolean;
     sharesItem: boolean;
+    /** Its approval is known only from the database that a restore replaced. */
+    isLostInRestore?: boolean;
   };
 
 async function paperOf(db: Db, claim: FoundClaim): Promise<Paper> {

@@ -8,6 +8,7 @@ import type { Caller } from '../../accounts/signIn/sessions';
 import { type RetainedPhoto, retainPhotos } from '../../photos/uses';
 import { findReadReceipt } from '../../reading/stored/storedReceipts';
 import { refuseTwins, withReceiptsRead } from '../duplicates/duplicateReceipts';
+import { refusePaidReceipt } from '../duplicates/paidReceipts';
 import { type Candidate, submit } from './submit';
 
 function candidateFor({ user, program }: Caller, claim: CheckedClaim, tried: Set<string>): Candidate {
@@ -22,9 +23,10 @@ function candidateFor({ user, program }: Caller, claim: CheckedClaim, tried: Set
     receiptKeys: keys,
     dailyLimit: { most: program.maxClaimsPerDay, noun: 'claim' },
     problems: (today, countsFrom) => claimProblems(claim, program, today, countsFrom),
-    async assemble(trx, _today, { samePurchases }) {
+    async assemble(trx, _today, { samePurchases, hasPaidReceipts }) {
       const sections = keys.map(await retainPhotos(trx, user.id, submissionPhotos(claim)));
       const [first, ...later] = sections as [RetainedPhoto, ...RetainedPhoto[]];
+      if (hasPaidReceipts) await refusePaidReceipt(trx, user.id, keys);
       // The insert refuses a copy of another receipt's first picture, and most claims can be nothing worse. A correction
       // always asks, since two that swap their receipts would wait for each other there.
       if (first.fingerprint || first.isLaterSection || later.length > 0 || samePurchases > 0 || claim.replaces) {

@@ -16,6 +16,8 @@ export type RecentlySent = {
   sentToday: number;
   /** Pending and approved claims with this date and total. */
   samePurchases: number;
+  /** Only after a restore. It rides along, to cost other databases no statement. */
+  hasPaidReceipts: SqlBool;
 };
 
 type Given = {
@@ -48,6 +50,7 @@ const selectRecentlySent = prepared((db, given: Given) => {
       db.selectFrom('submissions').select('id').where('id', '=', given.sender.id).as('storedId'),
       countWhere(sql`kind = ${given.sender.kind} and replaces is null and ${isOfToday}`).as('sentToday'),
       countWhere(sql`${isSamePurchase} and ${isStanding}`).as('samePurchases'),
+      sql<SqlBool>`exists (select 1 from "paidReceipts")`.as('hasPaidReceipts'),
       sql`${lockPictures(db, given.receiptKeys)}`.as('lockedPictures'),
     ])
     .where('userId', '=', given.sender.userId)

@@ -85,8 +85,13 @@ type ApprovedKeysTable = { key: number; submissionId: string };
 /** The index by which a claim is found from its `morePhotoKeys`, whatever its status. */
 type LaterSectionsTable = { imageHash: string; submissionId: string; pictureHash: string | null };
 
+/** Claims that were approved in a database that a restore replaced. `facts` is JSON: see `PaidFacts`. */
+type PaidReceiptsTable = { claimId: string; ownerId: string; storeName: string; storeKey: string; facts: string };
+
 export type SubmissionTables = {
   approvedKeys: ApprovedKeysTable;
+  paidReceipts: PaidReceiptsTable;
+  paidReceiptKeys: { paperKey: number; claimId: string };
   laterSections: LaterSectionsTable;
   submissions: SubmissionsTable;
   queue: QueueTable;

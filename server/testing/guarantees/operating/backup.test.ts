@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { cpSync, existsSync, mkdirSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -6,8 +5,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { trialBooksFile } from '../../../app/connectAirwallex';
 import { connect } from '../../../app/openDatabase';
-import { setReviewer } from '../../../features/accounts/reviewers';
-import { commandActor } from '../../../features/records/records';
+import { addReviewer } from '../../../features/accounts/users';
 import { Books } from '../../../platform/services/airwallex/standIn/books';
 import { readStorageSettings } from '../../../platform/settings/settings';
 import { DAY_MS, HOUR_MS } from '../../../platform/time';
@@ -16,6 +14,7 @@ import { POSTGRES_URL } from '../../database/storage';
 import { photoFilesOf } from '../../database/storedText';
 import { useStorage } from '../../database/useDatabase';
 import { fundedShopper } from '../../payoutScene';
+import { unpackRelease } from '../../releases/unpackRelease';
 import { useBucketStandIn } from '../../standIns/bucketStandIn';
 import { useServer } from '../../useServer';
 import { startLoad } from '../support/load';
@@ -68,7 +67,7 @@ test('a backup taken while claims are coming in restores whole', async (context)
   const stored = await restored.context.db.selectFrom('submissions').select('id').execute();
   expect(stored.map(({ id }) => id)).toEqual(expect.arrayContaining(acknowledgedIds));
   expect(stored.length).toBeLessThan(shoppers.length + load.claims.length);
-  await setReviewer(restored.context.db, commandActor(), reviewer.user.email, true, new Date());
+  await addReviewer(restored.context.db, reviewer.user.email, new Date());
   const viewer = await restored.reviewer();
   for (const { id } of stored) await expectWholeClaim(viewer, await reviewer.ok('GET', `/claims/${id}`));
   for (const folder of [operator.folder, operator.restored.DATA_DIR]) expect(statSync(folder).mode & 0o777).toBe(0o700);
@@ -117,7 +116,7 @@ test('after a restore, no withdrawal made since the backup is paid again', async
 
   await operator.restore();
   const idleServer = await useServer({ environment: operator.restored });
-  await setReviewer(idleServer.context.db, commandActor(), reviewer.user.email, true, new Date());
+  await addReviewer(idleServer.context.db, reviewer.user.email, new Date());
   const signedIn = new Map();
   for (const account of [reviewer, idle, simple, failed, unsent, returned, earner]) {
     signedIn.set(account, await idleServer.signIn(account.user.email));
@@ -153,17 +152,11 @@ test('after a restore, no withdrawal made since the backup is paid again', async
 test.for(['0.1.0', '0.2.0'])(
   'a backup of %s restores, be it by the shell steps or the command',
   async (release, context) => {
-    const { DATA_DIR: unpacked, ...database } = await useStorage();
-    const environment = { ...database, DATA_DIR: join(unpacked, 'data') };
+    const { folder, environment } = await unpackRelease(release, context);
     const operator = await useOperator(context, cliFile, environment);
-    const archive = `server/testing/releases/${release}-${POSTGRES_URL ? 'postgres' : 'sqlite'}.tar.gz`;
-    execFileSync('tar', ['-xzf', archive, '-C', unpacked]);
-    const byShell = join(unpacked, 'by the shell');
+    const byShell = join(folder, 'by the shell');
     cpSync(environment.DATA_DIR, byShell, { recursive: true });
-    if (POSTGRES_URL) {
-      cpSync(join(unpacked, DATABASE_FILE), join(byShell, DATABASE_FILE));
-      execFileSync('pg_restore', ['--no-owner', `--dbname=${database.DATABASE_URL}`, join(unpacked, DATABASE_FILE)]);
-    }
+    if (POSTGRES_URL) cpSync(join(folder, DATABASE_FILE), join(byShell, DATABASE_FILE));
     const migrations = await migrationsOf(environment);
     const whole = /Restored the database, and [1-9]\d* photos.*Every balance agrees/s;
 

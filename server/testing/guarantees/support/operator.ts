@@ -1,6 +1,8 @@
 import { spawnSync } from 'node:child_process';
 import { join } from 'node:path';
 import { expect, onTestFinished, type TestContext } from 'vitest';
+import { TRIAL_REVIEWER } from '../../../app/trial';
+import { addReviewer } from '../../../features/accounts/users';
 import { runCommand } from '../../command';
 import { createStorage, POSTGRES_URL } from '../../database/storage';
 import type { TestServer } from '../../testServer';
@@ -20,7 +22,7 @@ export type Operator = {
   backUp(): Promise<void>;
   /** Gives what the command printed. */
   restore(...options: string[]): Promise<string>;
-  /** Stops `server`, restores with `--from`, and starts another server, which has the same outside services. */
+  /** Stops `server`, restores with `--from`, and starts another server, with the same outside services and a reviewer. */
   replace(server: TestServer): Promise<{ output: string; server: TestServer }>;
 };
 
@@ -51,7 +53,9 @@ export async function useOperator({ skip }: TestContext, cliFile: string, enviro
     async replace(server) {
       await server.pause();
       const output = await restore('--from', old);
-      return { output, server: await useServer({ environment: restored, startAt: server.clock.now().toISOString() }) };
+      const next = await useServer({ environment: restored, startAt: server.clock.now().toISOString() });
+      await addReviewer(next.context.db, TRIAL_REVIEWER, next.clock.now());
+      return { output, server: Object.assign(next, { mailbox: server.mailbox, airwallex: server.airwallex }) };
     },
   };
 }

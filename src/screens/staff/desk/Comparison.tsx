@@ -13,7 +13,7 @@ import { formatCents } from '../../../utils/domain/money';
 import type { Warning } from '../../../utils/domain/schemas/review';
 import type { Person } from '../../../utils/domain/schemas/staff';
 import type { Claim } from '../../../utils/domain/schemas/submissions';
-import { messageOf } from '../../shared/failures';
+import { hasCode, messageOf } from '../../shared/failures';
 import { nameOf } from '../wording';
 import { ComparedReceipt } from './ComparedReceipt';
 
@@ -78,9 +78,11 @@ type ComparisonProps = {
 export function Comparison({ claim, shopper, children, twin, action, onTwinShown }: ComparisonProps): ReactElement {
   const { currentData: otherClaim, error, isFetching, refetch } = useGetClaimQuery(twin.submissionId);
   const { otherPhotoKey, other } = twin;
+  // A restore keeps a paid receipt's marks without its claim.
+  const isLost = !other && hasCode(error, 'not_found');
   useEffect(() => {
-    if (otherClaim && !otherPhotoKey) onTwinShown?.();
-  }, [otherClaim, otherPhotoKey, onTwinShown]);
+    if (isLost || (otherClaim && !otherPhotoKey)) onTwinShown?.();
+  }, [isLost, otherClaim, otherPhotoKey, onTwinShown]);
 
   function otherReceipt(): ReactElement {
     if (otherClaim && otherPhotoKey) {
@@ -88,6 +90,7 @@ export function Comparison({ claim, shopper, children, twin, action, onTwinShown
       return <ComparedReceipt key={otherPhotoKey} name="Other receipt" {...receipt} />;
     }
     if (otherClaim) return <Text variant="subhead">Its photos were erased with its account.</Text>;
+    if (isLost) return <Text variant="subhead">{twin.message}</Text>;
     const failure = isFetching ? undefined : messageOf(error);
     if (!failure) return <LoadingState />;
     return (

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, within } from '@testing-library/react-native';
 import axios from 'axios';
 import { Image } from 'expo-image';
 import { App } from '../../../App';
@@ -53,13 +53,13 @@ async function press(name, role = 'button') {
   await settle(() => void fireEvent.press(control));
 }
 
-it('lets a reviewer decline an item by touch, with its photos kept off the disk', async () => {
+async function openClaim(replies = {}) {
   const sent = {};
   axios.defaults.adapter = async ({ url, data }) => {
     sent[url] = data;
-    return REPLIES[url] ? { status: 200, data: REPLIES[url], headers: {} } : Promise.reject(new Error('Network Error'));
+    const reply = replies[url] ?? (REPLIES[url] && { status: 200, data: REPLIES[url] });
+    return reply ? { ...reply, headers: {} } : Promise.reject(new Error('Network Error'));
   };
-  const prefetch = jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
   const profile = { id: 'user', email: 'staff@example.com', displayName: 'Sam', role: 'reviewer', country: 'US' };
   const money = { availableCents: 0, pendingCents: 0, payoutAccount: null, deletionRequestedAt: null };
   await saveAccount({ user: { ...profile, ...money, timeZone: 'UTC', createdAt: NOW }, latest: [] });
@@ -68,6 +68,12 @@ it('lets a reviewer decline an item by touch, with its photos kept off the disk'
 
   await press(/Reviewer queue/);
   await press(/^Soap \+ 1 more/);
+  return sent;
+}
+
+it('lets a reviewer decline an item by touch, with its photos kept off the disk', async () => {
+  const prefetch = jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
+  const sent = await openClaim();
   await press('Decline Soap', 'checkbox');
   expect(screen.queryByLabelText('Keys')).toBeNull();
   expect(prefetch).toHaveBeenCalledWith(expect.stringMatching(/\/photos\/paper$/), {
@@ -84,4 +90,16 @@ it('lets a reviewer decline an item by touch, with its photos kept off the disk'
     declinedItems: [0],
     note: 'Soap is not food.',
   });
+});
+
+it('says what is known of a twin that a restore has lost, and offers no retry', async () => {
+  const message = 'Its approval was lost when a backup was restored.';
+  const twin = { code: 'same_receipt', message, photoKey: 'paper', submissionId: 'lost', blocksApproval: true };
+  await openClaim({
+    '/review/claim': { status: 200, data: { ...REPLIES['/review/claim'], warnings: [twin] } },
+    '/claims/lost': { status: 404, data: { code: 'not_found', message: 'We could not find that.' } },
+  });
+  const otherSide = await screen.findByLabelText('Other claim');
+  expect(await within(otherSide).findByText(message)).toBeOnTheScreen();
+  expect(within(otherSide).queryByText('Try again')).toBeNull();
 });

@@ -2,7 +2,7 @@ import type { Mark } from '../../../../src/utils/domain/schemas/staff';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/database/tables';
 import { jobSweep } from '../../../platform/jobs/jobSweep';
-import { type Job, stageJobs } from '../../../platform/jobs/jobs';
+import { type Job, type NewJob, stageJobs } from '../../../platform/jobs/jobs';
 import type { JobOutcome } from '../../../platform/jobs/runJob';
 import { SECOND_MS } from '../../../platform/time';
 import { linksOf } from '../../accounts/links/links';
@@ -46,11 +46,13 @@ function queued(db: Db) {
   return db.selectFrom('queue').select(['submissionId', 'senderId']);
 }
 
-/** One by one, so that it holds no job's row while it waits for another's. */
-async function markAgain({ db, now }: Context, entries: { submissionId: string; senderId: string }[]): Promise<void> {
-  for (const { submissionId, senderId } of entries) {
-    await stageJobs(db, [{ kind: 'mark', subject: submissionId, userId: senderId }], now());
-  }
+/** In one order, so that two who mark the same ones cannot wait for each other. */
+function markAgain({ db, now }: Context, entries: { submissionId: string; senderId: string }[]): Promise<void> {
+  const senders = new Map(entries.map(({ submissionId, senderId }) => [submissionId, senderId]));
+  const jobs = [...senders.keys()]
+    .sort()
+    .map((subject): NewJob => ({ kind: 'mark', subject, userId: senders.get(subject) }));
+  return stageJobs(db, jobs, now());
 }
 
 /** For one that has been read, decided, reopened or deleted, which also changes the warnings of those that resemble it. */

@@ -1,8 +1,9 @@
 import sharp from 'sharp';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { drawLabel } from '../../../commands/drawn/labelPicture';
 import { needsSamples, readSample } from '../../../testing/samples';
 import { anotherPhoto } from '../testing/anotherPhoto';
+import { drawSmallPrint } from '../testing/smallPrint';
 import { openPhoto } from '../text/photo';
 import { loadTextReader, type TextReader } from '../text/textReader';
 import { readBars } from './barcode/bars';
@@ -89,6 +90,19 @@ describe('dates', () => {
     expect(JSON.stringify(findings)).not.toMatch(/YOGURT|USE/);
   });
 });
+
+test('a page of small print gets only so much work, however fast the machine is', async () => {
+  const clock = vi.spyOn(performance, 'now').mockReturnValue(0);
+  onTestFinished(() => clock.mockRestore());
+  const allowances = [];
+  const chargingTo = (allowance) => {
+    allowances.push({ allowance, givenMs: allowance.ms });
+    return reader.chargingTo(allowance);
+  };
+  const metered = { ...chargingTo({ ms: 1e6 }), chargingTo };
+  expect(await readLabel(metered, await drawSmallPrint(), 'date')).toEqual({ barcode: null, dates: [] });
+  expect(allowances.reduce((sum, { allowance, givenMs }) => sum + givenMs - allowance.ms, 0)).toBeLessThan(8500);
+}, 120_000);
 
 test.each([
   [1, 1],

@@ -7,8 +7,8 @@ import { readPrintedDates } from './date/printedDates';
 import type { LabelFindings, PackDate } from './findings';
 import { pagesOf } from './pageLooks';
 
-/** No second look starts after this, so that what was found is given before the reading's deadline. */
-const SECOND_LOOKS_MS = 7000;
+/** The work for one label. With what is not counted, such as its bars, it ends well before the reading's deadline. */
+const ALLOWANCE_MS = 7000;
 /** Leaves out a pack's small print, which is most of the work. */
 const GLANCE: Look = { pixels: 350_000, lineHeight: 32 };
 /** GS1's prefixes for Japan, Taiwan, China and Korea, whose packs put the year first. */
@@ -16,25 +16,26 @@ const YEAR_FIRST_MAKER = /^0(45|49|471|69|880)/;
 
 /** Reads a photo of a pack. Both kinds of finding may come back, but only what is `sought` gets second looks. */
 export async function readLabel(
-  reader: TextReader,
+  textReader: TextReader,
   jpeg: Uint8Array,
   sought: 'barcode' | 'date',
 ): Promise<LabelFindings> {
-  const until = performance.now() + SECOND_LOOKS_MS;
+  const allowance = { ms: ALLOWANCE_MS };
+  const reader = textReader.chargingTo(allowance);
   const photo = await openPhoto(jpeg);
   let barcode = await readBars(photo, sought === 'barcode');
   let dates: PackDate[] = [];
   if (barcode?.value.bestByDate) return { barcode, dates };
 
   const isThorough = sought === 'date';
-  const pages = barcode && !isThorough ? [await reader.read(photo, GLANCE)] : pagesOf(reader, photo, until);
+  const pages = barcode && !isThorough ? [await reader.read(photo, GLANCE)] : pagesOf(reader, photo, allowance);
   const lines: TextBox[] = [];
   for await (const page of pages) {
     lines.push(...page.boxes);
-    barcode ??= await readDigitsUnderBars(reader, photo, page);
+    if (allowance.ms > 0) barcode ??= await readDigitsUnderBars(reader, photo, page);
     if (dates.length === 0) {
       const isYearFirst = YEAR_FIRST_MAKER.test(barcode?.value.upc ?? '');
-      dates = await readPrintedDates(reader, photo, { boxes: page.boxes, lines, isYearFirst, isThorough, until });
+      dates = await readPrintedDates(reader, photo, { boxes: page.boxes, lines, isYearFirst, isThorough, allowance });
     }
     if (sought === 'barcode' ? barcode : dates.length > 0) break;
   }

@@ -1,3 +1,4 @@
+import type { Allowance } from '../../text/allowance';
 import { cornersOf, regionOf } from '../../text/geometry';
 import type { TextBox } from '../../text/page';
 import type { Photo } from '../../text/photo';
@@ -17,11 +18,13 @@ export type DateSearch = {
   isYearFirst: boolean;
   /** Also reads again the lines that only look as if they might hold a date. */
   isThorough: boolean;
-  /** After this `performance.now()`, such lines are left. */
-  until: number;
+  /** Once this is spent, such lines are left. */
+  allowance: Allowance;
 };
 
 const MOST_LINES = 8;
+/** A line that has been read as a date is checked even past the allowance, by up to this much. */
+const OVERDRAFT_MS = 1000;
 const DATE_LIKE = new RegExp(
   `\\d[./-]\\d\\d?[./-]|20[1-4]\\d|\\d\\d/\\d|(?:${MONTH_NAME}).?\\d|\\d.?(?:${MONTH_NAME})`,
   'i',
@@ -68,7 +71,10 @@ async function readAgain(reader: TextReader, photo: Photo, box: TextBox, search:
   }
   const first = verdict(search.isYearFirst);
   const isOrderOpen = !search.isYearFirst && first.dates.some(({ printed }) => EITHER_END_A_YEAR.test(printed));
-  return isOrderOpen && (await isAmidEastAsianText(reader, photo, box)) ? verdict(true) : first;
+  if (!isOrderOpen) return first;
+  if (await isAmidEastAsianText(reader, photo, box)) return verdict(true);
+  // With no work left, the text around it went unread.
+  return search.allowance.ms > 0 ? first : { ...first, dates: [], isDisputed: true };
 }
 
 /** The dates that may be a pack's best-by date. Each line that may hold one is read in several ways, which must agree. */
@@ -83,7 +89,9 @@ export async function readPrintedDates(reader: TextReader, photo: Photo, search:
   let isInDoubt = false;
   for (const { box, promise } of suspects) {
     if (promise < PROMISE.labelled && found.some(({ isLabelled }) => isLabelled)) break;
-    if (promise < PROMISE.date && performance.now() > search.until) break;
+    if (promise < PROMISE.date && search.allowance.ms <= 0) break;
+    // One of the dates that are left unchecked may be the one that counts.
+    if (search.allowance.ms <= -OVERDRAFT_MS) return [];
     const { dates, isDisputed } = await readAgain(reader, photo, box, search);
     isInDoubt ||= isDisputed;
     found.push(...toPackDates(dates, box.region));

@@ -7,7 +7,7 @@ import type { NodeProcess } from './command';
 export async function signInFromTerminal(server: NodeProcess & { url: string }, email: string): Promise<Account> {
   const stranger = new Client(server.url);
   await stranger.ok('POST', '/auth/code', { email });
-  const code = await server.printed(new RegExp(`code for ${email}: (\\d{6})`));
+  const code = await server.printed(new RegExp(`code for ${email.replaceAll('+', '\\+')}: (\\d{6})`));
   const { token, user } = await stranger.ok<SignIn>('POST', '/auth/verify', { email, code });
   return new Account(server.url, token, user);
 }

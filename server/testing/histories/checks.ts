@@ -9,7 +9,7 @@ import { type ModelPayout, total } from './moneyModel';
 
 const ERROR_LEVEL = 50;
 
-export type Shopper = { account: Account; model: ModelShopper };
+export type Shopper = { account: Account; model: ModelShopper; mailbox: string };
 
 /** What the checks need to know of a history. */
 type History = { server: TestServer; reached: Set<string>; hasProviderRefused: boolean };
@@ -31,16 +31,19 @@ function liveCentsOf({ account }: Shopper, transfers: StandInTransfer[]): number
 /** A table's constraint is the last defence. If one has stopped a write, the guard in front of it is broken. */
 export function checkLog({ logLines }: TestServer): void {
   for (const line of logLines.splice(0)) {
-    const { level, msg, err } = JSON.parse(line);
+    const { level, msg, err, kind } = JSON.parse(line);
+    // Some receipts can never be read.
+    if (msg === 'A job has been set aside' && kind === 'read') continue;
     const isExpected = level < ERROR_LEVEL && !/constraint/i.test(err?.message ?? '');
     assert.ok(isExpected, `The server logged: ${msg}: ${err?.message}`);
   }
 }
 
-/** Holds whenever a transfer has just been made for this shopper, whatever a restore has forgotten. */
-export function checkNotOverpaid(shopper: Shopper, transfers: StandInTransfer[]): void {
-  const earnedCents = shopper.model.rewardsThatAre('approved') - shopper.model.forfeitedCents;
-  assert.ok(liveCentsOf(shopper, transfers) <= earnedCents, 'A shopper was sent more than they earned');
+/** Holds whenever a transfer has just been made for one of a mailbox's accounts, whatever a restore has forgotten. */
+export function checkNotOverpaid(aliases: Shopper[], transfers: StandInTransfer[]): void {
+  const earnedCents = total(aliases.map(({ model }) => model.rewardsThatAre('approved') - model.forfeitedCents));
+  const sentCents = total(aliases.map((shopper) => liveCentsOf(shopper, transfers)));
+  assert.ok(sentCents <= earnedCents, 'A shopper was sent more than they earned');
 }
 
 /** When a payout moves is the server's choice. The model follows a move only if the provider's books justify it. */
@@ -49,9 +52,10 @@ function follow(history: History, payout: ModelPayout, status: PayoutStatus, { s
   const transfers = server.airwallex.books.transfersFor(payout.id);
   assert.ok(transfers.length <= 1, 'One payout was sent twice');
   const [transfer] = transfers;
+  assert.ok(!(transfer && payout.mustWait), 'A payout that had to wait for staff was sent');
   if (transfer) assert.equal(centsOf(transfer), payout.amountCents, 'A transfer is for the wrong amount');
   if (status === 'failed') {
-    const mayBeCalledOff = hasProviderRefused || reached.has('restored');
+    const mayBeCalledOff = hasProviderRefused || payout.isCalledOff || reached.has('restored');
     assert.ok(transfer ? !isLive(transfer) : mayBeCalledOff, 'A payout was refunded that had not failed');
   }
   if (status === payout.status) return;
@@ -62,6 +66,7 @@ function follow(history: History, payout: ModelPayout, status: PayoutStatus, { s
     assert.ok(wasPaid, 'A payout is shown as paid before its transfer is');
   }
   if (transfer) reached.add(`${payout.status}, then ${status}`);
+  else if (payout.isCalledOff) reached.add('called off by the operator');
   else reached.add(hasProviderRefused ? 'refused and refunded' : 'called off after a restore');
   if (state !== 'open') reached.add(`${status} while ${state}`);
   payout.status = status;
@@ -96,7 +101,9 @@ export async function checkBalances({ server, reached }: History, { account, mod
         from ledger where "userId" = ${id}
       ) as entries
       where id = ${id}`.execute(server.context.db);
-  const { deletedAt, ...stored } = rows[0] as (typeof rows)[number];
+  // An account that a restore has forgotten has no row, unless it was paid.
+  if (!rows[0]) return assert.deepEqual([model.state, model.netCents], ['erased', 0]);
+  const { deletedAt, ...stored } = rows[0];
   const { pendingCents, availableCents, netCents } = model;
   const expected = { pendingCents, availableCents, ledgerPending: pendingCents, ledgerAvailable: netCents };
   assert.deepEqual(stored, expected, `Balances differ from the model: ${JSON.stringify({ stored, expected })}`);

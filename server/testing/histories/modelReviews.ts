@@ -6,12 +6,14 @@ export function approvalVerdict(
   declined: number[],
   grantedCents: number,
   program: ModelProgram,
+  despiteUnread: boolean,
 ): Verdict {
   const { items, status, rewardCents } = submission;
   const accepted = items.filter((_item, index) => !declined.includes(index));
   const mostCents = total(accepted.map(({ quantity }) => quantity)) * TERMS.rewardCapCents;
   if (accepted.length === 0 || declined.some((index) => index >= items.length) || grantedCents > mostCents)
     return 'invalid';
+  if (status === 'pending' && submission.isUnreadable && !despiteUnread) return 'receipt_unread';
   const addedCents = grantedCents - rewardCents - program.repaidCents(submission, grantedCents);
   return status === 'pending' ? program.budgetVerdict(addedCents) : 'already_handled';
 }

@@ -8,6 +8,20 @@ import {
   type Verdict,
 } from './moneyModel';
 
+function freedBy(replaced?: ModelSubmission): number {
+  return replaced?.status === 'pending' ? replaced.rewardCents : 0;
+}
+
+export function wouldPassLimit(
+  { rewardCents }: ModelSubmission,
+  program: ModelProgram,
+  person: ModelShopper[],
+  replaced?: ModelSubmission,
+): boolean {
+  const otherCents = total(person.map(({ pendingCents }) => pendingCents)) - freedBy(replaced);
+  return rewardCents > freedBy(replaced) && program.isOverPendingLimit(otherCents, rewardCents);
+}
+
 /** Keeps no running balance: both balances follow from what has happened. */
 export class ModelShopper {
   readonly submissions: ModelSubmission[] = [];
@@ -16,6 +30,10 @@ export class ModelShopper {
   hasBankDetails = false;
   isSuspended = false;
   forfeitedCents = 0;
+  /** What it has taken over of its mailbox's advances, less what others have of its own. */
+  takenOverCents = 0;
+  /** It and the other shopper together have had more pending than one person may, since staff last released a payout. */
+  wasJointlyOver = false;
 
   get pendingCents(): number {
     return this.rewardsThatAre('pending');
@@ -24,7 +42,7 @@ export class ModelShopper {
   /** Below zero once a restore has forgotten rewards that were paid. */
   get netCents(): number {
     const taken = this.payouts.filter(({ status }) => status !== 'failed').map(({ amountCents }) => amountCents);
-    return this.rewardsThatAre('approved') - total(taken) - this.forfeitedCents;
+    return this.rewardsThatAre('approved') - total(taken) - this.forfeitedCents - this.takenOverCents;
   }
 
   get availableCents(): number {
@@ -58,7 +76,13 @@ export class ModelShopper {
     return rivals.some((sent) => sent.day === day && this.submissions.includes(sent)) ? 'duplicate_shelfie' : null;
   }
 
-  submissionVerdict(submission: ModelSubmission, program: ModelProgram, replaced?: ModelSubmission): Verdict {
+  /** `person` is this shopper, and those who share their limits. */
+  submissionVerdict(
+    submission: ModelSubmission,
+    program: ModelProgram,
+    person: ModelShopper[],
+    replaced?: ModelSubmission,
+  ): Verdict {
     const { path, day, items, corrections, rewardCents } = submission;
     if (this.state !== 'open') return this.accessVerdict;
     if (this.isSuspended) return 'suspended';
@@ -68,9 +92,12 @@ export class ModelShopper {
     if (items.some(({ quantity }) => quantity > TERMS.maxUnitsPerItem)) return 'invalid';
     const duplicateCode = this.duplicateCode(submission, program, replaced);
     if (duplicateCode) return duplicateCode;
+    const budgetVerdict = program.budgetVerdict(rewardCents - freedBy(replaced));
+    if (wouldPassLimit(submission, program, person, replaced))
+      return budgetVerdict === 'ok' ? 'pending_limit' : budgetVerdict;
     const today = this.submissions.filter((sent) => sent.path === path && sent.day === day && sent.corrections === 0);
     if (path === '/claims' && !replaced && today.length >= TERMS.maxClaimsPerDay) return 'daily_limit';
-    return program.budgetVerdict(rewardCents - (replaced?.status === 'pending' ? replaced.rewardCents : 0));
+    return budgetVerdict;
   }
 
   submit(submission: ModelSubmission, replaced?: ModelSubmission): void {
@@ -92,8 +119,10 @@ export class ModelShopper {
       : this.walletVerdict;
   }
 
-  withdraw(id: string): void {
-    this.payouts.push({ id, amountCents: this.availableCents, status: 'requested' });
+  withdraw(id: string): ModelPayout {
+    const payout: ModelPayout = { id, amountCents: this.availableCents, status: 'requested' };
+    this.payouts.push(payout);
+    return payout;
   }
 
   /** Follows the last withdrawal, if there was enough for one. */

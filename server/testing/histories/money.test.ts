@@ -3,7 +3,8 @@ import { expect, onTestFinished, test } from 'vitest';
 import { type Snapshot, takeSnapshot } from '../database/snapshot';
 import { startTestServer, type TestServer } from '../testServer';
 import { TERMS } from './moneyModel';
-import { histories, SHOPPER_COUNT, type Step } from './randomSteps';
+import { histories, SHOPPER_COUNT } from './randomSteps';
+import * as cheatSteps from './steps/cheatSteps';
 import * as operatorSteps from './steps/operatorSteps';
 import * as providerSteps from './steps/providerSteps';
 import * as reviewerSteps from './steps/reviewerSteps';
@@ -16,10 +17,17 @@ const SEED = Number(process.env.SEED ?? 1);
 /** The checks read all of the provider's books, so a long run moves to a new server now and then. */
 const HISTORIES_PER_SERVER = 75;
 
-const ACTIONS = { ...shopperSteps, ...walletSteps, ...reviewerSteps, ...providerSteps, ...operatorSteps };
+const ACTIONS = {
+  ...shopperSteps,
+  ...walletSteps,
+  ...reviewerSteps,
+  ...providerSteps,
+  ...operatorSteps,
+  ...cheatSteps,
+};
 
 const VERDICTS = {
-  '/claims': ['ok', 'duplicate_receipt', 'daily_limit', 'budget_spent', 'suspended'],
+  '/claims': ['ok', 'duplicate_receipt', 'daily_limit', 'budget_spent', 'pending_limit', 'suspended'],
   '/shelfies': ['ok', 'duplicate_shelfie', 'budget_spent'],
   units: ['ok', 'invalid'],
   'no barcode': ['ok', 'duplicate_receipt'],
@@ -28,6 +36,7 @@ const VERDICTS = {
   'correction of what is rejected': ['ok'],
   deletion: ['ok', 'already_handled'],
   approval: ['ok', 'already_handled'],
+  'approval of what cannot be read': ['ok', 'receipt_unread'],
   increase: ['ok', 'invalid', 'budget_spent'],
   'declined items': ['ok', 'invalid'],
   rejection: ['ok', 'already_handled'],
@@ -68,10 +77,15 @@ const MUST_BE_REACHED = [
   'forgotten transfer recorded',
   'called off after a restore',
   'paid beyond the recorded rewards',
+  'advance followed its mailbox',
+  'jointly over the limit',
+  'held, then released',
+  'called off by the operator',
+  'refused for its amount',
 ];
 
-async function play(server: TestServer, emptyDatabase: Snapshot, steps: Step[]): Promise<Set<string>> {
-  const world = await World.begin(server, emptyDatabase);
+async function play(server: TestServer, emptyDatabase: Snapshot, { kinship, steps }): Promise<Set<string>> {
+  const world = await World.begin(server, emptyDatabase, kinship);
   await ACTIONS.setBankDetails(world, { who: 0 });
   for (const step of steps) {
     await ACTIONS[step.kind](world, step);
@@ -89,7 +103,7 @@ test(`no cent is lost or paid twice in ${HISTORIES} random histories from seed $
   let historiesLeft = 0;
   onTestFinished(() => server?.stop());
 
-  const property = fc.asyncProperty(histories, async (steps) => {
+  const property = fc.asyncProperty(histories, async (history) => {
     if (historiesLeft === 0) {
       await server?.stop();
       server = await startTestServer({ startAt: '2027-03-01T12:00:00Z' });
@@ -99,7 +113,7 @@ test(`no cent is lost or paid twice in ${HISTORIES} random histories from seed $
     // A history that fails leaves its faults behind, so the next one then gets a new server.
     const leftAfterwards = (historiesLeft || HISTORIES_PER_SERVER) - 1;
     historiesLeft = 0;
-    for (const name of await play(server, emptyDatabase, steps)) counts[name] = (counts[name] ?? 0) + 1;
+    for (const name of await play(server, emptyDatabase, history)) counts[name] = (counts[name] ?? 0) + 1;
     historiesLeft = leftAfterwards;
   });
   await fc.assert(property, { numRuns: HISTORIES, seed: SEED, includeErrorInReport: true });

@@ -25,12 +25,24 @@ export type ModelSubmission = {
   /** How many submissions in a row this one follows. */
   corrections: number;
   isCorrected?: boolean;
+  isUnreadable?: boolean;
   decidedAt?: string;
   status: 'pending' | 'approved' | 'rejected' | 'deleted';
   rewardCents: number;
 };
 
-export type ModelPayout = { id: string; amountCents: number; status: PayoutStatus; createdAt?: string };
+export type ModelPayout = {
+  id: string;
+  amountCents: number;
+  status: PayoutStatus;
+  createdAt?: string;
+  isCalledOff?: boolean;
+  /** It showed its owner to be part of a person who had been over a limit, and staff have not released it. */
+  mustWait?: boolean;
+};
+
+/** What a history's two shoppers have in common. */
+export type Kinship = 'nothing' | 'mailbox' | 'bank account';
 
 /** `ok`, or the code of the error that the server has to give. */
 export type Verdict = string;
@@ -68,6 +80,13 @@ export class ModelProgram {
   repaidCents(submission: ModelSubmission, grantedCents: number): number {
     const owner = this.shoppers.find(({ submissions }) => submissions.includes(submission));
     return Math.min(Math.max(-(owner?.netCents ?? 0), 0), grantedCents);
+  }
+
+  /** For a reward that adds to what its person has pending, of which `otherCents` is for other submissions. */
+  isOverPendingLimit(otherCents: number, rewardCents: number): boolean {
+    if (this.budgetCents === null || otherCents === 0) return false;
+    const pendingCents = otherCents + rewardCents;
+    return pendingCents > 3000 && pendingCents * 20 > this.budgetCents;
   }
 
   budgetVerdict(addedCents: number): Verdict {

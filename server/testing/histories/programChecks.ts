@@ -19,9 +19,29 @@ export async function heldPayoutIds({ context }: TestServer, shoppers: Shopper[]
   return unsent.map(({ id }) => id).filter((id) => !attempts.some(({ payoutId }) => payoutId === id));
 }
 
-/** Once everything has settled. After a restore, what may have been told of already is not. */
-export function checkMail({ account, model }: Shopper, mail: Mail[]): void {
+/** Once everything has settled. A restore may leave a payment untold, but none is told of twice. */
+export function checkMail(
+  { account, model }: Shopper,
+  mail: Mail[],
+  everPaidCount: number,
+  wasRestored: boolean,
+): void {
   const toldCount = mail.filter(({ to, subject }) => to === account.user.email && subject.endsWith('been paid')).length;
   const paidCount = model.payouts.filter(({ status }) => status === 'paid').length;
-  assert.ok(toldCount >= paidCount || model.state === 'erased', 'A paid payout was not told of');
+  assert.ok(toldCount <= everPaidCount, 'A paid payout was told of twice');
+  assert.ok(toldCount >= paidCount || model.state === 'erased' || wasRestored, 'A paid payout was not told of');
+}
+
+/** When an advance moves is the server's choice. The model follows a move only within one mailbox. */
+export async function followAdvances({ context }: TestServer, shoppers: Shopper[]): Promise<boolean> {
+  const moves = await context.db.selectFrom('advanceMoves').selectAll().execute();
+  const shopperWith = (id: string): Shopper => shoppers.find(({ account }) => account.user.id === id) as Shopper;
+  for (const { model } of shoppers) model.takenOverCents = 0;
+  for (const { fromUserId, toUserId, amountCents } of moves) {
+    const [from, to] = [shopperWith(fromUserId), shopperWith(toUserId)];
+    assert.equal(from.mailbox, to.mailbox, 'An advance went to a stranger');
+    from.model.takenOverCents -= amountCents;
+    to.model.takenOverCents += amountCents;
+  }
+  return moves.length > 0;
 }

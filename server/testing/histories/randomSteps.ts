@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../platform/time';
+import type { Kinship } from './moneyModel';
 
 export const SHOPPER_COUNT = 2;
+export const NEWCOMER = -1;
 
 type Generated<Source> = Source extends fc.Arbitrary<infer Value> ? Value : never;
 
@@ -17,7 +19,17 @@ const isAimed = rarely.map((isRare) => !isRare);
 const twice = rarely;
 
 const createFault = fc.constantFrom(
-  ...(['lost reply', 'lost reply', 'late', 'late', 'unreachable', 'refusal', 'refusal', 'emptyWallet'] as const),
+  ...([
+    'lost reply',
+    'lost reply',
+    'late',
+    'late',
+    'unreachable',
+    'refusal',
+    'refusal',
+    'tooSmall',
+    'emptyWallet',
+  ] as const),
   ...(['expiredToken', 'stillRunning', 'rateLimit', 'outage', 'gatewayRefusal', 'nonsense'] as const),
   ...(['outageAs400', 'unlistedCode', 'outageThenTransfer', 'outageThenTransfer'] as const),
 );
@@ -42,7 +54,7 @@ const items = fc.array(
 
 /** Each kind of step, with its weight in a history about payouts and in one about reviews. */
 const KINDS = {
-  claim: [[22, 12], fc.record({ who, twice, receipt, items, approvedAtOnce: fc.boolean() })],
+  claim: [[22, 12], fc.record({ who, twice, receipt, items, approvedAtOnce: fc.boolean(), isUnreadable: oneIn(12) })],
   correct: [
     [1, 6],
     fc.record({
@@ -63,6 +75,7 @@ const KINDS = {
       who,
       back,
       isAimed,
+      despiteUnread: fc.boolean(),
       rewardCents: fc.option(fc.constantFrom(0, 10, 150, 299, 300, 301, 600, 900), { nil: undefined, freq: 3 }),
       declined: fc.constantFrom<number[]>([], [], [], [], [], [0], [1], [0, 2]),
     }),
@@ -87,6 +100,12 @@ const KINDS = {
     [1, 5],
     fc.record({ roomCents: fc.constantFrom(null, null, -100, 0, 25, 300, 900), thenIncreased: rarely }),
   ],
+  /** Under an ample budget, each shopper sends claims that are over a person's limit only together. */
+  crowdTheLimit: [[1, 1], fc.record({ receipt, thenWithdrawn: fc.boolean() })],
+  cancelPayout: [[3, 0], fc.record({ who, back })],
+  releasePayouts: [[1, 0], fc.record({})],
+  /** Someone joins after a backup and is paid. After the restore they join again, and send the same receipt. */
+  rejoin: [[1, 0], fc.record({ isReconciledFirst: fc.boolean() })],
   setBankDetails: [[2, 1], fc.record({ who })],
   withdraw: [
     [15, 4],
@@ -140,7 +159,12 @@ function historiesBy(mix: 0 | 1): fc.Arbitrary<Step[]> {
 }
 
 // With one mix for both, the long chains that each needs would seldom come up.
-export const histories = fc.oneof({ weight: 3, arbitrary: historiesBy(0) }, { weight: 2, arbitrary: historiesBy(1) });
+const steps = fc.oneof({ weight: 3, arbitrary: historiesBy(0) }, { weight: 2, arbitrary: historiesBy(1) });
+
+export const histories = fc.record({
+  kinship: fc.constantFrom<Kinship>('nothing', 'nothing', 'mailbox', 'bank account'),
+  steps,
+});
 
 export function pick<Item>(items: Item[], stepsBack: number): Item | undefined {
   return items.at(-1 - (stepsBack % items.length));

@@ -13,6 +13,7 @@ export function finalRefusal(code: string): Answer {
 /** Errors that Airwallex, or a gateway in front of it, can give in place of doing the work. */
 export const ANSWERS = {
   refusal: invalid('beneficiary_id'),
+  tooSmall: finalRefusal('amount_below_transfer_method_limit'),
   emptyWallet: answer(400, 'balance_insufficient'),
   expiredToken: answer(401, 'credentials_expired'),
   stillRunning: answer(409, 'request_pending'),

@@ -1,20 +1,28 @@
+import { cancelPayout as callOff } from '../../../features/money/payouts/callOff';
+import { dropNotices } from '../../../features/notices/queue';
 import { changeProgram } from '../../../features/program/changeProgram';
+import { OperatorError } from '../../../platform/operatorError';
 import { MINUTE_MS } from '../../../platform/time';
 import { restoreSnapshot, takeSnapshot } from '../../database/snapshot';
 import { ANSWERS } from '../../standIns/airwallexAnswers';
-import { PLAIN_WITHDRAWAL, type Steps } from '../randomSteps';
+import { ModelShopper } from '../modelShopper';
+import { PLAIN_WITHDRAWAL, pick, type Steps } from '../randomSteps';
 import type { World } from '../world';
 import { approve } from './reviewerSteps';
 import { claim } from './shopperSteps';
 import { withdraw } from './walletSteps';
 
-export async function setBudget(world: World, { roomCents, thenIncreased }: Steps['setBudget']): Promise<void> {
+export async function setBudget(
+  world: World,
+  { roomCents, thenIncreased }: { roomCents: number | null; thenIncreased: boolean },
+): Promise<void> {
   const { usedCents } = world.program;
   const budgetCents = roomCents === null ? null : Math.max(usedCents + roomCents, 0);
   await changeProgram(world.server.context.db, { budgetCents }, world.server.clock.now());
   world.budgetCents = budgetCents;
   if (budgetCents !== null && budgetCents < usedCents) world.reached.add('budget set below what is used');
-  if (thenIncreased) await approve(world, { who: 0, back: 0, isAimed: true, rewardCents: 300, declined: [] });
+  if (thenIncreased)
+    await approve(world, { who: 0, back: 0, isAimed: true, rewardCents: 300, declined: [], despiteUnread: true });
 }
 
 /** `thenPaid` gives a restore a transfer to forget, with or without the reward behind it. */
@@ -43,9 +51,31 @@ export async function restore(world: World, { listingFaults, withdrawsAtOnce }: 
   server.clock.advance(10 * MINUTE_MS);
 
   await restoreSnapshot(server.context, backup.snapshot);
-  for (const [who, model] of backup.models.entries()) world.shopper(who).model = model.copy();
+  // As the command does, since it has probably been sent.
+  await dropNotices(server.context.db, { kinds: ['payout_paid'] });
+  const forgotten = Object.assign(new ModelShopper(), { state: 'erased' });
+  for (const [who, shopper] of world.shoppers.entries()) shopper.model = (backup.models[who] ?? forgotten).copy();
   world.budgetCents = backup.budgetCents;
   world.reached.add('restored');
   server.airwallex.injectFault('listTransfers', ANSWERS.outage, listingFaults);
   if (withdrawsAtOnce) await withdraw(world, PLAIN_WITHDRAWAL);
+}
+
+/** It may be refused, for want of proof. The checks say whether money that came back was free to. */
+export async function cancelPayout(world: World, { who, back }: Steps['cancelPayout']): Promise<void> {
+  const { payouts } = world.shopper(who).model;
+  const payout =
+    pick(
+      payouts.filter(({ status }) => status === 'requested'),
+      back,
+    ) ?? pick(payouts, back);
+  if (!payout) return;
+  payout.isCalledOff = true;
+  await callOff(world.server.context, { login: 'operator' }, payout.id).catch((error: unknown) => {
+    if (!(error instanceof OperatorError)) throw error;
+  });
+}
+
+export async function releasePayouts(world: World): Promise<void> {
+  await world.releaseHeld();
 }

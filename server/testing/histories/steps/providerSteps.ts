@@ -18,7 +18,8 @@ function toFault(name: Steps['spoilSending']['fault']): Fault {
 }
 
 export function spoilSending(world: World, { fault, times }: Steps['spoilSending']): void {
-  world.hasProviderRefused ||= fault === 'refusal';
+  world.hasProviderRefused ||= fault === 'refusal' || fault === 'tooSmall';
+  if (fault === 'tooSmall') world.reached.add('refused for its amount');
   if (fault === 'outageAs400' || fault === 'unlistedCode') world.reached.add('unlisted 400');
   if (fault === 'outageThenTransfer') world.reached.add('unlisted 400 with a late transfer');
   world.server.airwallex.injectFault('createTransfer', toFault(fault), times);

@@ -18,25 +18,31 @@ export async function approveChosen(
   chosen: ModelSubmission,
   rewardCents?: number,
   declined: number[] = [],
+  despiteUnread = false,
 ): Promise<void> {
   const accepted = chosen.items.filter((_item, index) => !declined.includes(index));
   const fields = { status: 'approved', rewardCents: rewardCents ?? total(accepted.map((item) => item.rewardCents)) };
-  const reply = await expectReply(world, review(world, chosen, 'approve', { rewardCents, declinedItems: declined }), {
-    tried: [
-      'approval',
-      fields.rewardCents > chosen.rewardCents && 'increase',
-      declined.length > 0 && 'declined items',
-      chosen.status === 'pending' && chosen.decidedAt !== undefined && 'approval after a reopening',
-    ],
-    verdict: approvalVerdict(chosen, declined, fields.rewardCents, world.program),
-    fields,
-  });
+  const reply = await expectReply(
+    world,
+    review(world, chosen, 'approve', { rewardCents, declinedItems: declined, despiteUnread }),
+    {
+      tried: [
+        'approval',
+        chosen.isUnreadable === true && 'approval of what cannot be read',
+        fields.rewardCents > chosen.rewardCents && 'increase',
+        declined.length > 0 && 'declined items',
+        chosen.status === 'pending' && chosen.decidedAt !== undefined && 'approval after a reopening',
+      ],
+      verdict: approvalVerdict(chosen, declined, fields.rewardCents, world.program, despiteUnread),
+      fields,
+    },
+  );
   if (reply) Object.assign(chosen, fields, { decidedAt: reply.reviewedAt });
 }
 
 export async function approve(world: World, step: Steps['approve']): Promise<void> {
   const chosen = choose(world, step);
-  if (chosen) await approveChosen(world, chosen, step.rewardCents, step.declined);
+  if (chosen) await approveChosen(world, chosen, step.rewardCents, step.declined, step.despiteUnread);
 }
 
 export async function reject(world: World, step: Steps['reject']): Promise<void> {

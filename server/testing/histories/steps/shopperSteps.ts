@@ -2,20 +2,21 @@ import { randomUUID } from 'node:crypto';
 import { newPhotoKey } from '../../../features/photos/storedPhotos';
 import { upcNumber } from '../../fixtures';
 import type { Shopper } from '../checks';
+import { wouldPassLimit } from '../modelShopper';
 import { type ModelSubmission, modelItem, TERMS, total } from '../moneyModel';
 import { pick, type Steps } from '../randomSteps';
 import { expectReply } from '../replies';
 import type { World } from '../world';
 import { approveChosen, reject, reopen } from './reviewerSteps';
 
-type Draft = Pick<ModelSubmission, 'path' | 'subject' | 'items'> & { request: { id: string } };
+type Draft = Pick<ModelSubmission, 'path' | 'subject' | 'items' | 'isUnreadable'> & { request: { id: string } };
 
 /** Stores a few bytes as a photo. Converting real ones would take most of a history's time, and moves no money. */
-async function photoOf({ server }: World, { account }: Shopper, imageHash: string): Promise<string> {
+async function photoOf({ server }: World, { account }: Shopper, imageHash: string, hasFile = true): Promise<string> {
   const now = server.clock.now();
   const photo = { key: newPhotoKey(now), userId: account.user.id, imageHash, createdAt: now.toISOString() };
   await server.context.db.insertInto('photos').values(photo).execute();
-  await server.context.photoStore.write(photo.key, Buffer.from(imageHash));
+  if (hasFile) await server.context.photoStore.write(photo.key, Buffer.from(imageHash));
   return photo.key;
 }
 
@@ -24,8 +25,9 @@ async function draftClaim(
   shopper: Shopper,
   receipt: number,
   items: Steps['claim']['items'],
+  isUnreadable = false,
 ): Promise<Draft> {
-  const photoKey = await photoOf(world, shopper, `${world.id} ${receipt}`);
+  const photoKey = await photoOf(world, shopper, `${world.id} ${receipt}`, !isUnreadable);
   const request = await shopper.account.claimRequest({
     receipt: { photoKey },
     items: items.map(({ priceCents, quantity, lacksBarcode }, index) => ({
@@ -36,7 +38,7 @@ async function draftClaim(
       datePhotoKey: photoKey,
     })),
   });
-  return { path: '/claims', request, subject: receipt, items: items.map(modelItem) };
+  return { path: '/claims', request, subject: receipt, items: items.map(modelItem), isUnreadable };
 }
 
 async function draftShelfie(world: World, shopper: Shopper, product: number): Promise<Draft> {
@@ -48,11 +50,12 @@ async function draftShelfie(world: World, shopper: Shopper, product: number): Pr
 
 async function submit(
   world: World,
-  { account, model }: Shopper,
+  shopper: Shopper,
   twice: boolean,
   draft: Draft,
   replaced?: ModelSubmission,
 ): Promise<ModelSubmission | undefined> {
+  const { account, model } = shopper;
   const { path, items } = draft;
   const fields = {
     id: draft.request.id,
@@ -62,7 +65,7 @@ async function submit(
   const request = { ...draft.request, replaces: replaced?.id };
   const corrections = replaced ? replaced.corrections + 1 : 0;
   const submission = { ...draft, ...fields, request, day: account.today(), corrections };
-  const verdict = model.submissionVerdict(submission, world.program, replaced);
+  const verdict = model.submissionVerdict(submission, world.program, world.personOf(shopper), replaced);
   const tried = [
     replaced ? 'correction' : path,
     replaced ? `correction of what is ${replaced.status}` : false,
@@ -75,16 +78,29 @@ async function submit(
     fields,
     twice,
   });
-  if (reply) model.submit(submission, replaced);
-  return reply && submission;
+  if (!reply) return undefined;
+  const sharers = world.sharersOfBank(shopper);
+  if (sharers.length > 0 && wouldPassLimit(submission, world.program, sharers, replaced)) {
+    for (const sharer of sharers) sharer.wasJointlyOver = true;
+    world.reached.add('jointly over the limit');
+  }
+  model.submit(submission, replaced);
+  return submission;
 }
 
 export async function claim(
   world: World,
-  { who, twice, receipt, items, approvedAtOnce }: Steps['claim'],
+  {
+    who,
+    twice,
+    receipt,
+    items,
+    approvedAtOnce,
+    isUnreadable,
+  }: Omit<Steps['claim'], 'isUnreadable'> & { isUnreadable?: boolean },
 ): Promise<void> {
   const shopper = world.shopper(who);
-  const accepted = await submit(world, shopper, twice, await draftClaim(world, shopper, receipt, items));
+  const accepted = await submit(world, shopper, twice, await draftClaim(world, shopper, receipt, items, isUnreadable));
   if (accepted && approvedAtOnce) await approveChosen(world, accepted);
 }
 

@@ -10,14 +10,21 @@ import { reopen, setSuspension } from './reviewerSteps';
 import { claim } from './shopperSteps';
 
 export async function setBankDetails(world: World, { who }: Steps['setBankDetails']): Promise<void> {
-  const { account, model } = world.shopper(who);
+  const shopper = world.shopper(who);
+  const { account, model } = shopper;
   const { status } = await account.send('PUT', '/payout-account', {
     ...BANK_DETAILS,
-    accountNumber: `9${who % SHOPPER_COUNT}0123`,
+    accountNumber: `9${world.sharersOfBank(shopper).length > 0 ? '' : shopper.mailbox.replace(/\D/g, '') || who % SHOPPER_COUNT}0123`,
   });
   // A spoiled login gives 503, and saves nothing.
   assert.ok((model.state === 'erased' ? [401] : [200, 503]).includes(status), `PUT /payout-account gave ${status}`);
   model.hasBankDetails ||= status === 200;
+}
+
+function debit(world: World, who: number, id: string): void {
+  const shopper = world.shopper(who);
+  const payout = shopper.model.withdraw(id);
+  payout.mustWait = shopper.model.wasJointlyOver && world.personOf(shopper).length > 1;
 }
 
 export async function withdraw(world: World, step: Steps['withdraw']): Promise<void> {
@@ -28,7 +35,7 @@ export async function withdraw(world: World, step: Steps['withdraw']): Promise<v
   const expectation = { tried: ['withdrawal'], verdict: model.withdrawalVerdict, fields, twice };
   if (!(await expectReply(world, [account, 'POST', '/payouts', { id }], expectation))) return;
   if (model.payouts.at(-1)?.status === 'failed') world.reached.add('withdrawn again after a failure');
-  model.withdraw(id);
+  debit(world, who, id);
   if (suspendedAtOnce) await setSuspension(world, { who, isSuspended: true });
   for (const fault of faults) spoilSending(world, { fault, times: 1 });
   for (let tries = 0; tries < triesAtOnce; tries++) await world.pass(5 * SECOND_MS);
@@ -51,7 +58,7 @@ export async function resendWithdrawal(world: World, { who, back, byOther }: Ste
   await expectReply(world, [account, 'POST', '/payouts', { id: payout.id }], {
     tried: ['resent to /payouts', model.isSuspended && 'resent while suspended'],
     verdict: model.walletVerdict === 'ok' && byOther ? 'not_found' : model.walletVerdict,
-    fields: payout,
+    fields: { id: payout.id, amountCents: payout.amountCents, status: payout.status, createdAt: payout.createdAt },
   });
 }
 
@@ -65,7 +72,7 @@ export async function deleteAccount(world: World, { who, suspendedFirst }: Steps
     // The server chooses the id of a last payout.
     const last = (await account.payouts()).find((payout) => !model.payouts.some(({ id }) => id === payout.id));
     assert.ok(last, 'Deleting the account made no last payout');
-    model.withdraw(last.id);
+    debit(world, who, last.id);
     world.reached.add('last payout');
   }
   model.close();

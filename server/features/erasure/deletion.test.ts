@@ -78,7 +78,7 @@ describe('with at least the minimum', () => {
     const scene = await closingScene();
     await scene.pass(10 * DAY_MS);
     await scene.pay();
-    await scene.pass(7 * DAY_MS - HOUR_MS);
+    await scene.pass(7 * DAY_MS - 2 * HOUR_MS);
     expect(await isSignedIn(scene.shopper)).toBe(true);
     await scene.pass(2 * HOUR_MS);
     expect(await isSignedIn(scene.shopper)).toBe(false);

@@ -8,9 +8,10 @@ import { addLinkKey, linksOf } from './links';
 
 /** A row for each key by which another account is the same person as this one. */
 export function personLinksOf(db: Db, userId: string) {
-  return linksOf(db, userId).where(
-    sql<boolean>`(own.kind = 'mailbox' or (own."isPaidTo" = 1 and other."isPaidTo" = 1))`,
-  );
+  // A condition for each side, so that numbers which the account merely typed are never looked up.
+  return linksOf(db, userId)
+    .where(sql<boolean>`(own.kind = 'mailbox' or own."isPaidTo" = 1)`)
+    .where(sql<boolean>`(other.kind = 'mailbox' or other."isPaidTo" = 1)`);
 }
 
 const selectOthers = prepared((db, { userId }: { userId: string }) =>

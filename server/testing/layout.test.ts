@@ -34,3 +34,15 @@ test("the server's parts import one way, types included", () => {
   );
   expect(wrongWay).toEqual([]);
 });
+
+test('each table is written by one part', () => {
+  const writers = new Map();
+  for (const { part, text } of sources.filter(({ path }) => !/migrations|standIn/.test(path))) {
+    const writes = /\b(?:insertInto|updateTable|deleteFrom)\('(\w+)|`\s*(?:insert into|update|delete from) "?(\w+)/g;
+    for (const [, built, written] of text.matchAll(writes)) {
+      writers.set(built ?? written, new Set(writers.get(built ?? written)).add(part));
+    }
+  }
+  expect(writers.get('ledger')).toEqual(new Set([feature('money')]));
+  expect([...writers].filter(([, parts]) => parts.size > 1)).toEqual([]);
+});

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { chmod, copyFile } from 'node:fs/promises';
+import { chmod, copyFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import Sqlite from 'better-sqlite3';
@@ -60,11 +60,15 @@ export function dumpDatabase({ dataDir, databaseUrl }: StorageSettings, file: st
 }
 
 async function loadSqlite(file: string, target: string): Promise<void> {
+  const { size } = await stat(file);
   await copyFile(file, target + UNFINISHED);
   await chmod(target + UNFINISHED, 0o600);
   const database = new Sqlite(target + UNFINISHED);
   try {
     const verdict = database.pragma('quick_check(1)', { simple: true });
+    // SQLite reads the missing end of a last page as zeros.
+    const isCutShort = size % Number(database.pragma('page_size', { simple: true })) !== 0;
+    if (isCutShort) throw new OperatorError(`${file} has been cut short.`);
     if (verdict !== 'ok') throw new OperatorError(`${file} is damaged: ${verdict}`);
     database.exec(MARK_UNFINISHED);
   } finally {

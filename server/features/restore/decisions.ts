@@ -31,6 +31,7 @@ async function paidReceiptOf(old: Db, claimId: string): Promise<Row<'paidReceipt
     paper: { fingerprint: read.fingerprint, sections },
     typed: { purchaseDate: claim.purchaseDate, totalCents: claim.totalCents } as Purchase,
     printed: printedPurchases(read.receipt),
+    approvedAt: claim.reviewedAt ?? claim.submittedAt,
     upcs: items.flatMap(({ upc }) => upc ?? []),
   };
   const { userId: ownerId, storeName, storeKey } = claim;

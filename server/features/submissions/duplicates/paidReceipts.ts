@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { prepared } from '../../../platform/database/prepared';
 import type { Db, Row, Trx } from '../../../platform/database/tables';
 import { packList, unpackList } from '../../../platform/database/valueLists';
+import type { Timestamp } from '../../../platform/time';
 import { linksOf } from '../../accounts/links/links';
 import {
   comparePapers,
@@ -20,7 +21,7 @@ import { findLookAlikes, isCertainTwin, type LookAlike, type SoughtReceipt } fro
 // does the reward pay off what was sent for it the first time.
 
 /** Holds no readable text of the receipt, and nothing of its owner. */
-export type PaidFacts = { paper: Paper; typed: Purchase; printed: Purchase[]; upcs: string[] };
+export type PaidFacts = { paper: Paper; typed: Purchase; printed: Purchase[]; upcs: string[]; approvedAt: Timestamp };
 
 function keysOf({ paper, purchases = [] }: SoughtReceipt): number[] {
   const hashes = paper.sections.flatMap(({ imageHash, pictureHash }) => [imageHash, pictureHash ?? imageHash]);
@@ -82,12 +83,29 @@ async function ownersSpokenFor(db: Db, senderId: string): Promise<string[]> {
   return [...ids, ...moves.map(({ fromUserId }) => fromUserId)];
 }
 
+/** A write-off leaves no advance for a reward to pay off. One that came after this claim's approval does not count. */
+async function lastWriteOffAt(db: Db, userIds: string[], claimId = ''): Promise<Timestamp> {
+  const approval = db.selectFrom('submissions').select('id').where('id', '=', claimId).where('status', '=', 'approved');
+  const { at } = await db
+    .selectFrom('settlements')
+    .select(db.fn.max('createdAt').as('at'))
+    .where('userId', 'in', userIds)
+    .where('amountCents', '>', 0)
+    .where(({ not, exists }) => not(exists(approval.where(sql<boolean>`"reviewedAt" < settlements."createdAt"`))))
+    .executeTakeFirstOrThrow();
+  return at ?? '';
+}
+
 /** Those that share something with this receipt, and that its sender may not send again. */
 async function findPaidLookAlikes(db: Db, senderId: string, sought: SoughtReceipt): Promise<LookAlike[]> {
   if ((await selectAny(db, {})).length === 0) return [];
   const found = await selectByKeys(db, { keys: packList(db, keysOf(sought)) });
-  const spokenFor = found.length > 0 ? await ownersSpokenFor(db, senderId) : [];
-  return found.filter(({ ownerId }) => !spokenFor.includes(ownerId)).map((receipt) => toLookAlike(receipt, sought));
+  if (found.length === 0) return [];
+  const spokenFor = await ownersSpokenFor(db, senderId);
+  const writtenOffAt = await lastWriteOffAt(db, spokenFor, sought.claimId);
+  const isOpenToSender = ({ ownerId, facts }: Row<'paidReceipts'>): boolean =>
+    spokenFor.includes(ownerId) && (JSON.parse(facts) as PaidFacts).approvedAt > writtenOffAt;
+  return found.filter((receipt) => !isOpenToSender(receipt)).map((receipt) => toLookAlike(receipt, sought));
 }
 
 /** A claim that was pending in the backup is among them once, as paid, and with its photos. */

@@ -5,6 +5,7 @@ import { TRIAL_REVIEWER } from '../../../app/trial';
 import { openOldDatabase } from '../../../commands/backup/oldDatabase';
 import { addReviewer } from '../../../features/accounts/users';
 import { audit } from '../../../features/money/ledger/audit';
+import { settleAccount } from '../../../features/money/ledger/settlements';
 import { carryOver } from '../../../features/restore/carryOver';
 import { uncomparedTwins } from '../../../features/review/judging/approvedTwins';
 import {
@@ -121,6 +122,21 @@ test('the receipt of an account that was erased since is refused to others, and 
   const returned = await server.signIn(first.user.email);
   await server.sweep();
   await expectPaidOnce(server, returned, papers.morning);
+});
+
+test('once its advance is written off, a receipt is closed to its owner too', async (context) => {
+  const { server: old, operator, first } = await useSite(context);
+  await operator.backUp();
+  await payFor(old, first, await claimPaper(first, papers.morning));
+
+  const { server } = await operator.replace(old);
+  await server.sweep();
+  const owner = await server.signIn(first.user.email);
+  const waiting = await claimPaper(owner, papers.morningAgain);
+  await settleAccount(server.context.db, owner.user.id, 'Written off', server.clock.now());
+  expect((await approve(server, waiting)).body.code).toBe('possible_duplicate');
+  await owner.ok('DELETE', `/claims/${waiting.id}`);
+  await expect(claimPaper(owner, papers.morning)).rejects.toThrow('duplicate_receipt');
 });
 
 test('a second photo that was approved unread is put before staff once it is read', async (context) => {

@@ -17,6 +17,7 @@ import { OPEN_STATUSES } from '../money/payouts/storedPayouts';
 import { debitForPayout, termsNow } from '../money/payouts/withdraw';
 import { forgetNotices } from '../notices/queue';
 import { condemnPhotosOf } from '../photos/storedPhotos';
+import { unreadPaidPhotos } from '../submissions/reading/photoReading';
 import { settleSubmission } from '../submissions/settle';
 import { forgetStaffNotes } from './notes';
 
@@ -37,6 +38,11 @@ async function isOwedNothing(trx: Trx, userId: string, now: Date): Promise<boole
   return availableCents === 0 && !unsettledPayout;
 }
 
+/** A paid receipt that is unread stays until it is read or the account is erased, or it could be claimed again. */
+async function condemnNeedlessPhotos(trx: Trx, userId: string, now: Date): Promise<void> {
+  await condemnPhotosOf(trx, userId, now, await unreadPaidPhotos(trx, userId));
+}
+
 /** Under the user's lock. Cancels what is pending, condemns the photos, and has the account erased once it is owed nothing. */
 export async function closeAccount(trx: Trx, userId: string, now: Date): Promise<void> {
   const pending = await trx
@@ -46,7 +52,7 @@ export async function closeAccount(trx: Trx, userId: string, now: Date): Promise
     .where('status', '=', 'pending')
     .execute();
   for (const submission of pending) await settleSubmission(trx, submission.id, { status: 'deleted' }, now);
-  await condemnPhotosOf(trx, userId, now);
+  await condemnNeedlessPhotos(trx, userId, now);
   await markClosing(trx, userId, now);
   await stageJobs(trx, [{ kind: 'erase', subject: userId }], now);
 }
@@ -58,6 +64,7 @@ export async function closeAccount(trx: Trx, userId: string, now: Date): Promise
 export async function eraseAccount(trx: Trx, userId: string, now: Date): Promise<void> {
   const user = await readUser(trx, userId);
   if (user.deletedAt) return;
+  await condemnPhotosOf(trx, userId, now);
   await forgetStaffNotes(trx, user);
   await forgetBankDetails(trx, user, now);
   await forgetNotices(trx, userId);
@@ -99,7 +106,9 @@ export const erasureSweep = jobSweep('erasure', 5 * SECOND_MS, [
       withUserLocked(db, subject, async (trx, user) => {
         // One that was suspended as it closed waits to be restored, since erasure would shed its suspension and its links.
         const isErased = user.deletedAt || (!user.suspendedAt && (await eraseIfOwedNothing(trx, subject, now())));
-        return isErased ? 'done' : { until: shifted(now(), MINUTE_MS) };
+        if (isErased) return 'done';
+        await condemnNeedlessPhotos(trx, subject, now());
+        return { until: shifted(now(), MINUTE_MS) };
       }),
   },
 ]);

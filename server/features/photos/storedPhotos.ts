@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { type SqlBool, sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import type { Db, Trx } from '../../platform/database/tables';
+import { packList, unpackList } from '../../platform/database/valueLists';
 import { jobSweep } from '../../platform/jobs/jobSweep';
 import { stageJobs } from '../../platform/jobs/jobs';
 import { DAY_MS, SECOND_MS, shifted } from '../../platform/time';
@@ -38,9 +39,11 @@ function condemning(trx: Trx) {
   return trx.updateTable('photos').set(CONDEMNED).returning('key');
 }
 
-export async function condemnPhotosOf(trx: Trx, userId: string, now: Date): Promise<void> {
-  const photos = await condemning(trx).where('userId', '=', userId).where('removedAt', 'is', null).execute();
-  await trx.updateTable('longReceipts').set(FORGOTTEN).where('userId', '=', userId).execute();
+export async function condemnPhotosOf(trx: Trx, userId: string, now: Date, sparedKeys: string[] = []): Promise<void> {
+  const spared = unpackList(trx, packList(trx, sparedKeys), 'text');
+  const isTheirs = (key: string) => sql<SqlBool>`"userId" = ${userId} and ${sql.ref(key)} not in (${spared})`;
+  const photos = await condemning(trx).where(isTheirs('key')).where('removedAt', 'is', null).execute();
+  await trx.updateTable('longReceipts').set(FORGOTTEN).where(isTheirs('photoKey')).execute();
   await stageRemovals(trx, photos, now);
 }
 

@@ -69,7 +69,7 @@ export function storeWithFingerprint(
   db: Db,
   keys: string[],
   { findings, fingerprint }: OwnReading,
-  changeFor: (answers: ReceiptAnswers, row: ReadingColumns) => Change,
+  changeFor: (answers: ReceiptAnswers) => Change,
 ): Promise<void> {
   const rows = paperKeys([fingerprint], printedPurchases(findings)).map((paperKey) => ({
     paperKey,
@@ -78,7 +78,7 @@ export function storeWithFingerprint(
   return db.transaction().execute(async (trx) => {
     const stored = await changeReadings(trx, keys, (row) => {
       const answers = receiptAnswersIn(row);
-      const { columns, renewsFingerprint } = changeFor(answers, row);
+      const { columns, renewsFingerprint } = changeFor(answers);
       const isKept = answers.fingerprint !== null && !(renewsFingerprint && rows.length > 0);
       return isKept ? { ...columns } : { ...columns, fingerprint };
     });
@@ -86,11 +86,14 @@ export function storeWithFingerprint(
   });
 }
 
-/** A reader's first reading stands, so that asking again cannot change what the reviewer is shown. */
+/**
+ * A reader's first reading stands, so that asking again cannot change what the reviewer is shown. It takes the place of
+ * the fingerprint that a photo got as a part of some long receipt, where it may have had only a glance.
+ */
 export function storeReceiptReading(db: Db, keys: string[], reading: OwnReading): Promise<void> {
   const columns = { receiptFindings: storedForm(reading.findings, 'receipt') };
-  return storeWithFingerprint(db, keys, reading, ({ receipt }, { receiptFindings }) =>
-    isDue(receipt) ? { columns, renewsFingerprint: receiptFindings !== null } : { renewsFingerprint: false },
+  return storeWithFingerprint(db, keys, reading, ({ receipt }) =>
+    isDue(receipt) ? { columns, renewsFingerprint: true } : { renewsFingerprint: false },
   );
 }
 

@@ -11,9 +11,9 @@ import { canRead } from '../../reading/readers';
 import type { ReadOutcome } from '../../reading/readInTurn';
 import { readNextOfReceipt, readPhoto, readReceiptPhotos } from '../../reading/readPhoto';
 import type { StepOutcome } from '../../reading/receipt/long/readInSteps';
-import { isDue } from '../../reading/stored/storedForms';
+import { isDue, type Sought } from '../../reading/stored/storedForms';
 import { findingsOf, findReadPhoto, findReadPhotos, type ReadPhoto } from '../../reading/stored/storedReadings';
-import { type ReadReceipt, receiptAmong } from '../../reading/stored/storedReceipts';
+import { findReadReceipt, type ReadReceipt, receiptAmong } from '../../reading/stored/storedReceipts';
 import { endsWithin, type Wait } from '../../reading/waiting';
 import { findStored, receiptKeysIn, type StoredSubmission, toSubmission } from '../storedSubmissions';
 import { awaitBedrock } from './bedrockAsking';
@@ -35,6 +35,11 @@ export async function findReadings(db: Db, stored: StoredSubmission): Promise<Re
   return { photos, receipt: await receiptAmong(db, photos, receiptKeysIn(stored.submission)) };
 }
 
+function duePhoto(key: string, sought: Sought, isRenewal: boolean): Due {
+  const read: Due['read'] = (context, wait) => readPhoto(context, key, sought, wait);
+  return { isRenewal, read, step: read };
+}
+
 function dueReceipt({ submission }: StoredSubmission, { receipt }: Readings): Due[] {
   if (submission.status === 'deleted' || !receipt?.userId || !isDue(receipt.receipt)) return [];
   const isRenewal = receipt.receipt !== null;
@@ -49,6 +54,13 @@ function dueReceipt({ submission }: StoredSubmission, { receipt }: Readings): Du
   ];
 }
 
+/** For a long receipt that cannot be read as one, so that a photo that fails hides no twin in the others. */
+function dueSections(stored: StoredSubmission, readings: Readings): Due[] {
+  const sections = readings.receipt?.sections ?? [];
+  if (sections.length < 2 || dueReceipt(stored, readings).length === 0) return [];
+  return sections.flatMap(({ key, fingerprint }) => (fingerprint === null ? duePhoto(key, 'receipt', false) : []));
+}
+
 /** Once a submission is decided, only its receipt is of use, for its fingerprint. */
 function dueLabels(stored: StoredSubmission, { photos }: Readings): Due[] {
   if (stored.submission.status !== 'pending') return [];
@@ -56,8 +68,7 @@ function dueLabels(stored: StoredSubmission, { photos }: Readings): Due[] {
     const [photo, sought] = [photos.get(key), role === 'barcode' ? 'barcode' : 'date'] as const;
     if (role === 'receipt' || !photo?.userId) return [];
     const findings = findingsOf(photo, sought);
-    const read: Due['read'] = (context, wait) => readPhoto(context, key, sought, wait);
-    return isDue(findings) ? [{ isRenewal: findings !== null, read, step: read }] : [];
+    return isDue(findings) ? [duePhoto(key, sought, findings !== null)] : [];
   });
 }
 
@@ -98,7 +109,11 @@ export async function readSubmissionNow(
   }
   // What is damaged or outdated has no job, to finish it and to have the marks worked out again.
   if (!job && dueOf(stored, readings).length > 0) await stageJobs(db, [{ kind: 'read', subject: id, userId }], now());
-  const receipt = readEach(dueReceipt(stored, readings));
+  async function readReceipt(): Promise<void> {
+    const [whole] = dueReceipt(stored, readings);
+    if ((await whole?.read(context, wait)) === 'failed') await readEach(dueSections(stored, readings));
+  }
+  const receipt = readReceipt();
   async function readRest(): Promise<void> {
     await Promise.all([readEach(dueLabels(stored, readings)), afterReceipt()]);
     // The job has the marks worked out, and after failures it would wait for hours.
@@ -108,12 +123,31 @@ export async function readSubmissionNow(
   await Promise.all([receipt.then(readRest), awaitBedrock(context, stored, wait, receipt)]);
 }
 
+/** The photos of this shopper's approved receipts that have yet to be read, and so could be paid again. */
+export async function unreadPaidPhotos(db: Db, userId: string): Promise<string[]> {
+  const claims = await db
+    .selectFrom('jobs')
+    .innerJoin('submissions', 'submissions.id', 'jobs.subject')
+    .select(['receiptPhotoKey', 'morePhotoKeys'])
+    .where('jobs.userId', '=', userId)
+    .where('jobs.kind', '=', 'read')
+    .where('status', '=', 'approved')
+    .execute();
+  const unread: string[] = [];
+  for (const keys of claims.map(receiptKeysIn)) {
+    if (keys.length > 0 && (await findReadReceipt(db, keys))?.fingerprint === null) unread.push(...keys);
+  }
+  return unread;
+}
+
 /** One photo, so that no submission holds the queue. */
 async function readNextPhoto(context: Context, job: Job): Promise<JobOutcome> {
   const { db } = context;
   const stored = await findStored(db, job.subject);
   if (!stored) return 'done';
-  const due = dueOf(stored, await findReadings(db, stored));
+  const readings = await findReadings(db, stored);
+  // One failure may be chance, and reading each photo alone costs as much again.
+  const due = [...dueOf(stored, readings), ...(job.failures > 1 ? dueSections(stored, readings) : [])];
   // After a failure another goes first, so that one bad photo does not keep the rest unread.
   const outcome = (await due[job.failures % due.length]?.step(context)) ?? 'done';
   await copyPictureHash(db, stored.submission);

@@ -3,7 +3,8 @@ import type { Claim } from '../../../../src/utils/domain/schemas/submissions';
 import { drawReceipt } from '../../../commands/drawn/receiptPicture';
 import type { Db } from '../../../platform/database/tables';
 import { BACKLOG_TURN } from '../../../platform/jobs/jobs';
-import { MINUTE_MS } from '../../../platform/time';
+import { HOUR_MS, MINUTE_MS } from '../../../platform/time';
+import { WorkerError } from '../../../platform/workers/tasks';
 import type { Account, ClaimChanges } from '../../../testing/account';
 import type { TestServer, TestServerOptions } from '../../../testing/testServer';
 import { useServer } from '../../../testing/useServer';
@@ -88,4 +89,17 @@ export async function asBeforeUpgrade({ context: { db } }: TestServer): Promise<
 export function runOutOfTime(): () => void {
   replaceWaits(() => AbortSignal.abort());
   return waitWithoutEnd;
+}
+
+/** Gives a function that mends the reader. */
+export function crashReader(): () => void {
+  const run = vi.spyOn(readers, 'run').mockRejectedValue(new WorkerError('crashed', 'The reader crashed.'));
+  return () => run.mockRestore();
+}
+
+export async function sweepHourly(server: TestServer, hours: number): Promise<void> {
+  for (let hour = 0; hour < hours; hour++) {
+    await server.sweep();
+    server.clock.advance(HOUR_MS);
+  }
 }

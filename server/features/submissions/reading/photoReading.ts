@@ -3,7 +3,7 @@ import type { Context } from '../../../platform/context';
 import { isUniqueViolation } from '../../../platform/database/dialects';
 import type { Db, Row } from '../../../platform/database/tables';
 import { jobSweep } from '../../../platform/jobs/jobSweep';
-import { findJob, type Job, stageJobs } from '../../../platform/jobs/jobs';
+import { findJob, type Job, SET_ASIDE_AT_FAILURES, stageJobs } from '../../../platform/jobs/jobs';
 import type { JobOutcome } from '../../../platform/jobs/runJob';
 import { SECOND_MS } from '../../../platform/time';
 import { accountsOfPerson } from '../../accounts/links/person';
@@ -145,6 +145,8 @@ async function readNextPhoto(context: Context, job: Job): Promise<JobOutcome> {
   const { db } = context;
   const stored = await findStored(db, job.subject);
   if (!stored) return 'done';
+  // It can be paid only by being reopened, which stages this job afresh.
+  if (stored.submission.status === 'rejected' && job.failures >= SET_ASIDE_AT_FAILURES) return 'done';
   const readings = await findReadings(db, stored);
   // One failure may be chance, and reading each photo alone costs as much again.
   const due = [...dueOf(stored, readings), ...(job.failures > 1 ? dueSections(stored, readings) : [])];

@@ -95,3 +95,19 @@ test('a receipt that turns out to be a paid twin is put before staff, once', asy
   await reviewer.ok('POST', `/review/${claims[1].id}/reopen`);
   expect((await runCommand(['audit'], server.environment)).output).not.toContain(claims[1].id);
 });
+
+test('a receipt that keeps failing is given up once its claim is rejected, and taken up if that is undone', async () => {
+  const { server, first, reviewer } = await useScene();
+  const { id } = await claimPaper(first, morning);
+  const mend = crashReader();
+  await sweepHourly(server, 8);
+  expect((await runCommand(['audit'], server.environment)).output).toContain(id);
+  await reviewer.ok('POST', `/review/${id}/reject`, { reason: 'other', note: 'It cannot be read.' });
+  await sweepHourly(server, 7);
+  expect((await runCommand(['audit'], server.environment)).output).not.toContain(id);
+
+  mend();
+  await reviewer.ok('POST', `/review/${id}/reopen`);
+  await server.sweep();
+  expect((await reviewer.ok('GET', '/review/queue')).items[0].marks).not.toContain('unread');
+});

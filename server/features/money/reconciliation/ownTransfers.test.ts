@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS } from '../../../platform/time';
 import { forgetting } from '../../../testing/database/snapshot';
 import { PayoutScene } from '../../../testing/payoutScene';
+import { settleAccount } from '../ledger/settlements';
 
 function copyTransfer(scene, changes) {
   const created_at = scene.server.clock.now().toISOString();
@@ -38,6 +39,32 @@ describe("a failed transfer that is sent again from Airwallex's own site", () =>
     expect(await scene.shopper.balances()).toMatchObject({ availableCents: 0 });
     expect(await scene.audit()).toMatchObject({ mismatches: [], advances: [] });
     expect(scene.server.logLines.join()).not.toContain('Payouts differ');
+  });
+
+  test.each(['before', 'after'])('is found after a restore, with a backup %s the first was sent', async (when) => {
+    const scene = await (when === 'after' ? PayoutScene.sent() : PayoutScene.ready());
+    await forgetting(scene.server, async () => {
+      if (when === 'before') await scene.withdraw();
+      scene.moveTransfer('FAILED');
+      await scene.pass(HOUR_MS);
+      copyTransfer(scene, { metadata: '{}', status: 'PAID' });
+    });
+    await scene.pass(3 * DAY_MS);
+    expect(await scene.shopper.balances()).toMatchObject({ availableCents: 0 });
+    expect(await scene.audit()).toMatchObject({ mismatches: [], advances: [] });
+  });
+
+  test('to an erased account, which is then settled, is not taken from it twice', async () => {
+    const scene = await PayoutScene.sent();
+    await scene.shopper.ok('DELETE', '/me', { confirm: 'DELETE' });
+    await scene.pay();
+    for (const days of [8, 1]) await scene.pass(days * DAY_MS);
+    scene.moveTransfer('FAILED');
+    await scene.pass(DAY_MS);
+    copyTransfer(scene, { metadata: '{}', status: 'PAID' });
+    await settleAccount(scene.server.context.db, scene.shopper.user.id, 'Sent again', scene.server.clock.now());
+    await scene.pass(DAY_MS);
+    expect(await scene.audit()).toMatchObject({ mismatches: [], advances: [], owedToErased: [] });
   });
 
   test('leaves the balance within a day, and a gift of another amount does not', async () => {

@@ -1,10 +1,13 @@
 import type { Db } from '../../../platform/database/tables';
 import type { Transfer } from '../../../platform/services/airwallex/transfers';
 import type { Timestamp } from '../../../platform/time';
-import type { PayoutContext } from '../payouts/storedPayouts';
+import { type PayoutContext, type PayoutRow, payoutsNamedBy } from '../payouts/storedPayouts';
+import { hasFailed } from '../transfers/applyTransfer';
 import { isInFuture } from '../transfers/schedule';
 
 export type OwnTransfer = Transfer & { userId: string };
+
+type Failed = Pick<OwnTransfer, 'userId' | 'beneficiaryId' | 'amountCents' | 'createdAt' | 'mailboxHash' | 'bankHash'>;
 
 export async function installationName(db: Db): Promise<string> {
   return (await db.selectFrom('installationName').select('name').executeTakeFirstOrThrow()).name;
@@ -20,35 +23,39 @@ async function withoutOtherInstallations(db: Db, transfers: OwnTransfer[]): Prom
   return transfers.filter((transfer) => !bearsOtherName(transfer) || known.some(({ id }) => id === transfer.userId));
 }
 
+function ofRecord({ userId, beneficiaryId, amountCents, createdAt }: PayoutRow): Failed {
+  return { userId, beneficiaryId, amountCents, createdAt, mailboxHash: null, bankHash: null };
+}
+
+/** Those whose failure the database has yet to learn of, or lost in a restore. */
+async function unrecordedFailures(db: Db, transfers: OwnTransfer[]): Promise<Failed[]> {
+  const failed = transfers.filter(hasFailed);
+  const refunded = (await payoutsNamedBy(db, failed)).filter(({ status }) => status === 'failed');
+  return failed.filter(({ id }) => !refunded.some(({ providerRef }) => providerRef === id));
+}
+
 /** Someone can send a failed transfer again from Airwallex's own site, where it may lose its metadata. */
-async function sentAgainByHand(db: Db, transfers: Transfer[]): Promise<OwnTransfer[]> {
-  if (transfers.length === 0) return [];
-  const sent = db.selectFrom('payouts').selectAll().where('providerRef', 'is not', null);
-  const recorded = await sent
-    .where(
-      'providerRef',
-      'in',
-      transfers.map(({ id }) => id),
-    )
-    .execute();
-  const failed = await sent
+async function sentAgainByHand(db: Db, transfers: Transfer[], unrecorded: Failed[]): Promise<OwnTransfer[]> {
+  const recorded = await payoutsNamedBy(db, transfers);
+  const beneficiaryIds = transfers.map(({ beneficiaryId }) => beneficiaryId);
+  const refunded = await db
+    .selectFrom('payouts')
+    .selectAll()
+    .where('providerRef', 'is not', null)
     .where('status', '=', 'failed')
-    .where(
-      'beneficiaryId',
-      'in',
-      transfers.map(({ beneficiaryId }) => beneficiaryId),
-    )
+    .where('beneficiaryId', 'in', beneficiaryIds)
     .execute();
+  const failed = [...unrecorded, ...refunded.map(ofRecord)];
   return transfers.flatMap((transfer) => {
-    const payout =
-      recorded.find(({ providerRef }) => providerRef === transfer.id) ??
-      failed.find(
-        ({ beneficiaryId, amountCents, createdAt }) =>
-          beneficiaryId === transfer.beneficiaryId &&
-          amountCents === transfer.amountCents &&
-          !isInFuture(createdAt, new Date(transfer.createdAt)),
-      );
-    return payout ? { ...transfer, userId: payout.userId } : [];
+    const payout = recorded.find(({ providerRef }) => providerRef === transfer.id);
+    if (payout) return { ...transfer, userId: payout.userId };
+    const first = failed.find(
+      ({ beneficiaryId, amountCents, createdAt }) =>
+        beneficiaryId === transfer.beneficiaryId &&
+        amountCents === transfer.amountCents &&
+        !isInFuture(createdAt, new Date(transfer.createdAt)),
+    );
+    return first ? { ...transfer, userId: first.userId, mailboxHash: first.mailboxHash, bankHash: first.bankHash } : [];
   });
 }
 
@@ -57,9 +64,15 @@ export async function* listOwnTransfers(
   { db, airwallex }: PayoutContext,
   since: Timestamp,
 ): AsyncGenerator<OwnTransfer[]> {
+  const unnamedPages: Transfer[][] = [];
+  const unrecorded: Failed[] = [];
   for await (const page of airwallex.listTransfers(since, { withOthers: true })) {
     const named = page.filter((transfer): transfer is OwnTransfer => transfer.userId !== null);
-    const unnamed = page.filter(({ userId }) => userId === null);
-    yield [...(await withoutOtherInstallations(db, named)), ...(await sentAgainByHand(db, unnamed))];
+    const own = await withoutOtherInstallations(db, named);
+    unrecorded.push(...(await unrecordedFailures(db, own)));
+    if (named.length < page.length) unnamedPages.push(page.filter(({ userId }) => userId === null));
+    yield own;
   }
+  // Last, since the transfer that one repeats may be on any page.
+  for (const page of unnamedPages) yield await sentAgainByHand(db, page, unrecorded);
 }

@@ -38,7 +38,7 @@ const REFUSALS: Record<PayoutRefusal, string> = {
 };
 
 function describeUnsendable({ id, email, amountCents, refusal }: Audit['unsendable'][number]): string {
-  return `Cannot be sent to account ${id} (${email}): ${formatCents(amountCents)}, ${REFUSALS[refusal]}`;
+  return `Cannot be sent to account ${id} (${email}): ${formatCents(amountCents)}, ${REFUSALS[refusal]}. Run settle before you pay it another way, since its owner can withdraw it until then`;
 }
 
 function describeStuck(payout: Audit['stuckPayouts'][number]): string {

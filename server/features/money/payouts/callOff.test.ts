@@ -49,7 +49,9 @@ describe("Airwallex's final refusals", () => {
     await scene.pass(1000);
     expect(await command(scene, 'audit')).toMatchObject({
       code: 1,
-      output: expect.stringMatching(new RegExp(`Cannot be sent to account ${id} .*\\$12.00.*too small`)),
+      output: expect.stringMatching(
+        new RegExp(`Cannot be sent to account ${id} .*\\$12.00.*too small.*settle before you pay`),
+      ),
     });
     expect((await command(scene, 'settle', id, '--note', 'Gift card 17')).output).toContain('$12.00 that it was owed');
     await scene.pass(DAY_MS);

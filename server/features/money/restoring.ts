@@ -3,18 +3,37 @@ import type { Db, Trx } from '../../platform/database/tables';
 import { readUser, withUserLocked } from '../accounts/users';
 import { advanceCentsOf, ledger } from './ledger/ledger';
 import { refundPayout } from './payouts/refund';
+import { findPayout } from './payouts/storedPayouts';
+import { attemptsAt } from './transfers/attempts';
 
 // Reconciling finds whatever Airwallex did since a backup. These bring over what only `old`, the database that the
 // backup replaces, knows of.
 
-/** A payout that ended with no transfer must not be sent now, since its money may have been paid another way. */
-export async function carryUnsentFailures(db: Db, old: Db, now: Date): Promise<void> {
+/** Without them, money could go back while a call that the backup never saw can still make a transfer. */
+async function carryAttempts(trx: Trx, old: Db, payoutId: string): Promise<void> {
+  for (const attempt of await attemptsAt(old, payoutId)) {
+    await trx
+      .insertInto('payoutAttempts')
+      .values(attempt)
+      .onConflict((conflict) => conflict.columns(['payoutId', 'number']).doUpdateSet(attempt))
+      .execute();
+  }
+}
+
+/** One that was stopped, or ended with no transfer, must not be sent now: its money may have been paid another way. */
+export async function carryUnsentPayouts(db: Db, old: Db, now: Date): Promise<void> {
   const unsent = db.selectFrom('payouts').selectAll().where('providerRef', 'is', null);
   for (const payout of await unsent.where('status', '=', 'requested').execute()) {
-    const later = await old.selectFrom('payouts').selectAll().where('id', '=', payout.id).executeTakeFirst();
-    if (later?.status !== 'failed' || later.providerRef) continue;
-    const failure = { failureReason: later.failureReason, refusal: later.refusal ?? undefined };
-    await withUserLocked(db, payout.userId, (trx) => refundPayout(trx, payout, failure, now));
+    const later = await findPayout(old, payout.id);
+    if (!later || later.providerRef) continue;
+    const { status, failureReason, refusal, failedAt, calledOffAt } = later;
+    await withUserLocked(db, payout.userId, async (trx) => {
+      await carryAttempts(trx, old, payout.id);
+      if (calledOffAt) await trx.updateTable('payouts').set({ calledOffAt }).where('id', '=', payout.id).execute();
+      if (status !== 'failed') return;
+      const failure = { failureReason, refusal: refusal ?? undefined, failedAt: failedAt ?? now.toISOString() };
+      await refundPayout(trx, payout, failure, now, false);
+    });
   }
 }
 

@@ -7,13 +7,14 @@ import {
   addLaterAccount,
   type ChangedAccount,
   carryAccount,
+  carryCutLinks,
   findChangedAccounts,
   freeAddress,
 } from '../accounts/restoring/laterAccounts';
 import { withUserLocked } from '../accounts/users';
 import { closeAccount, eraseAccount } from '../erasure/deletion';
 import { retireBeneficiary } from '../money/payouts/retiredBeneficiaries';
-import { carryForfeit, carrySettlements, carryUnsentFailures } from '../money/restoring';
+import { carryForfeit, carrySettlements, carryUnsentPayouts } from '../money/restoring';
 import { carryTerms } from '../program/restoring';
 import { carryAccountRecords } from '../records/restoring';
 import { type CarriedDecisions, carryDecisions } from './decisions';
@@ -72,11 +73,12 @@ export async function carryOver(db: Db, old: Db, now: Date): Promise<Carried> {
   const [deleted, living] = [changed.filter(isDeleted), changed.filter(({ later }) => !later.deletedAt)];
 
   for (const { later, before } of changed) if (!before) await addLaterAccount(db, later);
-  await carryUnsentFailures(db, old, now);
+  await carryUnsentPayouts(db, old, now);
   const decisions = await carryDecisions(db, old, now);
   const settlements = await carrySettlements(db, old, now);
   for (const account of deleted) await carryDeletion(db, old, account, now);
   await carryAccounts(db, old, living, now);
+  await carryCutLinks(db, old, now);
   await carryTerms(db, old, now);
 
   return {

@@ -1,3 +1,4 @@
+import { hasTable } from '../../platform/database/dialects';
 import { inPages, oneByOne } from '../../platform/database/pages';
 import type { Db, Row } from '../../platform/database/tables';
 import { ApiError } from '../../platform/http/apiError';
@@ -51,7 +52,7 @@ function undoApproval(db: Db, { id, userId, rewardCents }: Decided, now: Date): 
 
 /** Those that an earlier restore brought into `old`. 0.2.0 had none. */
 async function* earlierPaidReceipts(old: Db): AsyncGenerator<Row<'paidReceipts'>> {
-  if (!(await old.introspection.getTables()).some(({ name }) => name === 'paidReceipts')) return;
+  if (!(await hasTable(old, 'paidReceipts'))) return;
   yield* oneByOne(inPages(old.selectFrom('paidReceipts').selectAll(), 'claimId'));
 }
 

@@ -15,3 +15,7 @@ export function isUniqueViolation(error: unknown): boolean {
 export function returnsEveryColumn(sql: string): boolean {
   return /\*(?!\))/.test(sql);
 }
+
+export async function hasTable(db: Db, table: string): Promise<boolean> {
+  return (await db.introspection.getTables()).some(({ name }) => name === table);
+}

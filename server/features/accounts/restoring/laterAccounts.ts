@@ -1,3 +1,4 @@
+import { hasTable } from '../../../platform/database/dialects';
 import { inPages } from '../../../platform/database/pages';
 import type { Db, Row, Trx } from '../../../platform/database/tables';
 import { noteAccountChanged } from '../links/links';
@@ -62,4 +63,17 @@ export async function carryAccount(trx: Trx, old: Db, later: Account, now: Date)
       .execute();
   }
   await noteAccountChanged(trx, later.id, now);
+}
+
+/** 0.2.0 had none. */
+export async function carryCutLinks(db: Db, old: Db, now: Date): Promise<void> {
+  if (!(await hasTable(old, 'cutLinks'))) return;
+  for (const cut of await old.selectFrom('cutLinks').selectAll().execute()) {
+    await db
+      .insertInto('cutLinks')
+      .values(cut)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await noteAccountChanged(db, cut.userId, now);
+  }
 }

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { changeAddress } from '../../../features/accounts/changeAddress';
+import { cutLink } from '../../../features/accounts/links/cutLink';
 import { setSuspended } from '../../../features/accounts/suspension';
 import { addReviewer, readUser } from '../../../features/accounts/users';
 import { audit } from '../../../features/money/ledger/audit';
@@ -14,6 +15,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../platform/time';
 import { POSTGRES_URL } from '../../database/storage';
 import { everythingKeptBy, photoFilesOf } from '../../database/storedText';
 import { fundedShopper } from '../../payoutScene';
+import { ANSWERS } from '../../standIns/airwallexAnswers';
 import { useBucketStandIn } from '../../standIns/bucketStandIn';
 import { useServer } from '../../useServer';
 import { useOperator } from '../support/operator';
@@ -196,6 +198,47 @@ test('what staff have undone, called off or paid by hand since is not paid after
   expect(await (await restored.signIn(calledOff.user.email)).balances()).toMatchObject({ availableCents: 1200 });
   expect(await auditOf(restored)).toMatchObject({ mismatches: [], advances: [], owedToErased: [] });
   expect(books.transfers()).toHaveLength(1);
+});
+
+test('a payout that staff have stopped since is not sent, nor returned while a call may still pay it', async (context) => {
+  const { server, operator } = await useSite(context);
+  const [stopped, cancelled] = [await fundedShopper(server), await fundedShopper(server)];
+  const [attempted, unsent] = [await stopped.withdraw(), await cancelled.withdraw()];
+  await operator.backUp();
+
+  server.clock.advance(DAY_MS);
+  await cancelPayout(server.context, STAFF, unsent.id);
+  const [{ failedAt }] = await cancelled.payouts();
+  server.airwallex.injectFault('createTransfer', ANSWERS.unlistedCode);
+  await server.sweep();
+  await expect(cancelPayout(server.context, STAFF, attempted.id)).rejects.toThrow('No more calls will be made');
+
+  const { server: restored } = await operator.replace(server);
+  const payoutOf = async ({ user }) => (await (await restored.signIn(user.email)).payouts())[0];
+  await restored.sweep();
+  expect(await payoutOf(stopped)).toMatchObject({ status: 'requested' });
+  await pass(restored, 2 * HOUR_MS);
+  expect(await payoutOf(stopped)).toMatchObject({ status: 'failed' });
+  expect(await payoutOf(cancelled)).toMatchObject({ failedAt });
+  expect(server.airwallex.books.transfers()).toEqual([]);
+});
+
+test("accounts that staff have unlinked since stay two people, so neither pays the other's advance", async (context) => {
+  const { server, db, operator } = await useSite(context);
+  const [paid, other] = [
+    await server.signIn('lee@example.com'),
+    await fundedShopper(server, 900, 'lee+jo@example.com'),
+  ];
+  await operator.backUp();
+  await cutLink(db, STAFF, paid.user, other.user, server.clock.now());
+  await paid.earn(1200, await server.reviewer());
+  await paid.addBankDetails();
+  await paid.withdraw();
+  await server.sweep();
+
+  const { server: restored } = await operator.replace(server);
+  await restored.sweep();
+  expect(await readUser(restored.context.db, other.user.id)).toMatchObject({ availableCents: 900 });
 });
 
 test('mail that was never sent still goes, and what a bucket gained since the backup is removed', async (context) => {

@@ -141,8 +141,8 @@ describe('the work that 0.2.0 left waiting', () => {
   useReaders();
 
   /** The later passes show that nothing is done twice. */
-  async function caughtUp(context) {
-    const upgraded = await upgradeFrom('0.2.0', context);
+  async function caughtUp(context, beforehand?) {
+    const upgraded = await upgradeFrom('0.2.0', context, beforehand);
     for (let pass = 0; pass < 3; pass++) {
       upgraded.server.clock.advance(HOUR_MS);
       await upgraded.server.sweep();
@@ -151,7 +151,10 @@ describe('the work that 0.2.0 left waiting', () => {
   }
 
   test('is read and marked, and each receipt is known again, also one that it had given up on', async (context) => {
-    const { seen, as, folder } = await caughtUp(context);
+    // What it took for clean is judged again, since it knew fewer twins.
+    const { seen, as, folder } = await caughtUp(context, (db) =>
+      db.updateTable('submissions').set({ marks: '', isClean: 1 }).where('marks', 'is not', null).execute(),
+    );
     const { unread, unmarked, ...approved } = seen.waiting.claimIds;
     const { items } = await as('reviewer').ok('GET', '/review/queue?filter=clean');
     expect(items.map(({ id }) => id)).toEqual([unmarked, unread]);

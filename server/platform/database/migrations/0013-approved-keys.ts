@@ -12,6 +12,9 @@ export const approvedKeys = migration(({ text, clustered }) => [
   `insert into jobs (kind, subject, staging, "createdAt", turn)
     select 'index', id, '', "submittedAt", ${BACKLOG_TURN} + row_number() over (order by "submittedAt" desc)
     from submissions where status = 'approved' order by id`,
+  // 0.2.0 knew fewer twins, so what it found clean is judged again.
+  `insert into jobs (kind, subject, "userId", staging, "createdAt", turn)
+    select 'mark', "submissionId", "senderId", '', "sentAt", ${BACKLOG_TURN} from queue where "isClean" = 1`,
 
   'drop index submissions_by_purchase',
   `create index submissions_by_purchase on submissions ("purchaseDate", "totalCents")

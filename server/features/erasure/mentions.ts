@@ -61,8 +61,16 @@ export function withoutName(note: string, name: string, needsCapitals: boolean, 
   return without(note, name, isMention, spared);
 }
 
+/** Those with this first name and another surname, who are someone else. */
+function namesakesIn(note: string, name: string): string[] {
+  const words = name.split(' ');
+  const pairs = note.matchAll(new RegExp(`${literal(words[0] ?? '')} (\\p{Lu}\\p{Ll}{2,})`, 'gu'));
+  return [...pairs].flatMap(([pair, surname = '']) => (words.includes(surname) || isEveryday(surname) ? [] : pair));
+}
+
 export function withoutShortNames(note: string, name: string, spared: string[]): string {
-  return shortNames(name).reduce((text, word) => without(text, word, (found) => CAPITALISED.test(found), spared), note);
+  const kept = [...spared, ...namesakesIn(note, name)];
+  return shortNames(name).reduce((text, word) => without(text, word, (found) => CAPITALISED.test(found), kept), note);
 }
 
 /** As in "Sam Stone (sam@example.com)". It is all that can be known of a name that was given up before 0.3.0. */

@@ -31,7 +31,8 @@ function WarningBanner({ warning, review, onShow }: WarningsProps & { warning: W
       {photo && !ABOUT_THE_ACCOUNT.includes(code) ? (
         <BannerAction label={`Show the photo: ${photo.label}`} onPress={() => onShow({ photoKey })} />
       ) : null}
-      {submissionId ? (
+      {/* A claim that a restore has lost has no `other`, and cannot be opened. */}
+      {submissionId && other ? (
         <BannerAction label="Open the other" onPress={() => navigation.push('ReviewDetail', { id: submissionId })} />
       ) : null}
     </Banner>

@@ -63,9 +63,11 @@ export function withoutName(note: string, name: string, needsCapitals: boolean, 
 
 /** Those with this first name and another surname, who are someone else. */
 function namesakesIn(note: string, name: string): string[] {
-  const words = name.split(' ');
-  const pairs = note.matchAll(new RegExp(`${literal(words[0] ?? '')} (\\p{Lu}\\p{Ll}{2,})`, 'gu'));
-  return [...pairs].flatMap(([pair, surname = '']) => (words.includes(surname) || isEveryday(surname) ? [] : pair));
+  const words = name.toLowerCase().split(' ');
+  const pairs = note.matchAll(new RegExp(`${literal(words[0] ?? '')} (\\p{L}+)`, 'giu'));
+  const isOtherSurname = (word: string): boolean =>
+    /^\p{Lu}\p{Ll}{2}/u.test(word) && !words.includes(word.toLowerCase()) && !isEveryday(word);
+  return [...pairs].flatMap(([pair, next = '']) => (isOtherSurname(next) ? pair : []));
 }
 
 export function withoutShortNames(note: string, name: string, spared: string[]): string {

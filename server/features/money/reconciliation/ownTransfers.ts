@@ -59,6 +59,20 @@ async function sentAgainByHand(db: Db, transfers: Transfer[], unrecorded: Failed
   });
 }
 
+/** Only an operator pays an account after its erasure, and they may have taken that from its balance with `settle`. */
+export async function isSettledByHand(db: Db, { userId, amountCents, createdAt }: OwnTransfer): Promise<boolean> {
+  const settlement = await db
+    .selectFrom('users')
+    .innerJoin('settlements', 'settlements.userId', 'users.id')
+    .select('settlements.id')
+    .where('users.id', '=', userId)
+    .where('deletedAt', '<', createdAt)
+    .whereRef('settlements.createdAt', '>', 'deletedAt')
+    .where('amountCents', '<=', -amountCents)
+    .executeTakeFirst();
+  return settlement !== undefined;
+}
+
 /** Those that pay this installation's shoppers, a page at a time. Other business may share the Airwallex account. */
 export async function* listOwnTransfers(
   { db, airwallex }: PayoutContext,

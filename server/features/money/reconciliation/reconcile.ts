@@ -7,7 +7,7 @@ import { type PayoutContext, type PayoutRow, payoutsNamedBy } from '../payouts/s
 import { accountsFor, applyTransfer, hasFailed } from '../transfers/applyTransfer';
 import { adoptTransfer } from './adoptTransfer';
 import { isNews } from './lastTold';
-import { listOwnTransfers, type OwnTransfer } from './ownTransfers';
+import { isSettledByHand, listOwnTransfers, type OwnTransfer } from './ownTransfers';
 
 export type Reconciliation = {
   transferCount: number;
@@ -60,6 +60,7 @@ async function adoptIfStillUnaccounted(
   listed: OwnTransfer,
   result: Pick<Reconciliation, 'adoptedCount' | 'problems'>,
 ): Promise<void> {
+  if (await isSettledByHand(context.db, listed)) return;
   const wasRefunded = (await payoutsNamedBy(context.db, [listed])).some(({ providerRef }) => providerRef === listed.id);
   const transfer = wasRefunded ? await context.airwallex.getTransfer(listed.id) : listed;
   // A failed transfer passes through other statuses on its way to being cancelled.

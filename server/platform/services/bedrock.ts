@@ -8,6 +8,7 @@ import { dateField, priceCentsField, productNameField, storeNameField } from '..
 import { hasAnyField, type ReceiptFields } from '../../../src/utils/domain/schemas/photos';
 import { OperatorError } from '../operatorError';
 import { SECOND_MS } from '../time';
+import { imagesFor } from './bedrockImages';
 
 export type ModelAnswer = {
   /** Null when the model refused or gave nothing usable. */
@@ -117,9 +118,8 @@ export async function createReceiptReader(
   clientConfig: BedrockRuntimeClientConfig = {},
   deadlineMs: number = DEADLINE_MS,
 ): Promise<ReceiptReader> {
-  // Loaded on demand, since they are large and a server without a model never needs them.
+  // Loaded on demand, since it is large and a server without a model never needs it.
   const { BedrockRuntimeClient, ConverseCommand } = await import('@aws-sdk/client-bedrock-runtime');
-  const { imagesFor } = await import('./bedrockImages');
   const client = new BedrockRuntimeClient(clientConfig);
   await client.config.region().catch(() => {
     throw new OperatorError('BEDROCK_MODEL_ID is set, so AWS_REGION is needed too.');

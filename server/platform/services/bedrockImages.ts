@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import type { Sharp } from 'sharp';
 
 /** Claude shrinks a picture until its long edge is this long. */
 const LONGEST_EDGE = 1568;
@@ -8,13 +8,18 @@ const OVERLAP = 160;
 const USUAL_SHAPE = 1.5;
 const MOST_IMAGES = 20;
 
-// The server would keep decoded pictures for as long as it runs.
-sharp.cache(false);
+/** Loaded on demand, since a server without a model leaves all pictures to its workers. */
+async function open(jpeg: Buffer): Promise<Sharp> {
+  const { default: sharp } = await import('sharp');
+  // The server would keep decoded pictures for as long as it runs.
+  sharp.cache(false);
+  return sharp(jpeg);
+}
 
 type Cut = { jpeg: Buffer; width: number; height: number; count: number };
 
 async function cutFor(jpeg: Buffer): Promise<Cut> {
-  const { width, height } = await sharp(jpeg).metadata();
+  const { width, height } = await (await open(jpeg)).metadata();
   const length = Math.max(width, height);
   const isLong = length > LONGEST_EDGE && length > USUAL_SHAPE * Math.min(width, height);
   return { jpeg, width, height, count: isLong ? Math.ceil((length - OVERLAP) / (LONGEST_EDGE - OVERLAP)) : 1 };
@@ -30,7 +35,7 @@ async function slicesOf({ jpeg, width, height, count }: Cut): Promise<Buffer[]> 
     const start = Math.round((at * (length - size)) / (count - 1));
     const area =
       height > width ? { left: 0, top: start, width, height: size } : { left: start, top: 0, width: size, height };
-    slices.push(await sharp(jpeg).extract(area).jpeg({ quality: 85 }).toBuffer());
+    slices.push(await (await open(jpeg)).extract(area).jpeg({ quality: 85 }).toBuffer());
   }
   return slices;
 }

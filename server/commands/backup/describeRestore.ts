@@ -73,7 +73,5 @@ export function describeRestore(restored: Restored, mode: Mode): string[] {
     ...describeRemoved(restored.removed),
     ...describeCarried(restored),
     ...(mode === 'trial' ? describeBooks(restored) : []),
-    'Payouts made since the backup are not in this audit. The server finds them before it pays anyone.',
-    'Pay and settle nothing by hand until you have run: reconcile',
   ];
 }

@@ -12,7 +12,7 @@ import { openPhotoBucket } from '../../platform/services/photoBucket';
 import { openPhotoFolder } from '../../platform/services/photoStore';
 import { readBucketSettings, readStorageSettings, type StorageSettings } from '../../platform/settings/settings';
 import { withDatabase } from '../command';
-import { runAuditBeforeReconciling } from '../money/auditCommand';
+import { runAudit } from '../money/auditCommand';
 import { copyPhotos } from './copyPhotos';
 import { copySqlite, databaseIn, loadDatabase } from './databaseCopies';
 import { describeRestore, type Restored } from './describeRestore';
@@ -82,5 +82,5 @@ export async function restore(folder: string, from?: string): Promise<void> {
   });
   console.log(describeRestore(restored, settings.mode).join('\n'));
   if (restored.photos.missing > 0) process.exitCode = 1;
-  await withDatabase(runAuditBeforeReconciling);
+  await withDatabase(runAudit);
 }

@@ -4,6 +4,7 @@ import { idField, noteField } from '../../../src/utils/domain/schemas/fields';
 import { countOf } from '../../../src/utils/domain/wording';
 import { type Audit, audit, type Mismatch, type Unsettled } from '../../features/money/ledger/audit';
 import { settleAccount } from '../../features/money/ledger/settlements';
+import { isUnreconciled, UNRECONCILED_MESSAGE } from '../../features/money/ledger/unreconciled';
 import { uncomparedTwins } from '../../features/review/judging/approvedTwins';
 import type { Db } from '../../platform/database/tables';
 import type { PayoutRefusal } from '../../platform/database/tables/money';
@@ -89,20 +90,16 @@ async function leftForStaff(db: Db): Promise<string[]> {
 }
 
 export async function runAudit(db: Db): Promise<void> {
-  const result = await audit(db, new Date());
+  const isEarly = await isUnreconciled(db);
+  const unknowable = isEarly && { owedToErased: [], unsendable: [], advances: [], stuckPayouts: [] };
+  const result = { ...(await audit(db, new Date())), ...unknowable };
   console.log([...report(result), ...(await leftForStaff(db))].join('\n'));
+  if (isEarly) console.log(UNRECONCILED_MESSAGE);
   const unsettledCount = result.owedToErased.length + result.unsendable.length + result.advances.length;
   if (unsettledCount > 0) {
     console.log(`To be settled: ${countOf(unsettledCount, 'account')}. Record each with: settle ACCOUNT --note "HOW"`);
   }
   if (unsettledCount + result.mismatches.length > 0 || result.budgetMismatch) process.exitCode = 1;
-}
-
-/** Names no account to settle, since after a restore only reconciling can show what each was paid. */
-export async function runAuditBeforeReconciling(db: Db): Promise<void> {
-  const result = await audit(db, new Date());
-  console.log(report({ ...result, owedToErased: [], unsendable: [], advances: [], stuckPayouts: [] }).join('\n'));
-  if (result.mismatches.length > 0 || result.budgetMismatch) process.exitCode = 1;
 }
 
 async function runSettle(db: Db, userId: string, note: string): Promise<void> {

@@ -4,6 +4,7 @@ import { OperatorError } from '../../../platform/operatorError';
 import { withUserLocked } from '../../accounts/users';
 import { findAdvances } from './audit';
 import { ledger } from './ledger';
+import { isUnreconciled, UNRECONCILED_MESSAGE } from './unreconciled';
 import { findUnsendable } from './unsendable';
 
 /**
@@ -11,6 +12,7 @@ import { findUnsendable } from './unsendable';
  * sent, or an advance that no reward will pay off. The amount is negative for the first, and positive for the second.
  */
 export async function settleAccount(db: Db, userId: string, note: string, now: Date): Promise<Row<'settlements'>> {
+  if (await isUnreconciled(db)) throw new OperatorError(`Nothing was settled. ${UNRECONCILED_MESSAGE}`);
   const isKnown = await db.selectFrom('users').select('id').where('id', '=', userId).executeTakeFirst();
   if (!isKnown) throw new OperatorError(`There is no account ${userId}. Copy its id from the line in the audit.`);
 

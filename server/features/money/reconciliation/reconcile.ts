@@ -3,6 +3,7 @@ import type { Db } from '../../../platform/database/tables';
 import type { Transfer } from '../../../platform/services/airwallex/transfers';
 import { DAY_MS, shifted, type Timestamp } from '../../../platform/time';
 import { passOnAdvances } from '../advances/followMailbox';
+import { noteReconciled } from '../ledger/unreconciled';
 import { type PayoutContext, type PayoutRow, payoutsNamedBy } from '../payouts/storedPayouts';
 import { accountsFor, applyTransfer, hasFailed } from '../transfers/applyTransfer';
 import { adoptTransfer } from './adoptTransfer';
@@ -109,6 +110,7 @@ export async function reconcile(context: PayoutContext, onProgress: () => void =
     onProgress();
   }
   await passOnAdvances(context, onProgress);
+  await noteReconciled(db);
   return result;
 }
 

@@ -9,6 +9,7 @@ export type JobKind =
   | 'remove photo' // a photo's key
   | 'delete beneficiary' // Airwallex's id for it
   | 'follow advance' // a user
+  | 'reconcile' // its cause, which is a restore
   | 'key bank account' // a user
   | MailJobKind // a notice
   | 'read' // a submission

@@ -12,6 +12,7 @@ import { cancelPayout } from '../../../features/money/payouts/callOff';
 import { changeProgram } from '../../../features/program/changeProgram';
 import { lastSuspensionNote } from '../../../features/records/records';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../platform/time';
+import { runCommand } from '../../command';
 import { POSTGRES_URL } from '../../database/storage';
 import { everythingKeptBy, photoFilesOf } from '../../database/storedText';
 import { fundedShopper } from '../../payoutScene';
@@ -114,6 +115,25 @@ test('accounts that were erased since stay erased, and their money is neither pa
     owedToErased: [],
   });
   expect(server.airwallex.books.transfers()).toEqual(transfers);
+});
+
+test('until a restored database has been reconciled, no account is named to be settled, and none can be', async (context) => {
+  const { server, operator } = await useSite(context);
+  const shopper = await fundedShopper(server);
+  await operator.backUp();
+  await deleteAccount(shopper);
+  await payEverything(server);
+
+  const { server: restored } = await operator.replace(server);
+  const settle = () => settleAccount(restored.context.db, shopper.user.id, 'By check', restored.clock.now());
+  await expect(settle()).rejects.toThrow('Run: reconcile');
+  const { output } = await runCommand(['audit'], restored.environment);
+  expect(output).toContain('Run: reconcile');
+  expect(output).not.toContain('Owed to deleted');
+
+  await restored.sweep();
+  await expect(settle()).rejects.toThrow('nothing to settle');
+  expect((await runCommand(['audit'], restored.environment)).output).not.toContain('Run: reconcile');
 });
 
 test('an account that was closing goes on closing, and is there for a payment that its bank returns', async (context) => {

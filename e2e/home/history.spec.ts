@@ -1,4 +1,4 @@
-import { upcNumber } from '../../server/testing/fixtures';
+import { upcNumber } from '../../server/testing/inputs/fixtures';
 import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { button, field, figure, openedDialog, shown } from '../support/steps/screenParts';

@@ -1,6 +1,6 @@
 import type { Page, Route } from '@playwright/test';
 import { invalid } from '../../server/platform/services/airwallex/standIn/operations';
-import { BANK_DETAILS } from '../../server/testing/fixtures';
+import { BANK_DETAILS } from '../../server/testing/inputs/fixtures';
 import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { endTransfer, saveBankDetails } from '../support/steps/accountSteps';

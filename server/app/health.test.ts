@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { drawLabel } from '../commands/drawn/labelPicture';
-import { readers } from '../features/reading/readers';
+import { readers } from '../features/reading/asking/readers';
 import { startSweeps } from '../platform/jobs/sweeps';
 import { DAY_MS, MINUTE_MS } from '../platform/time';
 import { WorkerError } from '../platform/workers/tasks';

@@ -1,6 +1,6 @@
 import { programSchema } from '../../src/utils/domain/schemas/program';
 import { readTerms, toProgram } from '../features/program/program';
-import { readingOffMs } from '../features/reading/readers';
+import { readingOffMs } from '../features/reading/asking/readers';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
 import { ApiError } from '../platform/http/apiError';

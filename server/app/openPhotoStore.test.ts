@@ -5,7 +5,7 @@ import { filesIn } from '../features/photos/testing/uploads';
 import { openPhotoBucket } from '../platform/services/photoBucket';
 import { readSettings } from '../platform/settings/settings';
 import { MINUTE_MS } from '../platform/time';
-import { photoForm, uniquePhoto } from '../testing/fixtures';
+import { photoForm, uniquePhoto } from '../testing/inputs/fixtures';
 import { TEST_BUCKET_KEYS } from '../testing/standIns/bucketSettings';
 import { useBucketStandIn } from '../testing/standIns/bucketStandIn';
 import { useServer } from '../testing/useServer';

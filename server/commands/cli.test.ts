@@ -8,7 +8,7 @@ import { Account } from '../testing/account';
 import { Client } from '../testing/client';
 import { CLI, runCommand, startNode, startServe } from '../testing/command';
 import { useDatabase, useStorage } from '../testing/database/useDatabase';
-import { BANK_DETAILS } from '../testing/fixtures';
+import { BANK_DETAILS } from '../testing/inputs/fixtures';
 import { serviceEnvironment } from '../testing/testServer';
 import { signInFromTerminal } from '../testing/trialSignIn';
 import { useServer } from '../testing/useServer';

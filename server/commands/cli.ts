@@ -13,8 +13,8 @@ import { auditCommand, settleCommand } from './money/auditCommand';
 import { payoutCommand } from './money/payoutCommand';
 import { reconcileCommand } from './money/reconcileCommand';
 import { photosCommand } from './photosCommand';
-import { programCommand } from './programCommand';
-import { reviewerCommand } from './reviewerCommand';
+import { programCommand } from './program/programCommand';
+import { reviewerCommand } from './program/reviewerCommand';
 import { userCommand } from './user/userCommand';
 
 const cli = new Command('food-waste-rewards').version(version);

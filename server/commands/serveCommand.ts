@@ -4,7 +4,7 @@ import { setFlagsFromString } from 'node:v8';
 import { type RunningServer, startServer } from '../app/startServer';
 import { TRIAL_REVIEWER } from '../app/trial';
 import { converters } from '../features/photos/conversion/converters';
-import { readers, startReaders } from '../features/reading/readers';
+import { readers, startReaders } from '../features/reading/asking/readers';
 import { createLog } from '../platform/log';
 import { readSettings } from '../platform/settings/settings';
 

@@ -6,7 +6,7 @@ import type { Payout } from '../../src/utils/domain/schemas/payouts';
 import type { UploadedPhoto } from '../../src/utils/domain/schemas/photos';
 import type { Claim, ClaimRequest, Shelfie, ShelfieRequest } from '../../src/utils/domain/schemas/submissions';
 import { Client } from './client';
-import { BANK_DETAILS, photoForm, uniquePhoto, upcNumber } from './fixtures';
+import { BANK_DETAILS, photoForm, uniquePhoto, upcNumber } from './inputs/fixtures';
 
 export type ClaimChanges = {
   id?: string;

@@ -3,7 +3,7 @@ import { drawLabel } from '../../../server/commands/drawn/labelPicture';
 import { drawReceipt, type PrintedReceipt } from '../../../server/commands/drawn/receiptPicture';
 import { addReviewer } from '../../../server/features/accounts/users';
 import type { Account } from '../../../server/testing/account';
-import { upcNumber } from '../../../server/testing/fixtures';
+import { upcNumber } from '../../../server/testing/inputs/fixtures';
 import type { TestServer } from '../../../server/testing/testServer';
 import type { Queue } from '../../../src/utils/domain/schemas/staff';
 import type { Claim } from '../../../src/utils/domain/schemas/submissions';

@@ -1,9 +1,9 @@
 import type { Command } from 'commander';
 import { emailField } from '../../../src/utils/domain/schemas/account';
 import { noteField } from '../../../src/utils/domain/schemas/fields';
-import { changeAddress } from '../../features/accounts/changeAddress';
 import { cutLink } from '../../features/accounts/links/cutLink';
-import { setSuspended } from '../../features/accounts/suspension';
+import { changeAddress } from '../../features/accounts/staff/changeAddress';
+import { setSuspended } from '../../features/accounts/staff/suspension';
 import { commandActor } from '../../features/records/records';
 import type { Db, Row } from '../../platform/database/tables';
 import { OperatorError } from '../../platform/operatorError';

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS } from '../../platform/time';
 import { everythingKeptBy, photoFilesOf } from '../../testing/database/storedText';
-import { BANK_DETAILS, uniquePhoto } from '../../testing/fixtures';
 import { useGate } from '../../testing/gate';
+import { BANK_DETAILS, uniquePhoto } from '../../testing/inputs/fixtures';
 import { fundedShopper, PayoutScene } from '../../testing/payoutScene';
 import { ANSWERS } from '../../testing/standIns/airwallexAnswers';
 import { WITH_BEDROCK } from '../../testing/testServer';

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../platform/time';
 import { everythingKeptBy } from '../../testing/database/storedText';
-import { uniquePhoto } from '../../testing/fixtures';
-import { changeAddress } from '../accounts/changeAddress';
+import { uniquePhoto } from '../../testing/inputs/fixtures';
+import { changeAddress } from '../accounts/staff/changeAddress';
 import { commandActor } from '../records/records';
 import { REJECTION, useDesk } from '../review/testing/desk';
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { upcNumber } from '../../testing/fixtures';
+import { upcNumber } from '../../testing/inputs/fixtures';
 import { uncomparedTwins } from '../review/judging/approvedTwins';
 import { claimPaper, drawPapers, RETYPED, runOutOfTime, useReaders, useScene } from '../submissions/testing/papers';
 import { outputOf } from './testing/commands';

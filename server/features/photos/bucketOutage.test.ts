@@ -1,8 +1,8 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { startSweeps } from '../../platform/jobs/sweeps';
 import { DAY_MS, MINUTE_MS } from '../../platform/time';
-import { photoForm, uniquePhoto } from '../../testing/fixtures';
 import { useGate } from '../../testing/gate';
+import { photoForm, uniquePhoto } from '../../testing/inputs/fixtures';
 import { useBucketStandIn } from '../../testing/standIns/bucketStandIn';
 import { useServer } from '../../testing/useServer';
 import { readingSweep } from '../submissions/reading/photoReading';

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { photoForm, uniquePhoto } from '../../testing/fixtures';
 import { useGate } from '../../testing/gate';
+import { photoForm, uniquePhoto } from '../../testing/inputs/fixtures';
 import { useServer } from '../../testing/useServer';
 import { recordPictureHash } from './storedPhotos';
 import { beginUpload, expectIncoming, filesIn } from './testing/uploads';

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { formatCents } from '../../../src/utils/domain/money';
 import { isPostgres } from '../../platform/database/dialects';
 import { lockProgramLast, takeLock } from '../../platform/database/locks';
-import { tryToCommitWith } from '../../platform/database/postgres';
+import { tryToCommitWith } from '../../platform/database/postgres/postgres';
 import { prepared } from '../../platform/database/prepared';
 import type { Db, Row, Trx } from '../../platform/database/tables';
 import type { BudgetAlert, LedgerEvent } from '../../platform/database/tables/money';

@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { expect, test } from 'vitest';
-import { programCommand } from '../../commands/programCommand';
+import { programCommand } from '../../commands/program/programCommand';
 import { runCommand } from '../../testing/command';
 import { useServer } from '../../testing/useServer';
 import { recordsAbout } from '../records/records';

@@ -4,7 +4,7 @@ import type { Db, Row } from '../../platform/database/tables';
 import { ApiError, notFound } from '../../platform/http/apiError';
 import { linkedAccounts } from '../accounts/links/links';
 import type { Caller } from '../accounts/signIn/sessions';
-import { type SuspensionChange, setSuspended } from '../accounts/suspension';
+import { type SuspensionChange, setSuspended } from '../accounts/staff/suspension';
 import { lastSuspensionNote } from '../records/records';
 import { countsByStatus, historyPage } from '../submissions/lists';
 import { isOwnOrLinked } from './access';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { upcNumber } from '../../testing/fixtures';
+import { upcNumber } from '../../testing/inputs/fixtures';
 import { useServer } from '../../testing/useServer';
 
 async function allPages(client, path) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { upcNumber } from '../../testing/fixtures';
+import { upcNumber } from '../../testing/inputs/fixtures';
 import { useServer } from '../../testing/useServer';
 import { removeUnneededPhotos } from '../photos/testing/uploads';
 import { changeProgram } from '../program/changeProgram';

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { storeReading } from '../../features/reading/stored/storedReadings';
 import { claimPaper, drawPapers, readingJobs } from '../../features/submissions/testing/papers';
 import { printedReading } from '../../features/submissions/testing/printedReading';
-import { uniquePhoto } from '../fixtures';
+import { uniquePhoto } from '../inputs/fixtures';
 import { useServer } from '../useServer';
 import { useProcesses } from './support/processes';
 import { twoProcesses } from './support/racing';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
 import { Client } from '../client';
 import { createStorage } from '../database/storage';
-import { uniquePhoto } from '../fixtures';
+import { uniquePhoto } from '../inputs/fixtures';
 import { fundedShopper } from '../payoutScene';
 import { useProcesses } from './support/processes';
 import { claimOf, forEachRacer, twoProcesses } from './support/racing';

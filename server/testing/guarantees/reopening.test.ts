@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { changeProgram } from '../../features/program/changeProgram';
 import { REJECTION } from '../../features/review/testing/desk';
-import { uniquePhoto } from '../fixtures';
+import { uniquePhoto } from '../inputs/fixtures';
 import { useProcesses } from './support/processes';
 import { claimOf, twoProcesses } from './support/racing';
 

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { setSuspended } from '../../../server/features/accounts/suspension';
+import { setSuspended } from '../../../server/features/accounts/staff/suspension';
 import { changeProgram } from '../../../server/features/program/changeProgram';
 import { commandActor } from '../../../server/features/records/records';
-import { uniquePhoto } from '../../../server/testing/fixtures';
+import { uniquePhoto } from '../../../server/testing/inputs/fixtures';
 import {
   api,
   DAY_MS,

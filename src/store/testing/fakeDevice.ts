@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { vi } from 'vitest';
-import { photoForm, uniquePhoto } from '../../../server/testing/fixtures';
+import { photoForm, uniquePhoto } from '../../../server/testing/inputs/fixtures';
 import { dateInZone } from '../../utils/domain/calendarDate';
 
 const blank = () => ({

@@ -2,7 +2,7 @@
 import { device } from './fakeDevice';
 import { expect, onTestFinished, vi } from 'vitest';
 import type { Account } from '../../../server/testing/account';
-import { upcNumber } from '../../../server/testing/fixtures';
+import { upcNumber } from '../../../server/testing/inputs/fixtures';
 import type { TestServer, TestServerOptions } from '../../../server/testing/testServer';
 import { useServer } from '../../../server/testing/useServer';
 import { deviceToday } from '../../utils/device/deviceDate';

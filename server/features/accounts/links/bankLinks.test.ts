@@ -5,7 +5,7 @@ import { createAirwallexClient } from '../../../platform/services/airwallex/clie
 import { MINUTE_MS } from '../../../platform/time';
 import { everythingKeptBy } from '../../../testing/database/storedText';
 import { useStorage } from '../../../testing/database/useDatabase';
-import { BANK_DETAILS } from '../../../testing/fixtures';
+import { BANK_DETAILS } from '../../../testing/inputs/fixtures';
 import { refusal, useDesk } from '../../review/testing/desk';
 
 const save = (account, changes = {}) => account.ok('PUT', '/payout-account', { ...BANK_DETAILS, ...changes });

@@ -6,7 +6,7 @@ import { startServe } from '../../../testing/command';
 import { useGate } from '../../../testing/gate';
 import { useServer } from '../../../testing/useServer';
 import { commandActor } from '../../records/records';
-import { changeAddress } from '../changeAddress';
+import { changeAddress } from '../staff/changeAddress';
 
 const ORIGIN = 'https://rewards.example.com';
 const environment = { PUBLIC_URL: ORIGIN, ANDROID_CERT_SHA256: 'FB'.repeat(32), TRUST_PROXY: '127.0.0.1' };

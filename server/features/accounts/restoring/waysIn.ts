@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { inPages, oneByOne } from '../../../platform/database/pages';
 import type { Db } from '../../../platform/database/tables';
 import type { Actor } from '../../records/records';
-import { setReviewer } from '../reviewers';
+import { setReviewer } from '../staff/reviewers';
 
 // A backup holds ways in that may have been closed since, by a sign-out, a removal or an erasure.
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { Client } from '../../../testing/client';
-import { BANK_DETAILS, photoForm, uniquePhoto } from '../../../testing/fixtures';
+import { BANK_DETAILS, photoForm, uniquePhoto } from '../../../testing/inputs/fixtures';
 import { useServer } from '../../../testing/useServer';
 import { commandActor } from '../../records/records';
-import { setSuspended } from '../suspension';
+import { setSuspended } from '../staff/suspension';
 import { addReviewer } from '../users';
 
 const open = (status) => [status, status, status, status];

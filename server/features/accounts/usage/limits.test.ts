@@ -2,7 +2,7 @@ import { request } from 'node:http';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { HOUR_MS } from '../../../platform/time';
-import { BANK_DETAILS, photoForm, uniquePhoto, upcNumber } from '../../../testing/fixtures';
+import { BANK_DETAILS, photoForm, uniquePhoto, upcNumber } from '../../../testing/inputs/fixtures';
 import { WITH_BEDROCK } from '../../../testing/testServer';
 import { useServer } from '../../../testing/useServer';
 

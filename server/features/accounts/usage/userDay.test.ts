@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { LIMITS } from '../../../../src/utils/domain/limits';
 import { DAY_MS } from '../../../platform/time';
-import { BANK_DETAILS } from '../../../testing/fixtures';
+import { BANK_DETAILS } from '../../../testing/inputs/fixtures';
 import { useServer } from '../../../testing/useServer';
 
 // At 10:30 UTC these three are on three dates.

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import type { Submission } from '../../../../src/utils/domain/schemas/submissions';
 import { MINUTE_MS } from '../../../platform/time';
 import type { Account, ClaimChanges } from '../../../testing/account';
-import { upcNumber } from '../../../testing/fixtures';
+import { upcNumber } from '../../../testing/inputs/fixtures';
 import type { TestServer } from '../../../testing/testServer';
 import { newPhotoKey } from '../../photos/storedPhotos';
 

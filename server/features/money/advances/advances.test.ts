@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS } from '../../../platform/time';
 import { runCommand } from '../../../testing/command';
 import { forgetting } from '../../../testing/database/snapshot';
-import { BANK_DETAILS } from '../../../testing/fixtures';
+import { BANK_DETAILS } from '../../../testing/inputs/fixtures';
 import { fundedShopper } from '../../../testing/payoutScene';
 import { ANSWERS } from '../../../testing/standIns/airwallexAnswers';
 import { useServer } from '../../../testing/useServer';

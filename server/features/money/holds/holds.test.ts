@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS } from '../../../platform/time';
 import { runCommand } from '../../../testing/command';
-import { BANK_DETAILS } from '../../../testing/fixtures';
+import { BANK_DETAILS } from '../../../testing/inputs/fixtures';
 import { fundedShopper } from '../../../testing/payoutScene';
 import { useServer } from '../../../testing/useServer';
 import { linkedAccounts } from '../../accounts/links/links';

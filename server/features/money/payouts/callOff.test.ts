@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS } from '../../../platform/time';
 import { runCommand } from '../../../testing/command';
 import { PayoutScene } from '../../../testing/payoutScene';
 import { ANSWERS, finalRefusal } from '../../../testing/standIns/airwallexAnswers';
-import { setSuspended } from '../../accounts/suspension';
+import { setSuspended } from '../../accounts/staff/suspension';
 import { settleAccount } from '../ledger/settlements';
 import { cancelPayout } from './callOff';
 

@@ -3,7 +3,7 @@ import { jobsSetAside, SET_ASIDE_AT_FAILURES } from '../../../platform/jobs/jobs
 import { invalid } from '../../../platform/services/airwallex/standIn/operations';
 import { HOUR_MS } from '../../../platform/time';
 import { everythingKeptBy } from '../../../testing/database/storedText';
-import { BANK_DETAILS } from '../../../testing/fixtures';
+import { BANK_DETAILS } from '../../../testing/inputs/fixtures';
 import { PayoutScene } from '../../../testing/payoutScene';
 import { ANSWERS } from '../../../testing/standIns/airwallexAnswers';
 import { deliverWebhook, transferEvent } from '../../../testing/standIns/webhooks';

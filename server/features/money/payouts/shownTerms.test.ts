@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { BANK_DETAILS } from '../../../testing/fixtures';
+import { BANK_DETAILS } from '../../../testing/inputs/fixtures';
 import { fundedShopper, PayoutScene } from '../../../testing/payoutScene';
 
 const earnMore = async ({ server, shopper }) => shopper.earn(300, await server.reviewer());

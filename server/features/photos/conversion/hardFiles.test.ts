@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { photoForm } from '../../../testing/fixtures';
-import { needsSamples, readSample } from '../../../testing/samples';
+import { photoForm } from '../../../testing/inputs/fixtures';
+import { needsSamples, readSample } from '../../../testing/inputs/samples';
 import { useServer } from '../../../testing/useServer';
 import { blackPng, endlessJpeg, plain } from '../testing/files';
 import { heicFile } from '../testing/heicFile';

@@ -1,8 +1,8 @@
 import { deflateSync } from 'node:zlib';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { photoForm } from '../../../testing/fixtures';
-import { needsSamples, readSample } from '../../../testing/samples';
+import { photoForm } from '../../../testing/inputs/fixtures';
+import { needsSamples, readSample } from '../../../testing/inputs/samples';
 import { useServer } from '../../../testing/useServer';
 import { pdfFile } from '../testing/pdfFile';
 

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { drawLabel } from '../../../commands/drawn/labelPicture';
-import { needsSamples, readSample } from '../../../testing/samples';
+import { needsSamples, readSample } from '../../../testing/inputs/samples';
 import { anotherPhoto } from '../testing/anotherPhoto';
 import { drawSmallPrint } from '../testing/smallPrint';
 import { openPhoto } from '../text/photo';

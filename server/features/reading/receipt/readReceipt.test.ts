@@ -3,7 +3,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { drawJpeg, MONOSPACE, svgText } from '../../../commands/drawn/drawing';
 import { seededRandom } from '../../../commands/drawn/random';
 import { drawPaper, drawReceipt, receiptRows, USUAL_LINES } from '../../../commands/drawn/receiptPicture';
-import { needsSamples, readSample } from '../../../testing/samples';
+import { needsSamples, readSample } from '../../../testing/inputs/samples';
 import { encodeForStorage } from '../../photos/conversion/convert';
 import { anotherPhoto } from '../testing/anotherPhoto';
 import { loadTextReader, type TextReader } from '../text/textReader';

@@ -3,7 +3,7 @@ import type { Submission } from '../../../../src/utils/domain/schemas/submission
 import { submissionPhotos } from '../../../../src/utils/domain/submissionPhotos';
 import type { Db } from '../../../platform/database/tables';
 import type { Timestamp } from '../../../platform/time';
-import { findUserNames } from '../../accounts/userNames';
+import { findUserNames } from '../../accounts/staff/userNames';
 import { findVersions } from '../../submissions/replacing';
 
 /** A submission, and then what it replaced, latest first. */

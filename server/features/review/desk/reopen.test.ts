@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { MINUTE_MS } from '../../../platform/time';
-import { uniquePhoto } from '../../../testing/fixtures';
+import { uniquePhoto } from '../../../testing/inputs/fixtures';
 import { audit } from '../../money/ledger/audit';
 import { changeProgram } from '../../program/changeProgram';
 import { recordsAbout } from '../../records/records';

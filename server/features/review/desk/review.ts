@@ -3,7 +3,7 @@ import type { Review } from '../../../../src/utils/domain/schemas/review';
 import type { Context } from '../../../platform/context';
 import { notFound } from '../../../platform/http/apiError';
 import type { Caller } from '../../accounts/signIn/sessions';
-import { findUserNames } from '../../accounts/userNames';
+import { findUserNames } from '../../accounts/staff/userNames';
 import { receiptFields } from '../../reading/receiptReading';
 import type { ReadReceipt } from '../../reading/stored/storedReceipts';
 import { findQueueEntry, hold } from '../../submissions/queueEntries';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { drawLabel } from '../../../commands/drawn/labelPicture';
-import { upcNumber } from '../../../testing/fixtures';
+import { upcNumber } from '../../../testing/inputs/fixtures';
 import { WITH_BEDROCK } from '../../../testing/testServer';
 import { AS_PRINTED, BOUGHT_ON, drawPapers, useReaders, useScene } from '../../submissions/testing/papers';
 

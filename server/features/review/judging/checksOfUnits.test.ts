@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { upcNumber } from '../../../testing/fixtures';
+import { upcNumber } from '../../../testing/inputs/fixtures';
 import { storeReading } from '../../reading/stored/storedReadings';
 import { BOUGHT_ON, useScene } from '../../submissions/testing/papers';
 import { printedReading } from '../../submissions/testing/printedReading';

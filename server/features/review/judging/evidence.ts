@@ -3,9 +3,9 @@ import type { Submission } from '../../../../src/utils/domain/schemas/submission
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/database/tables';
 import { SET_ASIDE_AT_FAILURES, URGENT_TURN } from '../../../platform/jobs/jobs';
-import { readReceiptPhotos } from '../../reading/readPhoto';
+import { readReceiptPhotos } from '../../reading/asking/readPhoto';
+import { endsWithin, startWait, type Wait } from '../../reading/asking/waiting';
 import { findReadReceipt } from '../../reading/stored/storedReceipts';
-import { endsWithin, startWait, type Wait } from '../../reading/waiting';
 import { findLookAlikes } from '../../submissions/duplicates/twins';
 import { findReadings, type Readings, readSubmissionNow } from '../../submissions/reading/photoReading';
 import { receiptKeysIn, type StoredSubmission, toSubmission } from '../../submissions/storedSubmissions';

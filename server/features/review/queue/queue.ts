@@ -6,7 +6,7 @@ import { prepared } from '../../../platform/database/prepared';
 import type { Db } from '../../../platform/database/tables';
 import { PAGE_SIZE, type Position, past, positionOf, toPage } from '../../../platform/http/paging';
 import { linkedIds } from '../../accounts/links/links';
-import { findUserNames } from '../../accounts/userNames';
+import { findUserNames } from '../../accounts/staff/userNames';
 import { ROW_COLUMNS } from '../../submissions/lists';
 import { storedMarks } from '../../submissions/queueEntries';
 import { holdOf } from './holds';

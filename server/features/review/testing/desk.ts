@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 import type { Account } from '../../../testing/account';
 import type { TestServer, TestServerOptions } from '../../../testing/testServer';
 import { useServer } from '../../../testing/useServer';
-import { setReviewer } from '../../accounts/reviewers';
+import { setReviewer } from '../../accounts/staff/reviewers';
 import { commandActor } from '../../records/records';
 
 export const REJECTION = { reason: 'date_mismatch', note: 'The date in the photo differs.' };

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { receiptRows } from '../../../commands/drawn/receiptPicture';
 import { stageJobs } from '../../../platform/jobs/jobs';
-import { uniquePhoto } from '../../../testing/fixtures';
+import { uniquePhoto } from '../../../testing/inputs/fixtures';
 import { storeReading } from '../../reading/stored/storedReadings';
 import { readingOfRows } from '../../reading/testing/readingOfRows';
 import { findStored } from '../../submissions/storedSubmissions';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { drawPaper, receiptRows, USUAL_LINES } from '../../../commands/drawn/receiptPicture';
 import { BACKLOG_TURN, stageJobs } from '../../../platform/jobs/jobs';
-import { upcNumber } from '../../../testing/fixtures';
+import { upcNumber } from '../../../testing/inputs/fixtures';
 import { paperKeys } from '../../reading/fingerprint/paper';
 import { basketOf } from '../../reading/testing/longReceipt';
 import { withoutLines } from '../../reading/testing/readingOfRows';

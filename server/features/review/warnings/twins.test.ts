@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
-import { uniquePhoto, upcNumber } from '../../../testing/fixtures';
-import { needsSamples, readSample } from '../../../testing/samples';
-import { readers } from '../../reading/readers';
+import { uniquePhoto, upcNumber } from '../../../testing/inputs/fixtures';
+import { needsSamples, readSample } from '../../../testing/inputs/samples';
+import { readers } from '../../reading/asking/readers';
 import {
   AS_PRINTED,
   asBeforeUpgrade,

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { uniquePhoto, upcNumber } from '../../../testing/fixtures';
+import { uniquePhoto, upcNumber } from '../../../testing/inputs/fixtures';
 import { WITH_BEDROCK } from '../../../testing/testServer';
 import { useServer } from '../../../testing/useServer';
 

@@ -2,8 +2,8 @@ import { describe, expect, test, vi } from 'vitest';
 import { LIMITS } from '../../../../src/utils/domain/limits';
 import { DAY_MS } from '../../../platform/time';
 import { WorkerError } from '../../../platform/workers/tasks';
-import { uniquePhoto, upcNumber } from '../../../testing/fixtures';
-import { readers } from '../../reading/readers';
+import { uniquePhoto, upcNumber } from '../../../testing/inputs/fixtures';
+import { readers } from '../../reading/asking/readers';
 import { AS_PRINTED, claimPaper, drawPapers, RETYPED, runOutOfTime, useReaders, useScene } from '../testing/papers';
 
 useReaders();

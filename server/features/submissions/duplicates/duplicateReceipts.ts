@@ -5,9 +5,9 @@ import { inOneTrip } from '../../../platform/database/prepared';
 import type { Trx } from '../../../platform/database/tables';
 import { ApiError, fieldError } from '../../../platform/http/apiError';
 import { receiptName } from '../../photos/readingRows';
+import { readReceiptPhotos } from '../../reading/asking/readPhoto';
+import { endsWithin, LONG_WAIT_MS, startWait, type Wait } from '../../reading/asking/waiting';
 import type { Paper } from '../../reading/fingerprint/paper';
-import { readReceiptPhotos } from '../../reading/readPhoto';
-import { endsWithin, LONG_WAIT_MS, startWait, type Wait } from '../../reading/waiting';
 import { findLookAlikes, isCertainTwin, type LookAlike, lockTwins } from './twins';
 
 export function duplicateReceipt(message = 'This receipt has already been claimed.'): ApiError {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { uniquePhoto } from '../../../testing/fixtures';
 import { useProcesses } from '../../../testing/guarantees/support/processes';
 import { twoProcesses } from '../../../testing/guarantees/support/racing';
+import { uniquePhoto } from '../../../testing/inputs/fixtures';
 
 const built = useProcesses();
 const RECEIPTS = 12;

@@ -1,11 +1,11 @@
 import { describe, expect, test, vi } from 'vitest';
 import { drawReceipt } from '../../../commands/drawn/receiptPicture';
 import { everythingKeptBy, photoFilesOf } from '../../../testing/database/storedText';
-import { uniquePhoto } from '../../../testing/fixtures';
+import { uniquePhoto } from '../../../testing/inputs/fixtures';
 import { WITH_BEDROCK } from '../../../testing/testServer';
 import { pdfFile } from '../../photos/testing/pdfFile';
 import { removeUnneededPhotos } from '../../photos/testing/uploads';
-import { readers } from '../../reading/readers';
+import { readers } from '../../reading/asking/readers';
 import { anotherPhoto } from '../../reading/testing/anotherPhoto';
 import { basketOf, sectionOf } from '../../reading/testing/longReceipt';
 import { readingSweep } from '../reading/photoReading';

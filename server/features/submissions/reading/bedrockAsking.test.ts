@@ -1,8 +1,8 @@
 import { expect, test, vi } from 'vitest';
 import { useGate } from '../../../testing/gate';
 import { WITH_BEDROCK } from '../../../testing/testServer';
-import { GRACE_MS } from '../../reading/bedrockReadings';
-import { readers } from '../../reading/readers';
+import { GRACE_MS } from '../../reading/asking/bedrockReadings';
+import { readers } from '../../reading/asking/readers';
 import { judgingSweep } from '../../review/judging/marks';
 import {
   asBeforeUpgrade,

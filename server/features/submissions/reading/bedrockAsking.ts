@@ -5,8 +5,8 @@ import { findJob } from '../../../platform/jobs/jobs';
 import type { JobHandler } from '../../../platform/jobs/runJob';
 import { SECOND_MS } from '../../../platform/time';
 import { accountsOfPerson } from '../../accounts/links/person';
-import { askBedrock, startGrace } from '../../reading/bedrockReadings';
-import { endsWithin, type Wait } from '../../reading/waiting';
+import { askBedrock, startGrace } from '../../reading/asking/bedrockReadings';
+import { endsWithin, type Wait } from '../../reading/asking/waiting';
 import { findStored, receiptKeysIn, type StoredSubmission } from '../storedSubmissions';
 
 // Each call to Bedrock is charged for, so a new claim stages one job, which is done even if the call fails.

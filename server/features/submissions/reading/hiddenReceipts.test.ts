@@ -3,7 +3,7 @@ import { WorkerError } from '../../../platform/workers/tasks';
 import { photoFilesOf } from '../../../testing/database/storedText';
 import { withUserLocked } from '../../accounts/users';
 import { eraseAccount } from '../../erasure/deletion';
-import { readers } from '../../reading/readers';
+import { readers } from '../../reading/asking/readers';
 import { BLANK_RECEIPT } from '../../reading/stored/storedForms';
 import {
   BOUGHT_ON,

@@ -3,10 +3,10 @@ import { MINUTE_MS } from '../../../platform/time';
 import { WorkerError } from '../../../platform/workers/tasks';
 import { everythingKeptBy } from '../../../testing/database/storedText';
 import { useGate } from '../../../testing/gate';
-import { readers } from '../../reading/readers';
+import { readers } from '../../reading/asking/readers';
+import { WAIT_MS } from '../../reading/asking/waiting';
 import { findReadReceipt } from '../../reading/stored/storedReceipts';
 import { sectionOf } from '../../reading/testing/longReceipt';
-import { WAIT_MS } from '../../reading/waiting';
 import { AS_PRINTED, BOUGHT_ON, claimPaper, drawPapers, readingJobs, useReaders, useScene } from '../testing/papers';
 import { printedReading } from '../testing/printedReading';
 

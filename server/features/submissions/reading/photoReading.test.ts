@@ -4,10 +4,10 @@ import { drawLabel } from '../../../commands/drawn/labelPicture';
 import { leaseJobs } from '../../../platform/jobs/leases';
 import { RENEW_LEASE_EVERY_MS } from '../../../platform/jobs/runJob';
 import { DAY_MS, MINUTE_MS } from '../../../platform/time';
-import { uniquePhoto } from '../../../testing/fixtures';
 import { useGate } from '../../../testing/gate';
+import { uniquePhoto } from '../../../testing/inputs/fixtures';
 import { WITH_BEDROCK } from '../../../testing/testServer';
-import { readers } from '../../reading/readers';
+import { readers } from '../../reading/asking/readers';
 import {
   asBeforeUpgrade,
   BOUGHT_ON,

@@ -7,14 +7,14 @@ import { findJob, type Job, SET_ASIDE_AT_FAILURES, stageJobs } from '../../../pl
 import type { JobOutcome } from '../../../platform/jobs/runJob';
 import { SECOND_MS } from '../../../platform/time';
 import { accountsOfPerson } from '../../accounts/links/person';
-import { canRead } from '../../reading/readers';
-import type { ReadOutcome } from '../../reading/readInTurn';
-import { readNextOfReceipt, readPhoto, readReceiptPhotos } from '../../reading/readPhoto';
+import { canRead } from '../../reading/asking/readers';
+import type { ReadOutcome } from '../../reading/asking/readInTurn';
+import { readNextOfReceipt, readPhoto, readReceiptPhotos } from '../../reading/asking/readPhoto';
+import { endsWithin, type Wait } from '../../reading/asking/waiting';
 import type { StepOutcome } from '../../reading/receipt/long/readInSteps';
 import { isDue, type Sought } from '../../reading/stored/storedForms';
 import { findingsOf, findReadPhoto, findReadPhotos, type ReadPhoto } from '../../reading/stored/storedReadings';
 import { findReadReceipt, type ReadReceipt, receiptAmong } from '../../reading/stored/storedReceipts';
-import { endsWithin, type Wait } from '../../reading/waiting';
 import { findStored, receiptKeysIn, type StoredSubmission, toSubmission } from '../storedSubmissions';
 import { awaitBedrock } from './bedrockAsking';
 

@@ -5,7 +5,7 @@ import { drawReceipt } from '../../../commands/drawn/receiptPicture';
 import { everythingKeptBy } from '../../../testing/database/storedText';
 import { useGate } from '../../../testing/gate';
 import { WITH_BEDROCK } from '../../../testing/testServer';
-import { readers } from '../../reading/readers';
+import { readers } from '../../reading/asking/readers';
 import { BOUGHT_ON, claimPaper, drawPapers, runOutOfTime, useReaders, useScene } from '../testing/papers';
 
 useReaders();

@@ -4,7 +4,7 @@ import { DAY_MS } from '../../../platform/time';
 import { WorkerError } from '../../../platform/workers/tasks';
 import { everythingKeptBy } from '../../../testing/database/storedText';
 import { WITH_BEDROCK } from '../../../testing/testServer';
-import { readers } from '../../reading/readers';
+import { readers } from '../../reading/asking/readers';
 import { READER_VERSIONS } from '../../reading/stored/storedForms';
 import { sectionOf } from '../../reading/testing/longReceipt';
 import { AS_PRINTED, BOUGHT_ON, claimPaper, drawPapers, useReaders, useScene } from '../testing/papers';

@@ -1,8 +1,8 @@
 import { expect, test, vi } from 'vitest';
 import { drawLabel } from '../../../commands/drawn/labelPicture';
 import { useGate } from '../../../testing/gate';
-import { readers } from '../../reading/readers';
-import { readPhoto } from '../../reading/readPhoto';
+import { readers } from '../../reading/asking/readers';
+import { readPhoto } from '../../reading/asking/readPhoto';
 import { useReaders, useScene } from '../testing/papers';
 import { readingSweep } from './photoReading';
 

@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { DAY_MS } from '../../../platform/time';
 import { runCommand } from '../../../testing/command';
-import { readers } from '../../reading/readers';
+import { readers } from '../../reading/asking/readers';
 import {
   claimPaper,
   crashReader,

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../../platform/time';
-import { uniquePhoto } from '../../../testing/fixtures';
+import { uniquePhoto } from '../../../testing/inputs/fixtures';
 import { useServer } from '../../../testing/useServer';
 
 async function useShopper(options, profile) {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { needsSamples, readSample } from '../../../testing/samples';
+import { needsSamples, readSample } from '../../../testing/inputs/samples';
 import { useServer } from '../../../testing/useServer';
 
 test.each(['(01)90614141000411(3202)000150(15)270106', '01 90614141000411 3202 000150 15 270106'])(

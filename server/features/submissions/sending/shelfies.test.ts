@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS } from '../../../platform/time';
-import { upcNumber } from '../../../testing/fixtures';
+import { upcNumber } from '../../../testing/inputs/fixtures';
 import { useServer } from '../../../testing/useServer';
 
 const NOON = { startAt: '2027-03-10T12:00:00Z' };

@@ -8,9 +8,9 @@ import { WorkerError } from '../../../platform/workers/tasks';
 import type { Account, ClaimChanges } from '../../../testing/account';
 import type { TestServer, TestServerOptions } from '../../../testing/testServer';
 import { useServer } from '../../../testing/useServer';
-import { readers } from '../../reading/readers';
+import { readers } from '../../reading/asking/readers';
+import { LONG_WAIT_MS, WAIT_MS } from '../../reading/asking/waiting';
 import { anotherPhoto } from '../../reading/testing/anotherPhoto';
-import { LONG_WAIT_MS, WAIT_MS } from '../../reading/waiting';
 
 export const BOUGHT_ON = '2027-03-10';
 

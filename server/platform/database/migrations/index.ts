@@ -14,7 +14,7 @@ import { approvedKeys } from './0013-approved-keys';
 import { mail } from './0014-mail';
 import { cleanUp } from './0015-clean-up';
 import { payouts } from './0016-payouts';
-import { paidReceipts } from './0018-paid-receipts';
+import { paidReceipts } from './0017-paid-receipts';
 
 export const MIGRATIONS = {
   '0001-first-release': firstRelease,
@@ -33,5 +33,5 @@ export const MIGRATIONS = {
   '0014-mail': mail,
   '0015-clean-up': cleanUp,
   '0016-payouts': payouts,
-  '0018-paid-receipts': paidReceipts,
+  '0017-paid-receipts': paidReceipts,
 };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
-import { BANK_DETAILS } from '../../../testing/fixtures';
+import { BANK_DETAILS } from '../../../testing/inputs/fixtures';
 import { ANSWERS } from '../../../testing/standIns/airwallexAnswers';
 import { DAY_MS, MINUTE_MS } from '../../time';
 import { createAirwallexClient } from './client';

@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, type TestContext, test } from 'vitest';
 import { photoFilesOf } from '../../database/storedText';
-import { photoForm, uniquePhoto } from '../../fixtures';
+import { photoForm, uniquePhoto } from '../../inputs/fixtures';
 import { fundedShopper } from '../../payoutScene';
 import { useServer } from '../../useServer';
 import { expectWholeClaim, useProcesses } from '../support/processes';

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { HOUR_MS } from '../../../platform/time';
-import { BANK_DETAILS } from '../../fixtures';
 import { useGate } from '../../gate';
+import { BANK_DETAILS } from '../../inputs/fixtures';
 import { fundedShopper, PayoutScene } from '../../payoutScene';
 import { useServer } from '../../useServer';
 import { startLoad } from '../support/load';

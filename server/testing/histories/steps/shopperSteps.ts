@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { newPhotoKey } from '../../../features/photos/storedPhotos';
-import { upcNumber } from '../../fixtures';
+import { upcNumber } from '../../inputs/fixtures';
 import type { Shopper } from '../checks';
 import { wouldPassLimit } from '../modelShopper';
 import { type ModelSubmission, modelItem, TERMS, total } from '../moneyModel';

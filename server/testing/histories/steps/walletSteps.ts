@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { SECOND_MS } from '../../../platform/time';
-import { BANK_DETAILS } from '../../fixtures';
+import { BANK_DETAILS } from '../../inputs/fixtures';
 import { PLAIN_WITHDRAWAL, pick, SHOPPER_COUNT, type Steps } from '../randomSteps';
 import { expectReply } from '../replies';
 import type { World } from '../world';

@@ -3,12 +3,12 @@ import { inTurn } from '../../../../platform/database/turns';
 import { HOUR_MS } from '../../../../platform/time';
 import { receiptName } from '../../../photos/readingRows';
 import { ownerOfPhoto } from '../../../photos/storedPhotos';
-import { readers } from '../../readers';
-import { type ReadOutcome, readInTurn } from '../../readInTurn';
+import { readers } from '../../asking/readers';
+import { type ReadOutcome, readInTurn } from '../../asking/readInTurn';
+import type { Wait } from '../../asking/waiting';
 import { BLANK_RECEIPT, isDue } from '../../stored/storedForms';
 import type { ReadPhoto } from '../../stored/storedReadings';
 import { findReadReceipt, storeLongReading } from '../../stored/storedReceipts';
-import type { Wait } from '../../waiting';
 import type { LongReading, PartlyRead } from '../../worker';
 
 export type StepOutcome = ReadOutcome | 'unfinished';

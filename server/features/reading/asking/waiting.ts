@@ -1,5 +1,5 @@
-import { LIMITS } from '../../../src/utils/domain/limits';
-import { SECOND_MS } from '../../platform/time';
+import { LIMITS } from '../../../../src/utils/domain/limits';
+import { SECOND_MS } from '../../../platform/time';
 
 /** Someone is waiting for a reading until this aborts. The background has none. */
 export type Wait = AbortSignal;

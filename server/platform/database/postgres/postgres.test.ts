@@ -1,11 +1,11 @@
 import { AbortedTransactionError, sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
-import { PGBOUNCER, usePgBouncer } from '../../testing/database/pgBouncer';
-import { POSTGRES_URL } from '../../testing/database/storage';
-import { useDatabase, useStorage } from '../../testing/database/useDatabase';
-import { useGate } from '../../testing/gate';
-import { useTcpProxy } from '../../testing/standIns/tcpProxy';
-import { useServer } from '../../testing/useServer';
+import { PGBOUNCER, usePgBouncer } from '../../../testing/database/pgBouncer';
+import { POSTGRES_URL } from '../../../testing/database/storage';
+import { useDatabase, useStorage } from '../../../testing/database/useDatabase';
+import { useGate } from '../../../testing/gate';
+import { useTcpProxy } from '../../../testing/standIns/tcpProxy';
+import { useServer } from '../../../testing/useServer';
 import { tryToCommitWith } from './postgres';
 
 const UNAVAILABLE = { name: 'DatabaseUnavailable' };

@@ -1,9 +1,9 @@
-import type { Context } from '../../platform/context';
+import type { Context } from '../../../platform/context';
+import { readAllSteps, readNextStep, type StepOutcome } from '../receipt/long/readInSteps';
+import { BLANK_RECEIPT, isDue, type Sought } from '../stored/storedForms';
+import { findingsOf, findReadPhoto, storeReading } from '../stored/storedReadings';
 import { readers } from './readers';
 import { type ReadOutcome, readInTurn } from './readInTurn';
-import { readAllSteps, readNextStep, type StepOutcome } from './receipt/long/readInSteps';
-import { BLANK_RECEIPT, isDue, type Sought } from './stored/storedForms';
-import { findingsOf, findReadPhoto, storeReading } from './stored/storedReadings';
 import type { Wait } from './waiting';
 
 const BLANK_LABEL = { findings: { barcode: null, dates: [] } };

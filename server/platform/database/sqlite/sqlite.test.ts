@@ -1,7 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { POSTGRES_URL } from '../../testing/database/storage';
-import { useDatabase, useStorage } from '../../testing/database/useDatabase';
+import { POSTGRES_URL } from '../../../testing/database/storage';
+import { useDatabase, useStorage } from '../../../testing/database/useDatabase';
 
 const add = (db, key) => db.insertInto('usageCounts').values({ key, used: 1, resetsAt: '' }).execute();
 const keys = (db) => db.selectFrom('usageCounts').select('key').orderBy('key').execute();

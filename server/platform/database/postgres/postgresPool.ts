@@ -1,6 +1,6 @@
 import pg from 'pg';
-import { DatabaseUnavailable, type Deadlines } from './deadlines';
-import { returnsEveryColumn } from './dialects';
+import { DatabaseUnavailable, type Deadlines } from '../deadlines';
+import { returnsEveryColumn } from '../dialects';
 
 const POOL_SIZE = 16;
 /** Connection trouble, a deadlock, too many connections, a lock, statement or idle timeout, and a shutdown. */

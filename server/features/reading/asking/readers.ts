@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
-import { LIMITS } from '../../../src/utils/domain/limits';
-import { backOffMs, MINUTE_MS, SECOND_MS } from '../../platform/time';
-import { WorkerPool } from '../../platform/workers/pool';
-import { WorkerError } from '../../platform/workers/tasks';
-import type { ReadingTasks } from './worker';
+import { LIMITS } from '../../../../src/utils/domain/limits';
+import { backOffMs, MINUTE_MS, SECOND_MS } from '../../../platform/time';
+import { WorkerPool } from '../../../platform/workers/pool';
+import { WorkerError } from '../../../platform/workers/tasks';
+import type { ReadingTasks } from '../worker';
 
 /** Two, so that one person's slow photo, or the background's, never holds up everyone else. */
 export const readers = new WorkerPool<ReadingTasks>({

@@ -7,9 +7,9 @@ import {
   SqliteQueryCompiler,
   type SqliteStatement,
 } from 'kysely';
-import { MINUTE_MS } from '../time';
-import type { Deadlines } from './deadlines';
-import { returnsEveryColumn } from './dialects';
+import { MINUTE_MS } from '../../time';
+import type { Deadlines } from '../deadlines';
+import { returnsEveryColumn } from '../dialects';
 import { GroupCommitDriver, isBusy } from './groupCommit';
 
 const WAIT_TO_OPEN_MS = 15_000;

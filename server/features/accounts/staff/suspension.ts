@@ -1,7 +1,7 @@
-import type { Db } from '../../platform/database/tables';
-import { type Actor, addRecord } from '../records/records';
-import { noteAccountChanged } from './links/links';
-import { withUserLocked } from './users';
+import type { Db } from '../../../platform/database/tables';
+import { type Actor, addRecord } from '../../records/records';
+import { noteAccountChanged } from '../links/links';
+import { withUserLocked } from '../users';
 
 export type SuspensionChange = { userId: string; isSuspended: boolean; note?: string };
 

@@ -1,10 +1,10 @@
-import type { Context } from '../../platform/context';
-import { inTurn, type TurnKey } from '../../platform/database/turns';
-import type { TaskOptions } from '../../platform/workers/tasks';
-import { accountsOfPerson } from '../accounts/links/person';
-import { recordPictureHash } from '../photos/storedPhotos';
+import type { Context } from '../../../platform/context';
+import { inTurn, type TurnKey } from '../../../platform/database/turns';
+import type { TaskOptions } from '../../../platform/workers/tasks';
+import { accountsOfPerson } from '../../accounts/links/person';
+import { recordPictureHash } from '../../photos/storedPhotos';
+import type { ReadPhoto } from '../stored/storedReadings';
 import { canRead, MOST_READER_BYTES, reportFailure } from './readers';
-import type { ReadPhoto } from './stored/storedReadings';
 import type { Wait } from './waiting';
 
 /** A JPEG's headers take about half of this, which leaves too little for a word or a barcode. */

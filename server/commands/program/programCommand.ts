@@ -1,15 +1,15 @@
 import { type Command, InvalidArgumentError } from 'commander';
 import { z } from 'zod';
-import { LIMITS } from '../../src/utils/domain/limits';
-import { formatCents } from '../../src/utils/domain/money';
-import { emailField } from '../../src/utils/domain/schemas/account';
-import { dateField } from '../../src/utils/domain/schemas/fields';
-import { withoutInvisible } from '../../src/utils/domain/typedText';
-import { readBudget } from '../features/program/budget';
-import { changeProgram, type ProgramSettings } from '../features/program/changeProgram';
-import { requireInOrder } from '../features/program/program';
-import type { Db } from '../platform/database/tables';
-import { checked, withDatabase } from './command';
+import { LIMITS } from '../../../src/utils/domain/limits';
+import { formatCents } from '../../../src/utils/domain/money';
+import { emailField } from '../../../src/utils/domain/schemas/account';
+import { dateField } from '../../../src/utils/domain/schemas/fields';
+import { withoutInvisible } from '../../../src/utils/domain/typedText';
+import { readBudget } from '../../features/program/budget';
+import { changeProgram, type ProgramSettings } from '../../features/program/changeProgram';
+import { requireInOrder } from '../../features/program/program';
+import type { Db } from '../../platform/database/tables';
+import { checked, withDatabase } from '../command';
 
 const NONE = 'none';
 const MOST_BUDGET_CENTS = 100_000_000_000;

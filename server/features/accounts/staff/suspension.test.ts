@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { MINUTE_MS } from '../../platform/time';
-import { everythingKeptBy } from '../../testing/database/storedText';
-import { recordsAbout } from '../records/records';
-import { REJECTION, refusal, useDesk } from '../review/testing/desk';
+import { MINUTE_MS } from '../../../platform/time';
+import { everythingKeptBy } from '../../../testing/database/storedText';
+import { recordsAbout } from '../../records/records';
+import { REJECTION, refusal, useDesk } from '../../review/testing/desk';
 
 const change = (reviewer, how, { user }, body?) => reviewer.send('POST', `/review/shoppers/${user.id}/${how}`, body);
 

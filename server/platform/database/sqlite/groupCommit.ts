@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { type DatabaseConnection, type SqliteDatabase, SqliteDriver } from 'kysely';
-import { DatabaseUnavailable, type Deadlines } from './deadlines';
-import { Turnstile } from './turns';
+import { DatabaseUnavailable, type Deadlines } from '../deadlines';
+import { Turnstile } from '../turns';
 
 const LONGEST_PAUSE_MS = 16;
 

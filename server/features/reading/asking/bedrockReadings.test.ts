@@ -1,10 +1,10 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { createReceiptReader } from '../../platform/services/bedrock';
-import { everythingKeptBy } from '../../testing/database/storedText';
-import { uniquePhoto } from '../../testing/fixtures';
-import { clientConfigFor, startBedrockStandIn } from '../../testing/standIns/bedrockStandIn';
-import { WITH_BEDROCK } from '../../testing/testServer';
-import { useServer } from '../../testing/useServer';
+import { createReceiptReader } from '../../../platform/services/bedrock';
+import { everythingKeptBy } from '../../../testing/database/storedText';
+import { uniquePhoto } from '../../../testing/inputs/fixtures';
+import { clientConfigFor, startBedrockStandIn } from '../../../testing/standIns/bedrockStandIn';
+import { WITH_BEDROCK } from '../../../testing/testServer';
+import { useServer } from '../../../testing/useServer';
 
 const READING = {
   storeName: 'Corner Market',

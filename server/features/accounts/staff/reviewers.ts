@@ -1,6 +1,6 @@
-import type { Db } from '../../platform/database/tables';
-import { type Actor, addRecord } from '../records/records';
-import { upsertUser } from './users';
+import type { Db } from '../../../platform/database/tables';
+import { type Actor, addRecord } from '../../records/records';
+import { upsertUser } from '../users';
 
 /** Makes the account if a new reviewer has none. Says whether the role changed. */
 export function setReviewer(db: Db, actor: Actor, email: string, isReviewer: boolean, now: Date): Promise<boolean> {

@@ -1,12 +1,12 @@
-import { isUniqueViolation } from '../../platform/database/dialects';
-import type { Db } from '../../platform/database/tables';
-import { OperatorError } from '../../platform/operatorError';
-import { type Actor, addRecord } from '../records/records';
-import { addressChangeNote } from './aliases';
-import { addMailboxKey } from './links/links';
-import { forgetPasskeys } from './passkeys/storedPasskeys';
-import { forgetSignIns } from './signIn/signIn';
-import { readUser, withUserLocked } from './users';
+import { isUniqueViolation } from '../../../platform/database/dialects';
+import type { Db } from '../../../platform/database/tables';
+import { OperatorError } from '../../../platform/operatorError';
+import { type Actor, addRecord } from '../../records/records';
+import { addressChangeNote } from '../aliases';
+import { addMailboxKey } from '../links/links';
+import { forgetPasskeys } from '../passkeys/storedPasskeys';
+import { forgetSignIns } from '../signIn/signIn';
+import { readUser, withUserLocked } from '../users';
 
 type AddressChange = { userId: string; from: string; to: string };
 

@@ -1,14 +1,14 @@
-import { LIMITS } from '../../../src/utils/domain/limits';
-import type { User } from '../../../src/utils/domain/schemas/account';
-import type { Context } from '../../platform/context';
-import { fieldError } from '../../platform/http/apiError';
-import { spendDailyAllowance } from '../accounts/usage/allowances';
-import { PHOTO_MISSING_MESSAGE } from '../photos/uses';
+import { LIMITS } from '../../../../src/utils/domain/limits';
+import type { User } from '../../../../src/utils/domain/schemas/account';
+import type { Context } from '../../../platform/context';
+import { fieldError } from '../../../platform/http/apiError';
+import { spendDailyAllowance } from '../../accounts/usage/allowances';
+import { PHOTO_MISSING_MESSAGE } from '../../photos/uses';
+import { findReadPhotos, labelFindings, type ReadPhoto } from '../stored/storedReadings';
+import { findReadReceipt, type ReadReceipt } from '../stored/storedReceipts';
 import { askBedrock, startGrace } from './bedrockReadings';
 import type { ReadOutcome } from './readInTurn';
 import { readPhoto, readReceiptPhotos } from './readPhoto';
-import { findReadPhotos, labelFindings, type ReadPhoto } from './stored/storedReadings';
-import { findReadReceipt, type ReadReceipt } from './stored/storedReceipts';
 import { endsWithin, startWait, type Wait } from './waiting';
 
 const RECEIPTS = { noun: 'receipt reading', most: LIMITS.readingsPerDay };

@@ -1,8 +1,8 @@
 import type { Command } from 'commander';
-import { emailField } from '../../src/utils/domain/schemas/account';
-import { setReviewer } from '../features/accounts/reviewers';
-import { commandActor } from '../features/records/records';
-import { checked, withDatabase } from './command';
+import { emailField } from '../../../src/utils/domain/schemas/account';
+import { setReviewer } from '../../features/accounts/staff/reviewers';
+import { commandActor } from '../../features/records/records';
+import { checked, withDatabase } from '../command';
 
 export function reviewerCommand(cli: Command): void {
   const reviewer = cli.command('reviewer').description('choose who reviews submissions');

@@ -1,11 +1,11 @@
-import type { ReceiptFields } from '../../../src/utils/domain/schemas/photos';
-import { tidyLine } from '../../../src/utils/domain/typedText';
-import type { Context } from '../../platform/context';
-import { SECOND_MS } from '../../platform/time';
-import { changeReadings, receiptName } from '../photos/readingRows';
-import { isPersonal } from './receipt/rows/personal';
-import { receiptAnswersIn } from './stored/storedForms';
-import { findReadReceipt } from './stored/storedReceipts';
+import type { ReceiptFields } from '../../../../src/utils/domain/schemas/photos';
+import { tidyLine } from '../../../../src/utils/domain/typedText';
+import type { Context } from '../../../platform/context';
+import { SECOND_MS } from '../../../platform/time';
+import { changeReadings, receiptName } from '../../photos/readingRows';
+import { isPersonal } from '../receipt/rows/personal';
+import { receiptAnswersIn } from '../stored/storedForms';
+import { findReadReceipt } from '../stored/storedReceipts';
 import { startWait, type Wait } from './waiting';
 
 export const GRACE_MS = { short: 3 * SECOND_MS, long: 10 * SECOND_MS };

@@ -1,6 +1,6 @@
-import type { Person } from '../../../src/utils/domain/schemas/staff';
-import { prepared } from '../../platform/database/prepared';
-import type { Db } from '../../platform/database/tables';
+import type { Person } from '../../../../src/utils/domain/schemas/staff';
+import { prepared } from '../../../platform/database/prepared';
+import type { Db } from '../../../platform/database/tables';
 
 const selectPeople = prepared((db, { ids }: { ids: string[] }) =>
   db.selectFrom('users').select(['id', 'displayName as name', 'email']).where('id', 'in', ids),

@@ -14,10 +14,10 @@ import {
   sql,
   type TransactionSettings,
 } from 'kysely';
-import type { Deadlines } from './deadlines';
-import { isPostgres } from './dialects';
+import type { Deadlines } from '../deadlines';
+import { isPostgres } from '../dialects';
+import type { Trx } from '../tables';
 import { type Answer, type Connection, type ConnectionPool, openPool } from './postgresPool';
-import type { Trx } from './tables';
 
 // A write to a socket costs more than most of these queries do, so statements travel together where no caller can tell.
 

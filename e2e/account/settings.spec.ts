@@ -120,7 +120,7 @@ test.describe('with the deletion dialog open, nothing is lost unannounced to', (
     await button(page, 'Delete account').click();
     await expect(await openedDialog(page, 'Delete your account?')).toContainText('Submissions worth $0.80');
 
-    await (await server.reviewer()).ok('POST', `/review/${id}/approve`, {});
+    await (await server.reviewer()).approve({ id }, {});
     await expectAskedAgain(page, 'Your balance went from $0.00 to $0.80.', 'You will lose $0.80');
     await confirmDeletion(page);
     await expect(shown(page, 'Your account has been deleted')).toBeVisible();

@@ -156,7 +156,7 @@ test('changes can be discarded, and those to a claim approved meanwhile are said
 
   await changeStore();
   const decision = { declinedItems: [1], note: 'The loaf is not on the receipt.' };
-  await (await server.reviewer()).ok('POST', `/review/${claim.id}/approve`, decision);
+  await (await server.reviewer()).approve(claim, decision);
   await button(page, 'Submit').click();
   await expect(page.getByRole('alert')).toContainText(/Too late to change.*already been approved/);
   await expectAccessible(page);

@@ -6,7 +6,7 @@ import { button, field, figure, openedDialog, shown } from '../support/steps/scr
 test('History loads its pages as it is scrolled, and filters by status', async ({ page, server, shopper }) => {
   const reviewer = await server.reviewer();
   const oldest = await shopper.claim({ items: [{ productName: 'Oldest claim' }] });
-  await reviewer.ok('POST', `/review/${oldest.id}/approve`, {});
+  await reviewer.approve(oldest, {});
   for (let serial = 1; serial <= 65; serial++) {
     await shopper.shelfie({ upc: upcNumber(serial), productName: `Yogurt ${serial}` });
   }
@@ -61,7 +61,7 @@ test('a claim approved a moment ago cannot be deleted, and shows as approved', a
   await button(page, 'History').click();
   await button(page, /^Whole milk/).click();
   await button(page, 'Delete claim').click();
-  await (await server.reviewer()).ok('POST', `/review/${id}/approve`, {});
+  await (await server.reviewer()).approve({ id }, {});
   await button(page.getByRole('dialog'), 'Delete').click();
 
   await expect(page.getByRole('status')).toHaveText('This claim has already been approved.');

@@ -15,7 +15,7 @@ test('Home shows the food that was rescued, whole names and pictures, and a paid
   const reviewer = await server.reviewer();
   const soup = { productName: 'Chicken noodle soup', priceCents: 1500 };
   const { id } = await shopper.claim({ items: [soup, soup, soup, soup] });
-  await reviewer.ok('POST', `/review/${id}/approve`, {});
+  await reviewer.approve({ id }, {});
   await shopper.claim({ items: [{ productName: 'Sourdough loaf' }] });
   await shopper.claim({ items: [{ productName: 'Ground beef 80/20', imageUrl: PICTURE }] });
   await shopper.addBankDetails();

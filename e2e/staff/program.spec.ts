@@ -35,7 +35,7 @@ test('staff follow the budget, the days and the stores, from an empty program to
     }
     server.clock.advance(2 * HOUR_MS);
     for (const [index, { id }] of sent.entries()) {
-      if (index < 4) await reviewer.ok('POST', `/review/${id}/approve`);
+      if (index < 4) await reviewer.approve({ id });
       else if (index < 7)
         await reviewer.ok('POST', `/review/${id}/reject`, {
           reason: index < 6 ? 'not_food' : 'duplicate',

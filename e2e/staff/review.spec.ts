@@ -118,7 +118,7 @@ test('a decision that comes second is told so, and the queue moves on', async ({
   await expect(page.getByRole('status')).toHaveText('This claim has already been deleted.');
   await expect(page.getByRole('heading', { name: /^Shelfie from/ })).toBeVisible();
 
-  await (await server.reviewer()).ok('POST', `/review/${shelfie.id}/approve`, {});
+  await (await server.reviewer()).approve(shelfie, {});
   await page.reload();
   await expect(shown(page, 'Approved for $0.25')).toBeVisible();
   await expect(button(page, /^Approve/)).toBeHidden();

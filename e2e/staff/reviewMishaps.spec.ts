@@ -124,7 +124,7 @@ test('the one on show stays held and current, and a note that loses its dialog s
 test('Reopen names what it would reopen, since the list moves as others decide', async ({ page, server }) => {
   const shopper = await server.signIn('pat@example.com', { displayName: 'Pat' });
   const claim = await shopper.claim({ items: [{ productName: 'Cheddar' }] });
-  await (await server.reviewer()).ok('POST', `/review/${claim.id}/approve`);
+  await (await server.reviewer()).approve(claim);
   await openQueue(page, server);
   await button(page, 'Recent decisions').click();
   await button(page, 'Reopen Cheddar').click();

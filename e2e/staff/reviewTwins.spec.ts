@@ -22,9 +22,12 @@ async function claimOf(server: TestServer, productName: string, photo?: Buffer):
 }
 
 async function approve(server: TestServer, { id }: Claim, distinctFrom: Claim[] = []): Promise<void> {
-  await (await server.reviewer()).ok('POST', `/review/${id}/approve`, {
-    distinctFrom: distinctFrom.map((twin) => twin.id),
-  });
+  await (await server.reviewer()).approve(
+    { id },
+    {
+      distinctFrom: distinctFrom.map((twin) => twin.id),
+    },
+  );
 }
 
 async function expectSideBySide(page: Page): Promise<void> {

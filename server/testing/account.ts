@@ -117,7 +117,7 @@ export class Account extends Client {
   /** Adds `cents` to the available balance, by a claim that `reviewer` approves. Assumes the default cap. */
   async earn(cents: number, reviewer: Client): Promise<Claim> {
     const { id } = await this.claim({ items: Array.from({ length: Math.ceil(cents / 300) }, () => ({})) });
-    return reviewer.ok('POST', `/review/${id}/approve`, { rewardCents: cents });
+    return (await reviewer.approve({ id }, { rewardCents: cents })) as Claim;
   }
 
   addBankDetails(): Promise<User> {

@@ -1,4 +1,5 @@
 import type { ErrorBody } from '../../src/utils/domain/schemas/errors';
+import type { Approval, Revised } from '../../src/utils/domain/schemas/review';
 
 /** `body` is typed as success and failure at once, so that a test can read whichever it expects. */
 export type Reply<Body> = { status: number; headers: Headers; body: Body & ErrorBody };
@@ -36,5 +37,13 @@ export class Client {
     const reply = await this.send<Body>(method, path, body);
     if (reply.status >= 300) throw new Error(`${method} ${path} gave ${reply.status}: ${JSON.stringify(reply.body)}`);
     return reply.body;
+  }
+
+  tryToApprove({ id }: { id: string }, approval?: Approval): Promise<Reply<Revised>> {
+    return this.send('POST', `/review/${id}/approve`, approval);
+  }
+
+  approve({ id }: { id: string }, approval?: Approval): Promise<Revised> {
+    return this.ok('POST', `/review/${id}/approve`, approval);
   }
 }

@@ -51,7 +51,7 @@ describe('with at least the minimum', () => {
 
     await scene.expectStatus('requested');
     expect((await reviewer.ok('GET', '/review/queue')).items).toEqual([]);
-    expect((await reviewer.send('POST', `/review/${claim.id}/approve`)).body.code).toBe('already_handled');
+    expect((await reviewer.tryToApprove(claim)).body.code).toBe('already_handled');
   });
 
   test('the account can sign in and reaches only the Wallet', async () => {
@@ -231,7 +231,7 @@ describe('erasure', () => {
     const photo = await uniquePhoto();
     const first = await server.signIn('shopper@example.com');
     const paid = await first.claim({ receipt: { photoKey: await first.upload(photo) } });
-    await reviewer.ok('POST', `/review/${paid.id}/approve`);
+    await reviewer.approve(paid);
     await deleteAccount(first);
     await server.sweep();
 

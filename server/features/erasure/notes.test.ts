@@ -26,7 +26,7 @@ test("an erased address leaves the notes on others' decisions too, whatever the 
   const moved = await server.signIn('jo.b+shop@gmail.com');
   const [rejected, lowered] = [await shopper.claim(), await shopper.claim()];
   await reviewer.ok('POST', `/review/${rejected.id}/reject`, { ...REJECTION, note: 'Jo.B+shop@gmail.com sent it.' });
-  await reviewer.ok('POST', `/review/${lowered.id}/approve`, { rewardCents: 1, note: 'Shared with jo@example.org.' });
+  await reviewer.approve(lowered, { rewardCents: 1, note: 'Shared with jo@example.org.' });
   const change = { userId: moved.user.id, from: moved.user.email, to: 'jo@example.org' };
   await changeAddress(server.context.db, commandActor(), change, server.clock.now());
   await erase(await server.signIn(change.to));

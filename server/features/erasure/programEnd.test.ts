@@ -76,7 +76,7 @@ test.each([
   await late.ok('PATCH', '/me', { mailsDecisions });
   const { id } = await late.claim();
   expect(await mailAt(EIGHTH_DAY, late)).toEqual([]);
-  await reviewer.ok('POST', `/review/${id}/approve`);
+  await reviewer.approve({ id });
   await mailAt(later(HOUR_MS), late);
   expect(await mailAt(later(DAY_MS), late)).toMatchObject([{ subject }]);
 });

@@ -125,7 +125,7 @@ test('the ten busiest stores are listed, each by its commonest spelling', async 
   const [shopper, reviewer] = [await server.signIn(), await server.reviewer()];
   for (const storeName of ['zed foods', 'Zed Foods', 'Zed Foods #3', ...'ABCDEFGHIJK'].map((name) => `${name} Co`)) {
     const { body } = await quickClaim(server, shopper, { receipt: { storeName } });
-    await reviewer.ok('POST', `/review/${body.id}/approve`);
+    await reviewer.approve(body);
   }
   const { topStores } = await reviewer.ok('GET', '/figures');
   expect(topStores.map(({ name }) => name)).toEqual(['Zed Foods', ...'ABCDEFGHI'].map((name) => `${name} Co`));
@@ -143,7 +143,7 @@ test('the report gives the budget, the day that it runs out and each table', asy
   const [paid, refused] = [await shopper.claim({ receipt: { storeName: 'Safe Way #1234' } }), await shopper.claim()];
   await shopper.shelfie();
   server.clock.advance(90 * MINUTE_MS);
-  await reviewer.ok('POST', `/review/${paid.id}/approve`);
+  await reviewer.approve(paid);
   await reviewer.ok('POST', `/review/${refused.id}/reject`, { reason: 'not_food', note: 'No.' });
 
   const report = (await outputOf(server, 'report')).replace(/ +/g, ' ');

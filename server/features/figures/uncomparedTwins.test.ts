@@ -12,14 +12,14 @@ test('two photos of one paper that were approved unread are named, until a revie
   const restoreTime = runOutOfTime();
   const earlier = await claimPaper(first, morning);
   const later = await claimPaper(second, morningAgain, { ...RETYPED, items: [{ upc: upcNumber(2) }] });
-  for (const { id } of [earlier, later]) await reviewer.ok('POST', `/review/${id}/approve`, { despiteUnread: true });
+  for (const { id } of [earlier, later]) await reviewer.approve({ id }, { despiteUnread: true });
   restoreTime();
   await server.sweep();
   expect(await outputOf(server, 'report')).toContain([earlier.id, later.id].sort().join(' and '));
 
   await reviewer.ok('POST', `/review/${later.id}/reopen`);
   expect(await uncomparedTwins(server.context.db)).toEqual([]);
-  await reviewer.ok('POST', `/review/${later.id}/approve`, { distinctFrom: [earlier.id] });
+  await reviewer.approve(later, { distinctFrom: [earlier.id] });
   await server.sweep();
   expect(await uncomparedTwins(server.context.db)).toEqual([]);
 });

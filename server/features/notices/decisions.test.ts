@@ -10,7 +10,7 @@ async function desk() {
   return {
     server,
     shopper,
-    approve: ({ id }, body?) => reviewer.ok('POST', `/review/${id}/approve`, body),
+    approve: ({ id }, body?) => reviewer.approve({ id }, body),
     reject: ({ id }, note = 'No.') => reviewer.ok('POST', `/review/${id}/reject`, { reason: 'other', note }),
     reopen: ({ id }) => reviewer.ok('POST', `/review/${id}/reopen`),
     /** All of the shopper's mail, after a wait. */

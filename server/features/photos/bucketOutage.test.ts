@@ -96,7 +96,7 @@ test('a reading outlasts any outage, and no claim is approved unread meanwhile',
     server.clock.advance(15 * MINUTE_MS);
   }
   expect(await first.send('POST', '/receipts/read', { photoKey: receipt.photoKey })).toMatchObject(UNAVAILABLE);
-  expect(await reviewer.send('POST', `/review/${id}/approve`)).toMatchObject(UNAVAILABLE);
+  expect(await reviewer.tryToApprove({ id })).toMatchObject(UNAVAILABLE);
   expect(await queued()).toMatchObject([{ tries: 5, failures: 0 }]);
 
   bucket.faultFor = undefined;

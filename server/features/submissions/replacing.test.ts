@@ -51,7 +51,7 @@ describe('a pending claim', () => {
   test('that was approved or deleted meanwhile is already handled', async () => {
     const { shopper, reviewer, send } = await useShop();
     const [approved, deleted] = [await shopper.claim(), await shopper.claim()];
-    await reviewer.ok('POST', `/review/${approved.id}/approve`, {});
+    await reviewer.approve(approved, {});
     await shopper.ok('DELETE', `/claims/${deleted.id}`);
 
     expect(await send(shopper.correctionRequest(approved))).toMatchObject({

@@ -40,7 +40,7 @@ test("damaged counts of one submission stop no one else's figures, on the screen
   await server.sweep();
   await server.context.db.updateTable('countedSubmissions').set({ facts: '["pend' }).execute();
   for (const { id } of [damaged, await shopper.claim(), await shopper.claim()]) {
-    await reviewer.ok('POST', `/review/${id}/approve`);
+    await reviewer.approve({ id });
   }
 
   expect((await reviewer.ok('GET', '/figures')).claims).toMatchObject({ approved: 2 });

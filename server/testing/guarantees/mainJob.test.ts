@@ -26,7 +26,7 @@ test('a shopper signs up, claims, is approved, withdraws and is paid', async () 
     reading: null,
     warnings: [],
   });
-  await reviewer.ok('POST', `/review/${claim.id}/approve`);
+  await reviewer.approve(claim);
   expect(await shopper.balances()).toEqual({ pendingCents: 0, availableCents: 1200 });
 
   await shopper.addBankDetails();

@@ -122,8 +122,8 @@ test('where the runtime cannot load, the server says so, shoppers type, and read
   });
   expect(await printed(/.*The photo reader cannot load.*/)).toContain('No build for this platform');
   const { id } = await shopper.claim({ receipt: { photoKey } });
-  expect((await reviewer.send('POST', `/review/${id}/approve`)).body.code).toBe('receipt_unread');
-  await reviewer.ok('POST', `/review/${id}/approve`, { despiteUnread: true });
+  expect((await reviewer.tryToApprove({ id })).body.code).toBe('receipt_unread');
+  await reviewer.approve({ id }, { despiteUnread: true });
   await shopper.ok('GET', '/health');
   expect(await readingJobs(server.context.db).execute()).toMatchObject([{ failures: 0 }]);
 });

@@ -75,7 +75,7 @@ describe.each(RELEASES)('what %s stored', (release) => {
     const again = await shopper.send('POST', '/claims', await shopper.claimRequest({ receipt: { photoKey } }));
     expect(again.body.code).toBe('duplicate_receipt');
     await shopper.claim({ receipt: { photoKey: seen.unusedPhotoKey, totalCents: 777 } });
-    const { rewardCents } = await as('reviewer').ok('POST', `/review/${seen.pendingRequest.id}/approve`);
+    const { rewardCents } = await as('reviewer').approve(seen.pendingRequest);
     expect(await shopper.withdraw()).toMatchObject({ amountCents: shopper.user.availableCents + rewardCents });
   });
 
@@ -92,7 +92,7 @@ describe.each(RELEASES)('what %s stored', (release) => {
     expect((await reopen(withdrawn)).body.code).toBe('already_handled');
     expect((await reopen(rejected)).body).toMatchObject({ status: 'pending', rewardCents: 80 });
     expect((await reopen(available)).body).toMatchObject({ status: 'pending' });
-    await reviewer.ok('POST', `/review/${available.id}/approve`, { rewardCents: available.rewardCents });
+    await reviewer.approve(available, { rewardCents: available.rewardCents });
     await reviewer.ok('POST', `/review/${rejected.id}/reject`, { reason: 'other', note: 'Still no.' });
     expect(await shopper.correct(rejected, { priceCents: 450 })).toMatchObject({ rewardCents: 90 });
     expect(await shopper.correct(pending)).toMatchObject({ replaces: pending.id, rewardCents: pending.rewardCents });

@@ -44,7 +44,7 @@ test('a copy is asked for once, and again at each decision, which its unsent cha
   expect(app.rows()).toMatchObject([{ message: expect.stringContaining('stays rejected') }]);
 
   await reviewer.ok('POST', `/review/${claim.id}/reopen`, {});
-  await reviewer.ok('POST', `/review/${claim.id}/approve`, {});
+  await reviewer.approve(claim, {});
   await refreshHome();
   await eventually(() => expect(app.rows()).toMatchObject([{ message: expect.stringContaining('approved') }]));
   expect([storedCopies(), network.count(`GET /claims/${claim.id}`)]).toEqual([[], 3]);

@@ -70,7 +70,7 @@ describe.each([
 
   test('that was approved meanwhile is not taken back, and is shown as it stands', async () => {
     const { app, server, draftId, id } = await unanswered('reply');
-    const { kind } = await (await server.reviewer()).ok('POST', `/review/${id}/approve`, {});
+    const { kind } = await (await server.reviewer()).approve({ id }, {});
     expect(await app.dispatch(recallDraft(draftId))).toBe('sent');
     expect(api.endpoints.getSubmission.select({ kind, id })(app.getState()).data).toMatchObject({ status: 'approved' });
     expect(app.rows()).toEqual([]);

@@ -27,7 +27,7 @@ test('one bank account links two accounts, however it is typed, and changing it 
   await save(colleague, { accountNumber: '55556666' });
   expect(await links()).toMatchObject([{ email: 'staff@example.com', by: ['bank'] }]);
   const { id } = await shopper.claim();
-  expect(await colleague.send('POST', `/review/${id}/approve`)).toMatchObject(refusal(403, 'own_submission'));
+  expect(await colleague.tryToApprove({ id })).toMatchObject(refusal(403, 'own_submission'));
 });
 
 test('nothing that is stored gives the number back without the API key', async () => {

@@ -57,7 +57,7 @@ test('staff@ cannot approve staff+1@, and another reviewer sees the link', async
     warnings: [{ code: 'linked_account', message: 'This account is linked to 1 other account, by a mailbox.' }],
     shopper: { linkedCount: 1, linkedAccounts: [{ email: 'staff@example.com', by: ['mailbox'] }] },
   });
-  await reviewer.ok('POST', `/review/${pending.id}/approve`);
+  await reviewer.approve(pending);
   expect([await alias.balances(), await colleague.balances()]).toMatchObject([
     { availableCents: 160 },
     { availableCents: 0 },

@@ -97,7 +97,7 @@ test("a spreadsheet gets UTF-8, whole barcodes, negative numbers, and shoppers' 
   const server = await useServer({ startAt: '2027-03-10T20:00:00Z' });
   const item = { upc: '036000291452', productName: 'Crème "fraîche", 8 oz', brand: '365' };
   const { body } = await quickClaim(server, await server.signIn(), { receipt: { storeName: '=1+1' }, items: [item] });
-  await (await server.reviewer()).ok('POST', `/review/${body.id}/approve`, { rewardCents: 50 });
+  await (await server.reviewer()).approve(body, { rewardCents: 50 });
 
   const csv = await outputOf(server, 'export', 'items');
   expect(csv).toMatch(/^\uFEFFsubmission_id,/);

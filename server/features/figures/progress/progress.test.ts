@@ -13,8 +13,8 @@ test('a shopper has rescued the accepted units of their approved claims, and has
   const [rejected, shelfie] = [await shopper.claim(), await shopper.shelfie()];
   await shopper.claim();
   await other.earn(300, reviewer);
-  await reviewer.ok('POST', `/review/${approved.id}/approve`, { rewardCents: 150, declinedItems: [2] });
-  await reviewer.ok('POST', `/review/${shelfie.id}/approve`);
+  await reviewer.approve(approved, { rewardCents: 150, declinedItems: [2] });
+  await reviewer.approve(shelfie);
   await reviewer.ok('POST', `/review/${rejected.id}/reject`, { reason: 'other', note: 'No.' });
 
   expect(await shopper.ok('GET', '/rescued')).toEqual({
@@ -31,7 +31,7 @@ test('the usual review is the median of the latest, once there are five', async 
     expect(await shopper.ok('GET', '/usual-waits')).toEqual({ reviewMinutes: null, paymentMinutes: null });
     const { id } = await shopper.claim();
     server.clock.advance(hours * HOUR_MS);
-    await reviewer.ok('POST', `/review/${id}/approve`);
+    await reviewer.approve({ id });
   }
   expect(await shopper.ok('GET', '/usual-waits')).toEqual({ reviewMinutes: 180, paymentMinutes: null });
 });

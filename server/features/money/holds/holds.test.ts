@@ -29,7 +29,7 @@ async function twoAccounts({ areAtOnce = true, isBudgetLate = false } = {}) {
   const setBudget = () => changeProgram(server.context.db, { budgetCents: 50_000 }, server.clock.now());
   if (!isBudgetLate) await setBudget();
   const [first, second, reviewer] = [await server.signIn(), await server.signIn(), await server.reviewer()];
-  const approve = ({ id }) => reviewer.ok('POST', `/review/${id}/approve`, { despiteUnread: true });
+  const approve = ({ id }) => reviewer.approve({ id }, { despiteUnread: true });
   for (const shopper of [first, second]) await shopper.addBankDetails();
   const earlier = await first.claim(LARGE);
   if (!areAtOnce) await approve(earlier);

@@ -42,7 +42,7 @@ test('a reopening adds the opposite of its decision, and the database refuses to
 
   await reviewer.ok('POST', `/review/${claim.id}/reopen`);
   await expect(post((trx) => ledger.reopen(trx, claim, now()))).rejects.toThrow(/unique/i);
-  await reviewer.ok('POST', `/review/${claim.id}/approve`);
+  await reviewer.approve(claim);
   await expect(post((trx) => ledger.release(trx, 'approved', claim, 80, now()))).rejects.toThrow(/unique/i);
 
   const entries = db.selectFrom('ledger').select(['round', 'event', 'pendingCents', 'availableCents']);

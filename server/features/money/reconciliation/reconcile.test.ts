@@ -91,13 +91,13 @@ describe('after a restore', () => {
     const reviewer = await scene.server.reviewer();
     const { id } = await scene.shopper.claim();
     await forgetting(scene.server, async () => {
-      await reviewer.ok('POST', `/review/${id}/approve`);
+      await reviewer.approve({ id });
       await scene.withdraw();
     });
     await scene.server.sweep();
     expect(await scene.audit()).toMatchObject({ mismatches: [], advances: [{ amountCents: 80 }] });
 
-    await reviewer.ok('POST', `/review/${id}/approve`, { rewardCents: 100 });
+    await reviewer.approve({ id }, { rewardCents: 100 });
     expect(await scene.shopper.balances()).toEqual({ pendingCents: 0, availableCents: 20 });
     expect(await scene.audit()).toMatchObject({ mismatches: [], advances: [] });
   });

@@ -88,7 +88,7 @@ test("recent decisions are everyone's, newest first, but for those on one's own 
   const [shelfie, undone, own] = [await shopper.shelfie(), await shopper.claim(), await reviewer.claim()];
   await colleague.ok('POST', `/review/${shelfie.id}/reject`, REJECTION);
   await decide('approve');
-  for (const { id } of [undone, own]) await colleague.ok('POST', `/review/${id}/approve`);
+  for (const { id } of [undone, own]) await colleague.approve({ id });
   await colleague.ok('POST', `/review/${undone.id}/reopen`);
 
   expect((await reviewer.ok('GET', '/review/decisions')).items).toMatchObject([

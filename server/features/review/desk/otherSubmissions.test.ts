@@ -39,7 +39,7 @@ test('whoever acts on a claim that gave way to its correction is told so, and no
   await shopper.correct(claim);
   const replies = [
     await shopper.send('DELETE', `/claims/${claim.id}`),
-    await reviewer.send('POST', `/review/${claim.id}/approve`),
+    await reviewer.tryToApprove(claim),
     await reviewer.send('POST', `/review/${claim.id}/reject`, REJECTION),
     await reviewer.send('POST', `/review/${claim.id}/reopen`),
   ];

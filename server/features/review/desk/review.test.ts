@@ -8,7 +8,7 @@ async function usePendingClaim(changes) {
   const [shopper, reviewer] = [await server.signIn(), await server.reviewer()];
   const { id } = await shopper.claim(changes);
   const actions = {
-    approve: (body) => reviewer.send('POST', `/review/${id}/approve`, body),
+    approve: (body) => reviewer.tryToApprove({ id }, body),
     reject: (body = REJECTION) => reviewer.send('POST', `/review/${id}/reject`, body),
     delete: () => shopper.send('DELETE', `/claims/${id}`),
   };

@@ -76,7 +76,7 @@ test('a later link or suspension flags it for as long as that lasts, and reopeni
   await alias.ok('DELETE', '/me', { confirm: 'DELETE' });
   expect(await marks()).toEqual([]);
 
-  await reviewer.ok('POST', `/review/${claim.id}/approve`);
+  await reviewer.approve(claim);
   await reviewer.ok('POST', `/review/shoppers/${first.user.id}/suspend`);
   await server.sweep();
   await reviewer.ok('POST', `/review/${claim.id}/reopen`);

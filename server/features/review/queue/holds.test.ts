@@ -34,7 +34,7 @@ test('opening a submission holds it for 5 minutes, which steers next and shows i
 test('a hold refuses nothing', async () => {
   const { shopper, reviewer, colleague, ids } = await useQueue(3);
   for (const id of ids) await reviewer.ok('GET', `/review/${id}`);
-  await colleague.ok('POST', `/review/${ids[0]}/approve`);
+  await colleague.approve({ id: ids[0] });
   await colleague.ok('POST', `/review/${ids[1]}/reject`, REJECTION);
   await shopper.ok('DELETE', `/claims/${ids[2]}`);
   expect(await next(reviewer)).toBeNull();

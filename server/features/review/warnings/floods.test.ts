@@ -91,7 +91,7 @@ test('no flood, before or after, hides an approved twin or the approved use of a
   const { server, second, reviewer, claimBy, flood, search } = await useFlood();
   await flood(0, 30);
   const paid = await claimBy(second);
-  await reviewer.ok('POST', `/review/${paid.id}/approve`);
+  await reviewer.approve(paid);
   await flood(30, 60);
 
   const again = await claimBy(await server.signIn());
@@ -99,7 +99,7 @@ test('no flood, before or after, hides an approved twin or the approved use of a
     { code: 'same_receipt', blocksApproval: true },
     { code: 'reused_photo' },
   ]);
-  expect((await reviewer.send('POST', `/review/${again.id}/approve`)).body.code).toBe('possible_duplicate');
+  expect((await reviewer.tryToApprove(again)).body.code).toBe('possible_duplicate');
 });
 
 test('a picture with more copies than a search looks at is flagged for that', async () => {

@@ -26,11 +26,11 @@ async function usePaid(parts) {
   const scene = await useScene();
   const { reviewer, first } = scene;
   const claim = await claimWith(first, parts, AS_PRINTED);
-  await reviewer.ok('POST', `/review/${claim.id}/approve`);
+  await reviewer.approve(claim);
   async function expectBlocked({ id }, code = 'same_receipt') {
     const { warnings } = await reviewer.ok('GET', `/review/${id}`);
     expect(warnings).toContainEqual(expect.objectContaining({ code, submissionId: claim.id, blocksApproval: true }));
-    expect((await reviewer.send('POST', `/review/${id}/approve`)).body.code).toBe('possible_duplicate');
+    expect((await reviewer.tryToApprove({ id })).body.code).toBe('possible_duplicate');
     await reviewer.ok('POST', `/review/${id}/reject`, { reason: 'other', note: 'Paid already.' });
   }
   return { ...scene, claim, expectBlocked };

@@ -17,7 +17,7 @@ useReaders();
 const { morning, morningAgain } = await drawPapers();
 const BLOCKED = { status: 409, body: { code: 'possible_duplicate' } };
 
-const approve = (reviewer, { id }, body?) => reviewer.send('POST', `/review/${id}/approve`, body);
+const approve = (reviewer, { id }, body?) => reviewer.tryToApprove({ id }, body);
 const twinsOf = async (reviewer, { id }) =>
   (await reviewer.ok('GET', `/review/${id}`)).warnings.filter(({ submissionId }) => submissionId);
 

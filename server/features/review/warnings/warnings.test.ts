@@ -98,7 +98,7 @@ test('a photo from an erased account is still known by its hash', async () => {
   const { server, first, second, reviewer, warningsOn } = await useReview();
   const bytes = await uniquePhoto();
   const paid = await first.shelfie({ photoKey: await first.upload(bytes) });
-  await reviewer.ok('POST', `/review/${paid.id}/approve`);
+  await reviewer.approve(paid);
   await first.ok('DELETE', '/me', { confirm: 'DELETE' });
   await server.sweep();
   const again = await second.shelfie({ photoKey: await second.upload(bytes) });

@@ -53,7 +53,7 @@ test('a second photo at another angle, with another store and total typed, is re
 test("a paid receipt stays claimed when its account is erased, and an unclaimed one's keys go with its photo", async () => {
   const { server, first, second, reviewer } = await useScene();
   const paid = await claimPaper(first, morning);
-  await reviewer.ok('POST', `/review/${paid.id}/approve`);
+  await reviewer.approve(paid);
   const { photoKey } = paid.receipt;
   expect(await first.ok('POST', '/receipts/read', { photoKey })).toMatchObject({
     alreadyClaimed: true,
@@ -107,7 +107,7 @@ describe("the store, date, total and a barcode of the shopper's own claim", () =
 
     for (const { id } of claims) {
       expect((await reviewer.ok('GET', `/review/${id}`)).warnings).toEqual([]);
-      await reviewer.ok('POST', `/review/${id}/approve`);
+      await reviewer.approve({ id });
     }
     expect(await first.balances()).toEqual({ pendingCents: 0, availableCents: 160 });
   });

@@ -133,7 +133,7 @@ test('new photos of a claimed paper are known: cut elsewhere, whole, or of its e
   const { server, first, second, reviewer } = await useScene();
   const claim = await send(first, sections, AS_PRINTED);
   await readingSweep.run(server.context);
-  await reviewer.ok('POST', `/review/${claim.id}/approve`, {});
+  await reviewer.approve(claim, {});
 
   const recut = [await sectionOf(morning, 'top', 22), await sectionOf(morning, 18, 'bottom')];
   for (const photos of [recut, [morning], [await anotherPhoto(sections[2])]]) {
@@ -141,7 +141,7 @@ test('new photos of a claimed paper are known: cut elsewhere, whole, or of its e
     expect(reading.alreadyClaimed).toBe(true);
   }
   const unread = await send(second, await cut(morning, 8, 20), RETYPED);
-  expect((await reviewer.send('POST', `/review/${unread.id}/approve`, {})).body.code).toBe('possible_duplicate');
+  expect((await reviewer.tryToApprove(unread, {})).body.code).toBe('possible_duplicate');
 });
 
 test('a second trip for the same basket is another paper, though its middle reads the same', async () => {

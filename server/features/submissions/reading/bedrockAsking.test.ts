@@ -49,7 +49,7 @@ test('with the built-in reading in hand, no shopper, desk or approval waits for 
     stillReading: false,
     reading: { totalCents: 1048 },
   });
-  await reviewer.ok('POST', `/review/${id}/approve`, {});
+  await reviewer.approve({ id }, {});
   await isAsked(server);
   expect(hasGivenUp(server)).toBe(false);
 });

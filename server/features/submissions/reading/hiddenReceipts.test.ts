@@ -21,7 +21,7 @@ import { printedReading } from '../testing/printedReading';
 useReaders();
 const { morning, morningAgain, evening } = await drawPapers();
 
-const approve = (reviewer, { id }, body) => reviewer.send('POST', `/review/${id}/approve`, body);
+const approve = (reviewer, { id }, body) => reviewer.tryToApprove({ id }, body);
 
 const MORNING = printedReading({ date: BOUGHT_ON, time: '09:10', card: '7391', member: '555000111222' });
 

@@ -41,10 +41,10 @@ test.each([
   await overwrite(server, receipt.photoKey, damage);
 
   crash();
-  expect((await reviewer.send('POST', `/review/${id}/approve`, {})).body.code).toBe('receipt_unread');
+  expect((await reviewer.tryToApprove({ id }, {})).body.code).toBe('receipt_unread');
   const run = readAs(MORNING);
   expect((await reviewer.ok('GET', `/review/${id}`)).reading).toMatchObject({ totalCents: 1048 });
-  expect((await reviewer.ok('POST', `/review/${id}/approve`, {})).status).toBe('approved');
+  expect((await reviewer.approve({ id }, {})).status).toBe('approved');
   expect(run).toHaveBeenCalledOnce();
 });
 
@@ -100,7 +100,7 @@ test("a paid receipt's old reading catches twins, and is replaced only when that
   const { server, first, second, reviewer } = await useScene();
   readAs(MORNING);
   const { id, receipt } = await claimPaper(first, morning);
-  await reviewer.ok('POST', `/review/${id}/approve`, {});
+  await reviewer.approve({ id }, {});
   raiseVersion('receipt');
   const isClaimed = async (reading) => {
     readAs(reading);

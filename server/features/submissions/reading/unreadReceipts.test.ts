@@ -16,7 +16,7 @@ import {
 useReaders();
 const { morning, morningAgain } = await drawPapers();
 
-const approve = (reviewer, { id }, body) => reviewer.send('POST', `/review/${id}/approve`, body);
+const approve = (reviewer, { id }, body) => reviewer.tryToApprove({ id }, body);
 const UNREAD = { status: 409, body: { code: 'receipt_unread' } };
 
 test('a receipt that crashed the reader again and again is still read later, and its twin is then refused', async () => {

@@ -32,7 +32,7 @@ describe('rewards', () => {
     const { id } = await shopper.claim();
     await server.setProgram({ rewardPercent: 10, rewardCapCents: 50 });
     expect((await shopper.claim({ items: [{ priceCents: 405 }] })).rewardCents).toBe(41);
-    await (await server.reviewer()).ok('POST', `/review/${id}/approve`, {});
+    await (await server.reviewer()).approve({ id }, {});
     expect(await shopper.balances()).toEqual({ pendingCents: 41, availableCents: 80 });
   });
 

@@ -48,7 +48,7 @@ test.each([
 
     const kept = await shopper.shelfieRequest();
     expect(await verdictOf(shopper, kept, '/shelfies')).toBe('pending_limit');
-    await (await server.reviewer()).ok('POST', `/review/${id}/approve`);
+    await (await server.reviewer()).approve({ id });
     expect(await verdictOf(shopper, kept, '/shelfies')).toBe('ok');
   },
 );

@@ -22,7 +22,7 @@ test('a Shelfie is pending at the flat reward, once however often it is sent, an
   expect(await shopper.ok('GET', `/shelfies/${shelfie.id}`)).toEqual(shelfie);
   expect(await shopper.balances()).toEqual({ pendingCents: 25, availableCents: 0 });
 
-  await (await server.reviewer()).ok('POST', `/review/${shelfie.id}/approve`);
+  await (await server.reviewer()).approve(shelfie);
   expect(await shopper.balances()).toEqual({ pendingCents: 0, availableCents: 25 });
 });
 

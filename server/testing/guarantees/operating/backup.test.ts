@@ -99,7 +99,7 @@ test('after a restore, no withdrawal made since the backup is paid again', async
 
   await withdraw(simple, 'PAID');
   await withdraw(failed, 'CANCELLED');
-  await reviewer.ok('POST', `/review/${pending.id}/approve`);
+  await reviewer.approve(pending);
   await withdraw(earner, 'PAID');
   await earner.earn(1100, reviewer);
   await withdraw(earner, 'PAID');
@@ -125,7 +125,7 @@ test('after a restore, no withdrawal made since the backup is paid again', async
   const again = (account) => signedIn.get(account).at(url);
   // Asked for the moment that the server is up, whether or not it has heard from Airwallex.
   await Promise.all([simple, earner].map((shopper) => again(shopper).send('POST', '/payouts', { id: randomUUID() })));
-  await again(reviewer).ok('POST', `/review/${pending.id}/approve`);
+  await again(reviewer).approve(pending);
 
   const statusesOf = async (shopper) => (await again(shopper).payouts()).map(({ status }) => status);
   for (const shopper of [simple, unsent, returned, earner]) {

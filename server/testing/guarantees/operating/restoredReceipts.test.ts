@@ -39,7 +39,7 @@ async function useSite(context) {
 
 async function approve(server, { id }, approval = {}) {
   await server.sweep();
-  return (await server.reviewer()).send('POST', `/review/${id}/approve`, approval);
+  return (await server.reviewer()).tryToApprove({ id }, approval);
 }
 
 async function payFor(server, shopper, claim) {
@@ -148,7 +148,7 @@ test('a second photo that was approved unread is put before staff once it is rea
   const { server } = await operator.replace(old);
   const twin = await claimPaper(await server.signIn(), papers.morningAgain, RETYPED);
   const waitAgain = runOutOfTime();
-  await (await server.reviewer()).ok('POST', `/review/${twin.id}/approve`, { despiteUnread: true });
+  await (await server.reviewer()).approve(twin, { despiteUnread: true });
   waitAgain();
   await server.sweep();
   expect((await uncomparedTwins(server.context.db)).flatMap(Object.values).sort()).toEqual([paid.id, twin.id].sort());

@@ -32,7 +32,7 @@ test.skipIf(!POSTGRES_URL || !WEED)(
     const desk = reviewer.at(second.url);
     await expectWholeClaim(desk, claim);
     await desk.ok('GET', `/review/${claim.id}`);
-    const approve = async () => (await desk.send('POST', `/review/${claim.id}/approve`)).status;
+    const approve = async () => (await desk.tryToApprove(claim)).status;
     await expect.poll(approve, PATIENTLY).toBe(200);
 
     const restarted = await serve(firstMachine);

@@ -26,7 +26,7 @@ export function startLoad(shoppers: Account[], reviewer: Account): Load {
         const claim = await shopper.claim();
         done.claims.push(claim);
         progress.emit('claim');
-        await reviewer.at(shopper.url).ok('POST', `/review/${claim.id}/approve`);
+        await reviewer.at(shopper.url).approve(claim);
         done.approvedIds.push(claim.id);
         done.payouts.push(await shopper.withdraw());
       }

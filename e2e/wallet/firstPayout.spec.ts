@@ -1,5 +1,6 @@
 import { addDays, dateInZone } from '../../src/utils/domain/calendarDate';
 import { expect, test } from '../support/fixtures';
+import { receiptPicture } from '../support/pictures';
 import { openQueue, saveBankDetails } from '../support/steps/accountSteps';
 import { expectPending, fillClaim } from '../support/steps/claimSteps';
 import { button, field, figure, shown } from '../support/steps/screenParts';
@@ -27,7 +28,8 @@ test('from sign-up, through claims and their approval, to a paid withdrawal', as
 
   const bestBy = addDays(dateInZone(new Date(), String(timezoneId)), 2);
   for (const { name, price, reward } of PURCHASES) {
-    await fillClaim(page, bestBy, { name, price, total: price });
+    const picture = await receiptPicture('CORNER MARKET', [`${name}  ${price}`, `TOTAL  ${price}`]);
+    await fillClaim(page, bestBy, { name, price, total: price, picture });
     await button(page, 'Submit').click();
     await expectPending(page, reward);
     await button(page, 'Back').click();

@@ -11,7 +11,7 @@ export const LEASE_MS = MINUTE_MS;
 export const LONGEST_WAIT_MS = 6 * HOUR_MS;
 
 type Moment = { at: Timestamp; latestLease: Timestamp; latestDue: Timestamp };
-type Subjects = SelectQueryBuilder<Tables, 'jobs', { subject: string }>;
+type Jobs = SelectQueryBuilder<Tables, 'jobs', object>;
 
 /** What is booked further ahead than any wait or lease was booked by a wrong clock, and counts as over. */
 function momentOf(now: Date): Moment {
@@ -27,21 +27,25 @@ function isReady({ at, latestLease, latestDue }: Moment): Expression<SqlBool> {
     and ("leaseEndsAt" is null or "leaseEndsAt" not between ${at} and ${latestLease})`;
 }
 
-function subjectsOf(db: Db, kind: JobKind): Subjects {
-  return db.selectFrom('jobs').select('subject').where('kind', '=', kind);
+function jobsOf(db: Db, kind: JobKind): Jobs {
+  return db.selectFrom('jobs').where('kind', '=', kind);
 }
 
-/** A statement that changes several jobs waits for none of them, and so can be part of no deadlock. */
-function unlessInUse(db: Db, subjects: Subjects): Subjects {
-  return isPostgres(db) ? subjects.forUpdate().skipLocked() : subjects;
+/**
+ * A statement that changes several jobs waits for none of them, and so can be part of no deadlock. PostgreSQL is given
+ * their rows' addresses: its statistics mostly say that the table is empty, so in a burst it would search once for each row.
+ */
+function isAmong(db: Db, jobs: Jobs): Expression<SqlBool> {
+  if (!isPostgres(db)) return sql`(kind, subject) in ${jobs.select(['kind', 'subject'])}`;
+  return sql`ctid = any(array${jobs.select(sql`ctid`.as('address')).forUpdate().skipLocked()})`;
 }
 
-function readySubjects(db: Db, kind: JobKind, moment: Moment): Subjects {
-  return subjectsOf(db, kind).where(isReady(moment)).orderBy('turn').orderBy('createdAt');
+function readyJobs(db: Db, kind: JobKind, moment: Moment): Jobs {
+  return jobsOf(db, kind).where(isReady(moment)).orderBy('turn').orderBy('createdAt');
 }
 
 const selectReady = prepared((db, { kind, moment }: { kind: JobKind; moment: Moment }) =>
-  readySubjects(db, kind, moment).limit(sql.lit(1)),
+  readyJobs(db, kind, moment).select('subject').limit(sql.lit(1)),
 );
 
 export async function isAnyReady(db: Db, kind: JobKind, now: Date): Promise<boolean> {
@@ -52,16 +56,10 @@ export async function isAnyReady(db: Db, kind: JobKind, now: Date): Promise<bool
 export async function leaseJobs(db: Db, kind: JobKind, most: number, now: Date): Promise<Job[]> {
   // An idle server then writes nothing.
   if (!(await isAnyReady(db, kind, now))) return [];
-  const first = unlessInUse(db, readySubjects(db, kind, momentOf(now)).limit(sql.lit(most)));
   return db
-    .with(
-      (table) => table('first').materialized(),
-      () => first,
-    )
     .updateTable('jobs')
     .set({ leaseEndsAt: shifted(now, LEASE_MS) })
-    .where('kind', '=', kind)
-    .where('subject', 'in', (query) => query.selectFrom('first').select('subject'))
+    .where(isAmong(db, readyJobs(db, kind, momentOf(now)).limit(sql.lit(most))))
     .returningAll()
     .execute();
 }
@@ -101,26 +99,16 @@ export async function releaseJob(
 /** Removes jobs of one kind, and gives those that are left because they have been staged again. */
 export async function removeJobs(db: Db, kind: JobKind, jobs: Job[]): Promise<Job[]> {
   const [subjects, stagings] = [jobs.map(({ subject }) => subject), jobs.map(({ staging }) => staging)];
-  const unchanged = subjectsOf(db, kind).where('subject', 'in', subjects).where('staging', 'in', stagings);
-  const removed = await db
-    .deleteFrom('jobs')
-    .where('kind', '=', kind)
-    .where('subject', 'in', unlessInUse(db, unchanged))
-    .returning('subject')
-    .execute();
+  const unchanged = jobsOf(db, kind).where('subject', 'in', subjects).where('staging', 'in', stagings);
+  const removed = await db.deleteFrom('jobs').where(isAmong(db, unchanged)).returning('subject').execute();
   return jobs.filter((job) => !removed.some(({ subject }) => subject === job.subject));
 }
 
 /** Puts these users' jobs behind all that others stage before `turn`. */
 export async function sendBack(db: Db, kind: JobKind, userIds: string[], turn: number): Promise<void> {
   // The sum keeps the search to the index of users, and off that of everyone's turns.
-  const theirs = subjectsOf(db, kind)
+  const theirs = jobsOf(db, kind)
     .where('userId', 'in', userIds)
     .where(sql<SqlBool>`turn + 0 between ${URGENT_TURN + 1} and ${turn}`);
-  await db
-    .updateTable('jobs')
-    .set({ turn })
-    .where('kind', '=', kind)
-    .where('subject', 'in', unlessInUse(db, theirs))
-    .execute();
+  await db.updateTable('jobs').set({ turn }).where(isAmong(db, theirs)).execute();
 }

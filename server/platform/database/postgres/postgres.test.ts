@@ -87,6 +87,20 @@ describe
       expect(await db.selectFrom('program').select('rewardPercent').execute()).toEqual([{ rewardPercent: 7 }]);
     });
 
+    test('has synced a commit with a last update by the time that it answers', async () => {
+      const { db } = await useRoute();
+      for (let percent = 1; percent <= 10; percent++) {
+        const written = await db.transaction().execute(async (trx) => {
+          await rename(trx);
+          const { rows } = await sql`select pg_current_wal_insert_lsn() as place`.execute(trx);
+          await tryToCommitWith(trx, `update program set "rewardPercent" = ${percent}`);
+          return rows[0].place;
+        });
+        const { rows } = await sql`select pg_current_wal_flush_lsn() > ${written} as "isSynced"`.execute(db);
+        expect(rows).toEqual([{ isSynced: true }]);
+      }
+    });
+
     test('reports a commit that an earlier failure turned into a rollback', async () => {
       const { db } = await useRoute();
       const failing = (trx) => sql`select missing`.execute(trx).catch(() => {});

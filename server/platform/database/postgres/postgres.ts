@@ -26,6 +26,11 @@ type Send = (text: string, values: unknown[]) => Promise<Answer>;
 /** The one that Kysely takes, so that every release waits for every other. */
 const MIGRATION_LOCK_ID = '3853314791062309107';
 const RAISED = 'P0001';
+/**
+ * As durable as a plain `commit` by the time that it is answered, but its locks go before the disk is synced. The message
+ * is the least that a transaction can write, and syncing that one syncs all before it.
+ */
+const COMMIT_THEN_SYNC = `set local synchronous_commit = off; commit; select pg_logical_emit_message(true, 'sync', '')`;
 
 /** Behind a pooler only a transaction can carry deadlines, so there a lone statement gets one of its own. */
 async function sendAlone(connection: Connection, text: string, values: unknown[]): Promise<Answer> {
@@ -101,7 +106,8 @@ class Checkout implements DatabaseConnection {
   async commitWith(update: string): Promise<boolean> {
     try {
       await this.send(`savepoint last_update;
-        do $$ begin ${update}; if not found then raise 'Left for the server to decide'; end if; end $$; commit`);
+        do $$ begin ${update}; if not found then raise 'Left for the server to decide'; end if; end $$;
+        ${COMMIT_THEN_SYNC}`);
       this.begun = undefined;
       return true;
     } catch (error) {
@@ -153,7 +159,7 @@ function withCheckout<Result>(
 }
 
 /**
- * Commits with one last update, in one trip, so that its row is locked for no longer than the commit takes.
+ * Commits with one last update, in one trip, so that its row is locked for neither a trip nor a sync of the disk.
  * Gives false, with the transaction as it was, if the update matches no row, and on SQLite, where no trip is saved.
  * The update takes no parameters, so it must hold no user's text.
  */

@@ -65,17 +65,24 @@ export async function addReviewer(db: Db, email: string, now: Date): Promise<voi
   await upsertUser(db, email, now, { role: 'reviewer' });
 }
 
-export type LockedUser = Pick<
-  Row<'users'>,
-  'id' | 'availableCents' | 'payoutAccountId' | 'deletionRequestedAt' | 'deletedAt' | 'suspendedAt'
->;
+const LOCKED_COLUMNS = [
+  'id',
+  'availableCents',
+  'pendingCents',
+  'payoutAccountId',
+  'deletionRequestedAt',
+  'deletedAt',
+  'suspendedAt',
+] as const;
+
+export type LockedUser = Pick<Row<'users'>, (typeof LOCKED_COLUMNS)[number]>;
 
 const lockRow = prepared((db, { userId }: { userId: string }) =>
   db
     .updateTable('users')
     .set((row) => ({ pendingCents: row.ref('pendingCents') }))
     .where('id', '=', userId)
-    .returning(['id', 'availableCents', 'payoutAccountId', 'deletionRequestedAt', 'deletedAt', 'suspendedAt']),
+    .returning(LOCKED_COLUMNS),
 );
 
 /** An UPDATE of the user's row, which locks on both databases. It must be the first statement of `inUsersTurn`. */

@@ -1,6 +1,7 @@
 import { prepared } from '../../platform/database/prepared';
 import type { Db, Row, Trx } from '../../platform/database/tables';
 import type { Timestamp } from '../../platform/time';
+import { isProgramRow } from '../program/programRow';
 
 // What the care of money changes in a user's row.
 
@@ -18,7 +19,7 @@ export const moveBalances = prepared((db, move: { userId: string } & BalanceChan
     }))
     .where('id', '=', move.userId)
     // It rides along to cost no statement. It has to be read after the entry is inserted: see `setBudget`.
-    .returning((user) => user.selectFrom('program').select('budgetCents').as('budgetCents')),
+    .returning((user) => user.selectFrom('program').select('budgetCents').where(isProgramRow).as('budgetCents')),
 );
 
 export function setPayoutAccount(trx: Trx, userId: string, account: PayoutAccount): Promise<Row<'users'>> {

@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
+import { type SqlBool, sql } from 'kysely';
 import { isPostgres } from '../../platform/database/dialects';
 import { takeLock } from '../../platform/database/locks';
 import { prepared } from '../../platform/database/prepared';
-import type { Db, Trx } from '../../platform/database/tables';
+import type { Trx } from '../../platform/database/tables';
 import { ApiError } from '../../platform/http/apiError';
 import { personLinksOf } from '../accounts/links/person';
 import { budgetSpent, readBudget } from '../program/budget';
@@ -12,11 +12,11 @@ import { budgetSpent, readBudget } from '../program/budget';
 const BUDGET_SHARES = 20;
 const LEAST_LIMIT_CENTS = 3000;
 
-/** What one of a person's accounts has pending. */
-export type Pending = { id: string; pendingCents: number };
+/** As read under the sender's lock, before this reward was reserved. */
+type Reserver = { id: string; pendingCents: number; hasOtherAccounts: SqlBool };
 
 /** `replacedCents` is what the submission that it corrects had pending. */
-type Reservation = { userId: string; budgetCents: number; rewardCents: number; replacedCents: number };
+type Reservation = { budgetCents: number; rewardCents: number; replacedCents: number };
 
 export function pendingLimitCents(budgetCents: number): number {
   return Math.max(Math.floor(budgetCents / BUDGET_SHARES), LEAST_LIMIT_CENTS);
@@ -27,17 +27,9 @@ export function isOverPendingLimit(otherCents: number, rewardCents: number, budg
   return otherCents > 0 && otherCents + rewardCents > pendingLimitCents(budgetCents);
 }
 
-const selectPending = prepared((db, { userId }: { userId: string }) =>
-  db
-    .selectFrom('users')
-    .select(['id', 'pendingCents'])
-    .where('id', '=', userId)
-    .union(personLinksOf(db, userId).innerJoin('users', 'users.id', 'other.userId').select(['id', 'pendingCents'])),
+const selectOthers = prepared((db, { userId }: { userId: string }) =>
+  personLinksOf(db, userId).innerJoin('users', 'users.id', 'other.userId').select(['id', 'pendingCents']).distinct(),
 );
-
-export function pendingOfPerson(db: Db, userId: string): Promise<Pending[]> {
-  return selectPending(db, { userId });
-}
 
 /** Any two accounts of a person share a key, so until this transaction ends no other of theirs gets past here. */
 async function lockPerson(trx: Trx, userId: string): Promise<void> {
@@ -46,16 +38,16 @@ async function lockPerson(trx: Trx, userId: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(2, lock) from ${keys.as('keys')}`.execute(trx);
 }
 
-/** `before` was read under the sender's lock, before this reward was reserved. Most people have only that account. */
-export async function refusePastPendingLimit(trx: Trx, reservation: Reservation, before: Pending[]): Promise<void> {
-  const { userId, budgetCents, rewardCents, replacedCents } = reservation;
+async function pendingOfOthers(trx: Trx, userId: string): Promise<number> {
+  await takeLock(trx, 'person', () => lockPerson(trx, userId));
+  return (await selectOthers(trx, { userId })).reduce((sum, { pendingCents }) => sum + pendingCents, 0);
+}
+
+export async function refusePastPendingLimit(trx: Trx, sender: Reserver, reservation: Reservation): Promise<void> {
+  const { budgetCents, rewardCents, replacedCents } = reservation;
   if (rewardCents <= replacedCents) return;
-  const accounts = before.filter(({ id }) => id === userId);
-  if (before.length > 1) {
-    await takeLock(trx, 'person', () => lockPerson(trx, userId));
-    accounts.push(...(await pendingOfPerson(trx, userId)).filter(({ id }) => id !== userId));
-  }
-  const otherCents = accounts.reduce((sum, { pendingCents }) => sum + pendingCents, -replacedCents);
+  const elsewhereCents = sender.hasOtherAccounts ? await pendingOfOthers(trx, sender.id) : 0;
+  const otherCents = sender.pendingCents - replacedCents + elsewhereCents;
   if (!isOverPendingLimit(otherCents, rewardCents, budgetCents)) return;
 
   // This refusal promises that a review will make room, so a budget that has none is named first.

@@ -25,19 +25,22 @@ export type RetainedPhoto = Pick<Row<'photos'>, 'key' | 'imageHash' | 'pictureHa
   isLaterSection: SqlBool;
 };
 
-/** Keeps the photos for a submission, and gives a look-up of their hashes. */
-export async function retainPhotos(
-  trx: Trx,
-  userId: string,
+/** Keeps those of the photos that are the user's and still there, and gives them. */
+export function retainPhotos(trx: Trx, userId: string, keys: string[]): Promise<RetainedPhoto[]> {
+  return changeUseCounts(trx, { userId, keys, by: 1 });
+}
+
+/** Refuses a submission of which any photo could not be kept. Gives a look-up of the photos by key. */
+export function requireRetained(
   photos: Pick<SubmissionPhoto, 'path' | 'key'>[],
-): Promise<(key: string) => RetainedPhoto> {
-  const found = await changeUseCounts(trx, { userId, keys: photos.map(({ key }) => key), by: 1 });
-  const hashes = new Map(found.map((photo) => [photo.key, photo]));
+  retained: RetainedPhoto[],
+): (key: string) => RetainedPhoto {
+  const byKey = new Map(retained.map((photo) => [photo.key, photo]));
   const fields = photos
-    .filter(({ key }) => !hashes.has(key))
+    .filter(({ key }) => !byKey.has(key))
     .map(({ path }) => ({ path, message: PHOTO_MISSING_MESSAGE }));
   if (fields.length > 0) throw new ApiError('photo_missing', PHOTO_MISSING_MESSAGE, { fields });
-  return (key) => hashes.get(key) as RetainedPhoto;
+  return (key) => byKey.get(key) as RetainedPhoto;
 }
 
 export async function releasePhotos(trx: Trx, userId: string, keys: string[]): Promise<void> {

@@ -8,6 +8,7 @@ import type { Db, Row, Trx } from '../../platform/database/tables';
 import type { BudgetAlert, LedgerEvent } from '../../platform/database/tables/money';
 import { ApiError } from '../../platform/http/apiError';
 import { dropNotices, queueNotice } from '../notices/queue';
+import { PROGRAM_ID } from './programRow';
 
 const LOW_AT_PERCENT = 80;
 /** An alert stands until the budget has recovered by a tenth, so that a wobble about its mark mails nobody. */
@@ -69,12 +70,12 @@ async function updateAlert(trx: Trx, funds: Funds, now: Date): Promise<void> {
 
 /**
  * Matches no row if the increase could spend the budget or change `standingAlert`. Any other needs no decision, so it can
- * travel with the commit, and the claims behind it at the program's row wait for the disk alone.
+ * travel with the commit, and the claims behind it at the program's row hardly wait.
  */
 function uneventfulIncrease(cents: number): string {
   const used = `("budgetUsedCents" + ${cents})`;
   return `update program set "budgetUsedCents" = ${used}
-    where ${used} + greatest("shelfieRewardCents", ${SMALL_REWARD_CENTS}) <= "budgetCents"
+    where id = '${PROGRAM_ID}' and ${used} + greatest("shelfieRewardCents", ${SMALL_REWARD_CENTS}) <= "budgetCents"
     and case "budgetAlert"
       when 'budget_spent' then ${used} * 100 > "budgetCents" * ${SPENT_ABOVE_PERCENT}
       when 'budget_low' then ${used} * 100 > "budgetCents" * ${LOW_ABOVE_PERCENT}

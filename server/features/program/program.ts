@@ -2,9 +2,7 @@ import type { CalendarDate } from '../../../src/utils/domain/calendarDate';
 import type { Mode, Program, ProgramTerms } from '../../../src/utils/domain/schemas/program';
 import type { Db } from '../../platform/database/tables';
 import { OperatorError } from '../../platform/operatorError';
-
-/** There is one program, and this is the id of its row. */
-const PROGRAM_ID = 'program';
+import { PROGRAM_ID } from './programRow';
 
 const DEFAULT_TERMS = {
   rewardPercent: 20,

@@ -9,6 +9,7 @@ import { signedOut } from '../../../platform/http/apiError';
 import { DAY_MS, HOUR_MS, shifted, type Timestamp } from '../../../platform/time';
 import { BUDGET_COLUMNS, isBudgetSpent } from '../../program/budget';
 import { TERM_COLUMNS, toProgram } from '../../program/program';
+import { isProgramRow } from '../../program/programRow';
 import { toUser, USER_COLUMNS } from '../users';
 
 const SESSION_LASTS_MS = 180 * DAY_MS;
@@ -36,7 +37,7 @@ const selectCaller = prepared((db, { tokenHash, at }: { tokenHash: string; at: T
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .crossJoin('program')
+    .innerJoin('program', (join) => join.on(isProgramRow))
     .select([...USER_COLUMNS, ...TERM_COLUMNS, ...BUDGET_COLUMNS])
     .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', at),

@@ -5,6 +5,7 @@ import type { LedgerEvent } from '../../../platform/database/tables/money';
 import { stageJobs } from '../../../platform/jobs/jobs';
 import { type BalanceChange, moveBalances } from '../../accounts/wallet';
 import { countAgainstBudget, REWARD_EVENTS } from '../../program/budget';
+import { isProgramRow } from '../../program/programRow';
 
 /** A submission, payout or settlement, and the amount of it that moves. */
 type Subject = { id: string; userId: string; amountCents: number };
@@ -14,7 +15,9 @@ type Entry = Omit<Row<'ledger'>, 'budgetCents'>;
 const insertEntry = prepared((db, entry: Entry) => db.insertInto('ledger').values(entry));
 
 const insertReservation = prepared((db, entry: Entry) =>
-  db.insertInto('ledger').values({ ...entry, budgetCents: db.selectFrom('program').select('budgetCents') }),
+  db
+    .insertInto('ledger')
+    .values({ ...entry, budgetCents: db.selectFrom('program').select('budgetCents').where(isProgramRow) }),
 );
 
 type Posting = Partial<BalanceChange> & { shortfallCents?: number; round?: number };

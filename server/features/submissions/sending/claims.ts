@@ -5,7 +5,7 @@ import { receiptKeys, submissionPhotos } from '../../../../src/utils/domain/subm
 import { claimProblems } from '../../../../src/utils/domain/submissionRules';
 import type { Context } from '../../../platform/context';
 import type { Caller } from '../../accounts/signIn/sessions';
-import { type RetainedPhoto, retainPhotos } from '../../photos/uses';
+import { type RetainedPhoto, requireRetained } from '../../photos/uses';
 import { findReadReceipt } from '../../reading/stored/storedReceipts';
 import { refuseTwins, withReceiptsRead } from '../duplicates/duplicateReceipts';
 import { refusePaidReceipt } from '../duplicates/paidReceipts';
@@ -13,7 +13,7 @@ import { type Candidate, submit } from './submit';
 
 function candidateFor({ user, program }: Caller, claim: CheckedClaim, tried: Set<string>): Candidate {
   const { receipt, items } = claim;
-  const keys = receiptKeys(receipt);
+  const [keys, photos] = [receiptKeys(receipt), submissionPhotos(claim)];
   return {
     id: claim.id,
     kind: 'claim',
@@ -21,10 +21,11 @@ function candidateFor({ user, program }: Caller, claim: CheckedClaim, tried: Set
     storeName: receipt.storeName,
     purchase: receipt,
     receiptKeys: keys,
+    photoKeys: photos.map(({ key }) => key),
     dailyLimit: { most: program.maxClaimsPerDay, noun: 'claim' },
     problems: (today, countsFrom) => claimProblems(claim, program, today, countsFrom),
-    async assemble(trx, _today, { samePurchases, hasPaidReceipts }) {
-      const sections = keys.map(await retainPhotos(trx, user.id, submissionPhotos(claim)));
+    async assemble(trx, _today, { samePurchases, hasPaidReceipts }, retained) {
+      const sections = keys.map(requireRetained(photos, retained));
       const [first, ...later] = sections as [RetainedPhoto, ...RetainedPhoto[]];
       if (hasPaidReceipts) await refusePaidReceipt(trx, user.id, keys);
       // The insert refuses a copy of another receipt's first picture, and most claims can be nothing worse. A correction

@@ -5,6 +5,7 @@ import { takeLock } from '../../../platform/database/locks';
 import { prepared } from '../../../platform/database/prepared';
 import type { Db, Trx } from '../../../platform/database/tables';
 import type { Timestamp } from '../../../platform/time';
+import { personLinksOf } from '../../accounts/links/person';
 import { countsToward, type UserDay } from '../../accounts/usage/userDay';
 import type { Purchase } from '../../reading/fingerprint/paper';
 import { isStanding, type Sender } from '../storedSubmissions';
@@ -18,6 +19,8 @@ export type RecentlySent = {
   samePurchases: number;
   /** Only after a restore. It rides along, to cost other databases no statement. */
   hasPaidReceipts: SqlBool;
+  /** Whether the sender's person has any. It rides along too. */
+  hasOtherAccounts: SqlBool;
 };
 
 type Given = {
@@ -51,6 +54,7 @@ const selectRecentlySent = prepared((db, given: Given) => {
       countWhere(sql`kind = ${given.sender.kind} and replaces is null and ${isOfToday}`).as('sentToday'),
       countWhere(sql`${isSamePurchase} and ${isStanding}`).as('samePurchases'),
       sql<SqlBool>`exists (select 1 from "paidReceipts")`.as('hasPaidReceipts'),
+      sql<SqlBool>`exists ${personLinksOf(db, given.sender.userId).select('other.userId')}`.as('hasOtherAccounts'),
       sql`${lockPictures(db, given.receiptKeys)}`.as('lockedPictures'),
     ])
     .where('userId', '=', given.sender.userId)

@@ -8,7 +8,7 @@ import type { Trx } from '../../../platform/database/tables';
 import { ApiError } from '../../../platform/http/apiError';
 import type { Caller } from '../../accounts/signIn/sessions';
 import { countsToward, type UserDay } from '../../accounts/usage/userDay';
-import { retainPhotos } from '../../photos/uses';
+import { requireRetained } from '../../photos/uses';
 import { isReported } from '../duplicates/repeatedShelfies';
 import { submit } from './submit';
 
@@ -21,18 +21,20 @@ async function refuseRepeat(trx: Trx, userId: string, shelfie: CheckedShelfie, t
 
 export function submitShelfie(context: Context, caller: Caller, shelfie: CheckedShelfie): Promise<Submission> {
   const { user, program } = caller;
+  const photos = submissionPhotos(shelfie);
 
   return submit(context, caller, {
     id: shelfie.id,
     kind: 'shelfie',
     replaces: shelfie.replaces ?? null,
     receiptKeys: [],
+    photoKeys: photos.map(({ key }) => key),
     storeName: shelfie.storeName,
     dailyLimit: { most: LIMITS.shelfiesPerDay, noun: 'Shelfie' },
     problems: (today) => shelfieProblems(shelfie.bestByDate, program, today),
-    async assemble(trx, today) {
+    async assemble(trx, today, _recent, retained) {
       await refuseRepeat(trx, user.id, shelfie, today);
-      await retainPhotos(trx, user.id, submissionPhotos(shelfie));
+      requireRetained(photos, retained);
       return {
         sections: [],
         items: [

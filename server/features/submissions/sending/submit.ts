@@ -12,7 +12,8 @@ import type { Caller } from '../../accounts/signIn/sessions';
 import { type UserDay, userDay } from '../../accounts/usage/userDay';
 import { inUsersTurn, lockUser, requireNotSuspended, requireOpenAccount } from '../../accounts/users';
 import { ledger } from '../../money/ledger/ledger';
-import { pendingOfPerson, refusePastPendingLimit } from '../../money/pendingLimit';
+import { refusePastPendingLimit } from '../../money/pendingLimit';
+import { type RetainedPhoto, releasePhotos, retainPhotos } from '../../photos/uses';
 import { duplicateReceipt } from '../duplicates/duplicateReceipts';
 import { enterQueue } from '../queueEntries';
 import { findReplaceable, giveWay } from '../replacing';
@@ -24,10 +25,11 @@ import { findRecentlySent, type RecentlySent } from './recentlySent';
 export type Candidate = Heading & {
   replaces: string | null;
   receiptKeys: string[];
+  photoKeys: string[];
   dailyLimit: { most: number; noun: string };
   problems(today: CalendarDate, countsFrom: CalendarDate): Problem[];
   /** Runs under the sender's lock, once the rules have passed. */
-  assemble(trx: Trx, today: UserDay, recent: RecentlySent): Promise<Parts>;
+  assemble(trx: Trx, today: UserDay, recent: RecentlySent, retained: RetainedPhoto[]): Promise<Parts>;
 };
 
 function refuseProblems(problems: Problem[]): void {
@@ -46,15 +48,18 @@ async function store(trx: Trx, candidate: Candidate, caller: Caller, context: Co
   const { user, program, budgetCents } = caller;
   const sender = { id: candidate.id, kind: candidate.kind, userId: user.id };
   const today = userDay(now, user.timeZone);
-  const [lockedUser, recent, pending] = await inOneTrip(
+  const [lockedUser, recent, retained] = await inOneTrip(
     lockUser(trx, user.id),
     findRecentlySent(trx, sender, today, candidate),
-    budgetCents === null ? [] : pendingOfPerson(trx, user.id),
+    retainPhotos(trx, user.id, candidate.photoKeys),
   );
   requireOpenAccount(lockedUser);
   // The outbox takes a refusal to mean that nothing is stored, so every rule comes after this.
   const resent = recent.storedId && (await findOwn(trx, sender));
-  if (resent) return resent;
+  if (resent) {
+    await releasePhotos(trx, user.id, candidate.photoKeys);
+    return resent;
+  }
 
   requireNotSuspended(lockedUser, program);
   const replaced = candidate.replaces ? await findReplaceable(trx, sender, candidate.replaces) : null;
@@ -62,7 +67,7 @@ async function store(trx: Trx, candidate: Candidate, caller: Caller, context: Co
   refuseProblems(
     candidate.problems(today.date, replaced ? correctionOf(replaced, program, days).countsFrom : today.date),
   );
-  const parts = await candidate.assemble(trx, today, recent);
+  const parts = await candidate.assemble(trx, today, recent, retained);
   const stored = newSubmission(candidate, parts, { userId: user.id, today, replaced });
   const { rewardCents } = stored.submission;
 
@@ -74,7 +79,8 @@ async function store(trx: Trx, candidate: Candidate, caller: Caller, context: Co
   );
   if (budgetCents !== null) {
     const replacedCents = replaced?.status === 'pending' ? replaced.rewardCents : 0;
-    await refusePastPendingLimit(trx, { userId: user.id, budgetCents, rewardCents, replacedCents }, pending);
+    const reserver = { id: user.id, pendingCents: lockedUser.pendingCents, hasOtherAccounts: recent.hasOtherAccounts };
+    await refusePastPendingLimit(trx, reserver, { budgetCents, rewardCents, replacedCents });
   }
   // Last, because this refusal promises that tomorrow will do.
   if (!replaced) refusePastLimit(candidate.dailyLimit, recent.sentToday);

@@ -68,6 +68,15 @@ test('a photo that is used again flags the first use, until the second is delete
   expect(await marks()).toEqual([]);
 });
 
+test('so does one upload that serves two submissions', async () => {
+  const { first, claim, marks } = await useHonestClaim();
+  expect(await marks()).toEqual([]);
+  const copy = await first.shelfie({ photoKey: claim.items[0].datePhotoKey });
+  expect(await marks()).toEqual(['reused_photo']);
+  await first.ok('DELETE', `/shelfies/${copy.id}`);
+  expect(await marks()).toEqual([]);
+});
+
 test('a later link or suspension flags it for as long as that lasts, and reopening marks it afresh', async () => {
   const { server, first, reviewer, claim, marks } = await useHonestClaim();
   expect(await marks()).toEqual([]);

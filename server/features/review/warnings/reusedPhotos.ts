@@ -2,7 +2,7 @@ import type { Warning } from '../../../../src/utils/domain/schemas/review';
 import { submissionPhotos } from '../../../../src/utils/domain/submissionPhotos';
 import type { Db } from '../../../platform/database/tables';
 import { isOnePicture } from '../../reading/fingerprint/paper';
-import { findFlooded, findPictureUsers } from '../../submissions/duplicates/pictureUsers';
+import { findFlooded, findPictureUsers, findRepeatedKeys } from '../../submissions/duplicates/pictureUsers';
 import type { Evidence } from '../judging/evidence';
 
 /** One label may be both the barcode photo and the date photo, but a receipt is neither. */
@@ -40,7 +40,14 @@ async function manyCopies(db: Db, { photos }: Evidence): Promise<Warning[]> {
   return flooded ? [{ code: 'reused_photo', message, photoKey: flooded.key, blocksApproval: false }] : [];
 }
 
+async function repeats(db: Db, evidence: Evidence): Promise<Warning[]> {
+  const keys = await findRepeatedKeys(db, evidence.submission.status, [...evidence.photos.keys()]);
+  if (keys.size === 0) return [];
+  const repeated = { ...evidence, photos: new Map([...evidence.photos].filter(([key]) => keys.has(key))) };
+  const uses = await usesElsewhere(db, repeated);
+  return uses.length > 0 ? uses : manyCopies(db, repeated);
+}
+
 export async function reusedPhotos(db: Db, evidence: Evidence): Promise<Warning[]> {
-  const uses = await usesElsewhere(db, evidence);
-  return [...receiptAsItemPhoto(evidence), ...(uses.length > 0 ? uses : await manyCopies(db, evidence))];
+  return [...receiptAsItemPhoto(evidence), ...(await repeats(db, evidence))];
 }

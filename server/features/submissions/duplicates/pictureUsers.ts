@@ -25,6 +25,22 @@ export type PictureUser = Pick<Row<'submissions'>, 'id' | 'status'> & { pictures
 
 type Search = { exceptId: string; photoKeys: string; all: PackedPictures; labels: PackedPictures; keys: string };
 
+const selectRepeated = prepared((db, { keys, ownUses }: { keys: string; ownUses: number }) => {
+  const hasCopyBy = (hash: string) => sql`(select 1 from photos as other
+    where other.${sql.id(hash)} = photos.${sql.id(hash)} and other.key <> photos.key limit 1) is not null`;
+  return db
+    .selectFrom('photos')
+    .select('key')
+    .where(sql<SqlBool>`key in (${unpackList(db, keys, 'text')})`)
+    .where(sql<SqlBool>`("useCount" > ${ownUses} or ${hasCopyBy('imageHash')} or ${hasCopyBy('pictureHash')})`);
+});
+
+/** Those of a submission's photos that have another use or another upload. Most have neither, and need no search. */
+export async function findRepeatedKeys(db: Db, status: PictureUser['status'], keys: string[]): Promise<Set<string>> {
+  const rows = await selectRepeated(db, { keys: packList(db, keys), ownUses: status === 'deleted' ? 0 : 1 });
+  return new Set(rows.map(({ key }) => key));
+}
+
 function userIds(db: Db, { exceptId, photoKeys, all, labels, keys }: Search): Values {
   const copies = allOf(
     unpackList(db, photoKeys, 'text'),

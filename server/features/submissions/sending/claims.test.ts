@@ -133,6 +133,15 @@ describe('a repeated id', () => {
     expect(await shopper.balances()).toEqual({ pendingCents: 80, availableCents: 0 });
   });
 
+  test('counts as no further use of its photos', async () => {
+    const { server, shopper } = await useShopper();
+    const request = await shopper.claimRequest();
+    for (let sent = 0; sent < 2; sent++) await shopper.ok('POST', '/claims', request);
+    await shopper.ok('DELETE', `/claims/${request.id}`);
+    const uses = await server.context.db.selectFrom('photos').select('useCount').distinct().execute();
+    expect(uses).toEqual([{ useCount: 0 }]);
+  });
+
   test('does not bring a deleted claim back', async () => {
     const { shopper } = await useShopper();
     const request = await shopper.claimRequest();

@@ -1,17 +1,24 @@
 import { type SqlBool, sql } from 'kysely';
 import type { SubmissionPhoto } from '../../../src/utils/domain/submissionPhotos';
 import { prepared } from '../../platform/database/prepared';
-import type { Row, Trx } from '../../platform/database/tables';
+import type { Db, Row, Trx } from '../../platform/database/tables';
 import { ApiError } from '../../platform/http/apiError';
 
 export const PHOTO_MISSING_MESSAGE = 'That photo is no longer on the server. Send it again.';
 
-const changeUseCounts = prepared((db, { userId, keys, by }: { userId: string; keys: string[]; by: number }) =>
-  db
+function changeUseCounts(db: Db, userId: string, keys: string[], by: number) {
+  return db
     .updateTable('photos')
     .set((photo) => ({ useCount: photo('useCount', '+', by) }))
     .where('key', 'in', keys)
-    .where('userId', '=', userId)
+    .where('userId', '=', userId);
+}
+
+type Use = { submissionId: string; userId: string; keys: string[] };
+
+const addUse = prepared((db, { submissionId, userId, keys }: Use) =>
+  changeUseCounts(db, userId, keys, 1)
+    .where(sql<SqlBool>`not exists (select 1 from submissions where id = ${submissionId})`)
     .returning(['key', 'imageHash', 'pictureHash', 'fingerprint'])
     .returning(
       sql<SqlBool>`exists (select 1 from "laterSections" as later where later."pictureHash" = photos."pictureHash")`.as(
@@ -25,9 +32,9 @@ export type RetainedPhoto = Pick<Row<'photos'>, 'key' | 'imageHash' | 'pictureHa
   isLaterSection: SqlBool;
 };
 
-/** Keeps those of the photos that are the user's and still there, and gives them. */
-export function retainPhotos(trx: Trx, userId: string, keys: string[]): Promise<RetainedPhoto[]> {
-  return changeUseCounts(trx, { userId, keys, by: 1 });
+/** Keeps those of the photos that are the user's and still there, and gives them. A submission that is sent again keeps none. */
+export function retainPhotos(trx: Trx, use: Use): Promise<RetainedPhoto[]> {
+  return addUse(trx, use);
 }
 
 /** Refuses a submission of which any photo could not be kept. Gives a look-up of the photos by key. */
@@ -44,5 +51,5 @@ export function requireRetained(
 }
 
 export async function releasePhotos(trx: Trx, userId: string, keys: string[]): Promise<void> {
-  await changeUseCounts(trx, { userId, keys, by: -1 });
+  await changeUseCounts(trx, userId, keys, -1).execute();
 }

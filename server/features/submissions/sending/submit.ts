@@ -13,7 +13,7 @@ import { type UserDay, userDay } from '../../accounts/usage/userDay';
 import { inUsersTurn, lockUser, requireNotSuspended, requireOpenAccount } from '../../accounts/users';
 import { ledger } from '../../money/ledger/ledger';
 import { refusePastPendingLimit } from '../../money/pendingLimit';
-import { type RetainedPhoto, releasePhotos, retainPhotos } from '../../photos/uses';
+import { type RetainedPhoto, retainPhotos } from '../../photos/uses';
 import { duplicateReceipt } from '../duplicates/duplicateReceipts';
 import { enterQueue } from '../queueEntries';
 import { findReplaceable, giveWay } from '../replacing';
@@ -51,15 +51,12 @@ async function store(trx: Trx, candidate: Candidate, caller: Caller, context: Co
   const [lockedUser, recent, retained] = await inOneTrip(
     lockUser(trx, user.id),
     findRecentlySent(trx, sender, today, candidate),
-    retainPhotos(trx, user.id, candidate.photoKeys),
+    retainPhotos(trx, { submissionId: sender.id, userId: user.id, keys: candidate.photoKeys }),
   );
   requireOpenAccount(lockedUser);
   // The outbox takes a refusal to mean that nothing is stored, so every rule comes after this.
   const resent = recent.storedId && (await findOwn(trx, sender));
-  if (resent) {
-    await releasePhotos(trx, user.id, candidate.photoKeys);
-    return resent;
-  }
+  if (resent) return resent;
 
   requireNotSuspended(lockedUser, program);
   const replaced = candidate.replaces ? await findReplaceable(trx, sender, candidate.replaces) : null;

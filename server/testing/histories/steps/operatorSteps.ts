@@ -55,6 +55,9 @@ export async function restore(world: World, { listingFaults, withdrawsAtOnce }: 
   await dropNotices(server.context.db, { kinds: ['payout_paid'] });
   const forgotten = Object.assign(new ModelShopper(), { state: 'erased' });
   for (const [who, shopper] of world.shoppers.entries()) shopper.model = (backup.models[who] ?? forgotten).copy();
+  // Staff may have released it since the backup. The check above has shown that none went without them.
+  for (const payout of world.shoppers.flatMap(({ model }) => model.payouts))
+    payout.mustWait &&= server.airwallex.books.transfersFor(payout.id).length === 0;
   world.budgetCents = backup.budgetCents;
   world.reached.add('restored');
   server.airwallex.injectFault('listTransfers', ANSWERS.outage, listingFaults);

@@ -19,3 +19,8 @@ export function returnsEveryColumn(sql: string): boolean {
 export async function hasTable(db: Db, table: string): Promise<boolean> {
   return (await db.introspection.getTables()).some(({ name }) => name === table);
 }
+
+/** PostgreSQL's answer to any statement in a transaction that has already failed. */
+export function followsFailure(error: unknown): boolean {
+  return (error as { code?: string }).code === '25P02';
+}

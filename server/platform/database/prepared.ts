@@ -1,5 +1,5 @@
 import type { Compilable, CompiledQuery, QueryResult } from 'kysely';
-import { isPostgres } from './dialects';
+import { followsFailure, isPostgres } from './dialects';
 import type { Db } from './tables';
 
 type Params = Record<string, unknown>;
@@ -111,6 +111,15 @@ export function prepared<Given extends Params, Result>(
   };
 }
 
+/** PostgreSQL fails every statement that follows a failure, and one of those may be heard of first. */
+async function rethrowCause(error: unknown, statements: unknown[]): Promise<never> {
+  if (!followsFailure(error)) throw error;
+  const errors = (await Promise.allSettled(statements)).flatMap((one) =>
+    one.status === 'rejected' ? [one.reason] : [],
+  );
+  throw errors.find((other) => !followsFailure(other)) ?? error;
+}
+
 /**
  * Awaits prepared statements of one transaction. They run in the order given, and share one trip to PostgreSQL.
  * A function given here keeps its place only for what it sends before its first `await`.
@@ -118,5 +127,5 @@ export function prepared<Given extends Params, Result>(
 export function inOneTrip<Answers extends unknown[]>(
   ...statements: Answers
 ): Promise<{ [Index in keyof Answers]: Awaited<Answers[Index]> }> {
-  return Promise.all(statements);
+  return Promise.all(statements).catch((error: unknown) => rethrowCause(error, statements));
 }

@@ -52,9 +52,11 @@ test.each([
   ['src/components/Button.tsx', './Text', '../screens/routes'],
   ['src/store/api.ts', '../utils/settings', '../components/Button'],
   ['src/utils/settings.ts', 'axios', '../store/api'],
-  ['src/utils/domain/money.ts', 'zod', 'axios'],
-  ['src/utils/domain/money.ts', './schemas/program', '../settings'],
-  ['src/utils/domain/schemas/home.ts', '../money', '../../settings'],
+  ['src/utils/domain/limits.ts', 'zod', 'axios'],
+  ['src/utils/domain/limits.ts', './schemas/program', '../settings'],
+  ['src/utils/domain/money/rewards.ts', 'zod', 'axios'],
+  ['src/utils/domain/money/rewards.ts', '../limits', '../../settings'],
+  ['src/utils/domain/schemas/home.ts', '../money/money', '../../device/settings'],
   ['server/app/buildApp.ts', '../../src/utils/domain/schemas/account', '../../src/utils/settings'],
 ])('%s may import %s and not %s', (file, allowed, refused) => {
   expect([isRefused(file, allowed), isRefused(file, refused)]).toEqual([false, true]);

@@ -7,7 +7,7 @@ import { MINUTE_MS, SECOND_MS } from '../../server/platform/time';
 import type { Account } from '../../server/testing/account';
 import { startTestServer, type TestServer, type TestServerOptions } from '../../server/testing/testServer';
 import { dateInZone } from '../../src/utils/domain/calendarDate';
-import { trustedImageUrl } from '../../src/utils/domain/productImage';
+import { trustedImageUrl } from '../../src/utils/domain/products/productImage';
 import { type ProductStandIn, startProductStandIn } from '../../src/utils/testing/productStandIn';
 import { type CameraMode, createFakeCamera, type FakeCamera } from './camera';
 import { findChromium, loopbackArgs } from './chromium';

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Command } from 'commander';
-import { countOf } from '../../src/utils/domain/wording';
+import { countOf } from '../../src/utils/domain/wording/wording';
 import { bucketInUse } from '../app/openPhotoStore';
 import { countPhotoFiles, movePhotos } from '../features/photos/movePhotos';
 import type { Db } from '../platform/database/tables';

@@ -6,7 +6,7 @@ import {
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { isInOutbox } from '../store/drafts/delivery';
-import { draftOpened } from '../store/drafts/readingsSlice';
+import { draftOpened } from '../store/drafts/readings/readingsSlice';
 import { useAppDispatch } from '../store/hooks';
 import type { AppThunk } from '../store/types';
 import { type AddressedRoute, addressOf, routeAt, stackTo } from './addresses';

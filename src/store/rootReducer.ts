@@ -3,7 +3,7 @@ import { latestSlice } from './account/latestSlice';
 import { api } from './api/api';
 import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './drafts/draftsSlice';
-import { readingsSlice } from './drafts/readingsSlice';
+import { readingsSlice } from './drafts/readings/readingsSlice';
 import { outboxSlice } from './outbox/outboxSlice';
 import { programSlice } from './programSlice';
 import { signedIn, signedOut, tokenRefused } from './session/sessionEvents';

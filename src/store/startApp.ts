@@ -1,10 +1,10 @@
-import { watchConnection, watchForeground } from '../utils/device/connectivity';
-import { watchOtherTabs } from '../utils/device/textStorage';
+import { watchConnection, watchForeground } from '../utils/device/connection/connectivity';
+import { watchOtherTabs } from '../utils/device/storage/textStorage';
 import { restoreProgram } from './account/accountActions';
 import { api } from './api/api';
 import { connectionChanged } from './connectionSlice';
-import { DRAFT_KEY_PREFIX } from './drafts/DraftKeeper';
-import { removeStrayPhotos } from './drafts/strayPhotos';
+import { DRAFT_KEY_PREFIX } from './drafts/storage/DraftKeeper';
+import { removeStrayPhotos } from './drafts/storage/strayPhotos';
 import { resumeWork } from './outbox/outboxActions';
 import { revokeKeptTokens } from './session/revocation';
 import { restoreSession } from './session/sessionActions';

@@ -1,8 +1,8 @@
 import { configureStore, createListenerMiddleware, type Store, type UnknownAction } from '@reduxjs/toolkit';
 import { listenToAccount } from './account/accountListeners';
 import { api } from './api/api';
-import { DraftKeeper } from './drafts/DraftKeeper';
 import { listenToDrafts } from './drafts/draftListeners';
+import { DraftKeeper } from './drafts/storage/DraftKeeper';
 import { Outbox } from './outbox/Outbox';
 import { listenToOutbox } from './outbox/outboxListeners';
 import { type RootState, rootReducer } from './rootReducer';

@@ -1,7 +1,7 @@
 import type { ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
 import type { PhotoId } from '../utils/photos/photoFiles';
 import type { Result } from './api/failure';
-import type { DraftChange } from './drafts/draftChanges';
+import type { DraftChange } from './drafts/storage/draftChanges';
 import type { RootState } from './rootReducer';
 
 export interface KeeperService {

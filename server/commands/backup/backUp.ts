@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { countOf } from '../../../src/utils/domain/wording';
+import { countOf } from '../../../src/utils/domain/wording/wording';
 import { trialBooksFile } from '../../app/connectAirwallex';
 import { connect, describeDatabase, isOurs, sqliteFile } from '../../app/openDatabase';
 import { openPhotoStore } from '../../app/openPhotoStore';

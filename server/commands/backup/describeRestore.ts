@@ -1,5 +1,5 @@
 import type { Mode } from '../../../src/utils/domain/schemas/program';
-import { countOf } from '../../../src/utils/domain/wording';
+import { countOf } from '../../../src/utils/domain/wording/wording';
 import type { Carried } from '../../features/restore/carryOver';
 import type { Removed } from '../../features/restore/makeSafe';
 import type { PhotoCounts } from './copyPhotos';

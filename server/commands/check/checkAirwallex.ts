@@ -1,4 +1,4 @@
-import { countOf } from '../../../src/utils/domain/wording';
+import { countOf } from '../../../src/utils/domain/wording/wording';
 import { createAirwallexClient } from '../../platform/services/airwallex/client';
 import type { AirwallexSettings } from '../../platform/settings/settings';
 import { DAY_MS, shifted } from '../../platform/time';

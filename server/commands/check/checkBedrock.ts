@@ -1,5 +1,5 @@
 import { dateInZone } from '../../../src/utils/domain/calendarDate';
-import { formatCents } from '../../../src/utils/domain/money';
+import { formatCents } from '../../../src/utils/domain/money/money';
 import { createReceiptReader } from '../../platform/services/bedrock';
 import { drawReceipt, USUAL_LINES } from '../drawn/receiptPicture';
 import { type Finding, failure } from './finding';

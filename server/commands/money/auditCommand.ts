@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
-import { formatCents } from '../../../src/utils/domain/money';
+import { formatCents } from '../../../src/utils/domain/money/money';
 import { idField, noteField } from '../../../src/utils/domain/schemas/fields';
-import { countOf } from '../../../src/utils/domain/wording';
+import { countOf } from '../../../src/utils/domain/wording/wording';
 import { type Audit, audit, type Mismatch, type Unsettled } from '../../features/money/ledger/audit';
 import { settleAccount } from '../../features/money/ledger/settlements';
 import { isUnreconciled, UNRECONCILED_MESSAGE } from '../../features/money/ledger/unreconciled';

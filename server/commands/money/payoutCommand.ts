@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { formatCents } from '../../../src/utils/domain/money';
+import { formatCents } from '../../../src/utils/domain/money/money';
 import { idField } from '../../../src/utils/domain/schemas/fields';
 import { releasePayout } from '../../features/money/holds/holds';
 import { cancelPayout } from '../../features/money/payouts/callOff';

@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { countOf } from '../../../src/utils/domain/wording';
+import { countOf } from '../../../src/utils/domain/wording/wording';
 import { reconcile } from '../../features/money/reconciliation/reconcile';
 import type { Db } from '../../platform/database/tables';
 import { OperatorError } from '../../platform/operatorError';

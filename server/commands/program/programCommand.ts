@@ -1,7 +1,7 @@
 import { type Command, InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 import { LIMITS } from '../../../src/utils/domain/limits';
-import { formatCents } from '../../../src/utils/domain/money';
+import { formatCents } from '../../../src/utils/domain/money/money';
 import { emailField } from '../../../src/utils/domain/schemas/account';
 import { dateField } from '../../../src/utils/domain/schemas/fields';
 import { withoutInvisible } from '../../../src/utils/domain/typedText';

@@ -1,6 +1,6 @@
-import { formatCents } from '../../../src/utils/domain/money';
+import { formatCents } from '../../../src/utils/domain/money/money';
+import { withdrawalProblem } from '../../../src/utils/domain/money/withdrawal';
 import type { PayoutStatus } from '../../../src/utils/domain/schemas/payouts';
-import { withdrawalProblem } from '../../../src/utils/domain/withdrawal';
 import { advanceCentsOf } from '../../features/money/ledger/ledger';
 import { termsNow } from '../../features/money/payouts/withdraw';
 import { readTerms } from '../../features/program/program';

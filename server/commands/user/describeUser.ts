@@ -1,6 +1,6 @@
-import { formatCents } from '../../../src/utils/domain/money';
+import { formatCents } from '../../../src/utils/domain/money/money';
 import { tidyLine } from '../../../src/utils/domain/typedText';
-import { countOf } from '../../../src/utils/domain/wording';
+import { countOf } from '../../../src/utils/domain/wording/wording';
 import { linkedAccounts, whatIsShared } from '../../features/accounts/links/links';
 import { lastFault } from '../../features/money/ledger/audit';
 import { isHeld } from '../../features/money/payouts/storedPayouts';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { deletionTerms } from '../../../src/utils/domain/money/withdrawal';
 import type { Deletion, DeletionRequest } from '../../../src/utils/domain/schemas/account';
-import { deletionTerms } from '../../../src/utils/domain/withdrawal';
 import type { Context } from '../../platform/context';
 import type { Trx } from '../../platform/database/tables';
 import { ApiError } from '../../platform/http/apiError';

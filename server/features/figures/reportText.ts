@@ -1,8 +1,8 @@
 import { formatDate } from '../../../src/utils/domain/calendarDate';
-import { budgetOutlook, formatMinutes, percentUsed } from '../../../src/utils/domain/figureWording';
-import { formatCents } from '../../../src/utils/domain/money';
+import { formatCents } from '../../../src/utils/domain/money/money';
 import type { Figures } from '../../../src/utils/domain/schemas/figures';
-import { countOf, groupThousands } from '../../../src/utils/domain/wording';
+import { budgetOutlook, formatMinutes, percentUsed } from '../../../src/utils/domain/wording/figureWording';
+import { countOf, groupThousands } from '../../../src/utils/domain/wording/wording';
 
 import type { Report } from './figures';
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { storeKey } from '../../../src/utils/domain/storeName';
+import { storeKey } from '../../../src/utils/domain/submissions/storeName';
 import { storeGroup } from './storeGroup';
 
 test.each([

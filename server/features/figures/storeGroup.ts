@@ -1,4 +1,4 @@
-import { storeKey, withoutKindOfStore } from '../../../src/utils/domain/storeName';
+import { storeKey, withoutKindOfStore } from '../../../src/utils/domain/submissions/storeName';
 import { CHAIN_FORMS } from '../reading/receipt/fields/chains';
 import { remembering } from './remembering';
 

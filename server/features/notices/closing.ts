@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { type CalendarDate, dateInZone } from '../../../src/utils/domain/calendarDate';
-import { haveClaimsClosed } from '../../../src/utils/domain/withdrawal';
+import { haveClaimsClosed } from '../../../src/utils/domain/money/withdrawal';
 import type { Row, Trx } from '../../platform/database/tables';
 import type { Addressee } from './letters';
 import { dropNotices, queueNotice, stageNotices } from './queue';

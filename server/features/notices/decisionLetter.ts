@@ -1,7 +1,7 @@
 import { APP_PATHS } from '../../../src/utils/domain/appPaths';
-import { formatCents } from '../../../src/utils/domain/money';
-import { nounOf } from '../../../src/utils/domain/submissionWording';
-import { countOf } from '../../../src/utils/domain/wording';
+import { formatCents } from '../../../src/utils/domain/money/money';
+import { nounOf } from '../../../src/utils/domain/wording/submissionWording';
+import { countOf } from '../../../src/utils/domain/wording/wording';
 import type { Row } from '../../platform/database/tables';
 import { type Addressee, dayOf, type Letter, linkTo, noMinimum } from './letters';
 

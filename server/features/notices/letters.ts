@@ -1,6 +1,6 @@
 import { APP_PATHS } from '../../../src/utils/domain/appPaths';
 import { dateInZone, formatDate } from '../../../src/utils/domain/calendarDate';
-import { formatCents } from '../../../src/utils/domain/money';
+import { formatCents } from '../../../src/utils/domain/money/money';
 import { lastDayToClaim } from '../../../src/utils/domain/programWindow';
 import type { Row } from '../../platform/database/tables';
 import type { Timestamp } from '../../platform/time';

@@ -1,5 +1,5 @@
 import { type SqlBool, sql } from 'kysely';
-import type { SubmissionPhoto } from '../../../src/utils/domain/submissionPhotos';
+import type { SubmissionPhoto } from '../../../src/utils/domain/submissions/submissionPhotos';
 import { prepared } from '../../platform/database/prepared';
 import type { Db, Row, Trx } from '../../platform/database/tables';
 import { ApiError } from '../../platform/http/apiError';

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { formatCents } from '../../../src/utils/domain/money';
+import { formatCents } from '../../../src/utils/domain/money/money';
 import { isPostgres } from '../../platform/database/dialects';
 import { lockProgramLast, takeLock } from '../../platform/database/locks';
 import { tryToCommitWith } from '../../platform/database/postgres/postgres';

@@ -1,5 +1,5 @@
 import { dateInZone } from '../../../src/utils/domain/calendarDate';
-import { haveClaimsClosed } from '../../../src/utils/domain/withdrawal';
+import { haveClaimsClosed } from '../../../src/utils/domain/money/withdrawal';
 import type { Context } from '../../platform/context';
 import { queueClosingNotices } from '../notices/closing';
 

@@ -1,5 +1,5 @@
-import type { Gtin } from '../../../src/utils/domain/barcode';
 import type { CalendarDate } from '../../../src/utils/domain/calendarDate';
+import type { Gtin } from '../../../src/utils/domain/products/barcode';
 
 /** A part of the photo as it is stored, in fractions of its width and height, from the top left. */
 export type Region = {

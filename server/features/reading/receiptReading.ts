@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../../../src/utils/domain/calendarDate';
 import type { ReceiptFields } from '../../../src/utils/domain/schemas/photos';
-import { isSameStore } from '../../../src/utils/domain/storeName';
+import { isSameStore } from '../../../src/utils/domain/submissions/storeName';
 import type { Found, ReceiptFindings, ReceiptLine, Region } from './findings';
 import type { ReceiptAnswers } from './stored/storedForms';
 

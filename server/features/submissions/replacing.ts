@@ -1,5 +1,5 @@
-import { replacementProblem } from '../../../src/utils/domain/corrections';
 import type { Submission } from '../../../src/utils/domain/schemas/submissions';
+import { replacementProblem } from '../../../src/utils/domain/submissions/corrections';
 import type { Db, Trx } from '../../platform/database/tables';
 import { fieldError } from '../../platform/http/apiError';
 import { settleSubmission } from './settle';

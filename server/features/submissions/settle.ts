@@ -1,8 +1,8 @@
 import type { Updateable } from 'kysely';
 import type { Revised } from '../../../src/utils/domain/schemas/review';
 import type { RejectReason, Submission } from '../../../src/utils/domain/schemas/submissions';
-import { submissionPhotos } from '../../../src/utils/domain/submissionPhotos';
-import { fateOf, nounOf } from '../../../src/utils/domain/submissionWording';
+import { submissionPhotos } from '../../../src/utils/domain/submissions/submissionPhotos';
+import { fateOf, nounOf } from '../../../src/utils/domain/wording/submissionWording';
 import type { Context } from '../../platform/context';
 import type { Tables, Trx } from '../../platform/database/tables';
 import { ApiError, notFound } from '../../platform/http/apiError';

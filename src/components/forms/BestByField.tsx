@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { addDays, type CalendarDate } from '../../utils/domain/calendarDate';
-import { checkEligibility, type Eligibility } from '../../utils/domain/eligibility';
 import type { ProgramTerms } from '../../utils/domain/schemas/program';
+import { checkEligibility, type Eligibility } from '../../utils/domain/submissions/eligibility';
+import { useAnnouncement } from '../accessibility/useAnnouncement';
 import { radius, spacing, tones } from '../theme/theme';
 import { useTheme } from '../theme/useTheme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { useAnnouncement } from '../ui/useAnnouncement';
 import { DayPicker } from './DayPicker';
 
 const MOST_DAYS_OFFERED = 8;

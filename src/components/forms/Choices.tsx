@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { pressOnSpace } from '../accessibility/pressOnSpace';
 import { PRESSED_OPACITY, radius, sizes, spacing } from '../theme/theme';
 import { themedStyles } from '../theme/useTheme';
-import { pressOnSpace } from '../ui/pressOnSpace';
 import { Text } from '../ui/Text';
 
 export type Choice<Value> = { value: Value; label: string };

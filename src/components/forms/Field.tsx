@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../accessibility/useAnnouncement';
 import { radius, sizes, spacing } from '../theme/theme';
 import { useTheme } from '../theme/useTheme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { useAnnouncement } from '../ui/useAnnouncement';
 
 type FieldProps = {
   label: string;

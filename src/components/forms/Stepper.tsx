@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
+import { useAnnouncement } from '../accessibility/useAnnouncement';
 import { PRESSED_OPACITY, radius, sizes, spacing, tones } from '../theme/theme';
 import { themedStyles } from '../theme/useTheme';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { useAnnouncement } from '../ui/useAnnouncement';
 import { Field } from './Field';
 
 type StepProps = { icon: IconName; label: string; disabled: boolean; onPress: () => void };

@@ -1,7 +1,7 @@
 import { Image, type ImageSource } from 'expo-image';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { watchConnection, watchForeground } from '../../utils/device/connectivity';
+import { watchConnection, watchForeground } from '../../utils/device/connection/connectivity';
 import type { Size } from '../../utils/photos/photoChecks';
 import { canPreviewPhoto, isKeptPdf, localPhotoUri, type PhotoId } from '../../utils/photos/photoFiles';
 import { useTheme } from '../theme/useTheme';

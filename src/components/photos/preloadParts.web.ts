@@ -1,4 +1,4 @@
-import { watchConnection } from '../../utils/device/watchConnection';
+import { watchConnection } from '../../utils/device/connection/watchConnection';
 import { loadDetector } from '../../utils/photos/videoFrames';
 import { loadGestureParts } from './gallery/useGestureParts.web';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { formatBarcode } from '../../utils/domain/barcode';
 import { formatDate } from '../../utils/domain/calendarDate';
-import { formatCents } from '../../utils/domain/money';
+import { formatCents } from '../../utils/domain/money/money';
+import { formatBarcode } from '../../utils/domain/products/barcode';
 import type { ClaimItem, Shelfie, Submission } from '../../utils/domain/schemas/submissions';
-import { countOf } from '../../utils/domain/wording';
+import { countOf } from '../../utils/domain/wording/wording';
 import { rewardOfUnits } from '../../utils/format/units';
 import { Group } from '../ui/Group';
 import { ProductPicture } from '../ui/ProductPicture';

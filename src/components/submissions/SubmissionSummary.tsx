@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatMoment } from '../../utils/device/deviceDate';
-import { formatCents } from '../../utils/domain/money';
+import { formatCents } from '../../utils/domain/money/money';
 import type { Submission } from '../../utils/domain/schemas/submissions';
 import { approvalNotice, retakeAdvice, sentences, unreadablePhotoIndex } from '../../utils/format/decisions';
 import { rejectReasonName } from '../../utils/format/rejectReasons';
 import { photosOf, sentAt } from '../../utils/format/submissions';
+import { Amount } from '../amounts/AmountRow';
+import { Banner } from '../feedback/Banner';
 import { spacing } from '../theme/theme';
-import { Amount } from '../ui/AmountRow';
-import { Banner } from '../ui/Banner';
 import { Group } from '../ui/Group';
 import { STATUSES, StatusBadge } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';

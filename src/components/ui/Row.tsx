@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
+import { pressOnSpace } from '../accessibility/pressOnSpace';
 import { insetFocusRing, sizes, spacing, type Tone } from '../theme/theme';
 import { type ColorName, themedStyles } from '../theme/useTheme';
 import { Icon, type IconName, IconTile } from './Icon';
-import { pressOnSpace } from './pressOnSpace';
 import { Text } from './Text';
 
 type RowProps = Pick<PressableProps, 'role' | 'aria-checked' | 'accessibilityLabel'> & {

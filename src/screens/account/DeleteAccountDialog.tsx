@@ -1,17 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Banner } from '../../components/feedback/Banner';
+import { Dialog } from '../../components/feedback/Dialog';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { Banner } from '../../components/ui/Banner';
-import { Dialog } from '../../components/ui/Dialog';
 import { useDeleteAccountMutation } from '../../store/api/accountApi';
 import { selectDraftRows } from '../../store/drafts/draftRows';
 import { useAppSelector } from '../../store/hooks';
-import { formatCents } from '../../utils/domain/money';
+import { formatCents } from '../../utils/domain/money/money';
+import {
+  deletionTerms,
+  type PayoutTerms,
+  withdrawalProblem,
+  withdrawalTerms,
+} from '../../utils/domain/money/withdrawal';
 import { deletionRequestSchema, type User } from '../../utils/domain/schemas/account';
 import type { Program } from '../../utils/domain/schemas/program';
-import { deletionTerms, type PayoutTerms, withdrawalProblem, withdrawalTerms } from '../../utils/domain/withdrawal';
-import { countOf } from '../../utils/domain/wording';
+import { countOf } from '../../utils/domain/wording/wording';
 import { describeAccount } from '../../utils/format/payoutAccount';
 import { describeChanges, type ShownTerms } from '../../utils/format/termsChanges';
 import { showFailure } from '../shared/failures';

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { Banner } from '../../components/feedback/Banner';
 import { radius } from '../../components/theme/theme';
 import { themedStyles } from '../../components/theme/useTheme';
-import { Banner } from '../../components/ui/Banner';
 import { Group, Section } from '../../components/ui/Group';
 import { Row } from '../../components/ui/Row';
 import { useSaveProfileMutation } from '../../store/api/accountApi';

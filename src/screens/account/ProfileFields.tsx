@@ -10,7 +10,7 @@ import { FactRow } from '../../components/ui/Row';
 import { useSaveProfileMutation } from '../../store/api/accountApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/sessionSlice';
-import { withReadableDomain } from '../../utils/domain/mailDomain';
+import { withReadableDomain } from '../../utils/domain/account/mailDomain';
 import { displayNameField } from '../../utils/domain/schemas/account';
 import { useSaveOutcome } from '../shared/useSaveOutcome';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Intro } from '../../components/ui/Intro';
-import { Screen } from '../../components/ui/Screen';
+import { Intro } from '../../components/layout/Intro';
+import { Screen } from '../../components/layout/Screen';
 import { SubmitButton } from '../shared/SubmitButton';
 import { ProfileFields, useProfileForm } from './ProfileFields';
 import { SignOutButton } from './SignOutButton';

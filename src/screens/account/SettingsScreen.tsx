@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { Banner } from '../../components/ui/Banner';
+import { Banner } from '../../components/feedback/Banner';
+import { Screen } from '../../components/layout/Screen';
 import { Group } from '../../components/ui/Group';
 import { ProgramLinks } from '../../components/ui/ProgramLinks';
 import { Row } from '../../components/ui/Row';
-import { Screen } from '../../components/ui/Screen';
 import { useGetMeQuery } from '../../store/api/accountApi';
 import { useGetProgramQuery } from '../../store/api/programApi';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { Screen } from '../../components/ui/Screen';
-import { ErrorState, LoadingState } from '../../components/ui/States';
+import { ErrorState, LoadingState } from '../../components/feedback/States';
+import { Screen } from '../../components/layout/Screen';
 import { useGetMeQuery } from '../../store/api/accountApi';
 import { useGetProgramQuery } from '../../store/api/programApi';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

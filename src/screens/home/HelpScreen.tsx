@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { ErrorState, LoadingState } from '../../components/feedback/States';
+import { Screen } from '../../components/layout/Screen';
 import { Group } from '../../components/ui/Group';
 import { ProgramLinks } from '../../components/ui/ProgramLinks';
 import { Row } from '../../components/ui/Row';
-import { Screen } from '../../components/ui/Screen';
-import { ErrorState, LoadingState } from '../../components/ui/States';
 import { useGetProgramQuery } from '../../store/api/programApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectProgram } from '../../store/programSlice';

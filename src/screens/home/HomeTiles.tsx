@@ -1,17 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsTextLarge } from '../../components/accessibility/useIsTextLarge';
 import { radius, spacing } from '../../components/theme/theme';
 import { themedStyles } from '../../components/theme/useTheme';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
-import { useIsTextLarge } from '../../components/ui/useIsTextLarge';
 import { useGetRescuedQuery } from '../../store/api/progressApi';
 import type { CalendarDate } from '../../utils/domain/calendarDate';
-import { formatCents } from '../../utils/domain/money';
+import { formatCents } from '../../utils/domain/money/money';
 import { daysLeft, programPhase } from '../../utils/domain/programWindow';
 import type { User } from '../../utils/domain/schemas/account';
 import type { Program } from '../../utils/domain/schemas/program';
-import { countOf } from '../../utils/domain/wording';
+import { countOf } from '../../utils/domain/wording/wording';
 import { qualifyingDates } from '../../utils/format/help';
 
 type TileProps = { label: string; value: string; detail: string; onPress: () => void };

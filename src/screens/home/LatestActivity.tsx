@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { LoadingState } from '../../components/feedback/States';
 import { ProductCredit } from '../../components/submissions/ProductCredit';
 import { Button } from '../../components/ui/Button';
 import { Group } from '../../components/ui/Group';
 import { Row } from '../../components/ui/Row';
-import { LoadingState } from '../../components/ui/States';
 import { selectLatest } from '../../store/account/latestSlice';
 import { notListedIn, selectDraftRows } from '../../store/drafts/draftRows';
 import { useAppSelector } from '../../store/hooks';
-import { formatCents } from '../../utils/domain/money';
+import { formatCents } from '../../utils/domain/money/money';
 import type { Program } from '../../utils/domain/schemas/program';
-import { countOf } from '../../utils/domain/wording';
+import { countOf } from '../../utils/domain/wording/wording';
 import { type Activity, ActivityRow, imageOf, useOpenActivity } from '../shared/ActivityRow';
 
 function HowItWorks({ program, action }: { program: Program; action: ReactElement }): ReactElement {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Banner, BannerAction } from '../../components/ui/Banner';
+import { Banner, BannerAction } from '../../components/feedback/Banner';
 import { type CalendarDate, formatDate } from '../../utils/domain/calendarDate';
 import { isClosing, lastDayToClaim, programPhase } from '../../utils/domain/programWindow';
 import type { Program } from '../../utils/domain/schemas/program';

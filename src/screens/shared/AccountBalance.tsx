@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Balance } from '../../components/ui/Balance';
+import { Balance } from '../../components/amounts/Balance';
 import { submissionsApi } from '../../store/api/submissionsApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectProgram } from '../../store/programSlice';

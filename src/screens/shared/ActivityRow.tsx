@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { AmountRow } from '../../components/ui/AmountRow';
+import { AmountRow } from '../../components/amounts/AmountRow';
 import { ProductPicture } from '../../components/ui/ProductPicture';
 import type { DraftRow } from '../../store/drafts/draftRows';
 import { deviceToday, formatDay } from '../../utils/device/deviceDate';
 import type { SubmissionRow } from '../../utils/domain/schemas/submissions';
-import { nounOf } from '../../utils/domain/submissionWording';
+import { nounOf } from '../../utils/domain/wording/submissionWording';
 import { productsOf } from '../../utils/format/submissions';
-import { useDraftFlow } from '../entry/useDraftFlow';
+import { useDraftFlow } from '../entry/draft/useDraftFlow';
 import type { RootNavigation } from '../routes';
 
 export type Activity = DraftRow | SubmissionRow;

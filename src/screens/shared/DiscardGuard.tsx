@@ -1,6 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { Dialog } from '../../components/ui/Dialog';
+import { Dialog } from '../../components/feedback/Dialog';
 import { hasCode } from './failures';
 
 /** Once a save is on its way, or has gone unanswered, leaving cannot take it back. */

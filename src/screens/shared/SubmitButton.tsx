@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
-import { Banner } from '../../components/ui/Banner';
+import { Banner } from '../../components/feedback/Banner';
 import { Button } from '../../components/ui/Button';
 
 type SubmitButtonProps<Values extends FieldValues, Output> = {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/ui/Banner';
+import { Banner } from '../../components/feedback/Banner';
 import { useAppSelector } from '../../store/hooks';
 import { selectProgram } from '../../store/programSlice';
 import { selectUser } from '../../store/session/sessionSlice';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { EmptyState, ErrorState, LoadingState } from '../../components/feedback/States';
+import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
-import { Screen } from '../../components/ui/Screen';
-import { EmptyState, ErrorState, LoadingState } from '../../components/ui/States';
 import { hasCode, messageOf } from './failures';
 
 type RecordQuery<Data> = { currentData?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown };

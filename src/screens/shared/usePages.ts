@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { Pages } from '../../components/ui/PagedList';
+import type { Pages } from '../../components/layout/PagedList';
 import type { Page } from '../../utils/domain/schemas/fields';
 import { messageOf } from './failures';
 import { useRefreshOnReturn } from './useRefreshOnReturn';

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { watchForeground } from '../../utils/device/connectivity';
+import { watchForeground } from '../../utils/device/connection/connectivity';
 import { deviceToday } from '../../utils/device/deviceDate';
 import type { CalendarDate } from '../../utils/domain/calendarDate';
 

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { Dialog } from '../../components/ui/Dialog';
-import { formatCents } from '../../utils/domain/money';
+import { Dialog } from '../../components/feedback/Dialog';
+import { formatCents } from '../../utils/domain/money/money';
 import type { Person } from '../../utils/domain/schemas/staff';
-import { nounOf } from '../../utils/domain/submissionWording';
+import { nounOf } from '../../utils/domain/wording/submissionWording';
 import { productsOf } from '../../utils/format/submissions';
 import type { QuestionProps } from './useQuestion';
 import { type Decided, useReopening } from './useReopening';

@@ -1,6 +1,6 @@
 import { type ComponentType, createElement, type ReactElement, useEffect, useState } from 'react';
-import { Screen } from '../../components/ui/Screen';
-import { ErrorState, LoadingState } from '../../components/ui/States';
+import { ErrorState, LoadingState } from '../../components/feedback/States';
+import { Screen } from '../../components/layout/Screen';
 import type { StaffScreens } from './onDemand';
 
 // A tab that was open during an upgrade asks for a file that the server has replaced.

@@ -1,5 +1,5 @@
 import type { Mark, Person } from '../../utils/domain/schemas/staff';
-import { countOf } from '../../utils/domain/wording';
+import { countOf } from '../../utils/domain/wording/wording';
 import { inWords } from '../../utils/format/codes';
 
 // Any other goes by its code, in words.

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/ui/Banner';
+import { Banner } from '../../components/feedback/Banner';
 import { Button } from '../../components/ui/Button';
 import { Group } from '../../components/ui/Group';
 import { Row } from '../../components/ui/Row';
 import { useGetSubmissionQuery } from '../../store/api/submissionsApi';
-import { startCorrection } from '../../store/drafts/correctionActions';
+import { startCorrection } from '../../store/drafts/corrections/correctionActions';
 import { isInOutbox } from '../../store/drafts/delivery';
 import type { Draft } from '../../store/drafts/draft';
 import { unsentNotice } from '../../store/drafts/draftRows';
 import { useAppDispatch } from '../../store/hooks';
 import type { Submission } from '../../utils/domain/schemas/submissions';
-import { nounOf } from '../../utils/domain/submissionWording';
+import { nounOf } from '../../utils/domain/wording/submissionWording';
 import { rejectReasonName } from '../../utils/format/rejectReasons';
-import { useDraftFlow } from '../entry/useDraftFlow';
+import { useDraftFlow } from '../entry/draft/useDraftFlow';
 import type { RootNavigation } from '../routes';
 
 /** What stands while this device holds changes to the submission on show. */

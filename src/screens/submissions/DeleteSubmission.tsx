@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { Dialog } from '../../components/feedback/Dialog';
 import { Button } from '../../components/ui/Button';
-import { Dialog } from '../../components/ui/Dialog';
 import { useDeleteSubmissionMutation } from '../../store/api/submissionsApi';
 import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
-import { formatCents } from '../../utils/domain/money';
+import { formatCents } from '../../utils/domain/money/money';
 import type { Submission } from '../../utils/domain/schemas/submissions';
-import { nounOf } from '../../utils/domain/submissionWording';
+import { nounOf } from '../../utils/domain/wording/submissionWording';
 import { KIND_NAMES } from '../../utils/format/submissions';
 import { hasCode, messageOf } from '../shared/failures';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Banner, BannerAction } from '../../components/ui/Banner';
+import { Banner, BannerAction } from '../../components/feedback/Banner';
 import { useGetPayoutsInfiniteQuery } from '../../store/api/payoutsApi';
-import { formatCents } from '../../utils/domain/money';
+import { formatCents } from '../../utils/domain/money/money';
 import type { User } from '../../utils/domain/schemas/account';
 import type { Payout } from '../../utils/domain/schemas/payouts';
 

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { z } from 'zod';
-import { Celebration } from '../../components/ui/Celebration';
-import { readRecord, writeRecord } from '../../utils/device/deviceStorage';
-import { formatCents } from '../../utils/domain/money';
+import { Celebration } from '../../components/feedback/Celebration';
+import { readRecord, writeRecord } from '../../utils/device/storage/deviceStorage';
+import { formatCents } from '../../utils/domain/money/money';
 import type { Payout } from '../../utils/domain/schemas/payouts';
 import { describeAccount } from '../../utils/format/payoutAccount';
 

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { Banner } from '../../components/ui/Banner';
+import { Banner } from '../../components/feedback/Banner';
+import { Dialog } from '../../components/feedback/Dialog';
 import { Button } from '../../components/ui/Button';
-import { Dialog } from '../../components/ui/Dialog';
-import { formatCents } from '../../utils/domain/money';
+import { formatCents } from '../../utils/domain/money/money';
+import { withdrawalProblem, withdrawalTerms } from '../../utils/domain/money/withdrawal';
 import type { User } from '../../utils/domain/schemas/account';
 import type { Payout } from '../../utils/domain/schemas/payouts';
 import type { Program } from '../../utils/domain/schemas/program';
-import { withdrawalProblem, withdrawalTerms } from '../../utils/domain/withdrawal';
 import { describeAccount } from '../../utils/format/payoutAccount';
 import { useToday } from '../shared/useToday';
 import { useWithdrawal } from './useWithdrawal';

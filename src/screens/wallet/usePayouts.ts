@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import type { Pages } from '../../components/ui/PagedList';
+import type { Pages } from '../../components/layout/PagedList';
 import { useGetMeQuery } from '../../store/api/accountApi';
 import { useGetPayoutsInfiniteQuery } from '../../store/api/payoutsApi';
 import type { Payout } from '../../utils/domain/schemas/payouts';

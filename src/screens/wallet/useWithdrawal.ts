@@ -4,7 +4,7 @@ import { useWithdrawMutation } from '../../store/api/payoutsApi';
 import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 import { newId } from '../../utils/device/newId';
-import { formatCents } from '../../utils/domain/money';
+import { formatCents } from '../../utils/domain/money/money';
 import type { User } from '../../utils/domain/schemas/account';
 import type { Payout, PayoutAccount } from '../../utils/domain/schemas/payouts';
 import { describeChanges } from '../../utils/format/termsChanges';

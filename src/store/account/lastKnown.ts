@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { readRecord, removeRecord, writeRecord } from '../../utils/device/deviceStorage';
-import { textKeys } from '../../utils/device/textStorage';
+import { readRecord, removeRecord, writeRecord } from '../../utils/device/storage/deviceStorage';
+import { textKeys } from '../../utils/device/storage/textStorage';
 import { type User, userSchema } from '../../utils/domain/schemas/account';
 import { type Program, programSchema } from '../../utils/domain/schemas/program';
 import {

@@ -1,6 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { type Lookup, lookUpProduct } from '../../utils/device/productLookup';
-import type { Gtin } from '../../utils/domain/barcode';
+import type { Gtin } from '../../utils/domain/products/barcode';
 import type { Page } from '../../utils/domain/schemas/fields';
 import type { Home } from '../../utils/domain/schemas/home';
 import type { Claim, ListedStatus, Submission, SubmissionRow } from '../../utils/domain/schemas/submissions';

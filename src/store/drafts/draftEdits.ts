@@ -1,6 +1,6 @@
 import { LIMITS } from '../../utils/domain/limits';
-import { centsToDecimal } from '../../utils/domain/money';
-import { tillCodeOf } from '../../utils/domain/productCode';
+import { centsToDecimal } from '../../utils/domain/money/money';
+import { tillCodeOf } from '../../utils/domain/products/productCode';
 import type { PhotoId } from '../../utils/photos/photoFiles';
 import type { ScannedCode } from '../../utils/photos/scannedCodes';
 import { type Draft, type DraftItem, type DraftPhoto, itemOf, type Original } from './draft';

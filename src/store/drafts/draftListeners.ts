@@ -3,10 +3,10 @@ import { toFailure } from '../api/failure';
 import { submissionsApi } from '../api/submissionsApi';
 import { isSessionChange } from '../rootReducer';
 import type { StartListening } from '../types';
-import { noteOriginal, noteOriginalGone } from './correctionActions';
+import { noteOriginal, noteOriginalGone } from './corrections/correctionActions';
 import { draftsLoaded, submissionDeleted } from './draftsSlice';
-import { readNextPhoto } from './readings';
-import { readingsRenewed } from './readingsSlice';
+import { readNextPhoto } from './readings/readings';
+import { readingsRenewed } from './readings/readingsSlice';
 
 export function listenToDrafts(startListening: StartListening): void {
   // Drafts that leave memory with their account, or arrive from the device, are not changes to store.

@@ -3,7 +3,7 @@ import {
   type SubmissionPhoto,
   submissionPhotos,
   type WithPhotos,
-} from '../../utils/domain/submissionPhotos';
+} from '../../utils/domain/submissions/submissionPhotos';
 import type { Draft, DraftPhoto } from './draft';
 
 /** What the entry screens call each photo. */

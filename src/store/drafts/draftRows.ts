@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { storeKey } from '../../utils/domain/storeName';
-import { nounOf } from '../../utils/domain/submissionWording';
+import { storeKey } from '../../utils/domain/submissions/storeName';
+import { nounOf } from '../../utils/domain/wording/submissionWording';
 import { selectLatest } from '../account/latestSlice';
 import { selectProgram } from '../programSlice';
 import type { RootState } from '../rootReducer';

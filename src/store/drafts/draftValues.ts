@@ -1,10 +1,10 @@
-import { formatBarcode, type Gtin } from '../../utils/domain/barcode';
-import { checkEligibility, type Eligibility } from '../../utils/domain/eligibility';
-import { matchingLine } from '../../utils/domain/lineMatching';
-import { centsToDecimal, parsePrice } from '../../utils/domain/money';
-import { parseProductCode } from '../../utils/domain/productCode';
-import { claimRewardCents } from '../../utils/domain/rewards';
+import { centsToDecimal, parsePrice } from '../../utils/domain/money/money';
+import { claimRewardCents } from '../../utils/domain/money/rewards';
+import { formatBarcode, type Gtin } from '../../utils/domain/products/barcode';
+import { parseProductCode } from '../../utils/domain/products/productCode';
 import type { ProgramTerms } from '../../utils/domain/schemas/program';
+import { checkEligibility, type Eligibility } from '../../utils/domain/submissions/eligibility';
+import { matchingLine } from '../../utils/domain/submissions/lineMatching';
 import type { Draft, DraftItem } from './draft';
 import { photoOf } from './draftPhotos';
 

@@ -2,7 +2,7 @@ import { newId } from '../../utils/device/newId';
 import { syncTimeZone } from '../account/accountActions';
 import { saveDraftsAgain } from '../drafts/draftActions';
 import { draftRemoved, draftSubmitted } from '../drafts/draftsSlice';
-import { draftOpened, readingsRenewed } from '../drafts/readingsSlice';
+import { draftOpened, readingsRenewed } from '../drafts/readings/readingsSlice';
 import { toastDismissed } from '../toastSlice';
 import type { AppThunk, Recall } from '../types';
 import { arrivalShown } from './outboxSlice';

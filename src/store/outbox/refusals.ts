@@ -1,7 +1,7 @@
 import { addDays, type CalendarDate, formatDate } from '../../utils/domain/calendarDate';
 import type { ProgramTerms } from '../../utils/domain/schemas/program';
-import { purchaseDateProblem, shelfieProblems } from '../../utils/domain/submissionRules';
-import { nounOf } from '../../utils/domain/submissionWording';
+import { purchaseDateProblem, shelfieProblems } from '../../utils/domain/submissions/submissionRules';
+import { nounOf } from '../../utils/domain/wording/submissionWording';
 import { ofItem } from '../../utils/format/submissions';
 import type { PhotoId } from '../../utils/photos/photoFiles';
 import type { Failure } from '../api/failure';

@@ -1,5 +1,5 @@
 import type { ClaimRequest, ShelfieRequest, Submission } from '../../utils/domain/schemas/submissions';
-import type { PhotoRole } from '../../utils/domain/submissionPhotos';
+import type { PhotoRole } from '../../utils/domain/submissions/submissionPhotos';
 import { type Result, UNREACHABLE } from '../api/failure';
 import type { SessionClient } from '../api/http';
 import { SUBMISSION_ROUTES } from '../api/submissionsApi';

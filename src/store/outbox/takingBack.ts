@@ -2,7 +2,7 @@ import type { Submission } from '../../utils/domain/schemas/submissions';
 import type { Result } from '../api/failure';
 import { type SessionClient, sessionClient } from '../api/http';
 import { submissionUrl } from '../api/submissionsApi';
-import { originalOf } from '../drafts/correctionDraft';
+import { originalOf } from '../drafts/corrections/correctionDraft';
 import { isInOutbox } from '../drafts/delivery';
 import type { Draft } from '../drafts/draft';
 import { originalChanged } from '../drafts/draftsSlice';

@@ -1,4 +1,4 @@
-import { changeTokensToRevoke, loadTokensToRevoke } from '../../utils/device/sessionToken';
+import { changeTokensToRevoke, loadTokensToRevoke } from '../../utils/device/storage/sessionToken';
 import { callServer } from '../api/http';
 
 // A token that was signed out stays where tokens are kept until the server has revoked it, and is sent for nothing else.

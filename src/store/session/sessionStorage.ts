@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { readRecord, removeRecord, writeRecord } from '../../utils/device/deviceStorage';
-import { clearToken, loadToken, saveToken } from '../../utils/device/sessionToken';
+import { readRecord, removeRecord, writeRecord } from '../../utils/device/storage/deviceStorage';
+import { clearToken, loadToken, saveToken } from '../../utils/device/storage/sessionToken';
 import { forgetAccountsExcept } from '../account/lastKnown';
 
 const AWAITED_CODE_KEY = 'awaitedCode';

@@ -77,7 +77,7 @@ vi.mock('../../utils/photos/photoFiles', () => ({
   },
 }));
 
-vi.mock('../../utils/device/sessionToken', () => ({
+vi.mock('../../utils/device/storage/sessionToken', () => ({
   loadToken: async () => device.token,
   saveToken: async (token) => void Object.assign(device, { token }),
   clearToken: async () => void Object.assign(device, { token: null }),
@@ -85,7 +85,7 @@ vi.mock('../../utils/device/sessionToken', () => ({
   changeTokensToRevoke: async (change) => void Object.assign(device, { tokensToRevoke: change(device.tokensToRevoke) }),
 }));
 
-vi.mock('../../utils/device/connectivity', () => ({
+vi.mock('../../utils/device/connection/connectivity', () => ({
   watchConnection(listener) {
     listener(device.isOnline);
     return subscribe(device.onConnection, listener);

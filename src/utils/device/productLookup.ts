@@ -1,9 +1,9 @@
 import axios from 'axios';
 import { z } from 'zod';
 import appConfig from '../../../app.json';
-import { formatBarcode, type Gtin } from '../domain/barcode';
 import { LIMITS } from '../domain/limits';
-import { trustedImageUrl } from '../domain/productImage';
+import { formatBarcode, type Gtin } from '../domain/products/barcode';
+import { trustedImageUrl } from '../domain/products/productImage';
 import { tidyLine } from '../domain/typedText';
 import { APP_CONTACT, PRODUCT_API_URL } from './settings';
 

@@ -1,9 +1,9 @@
 import { formatDate } from '../domain/calendarDate';
-import type { Correction } from '../domain/corrections';
 import { LIMITS } from '../domain/limits';
-import { formatCents } from '../domain/money';
+import { formatCents } from '../domain/money/money';
 import type { Submission } from '../domain/schemas/submissions';
-import { nounOf } from '../domain/submissionWording';
+import type { Correction } from '../domain/submissions/corrections';
+import { nounOf } from '../domain/wording/submissionWording';
 import { photosOf } from './submissions';
 
 export type Notice = { title: string; message: string };

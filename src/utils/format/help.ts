@@ -1,10 +1,10 @@
 import { addDays, type CalendarDate, formatDate } from '../domain/calendarDate';
 import { LIMITS } from '../domain/limits';
-import { formatCents } from '../domain/money';
+import { formatCents } from '../domain/money/money';
+import { itemRewardCents } from '../domain/money/rewards';
 import { lastDayToClaim, programPhase } from '../domain/programWindow';
-import { itemRewardCents } from '../domain/rewards';
 import type { ProgramTerms } from '../domain/schemas/program';
-import { countOf } from '../domain/wording';
+import { countOf } from '../domain/wording/wording';
 
 type Topic = { title: string; points: [point: string, detail: string][] };
 

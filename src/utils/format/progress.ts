@@ -1,5 +1,5 @@
 import type { UsualWaits } from '../domain/schemas/progress';
-import { countOf } from '../domain/wording';
+import { countOf } from '../domain/wording/wording';
 
 /** Loosely, since half of all waits are longer than their median. */
 function roughly(minutes: number): string {

@@ -1,5 +1,5 @@
 import type { Submission } from '../domain/schemas/submissions';
-import { type PhotoRole, submissionPhotos } from '../domain/submissionPhotos';
+import { type PhotoRole, submissionPhotos } from '../domain/submissions/submissionPhotos';
 
 export const KIND_NAMES: Record<Submission['kind'], string> = { claim: 'Claim', shelfie: 'Shelfie' };
 

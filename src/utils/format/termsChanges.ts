@@ -1,4 +1,4 @@
-import { formatCents } from '../domain/money';
+import { formatCents } from '../domain/money/money';
 
 export type ShownTerms = {
   availableCents: number;

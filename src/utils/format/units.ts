@@ -1,4 +1,4 @@
-import { formatCents } from '../domain/money';
+import { formatCents } from '../domain/money/money';
 
 /** "3 × $0.26 = $0.78". Each unit earns by itself, so the sum divides evenly. */
 export function rewardOfUnits(totalCents: number, quantity: number): string {

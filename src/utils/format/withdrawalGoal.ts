@@ -1,9 +1,9 @@
 import { addDays, type CalendarDate, formatDate } from '../domain/calendarDate';
-import { formatCents } from '../domain/money';
+import { formatCents } from '../domain/money/money';
+import { reachesMinimum, withdrawalTerms } from '../domain/money/withdrawal';
 import { lastDayToClaim, programPhase } from '../domain/programWindow';
 import type { User } from '../domain/schemas/account';
 import type { ProgramTerms } from '../domain/schemas/program';
-import { reachesMinimum, withdrawalTerms } from '../domain/withdrawal';
 
 type Standing = { user: User; program: ProgramTerms; today: CalendarDate; isBudgetSpent: boolean };
 

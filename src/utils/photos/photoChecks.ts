@@ -7,7 +7,7 @@ import {
   isPdfCutShort,
   type PhotoFormat,
   photoFormatOf,
-} from '../domain/photoFormats';
+} from '../domain/submissions/photoFormats';
 
 export type Size = { width: number; height: number };
 

@@ -1,6 +1,6 @@
 import { newId } from '../device/newId';
 import { LIMITS } from '../domain/limits';
-import { NOT_A_PHOTO_MESSAGE } from '../domain/photoFormats';
+import { NOT_A_PHOTO_MESSAGE } from '../domain/submissions/photoFormats';
 import { PhotoRefusal, type PickedFile } from './photoChecks';
 import type { PhotoKind } from './photoShrinking';
 import {

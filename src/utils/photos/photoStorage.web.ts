@@ -1,6 +1,6 @@
 import { del, get, keys, set } from 'idb-keyval';
-import { createDurableStore } from '../device/durableStore';
-import { photoFormatOf } from '../domain/photoFormats';
+import { createDurableStore } from '../device/storage/durableStore';
+import { photoFormatOf } from '../domain/submissions/photoFormats';
 import { heicSize } from './heicSize';
 import { type PickedFile, requireAcceptedSize, requireSendablePdf, requireWhole } from './photoChecks';
 import { encodeWithinAllowance, type PhotoKind, shrunkSize } from './photoShrinking';

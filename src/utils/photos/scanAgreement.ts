@@ -1,5 +1,5 @@
 import type { Parsed } from '../domain/parsed';
-import { tillCodeOf } from '../domain/productCode';
+import { tillCodeOf } from '../domain/products/productCode';
 import { type Found, meaningOf, type ScannedCode } from './scannedCodes';
 
 export type ScanListener = {

@@ -1,8 +1,8 @@
-import { COUPON_MESSAGE, formatBarcode, parseBarcode, type Symbology } from '../domain/barcode';
 import type { CalendarDate } from '../domain/calendarDate';
-import { parseGs1 } from '../domain/gs1';
 import { accepted, type Parsed, refused } from '../domain/parsed';
-import { isGs1Coupon, tillCodeOf } from '../domain/productCode';
+import { COUPON_MESSAGE, formatBarcode, parseBarcode, type Symbology } from '../domain/products/barcode';
+import { parseGs1 } from '../domain/products/gs1';
+import { isGs1Coupon, tillCodeOf } from '../domain/products/productCode';
 
 /** `barcode` is what the shopper would type: a product's digits, or a produce or markdown code. */
 export type ScannedCode = { barcode: string; bestByDate: CalendarDate | null };

@@ -1,4 +1,4 @@
-import { allowsPasskeys } from '../../../../src/utils/domain/passkeyOrigin';
+import { allowsPasskeys } from '../../../../src/utils/domain/account/passkeyOrigin';
 import type { PasskeySupport } from '../../../../src/utils/domain/schemas/passkeys';
 import type { Context } from '../../../platform/context';
 import { ApiError } from '../../../platform/http/apiError';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { User } from '../../../../src/utils/domain/schemas/account';
-import { countOf } from '../../../../src/utils/domain/wording';
+import { countOf } from '../../../../src/utils/domain/wording/wording';
 import type { Context } from '../../../platform/context';
 import { prepared } from '../../../platform/database/prepared';
 import type { Db } from '../../../platform/database/tables';

@@ -1,4 +1,4 @@
-import { formatCents } from '../../../../src/utils/domain/money';
+import { formatCents } from '../../../../src/utils/domain/money/money';
 import type { Db, Row } from '../../../platform/database/tables';
 import type { Timestamp } from '../../../platform/time';
 import { accountsOfPerson, personLinksOf } from '../../accounts/links/person';

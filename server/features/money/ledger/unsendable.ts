@@ -1,6 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 import { dateInZone } from '../../../../src/utils/domain/calendarDate';
-import { haveClaimsClosed } from '../../../../src/utils/domain/withdrawal';
+import { haveClaimsClosed } from '../../../../src/utils/domain/money/withdrawal';
 import type { Db } from '../../../platform/database/tables';
 import type { PayoutRefusal } from '../../../platform/database/tables/money';
 

@@ -1,8 +1,8 @@
 import { dateInZone } from '../../../../src/utils/domain/calendarDate';
-import { formatCents } from '../../../../src/utils/domain/money';
+import { formatCents } from '../../../../src/utils/domain/money/money';
+import { type PayoutTerms, withdrawalProblem, withdrawalTerms } from '../../../../src/utils/domain/money/withdrawal';
 import type { Payout, PayoutRequest } from '../../../../src/utils/domain/schemas/payouts';
 import type { ProgramTerms } from '../../../../src/utils/domain/schemas/program';
-import { type PayoutTerms, withdrawalProblem, withdrawalTerms } from '../../../../src/utils/domain/withdrawal';
 import type { Context } from '../../../platform/context';
 import type { Row, Trx } from '../../../platform/database/tables';
 import { ApiError, notFound, signedOut } from '../../../platform/http/apiError';

@@ -1,4 +1,4 @@
-import { formatCents } from '../../../../src/utils/domain/money';
+import { formatCents } from '../../../../src/utils/domain/money/money';
 import type { Db } from '../../../platform/database/tables';
 import type { Transfer } from '../../../platform/services/airwallex/transfers';
 import { DAY_MS, shifted, type Timestamp } from '../../../platform/time';

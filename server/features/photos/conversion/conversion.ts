@@ -1,6 +1,11 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import { HEADER_BYTES, isPdf, type PhotoFormat, photoFormatOf } from '../../../../src/utils/domain/photoFormats';
+import {
+  HEADER_BYTES,
+  isPdf,
+  type PhotoFormat,
+  photoFormatOf,
+} from '../../../../src/utils/domain/submissions/photoFormats';
 
 const STORED_PIXELS = 4_000_000;
 /** The most that the receipt reader takes. */

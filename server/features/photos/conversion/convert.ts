@@ -6,7 +6,7 @@ import {
   DAMAGED_PHOTO_MESSAGE,
   NOT_A_PHOTO_MESSAGE,
   type PhotoFormat,
-} from '../../../../src/utils/domain/photoFormats';
+} from '../../../../src/utils/domain/submissions/photoFormats';
 import { type Conversion, formatOfFile, type Size, storedLongSide } from './conversion';
 import { openHeic } from './heic';
 import { drawPdf } from './pdf';

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import type { heif_image_handle as Handle } from 'libheif-js/libheif-wasm/libheif';
 import sharp, { type Sharp } from 'sharp';
-import { isHeicCutShort } from '../../../../src/utils/domain/photoFormats';
+import { isHeicCutShort } from '../../../../src/utils/domain/submissions/photoFormats';
 
 type Plane = { width: number; height: number; stride: number; data: Uint8Array };
 

@@ -1,7 +1,7 @@
 import type { PDFiumDocument } from '@hyzyla/pdfium';
 import sharp, { type OverlayOptions, type Sharp } from 'sharp';
 import { LIMITS, photoSizeProblem } from '../../../../src/utils/domain/limits';
-import { DAMAGED_PDF_MESSAGE, isPdfCutShort } from '../../../../src/utils/domain/photoFormats';
+import { DAMAGED_PDF_MESSAGE, isPdfCutShort } from '../../../../src/utils/domain/submissions/photoFormats';
 import { type Refusal, type Size, storedLongSide } from './conversion';
 import { type Area, inkedBands } from './inkedBands';
 

@@ -1,4 +1,4 @@
-import { storeKey } from '../../../../src/utils/domain/storeName';
+import { storeKey } from '../../../../src/utils/domain/submissions/storeName';
 import { sha256 } from '../../../platform/hash';
 import type { ReceiptFindings } from '../findings';
 import { printedNumbers } from './printedNumbers';

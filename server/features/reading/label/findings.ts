@@ -1,5 +1,5 @@
-import type { Gtin } from '../../../../src/utils/domain/barcode';
 import type { CalendarDate } from '../../../../src/utils/domain/calendarDate';
+import type { Gtin } from '../../../../src/utils/domain/products/barcode';
 import type { Found, Region } from '../findings';
 
 /** A pack may leave out the year or the day. */

@@ -1,6 +1,6 @@
 import type { Approval, Revised } from '../../../../src/utils/domain/schemas/review';
 import type { Claim } from '../../../../src/utils/domain/schemas/submissions';
-import { receiptKeys } from '../../../../src/utils/domain/submissionPhotos';
+import { receiptKeys } from '../../../../src/utils/domain/submissions/submissionPhotos';
 import type { Trx } from '../../../platform/database/tables';
 import { ApiError } from '../../../platform/http/apiError';
 import { stageJobs, URGENT_TURN } from '../../../platform/jobs/jobs';

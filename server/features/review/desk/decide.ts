@@ -1,8 +1,8 @@
-import { formatCents } from '../../../../src/utils/domain/money';
-import { maxRewardCents, unitCount } from '../../../../src/utils/domain/rewards';
+import { formatCents } from '../../../../src/utils/domain/money/money';
+import { maxRewardCents, unitCount } from '../../../../src/utils/domain/money/rewards';
 import type { Approval, Rejection, Revised } from '../../../../src/utils/domain/schemas/review';
-import { submissionPhotos } from '../../../../src/utils/domain/submissionPhotos';
-import { countOf } from '../../../../src/utils/domain/wording';
+import { submissionPhotos } from '../../../../src/utils/domain/submissions/submissionPhotos';
+import { countOf } from '../../../../src/utils/domain/wording/wording';
 import type { Context } from '../../../platform/context';
 import type { Row } from '../../../platform/database/tables';
 import { fieldError } from '../../../platform/http/apiError';

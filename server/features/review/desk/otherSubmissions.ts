@@ -1,6 +1,6 @@
 import type { Warning } from '../../../../src/utils/domain/schemas/review';
 import type { Submission } from '../../../../src/utils/domain/schemas/submissions';
-import { submissionPhotos } from '../../../../src/utils/domain/submissionPhotos';
+import { submissionPhotos } from '../../../../src/utils/domain/submissions/submissionPhotos';
 import type { Db } from '../../../platform/database/tables';
 import type { Timestamp } from '../../../platform/time';
 import { findUserNames } from '../../accounts/staff/userNames';

@@ -1,6 +1,6 @@
-import { formatCents } from '../../../../src/utils/domain/money';
+import { formatCents } from '../../../../src/utils/domain/money/money';
 import type { Reopening, Revised } from '../../../../src/utils/domain/schemas/review';
-import { fateOf, nounOf } from '../../../../src/utils/domain/submissionWording';
+import { fateOf, nounOf } from '../../../../src/utils/domain/wording/submissionWording';
 import type { Context } from '../../../platform/context';
 import { isUniqueViolation } from '../../../platform/database/dialects';
 import type { Row, Trx } from '../../../platform/database/tables';

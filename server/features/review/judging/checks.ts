@@ -1,11 +1,11 @@
-import { formatBarcode, type Gtin } from '../../../../src/utils/domain/barcode';
 import { addDays, type CalendarDate, formatDate } from '../../../../src/utils/domain/calendarDate';
-import { formatCents } from '../../../../src/utils/domain/money';
-import { unitCount } from '../../../../src/utils/domain/rewards';
+import { formatCents } from '../../../../src/utils/domain/money/money';
+import { unitCount } from '../../../../src/utils/domain/money/rewards';
+import { formatBarcode, type Gtin } from '../../../../src/utils/domain/products/barcode';
 import type { Check } from '../../../../src/utils/domain/schemas/review';
 import type { Claim, ClaimItem, Shelfie } from '../../../../src/utils/domain/schemas/submissions';
-import { isSameStore } from '../../../../src/utils/domain/storeName';
-import { receiptKeys } from '../../../../src/utils/domain/submissionPhotos';
+import { isSameStore } from '../../../../src/utils/domain/submissions/storeName';
+import { receiptKeys } from '../../../../src/utils/domain/submissions/submissionPhotos';
 import type { Region } from '../../reading/findings';
 import { chooseBestBy } from '../../reading/label/date/chooseBestBy';
 import { type Placed, type PlacedReceipt, placedReceipt } from '../../reading/receiptReading';

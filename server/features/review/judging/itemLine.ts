@@ -1,6 +1,6 @@
-import { matchingLine } from '../../../../src/utils/domain/lineMatching';
-import { unitCount } from '../../../../src/utils/domain/rewards';
+import { unitCount } from '../../../../src/utils/domain/money/rewards';
 import type { ClaimItem } from '../../../../src/utils/domain/schemas/submissions';
+import { matchingLine } from '../../../../src/utils/domain/submissions/lineMatching';
 import type { Placed, PlacedLine, PlacedReceipt } from '../../reading/receiptReading';
 
 /** Sales tax and deposits are seldom more than this share of a total. */

@@ -1,7 +1,7 @@
 import type { Warning } from '../../../../src/utils/domain/schemas/review';
 import type { Submission } from '../../../../src/utils/domain/schemas/submissions';
-import { submissionPhotos } from '../../../../src/utils/domain/submissionPhotos';
-import { countOf } from '../../../../src/utils/domain/wording';
+import { submissionPhotos } from '../../../../src/utils/domain/submissions/submissionPhotos';
+import { countOf } from '../../../../src/utils/domain/wording/wording';
 import type { Db } from '../../../platform/database/tables';
 import { linkedAccounts, whatIsShared } from '../../accounts/links/links';
 import { readUser } from '../../accounts/users';

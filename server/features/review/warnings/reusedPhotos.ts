@@ -1,5 +1,5 @@
 import type { Warning } from '../../../../src/utils/domain/schemas/review';
-import { submissionPhotos } from '../../../../src/utils/domain/submissionPhotos';
+import { submissionPhotos } from '../../../../src/utils/domain/submissions/submissionPhotos';
 import type { Db } from '../../../platform/database/tables';
 import { isOnePicture } from '../../reading/fingerprint/paper';
 import { findFlooded, findPictureUsers, findRepeatedKeys } from '../../submissions/duplicates/pictureUsers';

@@ -1,6 +1,6 @@
 import type { Warning } from '../../../../src/utils/domain/schemas/review';
 import type { Claim } from '../../../../src/utils/domain/schemas/submissions';
-import { isSameStore } from '../../../../src/utils/domain/storeName';
+import { isSameStore } from '../../../../src/utils/domain/submissions/storeName';
 import type { Db } from '../../../platform/database/tables';
 import { printedPurchases } from '../../reading/fingerprint/paper';
 import { receiptFields } from '../../reading/receiptReading';

@@ -1,4 +1,4 @@
-import { formatCents } from '../../../../src/utils/domain/money';
+import { formatCents } from '../../../../src/utils/domain/money/money';
 import type { Check, Warning } from '../../../../src/utils/domain/schemas/review';
 import type { Submission } from '../../../../src/utils/domain/schemas/submissions';
 import type { Db } from '../../../platform/database/tables';

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { submissionPhotos } from '../../../../src/utils/domain/submissionPhotos';
+import { submissionPhotos } from '../../../../src/utils/domain/submissions/submissionPhotos';
 import type { Context } from '../../../platform/context';
 import { prepared } from '../../../platform/database/prepared';
 import type { Db } from '../../../platform/database/tables';

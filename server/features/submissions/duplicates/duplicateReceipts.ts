@@ -1,5 +1,5 @@
 import type { CheckedClaim, Claim } from '../../../../src/utils/domain/schemas/submissions';
-import { storeKey } from '../../../../src/utils/domain/storeName';
+import { storeKey } from '../../../../src/utils/domain/submissions/storeName';
 import type { Context } from '../../../platform/context';
 import { inOneTrip } from '../../../platform/database/prepared';
 import type { Trx } from '../../../platform/database/tables';

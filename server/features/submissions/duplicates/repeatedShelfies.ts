@@ -1,6 +1,6 @@
 import type { Expression, SqlBool } from 'kysely';
-import { productKey } from '../../../../src/utils/domain/barcode';
-import { storeKey } from '../../../../src/utils/domain/storeName';
+import { productKey } from '../../../../src/utils/domain/products/barcode';
+import { storeKey } from '../../../../src/utils/domain/submissions/storeName';
 import type { Trx } from '../../../platform/database/tables';
 import { isStanding } from '../storedSubmissions';
 

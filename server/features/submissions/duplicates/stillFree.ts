@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { addDays } from '../../../../src/utils/domain/calendarDate';
 import type { Claim } from '../../../../src/utils/domain/schemas/submissions';
-import { receiptKeys } from '../../../../src/utils/domain/submissionPhotos';
+import { receiptKeys } from '../../../../src/utils/domain/submissions/submissionPhotos';
 import type { Trx } from '../../../platform/database/tables';
 import { ApiError } from '../../../platform/http/apiError';
 import { findReadReceipt } from '../../reading/stored/storedReceipts';

@@ -1,4 +1,4 @@
-import { submissionPhotos } from '../../../../src/utils/domain/submissionPhotos';
+import { submissionPhotos } from '../../../../src/utils/domain/submissions/submissionPhotos';
 import type { Context } from '../../../platform/context';
 import { isUniqueViolation } from '../../../platform/database/dialects';
 import type { Db, Row } from '../../../platform/database/tables';

@@ -7,7 +7,7 @@ import {
   receiptReadingSchema,
   receiptRequestSchema,
 } from '../../../../src/utils/domain/schemas/photos';
-import { receiptKeys } from '../../../../src/utils/domain/submissionPhotos';
+import { receiptKeys } from '../../../../src/utils/domain/submissions/submissionPhotos';
 import type { Context } from '../../../platform/context';
 import type { Api } from '../../../platform/http/api';
 import { type NewJob, stageJobs } from '../../../platform/jobs/jobs';

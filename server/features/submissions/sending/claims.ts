@@ -1,8 +1,8 @@
 import { daysBetween } from '../../../../src/utils/domain/calendarDate';
-import { itemRewardCents } from '../../../../src/utils/domain/rewards';
+import { itemRewardCents } from '../../../../src/utils/domain/money/rewards';
 import type { CheckedClaim, Submission } from '../../../../src/utils/domain/schemas/submissions';
-import { receiptKeys, submissionPhotos } from '../../../../src/utils/domain/submissionPhotos';
-import { claimProblems } from '../../../../src/utils/domain/submissionRules';
+import { receiptKeys, submissionPhotos } from '../../../../src/utils/domain/submissions/submissionPhotos';
+import { claimProblems } from '../../../../src/utils/domain/submissions/submissionRules';
 import type { Context } from '../../../platform/context';
 import type { Caller } from '../../accounts/signIn/sessions';
 import { type RetainedPhoto, requireRetained } from '../../photos/uses';

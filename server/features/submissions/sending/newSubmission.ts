@@ -1,6 +1,6 @@
 import { LIMITS } from '../../../../src/utils/domain/limits';
 import type { Submission } from '../../../../src/utils/domain/schemas/submissions';
-import { storeKey } from '../../../../src/utils/domain/storeName';
+import { storeKey } from '../../../../src/utils/domain/submissions/storeName';
 import { inOneTrip, prepared } from '../../../platform/database/prepared';
 import type { Row, Trx } from '../../../platform/database/tables';
 import type { UserDay } from '../../accounts/usage/userDay';

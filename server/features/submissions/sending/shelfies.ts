@@ -1,8 +1,8 @@
 import { daysBetween } from '../../../../src/utils/domain/calendarDate';
 import { LIMITS } from '../../../../src/utils/domain/limits';
 import type { CheckedShelfie, Submission } from '../../../../src/utils/domain/schemas/submissions';
-import { submissionPhotos } from '../../../../src/utils/domain/submissionPhotos';
-import { shelfieProblems } from '../../../../src/utils/domain/submissionRules';
+import { submissionPhotos } from '../../../../src/utils/domain/submissions/submissionPhotos';
+import { shelfieProblems } from '../../../../src/utils/domain/submissions/submissionRules';
 import type { Context } from '../../../platform/context';
 import type { Trx } from '../../../platform/database/tables';
 import { ApiError } from '../../../platform/http/apiError';

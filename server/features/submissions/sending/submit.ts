@@ -1,8 +1,8 @@
 import { type CalendarDate, dateInZone } from '../../../../src/utils/domain/calendarDate';
-import { correctionOf } from '../../../../src/utils/domain/corrections';
 import type { Submission } from '../../../../src/utils/domain/schemas/submissions';
-import type { Problem } from '../../../../src/utils/domain/submissionRules';
-import { countOf } from '../../../../src/utils/domain/wording';
+import { correctionOf } from '../../../../src/utils/domain/submissions/corrections';
+import type { Problem } from '../../../../src/utils/domain/submissions/submissionRules';
+import { countOf } from '../../../../src/utils/domain/wording/wording';
 import type { Context } from '../../../platform/context';
 import { isUniqueViolation } from '../../../platform/database/dialects';
 import { inOneTrip } from '../../../platform/database/prepared';

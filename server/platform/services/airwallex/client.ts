@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { z } from 'zod';
-import { centsToDecimal } from '../../../../src/utils/domain/money';
+import { centsToDecimal } from '../../../../src/utils/domain/money/money';
 import type { PayoutAccountRequest } from '../../../../src/utils/domain/schemas/payouts';
 import type { AirwallexSettings } from '../../settings/settings';
 import type { Timestamp } from '../../time';

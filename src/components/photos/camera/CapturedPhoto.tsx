@@ -6,8 +6,8 @@ import { themedStyles } from '../../theme/useTheme';
 import { Button, IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
+import { PhotoViewer } from '../gallery/PhotoViewer';
 import { Photo, type PhotoSource } from '../Photo';
-import { PhotoViewer } from '../PhotoViewer';
 
 export type KeptPhoto = { id: PhotoId; source: PhotoSource; isRefused?: boolean };
 

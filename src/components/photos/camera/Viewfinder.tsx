@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { ActivityIndicator, AppState, useWindowDimensions, View } from 'react-native';
 import { createScanJudge, type ScanListener } from '../../../utils/photos/scanAgreement';
+import { useAnnouncement } from '../../accessibility/useAnnouncement';
 import { radius, spacing } from '../../theme/theme';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
-import { useAnnouncement } from '../../ui/useAnnouncement';
 import { CameraNotice } from './CameraNotice';
 import { CameraView } from './CameraView';
 import type { CameraHandle, CameraStatus } from './cameraViewProps';

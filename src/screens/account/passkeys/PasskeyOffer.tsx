@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../../components/feedback/Banner';
 import { spacing } from '../../../components/theme/theme';
-import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { useGetPasskeysQuery } from '../../../store/api/passkeysApi';
 import { notePasskeyOffered, wasPasskeyOffered } from '../../../store/session/sessionStorage';
-import { passkeyOrigin } from '../../../utils/device/passkeys';
+import { passkeyOrigin } from '../../../utils/device/passkeys/passkeys';
 import { useAddPasskey, useCanUsePasskeys } from './usePasskeys';
 
 function Offer({ userId, onDecline }: { userId: string; onDecline: () => void }): ReactElement | null {

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { Banner, BannerAction } from '../../../components/ui/Banner';
+import { Banner, BannerAction } from '../../../components/feedback/Banner';
+import { Dialog } from '../../../components/feedback/Dialog';
 import { IconButton } from '../../../components/ui/Button';
-import { Dialog } from '../../../components/ui/Dialog';
 import { Group, Section } from '../../../components/ui/Group';
 import { Row } from '../../../components/ui/Row';
 import { useGetPasskeysQuery, useRemovePasskeyMutation } from '../../../store/api/passkeysApi';

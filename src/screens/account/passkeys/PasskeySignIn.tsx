@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../../components/ui/Banner';
+import { Banner } from '../../../components/feedback/Banner';
 import { Button } from '../../../components/ui/Button';
 import { useCanUsePasskeys, usePasskeySignIn } from './usePasskeys';
 

@@ -9,8 +9,8 @@ import {
 } from '../../../store/api/passkeysApi';
 import { useAppDispatch } from '../../../store/hooks';
 import { toastShown } from '../../../store/toastSlice';
-import type { Prompted, PromptProblem } from '../../../utils/device/passkeyPrompt';
-import { createPasskey, getPasskey, passkeyOrigin, preparePasskeys } from '../../../utils/device/passkeys';
+import type { Prompted, PromptProblem } from '../../../utils/device/passkeys/passkeyPrompt';
+import { createPasskey, getPasskey, passkeyOrigin, preparePasskeys } from '../../../utils/device/passkeys/passkeys';
 import { messageOf } from '../../shared/failures';
 
 const PROBLEMS: Record<PromptProblem, string | undefined> = {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../../components/ui/Banner';
+import { Banner } from '../../../components/feedback/Banner';
 import { Button } from '../../../components/ui/Button';
 import { lookOf } from '../../../components/ui/StatusBadge';
 import { formatMoment } from '../../../utils/device/deviceDate';
-import { formatCents } from '../../../utils/domain/money';
+import { formatCents } from '../../../utils/domain/money/money';
 import type { Review } from '../../../utils/domain/schemas/review';
 import { rejectReasonName } from '../../../utils/format/rejectReasons';
 import { type Reopenable, ReopenDialog } from '../ReopenDialog';
@@ -11,9 +11,9 @@ import { useQuestion } from '../useQuestion';
 import { nameOf } from '../wording';
 import { DeskFrame } from './DeskFrame';
 import { DeskLayout } from './DeskLayout';
-import { PHOTO_HINTS, ShiftButtons, shiftHints } from './shiftActions';
-import { useDeskPhotos } from './useDeskPhotos';
-import type { Shift } from './useShift';
+import { useDeskPhotos } from './photos/useDeskPhotos';
+import { PHOTO_HINTS, ShiftButtons, shiftHints } from './shift/shiftActions';
+import type { Shift } from './shift/useShift';
 
 function Outcome({ review: { submission, decidedBy } }: { review: Review }): ReactElement {
   const { status, rewardCents, reviewedAt, rejectReason, rejectNote, approvalNote } = submission;

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ScreenFrame } from '../../../components/layout/Screen';
+import { useDoubleTapGuard } from '../../../components/layout/useDoubleTapGuard';
 import { spacing } from '../../../components/theme/theme';
 import { themedStyles } from '../../../components/theme/useTheme';
-import { ScreenFrame } from '../../../components/ui/Screen';
-import { useDoubleTapGuard } from '../../../components/ui/useDoubleTapGuard';
 import { type KeyHint, KeyHints } from '../keys/KeyHints';
 import { useIsWide } from '../useIsWide';
 

@@ -1,18 +1,18 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { PhotoViewer } from '../../../components/photos/PhotoViewer';
+import { PhotoViewer } from '../../../components/photos/gallery/PhotoViewer';
 import { column, insetFocusRing, spacing } from '../../../components/theme/theme';
 import { Button } from '../../../components/ui/Button';
 import type { Review } from '../../../utils/domain/schemas/review';
 import { useKeys } from '../keys/useKeys';
 import { ShopperDetails } from '../shopper/ShopperDetails';
 import { useIsWide } from '../useIsWide';
-import { CheckedFacts } from './CheckedFacts';
-import { Comparison, twinsAmong } from './Comparison';
-import { PhotoStage } from './PhotoStage';
+import { CheckedFacts } from './facts/CheckedFacts';
+import { Warnings } from './facts/Warnings';
+import { Comparison, twinsAmong } from './photos/Comparison';
+import { PhotoStage } from './photos/PhotoStage';
+import type { DeskPhotos, PhotoPlace } from './photos/useDeskPhotos';
 import { ReviewHeading } from './ReviewHeading';
-import type { DeskPhotos, PhotoPlace } from './useDeskPhotos';
-import { Warnings } from './Warnings';
 
 const THREE_COLUMNS_WIDTH = 1180;
 /** About one item. */

@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
+import { EmptyState, ErrorState } from '../../../components/feedback/States';
 import { spacing } from '../../../components/theme/theme';
 import { Button } from '../../../components/ui/Button';
-import { EmptyState, ErrorState } from '../../../components/ui/States';
 import { Text } from '../../../components/ui/Text';
 import { useGetReviewQueueInfiniteQuery } from '../../../store/api/reviewApi';
-import { groupThousands } from '../../../utils/domain/wording';
+import { groupThousands } from '../../../utils/domain/wording/wording';
 import type { ScreenProps } from '../../routes';
 import { UnloadedRecord } from '../../shared/UnloadedRecord';
 import { ClosedReview } from './ClosedReview';
 import { DeskFrame } from './DeskFrame';
 import { PendingReview } from './PendingReview';
-import { ShiftButtons, shiftHints } from './shiftActions';
-import { useOpenReview } from './useOpenReview';
-import { type Shift, useShift } from './useShift';
+import { ShiftButtons, shiftHints } from './shift/shiftActions';
+import { useOpenReview } from './shift/useOpenReview';
+import { type Shift, useShift } from './shift/useShift';
 
 type ShiftEndProps = { shift: Shift; failure: string | undefined; waiting: number | undefined };
 

@@ -7,7 +7,7 @@ import type { Review } from '../../../utils/domain/schemas/review';
 import { KIND_NAMES, sentAt } from '../../../utils/format/submissions';
 import { type TagProps, Tags } from '../Tag';
 import { nameOf } from '../wording';
-import { doubtsAbout } from './verdict';
+import { doubtsAbout } from './decision/verdict';
 
 const CLEAN: TagProps = { label: 'All checks agree', tone: 'green', icon: 'check' };
 

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { DOUBLE_TAP_MS } from '../../../components/ui/useDoubleTapGuard';
+import { DOUBLE_TAP_MS } from '../../../components/layout/useDoubleTapGuard';
 import type { KeyBindings, KeyLayer } from './useKeys';
 
 export const HAS_KEYS = true;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../../components/ui/Banner';
+import { Banner } from '../../../components/feedback/Banner';
+import { ProgressBar } from '../../../components/feedback/ProgressBar';
 import { Group } from '../../../components/ui/Group';
-import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
-import { budgetOutlook, percentUsed } from '../../../utils/domain/figureWording';
-import { formatCents } from '../../../utils/domain/money';
+import { formatCents } from '../../../utils/domain/money/money';
 import type { Figures } from '../../../utils/domain/schemas/figures';
+import { budgetOutlook, percentUsed } from '../../../utils/domain/wording/figureWording';
 
 export function BudgetCard({ figures }: { figures: Figures }): ReactElement {
   const { budgetCents, usedCents, approvedCents, pendingCents, isSpent } = figures.budget;

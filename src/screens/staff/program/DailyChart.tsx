@@ -6,9 +6,9 @@ import { Group } from '../../../components/ui/Group';
 import { FactRow } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { formatDate } from '../../../utils/domain/calendarDate';
-import { formatCents } from '../../../utils/domain/money';
+import { formatCents } from '../../../utils/domain/money/money';
 import type { DayFigures, Figures } from '../../../utils/domain/schemas/figures';
-import { countOf, groupThousands } from '../../../utils/domain/wording';
+import { countOf, groupThousands } from '../../../utils/domain/wording/wording';
 import { Bars } from './Bars';
 import { chartDays } from './chartDays';
 

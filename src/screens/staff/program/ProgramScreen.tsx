@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { Banner, BannerAction } from '../../../components/feedback/Banner';
+import { ErrorState, LoadingState } from '../../../components/feedback/States';
+import { Screen, ScreenFrame } from '../../../components/layout/Screen';
+import { usePullToRefresh } from '../../../components/layout/usePullToRefresh';
 import { column, spacing } from '../../../components/theme/theme';
-import { Banner, BannerAction } from '../../../components/ui/Banner';
-import { Screen, ScreenFrame } from '../../../components/ui/Screen';
-import { ErrorState, LoadingState } from '../../../components/ui/States';
-import { usePullToRefresh } from '../../../components/ui/usePullToRefresh';
 import { useGetFiguresQuery } from '../../../store/api/figuresApi';
 import { messageOf } from '../../shared/failures';
 import { useIsWide } from '../useIsWide';

@@ -5,7 +5,7 @@ import { themedStyles } from '../../../components/theme/useTheme';
 import { Group } from '../../../components/ui/Group';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
-import { countOf } from '../../../utils/domain/wording';
+import { countOf } from '../../../utils/domain/wording/wording';
 
 type RankingProps = {
   title: string;

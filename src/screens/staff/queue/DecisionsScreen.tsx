@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { EmptyState } from '../../../components/feedback/States';
+import { PagedList } from '../../../components/layout/PagedList';
+import { ScreenFrame } from '../../../components/layout/Screen';
 import { Button } from '../../../components/ui/Button';
-import { PagedList } from '../../../components/ui/PagedList';
-import { ScreenFrame } from '../../../components/ui/Screen';
-import { EmptyState } from '../../../components/ui/States';
 import { lookOf } from '../../../components/ui/StatusBadge';
 import { useGetDecisionsInfiniteQuery } from '../../../store/api/reviewApi';
 import type { DecisionRow } from '../../../utils/domain/schemas/staff';

@@ -6,7 +6,7 @@ import { spacing } from '../../../components/theme/theme';
 import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
 import type { Queue, QueueFilter } from '../../../utils/domain/schemas/staff';
-import { groupThousands } from '../../../utils/domain/wording';
+import { groupThousands } from '../../../utils/domain/wording/wording';
 import type { RootNavigation } from '../../routes';
 import { useIsWide } from '../useIsWide';
 import { ageOf } from '../wording';

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../../components/feedback/Banner';
+import { EmptyState } from '../../../components/feedback/States';
+import { PagedList } from '../../../components/layout/PagedList';
+import { ScreenFrame } from '../../../components/layout/Screen';
 import { spacing } from '../../../components/theme/theme';
-import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
-import { PagedList } from '../../../components/ui/PagedList';
-import { ScreenFrame } from '../../../components/ui/Screen';
-import { EmptyState } from '../../../components/ui/States';
 import { useGetReviewQueueInfiniteQuery, useTakeNextMutation } from '../../../store/api/reviewApi';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUser } from '../../../store/session/sessionSlice';

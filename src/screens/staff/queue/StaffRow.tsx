@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { Amount } from '../../../components/amounts/AmountRow';
 import { insetFocusRing, spacing } from '../../../components/theme/theme';
 import { themedStyles } from '../../../components/theme/useTheme';
-import { Amount } from '../../../components/ui/AmountRow';
 import { ProductPicture } from '../../../components/ui/ProductPicture';
 import { Text } from '../../../components/ui/Text';
-import { formatCents } from '../../../utils/domain/money';
+import { formatCents } from '../../../utils/domain/money/money';
 import type { Person } from '../../../utils/domain/schemas/staff';
 import type { SubmissionRow } from '../../../utils/domain/schemas/submissions';
 import { KIND_NAMES, productsOf } from '../../../utils/format/submissions';

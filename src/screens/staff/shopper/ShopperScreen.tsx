@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../../components/ui/Screen';
-import { ErrorState, LoadingState } from '../../../components/ui/States';
+import { ErrorState, LoadingState } from '../../../components/feedback/States';
+import { Screen } from '../../../components/layout/Screen';
 import { useGetShopperQuery } from '../../../store/api/reviewApi';
 import type { ScreenProps } from '../../routes';
 import { messageOf } from '../../shared/failures';

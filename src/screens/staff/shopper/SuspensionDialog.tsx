@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
+import { Dialog } from '../../../components/feedback/Dialog';
 import { TextField } from '../../../components/forms/TextField';
-import { Dialog } from '../../../components/ui/Dialog';
 import { useRestoreMutation, useSuspendMutation } from '../../../store/api/reviewApi';
 import { useAppDispatch } from '../../../store/hooks';
 import { toastShown } from '../../../store/toastSlice';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { withAsciiDomain } from '../account/mailDomain';
 import { isTimeZone } from '../calendarDate';
-import { withAsciiDomain } from '../mailDomain';
 import { tidyLine, withoutInvisible } from '../typedText';
 import { digitsField, nameField, timestamp } from './fields';
 import { payoutAccountSchema, shownCentsField, shownLast4Field } from './payouts';

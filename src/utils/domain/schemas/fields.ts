@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { withoutSeparators } from '../barcode';
 import { LIMITS } from '../limits';
-import { formatCents, parseAmount, parsePrice } from '../money';
+import { formatCents, parseAmount, parsePrice } from '../money/money';
 import type { Parsed } from '../parsed';
-import { parseProductCode } from '../productCode';
+import { withoutSeparators } from '../products/barcode';
+import { parseProductCode } from '../products/productCode';
 import { plainCharacters, tidyLine, tidyParagraphs } from '../typedText';
-import { groupThousands } from '../wording';
+import { groupThousands } from '../wording/wording';
 
 /** Turns one of the domain's parsers into a field that forms and routes share. */
 export function parsedText<Value>(parse: (typed: string) => Parsed<Value>, missing: string) {

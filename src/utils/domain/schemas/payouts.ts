@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseState, STATE_MESSAGE } from '../usStates';
+import { parseState, STATE_MESSAGE } from '../account/usStates';
 import { digitsField, idField, nameField, parsedText, timestamp } from './fields';
 
 const PO_BOX = /\b(p\.?\s*o\.?|post\s+office)\s*box\b/i;

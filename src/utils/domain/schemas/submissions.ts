@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { trustedImageUrl } from '../productImage';
+import { trustedImageUrl } from '../products/productImage';
 import { tidyLine } from '../typedText';
 import {
   barcodeField,

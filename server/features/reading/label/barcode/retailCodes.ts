@@ -1,4 +1,4 @@
-import { type Gtin, parseBarcode, type Symbology } from '../../../../../src/utils/domain/barcode';
+import { type Gtin, parseBarcode, type Symbology } from '../../../../../src/utils/domain/products/barcode';
 
 /** A valid code, with its bars as a string in which 1 is a dark module. */
 export type RetailCode = { upc: Gtin; printed: string; modules: string };

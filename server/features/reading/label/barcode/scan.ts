@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { prepareZXingModule, type ReaderOptions, type ReadResult, readBarcodes } from 'zxing-wasm/reader';
-import { parseBarcode, type Symbology } from '../../../../../src/utils/domain/barcode';
-import { type Gs1Product, parseGs1 } from '../../../../../src/utils/domain/gs1';
+import { parseBarcode, type Symbology } from '../../../../../src/utils/domain/products/barcode';
+import { type Gs1Product, parseGs1 } from '../../../../../src/utils/domain/products/gs1';
 import type { Point, Size } from '../../text/geometry';
 
 /** One byte for each pixel. */

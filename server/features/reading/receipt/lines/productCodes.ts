@@ -1,4 +1,4 @@
-import { type Gtin, parseBarcode } from '../../../../../src/utils/domain/barcode';
+import { type Gtin, parseBarcode } from '../../../../../src/utils/domain/products/barcode';
 import { leastChance, type Row } from '../../text/rows';
 
 /** Without its check digit, nothing but the model's own certainty vouches for a code. */

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatCents } from '../../utils/domain/money/money';
+import { useIsTextLarge } from '../accessibility/useIsTextLarge';
+import { radius, spacing } from '../theme/theme';
+import { themedStyles } from '../theme/useTheme';
+import { FoodSpread } from '../ui/Food';
+import { Text } from '../ui/Text';
+
+/** From this amount on, the figure needs the drawing's room. */
+const WIDE_CENTS = 100_000;
+
+type BalanceProps = {
+  availableCents: number;
+  pendingCents: number;
+  /** The way to the next withdrawal: what the meter fills up to, and the words under it. */
+  goal: { cents: number; message: string } | null;
+};
+
+/** The top of a Group: the balance, set large on a yellow sticker. Pending rewards are the meter's paler part. */
+export function Balance({ availableCents, pendingCents, goal }: BalanceProps): ReactElement {
+  const styles = useStyles();
+  const hasRoom = !useIsTextLarge() && availableCents < WIDE_CENTS;
+  const missingCents = Math.max(0, (goal?.cents ?? 0) - availableCents);
+  const comingCents = Math.min(pendingCents, missingCents);
+  return (
+    <View style={styles.sticker}>
+      <View style={styles.top}>
+        <View accessible testID="available-balance" style={styles.amount}>
+          <Text variant="subhead" color="onSticker" isBold>
+            Available
+          </Text>
+          <Text variant="balance" color="onSticker" numberOfLines={1} adjustsFontSizeToFit>
+            {formatCents(availableCents)}
+          </Text>
+        </View>
+        {hasRoom ? <FoodSpread kinds={['milk', 'fruit']} size={60} /> : null}
+      </View>
+      {goal ? (
+        <View style={styles.track}>
+          <View style={[styles.earned, { flex: availableCents }]} />
+          <View style={[styles.coming, { flex: comingCents }]} />
+          <View style={{ flex: missingCents - comingCents }} />
+        </View>
+      ) : null}
+      <View style={styles.legend}>
+        {goal ? (
+          <Text variant="subhead" color="onSticker" isBold style={styles.wrapping}>
+            {goal.message}
+          </Text>
+        ) : null}
+        <Text testID="pending-balance" variant="subhead" color="onSticker">
+          {formatCents(pendingCents)} pending
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  // It covers the separator of the row below.
+  sticker: { zIndex: 1, marginBottom: -1, gap: spacing.sm, padding: spacing.lg, backgroundColor: colors.sticker },
+  top: { flexDirection: 'row', alignItems: 'center' },
+  amount: { flex: 1 },
+  track: {
+    flexDirection: 'row',
+    height: 10,
+    backgroundColor: colors.stickerTrack,
+    borderRadius: radius.round,
+    overflow: 'hidden',
+  },
+  earned: { backgroundColor: colors.onSticker },
+  coming: { backgroundColor: colors.stickerPending },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+  wrapping: { maxWidth: '100%' },
+}));

@@ -1,0 +1,15 @@
+import type { PhotoSource } from '../../../components/photos/Photo';
+import type { Draft, DraftPhoto } from '../../../store/drafts/draft';
+import type { ReadingStatus } from '../../../store/drafts/readings/readings';
+import type { Program } from '../../../utils/domain/schemas/program';
+
+/** What every entry screen works on. */
+export type OpenDraft = {
+  draft: Draft;
+  program: Program;
+  statusOf: (photo: DraftPhoto) => ReadingStatus;
+  isBeingRead: (photo: DraftPhoto) => boolean;
+  /** The device's copy, or the server's where the device has none that it can show. */
+  sourceOf: (photo: DraftPhoto) => PhotoSource;
+  askToDelete: () => void;
+};

@@ -23,6 +23,9 @@ const photoFields = {
   itemId: text,
 };
 
+/** The shopper's claim that holds a receipt. With `mayDiffer` that is in doubt, and the shopper may say otherwise. */
+const ownClaimSchema = z.object({ id: z.string(), mayDiffer: z.boolean() });
+
 const receiptReadingSchema = z.object({
   storeName: text,
   purchaseDate: text,
@@ -30,12 +33,19 @@ const receiptReadingSchema = z.object({
   lines: z.array(z.object({ name: z.string(), priceCents: z.int(), quantity: z.int(), upc: text })),
   alreadyClaimed: z.boolean(),
   ownClaimId: text,
+  ownClaim: ownClaimSchema.nullish(),
 });
 const barcodeReadingSchema = z.object({ upc: text, bestByDate: text, isDateInCode: z.boolean().optional() });
 const dateReadingSchema = z.object({ bestByDate: text, printed: text });
 
 export const photoSchema = z.discriminatedUnion('role', [
-  z.object({ ...photoFields, role: z.literal('receipt'), reading: receiptReadingSchema.nullable() }),
+  z.object({
+    ...photoFields,
+    role: z.literal('receipt'),
+    reading: receiptReadingSchema.nullable(),
+    /** The claims that the shopper has said are for other receipts. A retake asks afresh. */
+    distinctFrom: z.array(z.string()).optional(),
+  }),
   z.object({ ...photoFields, role: z.literal('barcode'), reading: barcodeReadingSchema.nullable() }),
   z.object({ ...photoFields, role: z.literal('date'), reading: dateReadingSchema.nullable() }),
   z.object({ ...photoFields, role: z.literal('shelf'), reading: dateReadingSchema.nullable() }),
@@ -70,7 +80,13 @@ const deliverySchema = z.discriminatedUnion('state', [
   /** In the outbox until the day after it met the daily limit. */
   z.object({ state: z.literal('held'), day: z.string(), message: z.string() }),
   /** `code` is the server's, where it is known. `photoId` names the photo that was refused, where one was. */
-  z.object({ state: z.literal('refused'), message: z.string(), code: text, photoId: text }),
+  z.object({
+    state: z.literal('refused'),
+    message: z.string(),
+    code: text,
+    photoId: text,
+    ownClaim: ownClaimSchema.optional(),
+  }),
   /** Submitted once, and out of the outbox until it is submitted again. */
   z.object({ state: z.literal('reopened') }),
 ]);
@@ -108,6 +124,7 @@ export type DraftKind = Draft['kind'];
 export type DraftItem = z.infer<typeof itemSchema>;
 export type DraftPhoto = z.infer<typeof photoSchema>;
 export type Original = z.infer<typeof originalSchema>;
+export type OwnClaim = z.infer<typeof ownClaimSchema>;
 export type Delivery = z.infer<typeof deliverySchema>;
 
 export function blankDraft(start: Pick<Draft, 'id' | 'kind' | 'createdAt'>): Draft {

@@ -41,12 +41,6 @@ export function receiptValues(draft: Draft): ReceiptValues {
   };
 }
 
-/** Set when another claim holds the receipt. The claim that the draft corrects is no obstacle to it. */
-export function claimOnReceipt(draft: Draft): { ownClaimId: string | null } | null {
-  const { alreadyClaimed, ownClaimId = null } = photoOf(draft, 'receipt')?.reading ?? {};
-  return alreadyClaimed && ownClaimId !== draft.replaces?.id ? { ownClaimId } : null;
-}
-
 export function barcodeOf(draft: Draft, item: DraftItem): string {
   if (item.hasNoBarcode) return '';
   const upc = photoOf(draft, 'barcode', item.id)?.reading?.upc;

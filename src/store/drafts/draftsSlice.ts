@@ -82,6 +82,8 @@ export const {
   correctionStarted,
   originalChanged,
   correctionDetached,
+  itemsCarriedOver,
+  receiptToldApart,
   detailsEdited,
   itemEdited,
   lineChosen,

@@ -49,6 +49,15 @@ export const entryReducers = {
   correctionDetached: edit((draft) => {
     draft.replaces = null;
   }),
+  itemsCarriedOver: edit<Pick<Draft, 'items' | 'photos'>>((draft, { items, photos }) => {
+    if (draft.items.some(({ id }) => id === items[0]?.id)) return;
+    draft.items.push(...items);
+    draft.photos.push(...photos);
+  }),
+  receiptToldApart: edit<{ claimId: string }>((draft, { claimId }) => {
+    const photo = photoOf(draft, 'receipt');
+    if (photo) photo.distinctFrom = [...(photo.distinctFrom ?? []), claimId];
+  }),
   detailsEdited: edit<{ changes: Partial<ReceiptValues> }>((draft, { changes }) => Object.assign(draft, changes)),
   itemEdited: edit<OfItem<{ changes: Partial<ItemValues> }>>((draft, { itemId, changes }) =>
     editItem(draft, itemId, changes),

@@ -24,6 +24,7 @@ import { startFlakyNetwork } from './flakyNetwork';
 export { device };
 export { api };
 export * from '../drafts/corrections/correctionActions';
+export * from '../drafts/corrections/secondClaims';
 export * from '../drafts/draftActions';
 export * from '../drafts/draftsSlice';
 export { notListedIn } from '../drafts/draftRows';

@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { claimOnReceipt } from '../../../store/drafts/corrections/claimedReceipt';
 import { type Draft, type DraftItem, type DraftPhoto, shelfieItem } from '../../../store/drafts/draft';
 import { photoOf } from '../../../store/drafts/draftPhotos';
 import {
   bestByInCode,
   centsOf,
-  claimOnReceipt,
   gtinOf,
   itemValues,
   receiptValues,
@@ -49,7 +49,6 @@ export type EntryForm = {
 
 type UnitTerms = Pick<ProgramTerms, 'maxUnitsPerItem'>;
 
-export const ALREADY_CLAIMED = 'This receipt has already been claimed.';
 const BEST_BY_MISSING = 'Choose the date printed on the package.';
 
 function required(message: string): z.ZodString {
@@ -72,7 +71,7 @@ export function receiptForm(draft: Draft, program: ProgramTerms, refusal: string
     purchaseDateProblem(date, program, day, draft.replaces?.countsFrom);
   return {
     fields: {
-      photo: ruled(required('Add a photo of the receipt.'), () => (claimOnReceipt(draft) ? ALREADY_CLAIMED : refusal)),
+      photo: ruled(required('Add a photo of the receipt.'), () => claimOnReceipt(draft)?.message ?? refusal),
       storeName: storeNameField,
       // A date that passed when the draft was begun is left to the server, whose clock decides.
       purchaseDate: ruled(

@@ -3,8 +3,8 @@ import type { RootState } from '../../rootReducer';
 import type { AppThunk } from '../../types';
 import { isInOutbox } from '../delivery';
 import { type Draft, isBlank, type Original } from '../draft';
-import { correctionStarted, draftRemoved, originalChanged, stepConfirmed } from '../draftsSlice';
-import { correctionDraft, originalOf, withItemsOf } from './correctionDraft';
+import { correctionStarted, draftRemoved, originalChanged } from '../draftsSlice';
+import { correctionDraft, originalOf } from './correctionDraft';
 
 /** The changes to a submission that this device has not sent yet. */
 export function selectCorrection({ drafts }: RootState, submissionId: string): Draft | undefined {
@@ -21,22 +21,6 @@ export function startCorrection(submission: Submission): AppThunk<string | undef
     const source = Object.values(drafts.byId).find(({ submissionId }) => submissionId === submission.id);
     if (source) dispatch(draftRemoved({ draftId: source.id }));
     return dispatch(correctionStarted(correctionDraft(submission, program))).payload.id;
-  };
-}
-
-/** For a draft whose receipt the shopper has already claimed. Nothing that was entered for its items is lost. */
-export function correctInstead(draftId: string, claim: Submission): AppThunk<string | undefined> {
-  return (dispatch, getState) => {
-    for (const { id } of getState().drafts.byId[draftId]?.items ?? []) dispatch(stepConfirmed({ draftId, itemId: id }));
-    const { drafts, program } = getState();
-    const second = drafts.byId[draftId];
-    if (program && second && !second.replaces && !isInOutbox(second)) {
-      if (second.items.length === 0) dispatch(draftRemoved({ draftId }));
-      else if (!selectCorrection(getState(), claim.id)) {
-        dispatch(correctionStarted(withItemsOf(second, correctionDraft(claim, program))));
-      }
-    }
-    return dispatch(startCorrection(claim));
   };
 }
 

@@ -4,11 +4,12 @@ import type { PhotoRole } from '../../../utils/domain/submissions/submissionPhot
 import { type SessionClient, sessionClient } from '../../api/http';
 import type { RootState } from '../../rootReducer';
 import type { AppThunk } from '../../types';
+import { claimOnReceipt } from '../corrections/claimedReceipt';
 import { isInOutbox } from '../delivery';
 import { type Draft, type DraftPhoto, photoSchema } from '../draft';
 import { devicePhotoIds, photoName, readTogether } from '../draftPhotos';
 import { photoRead, uploadsChanged } from '../draftsSlice';
-import { claimOnReceipt, receiptValues } from '../draftValues';
+import { receiptValues } from '../draftValues';
 import { type Asking, askingChanged, askingKey, isReadingReceipt, type Progress } from './readingsSlice';
 
 const ROUTES: Record<PhotoRole, string> = {

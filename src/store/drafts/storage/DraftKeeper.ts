@@ -86,6 +86,8 @@ export class DraftKeeper implements KeeperService {
     const key = keyOf(userId, draftId);
     const due = this.due.get(key);
     if (!due) return true;
+    // An item that was carried over to another draft has taken its photos along.
+    const others = Object.values(this.store.getState().drafts.byId).filter(({ id }) => id !== draftId);
     let changes: DraftChange[] = [];
     let draft: Draft | undefined;
     try {
@@ -103,7 +105,7 @@ export class DraftKeeper implements KeeperService {
     else this.due.set(key, { changes: later, draft: latest });
     this.takeIn(userId, new Map([[draftId, latest]]));
 
-    const kept = devicePhotoIds(draft?.photos);
+    const kept = [draft, ...others].flatMap((each) => devicePhotoIds(each?.photos));
     const held = new Set(changes.flatMap(({ before }) => devicePhotoIds(before?.photos)));
     await removePhotos([...held].filter((id) => !kept.includes(id)));
     return true;

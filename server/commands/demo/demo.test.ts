@@ -4,11 +4,18 @@ import { expect, onTestFinished, test } from 'vitest';
 import { runCommand, startServe } from '../../testing/command';
 import { useStorage } from '../../testing/database/useDatabase';
 import { signInFromTerminal } from '../../testing/trialSignIn';
+import { useServer } from '../../testing/useServer';
+import { requireRoom } from './requireRoom';
 
-test('beside a running server, on a machine with no fonts, it fills a trial once', { timeout: 240_000 }, async () => {
+test('beside a running server, on a machine with no fonts, it fills a trial that has been tried, once', {
+  timeout: 240_000,
+}, async () => {
   const environment = await useStorage();
   const server = await startServe(environment);
   onTestFinished(() => server.stop());
+  const apple = await signInFromTerminal(server, 'apple@example.com');
+  await apple.ok('PATCH', '/me', { displayName: 'Ann' });
+  const ownClaim = await apple.claim();
   const FONTCONFIG_FILE = join(environment.DATA_DIR, 'fonts.conf');
   writeFileSync(FONTCONFIG_FILE, '<fontconfig/>');
   const demo = await runCommand(['demo'], { ...environment, FONTCONFIG_FILE });
@@ -32,7 +39,9 @@ test('beside a running server, on a machine with no fonts, it fills a trial once
   expect(await (await signInFromTerminal(server, 'cherry@example.com')).payouts()).toMatchObject([
     { status: 'failed' },
   ]);
-  expect(await (await signInFromTerminal(server, 'apple@example.com')).withdraw()).toMatchObject({ amountCents: 1200 });
+  expect(await apple.withdraw()).toMatchObject({ amountCents: 1200 });
+  expect(await apple.ok('GET', '/me')).toMatchObject({ displayName: 'Ann', mailsDecisions: true });
+  expect(await apple.ok('GET', `/claims/${ownClaim.id}`)).toEqual(ownClaim);
   expect(await runCommand(['audit'], environment)).toMatchObject({ code: 0 });
   expect(await runCommand(['demo'], environment)).toMatchObject({
     code: 1,
@@ -53,6 +62,16 @@ test('a trial that would refuse part of the week is told all that it lacks, and 
     expect(output).toContain(need);
   }
   expect((await runCommand(['audit'], environment)).output).toContain('(1 account)');
+});
+
+test('so is one whose shoppers are suspended, or have used up their claims', async () => {
+  const server = await useServer();
+  await server.setProgram({ maxClaimsPerDay: 1 });
+  await (await server.signIn('apple@example.com')).claim();
+  await server.signIn('basil@example.com');
+  await runCommand(['user', 'suspend', 'basil@example.com'], server.environment);
+
+  await expect(requireRoom(server.context.db, 'UTC')).rejects.toThrow(/--max-claims-per-day 2.*user restore basil@/s);
 });
 
 test('live mode refuses it, and so does a live database that is opened as a trial', async () => {

@@ -2,6 +2,7 @@ import type { Command } from 'commander';
 import { formatCents } from '../../../src/utils/domain/money/money';
 import { idField, noteField } from '../../../src/utils/domain/schemas/fields';
 import { countOf } from '../../../src/utils/domain/wording/wording';
+import { forfeitLine, sumForfeits } from '../../features/figures/forfeits';
 import { type Audit, audit, type Mismatch, type Unsettled } from '../../features/money/ledger/audit';
 import { settleAccount } from '../../features/money/ledger/settlements';
 import { isUnreconciled, UNRECONCILED_MESSAGE } from '../../features/money/ledger/unreconciled';
@@ -54,12 +55,13 @@ function describeBudget({ storedCents, countedCents }: NonNullable<Audit['budget
   return `MISMATCH in the budget: ${figures}. Setting it again with --budget-cents counts afresh.`;
 }
 
-function report(result: Audit): string[] {
+function report(result: Audit, forfeitedCents: number): string[] {
   const { totals, mismatches, budgetMismatch, stuckPayouts, owedToErased, advances, unsendable } = result;
   return [
     `Pending: ${formatCents(totals.pendingCents)}`,
     `Owed:    ${formatCents(totals.availableCents + totals.onItsWayCents)} (${formatCents(totals.availableCents)} available, ${formatCents(totals.onItsWayCents)} on its way)`,
     `Paid:    ${formatCents(totals.paidCents)}`,
+    ...(forfeitedCents > 0 ? [forfeitLine(forfeitedCents)] : []),
     ...owedToErased.map(
       ({ id, amountCents, transferId }) =>
         `Owed to deleted account ${id}: ${formatCents(amountCents)}${transferId ? `, from transfer ${transferId}` : ''}`,
@@ -93,7 +95,7 @@ export async function runAudit(db: Db): Promise<void> {
   const isEarly = await isUnreconciled(db);
   const unknowable = isEarly && { owedToErased: [], unsendable: [], advances: [], stuckPayouts: [] };
   const result = { ...(await audit(db, new Date())), ...unknowable };
-  console.log([...report(result), ...(await leftForStaff(db))].join('\n'));
+  console.log([...report(result, await sumForfeits(db)), ...(await leftForStaff(db))].join('\n'));
   if (isEarly) console.log(UNRECONCILED_MESSAGE);
   const unsettledCount = result.owedToErased.length + result.unsendable.length + result.advances.length;
   if (unsettledCount > 0) {

@@ -77,6 +77,7 @@ async function expectExact(server, reviewer, db) {
   const {
     uncomparedTwins: _,
     uncountedIds,
+    forfeitedCents: __,
     ...report
   } = await inSnapshot(db, (snapshot) => completeReport(snapshot, reviewer.today()));
   expect(uncountedIds).toEqual([]);
@@ -154,8 +155,16 @@ test('the report gives the budget, the day that it runs out and each table', asy
     'Decisions: half took up to 1.5 hours',
     'Claims 0 1 1\nShelfies 1 0 0',
     'Safeway 1 1 $0.80',
-    'not_food 1',
+    'Not food 1',
     ' 2 1 $1.05',
   ])
     expect(report).toContain(line);
+}, 60_000);
+
+test('the report and the audit account for money that was forfeited', async () => {
+  const server = await useServer();
+  const [shopper, reviewer] = [await server.signIn(), await server.reviewer()];
+  await shopper.earn(401, reviewer);
+  await shopper.ok('DELETE', '/me', { confirm: 'DELETE' });
+  for (const command of ['report', 'audit']) expect(await outputOf(server, command)).toMatch(/^Forfeited: \$4\.01/m);
 }, 60_000);

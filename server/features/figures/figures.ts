@@ -9,11 +9,12 @@ import { isBudgetSpent } from '../program/budget';
 import { type TwinPair, uncomparedTwins } from '../review/judging/approvedTwins';
 import { completeTallies, countSome } from './counting';
 import { forecast, spendOf } from './forecast';
+import { sumForfeits } from './forfeits';
 import { Tallies, TOPICS } from './tallies';
 
 const TOP_STORES = 10;
 
-export type Report = Figures & { uncomparedTwins: TwinPair[]; uncountedIds: string[] };
+export type Report = Figures & { forfeitedCents: number; uncomparedTwins: TwinPair[]; uncountedIds: string[] };
 
 type Totals = Pick<Figures, 'claims' | 'shelfies' | 'rescued' | 'days'> & { pendingCents: number };
 
@@ -132,5 +133,10 @@ export async function currentFigures(context: Context, today: CalendarDate): Pro
 export async function completeReport(snapshot: Db, today: CalendarDate): Promise<Report> {
   const { tallies, uncountedIds } = await completeTallies(snapshot);
   const figures = figuresFrom(tallies, await readProgram(snapshot), today);
-  return { ...figures, uncomparedTwins: await uncomparedTwins(snapshot), uncountedIds };
+  return {
+    ...figures,
+    forfeitedCents: await sumForfeits(snapshot),
+    uncomparedTwins: await uncomparedTwins(snapshot),
+    uncountedIds,
+  };
 }

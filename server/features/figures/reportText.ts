@@ -1,10 +1,10 @@
 import { formatDate } from '../../../src/utils/domain/calendarDate';
 import { formatCents } from '../../../src/utils/domain/money/money';
-import type { Figures } from '../../../src/utils/domain/schemas/figures';
+import { inWords } from '../../../src/utils/domain/wording/codes';
 import { budgetOutlook, formatMinutes, percentUsed } from '../../../src/utils/domain/wording/figureWording';
 import { countOf, groupThousands } from '../../../src/utils/domain/wording/wording';
-
 import type { Report } from './figures';
+import { forfeitLine } from './forfeits';
 
 const MOST_TWINS_SHOWN = 50;
 
@@ -20,7 +20,7 @@ function table(headings: string[], rows: (string | number)[][]): string[] {
   return ['', ...lines.map((cells) => cells.map(aligned).join('   '))];
 }
 
-function summary(figures: Figures): string[] {
+function summary(figures: Report): string[] {
   const { budget, rescued, timeToDecision: time } = figures;
   const share =
     budget.budgetCents === null
@@ -29,6 +29,7 @@ function summary(figures: Figures): string[] {
   return [
     `Program:   ${formatDate(figures.startDate)} to ${formatDate(figures.endDate)}`,
     `Spend:     ${formatCents(budget.usedCents)}${share}: ${formatCents(budget.approvedCents)} approved, ${formatCents(budget.pendingCents)} pending`,
+    ...(figures.forfeitedCents > 0 ? [forfeitLine(figures.forfeitedCents)] : []),
     `Outlook:   ${budgetOutlook(figures).words}`,
     `Rescued:   ${countOf(rescued.items, 'item')}, worth ${formatCents(rescued.valueCents)}`,
     `Decisions: ${time ? `half took ${atMost(time.medianMinutes)}, and nine in ten ${atMost(time.nineInTenMinutes)}` : 'none yet'}`,
@@ -78,7 +79,7 @@ export function reportText(figures: Report): string {
     ),
     ...table(
       ['Rejection reasons', 'Count'],
-      rejections.map(({ reason, count }) => [reason, count]),
+      rejections.map(({ reason, count }) => [inWords(reason), count]),
     ),
     ...table(
       ['Day sent', 'Claims', 'Shelfies', 'Spend'],

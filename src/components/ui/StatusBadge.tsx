@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { inWords } from '../../utils/format/codes';
+import { inWords } from '../../utils/domain/wording/codes';
 import { radius, spacing, type Tone, tones } from '../theme/theme';
 import { useTheme } from '../theme/useTheme';
 import { Text } from './Text';

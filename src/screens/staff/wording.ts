@@ -1,6 +1,6 @@
 import type { Mark, Person } from '../../utils/domain/schemas/staff';
+import { inWords } from '../../utils/domain/wording/codes';
 import { countOf } from '../../utils/domain/wording/wording';
-import { inWords } from '../../utils/format/codes';
 
 // Any other goes by its code, in words.
 const MARK_NAMES: Partial<Record<Mark, string>> = {

@@ -1,5 +1,5 @@
 import type { AccountType, PayoutAccount } from '../domain/schemas/payouts';
-import { inWords } from './codes';
+import { inWords } from '../domain/wording/codes';
 
 /** "Checking". */
 export function accountTypeName(accountType: AccountType): string {

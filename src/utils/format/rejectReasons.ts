@@ -1,5 +1,5 @@
 import type { RejectReason } from '../domain/schemas/submissions';
-import { inWords } from './codes';
+import { inWords } from '../domain/wording/codes';
 
 /** Each reason's name, and the note that a reviewer starts from. */
 export const REJECT_REASONS: Record<RejectReason, { label: string; note: string }> = {

@@ -7,7 +7,7 @@ import { Icon, type IconName } from '../../../../components/ui/Icon';
 import { Text } from '../../../../components/ui/Text';
 import { usePhotoSource } from '../../../../store/hooks';
 import type { Check } from '../../../../utils/domain/schemas/review';
-import { inWords } from '../../../../utils/format/codes';
+import { inWords } from '../../../../utils/domain/wording/codes';
 import type { PhotoPlace } from '../photos/useDeskPhotos';
 import type { Entry } from './entries';
 

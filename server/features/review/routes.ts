@@ -3,11 +3,14 @@ import {
   approvalSchema,
   rejectionSchema,
   reopeningSchema,
+  reviewQuerySchema,
   reviewSchema,
   revisedSchema,
 } from '../../../src/utils/domain/schemas/review';
 import {
+  DESK_HEADER,
   decisionsSchema,
+  deskHeadersSchema,
   nextRequestSchema,
   nextSchema,
   queueQuerySchema,
@@ -17,7 +20,8 @@ import {
 } from '../../../src/utils/domain/schemas/staff';
 import type { Context } from '../../platform/context';
 import { type Api, idParams, noContent } from '../../platform/http/api';
-import { releaseHolds } from '../submissions/queueEntries';
+import type { Caller } from '../accounts/signIn/sessions';
+import { type Holder, releaseHolds } from '../submissions/queueEntries';
 import { approve, reject } from './desk/decide';
 import { reopen } from './desk/reopen';
 import { showReview } from './desk/review';
@@ -26,6 +30,10 @@ import { decisionsPage, queuePage } from './queue/queue';
 import { changeSuspension, showShopper } from './shoppers';
 
 const config = { access: 'reviewer' } as const;
+
+function holderOf({ caller, headers }: { caller: Caller; headers: { [DESK_HEADER]?: string } }): Holder {
+  return { reviewerId: caller.user.id, deskId: headers[DESK_HEADER] };
+}
 
 function queueRoutes(api: Api, context: Context): void {
   api.get(
@@ -47,18 +55,26 @@ function queueRoutes(api: Api, context: Context): void {
       config,
       schema: {
         summary: 'Hold the oldest submission that no other reviewer holds',
+        headers: deskHeadersSchema,
         body: nextRequestSchema.nullish(),
         response: { 200: nextSchema },
       },
     },
-    ({ caller, body }) => holdNext(context, caller.user.id, body ?? {}),
+    (request) => holdNext(context, holderOf(request), request.body ?? {}),
   );
 
   api.delete(
     '/review/holds',
-    { config, schema: { summary: "Let go of all the caller's holds", response: { 204: noContent } } },
-    async ({ caller }, reply) => {
-      await releaseHolds(context.db, caller.user.id);
+    {
+      config,
+      schema: {
+        summary: "Let go of the caller's holds, or of one desk's",
+        headers: deskHeadersSchema,
+        response: { 204: noContent },
+      },
+    },
+    async (request, reply) => {
+      await releaseHolds(context.db, holderOf(request));
       return reply.code(204).send(null);
     },
   );
@@ -83,10 +99,15 @@ function decisionRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'A submission with its reading, warnings and shopper. Opening it holds it',
         params: idParams,
+        querystring: reviewQuerySchema,
+        headers: deskHeadersSchema,
         response: { 200: reviewSchema },
       },
     },
-    ({ caller, params }) => showReview(context, caller, params.id),
+    (request) => {
+      const { caller, params, query } = request;
+      return showReview(context, caller, params.id, query.hold === 'false' ? null : holderOf(request));
+    },
   );
 
   api.post(
@@ -106,8 +127,11 @@ function decisionRoutes(api: Api, context: Context): void {
 
   api.post(
     '/review/:id/reopen',
-    { config, schema: { ...decision, summary: 'Undo a decision', body: reopeningSchema.nullish() } },
-    ({ caller, params, body }) => reopen(context, caller, params.id, body ?? {}),
+    {
+      config,
+      schema: { ...decision, summary: 'Undo a decision', headers: deskHeadersSchema, body: reopeningSchema.nullish() },
+    },
+    (request) => reopen(context, request.caller, request.params.id, request.body ?? {}, holderOf(request)),
   );
 }
 
@@ -122,7 +146,14 @@ function shopperRoutes(api: Api, context: Context): void {
 
   api.post(
     '/review/shoppers/:id/suspend',
-    { config, schema: { ...shopper, summary: 'Suspend a shopper', body: suspensionSchema.nullish() } },
+    {
+      config,
+      schema: {
+        ...shopper,
+        summary: 'Suspend a shopper, and any chosen linked accounts',
+        body: suspensionSchema.nullish(),
+      },
+    },
     ({ caller, params, body }) => changeSuspension(context, caller, { userId: params.id, isSuspended: true, ...body }),
   );
 

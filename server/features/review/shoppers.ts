@@ -1,8 +1,8 @@
-import type { Shopper } from '../../../src/utils/domain/schemas/staff';
+import type { Shopper, Suspension } from '../../../src/utils/domain/schemas/staff';
 import type { Context } from '../../platform/context';
 import type { Db, Row } from '../../platform/database/tables';
-import { ApiError, notFound } from '../../platform/http/apiError';
-import { linkedAccounts } from '../accounts/links/links';
+import { ApiError, fieldError, notFound } from '../../platform/http/apiError';
+import { linkedAccounts, linkedIds } from '../accounts/links/links';
 import type { Caller } from '../accounts/signIn/sessions';
 import { type SuspensionChange, setSuspended } from '../accounts/staff/suspension';
 import { lastSuspensionNote } from '../records/records';
@@ -35,6 +35,10 @@ export async function showShopper(db: Db, reviewer: Caller, userId: string, unde
     suspensionRefusal(db, reviewer, user),
     user.suspendedAt && lastSuspensionNote(db, userId),
   ]);
+  const listedLinks = links.slice(0, MOST_LINKS).map(async (link) => ({
+    ...link,
+    canSuspend: !(await suspensionRefusal(db, reviewer, await findUser(db, link.id))),
+  }));
   return {
     id: user.id,
     name: user.displayName,
@@ -45,18 +49,26 @@ export async function showShopper(db: Db, reviewer: Caller, userId: string, unde
     canSuspend: !refusal,
     ...counts,
     submissions: history.items.filter(({ id }) => id !== underReview).slice(0, MOST_SUBMISSIONS),
-    linkedAccounts: links.slice(0, MOST_LINKS),
+    linkedAccounts: await Promise.all(listedLinks),
     linkedCount: links.length,
   };
 }
 
+/** Nothing is changed if any one account is refused. */
 export async function changeSuspension(
   { db, now }: Context,
   reviewer: Caller,
-  change: SuspensionChange,
+  { linkedIds: chosenIds = [], ...change }: SuspensionChange & Suspension,
 ): Promise<Shopper> {
-  const refusal = await suspensionRefusal(db, reviewer, await findUser(db, change.userId));
-  if (refusal) throw refusal;
-  await setSuspended(db, { userId: reviewer.user.id }, change, now());
+  const linked = await linkedIds(db, change.userId);
+  if (chosenIds.some((id) => !linked.includes(id))) {
+    throw fieldError('invalid', 'linkedIds', 'One of the chosen accounts is not linked to this one.');
+  }
+  const userIds = new Set([change.userId, ...chosenIds]);
+  for (const userId of userIds) {
+    const refusal = await suspensionRefusal(db, reviewer, await findUser(db, userId));
+    if (refusal) throw refusal;
+  }
+  for (const userId of userIds) await setSuspended(db, { userId: reviewer.user.id }, { ...change, userId }, now());
   return showShopper(db, reviewer, change.userId);
 }

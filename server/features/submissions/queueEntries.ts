@@ -75,11 +75,18 @@ export function isFreeFor(reviewerId: string, now: Date): Expression<SqlBool> {
   return sql`("heldBy" is null or "heldBy" = ${reviewerId} or "holdEndsAt" not between ${from} and ${to})`;
 }
 
+/** A reviewer, at one of their tabs or devices if the client has named it. */
+export type Holder = { reviewerId: string; deskId?: string };
+
+const desksBut = (deskId: string): Expression<string> => sql`replace("holdDesks", ${deskId}, '')`;
+
 /** Takes or renews a hold, and says whether it could. One statement, so of two reviewers in any processes one wins. */
-export async function hold(db: Db, id: string, reviewerId: string, now: Date): Promise<boolean> {
+export async function hold(db: Db, id: string, { reviewerId, deskId = '' }: Holder, now: Date): Promise<boolean> {
+  const isRenewal = sql`"heldBy" = ${reviewerId} and "holdEndsAt" >= ${now.toISOString()}`;
+  const holdDesks = sql<string>`case when ${isRenewal} then ${desksBut(deskId)} else '' end || ${deskId}`;
   const held = await db
     .updateTable('queue')
-    .set({ heldBy: reviewerId, holdEndsAt: shifted(now, HOLD_MS) })
+    .set({ heldBy: reviewerId, holdEndsAt: shifted(now, HOLD_MS), holdDesks })
     .where('submissionId', '=', id)
     .where(isFreeFor(reviewerId, now))
     .returning('submissionId')
@@ -87,10 +94,23 @@ export async function hold(db: Db, id: string, reviewerId: string, now: Date): P
   return held !== undefined;
 }
 
-/** Lets go of these, or of all that the reviewer holds. A row at a time, so that it can be part of no deadlock. */
-export async function releaseHolds(db: Db, reviewerId: string, ids?: string[]): Promise<void> {
-  const held = await db.selectFrom('queue').select('submissionId').where('heldBy', '=', reviewerId).execute();
-  const release = db.updateTable('queue').set({ heldBy: null, holdEndsAt: null }).where('heldBy', '=', reviewerId);
+/**
+ * Lets go of these, or of all that the holder has, but for any that another of their desks has open.
+ * A row at a time, so that it can be part of no deadlock.
+ */
+export async function releaseHolds(db: Db, { reviewerId, deskId }: Holder, ids?: string[]): Promise<void> {
+  const held = await db
+    .selectFrom('queue')
+    .select('submissionId')
+    .where('heldBy', '=', reviewerId)
+    .where('holdDesks', 'like', `%${deskId ?? ''}%`)
+    .execute();
+  const holdDesks = deskId ? desksBut(deskId) : sql<string>`''`;
+  const whileOpen = (column: string) => sql<string | null>`case when ${holdDesks} <> '' then ${sql.id(column)} end`;
+  const release = db
+    .updateTable('queue')
+    .set({ holdDesks, heldBy: whileOpen('heldBy'), holdEndsAt: whileOpen('holdEndsAt') })
+    .where('heldBy', '=', reviewerId);
   for (const { submissionId } of held) {
     if (!ids || ids.includes(submissionId)) await release.where('submissionId', '=', submissionId).execute();
   }

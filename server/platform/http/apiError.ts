@@ -1,6 +1,6 @@
 import type { ErrorBody, ErrorCode } from '../../../src/utils/domain/schemas/errors';
 
-type Details = Pick<ErrorBody, 'fields' | 'reason'> & { retryAfterSeconds?: number };
+type Details = Pick<ErrorBody, 'fields' | 'reason' | 'twin'> & { retryAfterSeconds?: number };
 
 /** A refusal whose message is written for the person using the app. */
 export class ApiError extends Error {

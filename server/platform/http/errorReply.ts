@@ -34,6 +34,6 @@ export function replyWithError(error: FastifyError, request: FastifyRequest, rep
     request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
   }
   if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
-  const body: ErrorBody = { code, message, fields: details.fields, reason: details.reason };
+  const body: ErrorBody = { code, message, fields: details.fields, reason: details.reason, twin: details.twin };
   reply.code(ERROR_STATUS[code]).header('cache-control', 'no-store').send(body);
 }

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
-import { storeReading } from '../../features/reading/stored/storedReadings';
+import { AS_DUPLICATE, readAsPaper } from '../../features/review/testing/twins';
 import { claimPaper, drawPapers, readingJobs } from '../../features/submissions/testing/papers';
-import { printedReading } from '../../features/submissions/testing/printedReading';
 import { uniquePhoto } from '../inputs/fixtures';
 import { useServer } from '../useServer';
 import { useProcesses } from './support/processes';
@@ -21,12 +20,6 @@ async function twoReviewers(server) {
   return [await server.reviewer(), other];
 }
 
-/** Each number gives a paper of its own. */
-function readAsPaper(server, shopper, { receipt }, paper) {
-  const reading = printedReading({ date: shopper.today(), time: `10:${10 + 3 * paper}`, taxCents: paper });
-  return storeReading(server.context.db, receipt.photoKey, 'receipt', reading);
-}
-
 test('two reviewers approve the two halves of a pair at once, in two processes: one wins', async () => {
   const { server, race } = await twoProcesses(processes);
   const reviewers = await twoReviewers(server);
@@ -40,7 +33,7 @@ test('two reviewers approve the two halves of a pair at once, in two processes: 
 }, 90_000);
 
 test('of each pair of twins approved at once one wins, whether they are known by readings or by typed fields', async () => {
-  const { server, race } = await twoProcesses(processes);
+  const server = await useServer();
   const reviewers = await twoReviewers(server);
   const requests = await forEachPair(async (pair) => [
     ...(await twice(async (half) => {
@@ -50,12 +43,48 @@ test('of each pair of twins approved at once one wins, whether they are known by
     ...(await twice(async (half) => {
       const shopper = await server.signIn();
       const claim = await shopper.claim();
-      await readAsPaper(server, shopper, claim, pair);
+      await readAsPaper(server.context.db, claim.receipt, pair);
       return approval(reviewers[half], claim);
     })),
   ]);
+  const { race } = await twoProcesses(processes, server);
   expect((await race(requests)).counts).toEqual({ won: 2 * PAIRS, possible_duplicate: 2 * PAIRS });
 });
+
+test('twins that are rejected at once leave one standing, and no reopening then gets both paid', async () => {
+  const server = await useServer();
+  const { db } = server.context;
+  const reviewers = await twoReviewers(server);
+  const claims = await forEachPair(async (pair) => {
+    const halves = await twice(async () => (await server.signIn()).claim());
+    for (const { receipt } of halves) await readAsPaper(db, receipt, pair);
+    return halves;
+  });
+  const { race } = await twoProcesses(processes, server);
+  const raceAll = async (requestFor) => {
+    const rows = await db.selectFrom('submissions').select(['id', 'status']).execute();
+    const requests = claims.map(({ id }, at) => {
+      const [action, body] = requestFor(rows.find((row) => row.id === id).status);
+      return [reviewers[at % 2], 'POST', `/review/${id}/${action}`, body];
+    });
+    return (await race(requests)).counts;
+  };
+  expect(await raceAll(() => ['reject', AS_DUPLICATE])).toEqual({ won: PAIRS, twin_rejected: PAIRS });
+  expect(
+    await raceAll((status) => (status === 'rejected' ? ['reopen'] : ['reject', { ...AS_DUPLICATE, reason: 'other' }])),
+  ).toEqual({ won: 2 * PAIRS });
+
+  // A reopening that comes before its twin's approval leaves a pending claim, which that approval then blocks.
+  const { won, duplicate_receipt = 0 } = await raceAll((status) => [status === 'rejected' ? 'reopen' : 'approve']);
+  expect(won + duplicate_receipt).toBe(2 * PAIRS);
+  expect(await raceAll(() => ['approve'])).not.toHaveProperty('won');
+  await raceAll((status) => [status === 'approved' ? 'reopen' : 'approve']);
+  await raceAll((status) => [status === 'rejected' ? 'reopen' : 'approve']);
+  await raceAll(() => ['approve']);
+  const approved = await db.selectFrom('submissions').select('id').where('status', '=', 'approved').execute();
+  const paidPairs = approved.map(({ id }) => Math.floor(claims.findIndex((claim) => claim.id === id) / 2));
+  expect(paidPairs.sort((a, b) => a - b)).toEqual([...Array(PAIRS).keys()]);
+}, 90_000);
 
 test('of each pair of shoppers sending one paper at once one wins, be it one picture or two that were read', async () => {
   const { server, race } = await twoProcesses(processes);
@@ -70,7 +99,7 @@ test('of each pair of shoppers sending one paper at once one wins, be it one pic
       ...(await twice(async () => {
         const shopper = await server.signIn();
         const request = await shopper.claimRequest();
-        await readAsPaper(server, shopper, request, pair);
+        await readAsPaper(server.context.db, request.receipt, pair);
         return [shopper, 'POST', '/claims', request];
       })),
     ];

@@ -13,9 +13,17 @@ export function approvalVerdict(
   const mostCents = total(accepted.map(({ quantity }) => quantity)) * TERMS.rewardCapCents;
   if (accepted.length === 0 || declined.some((index) => index >= items.length) || grantedCents > mostCents)
     return 'invalid';
+  if (status === 'pending' && program.twinOf(submission)?.status === 'approved') return 'possible_duplicate';
   if (status === 'pending' && submission.isUnreadable && !despiteUnread) return 'receipt_unread';
   const addedCents = grantedCents - rewardCents - program.repaidCents(submission, grantedCents);
   return status === 'pending' ? program.budgetVerdict(addedCents) : 'already_handled';
+}
+
+/** `asks` for a rejection as a duplicate that does not say to go on. */
+export function rejectionVerdict(submission: ModelSubmission, program: ModelProgram, asks: boolean): Verdict {
+  if (submission.status !== 'pending') return 'already_handled';
+  const twin = program.twinOf(submission);
+  return asks && twin?.status === 'rejected' && !twin.isCorrected ? 'twin_rejected' : 'ok';
 }
 
 /** A withdrawal takes the whole balance, so it takes the money of every approval before it. */
@@ -30,6 +38,7 @@ export function reopeningVerdict(submission: ModelSubmission, owner: ModelShoppe
   const { status, items, rewardCents, isCorrected } = submission;
   const submittedCents = total(items.map((item) => item.rewardCents));
   if (owner.state !== 'open' || isCorrected) return 'already_handled';
+  if (status === 'rejected' && program.twinOf(submission)?.status === 'approved') return 'duplicate_receipt';
   if (status === 'rejected') return owner.duplicateCode(submission, program) ?? program.budgetVerdict(submittedCents);
   if (status !== 'approved' || !isStillAvailable(submission, owner)) return 'already_handled';
   return program.budgetVerdict(submittedCents - rewardCents);

@@ -9,6 +9,7 @@ import * as operatorSteps from './steps/operatorSteps';
 import * as providerSteps from './steps/providerSteps';
 import * as reviewerSteps from './steps/reviewerSteps';
 import * as shopperSteps from './steps/shopperSteps';
+import * as twinSteps from './steps/twinSteps';
 import * as walletSteps from './steps/walletSteps';
 import { World } from './world';
 
@@ -24,6 +25,7 @@ const ACTIONS = {
   ...providerSteps,
   ...operatorSteps,
   ...cheatSteps,
+  ...twinSteps,
 };
 
 const VERDICTS = {
@@ -35,11 +37,14 @@ const VERDICTS = {
   'correction of what is pending': ['ok'],
   'correction of what is rejected': ['ok'],
   deletion: ['ok', 'already_handled'],
-  approval: ['ok', 'already_handled'],
+  approval: ['ok', 'already_handled', 'possible_duplicate'],
   'approval of what cannot be read': ['ok', 'receipt_unread'],
   increase: ['ok', 'invalid', 'budget_spent'],
   'declined items': ['ok', 'invalid'],
   rejection: ['ok', 'already_handled'],
+  'rejection of the last twin': ['ok', 'twin_rejected'],
+  'reopening beside a twin that is pending': ['ok'],
+  'reopening beside a twin that is approved': ['duplicate_receipt'],
   reopening: ['budget_spent'],
   'reopening of what is approved': ['ok', 'already_handled'],
   'reopening of what is rejected': ['ok', 'already_handled', 'duplicate_receipt'],

@@ -26,6 +26,8 @@ export type ModelSubmission = {
   corrections: number;
   isCorrected?: boolean;
   isUnreadable?: boolean;
+  /** Two claims with one of these are different photos that the reader knows for one paper. */
+  paper?: number;
   decidedAt?: string;
   status: 'pending' | 'approved' | 'rejected' | 'deleted';
   rewardCents: number;
@@ -69,6 +71,11 @@ export class ModelProgram {
 
   get standing(): ModelSubmission[] {
     return this.shoppers.flatMap(({ submissions }) => submissions).filter(isStanding);
+  }
+
+  twinOf(submission: ModelSubmission): ModelSubmission | undefined {
+    const all = this.shoppers.flatMap(({ submissions }) => submissions);
+    return all.find((other) => other !== submission && other.paper !== undefined && other.paper === submission.paper);
   }
 
   get usedCents(): number {

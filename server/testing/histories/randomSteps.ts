@@ -52,6 +52,11 @@ const items = fc.array(
   { minLength: 1, maxLength: 3 },
 );
 
+const twinDecision = fc.tuple(
+  fc.nat(SHOPPER_COUNT - 1),
+  fc.constantFrom(...(['reject', 'reject', 'reject both', 'reopen', 'reopen', 'approve', 'approve'] as const)),
+);
+
 /** Each kind of step, with its weight in a history about payouts and in one about reviews. */
 const KINDS = {
   claim: [[22, 12], fc.record({ who, twice, receipt, items, approvedAtOnce: fc.boolean(), isUnreadable: oneIn(12) })],
@@ -92,6 +97,8 @@ const KINDS = {
       approvedAgain: fc.boolean(),
     }),
   ],
+  /** Each shopper sends a photo of one paper, and reviewers decide on the halves in any order. */
+  decideTwins: [[0, 3], fc.record({ decisions: fc.array(twinDecision, { minLength: 3, maxLength: 8 }) })],
   /** New money then covers an approval whose own has been withdrawn. */
   reopenAfterWithdrawing: [[0, 1], fc.record({ receipt })],
   // Most end a suspension, since a shopper can do little during one.

@@ -31,6 +31,7 @@ export class World {
   /** The notable things that have happened. */
   readonly reached = new Set<string>();
   hasProviderRefused = false;
+  paperCount = 0;
   budgetCents: number | null = null;
   backup: { snapshot: Snapshot; models: ModelShopper[]; budgetCents: number | null } | undefined;
   private readonly mail: Mail[] = [];

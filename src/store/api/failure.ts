@@ -23,6 +23,7 @@ export type Failure = {
   isTemporary: boolean;
   retryAfterMs?: number;
   reason?: ErrorBody['reason'];
+  twin?: ErrorBody['twin'];
 };
 
 export type Result<Data> = { data: Data; error?: undefined } | { data?: undefined; error: Failure };
@@ -60,6 +61,7 @@ const answerSchema = z.object({
   message: z.string(),
   fields: z.array(fieldErrorSchema).catch([]),
   reason: errorSchema.shape.reason.catch(undefined),
+  twin: errorSchema.shape.twin.catch(undefined),
 });
 
 /** The status decides whether to try again, so an installed app treats a newer server's codes rightly. */

@@ -14,6 +14,7 @@ import { toSubmission } from '../../submissions/storedSubmissions';
 import { findDecidable } from '../access';
 import { awaitReadings } from '../judging/evidence';
 import { approveClaim } from './approveClaim';
+import { lastTwinRefusal } from './rejectedTwin';
 
 type Items = Row<'items'>[];
 type Grant = { rewardCents: number; declinedItems: number[]; approvalNote: string | null };
@@ -93,7 +94,7 @@ export async function approve(context: Context, reviewer: Caller, id: string, ap
 
 export async function reject(context: Context, reviewer: Caller, id: string, rejection: Rejection): Promise<Revised> {
   const { db, now } = context;
-  const { reason, note, photoKey = null, revision } = rejection;
+  const { reason, note, photoKey = null, despiteRejectedTwin, revision } = rejection;
   const submission = toSubmission(await findDecidable(db, reviewer, id));
   const { userId } = submission;
   const reviewerId = reviewer.user.id;
@@ -102,8 +103,12 @@ export async function reject(context: Context, reviewer: Caller, id: string, rej
   }
 
   return withUserLocked(db, userId, async (trx) => {
+    const asksFirst = submission.kind === 'claim' && reason === 'duplicate' && !despiteRejectedTwin;
+    const refusal = asksFirst && (await lastTwinRefusal(trx, submission));
     const why = { rejectReason: reason, rejectNote: note, rejectPhotoKey: photoKey };
     const rejected = await settleSubmission(trx, id, { status: 'rejected', reviewerId, ...why }, now(), revision);
+    // Only now, so that a claim that was already decided is refused as that.
+    if (refusal) throw refusal;
     const entry = { action: 'rejected', userId, submissionId: id, detail: reason, note } as const;
     await addRecord(trx, { userId: reviewerId }, entry, now());
     return rejected;

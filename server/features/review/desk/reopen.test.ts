@@ -68,13 +68,13 @@ test('an approval stays once its money is withdrawn, whatever is earned later, u
   expect((await shopper.balances()).availableCents).toBe(0);
 });
 
-test('a rejection is reopened only while its receipt is free', async () => {
+test('a rejection is reopened only while no other claim has its photo', async () => {
   const { server, shopper, act } = await useReopening();
   const [photo, other] = [await uniquePhoto(), await server.signIn()];
   const rejected = await shopper.claim({ receipt: { photoKey: await shopper.upload(photo) } });
   await act('reject', rejected, REJECTION);
   const taken = await other.claim({ receipt: { photoKey: await other.upload(photo) } });
-  expect(await act('reopen', rejected)).toMatchObject(refusal(409, 'duplicate_receipt'));
+  expect(await act('reopen', rejected)).toMatchObject(refusal(409, 'duplicate_receipt', /this very photo/));
   expect(await shopper.balances()).toEqual({ pendingCents: 0, availableCents: 0 });
   await other.ok('DELETE', `/claims/${taken.id}`);
   expect((await act('reopen', rejected)).status).toBe(200);

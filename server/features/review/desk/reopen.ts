@@ -8,12 +8,11 @@ import { ApiError } from '../../../platform/http/apiError';
 import type { Caller } from '../../accounts/signIn/sessions';
 import { type LockedUser, withUserLocked } from '../../accounts/users';
 import { addRecord } from '../../records/records';
-import { duplicateReceipt } from '../../submissions/duplicates/duplicateReceipts';
-import { requireStillFree } from '../../submissions/duplicates/stillFree';
-import { hold } from '../../submissions/queueEntries';
+import { type Holder, hold } from '../../submissions/queueEntries';
 import { unsettleSubmission } from '../../submissions/settle';
 import { findStored, type StoredSubmission } from '../../submissions/storedSubmissions';
 import { findDecidable } from '../access';
+import { photoInUse, requireStillFree } from './stillFree';
 
 type Decided = Row<'submissions'>;
 
@@ -46,7 +45,13 @@ async function obstacle(trx: Trx, submission: Decided, owner: LockedUser, shown?
   return null;
 }
 
-export async function reopen(context: Context, reviewer: Caller, id: string, shown: Reopening): Promise<Revised> {
+export async function reopen(
+  context: Context,
+  reviewer: Caller,
+  id: string,
+  shown: Reopening,
+  holder: Holder,
+): Promise<Revised> {
   const { db, now } = context;
   const { userId } = (await findDecidable(db, reviewer, id)).submission;
 
@@ -58,12 +63,12 @@ export async function reopen(context: Context, reviewer: Caller, id: string, sho
     if (status === 'rejected') await requireStillFree(trx, stored);
 
     const reopened = await unsettleSubmission(trx, stored, now());
-    await hold(trx, id, reviewer.user.id, now());
+    await hold(trx, id, holder, now());
     const entry = { action: 'reopened', userId, submissionId: id, detail: `it was ${status}` } as const;
     await addRecord(trx, { userId: reviewer.user.id }, entry, now());
     return reopened;
   }).catch((error: unknown) => {
     // The unique indexes on the receipt's hashes decide a race with another shopper's claim.
-    throw isUniqueViolation(error) ? duplicateReceipt() : error;
+    throw isUniqueViolation(error) ? photoInUse() : error;
   });
 }

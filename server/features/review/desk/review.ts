@@ -6,7 +6,7 @@ import type { Caller } from '../../accounts/signIn/sessions';
 import { findUserNames } from '../../accounts/staff/userNames';
 import { receiptFields } from '../../reading/receiptReading';
 import type { ReadReceipt } from '../../reading/stored/storedReceipts';
-import { findQueueEntry, hold } from '../../submissions/queueEntries';
+import { findQueueEntry, type Holder, hold } from '../../submissions/queueEntries';
 import { findReplaced } from '../../submissions/replacing';
 import { findReviewable, isOwnOrLinked } from '../access';
 import { checksOf } from '../judging/checks';
@@ -16,17 +16,24 @@ import { showShopper } from '../shoppers';
 import { warningsFor } from '../warnings/warnings';
 import { mostAllowed } from './decide';
 import { withOthersNamed } from './otherSubmissions';
+import { saleOn } from './sale';
 
 function readingOf(receipt: ReadReceipt | undefined): ReceiptFields | null {
   const fields = receipt && receiptFields(receipt);
   return fields && hasAnyField(fields) ? fields : null;
 }
 
-export async function showReview(context: Context, reviewer: Caller, id: string): Promise<Review> {
+/** With no `holder` it is only looked at. */
+export async function showReview(
+  context: Context,
+  reviewer: Caller,
+  id: string,
+  holder: Holder | null,
+): Promise<Review> {
   const { db, now } = context;
   const opened = await findReviewable(db, reviewer, id);
   const canDecide = !(await isOwnOrLinked(db, reviewer, opened.submission.userId));
-  if (canDecide && opened.submission.status === 'pending') await hold(db, id, reviewer.user.id, now());
+  if (holder && canDecide && opened.submission.status === 'pending') await hold(db, id, holder, now());
   const isRead = await awaitReadings(context, opened);
   // Found again, since someone may have decided during the wait.
   const stored = await findReviewable(db, reviewer, id);
@@ -53,6 +60,7 @@ export async function showReview(context: Context, reviewer: Caller, id: string)
     decidedBy: reviewerId ? personOf(reviewerId) : null,
     replaced,
     reading: readingOf(evidence.receipt),
+    sale: saleOn(evidence.receipt),
     maxRewardCents: mostAllowed(stored.items, reviewer),
     warnings: await withOthersNamed(db, [submission, ...replaced], warnings),
     checks,

@@ -55,8 +55,11 @@ test("a later twin flags the earlier claim, whose marks follow the twin's fate",
   expect(await otherOf(twin)).toMatchObject({ shopper: { email: first.user.email }, cameFirst: true });
 
   await reviewer.ok('POST', `/review/${twin.id}/reject`, REJECTION);
-  expect(await marks()).toEqual(['rejected_before']);
-  expect((await reviewer.send('POST', `/review/${twin.id}/reopen`)).body.code).toBe('duplicate_receipt');
+  expect(await marks()).toEqual(['copy_rejected']);
+  await reviewer.ok('POST', `/review/${twin.id}/reopen`);
+  expect(await marks()).toEqual(['same_receipt']);
+  await reviewer.ok('POST', `/review/${twin.id}/reject`, { ...REJECTION, reason: 'duplicate' });
+  expect(await marks()).toEqual([]);
 });
 
 test('a photo that is used again flags the first use, until the second is deleted', async () => {

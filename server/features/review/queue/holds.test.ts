@@ -60,6 +60,34 @@ test('the one that is loaded ahead is held too, and a skipped one is let go', as
   ]);
 });
 
+test("a reviewer's desk lets go of its own holds, and leaves those of their other desks", async () => {
+  const { reviewer, colleague, ids } = await useQueue(3);
+  const newDesk = (desk = randomUUID()) => {
+    return (method, path, body?) => reviewer.send(method, `/review/${path}`, body, { 'review-desk': desk });
+  };
+  const held = async () => (await colleague.ok('GET', '/review/queue')).items.map(({ hold }) => hold !== null);
+  const [one, other] = [newDesk(), newDesk()];
+  await one('POST', 'next');
+  await one('POST', 'next', { after: ids[0] });
+  for (const id of [ids[0], ids[2], ids[2]]) await other('GET', id);
+  await other('POST', 'next', { skip: [ids[0], ids[1]] });
+  expect(await held()).toEqual([true, true, true]);
+
+  await other('GET', ids[1]);
+  await other('DELETE', 'holds');
+  expect(await held()).toEqual([true, true, false]);
+  await other('GET', ids[1]);
+  await one('DELETE', 'holds');
+  expect(await held()).toEqual([false, true, false]);
+  expect((await newDesk('%')('DELETE', 'holds')).status).toBe(422);
+});
+
+test('a submission can be looked at without being held', async () => {
+  const { reviewer, colleague, ids } = await useQueue(1);
+  await reviewer.ok('GET', `/review/${ids[0]}?hold=false`);
+  expect(await next(colleague)).toBe(ids[0]);
+});
+
 test('a hold that a wrong clock took does not last', async () => {
   const { server, reviewer, colleague, ids } = await useQueue(1);
   server.clock.skew(DAY_MS);

@@ -3,7 +3,7 @@ import type { Hold, Next, NextRequest, Person } from '../../../../src/utils/doma
 import type { Context } from '../../../platform/context';
 import type { Row } from '../../../platform/database/tables';
 import { linksOf } from '../../accounts/links/links';
-import { hold, holdsInForce, isFreeFor, releaseHolds } from '../../submissions/queueEntries';
+import { type Holder, hold, holdsInForce, isFreeFor, releaseHolds } from '../../submissions/queueEntries';
 import { oldestFirst, PLACE_COLUMNS, pendingOfOthers } from './pending';
 
 type Held = Pick<Row<'queue'>, 'heldBy' | 'holdEndsAt'>;
@@ -14,9 +14,10 @@ export function holdOf({ heldBy, holdEndsAt }: Held, personOf: (id: string) => P
   return { reviewer: personOf(heldBy), endsAt: holdEndsAt };
 }
 
-export async function holdNext({ db, now }: Context, reviewerId: string, request: NextRequest): Promise<Next> {
+export async function holdNext({ db, now }: Context, holder: Holder, request: NextRequest): Promise<Next> {
+  const { reviewerId } = holder;
   const { filter, skip = [], after = '' } = request;
-  if (skip.length > 0) await releaseHolds(db, reviewerId, skip);
+  if (skip.length > 0) await releaseHolds(db, holder, skip);
 
   for (;;) {
     const [oldest] = await oldestFirst(filter, (isClean) =>
@@ -28,6 +29,6 @@ export async function holdNext({ db, now }: Context, reviewerId: string, request
         .limit(sql.lit(1))
         .execute(),
     );
-    if (!oldest || (await hold(db, oldest.id, reviewerId, now()))) return { id: oldest?.id ?? null };
+    if (!oldest || (await hold(db, oldest.id, holder, now()))) return { id: oldest?.id ?? null };
   }
 }

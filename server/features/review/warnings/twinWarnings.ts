@@ -1,3 +1,4 @@
+import { formatDate } from '../../../../src/utils/domain/calendarDate';
 import type { Warning } from '../../../../src/utils/domain/schemas/review';
 import type { Claim } from '../../../../src/utils/domain/schemas/submissions';
 import { isSameStore } from '../../../../src/utils/domain/submissions/storeName';
@@ -7,7 +8,8 @@ import { receiptFields } from '../../reading/receiptReading';
 import type { ReadReceipt } from '../../reading/stored/storedReceipts';
 import { findLookAlikesAndPaid } from '../../submissions/duplicates/paidReceipts';
 import type { LookAlike, SoughtReceipt } from '../../submissions/duplicates/twins';
-import { findReplaced } from '../../submissions/replacing';
+import { findReplaced, findVersions } from '../../submissions/replacing';
+import { firstSentAt, type Versions } from './sendingOrder';
 
 /** What was read counts as well as what was typed, since whoever sends a receipt twice types something else. */
 export function soughtReceipt({ id, receipt, items }: Claim, paper: ReadReceipt): SoughtReceipt {
@@ -43,15 +45,24 @@ function describe(claim: Claim, storeNames: string[], other: LookAlike): Pick<Wa
   return other.sharesLines && isTied ? similar('whose lines may be part of the same paper receipt') : null;
 }
 
+/** A rejected claim that came later is this one's copy. If it was rejected as that, it says nothing against this one. */
+async function inOrderSent(db: Db, own: Versions, warning: Warning): Promise<Warning[]> {
+  if (warning.code !== 'rejected_before') return [warning];
+  const [other, ...replaced] = await findVersions(db, warning.submissionId ?? null);
+  const isCopy = other && firstSentAt([other, ...replaced], warning.otherPhotoKey) > firstSentAt(own, warning.photoKey);
+  if (!isCopy) return [warning];
+  return other.rejectReason === 'duplicate' ? [] : [{ ...warning, code: 'copy_rejected' }];
+}
+
 /** One for each other claim that may show this claim's paper, approved ones first. */
 export async function twinWarnings(db: Db, claim: Claim, paper: ReadReceipt): Promise<Warning[]> {
   const storeNames = [claim.receipt.storeName, receiptFields(paper).storeName].filter((name) => name !== null);
-  const replacedIds = (await findReplaced(db, claim)).map(({ id }) => id);
-  return (await findLookAlikesAndPaid(db, claim.userId, soughtReceipt(claim, paper))).flatMap((other) => {
-    if (other.status === 'rejected' && replacedIds.includes(other.id)) return [];
+  const replaced = await findReplaced(db, claim);
+  const warnings = (await findLookAlikesAndPaid(db, claim.userId, soughtReceipt(claim, paper))).flatMap((other) => {
+    if (other.status === 'rejected' && replaced.some(({ id }) => id === other.id)) return [];
     const described = describe(claim, storeNames, other);
     if (described && other.isLostInRestore)
-      described.message += ` It was for ${other.storeName} on ${other.purchaseDate}. Its approval was lost when a backup was restored.`;
+      described.message += ` It was for ${other.storeName} on ${formatDate(other.purchaseDate as string)}. Its approval was lost when a backup was restored.`;
     const about = {
       photoKey: other.photoKey,
       submissionId: other.id,
@@ -59,4 +70,5 @@ export async function twinWarnings(db: Db, claim: Claim, paper: ReadReceipt): Pr
     };
     return described ? { ...described, ...about, blocksApproval: other.status === 'approved' } : [];
   });
+  return (await Promise.all(warnings.map((warning) => inOrderSent(db, [claim, ...replaced], warning)))).flat();
 }

@@ -15,6 +15,7 @@ import { mail } from './0014-mail';
 import { cleanUp } from './0015-clean-up';
 import { payouts } from './0016-payouts';
 import { paidReceipts } from './0017-paid-receipts';
+import { desks } from './0021-desks';
 
 export const MIGRATIONS = {
   '0001-first-release': firstRelease,
@@ -34,4 +35,5 @@ export const MIGRATIONS = {
   '0015-clean-up': cleanUp,
   '0016-payouts': payouts,
   '0017-paid-receipts': paidReceipts,
+  '0021-desks': desks,
 };

@@ -55,6 +55,8 @@ type QueueTable = {
   isClean: Generated<0 | 1>;
   heldBy: string | null;
   holdEndsAt: Timestamp | null;
+  /** The ids of those of its holder's desks that have it open, end to end. */
+  holdDesks: Generated<string>;
 };
 
 type ItemsTable = {

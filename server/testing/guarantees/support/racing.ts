@@ -25,9 +25,9 @@ export async function claimOf(shopper: Account, photo?: Uint8Array): Promise<Cla
   return shopper.claimRequest({ receipt: { photoKey }, items: [{ upcPhotoKey: photoKey, datePhotoKey: photoKey }] });
 }
 
-/** Two processes on the storage of `server`, which only sets the scene. */
-export async function twoProcesses({ serve, expectAuditToAgree }: Processes): Promise<Racetrack> {
-  const server = await useServer();
+/** Two processes on the storage of `server`, which only sets the scene. Give one whose scene they must not see half made. */
+export async function twoProcesses({ serve, expectAuditToAgree }: Processes, scene?: TestServer): Promise<Racetrack> {
+  const server = scene ?? (await useServer());
   const [one, other] = await Promise.all([serve(server.environment), serve(server.environment)]);
 
   const race: Racetrack['race'] = async (requests) => {

@@ -1,4 +1,5 @@
-import { approvalVerdict, reopeningVerdict } from '../modelReviews';
+import { approvalVerdict, rejectionVerdict, reopeningVerdict } from '../modelReviews';
+import type { ModelShopper } from '../modelShopper';
 import { type ModelSubmission, total } from '../moneyModel';
 import { pick, type Steps } from '../randomSteps';
 import { expectReply, type Request } from '../replies';
@@ -45,16 +46,47 @@ export async function approve(world: World, step: Steps['approve']): Promise<voi
   if (chosen) await approveChosen(world, chosen, step.rewardCents, step.declined, step.despiteUnread);
 }
 
+export async function rejectChosen(
+  world: World,
+  chosen: ModelSubmission,
+  reason = 'other',
+  despiteRejectedTwin = false,
+): Promise<void> {
+  const fields = { status: 'rejected' };
+  const reply = await expectReply(
+    world,
+    review(world, chosen, 'reject', { reason, note: 'No.', despiteRejectedTwin }),
+    {
+      tried: ['rejection', world.program.twinOf(chosen)?.status === 'rejected' && 'rejection of the last twin'],
+      verdict: rejectionVerdict(chosen, world.program, reason === 'duplicate' && !despiteRejectedTwin),
+      fields,
+    },
+  );
+  if (reply) Object.assign(chosen, fields, { decidedAt: reply.reviewedAt });
+}
+
 export async function reject(world: World, step: Steps['reject']): Promise<void> {
   const chosen = choose(world, step);
-  if (!chosen) return;
-  const fields = { status: 'rejected' };
-  const reply = await expectReply(world, review(world, chosen, 'reject', { reason: 'other', note: 'No.' }), {
-    tried: ['rejection'],
-    verdict: chosen.status === 'pending' ? 'ok' : 'already_handled',
+  if (chosen) await rejectChosen(world, chosen);
+}
+
+export async function reopenChosen(world: World, chosen: ModelSubmission, owner: ModelShopper): Promise<boolean> {
+  const fields = { status: 'pending', rewardCents: total(chosen.items.map((item) => item.rewardCents)) };
+  const isCovered =
+    owner.state === 'open' && chosen.status === 'approved' && owner.availableCents >= chosen.rewardCents;
+  const twin = chosen.status === 'rejected' && world.program.twinOf(chosen);
+  const reply = await expectReply(world, review(world, chosen, 'reopen'), {
+    tried: [
+      'reopening',
+      `reopening of what is ${chosen.status}`,
+      isCovered && 'reopening that the balance covers',
+      twin ? `reopening beside a twin that is ${twin.status}` : false,
+    ],
+    verdict: reopeningVerdict(chosen, owner, world.program),
     fields,
   });
-  if (reply) Object.assign(chosen, fields, { decidedAt: reply.reviewedAt });
+  if (reply) Object.assign(chosen, fields);
+  return Boolean(reply);
 }
 
 export async function reopen(world: World, { who, back, aim, approvedAgain }: Steps['reopen']): Promise<void> {
@@ -66,18 +98,7 @@ export async function reopen(world: World, { who, back, aim, approvedAgain }: St
     'first approved': model.submissions.find(({ status }) => status === 'approved'),
   }[aim];
   const chosen = aimedAt ?? pick(model.submissions, back);
-  if (!chosen) return;
-  const fields = { status: 'pending', rewardCents: total(chosen.items.map((item) => item.rewardCents)) };
-  const isCovered =
-    model.state === 'open' && chosen.status === 'approved' && model.availableCents >= chosen.rewardCents;
-  const reply = await expectReply(world, review(world, chosen, 'reopen'), {
-    tried: ['reopening', `reopening of what is ${chosen.status}`, isCovered && 'reopening that the balance covers'],
-    verdict: reopeningVerdict(chosen, model, world.program),
-    fields,
-  });
-  if (!reply) return;
-  Object.assign(chosen, fields);
-  if (approvedAgain) await approveChosen(world, chosen);
+  if (chosen && (await reopenChosen(world, chosen, model)) && approvedAgain) await approveChosen(world, chosen);
 }
 
 export async function setSuspension(world: World, { who, isSuspended }: Steps['setSuspension']): Promise<void> {

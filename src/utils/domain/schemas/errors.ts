@@ -18,6 +18,7 @@ export const ERROR_STATUS = {
   already_handled: 409,
   possible_duplicate: 409,
   receipt_unread: 409,
+  twin_rejected: 409,
   terms_changed: 409,
   budget_spent: 409,
   pending_limit: 409,
@@ -44,6 +45,8 @@ export const errorSchema = z.object({
   fields: z.array(fieldErrorSchema).optional(),
   /** With `unauthorized`, when signing in again would not bring the account back. */
   reason: z.literal('account_deleted').optional(),
+  /** With `twin_rejected`: the other claim, and why it was rejected. */
+  twin: z.object({ id: z.string(), revision: z.int(), cameFirst: z.boolean(), reason: z.string() }).optional(),
 });
 
 export type FieldError = z.infer<typeof fieldErrorSchema>;

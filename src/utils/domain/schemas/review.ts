@@ -27,7 +27,7 @@ export const approvalSchema = z.strictObject(
     despiteUnread: z.boolean('Give true or false.').optional(),
     revision: shownRevisionField,
   },
-  'An approval takes rewardCents, declinedItems, note, distinctFrom, revision and nothing else.',
+  'An approval takes rewardCents, declinedItems, note, distinctFrom, despiteUnread, revision and nothing else.',
 );
 
 export const rejectionSchema = z.object({
@@ -35,6 +35,8 @@ export const rejectionSchema = z.object({
   note: noteField('Add a note that tells the shopper why.'),
   /** The photo that could not be read. */
   photoKey: photoKeyField.nullish(),
+  /** The reviewer has been told that its twin has just been rejected too, and goes on. */
+  despiteRejectedTwin: z.boolean('Give true or false.').optional(),
   revision: shownRevisionField,
 });
 
@@ -49,6 +51,17 @@ export const revisedSchema = z.discriminatedUnion('kind', [
   shelfieSchema.extend({ revision: z.int() }),
 ]);
 
+export const reviewQuerySchema = z.object({
+  /** `false` to look at it without holding it. */
+  hold: z.enum(['true', 'false'], 'Give true or false.').optional(),
+});
+
+/** In fractions of the photo's width and height, from the top left. */
+const regionSchema = z.object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() });
+
+/** The part of a receipt that should print its time and numbers, and the time that was read, in minutes after midnight. */
+const saleSchema = z.object({ photoKey: z.string(), region: regionSchema, minuteOfDay: z.int().nullable() });
+
 const warningSchema = z.object({
   code: warningCodeField,
   message: z.string(),
@@ -58,7 +71,9 @@ const warningSchema = z.object({
   submissionId: z.string().optional(),
   otherPhotoKey: z.string().optional(),
   /** Whose the other submission is, and whether it was sent before this one. */
-  other: z.object({ shopper: personSchema, submittedAt: timestamp, cameFirst: z.boolean() }).optional(),
+  other: z
+    .object({ shopper: personSchema, submittedAt: timestamp, cameFirst: z.boolean(), sale: saleSchema.nullable() })
+    .optional(),
   /** True for an approved twin: approval is refused unless `distinctFrom` holds `submissionId`. */
   blocksApproval: z.boolean(),
 });
@@ -72,8 +87,8 @@ const checkSchema = z.object({
   entered: z.string(),
   found: z.string().nullable(),
   photoKey: z.string(),
-  /** Where it was found, in fractions of the photo's width and height, from the top left. */
-  region: z.object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() }).nullable(),
+  /** Where it was found. */
+  region: regionSchema.nullable(),
 });
 
 export const reviewSchema = z.object({
@@ -90,6 +105,7 @@ export const reviewSchema = z.object({
   replaced: z.array(submissionSchema),
   /** What the receipt reader found, or null when it read nothing. */
   reading: receiptFieldsSchema.nullable(),
+  sale: saleSchema.nullable(),
   maxRewardCents: z.int(),
   warnings: z.array(warningSchema),
   checks: z.array(checkSchema),
@@ -101,6 +117,7 @@ export type Approval = z.infer<typeof approvalSchema>;
 export type Rejection = z.infer<typeof rejectionSchema>;
 export type Reopening = z.infer<typeof reopeningSchema>;
 export type Revised = z.infer<typeof revisedSchema>;
+export type Sale = z.infer<typeof saleSchema>;
 export type Warning = z.infer<typeof warningSchema>;
 export type Check = z.infer<typeof checkSchema>;
 export type Review = z.infer<typeof reviewSchema>;

@@ -8,6 +8,7 @@ export const warningCodeField = z.enum([
   'same_receipt',
   'similar_receipt',
   'rejected_before',
+  'copy_rejected',
   'reused_photo',
   'differs_from_receipt',
   'differs_from_barcode',
@@ -28,6 +29,10 @@ const queueFilterField = z.enum(['clean', 'flagged'], 'The filter is clean or fl
 export const personSchema = z.object({ id: z.string(), name: z.string().nullable(), email: z.string().nullable() });
 
 export const holdSchema = z.object({ reviewer: personSchema, endsAt: timestamp });
+
+/** Names one of a reviewer's tabs or devices, so that leaving it lets go of no other's holds. */
+export const DESK_HEADER = 'review-desk';
+export const deskHeadersSchema = z.looseObject({ [DESK_HEADER]: idField.optional() });
 
 const queueRowSchema = submissionRowSchema.extend({
   shopper: personSchema,
@@ -92,12 +97,16 @@ export const shopperSchema = personSchema.extend({
   /** Newest first, without the one under review. */
   submissions: z.array(submissionRowSchema),
   /** The oldest few of `linkedCount`. */
-  linkedAccounts: z.array(linkedAccountSchema),
+  linkedAccounts: z.array(linkedAccountSchema.extend({ canSuspend: z.boolean() })),
   linkedCount: z.int(),
 });
 
-/** The note is for other staff. The shopper never sees it. */
-export const suspensionSchema = z.object({ note: noteField('Say why, or leave the note out.').optional() });
+export const suspensionSchema = z.object({
+  /** For other staff. The shopper never sees it. */
+  note: noteField('Say why, or leave the note out.').optional(),
+  /** Linked accounts to suspend with this one. */
+  linkedIds: z.array(idField, 'Give the ids of the linked accounts as a list.').optional(),
+});
 
 export type Mark = z.infer<typeof markField>;
 export type QueueFilter = z.infer<typeof queueFilterField>;

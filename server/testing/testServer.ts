@@ -4,8 +4,9 @@ import type { ProgramTerms } from '../../src/utils/domain/schemas/program';
 import { startServer } from '../app/startServer';
 import { SWEEPS } from '../app/sweeps';
 import { TRIAL_REVIEWER } from '../app/trial';
+import { showUser } from '../features/accounts/shownUser';
 import { startSession } from '../features/accounts/signIn/sessions';
-import { toUser, upsertUser } from '../features/accounts/users';
+import { upsertUser } from '../features/accounts/users';
 import { setTerms } from '../features/program/program';
 import type { Context } from '../platform/context';
 import { createLog } from '../platform/log';
@@ -124,7 +125,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     const row = await upsertUser(db, email, clock.now());
     const details = { displayName: row.displayName ?? 'Test Shopper', ...profile };
     await db.updateTable('users').set(details).where('id', '=', row.id).execute();
-    return new Account(url, await startSession(db, row.id, clock.now()), toUser({ ...row, ...details }), clock.now);
+    return new Account(url, await startSession(db, row.id, clock.now()), await showUser(db, row.id), clock.now);
   };
 
   return {

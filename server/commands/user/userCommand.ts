@@ -82,7 +82,7 @@ export function userCommand(cli: Command): void {
     .action((from: string, to: string) =>
       withUser(from, async (db, { id: userId }) => {
         await changeAddress(db, commandActor(), { userId, from, to }, new Date());
-        return `${from} is now ${to}. Its devices are signed out, and its passkeys are removed.`;
+        return `${from} is now ${to}. Its devices are signed out, and its passkeys are removed. The server will mail both addresses.`;
       }),
     );
 }

@@ -14,7 +14,7 @@ const LASTING_NAMES = 5;
 /** Whoever has more than these under which notes were written is making work, and risks only their own privacy. */
 const MOST_BRIEF_NAMES = 50;
 
-/** The note of an `address_changed` record, which is all that remembers a former address. */
+/** The note of an `address_changed` record. */
 export function addressChangeNote(from: string, to: string): string {
   return `from ${from} to ${to}`;
 }

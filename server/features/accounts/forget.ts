@@ -15,7 +15,7 @@ export async function markClosing(trx: Trx, userId: string, now: Date): Promise<
 /** Its sessions stay until they expire: they open nothing, and let another device be told what became of the account. */
 export async function forgetAccount(trx: Trx, { id, email }: Row<'users'>, now: Date): Promise<void> {
   for (const linkedId of await linkedIds(trx, id)) await noteAccountChanged(trx, linkedId, now);
-  for (const table of ['linkKeys', 'dailyUsage', 'heldNames'] as const)
+  for (const table of ['linkKeys', 'dailyUsage', 'heldNames', 'formerAddresses', 'movedSessions'] as const)
     await trx.deleteFrom(table).where('userId', '=', id).execute();
   await forgetPasskeys(trx, id);
   await forgetSignIns(trx, email);

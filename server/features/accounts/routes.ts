@@ -3,7 +3,8 @@ import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { accountDeleted } from '../../platform/http/apiError';
 import { noteNewName } from './aliases';
-import { readUser, toUser, withUserLocked } from './users';
+import { showUser } from './shownUser';
+import { readUser, withUserLocked } from './users';
 
 export function accountRoutes(api: Api, { db, now }: Context): void {
   const config = { access: 'any account' } as const;
@@ -23,17 +24,17 @@ export function accountRoutes(api: Api, { db, now }: Context): void {
     async ({ caller: { user }, body }) => {
       if (Object.keys(body).length === 0) return user;
       const { mailsDecisions, ...texts } = body;
-      const row = await withUserLocked(db, user.id, async (trx) => {
+      return withUserLocked(db, user.id, async (trx) => {
         if (texts.displayName) await noteNewName(trx, await readUser(trx, user.id), texts.displayName, now());
-        return trx
+        await trx
           .updateTable('users')
           .set({ ...texts, ...(mailsDecisions !== undefined && { mailsDecisions: mailsDecisions ? 1 : 0 }) })
           .where('id', '=', user.id)
           .where('deletedAt', 'is', null)
-          .returningAll()
+          .returning('id')
           .executeTakeFirstOrThrow(accountDeleted);
+        return showUser(trx, user.id);
       });
-      return toUser(row);
     },
   );
 }

@@ -5,44 +5,8 @@ import { takeLock, withLastStep } from '../../platform/database/locks';
 import { prepared } from '../../platform/database/prepared';
 import type { Db, Row, Trx } from '../../platform/database/tables';
 import { inTurn } from '../../platform/database/turns';
-import { accountClosing, accountDeleted, accountSuspended } from '../../platform/http/apiError';
+import { accountClosing, accountSuspended } from '../../platform/http/apiError';
 import { addMailboxKey } from './links/links';
-
-export const USER_COLUMNS = [
-  'users.id',
-  'email',
-  'displayName',
-  'role',
-  'timeZone',
-  'availableCents',
-  'pendingCents',
-  'payoutLast4',
-  'payoutAccountType',
-  'createdAt',
-  'deletionRequestedAt',
-  'suspendedAt',
-  'mailsDecisions',
-] as const;
-
-export function toUser(row: Omit<Row<'users'>, 'payoutAccountId' | 'deletedAt'>): User {
-  if (row.email === null) throw accountDeleted();
-  const { payoutLast4: last4, payoutAccountType: accountType } = row;
-  return {
-    id: row.id,
-    email: row.email,
-    displayName: row.displayName,
-    role: row.role,
-    country: 'US',
-    timeZone: row.timeZone,
-    availableCents: row.availableCents,
-    pendingCents: row.pendingCents,
-    payoutAccount: last4 && accountType ? { last4, accountType } : null,
-    createdAt: row.createdAt,
-    deletionRequestedAt: row.deletionRequestedAt,
-    suspendedAt: row.suspendedAt,
-    mailsDecisions: row.mailsDecisions === 1,
-  };
-}
 
 /** Makes the account if the address has none, and applies `changes` either way. */
 export async function upsertUser(

@@ -22,8 +22,8 @@ export const moveBalances = prepared((db, move: { userId: string } & BalanceChan
     .returning((user) => user.selectFrom('program').select('budgetCents').where(isProgramRow).as('budgetCents')),
 );
 
-export function setPayoutAccount(trx: Trx, userId: string, account: PayoutAccount): Promise<Row<'users'>> {
-  return trx.updateTable('users').set(account).where('id', '=', userId).returningAll().executeTakeFirstOrThrow();
+export async function setPayoutAccount(trx: Trx, userId: string, account: PayoutAccount): Promise<void> {
+  await trx.updateTable('users').set(account).where('id', '=', userId).execute();
 }
 
 /** Holds the record of a shopper who joined after a backup was taken. It leaves an account that exists as it is. */

@@ -9,8 +9,9 @@ import { jobSweep } from '../../platform/jobs/jobSweep';
 import { stageJobs } from '../../platform/jobs/jobs';
 import { MINUTE_MS, SECOND_MS, shifted } from '../../platform/time';
 import { forgetAccount, markClosing } from '../accounts/forget';
+import { showUser } from '../accounts/shownUser';
 import type { Caller } from '../accounts/signIn/sessions';
-import { readUser, requireNotSuspended, toUser, withUserLocked } from '../accounts/users';
+import { readUser, requireNotSuspended, withUserLocked } from '../accounts/users';
 import { forgetBankDetails } from '../money/forget';
 import { ledger } from '../money/ledger/ledger';
 import { OPEN_STATUSES } from '../money/payouts/storedPayouts';
@@ -87,7 +88,7 @@ export async function requestDeletion(
     if (user.deletionRequestedAt) return { status: user.deletedAt ? 'deleted' : 'closing' };
     requireNotSuspended(user, program);
 
-    const terms = deletionTerms(toUser(user), termsNow(user, program, now()));
+    const terms = deletionTerms(await showUser(trx, id), termsNow(user, program, now()));
     if (shown && !isDeepStrictEqual({ ...shown }, terms)) {
       throw new ApiError('terms_changed', 'What would happen to your money has changed, so nothing was deleted.');
     }

@@ -128,3 +128,33 @@ test('the last decision of a run has its time to be undone, as the first has', a
   await approve(await reopen(slip));
   expect(await mailAfter(MINUTE_MS)).toMatchObject([{ subject: expect.stringMatching(/^2 of .*\$1\.60$/) }]);
 });
+
+test('an approval names what was approved, and apart from that what was declined', async () => {
+  const { shopper, approve, mailAfter } = await desk();
+  const claim = await shopper.claim({ items: [{ productName: 'Salmon fillets' }, { productName: 'Rye bread' }] });
+  await approve(claim, { declinedItems: [0], note: 'The salmon is not on the receipt.' });
+  const [{ text }] = await mailAfter(MINUTE_MS);
+  expect(text).toMatch(/^Approved, \$0\.80: .* for Rye bread, at Corner Market\.\nDeclined: Salmon fillets\./);
+});
+
+test('an approval that was mailed and is then reopened is told, and one that was undone in time is not', async () => {
+  const { shopper, approve, reject, reopen, mailAfter } = await desk();
+  const [claim, slip] = [await approve(await shopper.claim()), await shopper.claim()];
+  await mailAfter(MINUTE_MS);
+  await reopen(await approve(slip));
+  expect(await mailAfter(HOUR_MS)).toHaveLength(1);
+
+  await reopen(claim);
+  expect((await mailAfter(HOUR_MS))[1]).toMatchObject({
+    subject: 'Your claim is being reviewed again',
+    text: expect.stringMatching(/earlier approval.*\$0\.00 available/s),
+  });
+  expect((await shopper.ok('GET', `/claims/${claim.id}`)).reopenedAt).toEqual(expect.any(String));
+
+  await approve(claim);
+  await mailAfter(HOUR_MS);
+  await reject(await reopen(claim));
+  expect((await mailAfter(HOUR_MS)).slice(3)).toMatchObject([
+    { subject: 'Your claim was rejected', text: expect.stringContaining('earlier approval') },
+  ]);
+});

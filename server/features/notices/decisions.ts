@@ -2,13 +2,15 @@ import type { Context } from '../../platform/context';
 import type { Db, Row } from '../../platform/database/tables';
 import { MINUTE_MS, shifted, type Timestamp } from '../../platform/time';
 import { hasMoneyLeft, queueMoneyLeft } from './closing';
-import { decisionLetter } from './decisionLetter';
+import { type Decided, decisionLetter } from './decisionLetter';
 import { deliverTo, findAddressee, type Outcome } from './deliver';
 import { type Addressee, moneyLeftLetter } from './letters';
 import { dropNotices, TIME_TO_UNDO_MS } from './queue';
+import { repaidCents } from './toldOfMoney';
 
 const BETWEEN_MAILS_MS = 15 * MINUTE_MS;
 const MOST_GATHERED = 500;
+const GATHERED = ['decision', 'reopened'] as const;
 
 /** A mail gathers every waiting decision, so it waits until the latest has had its time to be undone. */
 async function awaitedUndo(db: Db, userId: string, now: Date): Promise<Timestamp | null> {
@@ -16,7 +18,7 @@ async function awaitedUndo(db: Db, userId: string, now: Date): Promise<Timestamp
     .selectFrom('notices')
     .select('createdAt')
     .where('userId', '=', userId)
-    .where('kind', '=', 'decision')
+    .where('kind', 'in', GATHERED)
     .where((notice) => notice.between('createdAt', shifted(now, 1 - TIME_TO_UNDO_MS), shifted(now, TIME_TO_UNDO_MS)))
     .orderBy('createdAt', 'desc')
     .executeTakeFirst();
@@ -49,7 +51,7 @@ async function awaitedTurn(db: Db, userId: string, now: Date): Promise<Timestamp
   return turn?.nextAt ?? nextAt;
 }
 
-function canBeWorded(to: Addressee, submission: Row<'submissions'>): boolean {
+function canBeWorded(to: Addressee, submission: Decided): boolean {
   try {
     return Boolean(decisionLetter(to, [submission], false));
   } catch {
@@ -57,29 +59,53 @@ function canBeWorded(to: Addressee, submission: Row<'submissions'>): boolean {
   }
 }
 
-type Gathered = { noticeIds: string[]; decided: Row<'submissions'>[] };
+type Gathered = { noticeIds: string[]; decided: Decided[] };
+
+function itemsOf(db: Db, submissionId: string): Promise<Decided['items']> {
+  return db
+    .selectFrom('items')
+    .select(['productName', 'declined'])
+    .where('submissionId', '=', submissionId)
+    .orderBy('position')
+    .execute();
+}
+
+/** One that was corrected has been seen. One that is pending again is news only if its approval was told. */
+function isNews({ status, replacedBy, wasToldApproved }: Decided): boolean {
+  if (status === 'pending') return wasToldApproved;
+  return status === 'approved' || (status === 'rejected' && !replacedBy);
+}
 
 async function gather(db: Db, to: Addressee, ownId: string): Promise<Gathered> {
   const waiting = await db
     .selectFrom('notices')
     .innerJoin('submissions', 'submissions.id', 'notices.subject')
     .selectAll('submissions')
-    .select('notices.id as noticeId')
+    .select(['notices.id as noticeId', 'notices.kind as noticeKind', repaidCents('submissions')])
     .where('notices.userId', '=', to.user.id)
-    .where('notices.kind', '=', 'decision')
+    .where('notices.kind', 'in', GATHERED)
     .orderBy('notices.createdAt')
+    .orderBy('notices.kind')
     .limit(MOST_GATHERED)
     .execute();
-  // A damaged one fails in its own job alone.
-  const rows = waiting.filter((row) => row.noticeId === ownId || canBeWorded(to, row));
-  // One that is pending again gets a new notice with its next decision, and one that was corrected has been seen.
-  const standing = rows.filter(
-    ({ status, replacedBy }) => status === 'approved' || (status === 'rejected' && !replacedBy),
-  );
-  return {
-    noticeIds: rows.map(({ noticeId }) => noticeId),
-    decided: [...new Map(standing.map((row) => [row.id, row])).values()],
-  };
+
+  const gathered: Gathered = { noticeIds: [], decided: [] };
+  for (const first of waiting) {
+    const rows = waiting.filter(({ id }) => id === first.id);
+    if (first !== rows[0]) continue;
+    // The notice of an approval that has not been told would still be waiting, ahead of its reopening's.
+    const submission = {
+      ...first,
+      wasToldApproved: first.noticeKind === 'reopened',
+      items: await itemsOf(db, first.id),
+    };
+    const noticeIds = rows.map(({ noticeId }) => noticeId);
+    // A damaged one fails in its own job alone.
+    if (!noticeIds.includes(ownId) && !canBeWorded(to, submission)) continue;
+    gathered.noticeIds.push(...noticeIds);
+    if (isNews(submission)) gathered.decided.push(submission);
+  }
+  return gathered;
 }
 
 async function mailDecisions(context: Context, userId: string, ownId: string): Promise<Outcome> {

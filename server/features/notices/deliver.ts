@@ -4,13 +4,20 @@ import { faultOf, type MailFault, type SmtpError } from '../../platform/services
 import type { Timestamp } from '../../platform/time';
 import type { Addressee, Letter } from './letters';
 import { countMail } from './pace';
+import { advanceCents, toAdvance } from './toldOfMoney';
 
 /** What became of a notice. `needless`: it is no longer true, or has no one to go to. `until`: it is to wait. */
 export type Outcome = 'sent' | 'needless' | MailFault | { until: Timestamp };
 
 export async function findAddressee({ db, publicUrl }: Context, userId: string): Promise<Addressee> {
-  const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
-  return { user, program: await db.selectFrom('program').selectAll().executeTakeFirstOrThrow(), publicUrl };
+  const user = await db
+    .selectFrom('users')
+    .selectAll()
+    .select(advanceCents)
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const program = await db.selectFrom('program').selectAll().executeTakeFirstOrThrow();
+  return { user, advance: toAdvance(user.advanceCents), program, publicUrl };
 }
 
 /** `key` names what is told, so that a mailbox can see that a second try at it is the same mail. */

@@ -2,14 +2,22 @@ import { APP_PATHS } from '../../../src/utils/domain/appPaths';
 import { dateInZone, formatDate } from '../../../src/utils/domain/calendarDate';
 import { formatCents } from '../../../src/utils/domain/money/money';
 import { lastDayToClaim } from '../../../src/utils/domain/programWindow';
+import type { Advance } from '../../../src/utils/domain/schemas/account';
+import { describeAdvance, describeFailure, whomToAsk } from '../../../src/utils/domain/wording/moneyWording';
 import type { Row } from '../../platform/database/tables';
 import type { Timestamp } from '../../platform/time';
+import { failureCauseOf } from './toldOfMoney';
 
 /** No subject holds what a user wrote. */
 export type Letter = { subject: string; paragraphs: (string | false | null)[] };
 
 /** Whom a letter is for, and the program, as they stand when it is sent. */
-export type Addressee = { user: Row<'users'>; program: Row<'program'>; publicUrl: string | null };
+export type Addressee = {
+  user: Row<'users'>;
+  advance: Advance | null;
+  program: Row<'program'>;
+  publicUrl: string | null;
+};
 
 export function linkTo({ publicUrl }: Addressee, label: string, path: string): string | null {
   return publicUrl && `${label}: ${publicUrl}${path}`;
@@ -19,7 +27,7 @@ export function dayOf({ user }: Addressee, instant: Timestamp): string {
   return formatDate(dateInZone(new Date(instant), user.timeZone));
 }
 
-function walletLink(to: Addressee): string | null {
+export function walletLink(to: Addressee): string | null {
   return linkTo(to, 'Your Wallet', APP_PATHS.wallet);
 }
 
@@ -40,38 +48,24 @@ export function paidLetter(to: Addressee, payout: Row<'payouts'>): Letter {
   };
 }
 
-export function failedLetter(to: Addressee, payout: Row<'payouts'>): Letter {
+/** The balance, and why it does not grow if it cannot. */
+export function balanceOf({ user, advance, program }: Addressee): string {
+  const balance = `You have ${formatCents(user.availableCents)} available.`;
+  return advance && !user.deletionRequestedAt ? `${balance} ${describeAdvance(advance, whomToAsk(program))}` : balance;
+}
+
+export function failedLetter(to: Addressee, payout: Row<'payouts'> & { repaidCents: number }): Letter {
   const { availableCents, deletionRequestedAt } = to.user;
+  const [amount, failureCause] = [formatCents(payout.amountCents), failureCauseOf(payout)];
+  const wasPaid = failureCause === 'already_paid';
   return {
-    subject: `Your withdrawal of ${formatCents(payout.amountCents)} did not go through`,
+    subject: wasPaid ? `Your ${amount} was not sent a second time` : `Your withdrawal of ${amount} did not go through`,
     paragraphs: [
-      `${withdrawal(to, payout)} did not go through, and was returned to your balance.`,
-      payout.failureReason,
-      `You now have ${formatCents(availableCents)} available.`,
+      `${withdrawal(to, payout)} ${wasPaid ? 'was called off' : 'did not go through'}.`,
+      describeFailure({ ...payout, failureCause }),
+      balanceOf(to),
       availableCents > 0 && deletionRequestedAt && 'Your account will not be deleted until you have withdrawn it.',
       walletLink(to),
-    ],
-  };
-}
-
-export function bankAccountLetter(to: Addressee, { subject: last4, createdAt }: Row<'notices'>): Letter {
-  return {
-    subject: 'A bank account was added to Food Waste Rewards',
-    paragraphs: [
-      `On ${dayOf(to, createdAt)}, the bank account ending in ${last4} was set to receive your withdrawals.`,
-      'If that was not you, sign in and change it at once.',
-      walletLink(to),
-    ],
-  };
-}
-
-export function passkeyLetter(to: Addressee, { subject: name, createdAt }: Row<'notices'>): Letter {
-  return {
-    subject: 'A passkey was added to Food Waste Rewards',
-    paragraphs: [
-      `On ${dayOf(to, createdAt)}, the passkey "${name}" was added to your account. It signs in without a code.`,
-      'If that was not you, remove it in Settings at once, and check the bank account in your Wallet.',
-      linkTo(to, 'Settings', APP_PATHS.settings),
     ],
   };
 }

@@ -7,6 +7,8 @@ import { useGate } from '../../testing/gate';
 import { PayoutScene } from '../../testing/payoutScene';
 import { ANSWERS } from '../../testing/standIns/airwallexAnswers';
 import { useServer } from '../../testing/useServer';
+import { setSuspended } from '../accounts/staff/suspension';
+import { commandActor } from '../records/records';
 import { mailSweep } from './sweep';
 
 const BANK_SUBJECT = 'A bank account was added to Food Waste Rewards';
@@ -42,6 +44,21 @@ describe('what is told', () => {
       },
     ]);
     expect(await waiting(server)).toEqual([]);
+  });
+
+  test("a suspension and its end, without staff's note, and not one that has ended by then", async () => {
+    const server = await useServer();
+    const shopper = await server.signIn();
+    const change = { userId: shopper.user.id, note: 'Forged receipts' };
+    const set = (isSuspended) =>
+      setSuspended(server.context.db, commandActor(), { ...change, isSuspended }, server.clock.now());
+    for (const changes of [[true], [false], [true, false, true, false]]) {
+      for (const isSuspended of changes) await set(isSuspended);
+      await pass(server, MINUTE_MS);
+    }
+    const [suspended, restored] = ['is suspended', 'is no longer suspended'].map((end) => `Your account ${end}`);
+    expect(subjects(server, shopper)).toEqual([suspended, restored, restored]);
+    expect(JSON.stringify(server.mailbox.messages)).not.toContain('Forged');
   });
 
   test('a payout that is paid, once however often it is polled, and again if the bank returns it', async () => {

@@ -7,14 +7,22 @@ import { SECOND_MS, shifted } from '../../platform/time';
 
 export type NewNotice =
   /** `subject` is the id of the submission or payout, the bank account's last four digits, or the passkey's name. */
-  | { kind: 'decision' | 'payout_paid' | 'payout_failed' | 'bank_account' | 'passkey'; userId: string; subject: string }
-  | { kind: 'money_left'; userId: string }
+  | {
+      kind: 'decision' | 'reopened' | 'payout_paid' | 'payout_failed' | 'bank_account' | 'passkey';
+      userId: string;
+      subject: string;
+    }
+  /** `subject` is the address that the account has left, to which the mail goes. */
+  | { kind: 'old_address'; userId: string; subject: string }
+  | { kind: 'money_left' | 'suspended' | 'restored' | 'new_address'; userId: string }
   /** `subject` is the two claims' ids, with a space between. */
   | { kind: 'paid_twin'; subject: string }
   | { kind: BudgetAlert };
 
 /** Gives a reviewer time to undo a slip before it is mailed. */
 export const TIME_TO_UNDO_MS = 15 * SECOND_MS;
+
+const UNDOABLE: NoticeKind[] = ['decision', 'reopened', 'suspended', 'restored'];
 
 const DROPPED_AT_ONCE = 500;
 
@@ -25,10 +33,15 @@ export const MAIL_JOBS: MailJobKind[] = ['urgent mail', 'mail', 'closing mail'];
 const JOB_OF: Record<NoticeKind, MailJobKind> = {
   bank_account: 'urgent mail',
   passkey: 'urgent mail',
+  new_address: 'urgent mail',
+  old_address: 'urgent mail',
   paid_twin: 'urgent mail',
   budget_low: 'urgent mail',
   budget_spent: 'urgent mail',
   decision: 'mail',
+  reopened: 'mail',
+  suspended: 'mail',
+  restored: 'mail',
   payout_paid: 'mail',
   payout_failed: 'mail',
   money_left: 'closing mail',
@@ -38,7 +51,7 @@ export function stageNotices(trx: Trx, notices: Pick<Row<'notices'>, 'id' | 'kin
   const jobs = notices.map(({ id, kind }) => ({
     kind: JOB_OF[kind],
     subject: id,
-    dueAt: kind === 'decision' ? shifted(now, TIME_TO_UNDO_MS) : null,
+    dueAt: UNDOABLE.includes(kind) ? shifted(now, TIME_TO_UNDO_MS) : null,
   }));
   return stageJobs(trx, jobs, now);
 }

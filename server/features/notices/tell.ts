@@ -1,20 +1,27 @@
 import type { Context } from '../../platform/context';
 import type { Row } from '../../platform/database/tables';
 import { MINUTE_MS, shifted } from '../../platform/time';
+import {
+  bankAccountLetter,
+  newAddressLetter,
+  oldAddressLetter,
+  passkeyLetter,
+  restoredLetter,
+  suspendedLetter,
+} from './accountLetters';
 import { hasMoneyLeft } from './closing';
 import { tellDecisions } from './decisions';
 import { deliver, deliverTo, findAddressee, type Outcome } from './deliver';
 import {
   type Addressee,
-  bankAccountLetter,
   budgetLetter,
   failedLetter,
   type Letter,
   moneyLeftLetter,
   paidLetter,
   paidTwinLetter,
-  passkeyLetter,
 } from './letters';
+import { repaidCents } from './toldOfMoney';
 
 type Notice = Row<'notices'>;
 
@@ -36,9 +43,18 @@ async function tellOperator(context: Context, notice: Notice): Promise<Outcome> 
 async function letterFor({ db, now }: Context, to: Addressee, notice: Notice): Promise<Letter | null> {
   if (notice.kind === 'bank_account') return bankAccountLetter(to, notice);
   if (notice.kind === 'passkey') return passkeyLetter(to, notice);
+  if (notice.kind === 'suspended') return to.user.suspendedAt ? suspendedLetter(to, notice) : null;
+  if (notice.kind === 'restored') return to.user.suspendedAt ? null : restoredLetter(to);
+  if (notice.kind === 'new_address') return newAddressLetter(to, notice);
+  if (notice.kind === 'old_address') return to.user.email === notice.subject ? null : oldAddressLetter(to, notice);
   if (notice.kind === 'money_left') return hasMoneyLeft(to, now()) ? moneyLeftLetter(to) : null;
 
-  const payout = await db.selectFrom('payouts').selectAll().where('id', '=', notice.subject).executeTakeFirstOrThrow();
+  const payout = await db
+    .selectFrom('payouts')
+    .selectAll()
+    .select(repaidCents('payouts'))
+    .where('id', '=', notice.subject)
+    .executeTakeFirstOrThrow();
   if (notice.kind === 'payout_failed') return failedLetter(to, payout);
   // A bank may have returned it while the mail waited.
   return payout.status === 'paid' ? paidLetter(to, payout) : null;
@@ -47,11 +63,12 @@ async function letterFor({ db, now }: Context, to: Addressee, notice: Notice): P
 /** Makes one try at a notice, in the words that are true now. */
 export async function tell(context: Context, notice: Notice): Promise<Outcome> {
   if (!notice.userId) return tellOperator(context, notice);
-  if (notice.kind === 'decision') return tellDecisions(context, notice);
+  if (notice.kind === 'decision' || notice.kind === 'reopened') return tellDecisions(context, notice);
 
   const to = await findAddressee(context, notice.userId);
   const letter = await letterFor(context, to, notice);
   if (!letter) return 'needless';
   if (notice.kind === 'money_left' && to.user.suspendedAt) return { until: shifted(context.now(), LOOK_AGAIN_MS) };
-  return deliverTo(context, to, letter, notice.id);
+  const email = notice.kind === 'old_address' ? notice.subject : to.user.email;
+  return deliverTo(context, { ...to, user: { ...to.user, email } }, letter, notice.id);
 }

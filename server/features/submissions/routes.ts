@@ -17,6 +17,7 @@ import { notFound } from '../../platform/http/apiError';
 import { storedOrInvalid } from '../../platform/http/repeatedId';
 import type { Caller } from '../accounts/signIn/sessions';
 import { canSee } from '../accounts/signIn/sessions';
+import { rewardHistory } from '../money/ledger/repayments';
 import { historyPage, latestSubmissions } from './lists';
 import { submitClaim } from './sending/claims';
 import { submitShelfie } from './sending/shelfies';
@@ -30,7 +31,7 @@ export function submissionRoutes(api: Api, context: Context): void {
     const stored = await findStored(db, id);
     const isShown = stored?.submission.kind === kind && stored.submission.status !== 'deleted';
     if (!isShown || !canSee(caller.user, stored.submission.userId)) throw notFound();
-    return toSubmission(stored);
+    return { ...toSubmission(stored), ...(stored.submission.revision > 0 && (await rewardHistory(db, id))) };
   }
 
   api.get(

@@ -96,7 +96,9 @@ export async function settleSubmission(
 
 /** The one way back, under the owner's lock. */
 export async function unsettleSubmission(trx: Trx, stored: StoredSubmission, now: Date): Promise<Revised> {
+  const { id, userId, status } = stored.submission;
   const rewardCents = await ledger.reopen(trx, stored.submission, now);
+  if (status === 'approved') await queueNotice(trx, { kind: 'reopened', userId, subject: id }, now);
   await enterQueue(trx, stored.submission, now);
   return changeStatus(trx, stored, { ...NO_DECISION, status: 'pending', rewardCents });
 }

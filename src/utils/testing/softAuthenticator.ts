@@ -13,6 +13,7 @@ type Quirks = {
   isVerified?: boolean;
   isSynced?: boolean;
   counter?: number;
+  /** Of an attestation, whose certificate is then one that cannot be read. */
   format?: string;
 };
 
@@ -59,7 +60,7 @@ export class SoftAuthenticator {
     const head = authenticatorData(rp.id, quirks, FLAGS.holdsCredential);
     const attestation = cbor([
       ['fmt', quirks.format ?? 'none'],
-      ['attStmt', new Map()],
+      ['attStmt', new Map(quirks.format ? [['x5c', [new Uint8Array(randomBytes(64))]]] : [])],
       ['authData', new Uint8Array(Buffer.concat([head, model, idLength, id, coseKey(this.keys.publicKey)]))],
     ]);
     const clientDataJSON = this.clientData('webauthn.create', challenge, quirks).toString('base64url');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { verifyRegistrationResponse, type WebAuthnCredential } from '@simplewebauthn/server';
-import { decodeAttestationObject, decodeClientDataJSON, isoBase64URL } from '@simplewebauthn/server/helpers';
+import { decodeAttestationObject, decodeClientDataJSON, isoBase64URL, isoCBOR } from '@simplewebauthn/server/helpers';
 import type { User } from '../../../../src/utils/domain/schemas/account';
 import type { CreationOptions, Passkey, Registration } from '../../../../src/utils/domain/schemas/passkeys';
 import type { Context } from '../../../platform/context';
@@ -46,19 +46,21 @@ export async function creationOptions(context: Context, user: User): Promise<Cre
   };
 }
 
-/** None is asked for, and to check a certificate the library would fetch whatever address that names. */
-function refuseCertificates(attestationObject: string): void {
-  const attestation = decodeAttestationObject(isoBase64URL.toBuffer(attestationObject));
-  const format = attestation.get('fmt');
-  const isSelfSigned = format === 'packed' && !attestation.get('attStmt').get('x5c');
-  if (format !== 'none' && !isSelfSigned) throw new Error('The attestation is of a kind that was not asked for');
+/**
+ * None is asked for, but on iOS the app's library has a security key give one. It is taken out unread, as a browser
+ * would do, since to check a certificate the library would fetch whatever address that names.
+ */
+function withoutAttestation(attestationObject: string): string {
+  const authData = decodeAttestationObject(isoBase64URL.toBuffer(attestationObject)).get('authData');
+  const entries = Object.entries({ fmt: 'none', attStmt: new Map(), authData });
+  return isoBase64URL.fromBuffer(isoCBOR.encode(new Map(entries)));
 }
 
 async function verify(
   party: RelyingParty,
-  { id, response }: Registration,
+  { id, response: given }: Registration,
 ): Promise<{ credential: WebAuthnCredential; isSynced: boolean; challenge: string }> {
-  refuseCertificates(response.attestationObject);
+  const response = { ...given, attestationObject: withoutAttestation(given.attestationObject) };
   const challenge = String(decodeClientDataJSON(response.clientDataJSON).challenge);
   const { registrationInfo } = await verifyRegistrationResponse({
     response: { id, rawId: id, type: 'public-key', response, clientExtensionResults: {} },

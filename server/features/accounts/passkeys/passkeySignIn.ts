@@ -7,10 +7,11 @@ import type { Row } from '../../../platform/database/tables';
 import { inTurn } from '../../../platform/database/turns';
 import { ApiError } from '../../../platform/http/apiError';
 import { MINUTE_MS } from '../../../platform/time';
+import { showUser } from '../shownUser';
 import { networkOf } from '../signIn/network';
 import { startSession } from '../signIn/sessions';
 import { spendAllowance } from '../usage/allowances';
-import { readUser, toUser, withUserLocked } from '../users';
+import { withUserLocked } from '../users';
 import { CHALLENGE_LASTS_MS, isFreshChallenge, newChallenge, spendChallenge } from './challenges';
 import { type RelyingParty, requireRelyingParty } from './relyingParty';
 import { userHandleOf } from './storedPasskeys';
@@ -86,7 +87,7 @@ export async function signInWithPasskey(context: Context, assertion: Assertion, 
       .where('id', '=', passkey.id)
       .returning('id')
       .executeTakeFirstOrThrow(unknownPasskey);
-    const user = toUser(await readUser(trx, passkey.userId));
+    const user = await showUser(trx, passkey.userId);
     return { token: await startSession(trx, user.id, now()), user };
   });
 }

@@ -163,11 +163,16 @@ test.each(['now', 'by 0.2.0'])('a synced passkey that was added %s may have any 
   expect(await signIn(server, device, { counter: 1 })).toMatchObject(REFUSED);
 });
 
-test('an attestation of a kind that carries certificates is refused unread', async () => {
-  const { server, shopper } = await withPasskey();
-  expect(await add(shopper, new SoftAuthenticator(ORIGIN), { format: 'android-key' })).toMatchObject(NOT_ADDED);
-  expect(server.logLines.join()).toContain('not asked for');
-});
+test.each(['packed', 'android-key'])(
+  "a security key's %s attestation, which iOS asks for, goes unread",
+  async (format) => {
+    const { server, shopper } = await withPasskey();
+    const key = new SoftAuthenticator(ORIGIN);
+    expect(await add(shopper, key, { format, isVerified: false })).toMatchObject(NOT_ADDED);
+    expect((await add(shopper, key, { format })).status).toBe(200);
+    expect((await signIn(server, key)).status).toBe(200);
+  },
+);
 
 test('an account holds ten passkeys, however they race, and adds twenty a day', async () => {
   const server = await useServer({ environment, startAt: '2027-03-10T12:00:00Z' });

@@ -39,6 +39,7 @@ const RULES = {
   'DELETE /me': { statuses: WALLET, suspended: 403, body: () => ({ confirm: 'DELETE' }) },
   'PUT /payout-account': { statuses: WALLET, body: () => BANK_DETAILS },
   'GET /payouts': { statuses: WALLET },
+  'GET /payouts/returned': { statuses: WALLET },
   'POST /payouts': { statuses: [401, 404, 404, 404], body: ({ payout }) => ({ id: payout.id }) },
   'GET /home': { statuses: SIGNED_IN },
   'GET /submissions': { statuses: SIGNED_IN },

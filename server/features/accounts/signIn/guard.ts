@@ -1,6 +1,7 @@
 import type { Context } from '../../../platform/context';
 import type { Api } from '../../../platform/http/api';
 import { ApiError, accountClosing, signedOut } from '../../../platform/http/apiError';
+import { refusalOfToken } from '../moving';
 import { requireNotSuspended } from '../users';
 import { type Caller, findCaller } from './sessions';
 
@@ -26,8 +27,9 @@ export function guardRoutes(api: Api, context: Context): void {
     if (access === 'anyone') return;
 
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const caller = token && (await findCaller(context, token));
-    if (!caller) throw signedOut();
+    if (!token) throw signedOut();
+    const caller = await findCaller(context, token);
+    if (!caller) throw await refusalOfToken(context.db, token);
     request.caller = caller;
 
     if (access !== 'any account' && caller.user.deletionRequestedAt) throw accountClosing();

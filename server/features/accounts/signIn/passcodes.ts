@@ -10,7 +10,7 @@ import { countMail } from '../../notices/pace';
 import { returnAllowance, spendAllowance } from '../usage/allowances';
 import { networkHashOf, networkOf } from './network';
 
-const CODE_LASTS_MINUTES = 10;
+export const CODE_LASTS_MINUTES = 10;
 const TRIES_PER_CODE = 5;
 
 const CHECK_ADDRESS = 'Check the address, or try again in a moment.';

@@ -10,7 +10,7 @@ import { DAY_MS, HOUR_MS, shifted, type Timestamp } from '../../../platform/time
 import { BUDGET_COLUMNS, isBudgetSpent } from '../../program/budget';
 import { TERM_COLUMNS, toProgram } from '../../program/program';
 import { isProgramRow } from '../../program/programRow';
-import { toUser, USER_COLUMNS } from '../users';
+import { toUser, USER_COLUMNS } from '../shownUser';
 
 const SESSION_LASTS_MS = 180 * DAY_MS;
 
@@ -23,13 +23,25 @@ export type Caller = {
   tokenHash: string;
 };
 
-export async function startSession(db: Db, userId: string, now: Date): Promise<string> {
+export async function startSession(db: Db, userId: string, now: Date, codeKey?: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   await db
     .insertInto('sessions')
-    .values({ tokenHash: sha256(token), userId, expiresAt: shifted(now, SESSION_LASTS_MS) })
+    .values({ tokenHash: sha256(token), userId, expiresAt: shifted(now, SESSION_LASTS_MS), codeKey })
     .execute();
   return token;
+}
+
+/** Whether a sign-in that was begun with this key, at `since` or later, still stands. */
+export async function hasSessionFrom(db: Db, userId: string, codeKey: string, since: Timestamp): Promise<boolean> {
+  const session = await db
+    .selectFrom('sessions')
+    .select('userId')
+    .where('userId', '=', userId)
+    .where('codeKey', '=', codeKey)
+    .where('expiresAt', '>=', shifted(since, SESSION_LASTS_MS))
+    .executeTakeFirst();
+  return session !== undefined;
 }
 
 // The program rides along, so that an admin command takes effect at once with no cache and no second query.

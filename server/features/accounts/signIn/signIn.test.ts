@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../../platform/time';
+import { Client } from '../../../testing/client';
 import { useServer } from '../../../testing/useServer';
 
 const email = 'shopper@example.com';
@@ -116,4 +118,32 @@ test('signing in while the account is being deleted fails neither, and erases ev
   await (await server.signIn(email)).ok('DELETE', '/me', { confirm: 'DELETE' });
   for (const table of ['passcodes', 'wrongGuesses'])
     expect(await db.selectFrom(table).selectAll().execute()).toEqual([]);
+});
+
+test('after a lost reply the code works again, for the device that typed it alone, and not for long', async () => {
+  const { server, network } = await useNetworks();
+  const request = { email, code: await network(1).getCode(), id: randomUUID() };
+  const verify = (changes = {}) => server.stranger.send('POST', '/auth/verify', { ...request, ...changes });
+  const lost = await verify();
+  const again = await verify();
+  expect(again).toMatchObject({ status: 200, body: { user: lost.body.user } });
+  // The first request may be the one that arrives last.
+  for (const { body } of [lost, again]) await new Client(server.url, body.token).ok('GET', '/me');
+
+  const otherCode = request.code === '111111' ? '222222' : '111111';
+  for (const changes of [{ id: randomUUID() }, { id: undefined }, { code: otherCode }, { email: 'b@example.com' }]) {
+    expect((await verify(changes)).status).toBe(401);
+  }
+  server.clock.advance(9 * MINUTE_MS);
+  expect((await verify()).status).toBe(200);
+  server.clock.advance(2 * MINUTE_MS);
+  expect((await verify()).status).toBe(401);
+});
+
+test('a code does not work again once its sign-in has been ended', async () => {
+  const { server, network } = await useNetworks();
+  const request = { email, code: await network(1).getCode(), id: randomUUID() };
+  const { token } = await server.stranger.ok('POST', '/auth/verify', request);
+  await new Client(server.url, token).ok('POST', '/auth/sign-out');
+  expect((await server.stranger.send('POST', '/auth/verify', request)).status).toBe(401);
 });

@@ -1,15 +1,18 @@
 import type { SignIn, VerifyRequest } from '../../../../src/utils/domain/schemas/account';
 import type { Context } from '../../../platform/context';
-import type { Row, Trx } from '../../../platform/database/tables';
+import type { Db, Row, Trx } from '../../../platform/database/tables';
 import { inTurn } from '../../../platform/database/turns';
 import { sha256 } from '../../../platform/hash';
 import { type ApiError, fieldError } from '../../../platform/http/apiError';
-import { DAY_MS, shifted } from '../../../platform/time';
+import { DAY_MS, MINUTE_MS, shifted } from '../../../platform/time';
+import { requireNotMoved } from '../moving';
+import { showUser } from '../shownUser';
 import { tooMany } from '../usage/allowances';
-import { toUser, upsertUser } from '../users';
+import { upsertUser, withUserLocked } from '../users';
 import { judge, type Verdict } from './guessing';
 import { networkHashOf } from './network';
-import { startSession } from './sessions';
+import { CODE_LASTS_MINUTES } from './passcodes';
+import { hasSessionFrom, startSession } from './sessions';
 
 function wrongCode(areTriesUsedUp = false): ApiError {
   const message = areTriesUsedUp
@@ -46,17 +49,39 @@ async function judgeAndRecord(
   return verdict;
 }
 
-/** Locks the user before the codes, as deleting the account does. In the other order the two would deadlock. */
-async function redeem(trx: Trx, email: string, salt: string, now: Date): Promise<SignIn> {
-  const user = toUser(await upsertUser(trx, email, now));
-  const spent = await trx.deleteFrom('passcodes').where('email', '=', email).returning('salt').execute();
-  if (!spent.some((passcode) => passcode.salt === salt)) throw wrongCode();
-  return { token: await startSession(trx, user.id, now), user };
+function codeKeyOf({ id, email, code }: VerifyRequest): string | undefined {
+  return id && sha256(`${id} ${email} ${code}`);
 }
 
-export function signIn({ db, now }: Context, request: VerifyRequest, ip: string): Promise<SignIn> {
+/** For a request whose reply was lost. No guess is counted, since only the device that spent the code has its id. */
+async function signInAgain({ db, now }: Context, request: VerifyRequest): Promise<SignIn | undefined> {
+  const codeKey = codeKeyOf(request);
+  if (!codeKey) return undefined;
+  const owner = await db.selectFrom('users').select('id').where('email', '=', request.email).executeTakeFirst();
+  const isRepeat = (within: Db, userId: string): Promise<boolean> =>
+    hasSessionFrom(within, userId, codeKey, shifted(now(), -CODE_LASTS_MINUTES * MINUTE_MS));
+  if (!owner || !(await isRepeat(db, owner.id))) return undefined;
+  return withUserLocked(db, owner.id, async (trx, { id }) => {
+    if (!(await isRepeat(trx, id))) return undefined;
+    return { token: await startSession(trx, id, now()), user: await showUser(trx, id) };
+  });
+}
+
+/** Locks the user before the codes, as deleting the account does. In the other order the two would deadlock. */
+async function redeem(trx: Trx, request: VerifyRequest, salt: string, now: Date): Promise<SignIn> {
+  const { email } = request;
+  const { id } = await upsertUser(trx, email, now);
+  const spent = await trx.deleteFrom('passcodes').where('email', '=', email).returning('salt').execute();
+  if (!spent.some((passcode) => passcode.salt === salt)) throw wrongCode();
+  return { token: await startSession(trx, id, now, codeKeyOf(request)), user: await showUser(trx, id) };
+}
+
+export function signIn(context: Context, request: VerifyRequest, ip: string): Promise<SignIn> {
+  const { db, now } = context;
   const { email } = request;
   return inTurn(db, `sign-in ${email}`, async () => {
+    const repeated = await signInAgain(context, request);
+    if (repeated) return repeated;
     const passcodes = await db
       .selectFrom('passcodes')
       .selectAll()
@@ -68,7 +93,8 @@ export function signIn({ db, now }: Context, request: VerifyRequest, ip: string)
     const verdict = await db.transaction().execute((trx) => judgeAndRecord(trx, request, ip, passcodes, now()));
     if (verdict.is === 'barred') throw tooMany('The tries for this address are used up.', verdict.waitMs);
     if (verdict.is === 'wrong') throw wrongCode(verdict.areTriesUsedUp);
-    return db.transaction().execute((trx) => redeem(trx, email, verdict.salt, now()));
+    if (request.unlessMoved) await requireNotMoved(db, email);
+    return db.transaction().execute((trx) => redeem(trx, request, verdict.salt, now()));
   });
 }
 

@@ -1,9 +1,11 @@
 import { isUniqueViolation } from '../../../platform/database/dialects';
 import type { Db } from '../../../platform/database/tables';
 import { OperatorError } from '../../../platform/operatorError';
+import { queueNotice } from '../../notices/queue';
 import { type Actor, addRecord } from '../../records/records';
 import { addressChangeNote } from '../aliases';
 import { addMailboxKey } from '../links/links';
+import { endSessionsForMove, noteFormerAddress } from '../moving';
 import { forgetPasskeys } from '../passkeys/storedPasskeys';
 import { forgetSignIns } from '../signIn/signIn';
 import { readUser, withUserLocked } from '../users';
@@ -19,10 +21,13 @@ export async function changeAddress(db: Db, actor: Actor, change: AddressChange,
     if ((await readUser(trx, userId)).email !== from) throw new OperatorError(`No account has the address ${from}.`);
     await trx.updateTable('users').set({ email: to }).where('id', '=', userId).execute();
     await addMailboxKey(trx, userId, to, now);
-    await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
+    await noteFormerAddress(trx, userId, from);
+    await endSessionsForMove(trx, userId);
     await forgetPasskeys(trx, userId);
     await forgetSignIns(trx, from);
     await addRecord(trx, actor, { action: 'address_changed', userId, note: addressChangeNote(from, to) }, now);
+    await queueNotice(trx, { kind: 'new_address', userId }, now);
+    await queueNotice(trx, { kind: 'old_address', userId, subject: from }, now);
   }).catch((error: unknown) => {
     if (!isUniqueViolation(error)) throw error;
     throw new OperatorError(

@@ -1,4 +1,5 @@
 import type { Db } from '../../../platform/database/tables';
+import { dropNotices, queueNotice } from '../../notices/queue';
 import { type Actor, addRecord } from '../../records/records';
 import { noteAccountChanged } from '../links/links';
 import { withUserLocked } from '../users';
@@ -16,7 +17,10 @@ export function setSuspended(
     if (user.deletedAt || Boolean(user.suspendedAt) === isSuspended) return false;
     const suspendedAt = isSuspended ? now.toISOString() : null;
     await trx.updateTable('users').set({ suspendedAt }).where('id', '=', userId).execute();
-    await addRecord(trx, actor, { action: isSuspended ? 'suspended' : 'restored', userId, note }, now);
+    const action = isSuspended ? 'suspended' : 'restored';
+    await addRecord(trx, actor, { action, userId, note }, now);
+    await dropNotices(trx, { kinds: ['suspended', 'restored'], userIds: [userId] });
+    await queueNotice(trx, { kind: action, userId }, now);
     await noteAccountChanged(trx, userId, now);
     return true;
   });

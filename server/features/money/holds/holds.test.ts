@@ -41,6 +41,17 @@ async function twoAccounts({ areAtOnce = true, isBudgetLate = false } = {}) {
   return { server, first, second };
 }
 
+test('its owner sees that a payout waits for staff, and nothing of why', async () => {
+  const { server, first, second } = await twoAccounts();
+  await second.withdraw();
+  await pass(server, DAY_MS);
+  const [held] = await second.payouts();
+  expect(held).toMatchObject({ status: 'requested', delay: 'held' });
+  expect(JSON.stringify(held)).not.toMatch(new RegExp(`limit|${first.user.id}`));
+  await releasePayout(server.context.db, STAFF, held.id, server.clock.now());
+  expect(await second.payouts()).toMatchObject([{ delay: null }]);
+});
+
 test('accounts are one person once each has asked for a payout to one bank account', async () => {
   const { server, first, second } = await twoAccounts({ areAtOnce: false });
   expect(await accountsOfPerson(server.context.db, first.user.id)).toEqual([first.user.id]);

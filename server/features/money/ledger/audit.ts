@@ -1,13 +1,15 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Db, Row } from '../../../platform/database/tables';
-import { DAY_MS, HOUR_MS, shifted } from '../../../platform/time';
+import { shifted } from '../../../platform/time';
 import { rewardsStanding } from '../../program/budget';
-import { findHeldPayouts, type HeldPayout, isHeld } from '../payouts/storedPayouts';
+import {
+  findHeldPayouts,
+  type HeldPayout,
+  isHeld,
+  STUCK_PROCESSING_MS,
+  STUCK_REQUESTED_MS,
+} from '../payouts/storedPayouts';
 import { findUnsendable, type Unsendable } from './unsendable';
-
-// A transfer is normally made within seconds, and paid within two business days.
-const STUCK_REQUESTED_MS = HOUR_MS;
-const STUCK_PROCESSING_MS = 5 * DAY_MS;
 
 /** One user's balances three ways: as stored (less any advance), as the ledger adds up, and as submissions and payouts imply. */
 export type Mismatch = {

@@ -6,6 +6,7 @@ import { stageJobs } from '../../../platform/jobs/jobs';
 import { type BalanceChange, moveBalances } from '../../accounts/wallet';
 import { countAgainstBudget, REWARD_EVENTS } from '../../program/budget';
 import { isProgramRow } from '../../program/programRow';
+import { addRepayment, dropRepayment, repayFromLatest } from './repayments';
 
 /** A submission, payout or settlement, and the amount of it that moves. */
 type Subject = { id: string; userId: string; amountCents: number };
@@ -77,6 +78,7 @@ async function post(
   if (availableCents > 0) advanceCents = await beforeCredit(trx, event, userId, now);
   const advanceChange = shortfallCents - Math.min(advanceCents, Math.max(availableCents, 0));
   if (advanceChange !== 0) await setAdvance(trx, userId, advanceCents + advanceChange);
+  if (advanceChange < 0 && (event === 'approved' || event === 'returned')) await addRepayment(trx, id, -advanceChange);
   const createdAt = now.toISOString();
   const insert = event === 'submitted' ? insertReservation : insertEntry;
   const [, [program]] = await inOneTrip(
@@ -124,6 +126,7 @@ export const ledger = {
     const { round } = decision;
     const pendingCents = Math.abs(decision.pendingCents);
     await post(trx, 'reopened', submission, { pendingCents, availableCents: -decision.availableCents, round }, now);
+    await dropRepayment(trx, submission.id);
     return pendingCents;
   },
 
@@ -139,6 +142,7 @@ export const ledger = {
     const { id, fromUserId, toUserId, amountCents } = move;
     await post(trx, 'advance_passed_on', { id, userId: fromUserId }, { availableCents: amountCents }, now);
     await post(trx, 'advance_taken_over', { id, userId: toUserId }, debit(amountCents, balanceCents), now);
+    await repayFromLatest(trx, toUserId, Math.min(amountCents, balanceCents));
   },
 
   refund: (trx: Trx, payout: Subject, now: Date): Promise<void> =>

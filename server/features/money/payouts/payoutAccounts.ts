@@ -5,7 +5,8 @@ import type { Context } from '../../../platform/context';
 import { ApiError, signedOut } from '../../../platform/http/apiError';
 import { AirwallexRefusal } from '../../../platform/services/airwallex/transport';
 import { addBankKey } from '../../accounts/links/bankLinks';
-import { toUser, withUserLocked } from '../../accounts/users';
+import { showUser } from '../../accounts/shownUser';
+import { withUserLocked } from '../../accounts/users';
 import { setPayoutAccount } from '../../accounts/wallet';
 import { queueNotice } from '../../notices/queue';
 import { retireBeneficiary } from './retiredBeneficiaries';
@@ -63,8 +64,9 @@ export async function savePayoutAccount(
     await addBankKey(trx, context, { ...account, userId, beneficiaryId: payoutAccountId });
     const payoutLast4 = account.accountNumber.slice(-4);
     await queueNotice(trx, { kind: 'bank_account', userId, subject: payoutLast4 }, context.now());
-    return setPayoutAccount(trx, userId, { payoutAccountId, payoutLast4, payoutAccountType: account.accountType });
+    await setPayoutAccount(trx, userId, { payoutAccountId, payoutLast4, payoutAccountType: account.accountType });
+    return showUser(trx, userId);
   });
   if (!saved) throw signedOut();
-  return toUser(saved);
+  return saved;
 }

@@ -2,13 +2,14 @@ import type { Trx } from '../../../platform/database/tables';
 import type { PayoutRefusal } from '../../../platform/database/tables/money';
 import type { Timestamp } from '../../../platform/time';
 import { queueNotice } from '../../notices/queue';
+import { OWN_REASONS } from '../../notices/toldOfMoney';
 import { ledger } from '../ledger/ledger';
 import type { PayoutRow } from './storedPayouts';
 
 /** `failureReason` is for the shopper. */
 export type Failure = { failureReason: string | null; refusal?: PayoutRefusal; failedAt?: Timestamp };
 
-export const ALREADY_PAID: Failure = { failureReason: 'An earlier payout had already sent this money, or part of it.' };
+export const ALREADY_PAID: Failure = { failureReason: OWN_REASONS.alreadyPaid };
 export const CALLED_OFF: Failure = { failureReason: "The program's staff called it off.", refusal: 'called_off' };
 
 /** The only way that money goes back. Failed is final, so it goes back once. */

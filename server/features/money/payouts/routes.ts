@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { LIMITS } from '../../../../src/utils/domain/limits';
 import { userSchema } from '../../../../src/utils/domain/schemas/account';
 import { pageOf, pageQuerySchema } from '../../../../src/utils/domain/schemas/fields';
@@ -6,28 +5,18 @@ import {
   payoutAccountRequestSchema,
   payoutRequestSchema,
   payoutSchema,
+  returnedPayoutsSchema,
 } from '../../../../src/utils/domain/schemas/payouts';
 import type { Context } from '../../../platform/context';
-import { prepared } from '../../../platform/database/prepared';
 import type { Api } from '../../../platform/http/api';
-import { PAGE_SIZE, type Position, past, positionOf, toPage } from '../../../platform/http/paging';
+import { positionOf, toPage } from '../../../platform/http/paging';
 import { spendDailyAllowance } from '../../accounts/usage/allowances';
 import { savePayoutAccount } from './payoutAccounts';
-import { toPayout } from './storedPayouts';
+import { listPayouts, listReturned } from './shownPayouts';
 import { withdraw } from './withdraw';
 
-const selectPayouts = prepared((db, { userId, from }: { userId: string; from: Position }) =>
-  db
-    .selectFrom('payouts')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where(past('createdAt', '<', from))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(sql.lit(PAGE_SIZE + 1)),
-);
-
 export function payoutRoutes(api: Api, context: Context): void {
+  const { db, now } = context;
   const config = { access: 'any account' } as const;
 
   api.put(
@@ -67,11 +56,20 @@ export function payoutRoutes(api: Api, context: Context): void {
       },
     },
     async ({ caller, query }) => {
-      const rows = await selectPayouts(context.db, {
-        userId: caller.user.id,
-        from: positionOf(query.cursor, 'newest first'),
-      });
-      return toPage(rows.map(toPayout), (payout) => payout.createdAt);
+      const payouts = await listPayouts(db, caller.user, positionOf(query.cursor, 'newest first'), now());
+      return toPage(payouts, (payout) => payout.createdAt);
     },
+  );
+
+  api.get(
+    '/payouts/returned',
+    {
+      config,
+      schema: {
+        summary: 'Your failed payouts whose money has not been withdrawn again',
+        response: { 200: returnedPayoutsSchema },
+      },
+    },
+    ({ caller }) => listReturned(db, caller.user, now()),
   );
 }

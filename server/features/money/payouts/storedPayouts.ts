@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
-import type { Payout, PayoutStatus } from '../../../../src/utils/domain/schemas/payouts';
+import type { PayoutStatus } from '../../../../src/utils/domain/schemas/payouts';
 import type { Context } from '../../../platform/context';
 import type { Db, Row, Trx } from '../../../platform/database/tables';
+import { DAY_MS, HOUR_MS } from '../../../platform/time';
 import { type LockedUser, withUserLocked } from '../../accounts/users';
 import { isNews, noteTold } from '../reconciliation/lastTold';
 
@@ -14,14 +15,9 @@ export type HeldPayout = PayoutRow & { email: string | null };
 
 export const OPEN_STATUSES: PayoutStatus[] = ['requested', 'processing'];
 
-export function toPayout(row: PayoutRow): Payout {
-  const { accountLast4: last4, accountType } = row;
-  return {
-    ...row,
-    account: last4 && accountType ? { last4, accountType } : null,
-    paidAt: row.status === 'paid' ? row.paidAt : null,
-  };
-}
+// A transfer is normally made within seconds, and paid within two business days.
+export const STUCK_REQUESTED_MS = HOUR_MS;
+export const STUCK_PROCESSING_MS = 5 * DAY_MS;
 
 export function findPayout(db: Db, id: string): Promise<PayoutRow | undefined> {
   return db.selectFrom('payouts').selectAll().where('id', '=', id).executeTakeFirst();

@@ -10,7 +10,8 @@ import { markPaidTo } from '../../accounts/links/person';
 import type { Caller } from '../../accounts/signIn/sessions';
 import { readUser, requireNotSuspended, withUserLocked } from '../../accounts/users';
 import { ledger } from '../ledger/ledger';
-import { findPayout, type PayoutRow, toPayout } from './storedPayouts';
+import { showPayout, toPayout } from './shownPayouts';
+import { findPayout, type PayoutRow } from './storedPayouts';
 
 export function termsNow(user: Row<'users'>, program: ProgramTerms, now: Date): PayoutTerms {
   return withdrawalTerms(user, program, dateInZone(now, user.timeZone));
@@ -66,9 +67,9 @@ export function withdraw({ db, now }: Context, caller: Caller, { id, shown }: Pa
     if (user.deletedAt) throw signedOut();
     const stored = await findPayout(trx, id);
     if (stored && stored.userId !== user.id) throw notFound();
-    if (stored) return toPayout(stored);
+    if (stored) return showPayout(trx, user, id, now());
     requireNotSuspended(user, caller.program);
     requireAsShown(user, shown);
-    return toPayout(await debitForPayout(trx, id, user, caller.program, now()));
+    return toPayout({ ...(await debitForPayout(trx, id, user, caller.program, now())), repaidCents: 0 }, user, now());
   });
 }

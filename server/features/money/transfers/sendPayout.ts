@@ -3,6 +3,7 @@ import type { TransferOrder } from '../../../platform/services/airwallex/client'
 import type { Transfer } from '../../../platform/services/airwallex/transfers';
 import type { AirwallexRefusal, TransferLimit } from '../../../platform/services/airwallex/transport';
 import { HOUR_MS } from '../../../platform/time';
+import { OWN_REASONS } from '../../notices/toldOfMoney';
 import { advancesSharing, takeOverAdvances } from '../advances/followMailbox';
 import { holdIfDoubted } from '../holds/holds';
 import { advanceCentsOf } from '../ledger/ledger';
@@ -23,8 +24,6 @@ import { orderFor } from './order';
 
 /** An older payout may have been sent after a backup was taken, with no attempt on record once that is restored. */
 const SENT_WITHOUT_LOOKING_MS = HOUR_MS;
-const BANK_DETAILS_REASON = 'Our payment provider refused the transfer. Check your bank details and try again.';
-const OUR_FAULT_REASON = 'The transfer could not be made, because of a fault on our side. Try again later.';
 const LIMIT_REASONS: Record<TransferLimit, string> = {
   too_small:
     'This is less than our payment provider can send. If you cannot add to it, ask support to pay it another way.',
@@ -35,7 +34,7 @@ const LIMIT_REASONS: Record<TransferLimit, string> = {
 
 function failureOf({ limit, faultsBankDetails }: AirwallexRefusal): Failure {
   if (limit) return { failureReason: LIMIT_REASONS[limit], refusal: limit };
-  return { failureReason: faultsBankDetails ? BANK_DETAILS_REASON : OUR_FAULT_REASON };
+  return { failureReason: faultsBankDetails ? OWN_REASONS.bankDetails : OWN_REASONS.ourFault };
 }
 
 /**

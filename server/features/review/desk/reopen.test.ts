@@ -21,7 +21,8 @@ test('a reopened approval is pending as it was submitted, and the ledger gains e
   const before = await entries();
 
   expect((await act('reopen', claim)).body).toEqual({ ...claim, revision: 2 });
-  expect(await shopper.ok('GET', `/claims/${claim.id}`)).toEqual(claim);
+  const history = { reopenedAt: expect.any(String), repaidCents: 0 };
+  expect(await shopper.ok('GET', `/claims/${claim.id}`)).toEqual({ ...claim, ...history });
   expect(await shopper.balances()).toEqual({ pendingCents: 160, availableCents: 0 });
   expect(await entries()).toEqual(expect.arrayContaining([...before, expect.objectContaining({ event: 'reopened' })]));
   expect(await colleague.ok('POST', '/review/next')).toEqual({ id: null });

@@ -41,6 +41,10 @@ export type AccountTables = {
   passcodes: PasscodesTable;
   /** `guesses` is a JSON list of the last day's wrong guesses at one address. */
   wrongGuesses: { emailHash: string; guesses: string; expiresAt: Timestamp };
-  sessions: { tokenHash: string; userId: string; expiresAt: Timestamp };
+  /** `codeKey` is a hash of the code that began it and of its device's id for that sign-in. */
+  sessions: { tokenHash: string; userId: string; expiresAt: Timestamp; codeKey: string | null };
+  /** Sign-ins that a change of address ended. They open nothing, and let their devices be told why. */
+  movedSessions: { tokenHash: string; userId: string };
+  formerAddresses: { email: string; userId: string };
   usageCounts: { key: string; used: number; resetsAt: Timestamp };
 };

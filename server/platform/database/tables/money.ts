@@ -87,9 +87,21 @@ export type ProgramFunds = {
 };
 
 export type NoticeKind =
-  'decision' | 'payout_paid' | 'payout_failed' | 'bank_account' | 'passkey' | 'money_left' | 'paid_twin' | BudgetAlert;
+  | 'decision'
+  | 'reopened'
+  | 'payout_paid'
+  | 'payout_failed'
+  | 'bank_account'
+  | 'passkey'
+  | 'suspended'
+  | 'restored'
+  | 'new_address'
+  | 'old_address'
+  | 'money_left'
+  | 'paid_twin'
+  | BudgetAlert;
 
-/** Mail still to be sent. Its words and its address are found when it is sent, so no row holds either. */
+/** Mail still to be sent. Its words and the account's address are found when it is sent, so no row holds either. */
 type NoticesTable = {
   id: string;
   kind: NoticeKind;
@@ -116,6 +128,8 @@ export type MoneyTables = {
   payoutAttempts: PayoutAttemptsTable;
   /** What Airwallex has paid a user beyond their recorded rewards. Later credits pay it off first. */
   advances: { userId: string; amountCents: number };
+  /** How much of an approved reward or a returned payout went to an advance, and so is in no balance. */
+  repayments: { subjectId: string; amountCents: number };
   /** Keyed hashes of the mailboxes and bank accounts that an advance was paid to. They end with the advance. */
   advanceKeys: { userId: string; hash: string; kind: 'mailbox' | 'bank' };
   /** Advances that followed a mailbox to another account, or went back when their transfers failed. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { withAsciiDomain } from '../account/mailDomain';
 import { isTimeZone } from '../calendarDate';
 import { tidyLine, withoutInvisible } from '../typedText';
-import { digitsField, nameField, timestamp } from './fields';
+import { digitsField, idField, nameField, timestamp } from './fields';
 import { payoutAccountSchema, shownCentsField, shownLast4Field } from './payouts';
 
 const EMAIL_MESSAGE = 'Enter an e-mail address, like name@example.com.';
@@ -23,6 +23,10 @@ export const codeRequestSchema = z.object({ email: emailField });
 export const verifyRequestSchema = z.object({
   email: emailField,
   code: digitsField(CODE_MESSAGE).regex(/^\d{6}$/, CODE_MESSAGE),
+  /** Known to this device alone. With it, a request whose reply was lost can be made again. */
+  id: idField.optional(),
+  /** Refuses to start a new account at an address that an account has moved from. */
+  unlessMoved: z.boolean('Use true or false.').optional(),
 });
 
 export const displayNameField = nameField('Enter your name.');
@@ -60,6 +64,8 @@ export const userSchema = z.object({
   timeZone: z.string(),
   availableCents: z.int(),
   pendingCents: z.int(),
+  /** What has been paid beyond the recorded rewards. It has no amount if that comes from another account. */
+  advance: z.object({ amountCents: z.int().nullable() }).nullable().default(null),
   payoutAccount: payoutAccountSchema.nullable(),
   createdAt: timestamp,
   deletionRequestedAt: timestamp.nullable(),
@@ -77,6 +83,7 @@ export type CodeRequest = z.infer<typeof codeRequestSchema>;
 export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 export type ProfileRequest = z.infer<typeof profileRequestSchema>;
 export type User = z.infer<typeof userSchema>;
+export type Advance = NonNullable<User['advance']>;
 export type SignIn = z.infer<typeof signInSchema>;
 export type DeletionTerms = z.infer<typeof deletionTermsSchema>;
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>;

@@ -20,6 +20,7 @@ export const ERROR_STATUS = {
   receipt_unread: 409,
   twin_rejected: 409,
   terms_changed: 409,
+  address_changed: 409,
   budget_spent: 409,
   pending_limit: 409,
   too_large: 413,
@@ -43,8 +44,8 @@ export const errorSchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
   message: z.string(),
   fields: z.array(fieldErrorSchema).optional(),
-  /** With `unauthorized`, when signing in again would not bring the account back. */
-  reason: z.literal('account_deleted').optional(),
+  /** With `unauthorized`, when signing in again at the same address would not bring the account back. */
+  reason: z.enum(['account_deleted', 'address_changed']).optional(),
   /** With `twin_rejected`: the other claim, and why it was rejected. */
   twin: z.object({ id: z.string(), revision: z.int(), cameFirst: z.boolean(), reason: z.string() }).optional(),
 });

@@ -75,6 +75,16 @@ export const payoutSchema = z.object({
   paidAt: timestamp.nullable(),
   /** When its money went back to the balance. */
   failedAt: timestamp.nullable(),
+  /** With `refused`, the reason says what to do. With `already_paid`, an earlier payout had sent its money. */
+  failureCause: z.enum(['bank_account', 'refused', 'already_paid', 'other']).nullable(),
+  /** How much of a failed one went to an advance, and not back to the balance. */
+  repaidCents: z.int(),
+  /** Why an open one is not moving, if it is not. */
+  delay: z.enum(['stopped', 'suspended', 'held', 'late']).nullable(),
+});
+
+export const returnedPayoutsSchema = z.object({
+  items: z.array(payoutSchema.extend({ isToPresentAccount: z.boolean() })),
 });
 
 export type AccountType = z.infer<typeof accountTypeField>;
@@ -82,4 +92,5 @@ export type PayoutAccount = z.infer<typeof payoutAccountSchema>;
 export type PayoutAccountRequest = z.infer<typeof payoutAccountRequestSchema>;
 export type PayoutRequest = z.infer<typeof payoutRequestSchema>;
 export type Payout = z.infer<typeof payoutSchema>;
+export type ReturnedPayouts = z.infer<typeof returnedPayoutsSchema>;
 export type PayoutStatus = Payout['status'];

@@ -96,6 +96,10 @@ const decisionFields = {
   /** The shopper's date when it was sent, or when the first of those that it replaces was. */
   firstSentOn: calendarDate,
   replacementsLeft: z.int(),
+  /** How much of its reward went to an advance, and not to the balance. Given when a decided one is fetched by its id. */
+  repaidCents: z.int().optional(),
+  /** When an approval of it was last taken back. Given likewise. */
+  reopenedAt: timestamp.nullable().optional(),
 };
 
 const claimItemSchema = z.object({

@@ -38,6 +38,31 @@ test('each field of an honest claim agrees with its photo, and says where on it'
   expect(review).toMatchObject({ warnings: [], reading: { totalCents: 1048 } });
 });
 
+test('of two labelled dates, the one that qualifies is read, and either agrees', async () => {
+  const { first, reviewer } = await useScene();
+  const photoKey = await first.upload(
+    await drawLabel({ barcode: UPC, rows: ['SELL BY 03/12', 'USE OR FREEZE BY 03/15'] }),
+  );
+  const read = (near) => first.ok('POST', '/dates/read', { photoKey, near });
+  expect([
+    await read(BOUGHT_ON),
+    await read('2027-03-13'),
+    await first.ok('POST', '/barcodes/read', { photoKey }),
+  ]).toMatchObject(
+    ['2027-03-12', '2027-03-15', '2027-03-12'].map((bestByDate) => ({
+      bestByDate,
+      labelledDates: ['2027-03-12', '2027-03-15'],
+    })),
+  );
+
+  const items = ['2027-03-12', '2027-03-11'].map((bestByDate) => ({ bestByDate, datePhotoKey: photoKey }));
+  const { checks } = await reviewer.ok('GET', `/review/${(await first.claim({ items })).id}`);
+  expect(checks.filter(({ field }) => field === 'bestByDate')).toMatchObject([
+    { result: 'agrees', found: 'Mar 12, 2027' },
+    { result: 'differs' },
+  ]);
+});
+
 test('each field that differs says so, and its warning names its photo', async () => {
   const { checks, warnings, photoKey, labelKey } = await reviewOf(
     { storeName: 'Hillside Foods', purchaseDate: '2027-03-09', totalCents: 4810 },

@@ -41,7 +41,7 @@ function dateCheck(photos: Photos, photoKey: string, itemIndex: number, item: Cl
   const photo = photos.get(photoKey);
   const findings = photo && labelFindings(photo, 'date');
   const boughtOrSeen: CalendarDate = addDays(item.bestByDate, -item.daysBefore);
-  const bestBy = findings && chooseBestBy(findings, boughtOrSeen);
+  const bestBy = findings && chooseBestBy(findings, boughtOrSeen, (date) => date === item.bestByDate);
   const found = bestBy && { value: bestBy.bestByDate, region: bestBy.region };
   return check({ field: 'bestByDate', itemIndex, photoKeys: [photoKey] }, item.bestByDate, found, formatDate);
 }

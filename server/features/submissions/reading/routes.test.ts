@@ -75,6 +75,7 @@ test('`near` supplies a missing year, at each asking, from one reading of the ph
   expect(readings).toEqual(
     ['2027-01-02', '2028-01-02'].map((bestByDate) => ({
       bestByDate,
+      labelledDates: [bestByDate],
       printed: expect.stringMatching(/JAN ?02/),
       unavailable: false,
     })),
@@ -87,7 +88,7 @@ test("a barcode's photo offers the date that it shows, and is not read again for
   const { first } = await useScene();
   const photoKey = await first.upload(await drawLabel({ barcode: '036000291452', rows: ['BEST BY 03/12/27'] }));
   const run = vi.spyOn(readers, 'run');
-  const found = { bestByDate: '2027-03-12', unavailable: false };
+  const found = { bestByDate: '2027-03-12', labelledDates: ['2027-03-12'], unavailable: false };
   expect(await first.ok('POST', '/barcodes/read', { photoKey })).toEqual({
     upc: '00036000291452',
     isDateInCode: false,

@@ -1,18 +1,22 @@
-import { dateInZone } from '../../../../src/utils/domain/calendarDate';
+import { type CalendarDate, dateInZone } from '../../../../src/utils/domain/calendarDate';
 import {
   barcodeReadingSchema,
+  type DateReading,
   dateReadingSchema,
   dateRequestSchema,
   photoKeySchema,
   receiptReadingSchema,
   receiptRequestSchema,
 } from '../../../../src/utils/domain/schemas/photos';
+import type { ProgramTerms } from '../../../../src/utils/domain/schemas/program';
+import { checkEligibility } from '../../../../src/utils/domain/submissions/eligibility';
 import { receiptKeys } from '../../../../src/utils/domain/submissions/submissionPhotos';
 import type { Context } from '../../../platform/context';
 import type { Api } from '../../../platform/http/api';
 import { type NewJob, stageJobs } from '../../../platform/jobs/jobs';
 import { readLabelFor, readReceiptFor } from '../../reading/asking/readForOwner';
-import { chooseBestBy } from '../../reading/label/date/chooseBestBy';
+import { chooseBestBy, labelledDates } from '../../reading/label/date/chooseBestBy';
+import type { LabelFindings } from '../../reading/label/findings';
 import { receiptFields } from '../../reading/receiptReading';
 import { labelFindings } from '../../reading/stored/storedReadings';
 import { findLookAlikes, isCertainTwin, type LookAlike } from '../duplicates/twins';
@@ -23,6 +27,17 @@ function compareAfter({ db, log, now }: Context, reading: Promise<unknown>, clai
   reading
     .then(() => stageJobs(db, jobs, now()))
     .catch((error: unknown) => log.warn({ err: error }, "A claim's marks could not be renewed"));
+}
+
+function datesOn(
+  findings: LabelFindings | null,
+  near: CalendarDate,
+  program: ProgramTerms,
+): Omit<DateReading, 'unavailable'> {
+  if (!findings) return { bestByDate: null, printed: null, labelledDates: [] };
+  const bestBy = chooseBestBy(findings, near, (date) => checkEligibility(near, date, program).isEligible);
+  const { bestByDate = null, printed = null } = bestBy ?? {};
+  return { bestByDate, printed, labelledDates: labelledDates(findings, near) };
 }
 
 export function readingRoutes(api: Api, context: Context): void {
@@ -58,25 +73,22 @@ export function readingRoutes(api: Api, context: Context): void {
     {
       schema: { summary: "Read a pack's best-by date", body: dateRequestSchema, response: { 200: dateReadingSchema } },
     },
-    async ({ caller: { user }, body }) => {
+    async ({ caller: { user, program }, body }) => {
       const { photo, unavailable } = await readLabelFor(context, user, body.photoKey, 'date');
-      const findings = labelFindings(photo, 'date');
-      const bestBy = findings && chooseBestBy(findings, body.near);
-      return { bestByDate: bestBy?.bestByDate ?? null, printed: bestBy?.printed ?? null, unavailable };
+      return { ...datesOn(labelFindings(photo, 'date'), body.near, program), unavailable };
     },
   );
 
   api.post(
     '/barcodes/read',
     { schema: { summary: "Read a pack's barcode", body: photoKeySchema, response: { 200: barcodeReadingSchema } } },
-    async ({ caller: { user }, body }) => {
+    async ({ caller: { user, program }, body }) => {
       const { photo, unavailable } = await readLabelFor(context, user, body.photoKey, 'barcode');
       const findings = labelFindings(photo, 'barcode');
-      const bestBy = findings && chooseBestBy(findings, dateInZone(context.now(), user.timeZone));
       const code = findings?.barcode?.value;
       return {
         upc: code?.upc ?? null,
-        bestByDate: bestBy?.bestByDate ?? null,
+        ...datesOn(findings, dateInZone(context.now(), user.timeZone), program),
         isDateInCode: Boolean(code?.bestByDate),
         unavailable,
       };

@@ -28,8 +28,12 @@ export const receiptReadingSchema = receiptFieldsSchema.extend({
   unavailable,
 });
 
+/** Every day on the pack that a label such as "sell by" goes with, earliest first. Any of them may qualify the item. */
+const labelledDates = z.array(calendarDate);
+
 export const dateReadingSchema = z.object({
   bestByDate: calendarDate.nullable(),
+  labelledDates,
   /** The date as the pack prints it. */
   printed: z.string().nullable(),
   unavailable,
@@ -38,6 +42,7 @@ export const dateReadingSchema = z.object({
 export const barcodeReadingSchema = z.object({
   upc: z.string().nullable(),
   bestByDate: calendarDate.nullable(),
+  labelledDates,
   /** The date is part of the code, and not just printed beside it. */
   isDateInCode: z.boolean(),
   unavailable,

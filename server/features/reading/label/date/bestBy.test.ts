@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { linesOf } from '../../testing/lines';
-import { chooseBestBy } from './chooseBestBy';
+import { chooseBestBy, labelledDates } from './chooseBestBy';
 import { packText, toPackDates } from './packText';
 
 const REGION = { x: 0.1, y: 0.2, width: 0.3, height: 0.1 };
@@ -92,6 +92,16 @@ describe('of two dates', () => {
     'the later is, where no label decides: %j',
     (pack) => expect(bestBy(pack)).toBe('2027-01-06'),
   );
+
+  test.each([
+    ['SELL BY 01/07\nUSE OR FREEZE BY 01/10', ['2027-01-07', '2027-01-10']],
+    ['USE OR FREEZE BY 01/10/27\nSELL BY 01/07', ['2027-01-07', '2027-01-10']],
+    ['PACKED ON 01/04/27\nSELL BY 01/07/27\nBEST BY 06/2027', ['2027-01-07']],
+    ['BEST BY 01/07/28\nSELL BY 01/07', ['2028-01-07']],
+    ['01/07/27 01/10/27', []],
+  ])('those that may qualify the item are the labelled days: %j', (pack, expected) => {
+    expect(labelledDates({ barcode: null, dates: datesOn(pack) }, '2027-01-05')).toEqual(expected);
+  });
 
   test('a day of packing does not stand in for a month alone', () => {
     expect(bestBy('12/06/26\n06/2028')).toBeNull();

@@ -47,6 +47,7 @@ test('History filters by status', async () => {
       productName: 'Greek yogurt',
       imageUrl: null,
       itemCount: 1,
+      replacedBy: null,
       submittedAt: pending.createdAt,
     },
   ]);

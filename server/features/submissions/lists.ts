@@ -16,6 +16,7 @@ export const ROW_COLUMNS = [
   'imageUrl',
   'itemCount',
   'submittedAt',
+  'replacedBy',
 ] as const;
 
 function newestFirst(db: Db, userId: string) {

@@ -142,6 +142,25 @@ describe('a rejected claim', () => {
     expect(await history()).toEqual([[first.id, 'rejected']]);
   });
 
+  test('is listed as corrected, and names the version of its correction that can be opened', async () => {
+    const { shopper, reject } = await useShop();
+    const first = await shopper.claim();
+    await reject(first);
+    const correctionId = async () => (await shopper.ok('GET', `/claims/${first.id}`)).correctionId;
+    const second = await shopper.correct(first);
+    const third = await shopper.correct(second);
+    expect(await correctionId()).toBe(third.id);
+    const rows = [
+      { id: third.id, replacedBy: null },
+      { id: first.id, replacedBy: second.id },
+    ];
+    expect((await shopper.ok('GET', '/submissions')).items).toMatchObject(rows);
+    expect((await shopper.ok('GET', '/home')).latest).toMatchObject(rows);
+
+    await shopper.ok('DELETE', `/claims/${third.id}`);
+    expect(await correctionId()).toBeNull();
+  });
+
   test('that is reopened first gives way as a pending one, and one that is corrected first stays rejected', async () => {
     const { shopper, reviewer, reject } = await useShop();
     const [reopened, corrected] = [await shopper.claim(), await shopper.claim()];
@@ -210,4 +229,54 @@ test('a rejected Shelfie can be sent again that day, once, with its photo', asyn
   expect((await again({ replaces: first.id, upc: upcNumber(1) })).body.code).toBe('already_handled');
   expect((await again({ replaces: second.id })).status).toBe(200);
   expect(await shopper.balances()).toEqual({ pendingCents: 25, availableCents: 0 });
+});
+
+describe("a Shelfie's correction", () => {
+  async function useShelfie() {
+    const shop = await useShop();
+    const request = await shop.shopper.shelfieRequest({ bestByDate: '2027-03-15' });
+    const first = await shop.shopper.ok('POST', '/shelfies', request);
+    const correct = async ({ id }, changes) =>
+      (await shop.shopper.send('POST', '/shelfies', { ...request, id: randomUUID(), replaces: id, ...changes })).body;
+    return { ...shop, first, correct };
+  }
+
+  test('is judged and priced as on the day when it was first sent, for as long as it waits', async () => {
+    const { server, first, correct } = await useShelfie();
+    await server.setProgram({ endDate: '2027-03-16', shelfieRewardCents: 10 });
+    server.clock.set('2027-03-25T18:00:00Z');
+    expect(await correct(first, { bestByDate: '2027-03-25' })).toMatchObject({ code: 'not_eligible' });
+    const second = await correct(first, { bestByDate: '2027-03-17' });
+    expect(second).toMatchObject({ status: 'pending', daysBefore: 2, rewardCents: 25 });
+    expect(await correct(second)).toMatchObject({ status: 'pending', daysBefore: 0, rewardCents: 25 });
+  });
+
+  test('mends a mistyped date for 3 days after a rejection, though that date has passed', async () => {
+    const { server, shopper, reject, first, correct } = await useShelfie();
+    const other = await shopper.shelfie({ upc: upcNumber(1) });
+    server.clock.set('2027-03-17T18:00:00Z');
+    await Promise.all([reject(first), reject(other)]);
+
+    server.clock.set('2027-03-20T23:59:00Z');
+    expect(await correct(first, { bestByDate: '2027-03-16' })).toMatchObject({ status: 'pending', daysBefore: 1 });
+    server.clock.set('2027-03-21T00:00:00Z');
+    expect(await correct(other, { upc: upcNumber(1), bestByDate: '2027-03-21' })).toMatchObject({
+      code: 'not_eligible',
+      message: 'The last day to correct this Shelfie was Mar 20, 2027.',
+      fields: [{ path: 'replaces' }],
+    });
+  });
+
+  test('cannot repeat what was reported on that day, nor can a rejected one be reopened beside it', async () => {
+    const { server, shopper, reviewer, reject, first, correct } = await useShelfie();
+    const [one, other] = [await shopper.shelfie({ upc: upcNumber(1) }), await shopper.shelfie({ upc: upcNumber(2) })];
+    server.clock.set('2027-03-16T18:00:00Z');
+    expect(await correct(one)).toMatchObject({ code: 'duplicate_shelfie' });
+
+    await reject(first);
+    expect(await correct(one)).toMatchObject({ status: 'pending' });
+    server.clock.set('2027-03-17T18:00:00Z');
+    expect(await correct(other)).toMatchObject({ code: 'duplicate_shelfie' });
+    expect((await reviewer.send('POST', `/review/${first.id}/reopen`, {})).body.code).toBe('duplicate_shelfie');
+  });
 });

@@ -1,18 +1,18 @@
 import type { Submission } from '../../../src/utils/domain/schemas/submissions';
-import { replacementProblem } from '../../../src/utils/domain/submissions/corrections';
+import { type Days, replacementProblem } from '../../../src/utils/domain/submissions/corrections';
 import type { Db, Trx } from '../../platform/database/tables';
 import { fieldError } from '../../platform/http/apiError';
 import { settleSubmission } from './settle';
 import { findStored, type Sender, toSubmission } from './storedSubmissions';
 
 /** Under the sender's lock, which a decision takes too: so of a correction and an approval, the first wins. */
-export async function findReplaceable(trx: Trx, { kind, userId }: Sender, id: string): Promise<Submission> {
+export async function findReplaceable(trx: Trx, { kind, userId }: Sender, id: string, days: Days): Promise<Submission> {
   const stored = await findStored(trx, id);
   if (stored?.submission.userId !== userId || stored.submission.kind !== kind) {
     throw fieldError('not_found', 'replaces', 'We could not find the submission that this corrects.');
   }
   const submission = toSubmission(stored);
-  const problem = replacementProblem(submission);
+  const problem = replacementProblem(submission, days);
   if (problem) throw fieldError(problem.code, problem.path, problem.message);
   return submission;
 }
@@ -21,6 +21,13 @@ export async function findReplaceable(trx: Trx, { kind, userId }: Sender, id: st
 export async function giveWay(trx: Trx, { id, status }: Submission, replacedBy: string, now: Date): Promise<void> {
   if (status === 'pending') await settleSubmission(trx, id, { status: 'deleted' }, now);
   await trx.updateTable('submissions').set({ replacedBy }).where('id', '=', id).execute();
+}
+
+/** A correction that gave way to another is gone, so this follows them to one that stands or was rejected. */
+export async function findCorrectionId(db: Db, { replacedBy }: Pick<Submission, 'replacedBy'>): Promise<string | null> {
+  const next = replacedBy && (await findStored(db, replacedBy))?.submission;
+  if (!next) return null;
+  return next.status === 'deleted' ? findCorrectionId(db, next) : next.id;
 }
 
 /** A submission, what it replaces, what that one replaced, and so on. */

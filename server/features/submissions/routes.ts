@@ -19,6 +19,7 @@ import type { Caller } from '../accounts/signIn/sessions';
 import { canSee } from '../accounts/signIn/sessions';
 import { rewardHistory } from '../money/ledger/repayments';
 import { historyPage, latestSubmissions } from './lists';
+import { findCorrectionId } from './replacing';
 import { submitClaim } from './sending/claims';
 import { submitShelfie } from './sending/shelfies';
 import { deleteSubmission } from './settle';
@@ -31,7 +32,11 @@ export function submissionRoutes(api: Api, context: Context): void {
     const stored = await findStored(db, id);
     const isShown = stored?.submission.kind === kind && stored.submission.status !== 'deleted';
     if (!isShown || !canSee(caller.user, stored.submission.userId)) throw notFound();
-    return { ...toSubmission(stored), ...(stored.submission.revision > 0 && (await rewardHistory(db, id))) };
+    return {
+      ...toSubmission(stored),
+      ...(stored.submission.revision > 0 && (await rewardHistory(db, id))),
+      ...(stored.submission.replacedBy && { correctionId: await findCorrectionId(db, stored.submission) }),
+    };
   }
 
   api.get(

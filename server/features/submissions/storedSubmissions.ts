@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { LIMITS } from '../../../src/utils/domain/limits';
+import type { RewardTerms } from '../../../src/utils/domain/schemas/program';
 import type { Claim, ClaimItem, Shelfie, Submission } from '../../../src/utils/domain/schemas/submissions';
 import { prepared } from '../../platform/database/prepared';
 import type { Db, Row } from '../../platform/database/tables';
@@ -15,6 +16,10 @@ export const isRejected = sql<boolean>`status = 'rejected'`;
 /** Top to bottom, and none for a Shelfie. */
 export function receiptKeysIn(row: Pick<Row<'submissions'>, 'receiptPhotoKey' | 'morePhotoKeys'>): string[] {
   return row.receiptPhotoKey ? [row.receiptPhotoKey, ...(row.morePhotoKeys?.split(' ') ?? [])] : [];
+}
+
+export function rewardTermsIn({ rewardPercent, rewardCapCents }: Row<'submissions'>): RewardTerms | null {
+  return rewardPercent === null || rewardCapCents === null ? null : { rewardPercent, rewardCapCents };
 }
 
 function replacementsLeft({ replacementNumber }: Row<'submissions'>): number {
@@ -49,6 +54,7 @@ function toClaim({ submission, items }: StoredSubmission): Claim {
       totalCents: submission.totalCents as number,
     },
     items: items.map((item) => ({ upcPhotoKey: item.photoKey, ...item, declined: item.declined === 1 }) as ClaimItem),
+    rewardTerms: rewardTermsIn(submission),
   };
 }
 

@@ -1,5 +1,5 @@
 import type { ModelShopper } from './modelShopper';
-import { type ModelProgram, type ModelSubmission, TERMS, total, type Verdict } from './moneyModel';
+import { type ModelProgram, type ModelSubmission, total, type Verdict } from './moneyModel';
 
 export function approvalVerdict(
   submission: ModelSubmission,
@@ -10,7 +10,8 @@ export function approvalVerdict(
 ): Verdict {
   const { items, status, rewardCents } = submission;
   const accepted = items.filter((_item, index) => !declined.includes(index));
-  const mostCents = total(accepted.map(({ quantity }) => quantity)) * TERMS.rewardCapCents;
+  const capCents = total(accepted.map(({ quantity }) => quantity)) * program.prices.rewardCapCents;
+  const mostCents = Math.max(capCents, total(accepted.map((item) => item.rewardCents)));
   if (accepted.length === 0 || declined.some((index) => index >= items.length) || grantedCents > mostCents)
     return 'invalid';
   if (status === 'pending' && program.twinOf(submission)?.status === 'approved') return 'possible_duplicate';

@@ -1,4 +1,6 @@
+import { DAY_MS } from '../../platform/time';
 import {
+  daysOf,
   MOST_CORRECTIONS,
   type ModelPayout,
   type ModelProgram,
@@ -8,8 +10,15 @@ import {
   type Verdict,
 } from './moneyModel';
 
+const DAYS_TO_CORRECT_A_SHELFIE = 3;
+
 function freedBy(replaced?: ModelSubmission): number {
   return replaced?.status === 'pending' ? replaced.rewardCents : 0;
+}
+
+function isTooLate({ path, day }: ModelSubmission, replaced?: ModelSubmission): boolean {
+  if (path !== '/shelfies' || replaced?.status !== 'rejected') return false;
+  return Date.parse(day) - Date.parse(replaced.decidedAt?.slice(0, 10) ?? day) > DAYS_TO_CORRECT_A_SHELFIE * DAY_MS;
 }
 
 export function wouldPassLimit(
@@ -66,14 +75,12 @@ export class ModelShopper {
     return this.state === 'erased' ? 'unauthorized' : 'ok';
   }
 
-  duplicateCode(
-    { path, day, subject }: ModelSubmission,
-    program: ModelProgram,
-    except?: ModelSubmission,
-  ): Verdict | null {
+  duplicateCode(submission: ModelSubmission, program: ModelProgram, except?: ModelSubmission): Verdict | null {
+    const { path, subject } = submission;
     const rivals = program.standing.filter((sent) => sent !== except && sent.path === path && sent.subject === subject);
     if (path === '/claims') return rivals.length > 0 ? 'duplicate_receipt' : null;
-    return rivals.some((sent) => sent.day === day && this.submissions.includes(sent)) ? 'duplicate_shelfie' : null;
+    const ownDays = rivals.filter((sent) => this.submissions.includes(sent)).flatMap(daysOf);
+    return daysOf(submission).some((day) => ownDays.includes(day)) ? 'duplicate_shelfie' : null;
   }
 
   /** `person` is this shopper, and those who share their limits. */
@@ -83,19 +90,21 @@ export class ModelShopper {
     person: ModelShopper[],
     replaced?: ModelSubmission,
   ): Verdict {
-    const { path, day, items, corrections, rewardCents } = submission;
+    const { path, day, items, earlier, rewardCents } = submission;
     if (this.state !== 'open') return this.accessVerdict;
     if (this.isSuspended) return 'suspended';
     if (replaced?.isCorrected || replaced?.status === 'approved' || replaced?.status === 'deleted')
       return 'already_handled';
-    if (corrections > MOST_CORRECTIONS) return 'not_eligible';
+    if (earlier.length > MOST_CORRECTIONS || isTooLate(submission, replaced)) return 'not_eligible';
     if (items.some(({ quantity }) => quantity > TERMS.maxUnitsPerItem)) return 'invalid';
     const duplicateCode = this.duplicateCode(submission, program, replaced);
     if (duplicateCode) return duplicateCode;
     const budgetVerdict = program.budgetVerdict(rewardCents - freedBy(replaced));
     if (wouldPassLimit(submission, program, person, replaced))
       return budgetVerdict === 'ok' ? 'pending_limit' : budgetVerdict;
-    const today = this.submissions.filter((sent) => sent.path === path && sent.day === day && sent.corrections === 0);
+    const today = this.submissions.filter(
+      (sent) => sent.path === path && sent.day === day && sent.earlier.length === 0,
+    );
     if (path === '/claims' && !replaced && today.length >= TERMS.maxClaimsPerDay) return 'daily_limit';
     return budgetVerdict;
   }

@@ -36,6 +36,8 @@ const VERDICTS = {
   correction: ['already_handled', 'not_eligible', 'duplicate_receipt', 'budget_spent', 'suspended'],
   'correction of what is pending': ['ok'],
   'correction of what is rejected': ['ok'],
+  'correction at earlier prices': ['ok'],
+  'correction for another receipt at new prices': ['ok'],
   deletion: ['ok', 'already_handled'],
   approval: ['ok', 'already_handled', 'possible_duplicate'],
   'approval of what cannot be read': ['ok', 'receipt_unread'],

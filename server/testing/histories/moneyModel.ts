@@ -12,7 +12,11 @@ export const TERMS = {
 };
 export const MOST_CORRECTIONS = 3;
 
-type ModelItem = { quantity: number; lacksBarcode: boolean; rewardCents: number };
+/** The terms that change in the course of a history. */
+export type Prices = Pick<typeof TERMS, 'rewardPercent' | 'rewardCapCents' | 'shelfieRewardCents'>;
+
+export type BoughtItem = { priceCents: number; quantity: number; lacksBarcode: boolean };
+type ModelItem = BoughtItem & { rewardCents: number };
 
 export type ModelSubmission = {
   id: string;
@@ -22,8 +26,10 @@ export type ModelSubmission = {
   /** The receipt of a claim, or the product of a Shelfie. */
   subject: number;
   items: ModelItem[];
-  /** How many submissions in a row this one follows. */
-  corrections: number;
+  /** The submissions that this one follows, the first of them first. */
+  earlier: ModelSubmission[];
+  /** Those that stood when it was sent. */
+  prices: Prices;
   isCorrected?: boolean;
   isUnreadable?: boolean;
   /** Two claims with one of these are different photos that the reader knows for one paper. */
@@ -57,9 +63,23 @@ function isStanding({ status }: ModelSubmission): boolean {
   return status === 'pending' || status === 'approved';
 }
 
-export function modelItem({ priceCents, ...item }: Omit<ModelItem, 'rewardCents'> & { priceCents: number }): ModelItem {
-  const unitCents = Math.min(Math.floor((priceCents * TERMS.rewardPercent + 50) / 100), TERMS.rewardCapCents);
-  return { ...item, rewardCents: unitCents * item.quantity };
+type Unpriced = Pick<ModelSubmission, 'path' | 'day' | 'subject' | 'earlier' | 'prices'>;
+
+/** A claim's purchase is of the day that it is sent, so a later day's is another paper. */
+export function pricesFor({ path, day, subject, earlier, prices }: Unpriced): Prices {
+  const first = earlier.find((sent) => path === '/shelfies' || (sent.subject === subject && sent.day === day));
+  return first?.prices ?? prices;
+}
+
+export function priced(item: BoughtItem, submission: Unpriced): ModelItem {
+  const { rewardPercent, rewardCapCents, shelfieRewardCents } = pricesFor(submission);
+  const unitCents = Math.min(Math.floor((item.priceCents * rewardPercent + 50) / 100), rewardCapCents);
+  return { ...item, rewardCents: submission.path === '/claims' ? unitCents * item.quantity : shelfieRewardCents };
+}
+
+/** A Shelfie tells of the day when it was first sent, and is a repeat on the day that it arrives as well. */
+export function daysOf({ day, earlier }: ModelSubmission): string[] {
+  return [earlier[0]?.day ?? day, day];
 }
 
 /** What all shoppers share. Like a balance, what is used of the budget follows from what has happened. */
@@ -67,6 +87,7 @@ export class ModelProgram {
   constructor(
     readonly shoppers: { submissions: ModelSubmission[]; netCents: number }[],
     readonly budgetCents: number | null,
+    readonly prices: Prices,
   ) {}
 
   get standing(): ModelSubmission[] {

@@ -57,6 +57,12 @@ const twinDecision = fc.tuple(
   fc.constantFrom(...(['reject', 'reject', 'reject both', 'reopen', 'reopen', 'approve', 'approve'] as const)),
 );
 
+const prices = fc.record({
+  rewardPercent: fc.constantFrom(10, 20, 40),
+  rewardCapCents: fc.constantFrom(150, 300, 500),
+  shelfieRewardCents: fc.constantFrom(10, 25, 50),
+});
+
 /** Each kind of step, with its weight in a history about payouts and in one about reviews. */
 const KINDS = {
   claim: [[22, 12], fc.record({ who, twice, receipt, items, approvedAtOnce: fc.boolean(), isUnreadable: oneIn(12) })],
@@ -68,6 +74,9 @@ const KINDS = {
       twice,
       items,
       showsClaimedReceipt: rarely,
+      showsNewReceipt: rarely,
+      /** The operator changes them just before. */
+      prices: fc.option(prices, { freq: 2 }),
       inARow: fc.constantFrom(1, 1, 1, 4),
     }),
   ],

@@ -12,7 +12,7 @@ import type { TransferEvent } from '../standIns/webhooks';
 import type { TestServer } from '../testServer';
 import { checkBalances, checkLog, checkNotOverpaid, checkPayouts, checkSettled, isLive, type Shopper } from './checks';
 import { ModelShopper } from './modelShopper';
-import { type Kinship, ModelProgram } from './moneyModel';
+import { type Kinship, ModelProgram, type Prices, TERMS } from './moneyModel';
 import { checkBudget, checkMail, followAdvances, heldPayoutIds } from './programChecks';
 import { SHOPPER_COUNT } from './randomSteps';
 
@@ -33,7 +33,8 @@ export class World {
   hasProviderRefused = false;
   paperCount = 0;
   budgetCents: number | null = null;
-  backup: { snapshot: Snapshot; models: ModelShopper[]; budgetCents: number | null } | undefined;
+  prices: Prices = TERMS;
+  backup: { snapshot: Snapshot; models: ModelShopper[]; budgetCents: number | null; prices: Prices } | undefined;
   private readonly mail: Mail[] = [];
   private readonly earlierTransferCount: number;
   private checkedTransferCount = 0;
@@ -96,6 +97,7 @@ export class World {
     return new ModelProgram(
       this.shoppers.map(({ model }) => model),
       this.budgetCents,
+      this.prices,
     );
   }
 

@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { addDays } from '../../../../src/utils/domain/calendarDate';
 import type { Claim } from '../../../../src/utils/domain/schemas/submissions';
 import { receiptKeys } from '../../../../src/utils/domain/submissions/submissionPhotos';
 import type { Trx } from '../../../platform/database/tables';
@@ -8,7 +7,7 @@ import { isOnePicture } from '../../reading/fingerprint/paper';
 import { findReadPhotos } from '../../reading/stored/storedReadings';
 import { findReadReceipt } from '../../reading/stored/storedReceipts';
 import { duplicateReceipt, findRivals } from '../../submissions/duplicates/duplicateReceipts';
-import { isReported } from '../../submissions/duplicates/repeatedShelfies';
+import { isOfDate, isReported } from '../../submissions/duplicates/repeatedShelfies';
 import { type StoredSubmission, toSubmission } from '../../submissions/storedSubmissions';
 
 export function photoInUse(): ApiError {
@@ -33,8 +32,7 @@ async function requireUnpaid(trx: Trx, claim: Claim): Promise<void> {
 export async function requireStillFree(trx: Trx, stored: StoredSubmission): Promise<void> {
   const submission = toSubmission(stored);
   if (submission.kind === 'claim') return requireUnpaid(trx, submission);
-  const { localDate } = stored.submission;
-  const isOfDay = sql<boolean>`"localDate" = ${localDate} and "submittedAt" >= ${addDays(localDate, -1)}`;
+  const isOfDay = sql<boolean>`(${isOfDate(stored.submission.localDate)} or ${isOfDate(submission.firstSentOn)})`;
   if (await isReported(trx, { ...submission, exceptId: submission.id }, isOfDay)) {
     throw new ApiError('duplicate_shelfie', 'The shopper has reported this item again, at the same store that day.');
   }

@@ -1,5 +1,6 @@
 import { daysBetween } from '../../../../src/utils/domain/calendarDate';
 import { itemRewardCents } from '../../../../src/utils/domain/money/rewards';
+import type { RewardTerms } from '../../../../src/utils/domain/schemas/program';
 import type { CheckedClaim, Submission } from '../../../../src/utils/domain/schemas/submissions';
 import { receiptKeys, submissionPhotos } from '../../../../src/utils/domain/submissions/submissionPhotos';
 import { claimProblems } from '../../../../src/utils/domain/submissions/submissionRules';
@@ -9,7 +10,15 @@ import { type RetainedPhoto, requireRetained } from '../../photos/uses';
 import { findReadReceipt } from '../../reading/stored/storedReceipts';
 import { refuseTwins, withReceiptsRead } from '../duplicates/duplicateReceipts';
 import { refusePaidReceipt } from '../duplicates/paidReceipts';
+import { findFirstTerms } from '../firstTerms';
+import type { Pricing } from './newSubmission';
 import { type Candidate, submit } from './submit';
+
+function pricingOf(today: RewardTerms, first: RewardTerms | null): Pricing {
+  const { rewardPercent, rewardCapCents } = first ?? today;
+  const hasEarlierTerms = rewardPercent !== today.rewardPercent || rewardCapCents !== today.rewardCapCents;
+  return { rewardPercent, rewardCapCents, hasEarlierTerms };
+}
 
 function candidateFor({ user, program }: Caller, claim: CheckedClaim, tried: Set<string>): Candidate {
   const { receipt, items } = claim;
@@ -28,14 +37,17 @@ function candidateFor({ user, program }: Caller, claim: CheckedClaim, tried: Set
       const sections = keys.map(requireRetained(photos, retained));
       const [first, ...later] = sections as [RetainedPhoto, ...RetainedPhoto[]];
       if (hasPaidReceipts) await refusePaidReceipt(trx, user.id, keys);
+      const paper = (later.length > 0 && (await findReadReceipt(trx, keys))) || { ...first, sections };
       // The insert refuses a copy of another receipt's first picture, and most claims can be nothing worse. A correction
       // always asks, since two that swap their receipts would wait for each other there.
       if (first.fingerprint || first.isLaterSection || later.length > 0 || samePurchases > 0 || claim.replaces) {
-        const paper = (later.length > 0 && (await findReadReceipt(trx, keys))) || { ...first, sections };
         await refuseTwins(trx, { userId: user.id, claim, paper, exceptId: claim.replaces ?? undefined }, tried);
       }
+      const firstTerms = claim.replaces ? await findFirstTerms(trx, claim.replaces, { ...receipt, paper }) : null;
+      const pricing = pricingOf(program, firstTerms);
       return {
         sections,
+        pricing,
         items: items.map((item) => ({
           upc: item.upc,
           productName: item.productName,
@@ -46,7 +58,7 @@ function candidateFor({ user, program }: Caller, claim: CheckedClaim, tried: Set
           declined: 0,
           bestByDate: item.bestByDate,
           daysBefore: daysBetween(receipt.purchaseDate, item.bestByDate),
-          rewardCents: itemRewardCents(item.priceCents, program, item.quantity),
+          rewardCents: itemRewardCents(item.priceCents, pricing, item.quantity),
           photoKey: item.upcPhotoKey,
           datePhotoKey: item.datePhotoKey,
           shelfieUpcPhotoKey: null,

@@ -1,4 +1,5 @@
 import { LIMITS } from '../../../../src/utils/domain/limits';
+import type { RewardTerms } from '../../../../src/utils/domain/schemas/program';
 import type { Submission } from '../../../../src/utils/domain/schemas/submissions';
 import { storeKey } from '../../../../src/utils/domain/submissions/storeName';
 import { inOneTrip, prepared } from '../../../platform/database/prepared';
@@ -9,10 +10,14 @@ import { toSubmission } from '../storedSubmissions';
 
 export type Heading = { id: string; kind: Submission['kind']; storeName: string; purchase?: Purchase };
 
+export type Pricing = RewardTerms & { hasEarlierTerms: boolean };
+
 export type Parts = {
   /** The receipt's photos, top to bottom. */
   sections: Picture[];
   items: Omit<Row<'items'>, 'submissionId' | 'position'>[];
+  /** For a claim. */
+  pricing?: Pricing;
 };
 
 type Occasion = { userId: string; today: UserDay; replaced: Submission | null };
@@ -37,7 +42,7 @@ type NewSubmission = {
 
 export function newSubmission(
   { id, kind, storeName, purchase }: Heading,
-  { sections: [first, ...later], items }: Parts,
+  { sections: [first, ...later], items, pricing }: Parts,
   { userId, today, replaced }: Occasion,
 ): NewSubmission {
   return {
@@ -64,6 +69,9 @@ export function newSubmission(
       replaces: replaced?.id ?? null,
       replacementNumber: replaced && LIMITS.replacementsInARow - replaced.replacementsLeft + 1,
       firstSentOn: replaced?.firstSentOn ?? null,
+      rewardPercent: pricing?.rewardPercent ?? null,
+      rewardCapCents: pricing?.rewardCapCents ?? null,
+      hasEarlierTerms: pricing?.hasEarlierTerms ? 1 : 0,
     },
     items: items.map((item, position) => ({ submissionId: id, position, ...item })),
     laterSections: later.map(({ imageHash, pictureHash }) => ({ imageHash, submissionId: id, pictureHash })),

@@ -1,4 +1,4 @@
-import { daysBetween } from '../../../../src/utils/domain/calendarDate';
+import { type CalendarDate, daysBetween, formatDate } from '../../../../src/utils/domain/calendarDate';
 import { LIMITS } from '../../../../src/utils/domain/limits';
 import type { CheckedShelfie, Submission } from '../../../../src/utils/domain/schemas/submissions';
 import { submissionPhotos } from '../../../../src/utils/domain/submissions/submissionPhotos';
@@ -9,13 +9,22 @@ import { ApiError } from '../../../platform/http/apiError';
 import type { Caller } from '../../accounts/signIn/sessions';
 import { countsToward, type UserDay } from '../../accounts/usage/userDay';
 import { requireRetained } from '../../photos/uses';
-import { isReported } from '../duplicates/repeatedShelfies';
+import { isOfDate, isReported } from '../duplicates/repeatedShelfies';
 import { submit } from './submit';
 
-async function refuseRepeat(trx: Trx, userId: string, shelfie: CheckedShelfie, today: UserDay): Promise<void> {
+async function refuseRepeat(
+  trx: Trx,
+  userId: string,
+  shelfie: CheckedShelfie,
+  today: UserDay,
+  seenOn: CalendarDate,
+): Promise<void> {
   const report = { ...shelfie, userId, exceptId: shelfie.replaces ?? null };
   if (await isReported(trx, report, countsToward(today, 'submissions', 'submittedAt'))) {
     throw new ApiError('duplicate_shelfie', 'You have already reported this item at this store today.');
+  }
+  if (shelfie.replaces && (await isReported(trx, report, isOfDate(seenOn)))) {
+    throw new ApiError('duplicate_shelfie', `You already reported this item at this store on ${formatDate(seenOn)}.`);
   }
 }
 
@@ -31,9 +40,10 @@ export function submitShelfie(context: Context, caller: Caller, shelfie: Checked
     photoKeys: photos.map(({ key }) => key),
     storeName: shelfie.storeName,
     dailyLimit: { most: LIMITS.shelfiesPerDay, noun: 'Shelfie' },
-    problems: (today) => shelfieProblems(shelfie.bestByDate, program, today),
-    async assemble(trx, today, _recent, retained) {
-      await refuseRepeat(trx, user.id, shelfie, today);
+    problems: (_today, countsFrom) => shelfieProblems(shelfie.bestByDate, program, countsFrom),
+    async assemble(trx, today, _recent, retained, replaced) {
+      const seenOn = replaced?.firstSentOn ?? today.date;
+      await refuseRepeat(trx, user.id, shelfie, today, seenOn);
       requireRetained(photos, retained);
       return {
         sections: [],
@@ -47,8 +57,8 @@ export function submitShelfie(context: Context, caller: Caller, shelfie: Checked
             quantity: 1,
             declined: 0,
             bestByDate: shelfie.bestByDate,
-            daysBefore: daysBetween(today.date, shelfie.bestByDate),
-            rewardCents: program.shelfieRewardCents,
+            daysBefore: daysBetween(seenOn, shelfie.bestByDate),
+            rewardCents: replaced?.rewardCents ?? program.shelfieRewardCents,
             photoKey: shelfie.photoKey,
             datePhotoKey: null,
             shelfieUpcPhotoKey: shelfie.upcPhotoKey ?? null,

@@ -29,7 +29,13 @@ export type Candidate = Heading & {
   dailyLimit: { most: number; noun: string };
   problems(today: CalendarDate, countsFrom: CalendarDate): Problem[];
   /** Runs under the sender's lock, once the rules have passed. */
-  assemble(trx: Trx, today: UserDay, recent: RecentlySent, retained: RetainedPhoto[]): Promise<Parts>;
+  assemble(
+    trx: Trx,
+    today: UserDay,
+    recent: RecentlySent,
+    retained: RetainedPhoto[],
+    replaced: Submission | null,
+  ): Promise<Parts>;
 };
 
 function refuseProblems(problems: Problem[]): void {
@@ -59,12 +65,12 @@ async function store(trx: Trx, candidate: Candidate, caller: Caller, context: Co
   if (resent) return resent;
 
   requireNotSuspended(lockedUser, program);
-  const replaced = candidate.replaces ? await findReplaceable(trx, sender, candidate.replaces) : null;
   const days = { today: today.date, dateAt: (instant: Date) => dateInZone(instant, user.timeZone) };
+  const replaced = candidate.replaces ? await findReplaceable(trx, sender, candidate.replaces, days) : null;
   refuseProblems(
     candidate.problems(today.date, replaced ? correctionOf(replaced, program, days).countsFrom : today.date),
   );
-  const parts = await candidate.assemble(trx, today, recent, retained);
+  const parts = await candidate.assemble(trx, today, recent, retained, replaced);
   const stored = newSubmission(candidate, parts, { userId: user.id, today, replaced });
   const { rewardCents } = stored.submission;
 

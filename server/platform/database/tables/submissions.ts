@@ -40,6 +40,11 @@ type SubmissionsTable = {
   /** How many came before it in its row of corrections, and the `localDate` of the first. Null for the first itself. */
   replacementNumber: number | null;
   firstSentOn: CalendarDate | null;
+  /** What a claim was priced by. Null for a Shelfie, and for a claim that 0.2.0 left approved or deleted. */
+  rewardPercent: number | null;
+  rewardCapCents: number | null;
+  /** Those are the terms of an earlier submission of its paper, and no longer stood when it was sent. */
+  hasEarlierTerms: Generated<0 | 1>;
   /** How many times its status has changed. */
   revision: Generated<number>;
 };

@@ -35,6 +35,7 @@ export async function backUp(world: World, { thenPaid }: Steps['backUp']): Promi
     snapshot: await takeSnapshot(world.server.context),
     models: world.shoppers.map(({ model }) => model.copy()),
     budgetCents: world.budgetCents,
+    prices: world.prices,
   };
   if (!thenPaid) return;
   if (!thenPaid.isEarnedBefore) await earn();
@@ -59,6 +60,7 @@ export async function restore(world: World, { listingFaults, withdrawsAtOnce }: 
   for (const payout of world.shoppers.flatMap(({ model }) => model.payouts))
     payout.mustWait &&= server.airwallex.books.transfersFor(payout.id).length === 0;
   world.budgetCents = backup.budgetCents;
+  world.prices = backup.prices;
   world.reached.add('restored');
   server.airwallex.injectFault('listTransfers', ANSWERS.outage, listingFaults);
   if (withdrawsAtOnce) await withdraw(world, PLAIN_WITHDRAWAL);

@@ -1,15 +1,22 @@
 import { randomUUID } from 'node:crypto';
+import { addDays } from '../../../../src/utils/domain/calendarDate';
 import { newPhotoKey } from '../../../features/photos/storedPhotos';
 import { upcNumber } from '../../inputs/fixtures';
 import type { Shopper } from '../checks';
 import { wouldPassLimit } from '../modelShopper';
-import { type ModelSubmission, modelItem, TERMS, total } from '../moneyModel';
+import { type BoughtItem, type ModelSubmission, priced, pricesFor, total } from '../moneyModel';
 import { pick, type Steps } from '../randomSteps';
 import { expectReply } from '../replies';
 import type { World } from '../world';
 import { approveChosen, reject, reopen } from './reviewerSteps';
 
-type Draft = Pick<ModelSubmission, 'path' | 'subject' | 'items' | 'isUnreadable'> & { request: { id: string } };
+type Draft = Pick<ModelSubmission, 'path' | 'subject' | 'isUnreadable'> & {
+  request: { id: string };
+  items: BoughtItem[];
+};
+
+/** Past every receipt that another step uses. */
+const NEW_RECEIPT = 1000;
 
 /** Stores a few bytes as a photo. Converting real ones would take most of a history's time, and moves no money. */
 async function photoOf({ server }: World, { account }: Shopper, imageHash: string, hasFile = true): Promise<string> {
@@ -38,13 +45,22 @@ async function draftClaim(
       datePhotoKey: photoKey,
     })),
   });
-  return { path: '/claims', request, subject: receipt, items: items.map(modelItem), isUnreadable };
+  return { path: '/claims', request, subject: receipt, items, isUnreadable };
 }
 
-async function draftShelfie(world: World, shopper: Shopper, product: number): Promise<Draft> {
+async function draftShelfie(
+  world: World,
+  shopper: Shopper,
+  product: number,
+  seenOn = shopper.account.today(),
+): Promise<Draft> {
   const photoKey = await photoOf(world, shopper, randomUUID());
-  const request = await shopper.account.shelfieRequest({ upc: upcNumber(product), photoKey });
-  const items = [{ quantity: 1, lacksBarcode: false, rewardCents: TERMS.shelfieRewardCents }];
+  const request = await shopper.account.shelfieRequest({
+    upc: upcNumber(product),
+    photoKey,
+    bestByDate: addDays(seenOn, 1),
+  });
+  const items = [{ quantity: 1, lacksBarcode: false, priceCents: request.shelfPriceCents }];
   return { path: '/shelfies', request, subject: product, items };
 }
 
@@ -56,19 +72,24 @@ async function submit(
   replaced?: ModelSubmission,
 ): Promise<ModelSubmission | undefined> {
   const { account, model } = shopper;
-  const { path, items } = draft;
+  const { path } = draft;
+  const earlier = replaced ? [...replaced.earlier, replaced] : [];
+  const unpriced = { ...draft, day: account.today(), earlier, prices: world.prices };
+  const items = draft.items.map((item) => priced(item, unpriced));
   const fields = {
     id: draft.request.id,
     status: 'pending',
     rewardCents: total(items.map((item) => item.rewardCents)),
   } as const;
   const request = { ...draft.request, replaces: replaced?.id };
-  const corrections = replaced ? replaced.corrections + 1 : 0;
-  const submission = { ...draft, ...fields, request, day: account.today(), corrections };
+  const submission = { ...unpriced, ...fields, request, items };
   const verdict = model.submissionVerdict(submission, world.program, world.personOf(shopper), replaced);
   const tried = [
     replaced ? 'correction' : path,
     replaced ? `correction of what is ${replaced.status}` : false,
+    pricesFor(submission) !== world.prices && 'correction at earlier prices',
+    earlier.some((sent) => sent.subject !== draft.subject && sent.prices !== world.prices) &&
+      'correction for another receipt at new prices',
     items.some(({ quantity }) => quantity > 1) && 'units',
     items.some(({ lacksBarcode }) => lacksBarcode) && 'no barcode',
   ] as const;
@@ -119,15 +140,21 @@ export async function shelfie(world: World, { who, twice, product }: Steps['shel
 }
 
 export async function correct(world: World, step: Steps['correct']): Promise<void> {
-  const { who, back, twice, showsClaimedReceipt, items, inARow } = step;
+  const { who, back, twice, showsClaimedReceipt, showsNewReceipt, prices, items, inARow } = step;
+  if (prices) {
+    await world.server.setProgram(prices);
+    world.prices = prices;
+  }
   const shopper = world.shopper(who);
   let chosen = pick(shopper.model.submissions, back);
   const claimed = world.program.standing.find(({ path }) => showsClaimedReceipt && path === '/claims');
   for (let count = 0; chosen && count < inARow; count++) {
+    // A row of corrections goes back and forth between the two.
+    const ownReceipt = showsNewReceipt ? (chosen.subject + NEW_RECEIPT) % (2 * NEW_RECEIPT) : chosen.subject;
     const draft =
       chosen.path === '/claims'
-        ? await draftClaim(world, shopper, claimed?.subject ?? chosen.subject, items)
-        : await draftShelfie(world, shopper, chosen.subject);
+        ? await draftClaim(world, shopper, claimed?.subject ?? ownReceipt, items)
+        : await draftShelfie(world, shopper, chosen.subject, (chosen.earlier[0] ?? chosen).day);
     chosen = await submit(world, shopper, twice, draft, chosen);
   }
 }
@@ -139,7 +166,7 @@ export async function resendSubmission(world: World, { who, back, byOther }: Ste
   const { id, path, request, status, rewardCents } = submission;
   const { account, model } = world.shopper(who + Number(byOther));
   // Another's id is a new submission to this sender, which any rule may refuse before the id does.
-  if (byOther && (model.isSuspended || submission.corrections > 0)) return;
+  if (byOther && (model.isSuspended || submission.earlier.length > 0)) return;
   await expectReply(world, [account, 'POST', path, request], {
     tried: [
       `resent to ${path}`,

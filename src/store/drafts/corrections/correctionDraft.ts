@@ -3,12 +3,21 @@ import { centsToDecimal } from '../../../utils/domain/money/money';
 import { formatBarcode } from '../../../utils/domain/products/barcode';
 import type { ProgramTerms } from '../../../utils/domain/schemas/program';
 import type { Claim, ClaimItem, Shelfie, Submission } from '../../../utils/domain/schemas/submissions';
-import { type Correction, correctionOf, replacementProblem } from '../../../utils/domain/submissions/corrections';
+import {
+  type Correction,
+  correctionOf,
+  type Days,
+  replacementProblem,
+} from '../../../utils/domain/submissions/corrections';
 import { submissionPhotos } from '../../../utils/domain/submissions/submissionPhotos';
 import { blankDraft, blankItem, type Draft, type DraftItem, type DraftPhoto, type Original } from '../draft';
 
+function deviceDays(): Days {
+  return { today: deviceToday(), dateAt: deviceDateAt };
+}
+
 export function correctionToday(submission: Submission, program: ProgramTerms): Correction {
-  return correctionOf(submission, program, { today: deviceToday(), dateAt: deviceDateAt });
+  return correctionOf(submission, program, deviceDays());
 }
 
 export function originalOf(submission: Submission, program: ProgramTerms): Original {
@@ -17,7 +26,7 @@ export function originalOf(submission: Submission, program: ProgramTerms): Origi
     id,
     rejection: status === 'rejected' ? { reason, note, photoKey } : null,
     countsFrom: correctionToday(submission, program).countsFrom,
-    obstacle: replacementProblem(submission)?.message ?? null,
+    obstacle: replacementProblem(submission, deviceDays())?.message ?? null,
   };
 }
 

@@ -1,7 +1,5 @@
-import type { ProgramTerms } from '../schemas/program';
+import type { RewardTerms } from '../schemas/program';
 import { percentOf } from './money';
-
-type RewardTerms = Pick<ProgramTerms, 'rewardPercent' | 'rewardCapCents'>;
 
 /** `priceCents` is of one unit. */
 type Units = { priceCents: number; quantity?: number };

@@ -19,6 +19,10 @@ export const programSchema = z.object({
   privacyUrl: z.string().nullable().default(null),
 });
 
+/** The terms that price a claim. */
+export const rewardTermsSchema = programSchema.pick({ rewardPercent: true, rewardCapCents: true });
+
+export type RewardTerms = z.infer<typeof rewardTermsSchema>;
 export type Program = z.infer<typeof programSchema>;
 export type Mode = Program['mode'];
 /** The part of a program that its operator sets. */

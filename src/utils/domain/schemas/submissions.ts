@@ -15,6 +15,7 @@ import {
   storeNameField,
   timestamp,
 } from './fields';
+import { rewardTermsSchema } from './program';
 
 export const rejectReasonField = z.enum(
   ['unreadable_photo', 'date_mismatch', 'not_eligible', 'duplicate', 'not_food', 'other'],
@@ -93,6 +94,8 @@ const decisionFields = {
   approvalNote: z.string().nullable(),
   replaces: z.string().nullable(),
   replacedBy: z.string().nullable(),
+  /** Only where one that was replaced is asked for: the next version that still exists, or null once that is deleted. */
+  correctionId: z.string().nullable().optional(),
   /** The shopper's date when it was sent, or when the first of those that it replaces was. */
   firstSentOn: calendarDate,
   replacementsLeft: z.int(),
@@ -131,6 +134,8 @@ export const claimSchema = z.object({
     imageHash: z.string(),
   }),
   items: z.array(claimItemSchema),
+  /** What it was priced by, where that is known. */
+  rewardTerms: rewardTermsSchema.nullable().default(null),
 });
 
 export const shelfieSchema = z.object({
@@ -160,6 +165,7 @@ export const submissionRowSchema = z.object({
   imageUrl: z.string().nullable().default(null),
   itemCount: z.int(),
   submittedAt: timestamp,
+  replacedBy: z.string().nullable().default(null),
 });
 
 export const historyQuerySchema = pageQuerySchema.extend({

@@ -32,10 +32,12 @@ test('or longer, while its receipt could be claimed anyway', () => {
   expect(on('2027-03-19', claim, { ...PROGRAM, endDate: '2027-03-13' }).lastDay).toBe('2027-03-20');
 });
 
-test('a Shelfie can be sent again until its best-by date, and counts on the day that it is', () => {
-  const shelfie = { ...rejectedAt('2027-03-11T18:00:00Z'), kind: 'shelfie', bestByDate: '2027-03-12' };
-  expect(on('2027-03-12', shelfie)).toEqual({ isOpen: true, lastDay: '2027-03-12', countsFrom: '2027-03-12' });
-  expect(on('2027-03-13', shelfie).isOpen).toBe(false);
+test('a Shelfie counts on the day that it was first sent, and has 3 days from a rejection', () => {
+  const pending = { ...PENDING, kind: 'shelfie', bestByDate: '2027-03-11' };
+  expect(on('2027-06-01', pending)).toEqual({ isOpen: true, lastDay: null, countsFrom: '2027-03-11' });
+  const rejected = { ...pending, status: 'rejected', reviewedAt: '2027-03-13T18:00:00Z' };
+  expect(on('2027-03-16', rejected)).toEqual({ isOpen: true, lastDay: '2027-03-16', countsFrom: '2027-03-11' });
+  expect(on('2027-03-17', rejected).isOpen).toBe(false);
 });
 
 test.each([{ status: 'approved' }, { status: 'deleted' }, { replacedBy: 'another' }, { replacementsLeft: 0 }])(

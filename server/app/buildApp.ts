@@ -23,6 +23,7 @@ import { programRoutes } from '../features/program/routes';
 import { reviewRoutes } from '../features/review/routes';
 import { readingRoutes } from '../features/submissions/reading/routes';
 import { submissionRoutes } from '../features/submissions/routes';
+import { outboxRoutes } from '../features/submissions/sending/routes';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
 import { ApiError, notFound } from '../platform/http/apiError';
@@ -45,6 +46,7 @@ const FEATURES = [
   photoRoutes,
   readingRoutes,
   submissionRoutes,
+  outboxRoutes,
   reviewRoutes,
   figureRoutes,
   payoutRoutes,

@@ -19,6 +19,7 @@ import { debitForPayout, termsNow } from '../money/payouts/withdraw';
 import { forgetNotices } from '../notices/queue';
 import { condemnPhotosOf } from '../photos/storedPhotos';
 import { unreadPaidPhotos } from '../submissions/reading/photoReading';
+import { forgetClosedIds } from '../submissions/sending/closedIds';
 import { settleSubmission } from '../submissions/settle';
 import { forgetStaffNotes } from './notes';
 
@@ -69,6 +70,7 @@ export async function eraseAccount(trx: Trx, userId: string, now: Date): Promise
   await forgetStaffNotes(trx, user);
   await forgetBankDetails(trx, user, now);
   await forgetNotices(trx, userId);
+  await forgetClosedIds(trx, userId);
   await forgetAccount(trx, user, now);
 }
 

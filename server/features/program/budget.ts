@@ -113,6 +113,14 @@ export function countAgainstBudget(trx: Trx, event: LedgerEvent, changeCents: nu
   });
 }
 
+/** Refuses as the transaction's last step would, for one that is only a check and never gets there. */
+export async function requireRoomInBudget(trx: Trx): Promise<void> {
+  const cents = netChanges.get(trx) ?? 0;
+  const budget = cents > 0 ? await readBudget(trx) : null;
+  const leftCents = budget ? Math.max(budget.budgetCents - budget.usedCents, 0) : cents;
+  if (cents > leftCents) throw budgetSpent('submitted', cents, leftCents);
+}
+
 /**
  * Must come before `setBudget` and any other write of its transaction. It waits for those who have written to the
  * ledger, whose rewards the count then sees. Later writers wait for it, and then see the budget.

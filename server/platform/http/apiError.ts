@@ -1,6 +1,6 @@
 import type { ErrorBody, ErrorCode } from '../../../src/utils/domain/schemas/errors';
 
-type Details = Pick<ErrorBody, 'fields' | 'reason' | 'twin'> & { retryAfterSeconds?: number };
+type Details = Omit<ErrorBody, 'code' | 'message'> & { retryAfterSeconds?: number };
 
 /** A refusal whose message is written for the person using the app. */
 export class ApiError extends Error {

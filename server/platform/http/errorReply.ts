@@ -33,7 +33,8 @@ export function replyWithError(error: FastifyError, request: FastifyRequest, rep
   if (code === 'server_error' || error instanceof DatabaseUnavailable) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
   }
-  if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
-  const body: ErrorBody = { code, message, fields: details.fields, reason: details.reason, twin: details.twin };
+  const { retryAfterSeconds, ...told } = details;
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  const body: ErrorBody = { code, message, ...told };
   reply.code(ERROR_STATUS[code]).header('cache-control', 'no-store').send(body);
 }

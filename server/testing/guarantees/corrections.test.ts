@@ -42,3 +42,25 @@ test('of racing corrections of one claim one wins, though each has another recei
   expect((await race(requests)).counts).toEqual({ won: 1, already_handled: PAIRS - 1 });
   expect(await shopper.balances()).toEqual({ pendingCents: 80, availableCents: 0 });
 });
+
+test('an id that is closed while its request arrives is either stored and told of, or refused', async () => {
+  const { server, processes } = await twoProcesses(built);
+  const pairs = await times(PAIRS, async (index) => {
+    const shopper = await server.signIn();
+    const [path, body] =
+      index % 2 ? ['/claims', await shopper.claimRequest()] : ['/shelfies', await shopper.shelfieRequest()];
+    const [sender, closer] = processes.map(({ url }) => shopper.at(url));
+    await Promise.all([sender.ok('GET', '/me'), closer.ok('GET', '/me')]);
+    return { sender, closer, path, body };
+  });
+
+  await times(PAIRS, async (index) => {
+    const { sender, closer, path, body } = pairs[index];
+    const [sent, { submission }] = await Promise.all([
+      sender.send('POST', path, body),
+      closer.ok('POST', `/submissions/${body.id}/close`),
+    ]);
+    expect(sent.body).toMatchObject(submission ?? { code: 'id_closed' });
+    expect((await sender.balances()).pendingCents).toBe(submission?.rewardCents ?? 0);
+  });
+});

@@ -25,6 +25,8 @@ export const LIMITS = {
   /** Of dates and barcodes together. */
   labelReadingsPerDay: 1_000,
   shelfiesPerDay: 100,
+  /** The latest of each user. A late request is minutes late, not a hundred submissions. */
+  closedIds: 100,
   bankChangesPerDay: 50,
 } as const;
 

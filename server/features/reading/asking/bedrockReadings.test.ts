@@ -20,9 +20,13 @@ async function useReceipt(options = WITH_BEDROCK) {
   const photoKey = await shopper.upload();
   const read = async (answer) => {
     server.bedrock.answerWith(answer);
-    const { alreadyClaimed, ownClaimId, unavailable, ...fields } = await shopper.ok('POST', '/receipts/read', {
-      photoKey,
-    });
+    const { alreadyClaimed, ownClaimId, ownClaim, unavailable, ...fields } = await shopper.ok(
+      'POST',
+      '/receipts/read',
+      {
+        photoKey,
+      },
+    );
     return fields;
   };
   const ocrRaw = async () =>

@@ -25,6 +25,7 @@ test('with no model set, the own reader gives what is printed, however old, with
     lines: [{ name: expect.stringMatching(/^whole ?milk$/i), priceCents: 399, quantity: 2, upc: null }],
     alreadyClaimed: false,
     ownClaimId: null,
+    ownClaim: null,
     unavailable: false,
   });
 });

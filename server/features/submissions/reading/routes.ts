@@ -19,7 +19,8 @@ import { chooseBestBy, labelledDates } from '../../reading/label/date/chooseBest
 import type { LabelFindings } from '../../reading/label/findings';
 import { receiptFields } from '../../reading/receiptReading';
 import { labelFindings } from '../../reading/stored/storedReadings';
-import { findLookAlikes, isCertainTwin, type LookAlike } from '../duplicates/twins';
+import { findHolding } from '../duplicates/holders';
+import type { LookAlike } from '../duplicates/twins';
 
 /** Asking about the photos of a claim that has been sent can bring a new reading, which its marks must follow. */
 function compareAfter({ db, log, now }: Context, reading: Promise<unknown>, claims: LookAlike[]): void {
@@ -52,19 +53,14 @@ export function readingRoutes(api: Api, context: Context): void {
     },
     async ({ caller: { user }, body }) => {
       const { receipt, unavailable, ended } = await readReceiptFor(context, user, receiptKeys(body));
-      const twins = (await findLookAlikes(context.db, { paper: receipt })).filter(isCertainTwin);
+      const fields = receiptFields(receipt);
+      const { twins, ...holding } = await findHolding(context.db, user.id, receipt, fields);
       compareAfter(
         context,
         ended,
         twins.filter(({ receiptKeys: keys }) => keys[0] === body.photoKey),
       );
-      const isEditable = twins.every(({ userId, status }) => userId === user.id && status === 'pending');
-      return {
-        ...receiptFields(receipt),
-        alreadyClaimed: twins.length > 0,
-        ownClaimId: (isEditable && twins[0]?.id) || null,
-        unavailable,
-      };
+      return { ...fields, ...holding, unavailable };
     },
   );
 

@@ -12,7 +12,7 @@ import { refuseTwins, withReceiptsRead } from '../duplicates/duplicateReceipts';
 import { refusePaidReceipt } from '../duplicates/paidReceipts';
 import { findFirstTerms } from '../firstTerms';
 import type { Pricing } from './newSubmission';
-import { type Candidate, submit } from './submit';
+import { type Candidate, type Purpose, submit } from './submit';
 
 function pricingOf(today: RewardTerms, first: RewardTerms | null): Pricing {
   const { rewardPercent, rewardCapCents } = first ?? today;
@@ -68,6 +68,11 @@ function candidateFor({ user, program }: Caller, claim: CheckedClaim, tried: Set
   };
 }
 
-export function submitClaim(context: Context, caller: Caller, claim: CheckedClaim): Promise<Submission> {
-  return withReceiptsRead(context, (tried) => submit(context, caller, candidateFor(caller, claim, tried)));
+export function submitClaim(
+  context: Context,
+  caller: Caller,
+  claim: CheckedClaim,
+  purpose: Purpose = 'send',
+): Promise<Submission> {
+  return withReceiptsRead(context, (tried) => submit(context, caller, candidateFor(caller, claim, tried), purpose));
 }

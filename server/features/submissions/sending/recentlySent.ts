@@ -9,10 +9,13 @@ import { personLinksOf } from '../../accounts/links/person';
 import { countsToward, type UserDay } from '../../accounts/usage/userDay';
 import type { Purchase } from '../../reading/fingerprint/paper';
 import { isStanding, type Sender } from '../storedSubmissions';
+import { isIdClosed } from './closedIds';
 
 export type RecentlySent = {
   /** Set when a submission has this id already. */
   storedId: string | null;
+  /** Whether the sender has closed this id. It rides along, to cost no statement. */
+  isIdClosed: SqlBool;
   /** Of this kind, corrections aside. */
   sentToday: number;
   /** Pending and approved claims with this date and total. */
@@ -51,6 +54,7 @@ const selectRecentlySent = prepared((db, given: Given) => {
     .selectFrom('submissions')
     .select([
       db.selectFrom('submissions').select('id').where('id', '=', given.sender.id).as('storedId'),
+      sql<SqlBool>`${isIdClosed(given.sender)}`.as('isIdClosed'),
       countWhere(sql`kind = ${given.sender.kind} and replaces is null and ${isOfToday}`).as('sentToday'),
       countWhere(sql`${isSamePurchase} and ${isStanding}`).as('samePurchases'),
       sql<SqlBool>`exists (select 1 from "paidReceipts")`.as('hasPaidReceipts'),

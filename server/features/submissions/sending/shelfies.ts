@@ -10,7 +10,7 @@ import type { Caller } from '../../accounts/signIn/sessions';
 import { countsToward, type UserDay } from '../../accounts/usage/userDay';
 import { requireRetained } from '../../photos/uses';
 import { isOfDate, isReported } from '../duplicates/repeatedShelfies';
-import { submit } from './submit';
+import { type Candidate, type Purpose, submit } from './submit';
 
 async function refuseRepeat(
   trx: Trx,
@@ -28,11 +28,9 @@ async function refuseRepeat(
   }
 }
 
-export function submitShelfie(context: Context, caller: Caller, shelfie: CheckedShelfie): Promise<Submission> {
-  const { user, program } = caller;
+function candidateFor({ user, program }: Caller, shelfie: CheckedShelfie): Candidate {
   const photos = submissionPhotos(shelfie);
-
-  return submit(context, caller, {
+  return {
     id: shelfie.id,
     kind: 'shelfie',
     replaces: shelfie.replaces ?? null,
@@ -66,5 +64,14 @@ export function submitShelfie(context: Context, caller: Caller, shelfie: Checked
         ],
       };
     },
-  });
+  };
+}
+
+export function submitShelfie(
+  context: Context,
+  caller: Caller,
+  shelfie: CheckedShelfie,
+  purpose: Purpose = 'send',
+): Promise<Submission> {
+  return submit(context, caller, candidateFor(caller, shelfie), purpose);
 }

@@ -14,10 +14,12 @@ import { inUsersTurn, lockUser, requireNotSuspended, requireOpenAccount } from '
 import { ledger } from '../../money/ledger/ledger';
 import { refusePastPendingLimit } from '../../money/pendingLimit';
 import { type RetainedPhoto, retainPhotos } from '../../photos/uses';
-import { duplicateReceipt } from '../duplicates/duplicateReceipts';
+import { requireRoomInBudget } from '../../program/budget';
+import { takenReceipt } from '../duplicates/duplicateReceipts';
 import { enterQueue } from '../queueEntries';
 import { findReplaceable, giveWay } from '../replacing';
 import { findOwn, findStored } from '../storedSubmissions';
+import { idClosed } from './closedIds';
 import { asStored, type Heading, insertSubmission, newSubmission, type Parts } from './newSubmission';
 import { findRecentlySent, type RecentlySent } from './recentlySent';
 
@@ -63,6 +65,7 @@ async function store(trx: Trx, candidate: Candidate, caller: Caller, context: Co
   // The outbox takes a refusal to mean that nothing is stored, so every rule comes after this.
   const resent = recent.storedId && (await findOwn(trx, sender));
   if (resent) return resent;
+  if (recent.isIdClosed) throw idClosed();
 
   requireNotSuspended(lockedUser, program);
   const days = { today: today.date, dateAt: (instant: Date) => dateInZone(instant, user.timeZone) };
@@ -90,13 +93,35 @@ async function store(trx: Trx, candidate: Candidate, caller: Caller, context: Co
   return asStored(stored);
 }
 
-export async function submit(context: Context, caller: Caller, candidate: Candidate): Promise<Submission> {
+/** A check goes through every rule, and is then rolled back. */
+export type Purpose = 'send' | 'check';
+
+class Checked extends Error {
+  constructor(readonly submission: Submission) {
+    super('The submission would be taken');
+  }
+}
+
+export async function submit(
+  context: Context,
+  caller: Caller,
+  candidate: Candidate,
+  purpose: Purpose,
+): Promise<Submission> {
   const { db } = context;
   try {
-    return await inUsersTurn(db, caller.user.id, (trx) => store(trx, candidate, caller, context));
+    return await inUsersTurn(db, caller.user.id, async (trx) => {
+      const submission = await store(trx, candidate, caller, context);
+      if (purpose === 'send') return submission;
+      await requireRoomInBudget(trx);
+      throw new Checked(submission);
+    });
   } catch (error) {
+    if (error instanceof Checked) return error.submission;
     // The unique indexes on the id and the receipt's hashes decide between shoppers, whose locks do not exclude each other.
     if (!isUniqueViolation(error)) throw error;
-    throw (await findStored(db, candidate.id)) ? notFound() : duplicateReceipt();
+    throw (await findStored(db, candidate.id))
+      ? notFound()
+      : await takenReceipt(db, caller.user.id, candidate.receiptKeys);
   }
 }

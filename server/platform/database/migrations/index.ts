@@ -15,6 +15,7 @@ import { mail } from './0014-mail';
 import { cleanUp } from './0015-clean-up';
 import { payouts } from './0016-payouts';
 import { paidReceipts } from './0017-paid-receipts';
+import { closedIds } from './0018-closed-ids';
 import { rewardTerms } from './0019-reward-terms';
 import { tellingShoppers } from './0020-telling-shoppers';
 import { desks } from './0021-desks';
@@ -37,6 +38,7 @@ export const MIGRATIONS = {
   '0015-clean-up': cleanUp,
   '0016-payouts': payouts,
   '0017-paid-receipts': paidReceipts,
+  '0018-closed-ids': closedIds,
   '0019-reward-terms': rewardTerms,
   '0020-telling-shoppers': tellingShoppers,
   '0021-desks': desks,

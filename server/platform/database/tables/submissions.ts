@@ -95,7 +95,11 @@ type LaterSectionsTable = { imageHash: string; submissionId: string; pictureHash
 /** Claims that were approved in a database that a restore replaced. `facts` is JSON: see `PaidFacts`. */
 type PaidReceiptsTable = { claimId: string; ownerId: string; storeName: string; storeKey: string; facts: string };
 
+/** Ids under which a user's late request is refused. `serial` counts that user's. */
+type ClosedIdsTable = { userId: string; id: string; serial: number };
+
 export type SubmissionTables = {
+  closedIds: ClosedIdsTable;
   approvedKeys: ApprovedKeysTable;
   paidReceipts: PaidReceiptsTable;
   paidReceiptKeys: { paperKey: number; claimId: string };

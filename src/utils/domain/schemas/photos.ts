@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ownClaimSchema } from './errors';
 import { calendarDate, dateField, morePhotoKeysField, photoKeyField } from './fields';
 
 export const uploadedPhotoSchema = z.object({ photoKey: z.string(), imageHash: z.string() });
@@ -21,10 +22,12 @@ export const receiptFieldsSchema = z.object({
 const unavailable = z.boolean();
 
 export const receiptReadingSchema = receiptFieldsSchema.extend({
-  /** Beyond doubt the paper of a pending or approved claim, anyone's. */
+  /** Beyond doubt the paper of a pending or approved claim, anyone's, or likely that of the shopper's own. */
   alreadyClaimed: z.boolean(),
   /** That claim, when it is the shopper's own and still pending. */
   ownClaimId: z.string().nullable(),
+  /** That claim, when it is the shopper's own, pending or approved. */
+  ownClaim: ownClaimSchema.nullable(),
   unavailable,
 });
 

@@ -51,6 +51,8 @@ const claimItemRequestSchema = z.object(
 export const claimRequestSchema = z.object({
   id: idField,
   replaces: idField.nullish(),
+  /** The shopper's own claims that they say are for other receipts, where the server is in doubt. */
+  distinctFrom: z.array(idField, 'List the ids of the other claims.').nullish(),
   receipt: z.object(
     {
       photoKey: photoKeyField,
@@ -154,6 +156,9 @@ export const shelfieSchema = z.object({
 
 export const submissionSchema = z.discriminatedUnion('kind', [claimSchema, shelfieSchema]);
 
+/** `submission` is what had arrived under the id, or null once the id is closed. */
+export const closedIdSchema = z.object({ submission: submissionSchema.nullable() });
+
 /** One row of Home, History or the review queue. `productName` and `imageUrl` are the first item's. */
 export const submissionRowSchema = z.object({
   kind: z.enum(['claim', 'shelfie']),
@@ -187,4 +192,5 @@ export type ClaimItem = z.infer<typeof claimItemSchema>;
 export type Claim = z.infer<typeof claimSchema>;
 export type Shelfie = z.infer<typeof shelfieSchema>;
 export type Submission = Claim | Shelfie;
+export type ClosedId = z.infer<typeof closedIdSchema>;
 export type SubmissionRow = z.infer<typeof submissionRowSchema>;

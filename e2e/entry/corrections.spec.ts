@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { drawReceipt } from '../../server/commands/drawn/receiptPicture';
 import { changeProgram } from '../../server/features/program/changeProgram';
+import { drawWornPaper } from '../../server/features/reading/testing/wornPaper';
 import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { labelPicture } from '../support/pictures';
@@ -78,6 +79,19 @@ test('a correction waits offline, and each screen says what stands meanwhile', a
   await context.setOffline(false);
   await expectPending(page, '$1.00');
   expect(await submissionsOf(shopper)).toMatchObject([{ rewardCents: 100 }]);
+});
+
+test('changes that are discarded after a failed Submit leave the claim as it was', async ({ page, shopper }) => {
+  const claim = await shopper.claim();
+  await openApp(page);
+  await page.route('/claims', (route) => route.abort());
+  await correctPrice(page);
+  await expect(shown(page, 'We could not reach the server')).toBeVisible();
+  await button(page, 'Discard changes').click();
+  await button(await openedDialog(page, 'Discard your changes?'), 'Discard').click();
+  await expect(page.getByRole('status')).toHaveText('Changes discarded');
+  await expectPending(page, '$0.80');
+  expect(await submissionsOf(shopper)).toMatchObject([{ id: claim.id, rewardCents: 80 }]);
 });
 
 test('a rejected claim and Shelfie name the unreadable photo, and go again once it is retaken', async ({
@@ -179,8 +193,11 @@ test('a claim that the budget has no room for says why, and is submitted again l
   await button(page, 'Submit').click();
   await expect(page.getByRole('alert')).toContainText(/Not sent.*budget.*Your draft is kept/s);
   await expectAccessible(page);
+  await button(page, 'Save and close').click();
   await budget(null);
-  await button(page, 'Submit again').click();
+  await button(page, /^Greek yogurt/).click();
+  await expect(shown(page, 'It will not be sent until you submit it again.')).toBeVisible();
+  await button(page, 'Submit').click();
   await expectPending(page, '$0.80');
 });
 
@@ -208,5 +225,28 @@ test.describe('on default settings', () => {
     await button(page, 'Back').click();
     await expect(button(page, /^Whole milk \+ 1 more/)).toHaveCount(1);
     await expect(shown(page, 'Not sent yet')).toHaveCount(0);
+  });
+
+  test('a likely second photo of a claimed receipt, sent from offline, brings its item to that claim', async ({
+    page,
+    context,
+    shopper,
+  }) => {
+    const photoKey = await shopper.upload(await drawReceipt({ date: shopper.today() }));
+    await shopper.claim({ receipt: { photoKey, totalCents: 1048 } });
+    await context.setOffline(true);
+    const spinach = { barcode: SPINACH, name: 'Baby spinach', price: '3.49' };
+    const picture = await drawWornPaper(shopper.today());
+    await fillClaim(page, shopper.today(1), { picture, total: '10.48', ...spinach });
+    await button(page, 'Submit').click();
+    await context.setOffline(false);
+
+    await expect(button(page, 'It is a different receipt')).toBeVisible();
+    await expectAccessible(page);
+    await button(page, 'Edit that claim').click();
+    await expect(button(page, /Whole milk.*\$4\.00/)).toBeVisible();
+    await button(page, 'Submit').click();
+    await expectPending(page, '$1.50');
+    expect(await submissionsOf(shopper)).toMatchObject([{ itemCount: 2 }]);
   });
 });

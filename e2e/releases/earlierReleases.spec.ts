@@ -43,7 +43,7 @@ test('the sign-in and the drafts of release 0.1.0, in every state, open and are 
 
   await expect(shown(page, 'Hi, Test Shopper')).toBeVisible();
   await expect.poll(sentNames).toEqual(['Queued cream', 'Unanswered eggs']);
-  await expect(button(page, /^Held ham.*Waiting to send, You have reached today's limit/)).toBeVisible();
+  await expect(button(page, /^Held ham.*Waiting to send, You reached the daily limit/)).toBeVisible();
 
   await button(page, /^Refused rolls.*Refused, This receipt has already been claimed/).click();
   await button(page, 'Submit again').click();

@@ -15,7 +15,8 @@ export interface KeeperService {
 
 /**
  * `recalled`: the draft can be edited, and corrects whatever the server holds of it. `sent`: it is a submission that
- * can no longer be taken back. `unknown`: the server may have it and cannot be asked now, so it stays in the outbox.
+ * can no longer be taken back. `unknown`: the server may have it and cannot be asked now. The outbox
+ * will ask when it can, and will not send it.
  */
 export type Recall = 'recalled' | 'sent' | 'unknown';
 export type RecallPurpose = 'edit' | 'delete';

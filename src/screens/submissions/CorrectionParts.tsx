@@ -8,7 +8,7 @@ import { useGetSubmissionQuery } from '../../store/api/submissionsApi';
 import { startCorrection } from '../../store/drafts/corrections/correctionActions';
 import { isInOutbox } from '../../store/drafts/delivery';
 import type { Draft } from '../../store/drafts/draft';
-import { unsentNotice } from '../../store/drafts/draftRows';
+import { recallNotice, unsentNotice } from '../../store/drafts/draftRows';
 import { useAppDispatch } from '../../store/hooks';
 import type { Submission } from '../../utils/domain/schemas/submissions';
 import { nounOf } from '../../utils/domain/wording/submissionWording';
@@ -19,6 +19,8 @@ import type { RootNavigation } from '../routes';
 /** What stands while this device holds changes to the submission on show. */
 export function UnsentCorrection({ draft }: { draft: Draft }): ReactElement {
   const { kind, delivery, replaces } = draft;
+  const stopped = recallNotice(draft);
+  if (stopped) return <Banner tone="amber" icon="clock" title="Sending stopped" message={stopped} />;
   if (isInOutbox(draft)) {
     const message = `It will replace this ${nounOf({ kind })} when it arrives.`;
     return <Banner tone="amber" icon="clock" title="Your correction is waiting to send" message={message} />;

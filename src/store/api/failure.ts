@@ -23,6 +23,7 @@ export type Failure = {
   isTemporary: boolean;
   retryAfterMs?: number;
   reason?: ErrorBody['reason'];
+  ownClaim?: ErrorBody['ownClaim'];
   twin?: ErrorBody['twin'];
 };
 
@@ -61,6 +62,7 @@ const answerSchema = z.object({
   message: z.string(),
   fields: z.array(fieldErrorSchema).catch([]),
   reason: errorSchema.shape.reason.catch(undefined),
+  ownClaim: errorSchema.shape.ownClaim.catch(undefined),
   twin: errorSchema.shape.twin.catch(undefined),
 });
 

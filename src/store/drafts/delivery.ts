@@ -6,7 +6,7 @@ type State = Delivery['state'];
 const OUTBOX_MOVES: Partial<Record<State, State[]>> = {
   queued: ['posted', 'refused', 'reopened'],
   posted: ['queued', 'held', 'refused', 'reopened', 'recalling'],
-  recalling: ['posted', 'reopened'],
+  recalling: ['recalling', 'reopened'],
   held: ['queued', 'reopened'],
 };
 

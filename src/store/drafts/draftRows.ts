@@ -24,6 +24,7 @@ export type DraftRow = Pick<Draft, 'id' | 'kind' | 'submissionId' | 'createdAt'>
 
 export const NOT_SAVED = 'Free up some space on this device, or this is lost when the app closes.';
 const NOT_SUBMITTED = 'It will not be sent until you submit it again.';
+const HELD = 'You reached the daily limit, so it will send itself the next day.';
 
 const RECENT_STORES = 3;
 
@@ -38,14 +39,24 @@ export function replacementNotice({ kind, replaces }: Draft): string | null {
   return replaces && `It will replace the ${nounOf({ kind })} that you sent.`;
 }
 
+/** What stands while a draft that got no answer is being taken back. */
+export function recallNotice({ kind, delivery, replaces }: Draft): string | null {
+  if (delivery.state !== 'recalling') return null;
+  const [subject, edit, deletion] = replaces
+    ? ['Your changes', 'You can edit them', 'If not, they will be discarded']
+    : [`This ${nounOf({ kind })}`, 'You can edit it', 'It will be deleted'];
+  return `${subject} may already have arrived. ${delivery.purpose === 'edit' ? edit : deletion} once we can check.`;
+}
+
 function standingOf(draft: Draft, sendingId: string | null): Pick<DraftRow, 'status' | 'message'> {
   const { delivery, replaces } = draft;
-  const message = 'message' in delivery ? delivery.message : null;
+  if (delivery.state === 'recalling') return { status: 'draft', message: recallNotice(draft) };
   if (isInOutbox(draft)) {
-    return { status: draft.id === sendingId ? 'sending' : 'waiting', message: message ?? replacementNotice(draft) };
+    const message = delivery.state === 'held' ? HELD : replacementNotice(draft);
+    return { status: draft.id === sendingId ? 'sending' : 'waiting', message };
   }
   if (replaces?.obstacle) return { status: 'refused', message: replaces.obstacle };
-  if (delivery.state === 'refused') return { status: 'refused', message };
+  if (delivery.state === 'refused') return { status: 'refused', message: delivery.message };
   return { status: 'draft', message: delivery.state === 'reopened' ? unsentNotice(draft) : null };
 }
 

@@ -10,8 +10,6 @@ export type SaveState = 'saving' | 'saved' | 'failed';
 
 type DraftsState = { byId: Record<string, Draft>; unsaved: Record<string, Exclude<SaveState, 'saved'>> };
 
-const REPEAT_CODES: (string | null)[] = ['duplicate_receipt', 'duplicate_shelfie'];
-
 const initialState: DraftsState = { byId: {}, unsaved: {} };
 
 export const draftsSlice = createSlice({
@@ -47,14 +45,16 @@ export const draftsSlice = createSlice({
       if (draft?.submissionId !== payload.submissionId || draft.delivery.state !== payload.from) return;
       if (outboxMayMove(draft, payload.to.state)) draft.delivery = payload.to;
     },
-    /** It may have a draft that still waits for its reply, one that corrects it, or one refused for repeating it. */
+    refusalRenewed(state, { payload }: About<Pick<Draft, 'submissionId'> & { to: Delivery }>) {
+      const draft = state.byId[payload.draftId];
+      if (draft?.submissionId === payload.submissionId && draft.delivery.state === 'refused')
+        draft.delivery = payload.to;
+    },
+    /** It may have a draft that still waits for its reply, or one that corrects it. */
     submissionDeleted(state, { payload }: PayloadAction<{ id: string; kind: DraftKind }>) {
       for (const draft of Object.values(state.byId).filter(({ kind }) => kind === payload.kind)) {
-        const { delivery } = draft;
-        const isItsSource = delivery.state === 'posted' && draft.submissionId === payload.id;
+        const isItsSource = draft.delivery.state === 'posted' && draft.submissionId === payload.id;
         if (isItsSource || draft.replaces?.id === payload.id) delete state.byId[draft.id];
-        if (delivery.state === 'refused' && REPEAT_CODES.includes(delivery.code))
-          draft.delivery = { state: 'reopened' };
       }
     },
     draftRemoved(state, { payload }: About) {
@@ -101,6 +101,7 @@ export const {
   uploadsChanged,
   draftSubmitted,
   deliveryMoved,
+  refusalRenewed,
   submissionDeleted,
   draftRemoved,
   draftsLoaded,

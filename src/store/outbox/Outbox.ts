@@ -47,21 +47,23 @@ export class Outbox implements OutboxService {
     this.client = null;
   }
 
-  recall(draftId: string, purpose: RecallPurpose = 'edit'): Promise<Recall> {
-    if (this.attempt?.draftId === draftId) this.attempt.cancel.abort();
-    const recall =
-      this.recalls.get(draftId) ??
-      this.store.dispatch(takeBack(draftId, purpose)).then((outcome) => {
-        this.recalls.delete(draftId);
-        if (outcome === 'unknown') this.wake();
-        return outcome;
-      });
-    this.recalls.set(draftId, recall);
-    return recall;
+  async recall(draftId: string, purpose: RecallPurpose = 'edit'): Promise<Recall> {
+    const outcome = await this.takeBackOnce(draftId, purpose);
+    if (outcome === 'unknown') this.wake();
+    return outcome;
   }
 
   keyFor(draftId: string, photoId: PhotoId): Promise<Result<string>> {
     return this.uploads.keyFor(draftId, photoId);
+  }
+
+  private takeBackOnce(draftId: string, purpose: RecallPurpose): Promise<Recall> {
+    if (this.attempt?.draftId === draftId) this.attempt.cancel.abort();
+    const recall =
+      this.recalls.get(draftId) ??
+      this.store.dispatch(takeBack(draftId, purpose)).finally(() => this.recalls.delete(draftId));
+    this.recalls.set(draftId, recall);
+    return recall;
   }
 
   private async drain(client: SessionClient): Promise<void> {
@@ -84,7 +86,7 @@ export class Outbox implements OutboxService {
   private async tryToSend(client: SessionClient, draft: Draft): Promise<Failure | null> {
     const { dispatch } = this.store;
     if (draft.delivery.state === 'recalling')
-      return (await this.recall(draft.id, draft.delivery.purpose)) === 'unknown' ? UNREACHABLE : null;
+      return (await this.takeBackOnce(draft.id, draft.delivery.purpose)) === 'unknown' ? UNREACHABLE : null;
     const cancel = new AbortController();
     this.attempt = { draftId: draft.id, cancel };
     dispatch(sendingStarted(draft.id));

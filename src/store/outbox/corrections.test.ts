@@ -176,7 +176,9 @@ describe('with no reply', () => {
       const firstId = await sendUnanswered(world, draftId, fault);
       expect(await app.dispatch(recallDraft(draftId))).toBe('recalled');
       await network.deliverLate();
-      expect(await submissionsOf(shopper)).toMatchObject([{ id: firstId, rewardCents: 100 }]);
+      expect(await submissionsOf(shopper)).toMatchObject([
+        fault === 'reply' ? { id: firstId, rewardCents: 100 } : { id: claim.id, rewardCents: 80 },
+      ]);
 
       app.dispatch(itemEdited({ draftId, itemId: app.draft(draftId).items[0].id, changes: { price: '6' } }));
       const id = app.submit(draftId);
@@ -197,13 +199,24 @@ describe('with no reply', () => {
     expect(claimOnReceipt(app.draft(draftId))).toBeNull();
   });
 
-  test('discarding a correction never deletes the claim', async () => {
+  test.each(['request', 'late'])('after a %s fault, discarded changes leave the claim as it was', async (fault) => {
+    const world = await withClaim();
+    const { app, network, shopper, claim } = world;
+    const draftId = app.correct(claim, '5');
+    await sendUnanswered(world, draftId, fault);
+    expect(await app.dispatch(deleteDraft(draftId))).toBe('recalled');
+    await network.deliverLate();
+    expect([app.rows(), await shopper.ok('GET', `/claims/${claim.id}`)]).toEqual([[], claim]);
+  });
+
+  test('discarding a correction that had arrived never deletes the claim, and says that it came too late', async () => {
     const world = await withClaim();
     const { app, shopper, claim } = world;
     const draftId = app.correct(claim, '5');
     const id = await sendUnanswered(world, draftId);
     expect(await app.dispatch(deleteDraft(draftId))).toBe('sent');
     expect([app.rows(), await submissionsOf(shopper)]).toMatchObject([[], [{ id, status: 'pending' }]]);
+    expect(app.getState().toast.message).toBe('Your changes were sent before they could be discarded.');
   });
 
   test("editing the day's last claim spends no other", async () => {

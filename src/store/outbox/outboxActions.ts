@@ -6,6 +6,7 @@ import { draftOpened, readingsRenewed } from '../drafts/readings/readingsSlice';
 import { toastDismissed } from '../toastSlice';
 import type { AppThunk, Recall } from '../types';
 import { arrivalShown } from './outboxSlice';
+import { move } from './sending';
 
 /** What is due at sign-in, at launch, on reconnecting and on return to the foreground. */
 export function resumeWork(): AppThunk {
@@ -38,13 +39,12 @@ export function recallDraft(draftId: string): AppThunk<Promise<Recall>> {
 /** Deletes the draft if it can be taken back, and with it a new submission that the server had stored of it. */
 export function deleteDraft(draftId: string): AppThunk<Promise<Recall>> {
   return async (dispatch, getState, { outbox }) => {
-    const originalId = (): string | undefined => getState().drafts.byId[draftId]?.replaces?.id;
-    const before = originalId();
+    const draft = getState().drafts.byId[draftId];
+    // It may be on its way back to be edited.
+    if (draft) dispatch(move(draft, { state: 'recalling', purpose: 'delete' }));
     const recall = await outbox.recall(draftId, 'delete');
-    if (recall !== 'recalled') return recall;
-    const hasArrived = ![before, undefined].includes(originalId());
-    dispatch(draftRemoved({ draftId }));
-    return hasArrived ? 'sent' : 'recalled';
+    if (recall === 'recalled') dispatch(draftRemoved({ draftId }));
+    return recall;
   };
 }
 

@@ -23,6 +23,11 @@ function isRefused(app, message: RegExp) {
   );
 }
 
+function isFree(app) {
+  const message = 'It will not be sent until you submit it again.';
+  return eventually(() => expect(app.rows()).toMatchObject([{ status: 'draft', message }]));
+}
+
 test("a refused draft keeps the server's message, blocks no other, and stops being refused once it is changed", async () => {
   const { app, shopper } = await useApp();
   const receiptBytes = await uniquePhoto();
@@ -42,13 +47,49 @@ test("a refused draft keeps the server's message, blocks no other, and stops bei
   expect(await submissionsOf(shopper)).toHaveLength(3);
 });
 
+test("a claim refused for another's receipt stops being refused once that claim is rejected, across a restart", async () => {
+  const { app, openApp, server } = await useApp();
+  const [other, receiptBytes] = [await server.signIn(), await uniquePhoto()];
+  const { id } = await other.claim({ receipt: { photoKey: await other.upload(receiptBytes) } });
+  app.submit(await app.fillDraft({ receiptBytes }));
+  await isRefused(app, /already/);
+  await app.close();
+  await (await server.reviewer()).ok('POST', `/review/${id}/reject`, { reason: 'other', note: 'Not theirs.' });
+  const reopened = await openApp();
+  await reopened.showHome();
+  await isFree(reopened);
+});
+
+test('a claim past the pending limit stops being refused once an earlier one is reviewed', async () => {
+  const { app, server, shopper } = await useApp();
+  await changeProgram(server.context.db, { budgetCents: 10_000 }, new Date());
+  const earlier = await shopper.claim({ items: Array(10).fill({ priceCents: 1500 }) });
+  app.submit(await app.fillDraft());
+  await isRefused(app, /waiting for review/);
+  await (await server.reviewer()).approve(earlier);
+  device.comeToForeground();
+  await isFree(app);
+});
+
+test('a refusal gives way to the next, where another rule now stands in the way', async () => {
+  const { app, server, shopper } = await useApp();
+  const draftId = await app.fillDraft();
+  await changeProgram(server.context.db, { budgetCents: 50 }, new Date());
+  app.submit(draftId);
+  await isRefused(app, /budget/);
+  server.clock.advance(15 * DAY_MS);
+  device.comeToForeground();
+  await isRefused(app, /older than 14 days/);
+  expect(await submissionsOf(shopper)).toEqual([]);
+});
+
 test('a Shelfie refused as a repeat stops being refused once the first is deleted', async () => {
   const { app, shopper } = await useApp();
   const { kind, id } = await shopper.shelfie();
   app.submit(await app.fillShelfie());
   await isRefused(app, /already reported/);
   await app.dispatch(api.endpoints.deleteSubmission.initiate({ kind, id }));
-  expect(app.rows()).toMatchObject([{ status: 'draft' }]);
+  await isFree(app);
 });
 
 test("a newer server's refusal is shown in its own words and not tried again", async () => {
@@ -116,7 +157,7 @@ describe('at the daily limit', () => {
   test('a claim waits for tomorrow, across a restart', async () => {
     const { app, openApp, server, network, shopper } = await useAppAtLimit();
     app.submit(await app.fillDraft({ daysAgo: 13 }));
-    const held = [{ status: 'waiting', message: expect.stringContaining("today's limit") }];
+    const held = [{ status: 'waiting', message: 'You reached the daily limit, so it will send itself the next day.' }];
     await eventually(() => expect(app.rows()).toMatchObject(held));
     await app.close();
 
@@ -149,7 +190,7 @@ describe.each([
   ['budget', (db, _userId, isBarred) => changeProgram(db, { budgetCents: isBarred ? 10 : null }, new Date())],
   ['suspended', (db, userId, isSuspended) => setSuspended(db, commandActor(), { userId, isSuspended }, new Date())],
 ])('a refusal that says "%s"', (word, setBarred) => {
-  test.each(['fillDraft', 'fillShelfie'])('keeps what %s made, which is taken later as it is', async (fill) => {
+  test.each(['fillDraft', 'fillShelfie'])('keeps what %s made, and ends with its cause', async (fill) => {
     const { app, server, shopper } = await useApp();
     const draftId = await app[fill]();
     await setBarred(server.context.db, shopper.user.id, true);
@@ -158,6 +199,9 @@ describe.each([
     expect(app.draft(draftId).delivery.photoId).toBeNull();
 
     await setBarred(server.context.db, shopper.user.id, false);
+    device.comeToForeground();
+    await isFree(app);
+    expect(await submissionsOf(shopper)).toEqual([]);
     const id = app.submit(draftId);
     await app.hasNoDrafts();
     expect(await submissionsOf(shopper)).toMatchObject([{ id }]);

@@ -9,8 +9,8 @@ import { type Delivery, type Draft, shelfieItem } from '../drafts/draft';
 import { type ListedPhoto, photoName } from '../drafts/draftPhotos';
 import { itemValues, receiptValues } from '../drafts/draftValues';
 
-function refused({ code }: Failure, message: string, photoId: PhotoId | null = null): Delivery {
-  return { state: 'refused', message, code, photoId };
+function refused({ code, ownClaim }: Failure, message: string, photoId: PhotoId | null = null): Delivery {
+  return { state: 'refused', message, code, photoId, ownClaim };
 }
 
 export function photoRefusal(draft: Draft, { itemIndex, photo }: ListedPhoto, failure: Failure): Delivery {

@@ -1,4 +1,4 @@
-import type { ClaimRequest, ShelfieRequest, Submission } from '../../utils/domain/schemas/submissions';
+import type { ClaimRequest, ClosedId, ShelfieRequest, Submission } from '../../utils/domain/schemas/submissions';
 import type { PhotoRole } from '../../utils/domain/submissions/submissionPhotos';
 import { type Result, UNREACHABLE } from '../api/failure';
 import type { SessionClient } from '../api/http';
@@ -19,6 +19,7 @@ function claimRequestOf(draft: Draft): ClaimRequest {
   return {
     id: draft.submissionId ?? '',
     replaces: draft.replaces?.id,
+    distinctFrom: photoOf(draft, 'receipt')?.distinctFrom,
     receipt: { photoKey, morePhotoKeys, storeName, purchaseDate, totalCents: centsOf(total) },
     items: draft.items.map((item) => {
       const { barcode, productName, price, bestByDate } = itemValues(draft, item);
@@ -46,9 +47,25 @@ function shelfieRequestOf(draft: Draft): ShelfieRequest {
   };
 }
 
+function requestOf(draft: Draft): ClaimRequest | ShelfieRequest {
+  return draft.kind === 'claim' ? claimRequestOf(draft) : shelfieRequestOf(draft);
+}
+
 /** Posting again is safe: the server answers an id that it has stored with that submission, as it now stands. */
 export async function post(client: SessionClient, draft: Draft, signal?: AbortSignal): Promise<Result<Submission>> {
-  const data = draft.kind === 'claim' ? claimRequestOf(draft) : shelfieRequestOf(draft);
+  const data = requestOf(draft);
   const result = await client.call<Submission>({ method: 'POST', url: SUBMISSION_ROUTES[draft.kind], data, signal });
   return result.error || result.data?.id === draft.submissionId ? result : { error: UNREACHABLE };
+}
+
+/** Refused as posting would be. The server stores nothing. */
+export function check(client: SessionClient, draft: Draft): Promise<Result<null>> {
+  return client.call({ method: 'POST', url: `${SUBMISSION_ROUTES[draft.kind]}/check`, data: requestOf(draft) });
+}
+
+/** Gives what had arrived of the draft. If that is nothing, a request that is still on its way will be refused. */
+export async function closeId(client: SessionClient, { submissionId }: Draft): Promise<Result<Submission | null>> {
+  const url = `/submissions/${submissionId}/close`;
+  const { data, error } = await client.call<ClosedId>({ method: 'POST', url, data: {} });
+  return data?.submission === undefined ? { error: error ?? UNREACHABLE } : { data: data.submission };
 }

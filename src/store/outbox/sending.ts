@@ -1,5 +1,6 @@
 import { deviceToday } from '../../utils/device/deviceDate';
 import type { Submission } from '../../utils/domain/schemas/submissions';
+import { CLAIMED_RECEIPT } from '../../utils/domain/wording/submissionWording';
 import { KIND_NAMES } from '../../utils/format/submissions';
 import { api } from '../api/api';
 import { type Failure, STORAGE_FAILED } from '../api/failure';
@@ -82,8 +83,16 @@ function uploadPhotos(attempt: Attempt): Step {
   };
 }
 
+/** A claim waits through this many tries for its receipt to be compared with another. Then the shopper is asked. */
+const TRIES_FOR_A_READER = 5;
+
 function settleFailure(draft: Draft, failure: Failure): AppThunk<Failure | null> {
   return (dispatch, getState) => {
+    const setback = getState().outbox.setbacks[draft.id];
+    if (failure.isTemporary && failure.ownClaim && setback?.failure.ownClaim && setback.count >= TRIES_FOR_A_READER) {
+      const message = CLAIMED_RECEIPT.uncompared;
+      return dispatch(settleFailure(draft, { ...failure, code: 'duplicate_receipt', message, isTemporary: false }));
+    }
     if (failure.isTemporary) return failure;
     if (failure.code === 'photo_missing') {
       const missing = listedPhotos(draft).filter(({ path }) => failure.fields.some((field) => field.path === path));

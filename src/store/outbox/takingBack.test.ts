@@ -11,6 +11,8 @@ import {
   useApp,
 } from '../testing/testApp';
 
+const CLOSE = 'POST /submissions';
+
 describe.each([
   ['claim', 'POST /claims', 'fillDraft', 80],
   ['Shelfie', 'POST /shelfies', 'fillShelfie', 25],
@@ -29,15 +31,16 @@ describe.each([
   }
 
   test.each(['request', 'reply', 'late'] as const)(
-    'corrected after a %s fault is stored once, as corrected',
+    'edited after a %s fault sends nothing until it is submitted, and is stored once, as edited',
     async (fault) => {
       const { app, network, shopper, draftId, id: firstId } = await unanswered(fault);
       expect(await app.dispatch(recallDraft(draftId))).toBe('recalled');
       await network.deliverLate();
       const listed = await submissionsOf(shopper);
-      expect(listed).toMatchObject([{ id: firstId, status: 'pending' }]);
+      const hadArrived = fault === 'reply';
+      expect(listed).toMatchObject(hadArrived ? [{ id: firstId, status: 'pending' }] : []);
       expect(notListedIn(listed, app.rows())).toMatchObject([
-        { message: expect.stringContaining('stands as you sent it') },
+        { message: expect.stringContaining(hadArrived ? 'stands as you sent it' : 'will not be sent') },
       ]);
 
       app.dispatch(detailsEdited({ draftId, changes: { storeName: 'Hillside Foods' } }));
@@ -65,7 +68,7 @@ describe.each([
     expect(await app.dispatch(deleteDraft(draftId))).toBe('recalled');
     reply.release();
     await eventually(() => expect(app.getState().outbox.sendingId).toBeNull());
-    expect([app.rows(), await submissionsOf(shopper), app.getState().toast]).toEqual([[], [], null]);
+    expect([app.rows(), await submissionsOf(shopper), app.getState().toast.message]).toEqual([[], [], 'Draft deleted']);
   });
 
   test('that was approved meanwhile is not taken back, and is shown as it stands', async () => {
@@ -76,17 +79,17 @@ describe.each([
     expect(app.rows()).toEqual([]);
   });
 
-  test('whose deletion got no reply comes back as a draft, and is not sent', async () => {
+  test('whose deletion got no reply is deleted all the same', async () => {
     const { app, network, shopper, draftId } = await unanswered('reply');
     network.lose('reply', 'DELETE');
     expect(await app.dispatch(deleteDraft(draftId))).toBe('unknown');
-    await eventually(() => expect(app.rows()).toMatchObject([{ id: draftId, status: 'draft' }]));
+    await app.hasNoDrafts();
     expect(await submissionsOf(shopper)).toEqual([]);
   });
 
   test('is not called deleted when the sign-in has ended', async () => {
     const { app, network, draftId } = await unanswered('reply');
-    network.answer(route, 401, { code: 'unauthorized', message: 'Sign in again.' });
+    network.answer(CLOSE, 401, { code: 'unauthorized', message: 'Sign in again.' });
     expect(await app.dispatch(deleteDraft(draftId))).toBe('unknown');
   });
 
@@ -96,13 +99,21 @@ describe.each([
     expect(app.rows()).toEqual([]);
   });
 
-  test('with no answer stays in the outbox while the server cannot be asked', async () => {
-    const { app, openApp, draftId } = await unanswered('request');
+  test.each([
+    ['edited', [recallDraft], [{ status: 'draft' }]],
+    ['deleted', [deleteDraft], []],
+    ['edited and then deleted', [recallDraft, deleteDraft], []],
+  ])('that is %s while the server cannot be asked is not sent on reconnecting', async (_how, presses, rows) => {
+    const { app, openApp, shopper, draftId } = await unanswered('request');
     device.setOnline(false);
     await app.close();
     const reopened = await openApp();
-    expect(await reopened.dispatch(deleteDraft(draftId))).toBe('unknown');
-    expect(reopened.rows()).toMatchObject([{ status: 'waiting' }]);
+    const outcomes = await Promise.all(presses.map((press) => reopened.dispatch(press(draftId))));
+    expect(new Set(outcomes)).toEqual(new Set(['unknown']));
+    expect(reopened.rows()).toMatchObject([{ message: expect.stringContaining('once we can check') }]);
+    device.setOnline(true);
+    await eventually(() => expect(reopened.rows()).toMatchObject(rows));
+    expect(await submissionsOf(shopper)).toEqual([]);
   });
 });
 
@@ -141,7 +152,7 @@ test('a draft being taken back in one tab is kept, though another tab gets its r
   otherTab.submit(draftId);
   await reply.isHeld;
 
-  const repeat = network.holdReply('POST /claims');
+  const repeat = network.holdReply(CLOSE);
   const recall = app.dispatch(recallDraft(draftId));
   await repeat.isHeld;
   reply.release();
@@ -156,6 +167,28 @@ test('a draft being taken back in one tab is kept, though another tab gets its r
   expect(device.photos.size).toBe(3);
 });
 
+test('a slow answer to Edit in one tab leaves alone what another tab has submitted since', async () => {
+  const { app, openApp, network, shopper } = await useApp();
+  const draftId = await app.fillDraft();
+  const reply = network.holdReply('POST /claims');
+  const id = app.submit(draftId);
+  await reply.isHeld;
+  const answer = network.holdReply(CLOSE);
+  const recall = app.dispatch(recallDraft(draftId));
+  await answer.isHeld;
+
+  await shopper.ok('DELETE', `/claims/${id}`);
+  const otherTab = await openApp();
+  await eventually(() => expect(otherTab.draft(draftId).delivery.state).toBe('reopened'));
+  network.lose('request', 'POST /claims', Infinity);
+  otherTab.submit(draftId);
+  await otherTab.hasFailedToSend(draftId);
+  answer.release();
+  await recall;
+  await app.saved();
+  expect(device.storedDrafts()).toMatchObject([{ delivery: { state: 'posted' }, replaces: null }]);
+});
+
 test.each([
   ['edit', recallDraft, 1],
   ['delete', deleteDraft, 0],
@@ -167,13 +200,13 @@ test.each([
     const first = network.holdReply('POST /claims');
     app.submit(draftId);
     await first.isHeld;
-    const second = network.holdReply('POST /claims');
+    const second = network.holdReply(CLOSE);
     app.dispatch(takeBack(draftId));
     await second.isHeld;
     await app.close();
 
     const reopened = await openApp();
-    await eventually(() => expect(reopened.rows()).toMatchObject([{ status: 'draft' }]));
+    await eventually(() => expect(reopened.rows()).toMatchObject(Array(standing).fill({ status: 'draft' })));
     expect(await submissionsOf(shopper)).toHaveLength(standing);
   },
 );

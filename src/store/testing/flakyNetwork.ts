@@ -15,7 +15,7 @@ type Rule = { route: string; times: number; fault?: Fault; hold?: () => Promise<
 
 /** A loopback relay between the app and the real server. Routes are written as `POST /claims`. */
 export async function startFlakyNetwork(serverUrl: string, isOnline: () => boolean) {
-  const seen: { route: string; authorization?: string }[] = [];
+  const seen: { route: string; authorization?: string; body: string }[] = [];
   const rules: Rule[] = [];
   const lateRequests: (() => Promise<Response>)[] = [];
 
@@ -27,7 +27,7 @@ export async function startFlakyNetwork(serverUrl: string, isOnline: () => boole
     try {
       const body = await buffer(request);
       if (!isOnline()) return response.destroy();
-      seen.push({ route, authorization: headers.authorization });
+      seen.push({ route, authorization: headers.authorization, body: body.toString() });
       const rule = rules.find((one) => route.startsWith(one.route) && one.times-- > 0);
       if (rule?.fault === 'request') return response.destroy();
       if (rule?.answer) return respond(rule.answer.status, JSON.stringify(rule.answer.body));

@@ -100,9 +100,10 @@ async function openApp(server: TestServer) {
       const draftId = startUnread('claim');
       const purchaseDate = addDays(deviceToday(), -daysAgo);
       await addPhoto(draftId, 'receipt', null, receiptBytes);
-      // Two claims with one store, date, total and barcode would be one receipt.
       const changes = { ...YOGURT, barcode: upcNumber(++draftsFilled), bestByDate: addDays(purchaseDate, 2) };
-      dispatch(detailsEdited({ draftId, changes: { storeName: 'Corner Market', purchaseDate, total: '10.48' } }));
+      // Two claims with one date and total would wait for the reader.
+      const total = `${9 + draftsFilled}.48`;
+      dispatch(detailsEdited({ draftId, changes: { storeName: 'Corner Market', purchaseDate, total } }));
       dispatch(itemEdited({ draftId, itemId: ITEM, changes }));
       for (const role of ['barcode', 'date'] as const) await addPhoto(draftId, role, ITEM);
       await saved();
@@ -143,6 +144,7 @@ export async function useApp(options?: TestServerOptions) {
   const network = await startFlakyNetwork(server.url, () => device.isOnline);
   onTestFinished(network.stop);
   device.reset();
+  draftsFilled = 0;
   Object.assign(device, { apiUrl: network.url, now: server.clock.now });
 
   const app = await openApp(server);

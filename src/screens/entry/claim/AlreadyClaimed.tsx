@@ -9,6 +9,7 @@ import { canCarryItems, correctInstead } from '../../../store/drafts/corrections
 import { isInOutbox } from '../../../store/drafts/delivery';
 import type { OwnClaim } from '../../../store/drafts/draft';
 import { receiptToldApart } from '../../../store/drafts/draftsSlice';
+import { draftOpened } from '../../../store/drafts/readings/readingsSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { RootNavigation } from '../../routes';
 import { hasCode } from '../../shared/failures';
@@ -21,6 +22,7 @@ const ADVICE = {
   changed: 'Your claim has changed since we checked.',
   approved: 'That claim is approved, and items cannot be added to it. To claim another receipt, retake the photo.',
   sending: 'Your changes to that claim are waiting to send. You can add to it once they have arrived.',
+  recalling: 'Your last changes to that claim may already have arrived. You can add to it once we can check.',
   closed: 'That claim cannot be corrected again. To add an item, delete it, and submit this one with all the items.',
   carries: 'That claim is waiting for review. Edit it, and your new items come with you.',
   open: 'That claim is waiting for review. You can add an item to it, or correct it.',
@@ -40,7 +42,7 @@ function OwnClaimOffer({ open: { draft, program }, title, ownClaim }: OwnClaimOf
     if (hasCode(error, 'not_found')) return 'changed';
     if (!claim) return error ? 'unreachable' : 'loading';
     if (claim.status !== 'pending') return claim.status === 'approved' ? 'approved' : 'changed';
-    if (begun && isInOutbox(begun)) return 'sending';
+    if (begun && isInOutbox(begun)) return begun.delivery.state === 'recalling' ? 'recalling' : 'sending';
     if (!correctionToday(claim, program).isOpen) return 'closed';
     return draft.items.length > 0 && canCarryItems(draft) ? 'carries' : 'open';
   }
@@ -56,6 +58,7 @@ function OwnClaimOffer({ open: { draft, program }, title, ownClaim }: OwnClaimOf
     <Banner tone={mayDiffer ? 'amber' : 'red'} isAlert title={title} message={ADVICE[standing]}>
       {canEdit && <BannerAction label="Edit that claim" onPress={edit} />}
       {standing === 'unreachable' && <BannerAction label="Try again" onPress={refetch} />}
+      {standing === 'changed' && <BannerAction label="Check again" onPress={() => dispatch(draftOpened(draft.id))} />}
       {claim && standing !== 'changed' && (mayDiffer || !canEdit) && (
         <BannerAction
           label="See that claim"

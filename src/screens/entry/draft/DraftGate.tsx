@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { Dialog } from '../../../components/feedback/Dialog';
 import { IconButton } from '../../../components/ui/Button';
-import type { Draft } from '../../../store/drafts/draft';
+import { deletionWords } from '../../../store/drafts/deletionWords';
 import { untilSaved } from '../../../store/drafts/draftActions';
 import { unsentNotice } from '../../../store/drafts/draftRows';
 import { selectDraft } from '../../../store/drafts/draftsSlice';
@@ -11,17 +11,11 @@ import { useAppDispatch, useAppSelector, usePhotoSource } from '../../../store/h
 import { deleteDraft } from '../../../store/outbox/outboxActions';
 import { selectProgram } from '../../../store/programSlice';
 import { toastShown } from '../../../store/toastSlice';
-import { nounOf } from '../../../utils/domain/wording/submissionWording';
 import { canPreviewPhoto } from '../../../utils/photos/photoFiles';
 import type { RootNavigation } from '../../routes';
 import { DepartedDraft } from './DepartedDraft';
-import { deletionWords } from './deletionWords';
 import { replaceFlow } from './flowNavigation';
 import type { OpenDraft } from './openDraft';
-
-export function outcomeUnknown({ kind }: Draft): string {
-  return `This ${nounOf({ kind })} may already have arrived. Connect, so that we can check, and try again.`;
-}
 
 type DraftGateProps = { draftId: string; children: (open: OpenDraft) => ReactNode };
 
@@ -35,7 +29,7 @@ export function DraftGate({ draftId, children }: DraftGateProps): ReactNode {
   const readings = useAppSelector((state) => state.readings);
   const connection = useAppSelector((state) => state.connection);
   const storedSource = usePhotoSource();
-  const [deletion, setDeletion] = useState<'asked' | 'running' | 'blocked' | null>(null);
+  const [deletion, setDeletion] = useState<'asked' | 'running' | null>(null);
   const [lastSeen, setLastSeen] = useState(draft);
   if (draft && draft !== lastSeen) setLastSeen(draft);
 
@@ -49,8 +43,7 @@ export function DraftGate({ draftId, children }: DraftGateProps): ReactNode {
   }, [navigation, dispatch, draftId, notice]);
 
   // The question goes with its draft, which must not pass for the answer "Delete".
-  const isUnderQuestion = deletion !== null && deletion !== 'running';
-  const tooLate = !draft && isUnderQuestion && lastSeen?.submissionId && deletionWords(lastSeen).tooLate;
+  const tooLate = !draft && deletion === 'asked' && lastSeen?.submissionId && deletionWords(lastSeen).tooLate;
   useEffect(() => {
     if (tooLate) dispatch(toastShown(tooLate));
   }, [tooLate, dispatch]);
@@ -58,7 +51,7 @@ export function DraftGate({ draftId, children }: DraftGateProps): ReactNode {
   async function confirmDeletion(done: string): Promise<void> {
     setDeletion('running');
     const recall = await dispatch(deleteDraft(draftId));
-    if (recall !== 'recalled') return setDeletion('blocked');
+    if (recall !== 'recalled') return setDeletion(null);
     const isGone = await dispatch(untilSaved(draftId));
     dispatch(toastShown(isGone ? done : 'This device could not delete the draft, so it may come back.'));
     replaceFlow(navigation);
@@ -85,7 +78,6 @@ export function DraftGate({ draftId, children }: DraftGateProps): ReactNode {
         confirmLabel={words.confirm}
         isDestructive
         isBusy={deletion === 'running'}
-        error={deletion === 'blocked' ? outcomeUnknown(draft) : undefined}
         onConfirm={() => confirmDeletion(words.done)}
         onCancel={() => setDeletion(null)}
       />

@@ -5,7 +5,7 @@ import { useDoubleTapGuard } from '../../../components/layout/useDoubleTapGuard'
 import { spacing } from '../../../components/theme/theme';
 import { Button } from '../../../components/ui/Button';
 import { isUnreadable } from '../../../store/drafts/corrections/correctionDraft';
-import { type Draft, isBlank } from '../../../store/drafts/draft';
+import { type Delivery, type Draft, isBlank } from '../../../store/drafts/draft';
 import { unsentNotice } from '../../../store/drafts/draftRows';
 import { sentences } from '../../../utils/format/decisions';
 import { Note } from '../fields/ReadingNote';
@@ -21,8 +21,8 @@ type SubmitFooterProps = {
 /** Refusals that say nothing against the draft, and may pass. */
 const PASSING: (string | null)[] = ['budget_spent', 'pending_limit', 'suspended'];
 
-function Refusal({ code, message }: { code: string | null; message: string }): ReactElement {
-  if (!PASSING.includes(code)) return <Banner tone="red" title="Refused" message={message} />;
+function Refusal({ code, message, ownClaim }: Extract<Delivery, { state: 'refused' }>): ReactElement {
+  if (!PASSING.includes(code) && !ownClaim?.mayDiffer) return <Banner tone="red" title="Refused" message={message} />;
   return <Banner tone="amber" isAlert title="Not sent" message={sentences(message, 'Your draft is kept.')} />;
 }
 

@@ -1,6 +1,16 @@
 import { expect, test } from 'vitest';
-import { upcNumber } from '../../../../server/testing/inputs/fixtures';
-import { correctInstead, device, eventually, itemEdited, startCorrection, useApp } from '../../testing/testApp';
+import { uniquePhoto, upcNumber } from '../../../../server/testing/inputs/fixtures';
+import {
+  correctInstead,
+  device,
+  eventually,
+  itemEdited,
+  receiptToldApart,
+  startCorrection,
+  submissionsOf,
+  useApp,
+} from '../../testing/testApp';
+import { claimOnReceipt } from './claimedReceipt';
 
 async function withSecondDraft() {
   const world = await useApp();
@@ -46,4 +56,33 @@ test('the item of a claim that was rejected as its twin is carried over too', as
   const rejected = await reviewer.ok('POST', `/review/${id}/reject`, { reason: 'other', note: 'Sent twice.' });
   const draftId = app.dispatch(startCorrection(rejected));
   expect(await sendEdited({ ...world, claim }, draftId)).toEqual(['Whole milk 400', 'Ham 400']);
+});
+
+test("the refusal names the shopper's own claim, though the receipt could not be read here", async () => {
+  const { app, shopper } = await useApp();
+  const receiptBytes = await uniquePhoto();
+  const { id } = await shopper.claim({ receipt: { photoKey: await shopper.upload(receiptBytes) } });
+  const draftId = await app.fillDraft({ receiptBytes });
+  app.submit(draftId);
+  await eventually(() => expect(claimOnReceipt(app.draft(draftId))?.ownClaim).toEqual({ id, mayDiffer: false }));
+});
+
+test('a wait for the reader that does not end becomes a question, and the answer goes with the claim', async () => {
+  const { app, network, shopper, claim, draftId } = await withSecondDraft();
+  const ownClaim = { id: claim.id, mayDiffer: true };
+  network.answer('POST /claims', 503, { code: 'unavailable', message: 'Still checking.', ownClaim }, Infinity);
+  app.submit(draftId);
+  await eventually(() => {
+    device.comeToForeground();
+    expect(claimOnReceipt(app.draft(draftId))).toMatchObject({ ownClaim });
+  });
+  expect(app.rows()).toMatchObject([{ message: expect.stringContaining('could not compare') }]);
+
+  app.dispatch(receiptToldApart({ draftId, claimId: claim.id }));
+  expect(claimOnReceipt(app.draft(draftId))).toBeNull();
+  network.mend();
+  app.submit(draftId);
+  await app.hasNoDrafts();
+  expect(network.requests('POST /claims').at(-1).body).toContain(`"distinctFrom":["${claim.id}"]`);
+  expect(await submissionsOf(shopper)).toHaveLength(2);
 });

@@ -161,7 +161,7 @@ describe("a tab that has not heard of the other's change", () => {
     });
 
     expect(await otherTab.dispatch(takeBack(draftId))).toBe('unknown');
-    expect(otherTab.rows()).toMatchObject([{ status: 'waiting' }]);
+    expect(otherTab.rows()).toMatchObject([{ message: expect.stringContaining('may already have arrived') }]);
   });
 
   test('says that a draft was sent if it went there while being taken back', async () => {

@@ -1,5 +1,5 @@
+import { launchOnProfile } from '../support/browsers/killableBrowser';
 import { expect, test } from '../support/fixtures';
-import { launchOnProfile } from '../support/killableBrowser';
 import { fillClaim, fillShelfie, submissionsOf } from '../support/steps/claimSteps';
 import { button, shown } from '../support/steps/screenParts';
 import { openApp, openAs } from '../support/steps/signIn';

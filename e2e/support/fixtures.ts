@@ -9,8 +9,8 @@ import { startTestServer, type TestServer, type TestServerOptions } from '../../
 import { dateInZone } from '../../src/utils/domain/calendarDate';
 import { trustedImageUrl } from '../../src/utils/domain/products/productImage';
 import { type ProductStandIn, startProductStandIn } from '../../src/utils/testing/productStandIn';
+import { findChromium, loopbackArgs } from './browsers/chromium';
 import { type CameraMode, createFakeCamera, type FakeCamera } from './camera';
-import { findChromium, loopbackArgs } from './chromium';
 import { watchForProblems } from './pageProblems';
 import { labelPicture } from './pictures';
 import { openAs } from './steps/signIn';

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { findChromium } from './chromium';
+import { findChromium } from './browsers/chromium';
 
 /** One build serves every test: each test's browser sends this name to the port of its own stand-in. */
 export const PRODUCT_HOST = 'products.localhost';

@@ -3,7 +3,7 @@ import type { TestServer } from '../../../server/testing/testServer';
 import { button, field } from './screenParts';
 import { openAs } from './signIn';
 
-const TYPED_BANK_DETAILS = {
+export const TYPED_BANK_DETAILS = {
   'Routing number': '0210 0002 1',
   'Account number': '000-123-456789',
   'First name': 'Test',

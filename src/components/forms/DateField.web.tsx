@@ -1,8 +1,11 @@
 import { type CSSProperties, type ReactElement, useId, useState } from 'react';
 import { View } from 'react-native';
 import type { CalendarDate } from '../../utils/domain/calendarDate';
-import { sizes, typography } from '../theme/theme';
-import { useTheme } from '../theme/useTheme';
+import { useIsTextLarge } from '../accessibility/useIsTextLarge';
+import { sizes, spacing, typography } from '../theme/theme';
+import { themedStyles, useTheme } from '../theme/useTheme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 import type { DateFieldProps } from './dateFieldProps';
 import { Field, useFieldBox } from './Field';
 
@@ -16,8 +19,12 @@ function completeDate(typed: string): CalendarDate | null {
 
 export function DateField({ label, value, onChange, maximumDate = LAST_DATE, error }: DateFieldProps): ReactElement {
   const { colors } = useTheme();
+  const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const [typed, setTyped] = useState('');
   const [isFocused, setIsFocused] = useState(false);
+  const [hasBegunTyping, setHasBegunTyping] = useState(false);
+  const isEmpty = !value && !hasBegunTyping;
   const box = useFieldBox({ hasError: Boolean(error), isFocused });
   const messageId = useId();
   return (
@@ -35,13 +42,42 @@ export function DateField({ label, value, onChange, maximumDate = LAST_DATE, err
             onChange(completeDate(target.value));
           }}
           onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onBlur={() => {
+            setIsFocused(false);
+            setHasBegunTyping(false);
+          }}
+          onKeyDown={({ key }) => key !== 'Tab' && setHasBegunTyping(true)}
+          onClick={({ currentTarget }) => isEmpty && currentTarget.showPicker?.()}
           style={{ ...inputStyle, color: value ? colors.ink : colors.secondaryInk }}
         />
+        {/* Safari draws today's date in an empty field, so the field's own text is covered. */}
+        {isEmpty ? (
+          <View aria-hidden style={styles.cover}>
+            <Text color="secondaryInk" numberOfLines={1} style={styles.prompt}>
+              Choose a date
+            </Text>
+            {isTextLarge ? null : <Icon name="calendar" color="tint" />}
+          </View>
+        ) : null}
       </View>
     </Field>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  cover: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: spacing.lg - 1,
+    right: spacing.lg - 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  prompt: { flex: 1 },
+}));
 
 const inputStyle: CSSProperties = {
   flex: 1,

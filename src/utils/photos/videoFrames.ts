@@ -31,17 +31,25 @@ export async function loadDetector(): Promise<BarcodeDetector> {
   }
 }
 
-/** The browser camera's present frame, whole and at its own size unless told otherwise. */
-export function copyFrame(video: HTMLVideoElement, { longSide, zoom = 1 }: Framing = {}): HTMLCanvasElement {
+// Safari frees a canvas only when it collects garbage, and refuses new ones once their memory is spent.
+let sharedContext: CanvasRenderingContext2D | null = null;
+
+/** Draws the browser camera's present frame over the last, whole and at its own size unless told otherwise. */
+function drawFrame(video: HTMLVideoElement, { longSide, zoom = 1 }: Framing = {}): CanvasRenderingContext2D {
+  sharedContext ??= document.createElement('canvas').getContext('2d', { willReadFrequently: true });
+  if (!sharedContext) throw new Error('No canvas is available');
+  const { canvas } = sharedContext;
   const scale = longSide ? longSide / Math.max(video.videoWidth, video.videoHeight) : 1;
-  const canvas = document.createElement('canvas');
   canvas.width = video.videoWidth * scale;
   canvas.height = video.videoHeight * scale;
-  const context = canvas.getContext('2d', { willReadFrequently: true });
-  if (!context) throw new Error('No canvas is available');
   const [width, height] = [canvas.width * zoom, canvas.height * zoom];
-  context.drawImage(video, (canvas.width - width) / 2, (canvas.height - height) / 2, width, height);
-  return canvas;
+  sharedContext.drawImage(video, (canvas.width - width) / 2, (canvas.height - height) / 2, width, height);
+  return sharedContext;
+}
+
+/** The present frame, as the URI of a JPEG. */
+export function photographFrame(video: HTMLVideoElement): string {
+  return drawFrame(video).canvas.toDataURL('image/jpeg', 0.95);
 }
 
 /** Reads barcodes from the browser camera until `signal` aborts. */
@@ -50,7 +58,9 @@ export async function scanVideo(video: HTMLVideoElement, signal: AbortSignal, li
     let pauseMs = PAUSE_MS;
     try {
       const detector = await loadDetector();
-      const found = await detector.detect(copyFrame(video, FRAMINGS[frame % FRAMINGS.length]));
+      const context = drawFrame(video, FRAMINGS[frame % FRAMINGS.length]);
+      // Given a canvas, the library would copy it to a new one.
+      const found = await detector.detect(context.getImageData(0, 0, context.canvas.width, context.canvas.height));
       if (!signal.aborted) listener.onFound(found);
     } catch {
       if (!signal.aborted) listener.onError();

@@ -1,5 +1,5 @@
 import { type CSSProperties, type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { copyFrame, scanVideo } from '../../../utils/photos/videoFrames';
+import { photographFrame, scanVideo } from '../../../utils/photos/videoFrames';
 import type { CameraProblem, CameraViewProps } from './cameraViewProps';
 
 // A browser gives 640 by 480 unless asked for more, which is too little for a receipt.
@@ -65,7 +65,7 @@ export function CameraView({ ref, isActive, onStatus, scanListener }: CameraView
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       if (!videoRef.current) throw new Error('The camera is closed');
-      return copyFrame(videoRef.current).toDataURL('image/jpeg', 0.95);
+      return photographFrame(videoRef.current);
     },
   }));
 

@@ -6,6 +6,7 @@ import { spacing, tones } from '../theme/theme';
 import { Row } from '../ui/Row';
 import { lookOf, type Status, StatusBadge } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';
+import { LargeAmount } from './LargeAmount';
 
 type AmountProps = { cents: number; status: Status; variant?: 'headline' | 'balance' };
 
@@ -13,8 +14,10 @@ type AmountProps = { cents: number; status: Status; variant?: 'headline' | 'bala
 export function Amount({ cents, status, variant = 'headline' }: AmountProps): ReactElement {
   const isVoid = status === 'rejected' || status === 'failed' || status === 'deleted';
   const earnedOrOpen = status === 'approved' ? 'green' : 'ink';
+  const look = { color: isVoid ? 'secondaryInk' : earnedOrOpen, style: isVoid && styles.struckOut } as const;
+  if (variant === 'balance') return <LargeAmount {...look} cents={cents} />;
   return (
-    <Text variant={variant} color={isVoid ? 'secondaryInk' : earnedOrOpen} isTabular style={isVoid && styles.struckOut}>
+    <Text {...look} variant="headline" isTabular>
       {formatCents(cents)}
     </Text>
   );
@@ -37,7 +40,7 @@ type AmountRowProps = {
 /** A draft, a submission or a payout in a list. */
 export function AmountRow({ picture, cents, status, problem, details, ...row }: AmountRowProps): ReactElement {
   const amount = cents === undefined ? undefined : formatCents(cents);
-  // Large text leaves no room for the name beside the amount.
+  // Large text leaves no room for the name beside the picture and the amount.
   const isTextLarge = useIsTextLarge();
   const outcome = (
     <View style={isTextLarge ? styles.below : styles.trailing}>
@@ -48,7 +51,7 @@ export function AmountRow({ picture, cents, status, problem, details, ...row }: 
   return (
     <Row
       {...row}
-      leading={picture}
+      leading={isTextLarge ? null : picture}
       numberOfLines={3}
       accessibilityLabel={[row.title, row.subtitle, amount, lookOf(status).label, problem].filter(Boolean).join(', ')}
       footer={

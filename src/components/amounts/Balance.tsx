@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCents } from '../../utils/domain/money/money';
-import { useIsTextLarge } from '../accessibility/useIsTextLarge';
 import { radius, spacing } from '../theme/theme';
 import { themedStyles } from '../theme/useTheme';
 import { FoodSpread } from '../ui/Food';
 import { Text } from '../ui/Text';
+import { LargeAmount, useAmountFit } from './LargeAmount';
 
-/** From this amount on, the figure needs the drawing's room. */
-const WIDE_CENTS = 100_000;
+const DRAWING_SIZE = 60;
 
 type BalanceProps = {
   availableCents: number;
@@ -20,7 +19,7 @@ type BalanceProps = {
 /** The top of a Group: the balance, set large on a yellow sticker. Pending rewards are the meter's paler part. */
 export function Balance({ availableCents, pendingCents, goal }: BalanceProps): ReactElement {
   const styles = useStyles();
-  const hasRoom = !useIsTextLarge() && availableCents < WIDE_CENTS;
+  const hasRoom = useAmountFit(availableCents).spareWidth >= 1.8 * DRAWING_SIZE;
   const missingCents = Math.max(0, (goal?.cents ?? 0) - availableCents);
   const comingCents = Math.min(pendingCents, missingCents);
   return (
@@ -30,11 +29,9 @@ export function Balance({ availableCents, pendingCents, goal }: BalanceProps): R
           <Text variant="subhead" color="onSticker" isBold>
             Available
           </Text>
-          <Text variant="balance" color="onSticker" numberOfLines={1} adjustsFontSizeToFit>
-            {formatCents(availableCents)}
-          </Text>
+          <LargeAmount cents={availableCents} color="onSticker" />
         </View>
-        {hasRoom ? <FoodSpread kinds={['milk', 'fruit']} size={60} /> : null}
+        {hasRoom ? <FoodSpread kinds={['milk', 'fruit']} size={DRAWING_SIZE} /> : null}
       </View>
       {goal ? (
         <View style={styles.track}>
@@ -45,7 +42,7 @@ export function Balance({ availableCents, pendingCents, goal }: BalanceProps): R
       ) : null}
       <View style={styles.legend}>
         {goal ? (
-          <Text variant="subhead" color="onSticker" isBold style={styles.wrapping}>
+          <Text variant="subhead" color="onSticker" isBold>
             {goal.message}
           </Text>
         ) : null}
@@ -72,5 +69,4 @@ const useStyles = themedStyles((colors) => ({
   earned: { backgroundColor: colors.onSticker },
   coming: { backgroundColor: colors.stickerPending },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
-  wrapping: { maxWidth: '100%' },
 }));

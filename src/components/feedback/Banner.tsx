@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../accessibility/useAnnouncement';
+import { useIsTextLarge } from '../accessibility/useIsTextLarge';
 import { radius, spacing, type Tone, tones } from '../theme/theme';
 import { useTheme } from '../theme/useTheme';
 import { Button } from '../ui/Button';
@@ -36,10 +37,11 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { ink, wash } = tones[tone];
+  const isTextLarge = useIsTextLarge();
   useAnnouncement(isAlert ? message : null);
   return (
     <View role={isAlert ? 'alert' : undefined} style={[styles.banner, { backgroundColor: colors[wash] }]}>
-      <Icon name={icon} color={ink} />
+      {isTextLarge ? null : <Icon name={icon} color={ink} />}
       <View style={styles.text}>
         {title ? (
           <Text variant="subhead" color={ink} isBold>

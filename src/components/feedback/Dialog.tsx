@@ -4,6 +4,7 @@ import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from '../forms/FormScrollView';
 import { KeyboardSafeView } from '../layout/KeyboardSafeView';
+import { PinnedActions } from '../layout/PinnedActions';
 import { DOUBLE_TAP_MS, useDoubleTapGuard } from '../layout/useDoubleTapGuard';
 import { radius, sizes, spacing } from '../theme/theme';
 import { themedStyles, useTheme } from '../theme/useTheme';
@@ -96,11 +97,11 @@ export function Dialog({
               </View>
               {children}
             </FormScrollView>
-            <View style={[styles.actions, guard]}>
+            <PinnedActions style={[styles.actions, guard]}>
               {error ? <Banner tone="red" message={error} /> : null}
               <Button label={confirmLabel} onPress={onConfirm} isDestructive={isDestructive} isBusy={isBusy} />
               <Button label={cancelLabel} onPress={onCancel} variant="plain" disabled={isBusy} />
-            </View>
+            </PinnedActions>
           </View>
         </View>
       </KeyboardSafeView>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import { radius, spacing } from '../theme/theme';
 import { themedStyles } from '../theme/useTheme';
@@ -10,16 +10,26 @@ type ProgressBarProps = {
   detail: string;
   /** How full each part of the bar is, from 0 to 1. */
   segments: number[];
+  /** Says more than the label, for someone who arrives here by ear. */
+  accessibilityLabel?: string;
+  ref?: Ref<View>;
 };
 
-export function ProgressBar({ label, detail, segments }: ProgressBarProps): ReactElement {
+export function ProgressBar({
+  label,
+  detail,
+  segments,
+  accessibilityLabel = label,
+  ref,
+}: ProgressBarProps): ReactElement {
   const styles = useStyles();
   const percent = Math.round((100 * segments.reduce((sum, fraction) => sum + fraction, 0)) / segments.length);
   return (
     <View
+      ref={ref}
       accessible
       role="progressbar"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}

@@ -57,7 +57,14 @@ export function ErrorState({ message, onRetry }: { message: string; onRetry: () 
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.xl },
-  text: { gap: spacing.sm, maxWidth: 360 },
-  action: { minWidth: 180, marginTop: spacing.sm },
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingVertical: spacing.xl,
+    paddingHorizontal: spacing.sm,
+  },
+  text: { gap: spacing.sm, width: '100%', maxWidth: 320 },
+  action: { width: 240, maxWidth: '100%', marginTop: spacing.sm },
 });

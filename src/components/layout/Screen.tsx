@@ -2,10 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useHeadingFocus } from '../accessibility/focus';
 import { FormScrollView } from '../forms/FormScrollView';
 import { column, spacing } from '../theme/theme';
 import { themedStyles } from '../theme/useTheme';
 import { KeyboardSafeView } from './KeyboardSafeView';
+import { PinnedActions } from './PinnedActions';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -20,14 +22,16 @@ type FrameProps = {
 /** Safe areas, the keyboard and the footer, around content that does its own scrolling. */
 export function ScreenFrame({ children, footer, hasHeader = true }: FrameProps): ReactElement {
   const styles = useStyles();
-  const guard = useDoubleTapGuard(useIsFocused());
+  const isInFront = useIsFocused();
+  const guard = useDoubleTapGuard(isInFront);
+  useHeadingFocus(isInFront);
   return (
     <KeyboardSafeView>
       <SafeAreaView edges={hasHeader ? ['left', 'right', 'bottom'] : undefined} style={styles.frame}>
         {children}
         {footer ? (
           <View style={styles.footer}>
-            <View style={[styles.actions, guard]}>{footer}</View>
+            <PinnedActions style={[styles.actions, guard]}>{footer}</PinnedActions>
           </View>
         ) : null}
       </SafeAreaView>

@@ -65,5 +65,5 @@ export function SubmissionSummary({ submission, usualWait }: SubmissionSummaryPr
 
 const styles = StyleSheet.create({
   reward: { marginBottom: spacing.xs },
-  caption: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -54,8 +54,8 @@ export function Group({ isPadded = false, children, ...section }: GroupProps): R
 
 const useStyles = themedStyles((colors) => ({
   section: { gap: spacing.sm },
-  heading: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: spacing.md },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
   // The button keeps its full target without making the heading taller.
   action: { marginVertical: -spacing.md, marginRight: -spacing.md },
   footnote: { paddingHorizontal: spacing.lg },

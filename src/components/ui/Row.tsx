@@ -1,16 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
+import { Pressable, type PressableProps, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { pressOnSpace } from '../accessibility/pressOnSpace';
+import { useIsTextLarge } from '../accessibility/useIsTextLarge';
 import { insetFocusRing, sizes, spacing, type Tone } from '../theme/theme';
 import { type ColorName, themedStyles } from '../theme/useTheme';
 import { Icon, type IconName, IconTile } from './Icon';
 import { Text } from './Text';
 
+/** With less room than this for the words, what ends the row moves under them. */
+const NARROWEST_WORDS = 96;
+
 type RowProps = Pick<PressableProps, 'role' | 'aria-checked' | 'accessibilityLabel'> & {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
-  /** Cuts the title and subtitle short, in lists whose rows open the full text. */
+  /** Cuts the title short, in lists whose rows open the full text. The subtitle has dates and amounts, and stays whole. */
   numberOfLines?: number;
   icon?: IconName;
   tone?: Tone;
@@ -25,6 +29,7 @@ type RowProps = Pick<PressableProps, 'role' | 'aria-checked' | 'accessibilityLab
   onPress?: () => void;
 };
 
+/** Large text needs the whole width: the icon then gives way, and a picture moves above the words. */
 export function Row({
   title,
   titleColor,
@@ -32,7 +37,7 @@ export function Row({
   numberOfLines,
   icon,
   tone,
-  leading = icon && <IconTile name={icon} tone={tone} />,
+  leading,
   children,
   footer,
   onPress,
@@ -40,16 +45,21 @@ export function Row({
   ...pressable
 }: RowProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
+  const isToggle = pressable.role === 'checkbox' || pressable.role === 'switch';
+  const isStacked = isTextLarge && !isToggle;
   const content = (
     <>
-      {leading}
-      <View style={[styles.body, footer ? styles.withFooter : null]}>
-        <View style={styles.text}>
-          <Text color={titleColor} numberOfLines={numberOfLines}>
+      {isStacked ? null : (leading ?? (icon && !isTextLarge && <IconTile name={icon} tone={tone} />))}
+      <View style={styles.body}>
+        <View style={[styles.text, { flexBasis: NARROWEST_WORDS * fontScale }]}>
+          {isStacked && leading ? <View style={styles.picture}>{leading}</View> : null}
+          <Text color={titleColor} numberOfLines={numberOfLines && numberOfLines * (isTextLarge ? 2 : 1)}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="subhead" color="secondaryInk" numberOfLines={numberOfLines}>
+            <Text variant="subhead" color="secondaryInk">
               {subtitle}
             </Text>
           ) : null}
@@ -66,7 +76,7 @@ export function Row({
       role="button"
       {...pressable}
       onPress={() => onPress()}
-      {...((pressable.role === 'checkbox' || pressable.role === 'switch') && pressOnSpace(onPress))}
+      {...(isToggle && pressOnSpace(onPress))}
       style={({ pressed }) => [styles.row, insetFocusRing, pressed && styles.pressed]}
     >
       {content}
@@ -82,10 +92,8 @@ export function FactRow({ label, value }: FactRowProps): ReactElement {
   return (
     <View accessible style={styles.row}>
       <View style={[styles.body, styles.fact]}>
-        <Text color="secondaryInk" style={styles.wrapping}>
-          {label}
-        </Text>
-        <Text isTabular selectable style={styles.wrapping}>
+        <Text color="secondaryInk">{label}</Text>
+        <Text isTabular selectable>
           {value}
         </Text>
       </View>
@@ -101,16 +109,18 @@ const useStyles = themedStyles((colors) => ({
     alignSelf: 'stretch',
     minHeight: sizes.control,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
+    rowGap: spacing.xs,
     columnGap: spacing.md,
     paddingVertical: spacing.md,
     paddingRight: spacing.lg,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.separator,
   },
-  text: { flex: 1, gap: 2 },
-  withFooter: { flexWrap: 'wrap', rowGap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  picture: { alignSelf: 'flex-start', marginBottom: spacing.xs },
   footer: { width: '100%' },
-  fact: { minHeight: sizes.touchTarget, flexWrap: 'wrap', alignContent: 'center', justifyContent: 'space-between' },
-  wrapping: { maxWidth: '100%' },
+  fact: { minHeight: sizes.touchTarget, rowGap: 0, justifyContent: 'space-between' },
 }));

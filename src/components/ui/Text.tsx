@@ -13,7 +13,7 @@ type TextProps = NativeTextProps & {
 };
 
 // Display sizes grow less with the system's text size, as the platforms' own do.
-const MAX_SCALE: Partial<Record<TextVariant, number>> = { balance: 1.25, largeTitle: 1.5, title: 2 };
+const MAX_SCALE: Partial<Record<TextVariant, number>> = { largeTitle: 1.5, title: 2 };
 
 export function Text({
   variant = 'body',
@@ -30,6 +30,7 @@ export function Text({
       maxFontSizeMultiplier={MAX_SCALE[variant]}
       {...props}
       style={[
+        styles.text,
         typography[variant],
         { color: colors[color] },
         isBold && !('fontFamily' in typography[variant]) && styles.bold,
@@ -42,6 +43,8 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  // A browser would otherwise let one long word push its neighbours off the screen.
+  text: { minWidth: 0, maxWidth: '100%' },
   bold: { fontWeight: '600' },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },

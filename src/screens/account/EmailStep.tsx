@@ -24,16 +24,16 @@ import { SubmitButton } from '../shared/SubmitButton';
 import { useToday } from '../shared/useToday';
 import { PasskeySignIn } from './passkeys/PasskeySignIn';
 
-function Offer({ program }: { program: Program }): ReactElement {
+function offerOf({ rewardPercent, rewardCapCents }: Program): { headline: string; detail: string } {
+  return { headline: `${rewardPercent}% back`, detail: `up to ${formatCents(rewardCapCents)} an item` };
+}
+
+function Terms({ program }: { program: Program }): ReactElement {
   const [start, end] = [formatDate(program.startDate), formatDate(program.endDate)];
   const dates = { upcoming: `Runs from ${start} to ${end}`, open: `Runs until ${end}`, ended: `Ended on ${end}` };
   return (
     <Group>
-      <Row
-        icon="dollar-sign"
-        title={`${program.rewardPercent}% back, up to ${formatCents(program.rewardCapCents)} an item`}
-        subtitle={`Within ${countOf(program.eligibilityDays, 'day')} of the best-by date`}
-      />
+      <Row icon="clock" title={`Within ${countOf(program.eligibilityDays, 'day')} of the best-by date`} />
       <Row icon="shopping-bag" title="Any grocery store" subtitle="On top of deals and coupons" />
       <Row icon="calendar" title={dates[programPhase(program, useToday())]} />
     </Group>
@@ -76,18 +76,14 @@ export function EmailStep({ program, initialEmail, ending, onHasCode, onOpenHelp
   // A code can arrive though its request seemed to fail, or have been asked for in another browser.
   const enterCode = form.handleSubmit(({ email }) => onHasCode(email));
 
-  // The passkey's button comes once the server has answered, and above, so that it moves nothing under a thumb.
-  const footer = (
-    <>
-      <PasskeySignIn />
-      <SubmitButton control={form.control} label="Send code" onPress={send} />
-    </>
-  );
+  const today = useToday();
+  const offer = program && programPhase(program, today) !== 'ended' ? offerOf(program) : undefined;
   return (
-    <Screen hasHeader={false} footer={footer}>
+    <Screen hasHeader={false} footer={<SubmitButton control={form.control} label="Send code" onPress={send} />}>
       <Intro
         title="Food Waste Rewards"
         message="Get paid for buying groceries close to their best-by date, so that less food is thrown away."
+        offer={offer}
       />
       {ending ? <EndingNote {...ending} /> : null}
       <View>
@@ -105,7 +101,9 @@ export function EmailStep({ program, initialEmail, ending, onHasCode, onOpenHelp
         />
         <Button label="I already have a code" variant="link" onPress={enterCode} />
       </View>
-      {program ? <Offer program={program} /> : null}
+      {/* It comes once the server has answered, and below the form, so that it moves nothing under a thumb. */}
+      <PasskeySignIn />
+      {program ? <Terms program={program} /> : null}
       {program?.mode === 'trial' ? <Banner title="Trial mode" message="No real money moves." /> : null}
       <ProgramLinks program={program} onOpenHelp={onOpenHelp} />
     </Screen>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../../components/accessibility/useIsTextLarge';
 import { Banner } from '../../components/feedback/Banner';
 import { Screen } from '../../components/layout/Screen';
 import { spacing } from '../../components/theme/theme';
@@ -43,6 +44,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement | 
   const today = useToday();
   const { startClaim, startShelfie } = useDraftFlow();
   const isBudgetSpent = useIsBudgetSpent();
+  const isTextLarge = useIsTextLarge();
   if (!user) return null;
 
   const open = (screen: 'Help' | 'History' | 'Settings' | 'Wallet') => (): void => navigation.navigate(screen);
@@ -58,12 +60,14 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement | 
   return (
     <Screen hasHeader={false} onRefresh={refetch} footer={footer}>
       <View style={styles.top}>
-        <View style={styles.greeting}>
-          <Text role="heading" aria-level={1} variant="title" numberOfLines={2} style={styles.name}>
+        <View style={[styles.greeting, isTextLarge && styles.stacked]}>
+          <Text role="heading" aria-level={1} variant="title" numberOfLines={3} style={!isTextLarge && styles.name}>
             Hi, {user.displayName}
           </Text>
-          <IconButton icon="help-circle" label="Help" onPress={open('Help')} />
-          <IconButton icon="settings" label="Settings" onPress={open('Settings')} />
+          <View style={styles.buttons}>
+            <IconButton icon="help-circle" label="Help" onPress={open('Help')} />
+            <IconButton icon="settings" label="Settings" onPress={open('Settings')} />
+          </View>
         </View>
         {isCutOff ? (
           <Banner
@@ -108,6 +112,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement | 
 
 const styles = StyleSheet.create({
   top: { gap: spacing.md },
-  greeting: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  greeting: { flexDirection: 'row', alignItems: 'center' },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'stretch' },
   name: { flex: 1 },
+  buttons: { flexDirection: 'row', justifyContent: 'flex-end', marginRight: -spacing.sm },
 });

@@ -48,7 +48,7 @@ const useStyles = themedStyles((colors) => ({
   notice: {
     alignItems: 'center',
     gap: spacing.sm,
-    padding: spacing.xl,
+    padding: spacing.lg,
     paddingBottom: spacing.md,
     borderRadius: radius.group,
     backgroundColor: colors.surface,

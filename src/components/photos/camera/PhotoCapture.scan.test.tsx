@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { localPhotoUri } from '../../../utils/photos/photoFiles';
 import { hardware } from '../../../utils/testing/fakeCameraHardware';
 import { describePhoto } from '../../../utils/testing/fakePhotoEditor';
-import { renderOnScreen, settle } from '../../testing/renderOnScreen';
+import { placesFocused, renderOnScreen, settle } from '../../testing/renderOnScreen';
 import { PhotoCapture } from './PhotoCapture';
 
 const IS_IOS = Platform.OS === 'ios';
@@ -58,6 +58,14 @@ it.each([
   expect(describePhoto(await localPhotoUri(onScan.mock.lastCall[0])).format).toBe('jpeg');
   expect(onPhoto).not.toHaveBeenCalled();
   expect(hardware.runningSessions()).toHaveLength(0);
+});
+
+it('says that it has scanned, and moves a screen reader to the photo', async () => {
+  expect(AccessibilityInfo.sendAccessibilityEvent).not.toHaveBeenCalled();
+  await showFrames(MILK, MILK);
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Barcode scanned']]);
+  await waitFor(() => expect(placesFocused()).toEqual(['Barcode, Scanned']));
 });
 
 it('scans a DataBar on iOS, whose reader alone has it', async () => {

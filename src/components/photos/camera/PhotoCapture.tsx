@@ -2,6 +2,8 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PhotoId, PhotoKind } from '../../../utils/photos/photoFiles';
 import type { ScannedCode } from '../../../utils/photos/scannedCodes';
+import { Announcement } from '../../accessibility/Announcement';
+import { useFocusWhen } from '../../accessibility/focus';
 import { FieldError } from '../../forms/Field';
 import { spacing } from '../../theme/theme';
 import { Button } from '../../ui/Button';
@@ -10,6 +12,7 @@ import { CapturedPhoto, type KeptPhoto } from './CapturedPhoto';
 import { choosePdf, choosePhoto } from './pickers';
 import { usePhotoKeeper } from './usePhotoKeeper';
 import { Viewfinder } from './Viewfinder';
+import type { OtherSource } from './ViewfinderControls';
 
 export type PhotoCaptureProps = {
   kind: PhotoKind;
@@ -22,7 +25,7 @@ export type PhotoCaptureProps = {
   /** For a photo that can be done without: leaves the camera, or removes the photo that is there. */
   onRemove?: () => void;
   takesPdf?: boolean;
-  /** Another way on, beside the library's button, until there is a photo. */
+  /** Another way on, under the camera, until there is a photo. */
   alternative?: ReactNode;
   error?: string;
 };
@@ -36,80 +39,83 @@ function keepOnceChosen<Choice>(choice: Promise<Choice>, keep: (get: () => Promi
 /** One photo, from the camera or the library. During a retake the old photo stands until a new one is kept. */
 export function PhotoCapture(props: PhotoCaptureProps): ReactElement {
   const { kind, label, hint, photo, onPhoto, onScan, onRemove, takesPdf, alternative, error } = props;
-  const [isRetaking, setIsRetaking] = useState(false);
+  const [retake, setRetake] = useState<'none' | 'underWay' | 'cancelled'>('none');
+  const [scannedId, setScannedId] = useState<PhotoId>();
   const keeper = usePhotoKeeper(kind, (id, code) => {
-    setIsRetaking(false);
+    setRetake('none');
+    setScannedId(code && id);
     if (code && onScan) onScan(id, code);
     else onPhoto(id);
   });
+  const kept = retake === 'underWay' ? null : photo;
+  const isScanned = kept !== null && kept.id === scannedId;
+  // A camera that can be left was opened by a button, which is gone now.
+  const cancel = photo ? () => setRetake('cancelled') : onRemove;
+  const heading = useFocusWhen(!kept && cancel !== undefined);
 
-  if (photo && !isRetaking) {
-    return (
-      <View role="group" aria-label={label} style={styles.capture}>
-        <CapturedPhoto photo={photo} label={label} onRetake={() => setIsRetaking(true)} onRemove={onRemove} />
-        <FieldError message={error} />
-      </View>
-    );
-  }
-  const cancel = photo ? () => setIsRetaking(false) : onRemove;
+  const library: OtherSource = {
+    label: 'Choose from library',
+    shortLabel: 'Library',
+    icon: 'image',
+    onPress: () => keepOnceChosen(choosePhoto(), keeper.keep),
+  };
+  const pdf: OtherSource = {
+    label: 'Choose a PDF',
+    shortLabel: 'PDF',
+    icon: 'file-text',
+    onPress: () => keepOnceChosen(choosePdf(), keeper.keepDocument),
+  };
   return (
     <View role="group" aria-label={label} style={styles.capture}>
-      <View style={styles.heading}>
-        <View style={styles.words}>
-          <Text variant="subhead" isBold>
-            {label}
-          </Text>
-          <Text variant="subhead" color="secondaryInk">
-            {hint}
-          </Text>
-        </View>
-        {cancel ? (
-          <Button
-            label="Cancel"
-            accessibilityLabel={photo ? 'Cancel retake' : `Cancel ${label}`}
-            variant="plain"
-            onPress={cancel}
-          />
-        ) : null}
-      </View>
-      <Viewfinder
-        isTall={kind === 'receipt'}
-        isScanning={Boolean(onScan)}
-        isUrgent={cancel !== undefined}
-        isBusy={keeper.isBusy}
-        onCapture={keeper.keep}
-      />
-      <FieldError message={keeper.failure ?? error} />
-      <View style={styles.actions}>
-        <Button
-          label="Choose from library"
-          icon="image"
-          variant="tinted"
-          disabled={keeper.isBusy}
-          onPress={() => keepOnceChosen(choosePhoto(), keeper.keep)}
-          style={styles.source}
+      {kept ? (
+        <CapturedPhoto
+          key={kept.id}
+          photo={kept}
+          label={label}
+          isScanned={isScanned}
+          isReturning={retake === 'cancelled'}
+          onRetake={() => setRetake('underWay')}
+          onRemove={onRemove}
         />
-        {takesPdf ? (
-          <Button
-            label="PDF"
-            accessibilityLabel="Choose a PDF"
-            icon="file-text"
-            variant="tinted"
-            disabled={keeper.isBusy}
-            onPress={() => keepOnceChosen(choosePdf(), keeper.keepDocument)}
-            style={styles.source}
+      ) : (
+        <>
+          <View style={styles.heading}>
+            <View ref={heading} accessible style={styles.words}>
+              <Text variant="subhead" isBold>
+                {label}
+              </Text>
+              <Text variant="subhead" color="secondaryInk">
+                {hint}
+              </Text>
+            </View>
+            {cancel ? (
+              <Button
+                label="Cancel"
+                accessibilityLabel={photo ? 'Cancel retake' : `Cancel ${label}`}
+                variant="plain"
+                onPress={cancel}
+              />
+            ) : null}
+          </View>
+          <Viewfinder
+            isTall={kind === 'receipt'}
+            isScanning={Boolean(onScan)}
+            isUrgent={cancel !== undefined}
+            isBusy={keeper.isBusy}
+            onCapture={keeper.keep}
+            otherSources={takesPdf ? [library, pdf] : [library]}
           />
-        ) : null}
-        {photo ? null : alternative}
-      </View>
+        </>
+      )}
+      <FieldError message={kept ? error : (keeper.failure ?? error)} />
+      {photo ? null : alternative}
+      <Announcement message={isScanned ? 'Barcode scanned' : undefined} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   capture: { gap: spacing.md },
-  heading: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1, gap: 2 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  source: { flexGrow: 1, flexShrink: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 2 },
 });

@@ -1,5 +1,6 @@
-import { type ReactElement, useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { type ReactElement, useContext, useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { ActivityIndicator, AppState, useWindowDimensions, View } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createScanJudge, type ScanListener } from '../../../utils/photos/scanAgreement';
 import { useAnnouncement } from '../../accessibility/useAnnouncement';
 import { radius, spacing } from '../../theme/theme';
@@ -11,7 +12,7 @@ import { CameraView } from './CameraView';
 import type { CameraHandle, CameraStatus } from './cameraViewProps';
 import { useCameraTurn } from './useCameraTurn';
 import type { KeepPhoto } from './usePhotoKeeper';
-import { ScanTarget, Shutter } from './ViewfinderControls';
+import { CameraControls, type OtherSource, ScanTarget, SourceButtons } from './ViewfinderControls';
 
 type ViewfinderProps = {
   isTall: boolean;
@@ -20,10 +21,13 @@ type ViewfinderProps = {
   isUrgent: boolean;
   isBusy: boolean;
   onCapture: KeepPhoto;
+  otherSources: OtherSource[];
 };
 
 const SHARE_OF_WINDOW = { tall: 0.52, short: 0.38 };
-const MIN_HEIGHT = 240;
+/** What else must be in sight: the header, the hint and the footer, and under a date's camera what may be offered. */
+const ROOM_FOR_THE_REST = { usual: 345, withOffer: 420 };
+const MIN_HEIGHT = 160;
 const NOTICE_MS = 4_000;
 const PATIENCE_MS = 6_000;
 const NOTHING_SCANNED = 'No barcode found yet. Move closer, or take a photo of it.';
@@ -57,10 +61,18 @@ function useIsFruitless(isRunning: boolean): boolean {
   return isFruitless;
 }
 
-export function Viewfinder({ isTall, isScanning, isUrgent, isBusy, onCapture }: ViewfinderProps): ReactElement {
+function useHeight({ isTall, isScanning }: ViewfinderProps): number {
+  const { height } = useWindowDimensions();
+  const { top, bottom } = useContext(SafeAreaInsetsContext) ?? { top: 0, bottom: 0 };
+  const room = height - top - bottom - ROOM_FOR_THE_REST[isTall || isScanning ? 'usual' : 'withOffer'];
+  return Math.max(MIN_HEIGHT, Math.min(room, height * SHARE_OF_WINDOW[isTall ? 'tall' : 'short']));
+}
+
+export function Viewfinder(props: ViewfinderProps): ReactElement {
+  const { isScanning, isUrgent, isBusy, onCapture, otherSources } = props;
   const { colors } = useTheme();
   const styles = useStyles();
-  const window = useWindowDimensions();
+  const height = useHeight(props);
   const { hasCamera, isWaiting, takeTurn } = useCameraTurn(isUrgent);
   const isInFront = useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
   const camera = useRef<CameraHandle>(null);
@@ -87,12 +99,19 @@ export function Viewfinder({ isTall, isScanning, isUrgent, isBusy, onCapture }: 
     onError: () => showNotice('Scanning is not working. Take a photo and type the digits.'),
   };
 
-  if (isWaiting) return <Button label="Open camera" icon="camera" variant="tinted" onPress={takeTurn} />;
+  const sourceButtons = <SourceButtons sources={otherSources} isBusy={isBusy} />;
+  if (isWaiting) {
+    return (
+      <View style={styles.parts}>
+        <Button label="Open camera" icon="camera" variant="tinted" onPress={takeTurn} />
+        {sourceButtons}
+      </View>
+    );
+  }
 
   const hasProblem = status !== 'starting' && status !== 'ready';
-  const height = Math.max(MIN_HEIGHT, window.height * SHARE_OF_WINDOW[isTall ? 'tall' : 'short']);
   return (
-    <View>
+    <View style={styles.parts}>
       {/* The camera stays mounted behind a notice, to learn when permission has been given. */}
       <View style={hasProblem ? styles.hidden : [styles.frame, { height }]}>
         {hasCamera ? (
@@ -118,8 +137,16 @@ export function Viewfinder({ isTall, isScanning, isUrgent, isBusy, onCapture }: 
             {NOTHING_SCANNED}
           </Text>
         ) : null}
-        <Shutter isReady={status === 'ready'} isBusy={isBusy} onPress={() => onCapture(takePhoto)} />
+        {hasProblem ? null : (
+          <CameraControls
+            sources={otherSources}
+            isReady={status === 'ready'}
+            isBusy={isBusy}
+            onPress={() => onCapture(takePhoto)}
+          />
+        )}
       </View>
+      {hasProblem ? sourceButtons : null}
       {hasProblem ? (
         <CameraNotice problem={status} isScanning={isScanning} onRetry={() => setAttempt(attempt + 1)} />
       ) : null}
@@ -128,6 +155,7 @@ export function Viewfinder({ isTall, isScanning, isUrgent, isBusy, onCapture }: 
 }
 
 const useStyles = themedStyles((colors) => ({
+  parts: { gap: spacing.md },
   frame: {
     justifyContent: 'center',
     overflow: 'hidden',

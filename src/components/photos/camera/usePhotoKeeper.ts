@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { keepPdf, keepPhoto, type PhotoId, type PhotoKind, type PickedFile } from '../../../utils/photos/photoFiles';
 import type { ScannedCode } from '../../../utils/photos/scannedCodes';
 
@@ -11,6 +11,17 @@ type PhotoKeeper = {
   isBusy: boolean;
   failure: string | undefined;
 };
+
+let unseen: PhotoId | null = null;
+
+/** True for the first view of the photo that was last kept. That need not be in the capture that kept it. */
+export function useIsJustKept(id: PhotoId): boolean {
+  const [isJustKept] = useState(id === unseen);
+  useEffect(() => {
+    if (isJustKept) unseen = null;
+  }, [isJustKept]);
+  return isJustKept;
+}
 
 /** Keeps one photo at a time, whether it comes from the shutter, a scan, the library or a PDF. */
 export function usePhotoKeeper(kind: PhotoKind, onKept: (id: PhotoId, code?: ScannedCode) => void): PhotoKeeper {
@@ -33,6 +44,7 @@ export function usePhotoKeeper(kind: PhotoKind, onKept: (id: PhotoId, code?: Sca
       const original = await get();
       if (original) {
         const id = await store(original);
+        unseen = id;
         latestOnKept.current(id, code);
       }
       setFailure(undefined);

@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useFocusWhen } from '../../../components/accessibility/focus';
 import { ProgressBar } from '../../../components/feedback/ProgressBar';
 import { FieldError } from '../../../components/forms/Field';
 import { RewardLine } from '../../../components/submissions/RewardLine';
@@ -16,6 +17,7 @@ import type { OpenDraft } from '../draft/openDraft';
 import type { ShownForm } from '../fields/useEntryForm';
 
 const STEPS = [1, 2, 3] as const;
+const SUBJECTS = { 1: 'Receipt', 2: 'Barcode', 3: 'Best-by date' };
 const WHAT_FOLLOWS = { 1: 'Then the barcode', 2: 'Then the date', 3: 'Then review' };
 
 type StepScreenProps = {
@@ -34,6 +36,8 @@ export function StepScreen({ open, step, form, item, onNext, children }: StepScr
   const dispatch = useAppDispatch();
   const { draft, program } = open;
   const draftId = draft.id;
+  const progress = useFocusWhen(useIsFocused());
+  const position = `Step ${step} of ${STEPS.length}`;
 
   // Another browser tab has submitted it, so nothing typed here would count.
   const isFrozen = isInOutbox(draft);
@@ -60,7 +64,9 @@ export function StepScreen({ open, step, form, item, onNext, children }: StepScr
       }
     >
       <ProgressBar
-        label={`Step ${step} of ${STEPS.length}`}
+        ref={progress}
+        label={position}
+        accessibilityLabel={`${position}: ${SUBJECTS[step]}`}
         detail={WHAT_FOLLOWS[step]}
         segments={STEPS.map((place) => (place <= step ? 1 : 0))}
       />

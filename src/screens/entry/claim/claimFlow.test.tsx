@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { App } from '../../../App';
-import { settle, waitOutDoubleTap } from '../../../components/testing/renderOnScreen';
+import { placesFocused, settle, waitOutDoubleTap } from '../../../components/testing/renderOnScreen';
 import { saveAccount, saveProgram } from '../../../store/account/lastKnown';
 import { saveCredential } from '../../../store/session/sessionStorage';
 import { deviceTimeZone, deviceToday } from '../../../utils/device/deviceDate';
@@ -62,6 +62,7 @@ it('opens signed in with no signal, and takes a claim from the camera to the out
 
   await press('New claim');
   await press('Take photo');
+  await waitFor(() => expect(placesFocused()).toEqual(['Step 1 of 3: Receipt', 'Receipt photo, Photo added']));
   fireEvent.changeText(screen.getByLabelText('Store'), 'Corner Market');
   await press(/^Today/, 'radio');
   fireEvent.changeText(screen.getByLabelText('Receipt total'), '10.48');

@@ -1,16 +1,25 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Group } from '../../../components/ui/Group';
 import type { IconName } from '../../../components/ui/Icon';
 import { Row } from '../../../components/ui/Row';
 
+/** On a narrower phone the icon would cost two more lines, and push them under the footer. */
+const ROOMY_WIDTH = 375;
+
 type OfferProps = { icon: IconName; title: string; subtitle: string; label: string; onTake: () => void };
 
 /** Something that was read, for the shopper to take or leave. */
-export function Offer({ label, onTake, ...row }: OfferProps): ReactElement {
+export function Offer({ icon, label, onTake, ...row }: OfferProps): ReactElement {
+  const hasRoom = useWindowDimensions().width >= ROOMY_WIDTH;
   return (
     <Group>
-      <Row {...row} trailing={<Button label="Use" accessibilityLabel={label} variant="tinted" onPress={onTake} />} />
+      <Row
+        {...row}
+        icon={hasRoom ? icon : undefined}
+        trailing={<Button label="Use" accessibilityLabel={label} variant="tinted" onPress={onTake} />}
+      />
     </Group>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { LargeAmount } from '../../../components/amounts/LargeAmount';
 import { Text } from '../../../components/ui/Text';
 import { estimatedRewardCents } from '../../../store/drafts/draftValues';
 import { formatCents } from '../../../utils/domain/money/money';
@@ -11,9 +12,7 @@ export function RewardEstimate({ open: { draft, program } }: { open: OpenDraft }
       <Text variant="subhead" color="secondaryInk" isCentered>
         Estimated reward
       </Text>
-      <Text variant="balance" isCentered>
-        {formatCents(estimatedRewardCents(draft, program))}
-      </Text>
+      <LargeAmount cents={estimatedRewardCents(draft, program)} isCentered />
       {draft.kind === 'claim' && (
         <Text variant="footnote" color="secondaryInk" isCentered>
           {program.rewardPercent}% of the price, up to {formatCents(program.rewardCapCents)}{' '}

@@ -17,7 +17,8 @@ import {
 import type { Deadlines } from '../deadlines';
 import { isPostgres } from '../dialects';
 import type { Trx } from '../tables';
-import { type Answer, type Connection, type ConnectionPool, openPool } from './postgresPool';
+import { type Connection, type ConnectionPool, openPool } from './postgresPool';
+import type { Answer } from './statement';
 
 // A write to a socket costs more than most of these queries do, so statements travel together where no caller can tell.
 

@@ -1,12 +1,11 @@
 import pg from 'pg';
 import { DatabaseUnavailable, type Deadlines } from '../deadlines';
 import { returnsEveryColumn } from '../dialects';
+import { type Answer, Statement } from './statement';
 
 const POOL_SIZE = 16;
 /** Connection trouble, a deadlock, too many connections, a lock, statement or idle timeout, and a shutdown. */
 const PASSING_TROUBLE = /^(08...|40P01|53300|55P03|25P03|57...)$/;
-
-export type Answer = Pick<pg.QueryResult, 'command' | 'rowCount' | 'rows'>;
 
 export type Connection = {
   /** A pooler such as PgBouncer may give each transaction another session, so nothing can be kept in one. */
@@ -19,11 +18,6 @@ export type Connection = {
 };
 
 export type ConnectionPool = { connect(): Promise<Connection>; end(): Promise<void> };
-
-// `count` and `sum` would otherwise arrive as strings. Cents stay far below 2^53.
-const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.INT8, Number);
-types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 const statementNames = new Map<string, string | undefined>();
 
@@ -45,13 +39,13 @@ function send(client: pg.Client, answerMs: number, text: string, values: unknown
   process.nextTick(() => stream.uncork());
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => stream.destroy(new Error('PostgreSQL did not answer in time')), answerMs);
-    // Built from its text and named afterwards, because pg copies a configuration object slowly.
-    const query = new pg.Query(text, values, (error, result) => {
-      clearTimeout(timer);
-      if (error) reject(classified(error));
-      else resolve(result);
-    });
-    client.query(Object.assign(query, { name }));
+    client.query(
+      new Statement(text, values, name, (error, answer) => {
+        clearTimeout(timer);
+        if (error) reject(classified(error));
+        else resolve(answer);
+      }),
+    );
   });
 }
 
@@ -80,7 +74,6 @@ export function openPool(connectionString: string, deadlines: Deadlines): Connec
 
   const pool = new pg.Pool({
     connectionString,
-    types,
     pipeline: true,
     max: POOL_SIZE,
     connectionTimeoutMillis: queueMs,

@@ -10,6 +10,7 @@ import {
 import { MINUTE_MS } from '../../time';
 import type { Deadlines } from '../deadlines';
 import { returnsEveryColumn } from '../dialects';
+import { rowMaker } from '../rows';
 import { GroupCommitDriver, isBusy } from './groupCommit';
 
 const WAIT_TO_OPEN_MS = 15_000;
@@ -48,18 +49,11 @@ function emptyLog(database: Sqlite.Database): void {
   }
 }
 
-/** Makes rows from arrays, since better-sqlite3 takes longer to make an object than SQLite takes to find its row. */
 function prepare(database: Sqlite.Database, sql: string): SqliteStatement {
   const statement = database.prepare<unknown[], unknown[]>(sql);
   if (!statement.reader || returnsEveryColumn(sql)) return statement;
 
-  const names = statement.columns().map(({ name }) => name);
-  const blank = Object.fromEntries(names.map((name): [string, unknown] => [name, null]));
-  const toRow = (values: unknown[]): object => {
-    const row = { ...blank };
-    for (let index = 0; index < names.length; index++) row[names[index] as string] = values[index];
-    return row;
-  };
+  const toRow = rowMaker(statement.columns().map(({ name }) => name));
   statement.raw();
   return {
     reader: true,

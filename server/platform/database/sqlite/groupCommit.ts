@@ -1,9 +1,18 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
-import { type DatabaseConnection, type SqliteDatabase, SqliteDriver } from 'kysely';
+import {
+  type CompiledQuery,
+  type DatabaseConnection,
+  type RootOperationNode,
+  type SqliteDatabase,
+  SqliteDriver,
+} from 'kysely';
 import { DatabaseUnavailable, type Deadlines } from '../deadlines';
 import { Turnstile } from '../turns';
 
 const LONGEST_PAUSE_MS = 16;
+/** A larger group saves little more, and its first member waits for it. */
+const ENOUGH_MEMBERS = 32;
+const WRITES: RootOperationNode['kind'][] = ['InsertQueryNode', 'UpdateQueryNode', 'DeleteQueryNode'];
 
 type Group = { hasEnded: Promise<void>; isLost: boolean };
 
@@ -12,12 +21,14 @@ export function isBusy(error: unknown): boolean {
 }
 
 /**
- * Lets the transactions of one turn of the event loop share a commit, and so one sync of the disk.
+ * Lets the transactions and lone writes that arrive together share a commit, and so one sync of the disk.
  * Each can still fail alone. No query made while a group is open gets its answer, a read included,
  * until that group is on disk, so nothing is ever reported that a crash could take back.
  */
 export class GroupCommitDriver extends SqliteDriver {
   private group: Group | undefined;
+  private gathering: Promise<void> | undefined;
+  private gatheredCount = 0;
   /** The first member has no savepoint: it needs none, and one makes a very large transaction slow. */
   private isFirstMember = false;
   private readonly turnstile = new Turnstile();
@@ -35,8 +46,7 @@ export class GroupCommitDriver extends SqliteDriver {
     // Taken for good. The turnstile shares it out, since Kysely's own queue has no deadline.
     const only = await super.acquireConnection();
     this.connection = {
-      executeQuery: (query) =>
-        this.database.inTransaction ? only.executeQuery(query) : this.whenUnlocked(() => only.executeQuery(query)),
+      executeQuery: (query) => this.execute(query, () => only.executeQuery(query)),
       streamQuery: (query, chunkSize) => only.streamQuery(query, chunkSize),
     };
   }
@@ -46,8 +56,36 @@ export class GroupCommitDriver extends SqliteDriver {
     return this.connection;
   }
 
-  override beginTransaction(): Promise<void> {
-    return this.whenUnlocked(() => this.joinGroup());
+  override async beginTransaction(): Promise<void> {
+    if (!this.group) await this.gather();
+    await this.whenUnlocked(() => this.joinGroup());
+  }
+
+  private async execute<Result>({ query }: CompiledQuery, run: () => Promise<Result>): Promise<Result> {
+    if (this.database.inTransaction) return run();
+    if (!WRITES.includes(query.kind)) return this.whenUnlocked(run);
+    // A lone write needs no savepoint, since a statement that fails undoes itself.
+    await this.gather();
+    await this.whenUnlocked(async () => this.group ?? this.openGroup());
+    return run();
+  }
+
+  /** Most requests read before they write, and so cannot join a group that is open. This lets them get as far first. */
+  private async gather(): Promise<void> {
+    this.gatheredCount++;
+    this.gathering ??= this.untilNoMoreCome();
+    this.turnstile.leave();
+    await this.gathering;
+    await this.turnstile.enter();
+  }
+
+  private async untilNoMoreCome(): Promise<void> {
+    await nextTurn();
+    for (let before = 0; before < this.gatheredCount && this.gatheredCount < ENOUGH_MEMBERS; ) {
+      before = this.gatheredCount;
+      await nextTurn();
+    }
+    [this.gathering, this.gatheredCount] = [undefined, 0];
   }
 
   /** Waits out another process's lock. SQLite's own waiting would stop the event loop, and with it every read. */
@@ -69,8 +107,11 @@ export class GroupCommitDriver extends SqliteDriver {
 
   private async joinGroup(): Promise<void> {
     this.isFirstMember = !this.group;
-    if (this.group) return this.run('savepoint member');
+    if (this.group) this.run('savepoint member');
+    else this.openGroup();
+  }
 
+  private openGroup(): void {
     // Takes the write lock at once. A transaction that read first would fail, not wait, if another process wrote.
     this.run('begin immediate');
     const group: Group = { isLost: false, hasEnded: nextTurn().then(() => this.commit(group)) };

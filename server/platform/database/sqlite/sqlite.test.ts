@@ -1,4 +1,6 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { POSTGRES_URL } from '../../../testing/database/storage';
 import { useDatabase, useStorage } from '../../../testing/database/useDatabase';
@@ -33,6 +35,33 @@ describe.skipIf(POSTGRES_URL)('SQLite', () => {
     unlock();
     await add(db, 'c');
     expect(await keys(db)).toEqual([{ key: 'c' }]);
+  });
+
+  test('lets writes that arrive in successive turns share a commit, which one that fails does not spoil', async () => {
+    const db = await useDatabase(await useStorage());
+    await add(db, 'taken');
+    const framesWrittenBy = async (work) => {
+      await sql`pragma wal_checkpoint(truncate)`.execute(db);
+      await work();
+      return (await sql`pragma wal_checkpoint(passive)`.execute(db)).rows[0].log;
+    };
+    const readThenWrite = async (turns, write) => {
+      for (let turn = 0; turn < turns; turn++) await nextTurn();
+      await keys(db);
+      return write();
+    };
+
+    const ofOne = await framesWrittenBy(() => add(db, 'a'));
+    const ofMany = await framesWrittenBy(() =>
+      Promise.all([
+        readThenWrite(1, () => add(db, 'b')),
+        readThenWrite(2, () => db.transaction().execute((trx) => add(trx, 'c'))),
+        readThenWrite(2, () => expect(add(db, 'taken')).rejects.toThrow('UNIQUE')),
+        readThenWrite(3, () => add(db, 'd')),
+      ]),
+    );
+    expect(ofMany).toBe(ofOne);
+    expect((await keys(db)).map(({ key }) => key)).toEqual(['a', 'b', 'c', 'd', 'taken']);
   });
 
   test('ends a wait for its one connection at the deadline', async () => {

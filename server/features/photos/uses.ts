@@ -16,7 +16,8 @@ function changeUseCounts(db: Db, userId: string, keys: string[], by: number) {
 
 type Use = { submissionId: string; userId: string; keys: string[] };
 
-const addUse = prepared((db, { submissionId, userId, keys }: Use) =>
+/** Keeps those of the photos that are the user's and still there, and gives them. A submission that is sent again keeps none. */
+export const retainPhotos = prepared((db, { submissionId, userId, keys }: Use) =>
   changeUseCounts(db, userId, keys, 1)
     .where(sql<SqlBool>`not exists (select 1 from submissions where id = ${submissionId})`)
     .returning(['key', 'imageHash', 'pictureHash', 'fingerprint'])
@@ -31,11 +32,6 @@ export type RetainedPhoto = Pick<Row<'photos'>, 'key' | 'imageHash' | 'pictureHa
   /** Whether some claim has, or had, this picture among its `morePhotoKeys`. */
   isLaterSection: SqlBool;
 };
-
-/** Keeps those of the photos that are the user's and still there, and gives them. A submission that is sent again keeps none. */
-export function retainPhotos(trx: Trx, use: Use): Promise<RetainedPhoto[]> {
-  return addUse(trx, use);
-}
 
 /** Refuses a submission of which any photo could not be kept. Gives a look-up of the photos by key. */
 export function requireRetained(

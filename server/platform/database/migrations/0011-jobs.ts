@@ -12,6 +12,7 @@ const BOOKKEEPING = [
 
 export const jobs = migration(({ text, clustered }) => [
   // No foreign keys: on PostgreSQL they would lock a user's row out of order.
+  // The subject leads the key, so that the jobs of one submission are written to one page.
   `create table jobs (
     kind ${text} not null,
     subject ${text} not null,
@@ -23,7 +24,7 @@ export const jobs = migration(({ text, clustered }) => [
     "leaseEndsAt" ${text},
     tries integer not null default 0,
     failures integer not null default 0,
-    primary key (kind, subject)
+    primary key (subject, kind)
   ) ${clustered}`,
   // Receipts that were paid unread go first, and those that were given up on are taken up again.
   `${INTO_JOBS} select 'read', id, "userId", '', "submittedAt", case

@@ -88,7 +88,10 @@ test("every shopper's screen fits 320 px and 200% text, with a long name and $10
   await see('ClaimDate', button(page, 'Retake'));
   await button(page, 'Next').click();
   await see('ClaimSubmit', button(page, 'Submit'));
+  await page.context().setOffline(true);
   await button(page, 'Submit').click();
+  await see('ClaimSubmit', shown(page, 'Saved as a draft'));
+  await page.context().setOffline(false);
   await expectPending(page, '$2.88');
   await see('SubmissionDetail', figure(page, 'reward'));
   await button(page, 'Back').click();

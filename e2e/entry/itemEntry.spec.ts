@@ -1,7 +1,7 @@
 import { WITH_BEDROCK } from '../../server/testing/testServer';
 import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
-import { labelPicture } from '../support/pictures';
+import { barcodePicture, labelPicture } from '../support/pictures';
 import {
   enterBestBy,
   enterItem,
@@ -11,6 +11,7 @@ import {
   SPINACH,
   submissionsOf,
   YOGURT,
+  YOGURT_PRODUCT,
 } from '../support/steps/claimSteps';
 import { chooseFromLibrary } from '../support/steps/photoSteps';
 import { button, field, shown } from '../support/steps/screenParts';
@@ -77,6 +78,38 @@ test('prices above the total are pointed out, and a repeated barcode is blamed o
   await button(page, 'Back').click();
   await expect(shown(page, 'Item 2 needs attention')).toBeVisible();
   await expect(button(page, /already in the claim/)).toHaveCount(1);
+});
+
+test("a second item's slow look-up fills in its name and price after Next", async ({
+  page,
+  server,
+  products,
+  shopper,
+}) => {
+  let answer = (): void => {};
+  products.add(
+    YOGURT,
+    YOGURT_PRODUCT,
+    new Promise<void>((resolve) => {
+      answer = resolve;
+    }),
+  );
+  server.bedrock.answerWith({ input: readingOf(shopper.today()) });
+  await fillClaim(page, shopper.today(2), { barcode: SPINACH, name: 'Baby spinach' });
+  // The look-up would give up after some seconds, which a busy machine can spend on the next two steps.
+  await page.evaluate(`Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} })`);
+  await button(page, 'Add another item').click();
+  await chooseFromLibrary(page, barcodePicture(YOGURT));
+  await field(page, 'Barcode number').fill(YOGURT);
+  await button(page, 'Next').click();
+  await chooseFromLibrary(page, labelPicture());
+  await field(page, 'Best-by date').fill(shopper.today(2));
+  await button(page, 'Next').click();
+  await expect(shown(page, 'Still reading')).toBeVisible();
+
+  answer();
+  await expect(button(page, /Greek yogurt.*\$4\.00/)).toBeVisible();
+  await expect(button(page, 'Submit')).toBeEnabled();
 });
 
 test('a look-up outage is not called an unknown product', async ({ page, products, shopper: _signedIn }) => {

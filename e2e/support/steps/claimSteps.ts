@@ -27,9 +27,9 @@ export function readingOf(purchaseDate: CalendarDate): object {
 }
 
 /** A best-by date as a pack prints it. */
-export function bestByRow(date: CalendarDate): string {
+export function bestByRow(date: CalendarDate, label = 'BEST BY'): string {
   const [year, month, day] = date.split('-');
-  return `BEST BY ${month}/${day}/${year}`;
+  return `${label} ${month}/${day}/${year}`;
 }
 
 /** Keeps the next request to `url` from the server until `release` is called. */

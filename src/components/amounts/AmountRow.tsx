@@ -12,7 +12,7 @@ type AmountProps = { cents: number; status: Status; variant?: 'headline' | 'bala
 
 /** Green once earned, struck out when it came to nothing. */
 export function Amount({ cents, status, variant = 'headline' }: AmountProps): ReactElement {
-  const isVoid = status === 'rejected' || status === 'failed' || status === 'deleted';
+  const isVoid = ['rejected', 'corrected', 'failed', 'deleted'].includes(status);
   const earnedOrOpen = status === 'approved' ? 'green' : 'ink';
   const look = { color: isVoid ? 'secondaryInk' : earnedOrOpen, style: isVoid && styles.struckOut } as const;
   if (variant === 'balance') return <LargeAmount {...look} cents={cents} />;

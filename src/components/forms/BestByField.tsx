@@ -13,7 +13,7 @@ import { DayPicker } from './DayPicker';
 const MOST_DAYS_OFFERED = 8;
 
 type BestByFieldProps = {
-  /** A claim's purchase date, or today for a Shelfie. */
+  /** A claim's purchase date, or the day when a Shelfie is first sent. */
   seenOn: CalendarDate;
   program: ProgramTerms;
   value: CalendarDate | null;

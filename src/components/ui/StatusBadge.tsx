@@ -14,6 +14,7 @@ export const STATUSES = {
   pending: { label: 'Pending', tone: 'amber' },
   approved: { label: 'Approved', tone: 'green' },
   rejected: { label: 'Rejected', tone: 'red' },
+  corrected: { label: 'Corrected', tone: 'grey' },
   deleted: { label: 'Deleted', tone: 'grey' },
   requested: { label: 'Requested', tone: 'amber' },
   processing: { label: 'Processing', tone: 'amber' },

@@ -37,7 +37,7 @@ export function ActivityRow({ row, onPress }: { row: Activity; onPress: () => vo
       title={titleOf(row)}
       subtitle={subtitleOf(row)}
       cents={isDraft(row) && row.rewardCents === 0 ? undefined : row.rewardCents}
-      status={row.status}
+      status={!isDraft(row) && row.replacedBy ? 'corrected' : row.status}
       problem={isDraft(row) ? row.message : null}
       onPress={onPress}
     />

@@ -51,17 +51,23 @@ export function EditButton({ submission, draft }: { submission: Submission; draf
   );
 }
 
-/** What replaced the submission. */
-export function ReplacementLink({ kind, id }: Pick<Submission, 'kind' | 'id'>): ReactElement {
+/** What replaced the submission, in the version that can still be opened. */
+export function ReplacementLink({ submission }: { submission: Submission }): ReactElement {
   const navigation = useNavigation<RootNavigation>();
+  const { kind, replacedBy, correctionId: id = replacedBy } = submission;
+  const noun = nounOf({ kind });
   return (
     <Group>
-      <Row
-        icon="corner-down-right"
-        title="You sent a correction"
-        subtitle={`It took the place of this ${nounOf({ kind })}`}
-        onPress={() => navigation.navigate('SubmissionDetail', { kind, id })}
-      />
+      {id ? (
+        <Row
+          icon="corner-down-right"
+          title="You sent a correction"
+          subtitle={`It took the place of this ${noun}`}
+          onPress={() => navigation.navigate('SubmissionDetail', { kind, id })}
+        />
+      ) : (
+        <Row icon="trash-2" tone="grey" title="You deleted your correction" subtitle={`This ${noun} stays rejected`} />
+      )}
     </Group>
   );
 }

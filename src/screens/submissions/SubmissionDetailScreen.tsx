@@ -71,7 +71,7 @@ function Detail({ kind, id }: SubmissionRef): ReactElement {
     <Screen onRefresh={query.refetch} footer={footer}>
       {headline && isPending && <Celebration title={headline} message={thanksFor(submission)} />}
       {draft && <UnsentCorrection draft={draft} />}
-      {submission.replacedBy && <ReplacementLink kind={kind} id={submission.replacedBy} />}
+      {submission.replacedBy && <ReplacementLink submission={submission} />}
       <SubmissionSummary submission={submission} usualWait={usualReviewWait(waits)} />
       {submission.replaces && <OriginalLink kind={kind} id={submission.replaces} />}
       <Photos submission={submission} />

@@ -1,6 +1,4 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { type Lookup, lookUpProduct } from '../../utils/device/productLookup';
-import type { Gtin } from '../../utils/domain/products/barcode';
 import type { Page } from '../../utils/domain/schemas/fields';
 import type { Home } from '../../utils/domain/schemas/home';
 import type { Claim, ListedStatus, Submission, SubmissionRow } from '../../utils/domain/schemas/submissions';
@@ -40,7 +38,6 @@ export const submissionsApi = api.injectEndpoints({
       query: ({ queryArg, pageParam }) => ({ url: '/submissions', params: { ...queryArg, cursor: pageParam } }),
       providesTags: ['Lists'],
     }),
-    lookUpProduct: build.query<Lookup, Gtin>({ queryFn: async (gtin) => ({ data: await lookUpProduct(gtin) }) }),
   }),
 });
 
@@ -58,5 +55,4 @@ export const {
   useGetClaimQuery,
   useDeleteSubmissionMutation,
   useGetSubmissionsInfiniteQuery,
-  useLookUpProductQuery,
 } = submissionsApi;

@@ -7,8 +7,8 @@ export const DRAFT_FORMAT_VERSION = 2;
 const text = z.string().nullable();
 
 /**
- * What the shopper typed or confirmed, or null while the field is untouched. What was read from a photo or looked up
- * is kept beside these fields and shows only through a null, so it cannot replace them.
+ * What the shopper typed, or null while the field is untouched. What was read from a photo or looked up is kept
+ * beside these fields and shows only through a null, so it cannot replace them.
  */
 const entered = text;
 
@@ -35,8 +35,9 @@ const receiptReadingSchema = z.object({
   ownClaimId: text,
   ownClaim: ownClaimSchema.nullish(),
 });
-const barcodeReadingSchema = z.object({ upc: text, bestByDate: text, isDateInCode: z.boolean().optional() });
-const dateReadingSchema = z.object({ bestByDate: text, printed: text });
+const packDates = { bestByDate: text, labelledDates: z.array(z.string()).optional() };
+const barcodeReadingSchema = z.object({ upc: text, ...packDates, isDateInCode: z.boolean().optional() });
+const dateReadingSchema = z.object({ ...packDates, printed: text });
 
 export const photoSchema = z.discriminatedUnion('role', [
   z.object({
@@ -62,6 +63,8 @@ const itemSchema = z.object({
   bestByDate: entered,
   /** The place of its line on the receipt, or `none` where the shopper wants no line. */
   line: z.union([z.int(), z.literal('none')]).nullable(),
+  /** The fields that hold what a scan, a reading or a look-up gave, and that nobody typed. */
+  passedOver: z.array(z.enum(['barcode', 'line', 'productName', 'price'])).default([]),
   /** The product that the name and the line were entered for. They do not pass to another. */
   describedUpc: text,
   /** The look-up's answer. */
@@ -91,13 +94,24 @@ const deliverySchema = z.discriminatedUnion('state', [
   z.object({ state: z.literal('reopened') }),
 ]);
 
+const pricedSchema = z.union([
+  z.object({
+    rewardPercent: z.int(),
+    rewardCapCents: z.int(),
+    receipt: z.object({ keys: z.array(z.string()), purchaseDate: z.string(), totalCents: z.int() }),
+  }),
+  z.object({ shelfieRewardCents: z.int() }),
+]);
+
 /** The submission that a draft will replace, as the server last showed it. */
 const originalSchema = z.object({
   id: z.string(),
   /** Null while it waits for review. */
   rejection: z.object({ reason: text, note: text, photoKey: text }).nullable(),
-  /** The day by which the receipt's age and the closing of claims count. */
+  /** The day by which the receipt's age and the closing of claims count, and a Shelfie's date. */
   countsFrom: z.string(),
+  /** The terms that priced it, where they are known, and a claim's receipt, which alone keeps them. */
+  priced: pricedSchema.nullable().default(null),
   /** Why it can no longer be replaced. */
   obstacle: text,
 });
@@ -135,7 +149,7 @@ export function blankDraft(start: Pick<Draft, 'id' | 'kind' | 'createdAt'>): Dra
 
 export function blankItem(id: string): DraftItem {
   const entries = { barcode: null, productName: null, price: null, bestByDate: null, line: null };
-  return { id, ...entries, hasNoBarcode: false, quantity: 1, describedUpc: null, product: null };
+  return { id, ...entries, hasNoBarcode: false, quantity: 1, passedOver: [], describedUpc: null, product: null };
 }
 
 /** An item that nothing has been entered for is not in the draft yet, and reads as blank. */

@@ -10,33 +10,27 @@ import {
   bestByOnBarcodePhoto,
   gtinOf,
   type ItemValues,
-  itemValues,
-  lineOf,
   linesOfOthers,
   receiptLines,
-  receiptValues,
   repeatedItem,
   withoutStaleEntries,
 } from './draftValues';
+import { describe, FROM_RECEIPT, letGo, passOver, passOverEarlierItems } from './passedOver';
 
 // These change the draft that they are given, and are for reducers alone.
 
 /** An item joins the draft with its first entry, so backing out of "Add another item" leaves nothing behind. */
 function itemIn(draft: Draft, itemId: string): DraftItem {
   const item = itemOf(draft, itemId);
-  if (!draft.items.includes(item)) draft.items.push(item);
+  if (draft.items.includes(item)) return item;
+  draft.items.push(item);
+  passOverEarlierItems(draft);
   return item;
 }
 
 function isEmpty(draft: Draft, { id, barcode, hasNoBarcode, productName, price, bestByDate }: DraftItem): boolean {
   const hasPhoto = draft.photos.some(({ itemId }) => itemId === id);
   return !(barcode || hasNoBarcode || productName || price || bestByDate || hasPhoto);
-}
-
-/** Ties what is about to be entered to the product that the barcode names now. */
-function describe(draft: Draft, item: DraftItem): void {
-  Object.assign(item, withoutStaleEntries(draft, item));
-  item.describedUpc = gtinOf(barcodeOf(draft, item));
 }
 
 /** A name that was typed before any barcode belongs to the first one that follows it. */
@@ -48,15 +42,17 @@ export function editItem(draft: Draft, itemId: string, changes: Partial<ItemValu
   const item = itemIn(draft, itemId);
   // The first digits of a code can be a valid code themselves, so typing on leaves no product.
   if (changes.barcode !== undefined && !changes.barcode.startsWith(barcodeOf(draft, item))) leaveBarcode(draft, item);
+  if (changes.barcode !== undefined) letGo(item);
   if (changes.price !== undefined) Object.assign(item, withoutStaleEntries(draft, item));
   if (changes.productName !== undefined) describe(draft, item);
   if (changes.barcode !== undefined) item.hasNoBarcode = draft.kind === 'claim' && tillCodeOf(changes.barcode) !== null;
-  Object.assign(item, changes);
+  Object.assign(item, changes, { passedOver: item.passedOver.filter((field) => !(field in changes)) });
   if (isEmpty(draft, item)) removeItem(draft, itemId);
 }
 
 export function chooseNoBarcode(draft: Draft, itemId: string, hasNoBarcode: boolean): void {
   const item = itemIn(draft, itemId);
+  letGo(item);
   Object.assign(item, withoutStaleEntries(draft, item), { hasNoBarcode, barcode: null, describedUpc: null });
   if (isEmpty(draft, item)) removeItem(draft, itemId);
 }
@@ -79,6 +75,7 @@ export function chooseLine(draft: Draft, itemId: string, index: number | null): 
   if (line && linesOfOthers(draft, itemOf(draft, itemId)).includes(line.index)) return;
   const item = itemIn(draft, itemId);
   describe(draft, item);
+  letGo(item, FROM_RECEIPT);
   item.line = line?.index ?? 'none';
   if (line) item.price = centsToDecimal(line.priceCents);
 }
@@ -86,27 +83,6 @@ export function chooseLine(draft: Draft, itemId: string, index: number | null): 
 export function removeItem(draft: Draft, itemId: string): void {
   draft.items = draft.items.filter(({ id }) => id !== itemId);
   draft.photos = draft.photos.filter((photo) => photo.itemId !== itemId);
-}
-
-/** What shows becomes the shopper's own entry, which no later reading changes. An empty field stays open to one. */
-export function confirmReceipt(draft: Draft): void {
-  const { storeName, purchaseDate, total } = receiptValues(draft);
-  Object.assign(draft, { storeName: storeName || null, purchaseDate: purchaseDate || null, total: total || null });
-}
-
-export function confirmItem(draft: Draft, item: DraftItem): void {
-  const [line, values] = [lineOf(draft, item), itemValues(draft, item)];
-  describe(draft, item);
-  item.line ??= line?.index ?? null;
-  item.barcode = values.barcode || null;
-  item.productName = values.productName || null;
-  item.price = values.price || null;
-  item.bestByDate = values.bestByDate || null;
-}
-
-export function confirmAll(draft: Draft): void {
-  confirmReceipt(draft);
-  for (const item of draft.items) confirmItem(draft, item);
 }
 
 /** A claim that the draft has replaced holds its receipt no longer. */
@@ -117,11 +93,14 @@ export function setOriginal(draft: Draft, original: Original | null): void {
   draft.replaces = original;
 }
 
-/** The receipt is read again as a whole, so its lines lose their places. */
+/** The receipt is read again as a whole, so its lines lose their places. One that only grows is still the same paper. */
 function setSections(draft: Draft, sections: DraftPhoto[]): void {
-  // Whoever has gone on to the items has accepted the receipt's details.
-  if (draft.items.length > 0) confirmAll(draft);
-  for (const item of draft.items) item.line = null;
+  const isSamePaper = sections.length > receiptSections(draft).length;
+  for (const item of draft.items) {
+    if (isSamePaper) passOver(draft, item);
+    else letGo(item, FROM_RECEIPT);
+    item.line = null;
+  }
   for (const field of ['storeName', 'purchaseDate', 'total'] as const) draft[field] ||= null;
   for (const section of sections) section.reading = null;
   draft.photos = [...draft.photos.filter(({ role }) => role !== 'receipt'), ...sections];
@@ -132,7 +111,7 @@ export function removeSection(draft: Draft, section: number): void {
   if (sections.splice(section, 1).length > 0) setSections(draft, sections);
 }
 
-/** A new photo takes the old one's place and its reading with it, and may fill the fields that are empty. */
+/** A new photo takes the old one's place and its reading with it, and may fill the fields that nobody typed. */
 export function addPhoto(draft: Draft, { role, itemId, section = 0 }: PhotoPlace, id: PhotoId): void {
   const added = { id, key: null, isOnDevice: true, itemId, role, reading: null };
   if (itemId === null) {
@@ -142,7 +121,10 @@ export function addPhoto(draft: Draft, { role, itemId, section = 0 }: PhotoPlace
     return;
   }
   const item = itemIn(draft, itemId);
-  if (role === 'barcode') leaveBarcode(draft, item);
+  if (role === 'barcode') {
+    leaveBarcode(draft, item);
+    letGo(item);
+  }
   for (const field of ['barcode', 'productName', 'price', 'bestByDate'] as const) item[field] ||= null;
   const old = photoOf(draft, role, itemId);
   draft.photos = [...draft.photos.filter((photo) => photo !== old), added];
@@ -152,6 +134,8 @@ export function addPhoto(draft: Draft, { role, itemId, section = 0 }: PhotoPlace
 export function addScan(draft: Draft, itemId: string, photoId: PhotoId, { barcode, bestByDate }: ScannedCode): void {
   addPhoto(draft, { role: 'barcode', itemId }, photoId);
   editItem(draft, itemId, { barcode });
+  // A produce or markdown code has settled that there is no barcode, which a photo of the label leaves so.
+  if (gtinOf(barcode)) itemOf(draft, itemId).passedOver.push('barcode');
   const still = photoOf(draft, 'barcode', itemId);
   if (still && bestByDate) still.reading = { upc: gtinOf(barcode), bestByDate, isDateInCode: true };
 }
@@ -163,5 +147,6 @@ export function reuseBarcodePhoto(draft: Draft, itemId: string): void {
   if (!barcode || !bestByDate) return;
   addPhoto(draft, { role: 'date', itemId }, barcode.id);
   const date = photoOf(draft, 'date', itemId);
-  if (date) Object.assign(date, barcode, { role: 'date', reading: { bestByDate, printed: null } });
+  const labelledDates = barcode.reading?.labelledDates;
+  if (date) Object.assign(date, barcode, { role: 'date', reading: { bestByDate, labelledDates, printed: null } });
 }

@@ -5,6 +5,7 @@ import { isSessionChange } from '../rootReducer';
 import type { StartListening } from '../types';
 import { noteOriginal, noteOriginalGone } from './corrections/correctionActions';
 import { draftsLoaded, submissionDeleted } from './draftsSlice';
+import { fillInProducts } from './readings/lookups';
 import { readNextPhoto } from './readings/readings';
 import { readingsRenewed } from './readings/readingsSlice';
 
@@ -25,7 +26,10 @@ export function listenToDrafts(startListening: StartListening): void {
   startListening({
     predicate: (_action, { drafts, readings, connection }, before) =>
       drafts.byId !== before.drafts.byId || readings !== before.readings || connection !== before.connection,
-    effect: (_action, { dispatch }) => dispatch(readNextPhoto()),
+    effect: (_action, { dispatch }) => {
+      dispatch(fillInProducts());
+      dispatch(readNextPhoto());
+    },
   });
 
   // Another tab has sent or deleted a draft.

@@ -6,7 +6,8 @@ import { selectProgram } from '../programSlice';
 import type { RootState } from '../rootReducer';
 import { isInOutbox } from './delivery';
 import { type Draft, isBlank } from './draft';
-import { estimatedRewardCents, itemValues, productOf, receiptValues } from './draftValues';
+import { estimatedRewardCents } from './draftRewards';
+import { itemValues, productOf, receiptValues } from './draftValues';
 
 type DraftStatus = 'draft' | 'waiting' | 'sending' | 'refused' | 'unsaved';
 

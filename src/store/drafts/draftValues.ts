@@ -1,11 +1,8 @@
 import { centsToDecimal, parsePrice } from '../../utils/domain/money/money';
-import { claimRewardCents } from '../../utils/domain/money/rewards';
 import { formatBarcode, type Gtin } from '../../utils/domain/products/barcode';
 import { parseProductCode } from '../../utils/domain/products/productCode';
-import type { ProgramTerms } from '../../utils/domain/schemas/program';
-import { checkEligibility, type Eligibility } from '../../utils/domain/submissions/eligibility';
 import { matchingLine } from '../../utils/domain/submissions/lineMatching';
-import type { Draft, DraftItem } from './draft';
+import type { Draft, DraftItem, DraftPhoto } from './draft';
 import { photoOf } from './draftPhotos';
 
 // What each field shows: the shopper's entry, or else what was read or looked up. A field with neither is empty text.
@@ -105,20 +102,30 @@ export function bestByInCode(draft: Draft, item: DraftItem): string | null {
   return code.value.bestByDate ?? (read?.isDateInCode && read.upc === code.value.upc ? read.bestByDate : null);
 }
 
+type PackReading = Exclude<DraftPhoto, { role: 'receipt' }>['reading'];
+
 /** Of printed dates, a claim takes only its date photo's, which the reviewer checks it against. */
-export function bestByAsRead(draft: Draft, item: DraftItem): string {
+export function datesAsRead(draft: Draft, item: DraftItem): PackReading {
   const roles = draft.kind === 'claim' ? (['date'] as const) : (['barcode', 'shelf'] as const);
-  return (
-    roles.map((role) => photoOf(draft, role, item.id)?.reading?.bestByDate).find(Boolean) ??
-    bestByInCode(draft, item) ??
-    ''
-  );
+  return roles.map((role) => photoOf(draft, role, item.id)?.reading).find((read) => read?.bestByDate) ?? null;
+}
+
+/** If any labelled date qualifies, the first that had not passed at the purchase does. That day may have changed since. */
+function dateThatCounts(draft: Draft, read: PackReading): string | null {
+  const { purchaseDate } = receiptValues(draft);
+  const { bestByDate = null, labelledDates = [] } = read ?? {};
+  if (!purchaseDate || labelledDates.length < 2) return bestByDate;
+  return labelledDates.find((date) => date >= purchaseDate) ?? labelledDates.at(-1) ?? null;
+}
+
+export function bestByAsRead(draft: Draft, item: DraftItem): string {
+  return dateThatCounts(draft, datesAsRead(draft, item)) ?? bestByInCode(draft, item) ?? '';
 }
 
 /** The date for which the barcode's photo can stand as the date's photo too. */
 export function bestByOnBarcodePhoto(draft: Draft, item: DraftItem): string | null {
   const photo = photoOf(draft, 'barcode', item.id);
-  return photo ? (photo.reading?.bestByDate ?? bestByInCode(draft, item)) : null;
+  return photo ? (dateThatCounts(draft, photo.reading) ?? bestByInCode(draft, item)) : null;
 }
 
 export function itemValues(draft: Draft, stored: DraftItem): ItemValues {
@@ -130,21 +137,4 @@ export function itemValues(draft: Draft, stored: DraftItem): ItemValues {
     price: item.price ?? (line ? centsToDecimal(line.priceCents) : ''),
     bestByDate: item.bestByDate ?? bestByAsRead(draft, item),
   };
-}
-
-/** Null until both dates are known. */
-export function eligibilityOf(draft: Draft, item: DraftItem, program: ProgramTerms): Eligibility | null {
-  const { purchaseDate } = receiptValues(draft);
-  const { bestByDate } = itemValues(draft, item);
-  return purchaseDate && bestByDate ? checkEligibility(purchaseDate, bestByDate, program) : null;
-}
-
-/** Of the whole draft, or of the given items. One that is known to be ineligible earns nothing. */
-export function estimatedRewardCents(draft: Draft, program: ProgramTerms, items = draft.items): number {
-  if (draft.kind === 'shelfie') return program.shelfieRewardCents;
-  const earning = items.filter((item) => eligibilityOf(draft, item, program)?.isEligible !== false);
-  return claimRewardCents(
-    earning.map((item) => ({ priceCents: centsOf(itemValues(draft, item).price), quantity: item.quantity })),
-    program,
-  );
 }

@@ -2,8 +2,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PhotoId } from '../../utils/photos/photoFiles';
 import { outboxMayMove } from './delivery';
 import { blankDraft, type Delivery, type Draft, type DraftKind, type Original } from './draft';
-import { confirmAll, setOriginal } from './draftEdits';
+import { setOriginal } from './draftEdits';
 import { type About, entryReducers, whileEditable } from './entryReducers';
+import { passOver } from './passedOver';
 
 /** Whether the device holds the draft's last change. */
 export type SaveState = 'saving' | 'saved' | 'failed';
@@ -35,7 +36,7 @@ export const draftsSlice = createSlice({
     },
 
     draftSubmitted: whileEditable<{ submissionId: string }>((draft, { submissionId }) => {
-      confirmAll(draft);
+      for (const item of draft.items) passOver(draft, item);
       draft.submissionId = submissionId;
       draft.delivery = { state: 'queued' };
     }),

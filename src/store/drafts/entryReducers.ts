@@ -9,8 +9,6 @@ import {
   chooseLine,
   chooseNoBarcode,
   chooseQuantity,
-  confirmItem,
-  confirmReceipt,
   editItem,
   mergeRepeat,
   removeItem,
@@ -19,6 +17,7 @@ import {
 } from './draftEdits';
 import { type PhotoPlace, photoOf, readTogether } from './draftPhotos';
 import type { ItemValues, ReceiptValues } from './draftValues';
+import { letGo, passOver, passOverEarlierItems } from './passedOver';
 
 export type About<Details = unknown> = PayloadAction<{ draftId: string } & Details>;
 type Reducer<Details> = (state: { byId: Record<string, Draft> }, action: About<Details>) => void;
@@ -79,20 +78,24 @@ export const entryReducers = {
     addScan(draft, itemId, photoId, code),
   ),
   barcodePhotoReused: edit<OfItem>((draft, { itemId }) => reuseBarcodePhoto(draft, itemId)),
-  /** The shopper went on from the receipt's step, or from a step of the item that is named. */
-  stepConfirmed: whileEditable<{ itemId?: string }>((draft, { itemId }) => {
+  /** The shopper went on from a step of this item. */
+  stepConfirmed: whileEditable<OfItem>((draft, { itemId }) => {
     const item = draft.items.find(({ id }) => id === itemId);
-    if (item) confirmItem(draft, item);
-    else if (!itemId) confirmReceipt(draft);
+    if (item) passOver(draft, item);
   }),
 
   photoRead: whileEditable<Answer>((draft, { photo, photoIds, reading }) => {
     const placed = photoOf(draft, photo.role, photo.itemId);
     const placedIds = placed && readTogether(draft, placed).map(({ id }) => id);
-    if (placed && placedIds?.join() === photoIds.join()) placed.reading = reading;
+    if (!placed || placedIds?.join() !== photoIds.join()) return;
+    placed.reading = reading;
+    passOverEarlierItems(draft);
   }),
   productFound: whileEditable<OfItem<Pick<DraftItem, 'product'>>>((draft, { itemId, product }) => {
     const item = draft.items.find(({ id }) => id === itemId);
-    if (item) item.product = product;
+    if (!item) return;
+    item.product = product;
+    if (product?.name) letGo(item, ['productName']);
+    passOverEarlierItems(draft);
   }),
 };

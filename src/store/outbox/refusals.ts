@@ -20,10 +20,10 @@ export function photoRefusal(draft: Draft, { itemIndex, photo }: ListedPhoto, fa
   return refused(failure, `${name}: ${failure.message}`, photo.id);
 }
 
-/** A Shelfie counts on the day that it reaches the server, which is no fault of a shopper who had no signal. */
+/** A new Shelfie counts on the day that it reaches the server, which is no fault of a shopper who had no signal. */
 function lateShelfieMessage(draft: Draft, day: CalendarDate): string | undefined {
   const { bestByDate } = itemValues(draft, shelfieItem(draft));
-  if (bestByDate >= day) return undefined;
+  if (draft.replaces || bestByDate >= day) return undefined;
   return `Thank you for reporting this. Its best-by date, ${formatDate(bestByDate)}, passed before it could be sent, so it can no longer earn a reward.`;
 }
 

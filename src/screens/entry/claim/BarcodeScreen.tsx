@@ -13,7 +13,6 @@ import { EntryField } from '../fields/EntryField';
 import { barcodeForm, dateForm, firstProblem } from '../fields/entryForms';
 import { ProductFields, ProductScanner, useItemEditor } from '../fields/ProductFields';
 import { useEntryForm } from '../fields/useEntryForm';
-import { useProductLookup } from '../fields/useProductLookup';
 import { PricesOverTotal } from './PricesOverTotal';
 import { RepeatedUnit, UnitsField } from './ProductUnits';
 import { ReceiptLines } from './ReceiptLines';
@@ -28,12 +27,7 @@ function BarcodeStep({ navigation, route: { params }, open }: Props & { open: Op
   const { draft, program } = open;
   const item = itemOf(draft, params.itemId);
   const edit = useItemEditor(open, item);
-  const lookup = useProductLookup(draft, item);
-  const form = useEntryForm(
-    open,
-    barcodeForm(draft, item, program),
-    lookup === 'running' ? ['productName', 'price'] : [],
-  );
+  const form = useEntryForm(open, barcodeForm(draft, item, program));
   const [scanned, setScanned] = useState<string>();
   const { photo, barcode = '' } = form.values;
   const offersNoBarcode = !item.hasNoBarcode && !gtinOf(barcode);
@@ -64,7 +58,7 @@ function BarcodeStep({ navigation, route: { params }, open }: Props & { open: Op
         alternative={noBarcode('plain')}
         onScanned={setScanned}
       />
-      <ProductFields open={open} item={item} form={form} lookup={lookup}>
+      <ProductFields open={open} item={item} form={form}>
         {photo ? noBarcode('link') : null}
         <RepeatedUnit open={open} item={item} wasScanned={item.barcode === null || item.barcode === scanned} />
       </ProductFields>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { BestByField } from '../../../components/forms/BestByField';
 import { itemOf } from '../../../store/drafts/draft';
+import { seenOn } from '../../../store/drafts/draftRewards';
 import { barcodePhotoReused } from '../../../store/drafts/draftsSlice';
-import { bestByAsRead, bestByOnBarcodePhoto, receiptValues } from '../../../store/drafts/draftValues';
+import { bestByAsRead, bestByOnBarcodePhoto, datesAsRead } from '../../../store/drafts/draftValues';
 import { useAppDispatch } from '../../../store/hooks';
-import { deviceToday } from '../../../utils/device/deviceDate';
 import { formatDate } from '../../../utils/domain/calendarDate';
 import type { ScreenProps } from '../../routes';
 import { DraftGate } from '../draft/DraftGate';
@@ -24,10 +24,11 @@ function DateStep({ navigation, route: { params }, open }: Props & { open: OpenD
   const item = itemOf(draft, params.itemId);
   const edit = useItemEditor(open, item);
   const form = useEntryForm(open, dateForm(draft, item));
-  const { photo, bestByDate } = form.values;
+  const { photo, bestByDate = '' } = form.values;
   const onBarcodePhoto = bestByOnBarcodePhoto(draft, item);
   const shownBy = item.hasNoBarcode ? 'label' : 'barcode';
   const read = bestByAsRead(draft, item);
+  const isOnPack = read === bestByDate || datesAsRead(draft, item)?.labelledDates?.includes(bestByDate);
   return (
     <StepScreen
       open={open}
@@ -54,15 +55,13 @@ function DateStep({ navigation, route: { params }, open }: Props & { open: OpenD
         />
       )}
       <BestByField
-        seenOn={receiptValues(draft).purchaseDate || deviceToday()}
+        seenOn={seenOn(draft)}
         program={program}
         value={bestByDate || null}
         onChange={(date) => edit({ bestByDate: date ?? '' })}
         error={form.errorOf('bestByDate')}
       />
-      {read && read !== bestByDate && (
-        <ReadDifference read={formatDate(read)} onTake={() => edit({ bestByDate: read })} />
-      )}
+      {read && !isOnPack && <ReadDifference read={formatDate(read)} onTake={() => edit({ bestByDate: read })} />}
     </StepScreen>
   );
 }

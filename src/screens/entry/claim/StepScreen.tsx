@@ -7,8 +7,9 @@ import { RewardLine } from '../../../components/submissions/RewardLine';
 import { Button } from '../../../components/ui/Button';
 import { isInOutbox } from '../../../store/drafts/delivery';
 import type { DraftItem } from '../../../store/drafts/draft';
+import { estimatedRewardCents } from '../../../store/drafts/draftRewards';
 import { stepConfirmed } from '../../../store/drafts/draftsSlice';
-import { centsOf, estimatedRewardCents, itemValues } from '../../../store/drafts/draftValues';
+import { centsOf, itemValues } from '../../../store/drafts/draftValues';
 import { useAppDispatch } from '../../../store/hooks';
 import type { RootNavigation } from '../../routes';
 import { DraftScreen } from '../draft/DraftScreen';
@@ -30,7 +31,7 @@ type StepScreenProps = {
   children: ReactNode;
 };
 
-/** Next confirms what the step shows. It does not wait for a reading: what comes later is seen on Review & submit. */
+/** Next does not wait for a reading or a look-up: what comes later is seen on Review & submit. */
 export function StepScreen({ open, step, form, item, onNext, children }: StepScreenProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const dispatch = useAppDispatch();
@@ -46,7 +47,7 @@ export function StepScreen({ open, step, form, item, onNext, children }: StepScr
   }, [isFrozen, navigation, draftId]);
 
   function next(): void {
-    dispatch(stepConfirmed({ draftId, itemId: item?.id }));
+    if (item) dispatch(stepConfirmed({ draftId, itemId: item.id }));
     onNext();
   }
 

@@ -4,8 +4,9 @@ import { FieldError } from '../../../components/forms/Field';
 import { ProductCredit } from '../../../components/submissions/ProductCredit';
 import { Button } from '../../../components/ui/Button';
 import { isInOutbox } from '../../../store/drafts/delivery';
+import { eligibilityOf } from '../../../store/drafts/draftRewards';
 import { itemRemoved } from '../../../store/drafts/draftsSlice';
-import { eligibilityOf, productOf } from '../../../store/drafts/draftValues';
+import { productOf } from '../../../store/drafts/draftValues';
 import { useAppDispatch } from '../../../store/hooks';
 import { submitDraft } from '../../../store/outbox/outboxActions';
 import { newId } from '../../../utils/device/newId';
@@ -29,8 +30,9 @@ import { PricesOverTotal } from './PricesOverTotal';
 type Props = ScreenProps<'ClaimSubmit'>;
 
 /** Why Submit is disabled. The rows above say what exactly is wrong. */
-function obstacleIn({ draft, program, isBeingRead }: OpenDraft): string | undefined {
-  const isWrong = (form: EntryForm): boolean => Boolean(firstProblem(form, awaitedFields(form, isBeingRead)));
+function obstacleIn(open: OpenDraft): string | undefined {
+  const { draft, program } = open;
+  const isWrong = (form: EntryForm): boolean => Boolean(firstProblem(form, awaitedFields(form, open)));
   const receipt = receiptForm(draft, program);
   if (isWrong(receipt)) return 'Fix the receipt to submit.';
   if (draft.items.length === 0) return 'Add an item to submit.';
@@ -42,7 +44,7 @@ function obstacleIn({ draft, program, isBeingRead }: OpenDraft): string | undefi
     if (eligibilityOf(draft, item, program)?.isEligible === false) return `${name} does not qualify. Fix or remove it.`;
     forms.push(...steps);
   }
-  return forms.some((form) => awaitedFields(form, isBeingRead).length > 0) ? STILL_READING : undefined;
+  return forms.some((form) => awaitedFields(form, open).length > 0) ? STILL_READING : undefined;
 }
 
 function ClaimToSubmit({ navigation, open }: Props & { open: OpenDraft }): ReactElement {

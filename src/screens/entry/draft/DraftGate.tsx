@@ -6,6 +6,7 @@ import { deletionWords } from '../../../store/drafts/deletionWords';
 import { untilSaved } from '../../../store/drafts/draftActions';
 import { unsentNotice } from '../../../store/drafts/draftRows';
 import { selectDraft } from '../../../store/drafts/draftsSlice';
+import { lookupState } from '../../../store/drafts/readings/lookups';
 import { readingStatus } from '../../../store/drafts/readings/readings';
 import { useAppDispatch, useAppSelector, usePhotoSource } from '../../../store/hooks';
 import { deleteDraft } from '../../../store/outbox/outboxActions';
@@ -67,6 +68,7 @@ export function DraftGate({ draftId, children }: DraftGateProps): ReactNode {
         program,
         statusOf,
         isBeingRead: (photo) => statusOf(photo).state === 'reading',
+        lookupOf: (item) => lookupState({ readings, connection }, draft, item),
         sourceOf: ({ id, key, isOnDevice }) =>
           key && !(isOnDevice && canPreviewPhoto(id)) ? storedSource(key) : { photoId: id },
         askToDelete: () => setDeletion('asked'),

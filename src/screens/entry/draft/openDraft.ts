@@ -1,5 +1,6 @@
 import type { PhotoSource } from '../../../components/photos/Photo';
-import type { Draft, DraftPhoto } from '../../../store/drafts/draft';
+import type { Draft, DraftItem, DraftPhoto } from '../../../store/drafts/draft';
+import type { LookupState } from '../../../store/drafts/readings/lookups';
 import type { ReadingStatus } from '../../../store/drafts/readings/readings';
 import type { Program } from '../../../utils/domain/schemas/program';
 
@@ -9,6 +10,7 @@ export type OpenDraft = {
   program: Program;
   statusOf: (photo: DraftPhoto) => ReadingStatus;
   isBeingRead: (photo: DraftPhoto) => boolean;
+  lookupOf: (item: DraftItem) => LookupState;
   /** The device's copy, or the server's where the device has none that it can show. */
   sourceOf: (photo: DraftPhoto) => PhotoSource;
   askToDelete: () => void;

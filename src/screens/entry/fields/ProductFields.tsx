@@ -3,6 +3,7 @@ import { ProductCard } from '../../../components/submissions/ProductCard';
 import type { DraftItem } from '../../../store/drafts/draft';
 import { codeScanned, itemEdited } from '../../../store/drafts/draftsSlice';
 import { gtinOf, type ItemValues, lineOf, productOf } from '../../../store/drafts/draftValues';
+import type { LookupState } from '../../../store/drafts/readings/lookups';
 import { useAppDispatch } from '../../../store/hooks';
 import type { PhotoId } from '../../../utils/photos/photoFiles';
 import type { ScannedCode } from '../../../utils/photos/scannedCodes';
@@ -11,7 +12,7 @@ import { BarcodeField } from './BarcodeField';
 import { EntryField } from './EntryField';
 import { PhotoField } from './PhotoField';
 import type { ShownForm } from './useEntryForm';
-import type { LookupState } from './useProductLookup';
+import { useProductLookup } from './useProductLookup';
 
 type ItemProps = { open: OpenDraft; item: DraftItem };
 
@@ -65,15 +66,16 @@ export function ProductScanner({ open, item, onScanned, ...field }: ProductScann
 
 type ProductFieldsProps = ItemProps & {
   form: ShownForm;
-  lookup: LookupState;
   /** Under the barcode. */
   children?: ReactNode;
 };
 
 /** The barcode's digits, what they were found to be, and the name. A claim's item and a Shelfie both ask for these. */
-export function ProductFields({ open, item, form, lookup, children }: ProductFieldsProps): ReactElement {
+export function ProductFields({ open, item, form, children }: ProductFieldsProps): ReactElement {
   const { draft } = open;
   const edit = useItemEditor(open, item);
+  useProductLookup(draft, item);
+  const lookup = open.lookupOf(item);
   const [isNameAsked, setIsNameAsked] = useState(false);
   const { productName } = form.values;
   const product = productOf(draft, item);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { claimOnReceipt } from '../../../store/drafts/corrections/claimedReceipt';
 import { type Draft, type DraftItem, type DraftPhoto, shelfieItem } from '../../../store/drafts/draft';
 import { photoOf } from '../../../store/drafts/draftPhotos';
+import { seenOn } from '../../../store/drafts/draftRewards';
 import {
   bestByInCode,
   centsOf,
@@ -21,6 +22,7 @@ import {
   quantityProblem,
   repeatProblem,
 } from '../../../utils/domain/submissions/submissionRules';
+import type { OpenDraft } from '../draft/openDraft';
 
 /** What the footer calls each field when it lists the ones to check. */
 export const FIELD_NAMES = {
@@ -45,6 +47,8 @@ export type EntryForm = {
   values: EntryValues;
   /** The photos whose readings may fill each field. */
   sources: Partial<Record<FieldName, (DraftPhoto | undefined)[]>>;
+  /** The fields that the look-up of an item may fill. */
+  lookedUp?: { item: DraftItem; fields: FieldName[] };
 };
 
 type UnitTerms = Pick<ProgramTerms, 'maxUnitsPerItem'>;
@@ -126,6 +130,7 @@ export function barcodeForm(draft: Draft, item: DraftItem, program: UnitTerms): 
     // A produce or markdown code stays in its field, where it can be corrected.
     values: { photo: photo?.id ?? '', barcode: item.barcode ?? barcode, productName, price, quantity: `${quantity}` },
     sources: { ...(!hasNoBarcode && { barcode: [photo] }), productName: ofProduct, price: ofProduct },
+    lookedUp: { item, fields: ['productName', 'price'] },
   };
 }
 
@@ -149,7 +154,7 @@ export function shelfieForm(draft: Draft, program: ProgramTerms): EntryForm {
       barcode: barcodeField,
       productName: productNameField,
       bestByDate: ruled(required(BEST_BY_MISSING), (date) => {
-        const { isEligible, message } = checkEligibility(deviceToday(), date, program);
+        const { isEligible, message } = checkEligibility(seenOn(draft), date, program);
         return isEligible ? null : message;
       }),
       storeName: storeNameField,
@@ -157,6 +162,7 @@ export function shelfieForm(draft: Draft, program: ProgramTerms): EntryForm {
     },
     values: { photo: shelf?.id ?? '', ...values, storeName: receiptValues(draft).storeName },
     sources: { barcode: [label], productName: values.barcode ? [] : [label], bestByDate: [label, shelf] },
+    lookedUp: { item, fields: ['productName'] },
   };
 }
 
@@ -164,11 +170,12 @@ export function fieldNamesOf({ fields }: EntryForm): FieldName[] {
   return Object.keys(fields) as FieldName[];
 }
 
-/** The empty fields that a reading under way may still fill. */
-export function awaitedFields(form: EntryForm, isBeingRead: (photo: DraftPhoto) => boolean): FieldName[] {
-  return fieldNamesOf(form).filter(
-    (name) => form.values[name] === '' && form.sources[name]?.some((photo) => photo && isBeingRead(photo)),
-  );
+/** The empty fields that a reading or a look-up under way may still fill. */
+export function awaitedFields(form: EntryForm, { isBeingRead, lookupOf }: OpenDraft): FieldName[] {
+  const { values, sources, lookedUp } = form;
+  const running = lookedUp && lookupOf(lookedUp.item) === 'running' ? lookedUp.fields : [];
+  const isRead = (name: FieldName): boolean => (sources[name] ?? []).some((photo) => photo && isBeingRead(photo));
+  return fieldNamesOf(form).filter((name) => values[name] === '' && (running.includes(name) || isRead(name)));
 }
 
 export function schemaOf({ fields }: EntryForm, excused: FieldName[] = []): z.ZodObject {

@@ -34,10 +34,10 @@ function listed(names: string[]): string {
   return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : names.join('');
 }
 
-/** The form follows the draft, which readings also fill in. `lookedUp` are fields that a running look-up may fill. */
-export function useEntryForm(open: OpenDraft, form: EntryForm, lookedUp: FieldName[] = []): ShownForm {
+/** The form follows the draft, which readings and look-ups also fill in. */
+export function useEntryForm(open: OpenDraft, form: EntryForm): ShownForm {
   const { values } = form;
-  const awaited = [...awaitedFields(form, open.isBeingRead), ...lookedUp.filter((name) => values[name] === '')];
+  const awaited = awaitedFields(form, open);
   const { control, formState, handleSubmit, trigger, setFocus } = useForm<EntryValues, unknown, unknown>({
     values,
     resolver: zodResolver(schemaOf(form, awaited)),

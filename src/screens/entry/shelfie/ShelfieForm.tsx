@@ -4,9 +4,11 @@ import { FieldError } from '../../../components/forms/Field';
 import { RewardLine } from '../../../components/submissions/RewardLine';
 import { shelfieItem } from '../../../store/drafts/draft';
 import { photoOf } from '../../../store/drafts/draftPhotos';
+import { estimatedRewardCents, seenOn } from '../../../store/drafts/draftRewards';
 import { useAppDispatch } from '../../../store/hooks';
 import { submitDraft } from '../../../store/outbox/outboxActions';
 import { deviceToday } from '../../../utils/device/deviceDate';
+import { formatDate } from '../../../utils/domain/calendarDate';
 import { countOf } from '../../../utils/domain/wording/wording';
 import { DraftScreen } from '../draft/DraftScreen';
 import type { OpenDraft } from '../draft/openDraft';
@@ -17,7 +19,6 @@ import { ProductFields, ProductScanner, useItemEditor } from '../fields/ProductF
 import { Note } from '../fields/ReadingNote';
 import { StoreField } from '../fields/StoreField';
 import { STILL_READING, useEntryForm } from '../fields/useEntryForm';
-import { useProductLookup } from '../fields/useProductLookup';
 import { CorrectionBanner } from '../submit/Correction';
 import { SubmitFooter } from '../submit/SubmitFooter';
 
@@ -26,11 +27,11 @@ export function ShelfieForm({ open }: { open: OpenDraft }): ReactElement {
   const { draft, program } = open;
   const item = shelfieItem(draft);
   const edit = useItemEditor(open, item);
-  const lookup = useProductLookup(draft, item);
-  const form = useEntryForm(open, shelfieForm(draft, program), lookup === 'running' ? ['productName'] : []);
+  const form = useEntryForm(open, shelfieForm(draft, program));
   const [wasEarly, setWasEarly] = useState(false);
   const isAwaiting = form.awaited.length > 0;
   const { photo, bestByDate } = form.values;
+  const day = seenOn(draft);
   // A correction has its barcode already, which a running scanner could only change by accident.
   const isBarcodeSettled = draft.replaces && !photoOf(draft, 'barcode', item.id);
 
@@ -43,7 +44,7 @@ export function ShelfieForm({ open }: { open: OpenDraft }): ReactElement {
     if (form.summary) return <FieldError message={form.summary} />;
     if (wasEarly && isAwaiting) return <Note message={STILL_READING} />;
     if (draft.delivery.state === 'refused') return null;
-    return <RewardLine label="Shelfie reward" cents={program.shelfieRewardCents} />;
+    return <RewardLine label="Shelfie reward" cents={estimatedRewardCents(draft, program)} />;
   }
 
   const footer = (
@@ -65,9 +66,12 @@ export function ShelfieForm({ open }: { open: OpenDraft }): ReactElement {
       {photo && !isBarcodeSettled ? (
         <ProductScanner open={open} item={item} hint="Aim at the barcode, or just type its digits below." />
       ) : null}
-      <ProductFields open={open} item={item} form={form} lookup={lookup} />
+      <ProductFields open={open} item={item} form={form} />
+      {day < deviceToday() && (
+        <Note icon="clock" message={`The date below counts from ${formatDate(day)}, when you first sent this.`} />
+      )}
       <BestByField
-        seenOn={deviceToday()}
+        seenOn={day}
         program={program}
         value={bestByDate || null}
         onChange={(date) => edit({ bestByDate: date ?? '' })}

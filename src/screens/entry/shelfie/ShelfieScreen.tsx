@@ -42,7 +42,8 @@ function Shelfie({ open }: { open: OpenDraft }): ReactElement {
   const { draft } = open;
   if (isInOutbox(draft)) return <SubmittedShelfie open={open} />;
   const { delivery } = draft;
-  const isPast = itemValues(draft, shelfieItem(draft)).bestByDate < deviceToday();
+  // A correction counts from its first day, so its date can be mended.
+  const isPast = !draft.replaces && itemValues(draft, shelfieItem(draft)).bestByDate < deviceToday();
   if (delivery.state === 'refused' && delivery.code === 'not_eligible' && isPast) {
     return <ExpiredShelfie open={open} message={delivery.message} />;
   }

@@ -42,7 +42,7 @@ function verdictOn({ open, of, itemId, form, eligibility }: StepRowProps): Verdi
   const { draft } = open;
   const retake = retakeRequest(draft, of, itemId);
   if (retake) return { message: retake, color: 'red' };
-  const awaited = form ? awaitedFields(form, open.isBeingRead) : [];
+  const awaited = form ? awaitedFields(form, open) : [];
   const problem = form && firstProblem(form, awaited);
   if (problem) return { message: problem, color: 'red' };
   if (awaited.length > 0) return { message: 'Reading…', color: 'secondaryInk' };

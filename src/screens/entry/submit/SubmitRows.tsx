@@ -6,14 +6,8 @@ import { FactRow } from '../../../components/ui/Row';
 import { isInOutbox } from '../../../store/drafts/delivery';
 import { type DraftItem, shelfieItem } from '../../../store/drafts/draft';
 import { receiptSections } from '../../../store/drafts/draftPhotos';
-import {
-  centsOf,
-  eligibilityOf,
-  estimatedRewardCents,
-  itemValues,
-  productOf,
-  receiptValues,
-} from '../../../store/drafts/draftValues';
+import { eligibilityOf, estimatedRewardCents } from '../../../store/drafts/draftRewards';
+import { centsOf, itemValues, productOf, receiptValues } from '../../../store/drafts/draftValues';
 import { formatDate } from '../../../utils/domain/calendarDate';
 import { formatCents } from '../../../utils/domain/money/money';
 import { rewardOfUnits } from '../../../utils/format/units';

@@ -9,7 +9,7 @@ import {
   type Days,
   replacementProblem,
 } from '../../../utils/domain/submissions/corrections';
-import { submissionPhotos } from '../../../utils/domain/submissions/submissionPhotos';
+import { receiptKeys, submissionPhotos } from '../../../utils/domain/submissions/submissionPhotos';
 import { blankDraft, blankItem, type Draft, type DraftItem, type DraftPhoto, type Original } from '../draft';
 
 function deviceDays(): Days {
@@ -20,12 +20,20 @@ export function correctionToday(submission: Submission, program: ProgramTerms): 
   return correctionOf(submission, program, deviceDays());
 }
 
+function pricedOf(submission: Submission): Original['priced'] {
+  if (submission.kind === 'shelfie') return { shelfieRewardCents: submission.rewardCents };
+  const { rewardTerms, receipt } = submission;
+  const { purchaseDate, totalCents } = receipt;
+  return rewardTerms ? { ...rewardTerms, receipt: { keys: receiptKeys(receipt), purchaseDate, totalCents } } : null;
+}
+
 export function originalOf(submission: Submission, program: ProgramTerms): Original {
   const { id, status, rejectReason: reason, rejectNote: note, rejectPhotoKey: photoKey } = submission;
   return {
     id,
     rejection: status === 'rejected' ? { reason, note, photoKey } : null,
     countsFrom: correctionToday(submission, program).countsFrom,
+    priced: pricedOf(submission),
     obstacle: replacementProblem(submission, deviceDays())?.message ?? null,
   };
 }

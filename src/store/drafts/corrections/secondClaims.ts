@@ -8,6 +8,7 @@ import { isInOutbox } from '../delivery';
 import type { Draft, DraftItem } from '../draft';
 import { draftRemoved, itemsCarriedOver } from '../draftsSlice';
 import { gtinOf, itemValues } from '../draftValues';
+import { passOver } from '../passedOver';
 import { startCorrection } from './correctionActions';
 
 /** Those of a correction to a pending claim are in review already, and stay there. */
@@ -20,11 +21,11 @@ function productIn(draft: Draft, item: DraftItem): { upc: Gtin | null; productNa
   return { upc: gtinOf(barcode), productName };
 }
 
-/** What shows for the item becomes its entries, since it leaves behind the reading of its receipt. */
+/** The item keeps its name and price, since it leaves behind the reading of its receipt. */
 function standalone(draft: Draft, item: DraftItem): DraftItem {
-  const values = itemValues(draft, item);
-  const entries = Object.fromEntries(Object.entries(values).map(([field, value]) => [field, value || null]));
-  return { ...item, ...entries, line: null, describedUpc: gtinOf(values.barcode) };
+  const copy = { ...item };
+  passOver(draft, copy);
+  return { ...copy, line: null };
 }
 
 function newsOf(carried: number, repeated: number): string {

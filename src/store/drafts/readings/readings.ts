@@ -1,4 +1,3 @@
-import { deviceToday } from '../../../utils/device/deviceDate';
 import type { BarcodeReading, DateReading, ReceiptReading } from '../../../utils/domain/schemas/photos';
 import type { PhotoRole } from '../../../utils/domain/submissions/submissionPhotos';
 import { type SessionClient, sessionClient } from '../../api/http';
@@ -8,8 +7,8 @@ import { claimOnReceipt } from '../corrections/claimedReceipt';
 import { isInOutbox } from '../delivery';
 import { type Draft, type DraftPhoto, photoSchema } from '../draft';
 import { devicePhotoIds, photoName, readTogether } from '../draftPhotos';
+import { seenOn } from '../draftRewards';
 import { photoRead, uploadsChanged } from '../draftsSlice';
-import { receiptValues } from '../draftValues';
 import { type Asking, askingChanged, askingKey, isReadingReceipt, type Progress } from './readingsSlice';
 
 const ROUTES: Record<PhotoRole, string> = {
@@ -57,7 +56,7 @@ function ask(client: SessionClient, draft: Draft, photo: DraftPhoto, isRepeat = 
     }
     const [photoKey, ...more] = keys;
     const url = ROUTES[photo.role];
-    const near = url === ROUTES.date ? receiptValues(draft).purchaseDate || deviceToday() : undefined;
+    const near = url === ROUTES.date ? seenOn(draft) : undefined;
     const { data, error } = await client.call<ReceiptReading | BarcodeReading | DateReading>({
       method: 'POST',
       url,

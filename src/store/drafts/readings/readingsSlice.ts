@@ -1,4 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Lookup } from '../../../utils/device/productLookup';
+import type { Gtin } from '../../../utils/domain/products/barcode';
 import type { Draft, DraftPhoto } from '../draft';
 import { readTogether } from '../draftPhotos';
 import { deliveryMoved, draftStarted } from '../draftsSlice';
@@ -10,12 +12,13 @@ export type Progress = { state: 'reading' | 'read' | 'failed' } | { state: 'refu
 export type Asking = Progress | { state: 'late' };
 
 type ReadingsState = {
-  /** Only the draft that the shopper last opened has its photos read. */
+  /** Only the draft that the shopper last opened has its photos read and its barcodes looked up. */
   openDraftId: string | null;
   asked: Record<string, Asking>;
+  lookups: Record<Gtin, Lookup | 'running'>;
 };
 
-const initialState: ReadingsState = { openDraftId: null, asked: {} };
+const initialState: ReadingsState = { openDraftId: null, asked: {}, lookups: {} };
 
 export function askingKey(draft: Draft, photo: DraftPhoto): string {
   return [photo.role, ...readTogether(draft, photo).map(({ id }) => id)].join(' ');
@@ -41,6 +44,9 @@ export const readingsSlice = createSlice({
     askingChanged(state, { payload }: PayloadAction<{ key: string; asking: Asking }>) {
       state.asked[payload.key] = payload.asking;
     },
+    lookupChanged(state, { payload }: PayloadAction<{ upc: Gtin; lookup: Lookup | 'running' }>) {
+      state.lookups[payload.upc] = payload.lookup;
+    },
     /** What could not be read, or may have changed since, is asked for again. */
     readingsRenewed: forgetEnded,
   },
@@ -53,4 +59,4 @@ export const readingsSlice = createSlice({
       .addCase(deliveryMoved, forgetEnded),
 });
 
-export const { draftOpened, askingChanged, readingsRenewed } = readingsSlice.actions;
+export const { draftOpened, askingChanged, lookupChanged, readingsRenewed } = readingsSlice.actions;

@@ -4,7 +4,7 @@ import { countOf } from '../wording/wording';
 
 export type Eligibility = { isEligible: boolean; daysBefore: number; message: string };
 
-/** `seenOn` is a claim's purchase date, or today for a Shelfie. */
+/** `seenOn` is a claim's purchase date, or the day when a Shelfie is first sent. */
 export function checkEligibility(
   seenOn: CalendarDate,
   bestByDate: CalendarDate,

@@ -1,34 +1,15 @@
-import type { Page } from '@playwright/test';
-import type { Account } from '../../server/testing/account';
 import type { Claim } from '../../src/utils/domain/schemas/submissions';
 import { expect, test } from '../support/fixtures';
 import { enterBestBy, expectPending, submissionsOf } from '../support/steps/claimSteps';
 import { button, field, shown } from '../support/steps/screenParts';
 import { openApp } from '../support/steps/signIn';
+import { restoreStorage } from '../support/storedRelease';
 // What that release's web build left in a browser. Such data is on people's devices, so the file never changes.
 import release1 from './stored/release-0.1.0.json';
 
 const DAY_MS = 86_400_000;
 
 test.use({ serverOptions: { startAt: release1.capturedAt } });
-
-/** Puts the stored data back as it was, with this server's user id and token in place of the old server's. */
-async function restoreStorage(page: Page, { user, token }: Account): Promise<void> {
-  const [oldUserId, oldToken] = release1.localStorage.sessionToken.split(' ');
-  const stored = JSON.stringify(release1).replaceAll(oldUserId, user.id).replaceAll(oldToken, token);
-  await page.goto('/program');
-  await page.evaluate(async ({ localStorage: texts, photos }) => {
-    for (const [key, text] of Object.entries(texts)) localStorage.setItem(key, text);
-    const request = indexedDB.open('food-waste-rewards');
-    request.onupgradeneeded = () => {
-      const store = request.result.createObjectStore('photos');
-      for (const [name, { type, base64 }] of Object.entries(photos)) {
-        store.put({ type, bytes: Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0)).buffer }, name);
-      }
-    };
-    await new Promise((resolve) => request.addEventListener('success', resolve));
-  }, JSON.parse(stored));
-}
 
 test('the sign-in and the drafts of release 0.1.0, in every state, open and are sent', async ({
   page,
@@ -38,7 +19,7 @@ test('the sign-in and the drafts of release 0.1.0, in every state, open and are 
   const shopper = await server.signIn('shopper@example.com', { timeZone: timezoneId });
   const sentNames = async () => (await submissionsOf(shopper)).map(({ productName }) => productName).sort();
   await page.clock.setSystemTime(server.clock.now());
-  await restoreStorage(page, shopper);
+  await restoreStorage(page, release1, shopper);
   await openApp(page);
 
   await expect(shown(page, 'Hi, Test Shopper')).toBeVisible();

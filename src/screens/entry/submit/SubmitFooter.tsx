@@ -22,7 +22,9 @@ type SubmitFooterProps = {
 const PASSING: (string | null)[] = ['budget_spent', 'pending_limit', 'suspended'];
 
 function Refusal({ code, message, ownClaim }: Extract<Delivery, { state: 'refused' }>): ReactElement {
-  if (!PASSING.includes(code) && !ownClaim?.mayDiffer) return <Banner tone="red" title="Refused" message={message} />;
+  // The offer of that claim gives the reason, and needs the room.
+  if (ownClaim?.mayDiffer) return <Banner tone="amber" message="Not sent. Your draft is kept." />;
+  if (!PASSING.includes(code)) return <Banner tone="red" title="Refused" message={message} />;
   return <Banner tone="amber" isAlert title="Not sent" message={sentences(message, 'Your draft is kept.')} />;
 }
 

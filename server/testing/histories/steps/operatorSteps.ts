@@ -1,3 +1,4 @@
+import type { ClaimRequest } from '../../../../src/utils/domain/schemas/submissions';
 import { cancelPayout as callOff } from '../../../features/money/payouts/callOff';
 import { dropNotices } from '../../../features/notices/queue';
 import { changeProgram } from '../../../features/program/changeProgram';
@@ -42,6 +43,15 @@ export async function backUp(world: World, { thenPaid }: Steps['backUp']): Promi
   await withdraw(world, PLAIN_WITHDRAWAL);
 }
 
+/** A backup holds the photos too, which an erasure may have removed since. */
+async function restorePhotos({ server, shoppers }: World): Promise<void> {
+  const claims = shoppers
+    .flatMap(({ model }) => (model.state === 'erased' ? [] : model.submissions))
+    .filter(({ path, isUnreadable }) => path === '/claims' && !isUnreadable);
+  for (const { id, request } of claims)
+    await server.context.photoStore.write((request as ClaimRequest).receipt.photoKey, Buffer.from(id));
+}
+
 /** The database and the model go back. The provider's books do not. */
 export async function restore(world: World, { listingFaults, withdrawsAtOnce }: Steps['restore']): Promise<void> {
   const { server, backup } = world;
@@ -56,6 +66,7 @@ export async function restore(world: World, { listingFaults, withdrawsAtOnce }: 
   await dropNotices(server.context.db, { kinds: ['payout_paid'] });
   const forgotten = Object.assign(new ModelShopper(), { state: 'erased' });
   for (const [who, shopper] of world.shoppers.entries()) shopper.model = (backup.models[who] ?? forgotten).copy();
+  await restorePhotos(world);
   // Staff may have released it since the backup. The check above has shown that none went without them.
   for (const payout of world.shoppers.flatMap(({ model }) => model.payouts))
     payout.mustWait &&= server.airwallex.books.transfersFor(payout.id).length === 0;

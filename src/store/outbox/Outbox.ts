@@ -6,7 +6,6 @@ import { type SessionClient, sessionClient } from '../api/http';
 import { isInOutbox } from '../drafts/delivery';
 import type { Draft } from '../drafts/draft';
 import type { KeeperService, OutboxService, Recall, RecallPurpose, StoreAccess } from '../types';
-import { backOffMs } from './backOff';
 import { DraftUploads } from './DraftUploads';
 import { sendingEnded, sendingStarted } from './outboxSlice';
 import { send } from './sending';
@@ -14,6 +13,14 @@ import { takeBack } from './takingBack';
 
 // How often a draft that is held until tomorrow looks at the calendar.
 const CALENDAR_CHECK_MS = 60_000;
+const FIRST_DELAY_MS = 1_000;
+const LONGEST_DELAY_MS = 60_000;
+
+/** Doubles with each failure. The randomness keeps phones from returning all at once after an outage. */
+export function backOffMs(failureCount: number, retryAfterMs = 0): number {
+  const delay = Math.min(FIRST_DELAY_MS * 2 ** (failureCount - 1), LONGEST_DELAY_MS);
+  return Math.max(delay * (1 - Math.random() / 4), retryAfterMs);
+}
 
 /** The only sender of photos, claims and Shelfies. It sends the signed-in account's submitted drafts one at a time. */
 export class Outbox implements OutboxService {

@@ -14,7 +14,7 @@ import {
   submitDraft,
   useApp,
 } from '../testing/testApp';
-import { backOffMs } from './backOff';
+import { backOffMs } from './Outbox';
 
 test('an offline claim survives closing the app, a 401, another account and a lost reply, and arrives once', async () => {
   const { app, openApp, server, network, shopper } = await useApp();

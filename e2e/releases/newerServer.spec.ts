@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import { endTransfer, openQueue } from '../support/steps/accountSteps';
-import { button, shown } from '../support/steps/screenParts';
+import { button, openedDialog, shown } from '../support/steps/screenParts';
 
 /** Makes the server's JSON replies read as a later release's might. */
 async function renameInReplies(page: Page, names: Record<string, string>): Promise<void> {
@@ -55,5 +55,6 @@ test("an unknown warning and an unknown refusal are shown in the server's words"
   await button(page, 'Review the oldest').click();
   await expect(shown(page, 'Price outlier')).toBeVisible();
   await button(page, /^Approve/).click();
+  await button(await openedDialog(page, 'Approve this claim?'), /^Approve/).click();
   await expect(page.getByRole('alert')).toContainText('Another reviewer has this.');
 });

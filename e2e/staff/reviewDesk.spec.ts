@@ -164,7 +164,8 @@ test('an item is declined with a note, and Recent decisions reopens the claim', 
   await expect(button(page, /^Dish soap.*\$0\.70.*Approved by/)).toBeVisible();
   await expectAccessible(page);
   await button(page, /^Reopen Dish soap/).click();
-  await button(await openedDialog(page, 'Reopen this claim?'), 'Reopen').click();
+  await openedDialog(page, 'Reopen this claim?');
+  await page.keyboard.press('Enter');
   await expect(button(page, 'Approve $3.70')).toBeVisible();
   expect(await shopper.balances()).toEqual({ pendingCents: 370, availableCents: 0 });
 });
@@ -274,4 +275,47 @@ test('a long receipt is wide enough to read, beside the checks and at full size'
   await page.keyboard.press('f');
   await expect.poll(async () => Math.round((await box()).width)).toBe(720);
   await expectAccessible(page);
+});
+
+test('a reviewer holds only what they are to decide, and a second tab lets go of none of it', async ({
+  page,
+  server,
+  context,
+}) => {
+  const shopper = await server.signIn();
+  const claims = [];
+  for (const productName of ['Butter', 'Cream', 'Kefir']) {
+    claims.push(await shopper.claim({ receipt: { totalCents: 1000 + claims.length }, items: [{ productName }] }));
+  }
+  const colleague = await secondReviewer(server);
+  const held = async () => (await colleague.ok('GET', '/review/queue')).items.map(({ hold }) => hold !== null);
+  await openOldest(page, server);
+  await expect.poll(held).toEqual([true, true, false]);
+  await button(page, /^Kefir/).click();
+  await untilOpen(page, claims[2]);
+  expect.soft(await held()).toEqual([true, true, false]);
+
+  const tab = await context.newPage();
+  await tab.goto(`/app/review/${claims[2].id}`);
+  await expect.poll(held).toEqual([true, true, true]);
+  await button(tab, 'Back').click();
+  await expect.poll(held).toEqual([true, true, false]);
+});
+
+test('the keys can be turned off, and stay off', async ({ page, server }) => {
+  const claim = await (await server.signIn()).claim();
+  const keys = page.getByRole('checkbox', { name: 'Shortcut keys' });
+  await openOldest(page, server);
+  await keys.click();
+  await expect(page.getByRole('note', { name: 'Keys' })).toBeHidden();
+  await page.reload();
+  await button(page, /^Approve/).click({ trial: true });
+  await expect(keys).not.toBeChecked();
+  await page.keyboard.press('r');
+  await expectAccessible(page);
+
+  await keys.click();
+  await untilOpen(page, claim);
+  await page.keyboard.press('e');
+  await expect(page.getByRole('dialog')).toHaveAccessibleName('Approve this claim?');
 });

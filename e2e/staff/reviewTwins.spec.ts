@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { drawReceipt } from '../../server/commands/drawn/receiptPicture';
 import { pdfFile } from '../../server/features/photos/testing/pdfFile';
 import { anotherPhoto } from '../../server/features/reading/testing/anotherPhoto';
@@ -10,9 +10,12 @@ import type { Claim } from '../../src/utils/domain/schemas/submissions';
 import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { openOldest } from '../support/steps/accountSteps';
+import { secondReviewer } from '../support/steps/deskSteps';
 import { button, field, openedDialog, shown } from '../support/steps/screenParts';
 
 const QUESTION = 'Are these two different receipts?';
+
+const difference = (page: Page): Locator => page.getByRole('checkbox', { name: 'I found a difference' });
 
 /** A new shopper's claim. With no `photo` nothing can be read, so claims with the same fields are likely twins. */
 async function claimOf(server: TestServer, productName: string, photo?: Buffer): Promise<Claim & { shopper: Account }> {
@@ -46,8 +49,22 @@ async function expectSideBySide(page: Page): Promise<void> {
   await expectAccessible(page);
 }
 
+/** How far the photo in that side has been scrolled past the side's top. */
+async function scrolledBy(page: Page, name: string): Promise<number> {
+  const side = page.getByRole('group', { name });
+  return (await side.boundingBox()).y - (await side.getByRole('img', { name: /receipt$/i }).boundingBox()).y;
+}
+
+async function expectSalesInView(page: Page): Promise<void> {
+  for (const name of ['This claim', 'Other claim']) {
+    const side = page.getByRole('group', { name });
+    await expect(side.getByTestId('spotlight')).toBeInViewport({ ratio: 0.5 });
+    await expect(side).toContainText('9:10 AM');
+  }
+}
+
 /** Both are claimed before either is read, as when they were made offline. */
-async function expectPaidOnce(page: Page, server: TestServer, photos: Buffer[]): Promise<void> {
+async function expectPaidOnce(page: Page, server: TestServer, photos: Buffer[], isDrawn = true): Promise<void> {
   const shoppers = [await server.signIn(), await server.signIn()];
   const requests = await Promise.all(
     shoppers.map(async (shopper, at) =>
@@ -63,10 +80,21 @@ async function expectPaidOnce(page: Page, server: TestServer, photos: Buffer[]):
   await expect(shown(page, /^It came first, from/)).toContainText(shoppers[0].user.email);
   await expectSideBySide(page);
   await button(page, /^Approve/).click();
-  await expect(button(page, 'They differ: approve')).toBeEnabled();
-  await expectSideBySide(page);
+  // What is entered differs from any real receipt.
+  if (!isDrawn) await button(await openedDialog(page, 'Approve this claim?'), /^Approve/).click();
+  await expect(shown(page, QUESTION)).toBeVisible();
+  await expect.poll(() => scrolledBy(page, 'Other claim')).toBeGreaterThan(0);
+  if (isDrawn) await expectSalesInView(page);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.keyboard.press('ArrowRight');
+  await expect(async () => {
+    await page.keyboard.press('ArrowUp');
+    expect(await scrolledBy(page, 'Other claim')).toBeLessThan(0);
+  }).toPass({ intervals: [50] });
+  await expectAccessible(page);
   await page.setViewportSize({ width: 390, height: 844 });
-  await expectSideBySide(page);
+  if (isDrawn) await expectSalesInView(page);
+  await expectAccessible(page);
 
   await button(page, 'Same receipt').click();
   const dialog = await openedDialog(page, 'Reject this claim?');
@@ -89,6 +117,7 @@ test('so are two real scans of one receipt', async ({ page, server }) => {
     page,
     server,
     await Promise.all(scans.map((scan) => readFile(path.join(SAMPLES_DIR, 'receipts', scan)))),
+    false,
   );
 });
 
@@ -115,16 +144,20 @@ test('each approved twin has to be seen and called different, and the edited rew
   await expect(field(dialog, 'Note to the shopper')).toHaveValue('Half of it was returned.');
   await button(dialog, 'Approve $0.50').click();
   await expect(button(page, 'Try again to load Other receipt')).toBeVisible();
-  await expect(button(page, 'They differ: next')).toBeDisabled();
+  await expect(difference(page)).toBeDisabled();
   await expectAccessible(page);
   await page.unrouteAll();
   await button(page, 'Try again to load Other receipt').click();
+  await difference(page).click();
   await button(page, 'They differ: next').dblclick();
 
-  await expect(button(page, 'They differ: approve')).toBeEnabled();
+  await expect(button(page, 'They differ: approve')).toBeDisabled();
+  await expect(difference(page)).toBeEnabled();
   expect(await shopper.balances()).toEqual({ pendingCents: 80, availableCents: 0 });
   await page.route('**/approve', (route) => route.abort(), { times: 1 });
   await page.keyboard.press('d');
+  await expect(difference(page)).toBeChecked();
+  await page.keyboard.press('Enter');
   await expect(shown(page, 'We could not reach the server')).toBeVisible();
   await button(page, 'They differ: approve').click();
   await expect(shown(page, 'All caught up')).toBeVisible();
@@ -135,8 +168,10 @@ test('a twin that another reviewer approves meanwhile is shown before this one c
   const { shopper } = await claimOf(server, 'Butter');
   const twin = await claimOf(server, 'Cream');
   await openOldest(page, server);
-  await approve(server, twin);
   await button(page, /^Approve/).click();
+  const dialog = await openedDialog(page, 'Approve this claim?');
+  await approve(server, twin);
+  await button(dialog, /^Approve/).click();
   await expect(shown(page, QUESTION)).toBeVisible();
   await expect(page.getByRole('group', { name: 'Other claim' })).toContainText('Approved · Cream');
 
@@ -154,6 +189,7 @@ test('a warning opens the other submission, and a decision there shows on the wa
   await button(page, 'Open the other').click();
   await expect(shown(page, /^Cream$/)).toBeVisible();
   await button(page, /^Approve/).click();
+  await button(await openedDialog(page, 'Approve this claim?'), /^Approve/).click();
 
   await expect(shown(page, /^Butter$/)).toBeVisible();
   await expect(shown(page, /has a claim, approved,/)).toBeVisible();
@@ -171,10 +207,10 @@ test('a twin whose account is erased is compared by its facts', async ({ page, s
   await openOldest(page, server);
   await button(page, /^Approve/).click();
   await button(page, 'Same receipt').click({ trial: true });
-  await expect(button(page, 'They differ: approve')).toBeDisabled();
+  await expect(difference(page)).toBeDisabled();
   await page.unrouteAll();
   await button(page, 'Try again').click();
-  await expect(button(page, 'They differ: approve')).toBeEnabled();
+  await expect(difference(page)).toBeEnabled();
   await expect(page.getByRole('group', { name: 'Other claim' })).toContainText(/photos were erased.*Corner Market/);
   await expectAccessible(page);
 });
@@ -196,14 +232,60 @@ test('every section of both receipts can be compared, and a PDF is a picture lik
   await expect(photo('Other receipt, part 2')).toBeVisible();
 
   await button(page, /^Approve/).click();
-  await expect(button(page, 'They differ: approve')).toBeEnabled();
-  await page.setViewportSize({ width: 390, height: 844 });
-  await expect(photo('Receipt, part 1')).toBeVisible();
-  await button(page, 'Next part of Receipt').click();
-  await button(page, 'Previous part of Other receipt').click();
+  await expect(shown(page, QUESTION)).toBeVisible();
+  await expect(photo('Other receipt, part 1')).toBeVisible();
+  for (let step = 0; step < 3; step++) await page.keyboard.press('ArrowRight');
   await expect(photo('Receipt, part 2')).toBeVisible();
+  await page.keyboard.press('f');
+  await expect(page.getByRole('dialog', { name: 'Other receipt, part 2' })).toBeVisible();
+  await button(page, 'Close').click();
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  await button(page, 'Next part of Other receipt').click();
   await expectAccessible(page);
   await button(page, 'Enlarge Other receipt, part 3').click();
   await button(page, 'Previous photo').click();
   await expect(page.getByRole('dialog', { name: 'Other receipt, part 2' })).toBeVisible();
+});
+
+test('on a phone, no number of taps where Approve was pays a twin', async ({ page, server }) => {
+  await approve(server, await claimOf(server, 'Butter'));
+  const { shopper } = await claimOf(server, 'Cream');
+  await openOldest(page, server);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await button(page, /^Approve/).click({ trial: true });
+  const { x, y, width, height } = await button(page, /^Approve/).boundingBox();
+  for (let tap = 0; tap < 4; tap++) await page.mouse.click(x + width / 2, y + height / 2, { delay: 600 });
+  expect(await shopper.balances()).toEqual({ pendingCents: 80, availableCents: 0 });
+
+  await difference(page).click();
+  await button(page, 'They differ: approve').click();
+  await expect(shown(page, 'All caught up')).toBeVisible();
+});
+
+test('when a colleague has rejected the first half of a pair, the desk asks, and the first shopper is paid', async ({
+  page,
+  server,
+}) => {
+  const [first, copy] = [await claimOf(server, 'Butter'), await claimOf(server, 'Cream')];
+  const colleague = await secondReviewer(server);
+  await colleague.ok('POST', '/review/next');
+  await openOldest(page, server);
+  await colleague.ok('POST', `/review/${first.id}/reject`, { reason: 'duplicate', note: 'Sent twice.' });
+  await button(page, 'Reject').click();
+  const dialog = await openedDialog(page, 'Reject this claim?');
+  await dialog.getByRole('radio', { name: /Duplicate$/ }).click();
+  await button(dialog, 'Reject').click();
+  await expect(dialog).toBeHidden();
+  await expect(page.getByRole('alert')).toContainText(
+    /came first.*Second Reviewer.*nobody is paid.*Reject this one too/,
+  );
+  await expectAccessible(page);
+
+  await button(page, 'Reopen the first, reject this').click();
+  await expect(shown(page, /^Butter$/)).toBeVisible();
+  await button(page, /^Approve/).click();
+  await expect(shown(page, 'All caught up')).toBeVisible();
+  expect(await first.shopper.balances()).toEqual({ pendingCents: 0, availableCents: 80 });
+  expect(await copy.shopper.balances()).toEqual({ pendingCents: 0, availableCents: 0 });
 });

@@ -10,10 +10,15 @@ import { type LabelledPhoto, Photo } from './Photo';
 
 export type ScrollingPhotoHandle = { scrollBy: (screens: number) => void };
 
-type ScrollingPhotoProps = LabelledPhoto & { onEnlarge: () => void; ref?: Ref<ScrollingPhotoHandle> };
+type ScrollingPhotoProps = LabelledPhoto & {
+  /** Where it starts with no region, in place of the top. */
+  startsAtFoot?: boolean;
+  onEnlarge: () => void;
+  ref?: Ref<ScrollingPhotoHandle>;
+};
 
 /** Fills its parent. A photo too long to read whole fills the width instead, and scrolls to its region. */
-export function ScrollingPhoto({ onEnlarge, ref, ...photo }: ScrollingPhotoProps): ReactElement {
+export function ScrollingPhoto({ startsAtFoot, onEnlarge, ref, ...photo }: ScrollingPhotoProps): ReactElement {
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const offset = useRef(0);
@@ -27,10 +32,10 @@ export function ScrollingPhoto({ onEnlarge, ref, ...photo }: ScrollingPhotoProps
   }));
   const { region } = photo;
   useEffect(() => {
-    if (!region) return;
-    const y = (region.y + region.height / 2) * height - stage.height / 2;
+    if (!region && !startsAtFoot) return;
+    const y = (region ? region.y + region.height / 2 : 1) * height - stage.height / 2;
     scroller.current?.scrollTo({ y: Math.max(0, y), animated: false });
-  }, [region, height, stage.height]);
+  }, [region, startsAtFoot, height, stage.height]);
 
   return (
     <View onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)} style={styles.stage}>

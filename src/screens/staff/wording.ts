@@ -1,4 +1,4 @@
-import type { Mark, Person } from '../../utils/domain/schemas/staff';
+import type { LinkedAccount, Mark, Person } from '../../utils/domain/schemas/staff';
 import { inWords } from '../../utils/domain/wording/codes';
 import { countOf } from '../../utils/domain/wording/wording';
 
@@ -23,6 +23,11 @@ export function nameOf({ name, email }: Person): string {
 /** The address tells apart two shoppers of one name. */
 export function nameAndAddress(person: Person): string {
   return person.name && person.email ? `${person.name} (${person.email})` : nameOf(person);
+}
+
+export function linkOf({ by, suspendedAt }: LinkedAccount): string {
+  const shared = by.map((what) => (what === 'bank' ? 'bank account' : what)).join(' and ');
+  return `Same ${shared}${suspendedAt ? ' · Suspended' : ''}`;
 }
 
 /** "under a minute", "5 minutes", "3 hours", "2 days". */

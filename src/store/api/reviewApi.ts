@@ -1,17 +1,22 @@
+import { TAB_ID } from '../../utils/device/tabId';
 import type { Page } from '../../utils/domain/schemas/fields';
 import type { Approval, Rejection, Reopening, Review, Revised } from '../../utils/domain/schemas/review';
-import type {
-  DecisionRow,
-  Next,
-  NextRequest,
-  Queue,
-  QueueFilter,
-  Shopper,
-  Suspension,
+import {
+  DESK_HEADER,
+  type DecisionRow,
+  type Next,
+  type NextRequest,
+  type Queue,
+  type QueueFilter,
+  type Shopper,
+  type Suspension,
 } from '../../utils/domain/schemas/staff';
 import { api, byCursor, type Cursor, changedBySettling } from './api';
 
 type About<Body = unknown> = { id: string } & Body;
+
+/** For each request that takes a hold or lets one go. */
+const headers = { [DESK_HEADER]: TAB_ID };
 
 /** Only the screens for staff import this, so a browser downloads it with them. */
 export const reviewApi = api.injectEndpoints({
@@ -26,15 +31,17 @@ export const reviewApi = api.injectEndpoints({
       query: ({ pageParam }) => ({ url: '/review/decisions', params: { cursor: pageParam } }),
       providesTags: ['Lists'],
     }),
-    getReview: build.query<Review, string>({
-      query: (id) => ({ url: `/review/${id}` }),
+    getReview: build.query<Review, About<{ holds: boolean }>>({
+      query: ({ id, holds }) => ({ url: `/review/${id}`, params: holds ? {} : { hold: false }, headers }),
       providesTags: ['Record'],
       // A copy kept from before its decision would show as pending.
       keepUnusedDataFor: 0,
     }),
-    takeNext: build.mutation<Next, NextRequest>({ query: (data) => ({ method: 'POST', url: '/review/next', data }) }),
+    takeNext: build.mutation<Next, NextRequest>({
+      query: (data) => ({ method: 'POST', url: '/review/next', data, headers }),
+    }),
     releaseHolds: build.mutation<null, void>({
-      query: () => ({ method: 'DELETE', url: '/review/holds' }),
+      query: () => ({ method: 'DELETE', url: '/review/holds', headers }),
       invalidatesTags: ['Lists'],
     }),
     approve: build.mutation<Revised, About<Approval>>({
@@ -46,7 +53,7 @@ export const reviewApi = api.injectEndpoints({
       invalidatesTags: changedBySettling,
     }),
     reopen: build.mutation<Revised, About<Reopening>>({
-      query: ({ id, ...data }) => ({ method: 'POST', url: `/review/${id}/reopen`, data }),
+      query: ({ id, ...data }) => ({ method: 'POST', url: `/review/${id}/reopen`, data, headers }),
       invalidatesTags: ['Lists', 'Record'],
     }),
     getShopper: build.query<Shopper, string>({

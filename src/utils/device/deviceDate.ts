@@ -27,9 +27,14 @@ export function formatDay(isoTimestamp: string): string {
   return formatDate(deviceDateAt(new Date(isoTimestamp)));
 }
 
+/** "4:05 PM". */
+export function formatTime(minuteOfDay: number): string {
+  const hour = Math.floor(minuteOfDay / 60);
+  return `${hour % 12 || 12}:${twoDigits(minuteOfDay % 60)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
 /** "Mar 13, 2027, 4:05 PM". */
 export function formatMoment(isoTimestamp: string): string {
   const instant = new Date(isoTimestamp);
-  const hour = instant.getHours();
-  return `${formatDay(isoTimestamp)}, ${hour % 12 || 12}:${twoDigits(instant.getMinutes())} ${hour < 12 ? 'AM' : 'PM'}`;
+  return `${formatDay(isoTimestamp)}, ${formatTime(instant.getHours() * 60 + instant.getMinutes())}`;
 }

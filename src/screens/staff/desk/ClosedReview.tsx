@@ -6,13 +6,13 @@ import { formatMoment } from '../../../utils/device/deviceDate';
 import { formatCents } from '../../../utils/domain/money/money';
 import type { Review } from '../../../utils/domain/schemas/review';
 import { rejectReasonName } from '../../../utils/format/rejectReasons';
-import { type Reopenable, ReopenDialog } from '../ReopenDialog';
-import { useQuestion } from '../useQuestion';
+import { type Reopenable, ReopenDialog } from '../questions/ReopenDialog';
+import { useQuestion } from '../questions/useQuestion';
 import { nameOf } from '../wording';
 import { DeskFrame } from './DeskFrame';
 import { DeskLayout } from './DeskLayout';
 import { useDeskPhotos } from './photos/useDeskPhotos';
-import { PHOTO_HINTS, ShiftButtons, shiftHints } from './shift/shiftActions';
+import { LOOKING_HINTS, ShiftButtons, shiftHints } from './shift/shiftActions';
 import type { Shift } from './shift/useShift';
 
 function Outcome({ review: { submission, decidedBy } }: { review: Review }): ReactElement {
@@ -43,7 +43,7 @@ export function ClosedReview({ review, shift }: { review: Review; shift: Shift }
   return (
     <DeskFrame
       notice={<Outcome review={review} />}
-      hints={[...shiftHints(shift), ...PHOTO_HINTS]}
+      hints={[...shiftHints(shift), ...LOOKING_HINTS]}
       lesserButtons={<ShiftButtons shift={shift} isBusy={isBusy} />}
       buttons={
         canReopen && (

@@ -6,6 +6,7 @@ import { useDoubleTapGuard } from '../../../components/layout/useDoubleTapGuard'
 import { spacing } from '../../../components/theme/theme';
 import { themedStyles } from '../../../components/theme/useTheme';
 import { type KeyHint, KeyHints } from '../keys/KeyHints';
+import { KeysSwitch } from '../keys/KeysSwitch';
 import { useIsWide } from '../useIsWide';
 
 type DeskFrameProps = {
@@ -29,6 +30,7 @@ export function DeskFrame({ children, notice, hints, lesserButtons, buttons }: D
       <View style={styles.bar}>
         {notice}
         <View style={[isWide && styles.line, guard]}>
+          {isWide ? <KeysSwitch /> : null}
           <View style={isWide && styles.content}>
             <KeyHints hints={hints} />
           </View>

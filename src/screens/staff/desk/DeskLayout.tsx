@@ -9,10 +9,10 @@ import { ShopperDetails } from '../shopper/ShopperDetails';
 import { useIsWide } from '../useIsWide';
 import { CheckedFacts } from './facts/CheckedFacts';
 import { Warnings } from './facts/Warnings';
-import { Comparison, twinsAmong } from './photos/Comparison';
 import { PhotoStage } from './photos/PhotoStage';
 import type { DeskPhotos, PhotoPlace } from './photos/useDeskPhotos';
 import { ReviewHeading } from './ReviewHeading';
+import { Comparison, twinsAmong } from './twins/Comparison';
 
 const THREE_COLUMNS_WIDTH = 1180;
 /** About one item. */
@@ -20,7 +20,7 @@ const SCROLL_STEP = 280;
 
 /** The submission's photos, beside the receipt of a twin where it has any. */
 function Photos({ review, photos }: { review: Review; photos: DeskPhotos }): ReactElement {
-  const { submission, warnings, shopper } = review;
+  const { submission, warnings, shopper, sale } = review;
   const [turns, setTurns] = useState(0);
   const twins = twinsAmong(warnings);
   const twin = twins[turns % twins.length];
@@ -30,7 +30,7 @@ function Photos({ review, photos }: { review: Review; photos: DeskPhotos }): Rea
     <Button label="Next" accessibilityLabel="Next similar claim" variant="plain" onPress={() => setTurns(turns + 1)} />
   );
   return (
-    <Comparison claim={submission} shopper={shopper} twin={twin} action={twins.length > 1 && next}>
+    <Comparison claim={submission} shopper={shopper} sale={sale} twin={twin} action={twins.length > 1 && next}>
       {stage}
     </Comparison>
   );

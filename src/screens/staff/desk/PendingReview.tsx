@@ -1,28 +1,27 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Banner } from '../../../components/feedback/Banner';
 import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { formatCents } from '../../../utils/domain/money/money';
 import type { Review } from '../../../utils/domain/schemas/review';
-import type { RejectReason } from '../../../utils/domain/schemas/submissions';
 import { hasCode, messageOf } from '../../shared/failures';
 import { useKeys } from '../keys/useKeys';
 import type { TagProps } from '../Tag';
-import { useQuestion } from '../useQuestion';
 import { DeskFrame } from './DeskFrame';
 import { DeskLayout } from './DeskLayout';
-import { ApprovalDialog, type ApprovalField } from './decision/ApprovalDialog';
+import { ApprovalDialog } from './decision/ApprovalDialog';
 import { RejectDialog } from './decision/RejectDialog';
-import { TwinQuestion } from './decision/TwinQuestion';
-import { type Terms, useDecision } from './decision/useDecision';
+import { useDeciding } from './decision/useDeciding';
 import { useHasBeenSeen } from './decision/useHasBeenSeen';
 import { doubtsAbout } from './decision/verdict';
 import { ITEMS_WITH_KEYS } from './facts/CheckedFacts';
 import { useDeskPhotos, usePreloadedPhotos } from './photos/useDeskPhotos';
-import { PHOTO_HINTS, ShiftButtons, shiftHints } from './shift/shiftActions';
+import { LOOKING_HINTS, ShiftButtons, shiftHints } from './shift/shiftActions';
 import type { ReviewQuery } from './shift/useOpenReview';
 import type { Shift } from './shift/useShift';
 import { WaitNotice } from './shift/WaitNotice';
+import { LastTwinNotice } from './twins/LastTwinNotice';
+import { TwinQuestion } from './twins/TwinQuestion';
 
 const PHOTO_MISSING: TagProps = { label: 'A photo failed to load', tone: 'red', icon: 'image' };
 
@@ -33,17 +32,9 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
   const photos = useDeskPhotos(submission);
   const loading = usePreloadedPhotos(submission);
   const isSeen = useHasBeenSeen(!query.isFetching && !query.error && (loading === 'loaded' || loading === 'failed'));
-  const approval = useQuestion<{ focus?: ApprovalField; isUnread: boolean }>();
-  const rejection = useQuestion<{ reason?: RejectReason }>();
-  const [failure, setFailure] = useState<unknown>();
-  const decision = useDecision(review, {
-    onUnanswered: shift.onUnanswered,
-    onSettled(decided) {
-      rejection.props.onClose();
-      shift.onSettled(decided);
-    },
-  });
-  const { declined, isAdjusted, isUnread } = decision;
+  const deciding = useDeciding(review, shift);
+  const { decision, approval, rejection, failure, setFailure, lastTwin, approve, editReward, askToReject } = deciding;
+  const { declined, isUnread } = decision;
   const { rewardCents } = decision.terms;
   const items = submission.kind === 'claim' ? submission.items : [];
   const doubts = [...doubtsAbout(review), ...(loading === 'failed' ? [PHOTO_MISSING] : [])];
@@ -51,29 +42,9 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
   const isAllDeclined = declined.length > 0 && declined.length === items.length;
   const [twin, ...laterTwins] = decision.twinsToCompare;
 
-  const askToReject = (reason?: RejectReason): void => rejection.ask({ reason });
-  const askToApprove = (focus?: ApprovalField): void => approval.ask({ focus, isUnread });
-  const editReward = (): void => askToApprove('rewardCents');
-  async function approve(): Promise<void> {
-    if (isAdjusted) return askToApprove('note');
-    if (isUnread) return askToApprove();
-    setFailure(undefined);
-    setFailure(await decision.approve({ rewardCents }));
-  }
-  async function approveFromDialog(terms: Terms): Promise<unknown> {
-    const error = await decision.approve(terms);
-    // It closes, so that the second press of a double one cannot go on without the reading.
-    const isRefusedUnread = hasCode(error, 'receipt_unread');
-    setFailure(isRefusedUnread ? error : undefined);
-    if (!error || isRefusedUnread || hasCode(error, 'possible_duplicate')) approval.props.onClose();
-    return isRefusedUnread ? undefined : error;
-  }
   // In a run of clean submissions the hand moves before the eye, so one that is not clean takes a second key.
-  function approveByKey(): void {
-    const needsSecondLook = doubts.length > 0 && !review.warnings.some(({ blocksApproval }) => blocksApproval);
-    if (needsSecondLook && !isAdjusted) askToApprove();
-    else approve();
-  }
+  const approveByKey = (): void =>
+    approve(doubts.length > 0 && !review.warnings.some(({ blocksApproval }) => blocksApproval));
 
   const onDecline = items.length > 1 ? (index: number) => isBusy || decision.toggleDeclined(index) : undefined;
   const declineKeys = items
@@ -91,7 +62,8 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
   );
 
   const problem = isAllDeclined ? 'Every item is declined, so reject the claim.' : messageOf(failure);
-  const banner = problem ? <Banner tone="red" message={problem} /> : null;
+  const question = lastTwin && !isBusy ? <LastTwinNotice {...lastTwin} onReject={deciding.rejectLastTwin} /> : null;
+  const banner = problem ? <Banner tone="red" message={problem} /> : question;
   return (
     <>
       {twin && submission.kind === 'claim' ? (
@@ -99,6 +71,7 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
           key={twin.submissionId}
           claim={submission}
           shopper={review.shopper}
+          sale={review.sale}
           twin={twin}
           notice={hasCode(failure, 'possible_duplicate') ? null : banner}
           moreCount={laterTwins.length}
@@ -118,7 +91,7 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
             ['R', 'Reject'],
             ['E', 'Edit reward', canApprove && !isBusy],
             ...shiftHints(shift),
-            ...PHOTO_HINTS,
+            ...LOOKING_HINTS,
           ]}
           lesserButtons={
             <>
@@ -154,7 +127,7 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
           declinedNames={items.filter((_, at) => declined.includes(at)).map(({ productName }) => productName)}
           doubts={doubts}
           {...approval.subject}
-          onApprove={approveFromDialog}
+          onApprove={deciding.approveFromDialog}
         />
       ) : null}
       {rejection.subject ? (
@@ -164,7 +137,7 @@ export function PendingReview({ review, query, shift }: PendingReviewProps): Rea
           submission={submission}
           initialReason={rejection.subject.reason}
           initialPhotoKey={photos.chosenKey}
-          onReject={decision.reject}
+          onReject={deciding.rejectFromDialog}
         />
       ) : null}
     </>

@@ -42,7 +42,7 @@ function ShiftEnd({ shift, failure, waiting }: ShiftEndProps): ReactElement {
 }
 
 function OpenReview({ id, shift }: { id: string; shift: Shift }): ReactElement {
-  const { review, query } = useOpenReview(id);
+  const { review, query } = useOpenReview(id, !shift.isAside);
   if (!review) {
     const unloaded = <UnloadedRecord query={query} />;
     if (!shift.isFromQueue || !query.error) return unloaded;

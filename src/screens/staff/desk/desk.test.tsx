@@ -8,9 +8,13 @@ import { saveCredential } from '../../../store/session/sessionStorage';
 
 jest.useFakeTimers({ advanceTimers: true });
 
+const prefetch = jest.spyOn(Image, 'prefetch');
+beforeEach(() => prefetch.mockResolvedValue(true));
+
 const NOW = new Date().toISOString();
 const person = { id: 'pat', name: 'Pat', email: 'pat@example.com' };
 const counts = { pendingCount: 1, approvedCount: 0, rejectedCount: 0, linkedCount: 0 };
+const shopper = { ...person, ...counts, createdAt: NOW, canSuspend: true, submissions: [], linkedAccounts: [] };
 const item = { priceCents: 400, quantity: 1, bestByDate: '2027-01-07', daysBefore: 2, rewardCents: 80, upc: null };
 const claim = {
   kind: 'claim',
@@ -42,7 +46,7 @@ const REPLIES = {
     warnings: [],
     replaced: [],
     stillReading: false,
-    shopper: { ...person, ...counts, createdAt: NOW, submissions: [], linkedAccounts: [] },
+    shopper,
   },
   '/review/claim/approve': { ...claim, status: 'approved', revision: 1 },
 };
@@ -72,7 +76,6 @@ async function openClaim(replies = {}) {
 }
 
 it('lets a reviewer decline an item by touch, with its photos kept off the disk', async () => {
-  const prefetch = jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
   const sent = await openClaim();
   await press('Decline Soap', 'checkbox');
   expect(screen.queryByLabelText('Keys')).toBeNull();
@@ -102,4 +105,72 @@ it('says what is known of a twin that a restore has lost, and offers no retry', 
   const otherSide = await screen.findByLabelText('Other claim');
   expect(await within(otherSide).findByText(message)).toBeOnTheScreen();
   expect(within(otherSide).queryByText('Try again')).toBeNull();
+  expect(screen.queryByText(/^First:/)).toBeNull();
+});
+
+const reviewWith = (fields) => ({ '/review/claim': { status: 200, data: { ...REPLIES['/review/claim'], ...fields } } });
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+async function cancel() {
+  await press('Cancel');
+  await waitOutDoubleTap();
+}
+
+it('asks before one tap approves a claim that differs from its photo', async () => {
+  const check = { field: 'totalCents', itemIndex: null, entered: '$8.00', found: '$3.00', photoKey: 'paper' };
+  const sent = await openClaim(reviewWith({ checks: [{ ...check, result: 'differs', region: null }] }));
+  await press('Approve $1.60');
+  expect(sent).not.toHaveProperty(['/review/claim/approve']);
+  expect(screen.getByText('Approve this claim?')).toBeOnTheScreen();
+});
+
+it('takes a note with a raised reward', async () => {
+  const sent = await openClaim();
+  await press('Edit reward');
+  type('Reward', '2');
+  type('Note to the shopper', 'The loaf was $6.00.');
+  await press('Approve $2.00');
+  expect(JSON.parse(sent['/review/claim/approve'])).toMatchObject({ rewardCents: 200, note: 'The loaf was $6.00.' });
+});
+
+it.each([
+  ['Reject', 'Note to the shopper'],
+  ['Edit reward', 'Note to the shopper'],
+  ['Suspend', 'Note for staff'],
+])('keeps the note of %s through Cancel', async (action, label) => {
+  await openClaim();
+  await press(action);
+  if (action === 'Edit reward') type('Reward', '1');
+  type(label, 'Let me look again.');
+  await cancel();
+  await press(action);
+  expect(screen.getByDisplayValue('Let me look again.')).toBeOnTheScreen();
+});
+
+it('sends nothing of a cancelled edit with a plain approval', async () => {
+  const sent = await openClaim(reviewWith({ warnings: [{ code: 'no_barcode', message: 'An item has none.' }] }));
+  await press('Edit reward');
+  type('Reward', '1');
+  type('Note to the shopper', 'Half was returned.');
+  await cancel();
+  await press('Approve $1.60');
+  await waitOutDoubleTap();
+  await settle(() => void fireEvent.press(screen.getAllByRole('button', { name: 'Approve $1.60' }).at(-1)));
+  const { rewardCents, note } = JSON.parse(sent['/review/claim/approve']);
+  expect([rewardCents, note]).toEqual([160, undefined]);
+});
+
+it('offers to suspend those linked accounts that can be', async () => {
+  const linkedAccounts = [
+    { id: 'chosen', canSuspend: true },
+    { id: 'spared', canSuspend: true },
+    { id: 'staff', canSuspend: false },
+    { id: 'suspended', canSuspend: true, suspendedAt: NOW },
+  ].map((linked) => ({ ...linked, email: `pat+${linked.id}@example.com`, by: ['mailbox'] }));
+  const sent = await openClaim(reviewWith({ shopper: { ...shopper, linkedAccounts, linkedCount: 4 } }));
+  await press('Suspend');
+  expect(screen.getAllByRole('checkbox', { name: /Same mailbox/, checked: false })).toHaveLength(2);
+  await press(/^pat\+chosen/, 'checkbox');
+  await press('Suspend 2 accounts');
+  expect(JSON.parse(sent['/review/shoppers/pat/suspend'])).toEqual({ linkedIds: ['chosen'] });
 });

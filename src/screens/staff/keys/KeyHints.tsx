@@ -4,13 +4,15 @@ import { spacing } from '../../../components/theme/theme';
 import { themedStyles } from '../../../components/theme/useTheme';
 import { Text } from '../../../components/ui/Text';
 import { useIsWide } from '../useIsWide';
+import { useAreKeysOn } from './keysSetting';
 import { HAS_KEYS } from './useKeys';
 
 /** A key that does nothing just now keeps its place, dimmed. */
 export type KeyHint = [key: string, meaning: string, isLive?: boolean];
 
 export function useShowsKeys(): boolean {
-  return useIsWide() && HAS_KEYS;
+  const areOn = useAreKeysOn();
+  return useIsWide() && HAS_KEYS && areOn;
 }
 
 export function KeyCap({ name }: { name: string }): ReactElement | null {

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { DOUBLE_TAP_MS } from '../../../components/layout/useDoubleTapGuard';
+import { useAreKeysOn } from './keysSetting';
 import type { KeyBindings, KeyLayer } from './useKeys';
 
 export const HAS_KEYS = true;
@@ -53,8 +54,9 @@ function isMeantForThePage(event: KeyboardEvent, layer: KeyLayer): boolean {
 
 export function useKeys(bindings: KeyBindings | false, layer: KeyLayer = 'screen'): void {
   const isFocused = useIsFocused();
+  const areOn = useAreKeysOn();
   const onKey = useEffectEvent((event: KeyboardEvent) => {
-    if (!isFocused || !bindings) return;
+    if (!isFocused || !areOn || !bindings) return;
     const binding = bindings[/^[A-Z]$/.test(event.key) ? event.key.toLowerCase() : event.key];
     if (!binding || isMeantForThePage(event, layer)) return;
     // One press does one thing, though what it opens may listen for the same key.

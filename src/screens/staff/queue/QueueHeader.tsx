@@ -8,6 +8,7 @@ import { Text } from '../../../components/ui/Text';
 import type { Queue, QueueFilter } from '../../../utils/domain/schemas/staff';
 import { groupThousands } from '../../../utils/domain/wording/wording';
 import type { RootNavigation } from '../../routes';
+import { KeysSwitch } from '../keys/KeysSwitch';
 import { useIsWide } from '../useIsWide';
 import { ageOf } from '../wording';
 
@@ -42,6 +43,7 @@ export function QueueHeader({ queue, filter, onFilter }: QueueHeaderProps): Reac
       <View style={styles.links}>
         <Button label="Recent decisions" icon="clock" variant="link" onPress={() => navigation.navigate('Decisions')} />
         <Button label="Program" icon="bar-chart-2" variant="link" onPress={() => navigation.navigate('Program')} />
+        <KeysSwitch />
       </View>
       <View style={isWide && styles.filter}>
         <Choices<QueueFilter | undefined> label="Show" choices={choices} value={filter} onChange={onFilter} />
@@ -53,7 +55,7 @@ export function QueueHeader({ queue, filter, onFilter }: QueueHeaderProps): Reac
 const styles = StyleSheet.create({
   header: { columnGap: spacing.xl, rowGap: spacing.xs, paddingBottom: spacing.lg },
   line: { flexDirection: 'row', alignItems: 'center' },
-  figures: { flex: 1 },
-  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
+  figures: { flexGrow: 1 },
+  links: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
   filter: { width: 340 },
 });

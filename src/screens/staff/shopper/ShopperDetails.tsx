@@ -10,19 +10,14 @@ import { StatusBadge } from '../../../components/ui/StatusBadge';
 import { Text } from '../../../components/ui/Text';
 import { formatDay } from '../../../utils/device/deviceDate';
 import { formatCents } from '../../../utils/domain/money/money';
-import type { LinkedAccount, Shopper } from '../../../utils/domain/schemas/staff';
+import type { Shopper } from '../../../utils/domain/schemas/staff';
 import { groupThousands } from '../../../utils/domain/wording/wording';
 import { productsOf } from '../../../utils/format/submissions';
 import type { RootNavigation } from '../../routes';
-import { useQuestion } from '../useQuestion';
-import { ageOf, nameOf } from '../wording';
+import { useQuestion } from '../questions/useQuestion';
+import { ageOf, linkOf, nameOf } from '../wording';
 import { LinkRow } from './LinkRow';
 import { type SuspensionAction, SuspensionDialog } from './SuspensionDialog';
-
-function linkOf({ by, suspendedAt }: LinkedAccount): string {
-  const shared = by.map((what) => (what === 'bank' ? 'bank account' : what)).join(' and ');
-  return `Same ${shared}${suspendedAt ? ' · Suspended' : ''}`;
-}
 
 function Count({ count, label }: { count: number; label: string }): ReactElement {
   return (
@@ -39,7 +34,7 @@ function Count({ count, label }: { count: number; label: string }): ReactElement
 
 function Account({ shopper }: { shopper: Shopper }): ReactElement {
   const { suspendedAt, suspensionNote } = shopper;
-  const question = useQuestion<SuspensionAction>();
+  const question = useQuestion<SuspensionAction, string>();
   const action = suspendedAt ? 'Restore' : 'Suspend';
   const button = (
     <Button label={action} variant="plain" isDestructive={!suspendedAt} onPress={() => question.ask(action)} />

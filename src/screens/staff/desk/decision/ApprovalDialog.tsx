@@ -3,18 +3,17 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Banner } from '../../../../components/feedback/Banner';
-import { Dialog } from '../../../../components/feedback/Dialog';
 import { FormTextField } from '../../../../components/forms/FormTextField';
 import { centsToDecimal, formatCents, parseAmount } from '../../../../utils/domain/money/money';
 import { typedAmountField } from '../../../../utils/domain/schemas/fields';
 import type { Review } from '../../../../utils/domain/schemas/review';
 import { nounOf } from '../../../../utils/domain/wording/submissionWording';
 import { showFailure } from '../../../shared/failures';
-import { KeyHints } from '../../keys/KeyHints';
-import { HAS_KEYS, useKeys } from '../../keys/useKeys';
+import { HAS_KEYS } from '../../keys/useKeys';
+import { SUBMITS_ON_ENTER, useFirstFocus } from '../../questions/dialogFields';
+import { KeyedDialog } from '../../questions/KeyedDialog';
+import type { QuestionProps } from '../../questions/useQuestion';
 import { type TagProps, Tags } from '../../Tag';
-import type { QuestionProps } from '../../useQuestion';
-import { SUBMITS_ON_ENTER, useFirstFocus } from './dialogFields';
 import type { Terms } from './useDecision';
 
 const UNREAD_MESSAGE =
@@ -32,7 +31,10 @@ function termsSchema(submittedCents: number, hasDeclined: boolean) {
 
 export type ApprovalField = 'rewardCents' | 'note';
 
-type ApprovalDialogProps = QuestionProps & {
+/** A note, the reward that it explains, and the reward that the dialog had offered. */
+export type TypedTerms = { note: string; rewardCents: string; offeredCents: number };
+
+type ApprovalDialogProps = QuestionProps<TypedTerms> & {
   review: Review;
   initialTerms: Terms;
   declinedNames: string[];
@@ -46,29 +48,36 @@ type ApprovalDialogProps = QuestionProps & {
 
 /** For an approval that takes a second look, another reward, or a note. */
 export function ApprovalDialog(props: ApprovalDialogProps): ReactElement {
-  const { review, initialTerms, declinedNames, doubts, isUnread, focus, onApprove, isVisible, onClose } = props;
+  const { review, initialTerms, declinedNames, doubts, isUnread, focus, onApprove, typed, isVisible, onClose } = props;
   const { submission, maxRewardCents } = review;
   const hasDeclined = declinedNames.length > 0;
+  const offeredCents = initialTerms.rewardCents;
+  // Approve has named its amount, so only Edit reward returns to one that was typed and cancelled.
+  const typedReward = focus === 'rewardCents' && typed?.offeredCents === offeredCents && typed.rewardCents;
   const form = useForm({
     resolver: zodResolver(termsSchema(submission.rewardCents, hasDeclined)),
-    defaultValues: { rewardCents: centsToDecimal(initialTerms.rewardCents), note: initialTerms.note ?? '' },
+    defaultValues: {
+      rewardCents: typedReward || centsToDecimal(offeredCents),
+      note: typed?.note ?? initialTerms.note ?? '',
+    },
   });
   const { errors, isSubmitting } = form.formState;
   const reward = parseAmount(form.watch('rewardCents'));
   const needsNote = hasDeclined || (reward.ok && reward.value < submission.rewardCents);
+  const takesNote = needsNote || (reward.ok && reward.value > submission.rewardCents);
   // The server's figure is for all the items.
   const most = hasDeclined ? '' : ` The most is ${formatCents(maxRewardCents)}.`;
   useFirstFocus(form, focus);
 
   const submit = form.handleSubmit(async (terms) => {
-    const error = await onApprove({ rewardCents: terms.rewardCents, note: needsNote ? terms.note : undefined });
+    const error = await onApprove({ rewardCents: terms.rewardCents, note: (takesNote && terms.note) || undefined });
     if (error) showFailure(form, error);
   });
   const approve = (): unknown => isVisible && !isSubmitting && submit();
-  useKeys(isVisible && { Enter: { press: approve } }, 'dialog');
+  const cancel = (): void => onClose(form.getValues('note').trim() ? { ...form.getValues(), offeredCents } : undefined);
 
   return (
-    <Dialog
+    <KeyedDialog
       isVisible={isVisible}
       title={isUnread ? 'Approve without a reading?' : `Approve this ${nounOf(submission)}?`}
       message={hasDeclined ? `Declined: ${declinedNames.join(', ')}.` : undefined}
@@ -76,7 +85,7 @@ export function ApprovalDialog(props: ApprovalDialogProps): ReactElement {
       isBusy={isSubmitting}
       error={errors.root?.message}
       onConfirm={approve}
-      onCancel={onClose}
+      onCancel={cancel}
     >
       {isUnread ? <Banner tone="amber" message={UNREAD_MESSAGE} /> : null}
       {doubts.length > 0 ? <Tags tags={doubts} /> : null}
@@ -91,22 +100,16 @@ export function ApprovalDialog(props: ApprovalDialogProps): ReactElement {
         selectTextOnFocus={!HAS_KEYS}
         onSubmitEditing={approve}
       />
-      {needsNote ? (
+      {takesNote ? (
         <FormTextField
           control={form.control}
           name="note"
           label="Note to the shopper"
-          hint="Say why the reward is lower."
+          hint={needsNote ? 'Say why the reward is lower.' : 'Optional. Say why the reward is higher.'}
           {...SUBMITS_ON_ENTER}
           onSubmitEditing={approve}
         />
       ) : null}
-      <KeyHints
-        hints={[
-          ['Enter', 'Approve'],
-          ['Esc', 'Cancel'],
-        ]}
-      />
-    </Dialog>
+    </KeyedDialog>
   );
 }

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { Dialog } from '../../../../components/feedback/Dialog';
 import { Choices } from '../../../../components/forms/Choices';
 import { Field } from '../../../../components/forms/Field';
 import { FormTextField } from '../../../../components/forms/FormTextField';
@@ -10,11 +9,11 @@ import { type RejectReason, rejectReasonField, type Submission } from '../../../
 import { nounOf } from '../../../../utils/domain/wording/submissionWording';
 import { REJECT_REASONS } from '../../../../utils/format/rejectReasons';
 import { photosOf } from '../../../../utils/format/submissions';
-import { showFailure } from '../../../shared/failures';
-import { KeyHints, useShowsKeys } from '../../keys/KeyHints';
-import { useKeys } from '../../keys/useKeys';
-import type { QuestionProps } from '../../useQuestion';
-import { SUBMITS_ON_ENTER } from './dialogFields';
+import { hasCode, showFailure } from '../../../shared/failures';
+import { useShowsKeys } from '../../keys/KeyHints';
+import { SUBMITS_ON_ENTER } from '../../questions/dialogFields';
+import { KeyedDialog } from '../../questions/KeyedDialog';
+import type { QuestionProps } from '../../questions/useQuestion';
 
 const REASONS = rejectReasonField.options;
 
@@ -25,7 +24,13 @@ function photoChoices(submission: Submission): { value: string | null; label: st
   return distinct.length > 1 ? [...distinct, { value: null, label: 'Several' }] : distinct;
 }
 
-type RejectDialogProps = QuestionProps & {
+function isOwnWording(note: string): boolean {
+  return !['', ...Object.values(REJECT_REASONS).map((known) => known.note)].includes(note.trim());
+}
+
+export type TypedRejection = { reason?: RejectReason; note: string };
+
+type RejectDialogProps = QuestionProps<TypedRejection> & {
   submission: Submission;
   initialReason?: RejectReason;
   /** The photo that the reviewer had turned to. */
@@ -35,14 +40,14 @@ type RejectDialogProps = QuestionProps & {
 };
 
 export function RejectDialog(props: RejectDialogProps): ReactElement {
-  const { submission, initialReason, initialPhotoKey, onReject, isVisible, onClose } = props;
+  const { submission, initialReason, initialPhotoKey, onReject, typed, isVisible, onClose } = props;
   const showsKeys = useShowsKeys();
   const photos = photoChoices(submission);
   const form = useForm({
     resolver: zodResolver(rejectionSchema),
     defaultValues: {
-      reason: initialReason,
-      note: initialReason ? REJECT_REASONS[initialReason].note : '',
+      reason: initialReason ?? typed?.reason,
+      note: typed?.note ?? (initialReason ? REJECT_REASONS[initialReason].note : ''),
       photoKey: initialPhotoKey ?? photos.at(-1)?.value,
     },
   });
@@ -52,9 +57,8 @@ export function RejectDialog(props: RejectDialogProps): ReactElement {
   const isAboutPhoto = reason.value === 'unreadable_photo';
 
   function choose(chosen: RejectReason): void {
-    const note = form.getValues('note').trim();
-    const isOwnWording = note !== '' && !Object.values(REJECT_REASONS).some((known) => known.note === note);
-    if (!isOwnWording) form.setValue('note', REJECT_REASONS[chosen].note, { shouldValidate: isSubmitted });
+    if (!isOwnWording(form.getValues('note')))
+      form.setValue('note', REJECT_REASONS[chosen].note, { shouldValidate: isSubmitted });
     reason.onChange(chosen);
     if (chosen === 'other') form.setFocus('note');
   }
@@ -62,28 +66,29 @@ export function RejectDialog(props: RejectDialogProps): ReactElement {
     const at = photos.findIndex(({ value }) => value === photo.value);
     photo.onChange(photos.at((at + by) % photos.length)?.value);
   }
+  function close(): void {
+    const note = form.getValues('note');
+    onClose(isOwnWording(note) ? { reason: reason.value, note } : undefined);
+  }
   const submit = form.handleSubmit(async (rejection) => {
     const error = await onReject({ ...rejection, photoKey: isAboutPhoto ? rejection.photoKey : null });
-    if (error) showFailure(form, error);
+    // The desk asks about that one, where Approve is at hand too.
+    if (hasCode(error, 'twin_rejected')) close();
+    else if (error) showFailure(form, error);
   });
   const reject = (): unknown => isVisible && !isSubmitting && submit();
-  useKeys(
-    isVisible &&
-      !isSubmitting && {
-        ...Object.fromEntries(REASONS.map((value, index) => [index + 1, { press: () => choose(value) }])),
-        ArrowLeft: isAboutPhoto && { press: () => stepPhoto(-1), repeats: true },
-        ArrowRight: isAboutPhoto && { press: () => stepPhoto(1), repeats: true },
-        Enter: { press: reject },
-      },
-    'dialog',
-  );
+  const keys = {
+    ...Object.fromEntries(REASONS.map((value, index) => [index + 1, { press: () => choose(value) }])),
+    ArrowLeft: isAboutPhoto && { press: () => stepPhoto(-1), repeats: true },
+    ArrowRight: isAboutPhoto && { press: () => stepPhoto(1), repeats: true },
+  };
 
   const reasons = REASONS.map((value, index) => ({
     value,
     label: `${showsKeys ? `${index + 1} · ` : ''}${REJECT_REASONS[value].label}`,
   }));
   return (
-    <Dialog
+    <KeyedDialog
       isVisible={isVisible}
       title={`Reject this ${nounOf(submission)}?`}
       confirmLabel="Reject"
@@ -91,7 +96,9 @@ export function RejectDialog(props: RejectDialogProps): ReactElement {
       isBusy={isSubmitting}
       error={errors.root?.message}
       onConfirm={reject}
-      onCancel={onClose}
+      onCancel={close}
+      keys={keys}
+      hints={[[`1–${REASONS.length}`, 'Reason'], isAboutPhoto && ['← →', 'Photo']]}
     >
       <Field label="Reason" error={errors.reason?.message}>
         <Choices look="chips" label="Reason" choices={reasons} value={reason.value} onChange={choose} />
@@ -108,14 +115,6 @@ export function RejectDialog(props: RejectDialogProps): ReactElement {
         {...SUBMITS_ON_ENTER}
         onSubmitEditing={reject}
       />
-      <KeyHints
-        hints={[
-          [`1–${REASONS.length}`, 'Reason'],
-          isAboutPhoto && ['← →', 'Photo'],
-          ['Enter', 'Reject'],
-          ['Esc', 'Cancel'],
-        ]}
-      />
-    </Dialog>
+    </KeyedDialog>
   );
 }

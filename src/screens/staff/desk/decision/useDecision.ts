@@ -7,8 +7,9 @@ import { formatCents } from '../../../../utils/domain/money/money';
 import type { Rejection, Review, Revised } from '../../../../utils/domain/schemas/review';
 import { KIND_NAMES } from '../../../../utils/format/submissions';
 import { hasCode, messageOf } from '../../../shared/failures';
-import { type Twin, twinsAmong } from '../photos/Comparison';
+import { useReopening } from '../../questions/useReopening';
 import type { Shift } from '../shift/useShift';
+import { type Twin, twinsAmong } from '../twins/Comparison';
 
 export type Terms = { rewardCents: number; note?: string };
 
@@ -24,7 +25,8 @@ export type Decision = {
   isUnread: boolean;
   isBusy: boolean;
   approve: (terms: Terms) => Promise<unknown>;
-  reject: (rejection: Rejection) => Promise<unknown>;
+  /** Given the twin that came first, it reopens that beforehand. */
+  reject: (rejection: Rejection, firstTwin?: { id: string; revision: number }) => Promise<unknown>;
   twinsToCompare: Twin[];
   /** Goes on with the approval, the reviewer having found this twin to be another receipt. */
   passTwin: (twin: Twin) => Promise<unknown>;
@@ -41,6 +43,7 @@ export function useDecision(
   const dispatch = useAppDispatch();
   const [sendApproval, approval] = useApproveMutation();
   const [sendRejection, rejection] = useRejectMutation();
+  const { reopen, isReopening } = useReopening();
   const [declined, setDeclined] = useState<number[]>([]);
   const [entered, setEntered] = useState<Partial<Terms>>({});
   // The twins found to differ so far, while an approval waits for the rest to be compared.
@@ -100,9 +103,13 @@ export function useDecision(
     terms,
     isAdjusted: declined.length > 0 || terms.rewardCents !== submission.rewardCents,
     isUnread,
-    isBusy: approval.isLoading || rejection.isLoading,
+    isBusy: approval.isLoading || rejection.isLoading || isReopening,
     approve,
-    reject: async (reasons) => settle(await sendRejection({ ...reasons, id, revision }), `${kind} rejected`),
+    async reject(reasons, firstTwin) {
+      const refusal = firstTwin && (await reopen({ ...firstTwin, kind: 'claim' }));
+      const success = `${kind} rejected${firstTwin ? ', and the first one reopened' : ''}`;
+      return refusal ?? settle(await sendRejection({ ...reasons, id, revision }), success);
+    },
     twinsToCompare: passed ? twinsBeyond(passed) : [],
     passTwin: async ({ submissionId }) => passed && approve(terms, [...passed, submissionId]),
     stopComparing: () => setPassed(null),

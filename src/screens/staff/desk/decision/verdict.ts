@@ -2,6 +2,11 @@ import type { Check, Review } from '../../../../utils/domain/schemas/review';
 import { countOf } from '../../../../utils/domain/wording/wording';
 import type { TagProps } from '../../Tag';
 
+/** Whether anything was found against it, besides an approved twin, which has a question of its own. */
+export function hasFindings({ checks, warnings }: Review): boolean {
+  return checks.some(({ result }) => result === 'differs') || warnings.some(({ blocksApproval }) => !blocksApproval);
+}
+
 /** The reasons for a second look. A clean submission has none. */
 export function doubtsAbout({ checks, warnings, replaced, stillReading }: Review): TagProps[] {
   const count = (result: Check['result']): number => checks.filter((check) => check.result === result).length;

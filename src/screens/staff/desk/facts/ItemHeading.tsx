@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { pressOnSpace } from '../../../../components/accessibility/pressOnSpace';
-import { PRESSED_OPACITY, sizes, spacing } from '../../../../components/theme/theme';
-import { Icon } from '../../../../components/ui/Icon';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../../components/theme/theme';
 import { Text } from '../../../../components/ui/Text';
-import { KeyCap } from '../../keys/KeyHints';
+import { Checkbox } from '../../Checkbox';
 
 type ItemHeadingProps = {
   name: string;
@@ -15,7 +13,6 @@ type ItemHeadingProps = {
 };
 
 export function ItemHeading({ name, details, isDeclined = false, decline }: ItemHeadingProps): ReactElement {
-  const color = isDeclined ? 'red' : 'tint';
   return (
     <View style={styles.heading}>
       <View style={styles.words}>
@@ -27,20 +24,14 @@ export function ItemHeading({ name, details, isDeclined = false, decline }: Item
         </Text>
       </View>
       {decline ? (
-        <Pressable
-          role="checkbox"
-          aria-label={`Decline ${name}`}
-          aria-checked={isDeclined}
-          onPress={decline.toggle}
-          {...pressOnSpace(decline.toggle)}
-          style={({ pressed }) => [styles.decline, pressed && styles.pressed]}
-        >
-          <Icon name={isDeclined ? 'x-square' : 'square'} color={color} />
-          <Text variant="subhead" color={color} isBold>
-            Decline
-          </Text>
-          {decline.key ? <KeyCap name={decline.key} /> : null}
-        </Pressable>
+        <Checkbox
+          label="Decline"
+          accessibilityLabel={`Decline ${name}`}
+          isChecked={isDeclined}
+          isDestructive
+          keyName={decline.key}
+          onToggle={decline.toggle}
+        />
       ) : null}
     </View>
   );
@@ -57,6 +48,4 @@ const styles = StyleSheet.create({
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: spacing.xs },
   struckOut: { textDecorationLine: 'line-through' },
-  decline: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  pressed: { opacity: PRESSED_OPACITY },
 });

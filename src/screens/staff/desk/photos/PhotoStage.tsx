@@ -6,10 +6,8 @@ import { PRESSED_OPACITY, radius, sizes, spacing } from '../../../../components/
 import { themedStyles } from '../../../../components/theme/useTheme';
 import { Text } from '../../../../components/ui/Text';
 import { usePhotoSource } from '../../../../store/hooks';
-import { useKeys } from '../../keys/useKeys';
 import type { DeskPhotos } from './useDeskPhotos';
-
-const SCREENS_PER_KEY = 0.4;
+import { usePhotoKeys } from './usePhotoKeys';
 
 /** Fills its parent with one photo, and the others in a strip under it. */
 export function PhotoStage({ photos }: { photos: DeskPhotos }): ReactElement {
@@ -18,13 +16,7 @@ export function PhotoStage({ photos }: { photos: DeskPhotos }): ReactElement {
   const scroller = useRef<ScrollingPhotoHandle>(null);
   const { all, index, current } = photos;
   const enlarge = (): void => photos.setIsEnlarged(true);
-  useKeys({
-    ArrowLeft: { press: () => photos.step(-1), repeats: true },
-    ArrowRight: { press: () => photos.step(1), repeats: true },
-    ArrowUp: { press: () => scroller.current?.scrollBy(-SCREENS_PER_KEY), repeats: true },
-    ArrowDown: { press: () => scroller.current?.scrollBy(SCREENS_PER_KEY), repeats: true },
-    f: { press: enlarge },
-  });
+  usePhotoKeys({ step: photos.step, scrollBy: (screens) => scroller.current?.scrollBy(screens), enlarge });
   return (
     <View style={styles.stage}>
       <ScrollingPhoto key={index} ref={scroller} {...current} onEnlarge={enlarge} />

@@ -2,14 +2,10 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../../components/ui/Button';
 import type { KeyHint } from '../../keys/KeyHints';
 import { useKeys } from '../../keys/useKeys';
+import { PHOTO_HINTS } from '../photos/usePhotoKeys';
 import type { Shift } from './useShift';
 
-export const PHOTO_HINTS: KeyHint[] = [
-  ['← →', 'Photos'],
-  ['↑ ↓', 'Scroll'],
-  ['F', 'Full size'],
-  ['J K', 'Scroll checks'],
-];
+export const LOOKING_HINTS: KeyHint[] = [...PHOTO_HINTS, ['J K', 'Scroll checks']];
 
 export function shiftHints({ isFromQueue, undo }: Shift): (KeyHint | false)[] {
   return [isFromQueue && ['S', 'Skip'], isFromQueue && ['U', 'Undo', Boolean(undo)]];

@@ -17,15 +17,15 @@ function pollingIntervalFor(review: Review | undefined): number {
   return review?.submission.status === 'pending' ? RENEWAL_MS : 0;
 }
 
-/** The submission on the desk, kept current and held. */
-export function useOpenReview(id: string): { review: Review | undefined; query: ReviewQuery } {
+/** The submission on the desk, kept current, and held if it `holds`. */
+export function useOpenReview(id: string, holds: boolean): { review: Review | undefined; query: ReviewQuery } {
   const [pollingInterval, setPollingInterval] = useState(0);
   const [isAbandoned, setIsAbandoned] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsAbandoned(true), LONGEST_STAY_MS);
     return () => clearTimeout(timer);
   }, []);
-  const query = useGetReviewQuery(id, { pollingInterval });
+  const query = useGetReviewQuery({ id, holds }, { pollingInterval });
   // The other submission of a warning may have been decided meanwhile.
   useRefreshOnReturn(query.refetch);
   const review = recordOf(query);

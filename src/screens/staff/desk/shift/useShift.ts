@@ -7,7 +7,7 @@ import type { Revised } from '../../../../utils/domain/schemas/review';
 import { MOST_SKIPPED } from '../../../../utils/domain/schemas/staff';
 import type { ScreenProps } from '../../../routes';
 import { messageOf } from '../../../shared/failures';
-import { useReopening } from '../../useReopening';
+import { useReopening } from '../../questions/useReopening';
 import { usePreloadedPhotos } from '../photos/useDeskPhotos';
 
 /** `ended`: nothing is left to open, or `failure` says why the server could not be asked. */
@@ -17,6 +17,8 @@ export type Shift = {
   phase: Phase;
   /** False for a submission that was opened over another screen, to which it returns. */
   isFromQueue: boolean;
+  /** Opened for what it says about another submission or a shopper, and so not held. */
+  isAside: boolean;
   /** Given nothing when someone else's decision came first. */
   onSettled: (decided: Revised | undefined) => void;
   /** For a decision that may or may not have been made. Undo would otherwise take back the one before it. */
@@ -53,7 +55,8 @@ export function useShift({ navigation, route }: ScreenProps<'ReviewDetail'>): Sh
     if (!isFromQueue) return;
     takeNext({ filter, skip: skipped.current, after: id }).then(({ data }) => setUpcomingId(data?.id));
   }, [isFromQueue, id, filter, takeNext]);
-  usePreloadedPhotos(useGetReviewQuery(upcomingId ?? skipToken).currentData?.submission);
+  const upcoming = useGetReviewQuery(upcomingId ? { id: upcomingId, holds: true } : skipToken);
+  usePreloadedPhotos(upcoming.currentData?.submission);
 
   const isOnlyDesk = !below.includes('ReviewDetail');
   useEffect(() => (isOnlyDesk ? () => void releaseHolds() : undefined), [isOnlyDesk, releaseHolds]);
@@ -70,7 +73,7 @@ export function useShift({ navigation, route }: ScreenProps<'ReviewDetail'>): Sh
   }
   async function undo(decided: Revised): Promise<void> {
     setPhase({ name: 'moving' });
-    const failure = await reopen(decided);
+    const failure = messageOf(await reopen(decided));
     if (failure) {
       dispatch(toastShown(failure));
       return setPhase(phase);
@@ -82,6 +85,7 @@ export function useShift({ navigation, route }: ScreenProps<'ReviewDetail'>): Sh
   return {
     phase,
     isFromQueue,
+    isAside: below.at(-1) === 'ReviewDetail' || below.at(-1) === 'Shopper',
     onSettled(decided) {
       setLastDecided(decided);
       if (isFromQueue) openNext();

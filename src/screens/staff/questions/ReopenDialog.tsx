@@ -1,14 +1,17 @@
 import { type ReactElement, useState } from 'react';
-import { Dialog } from '../../components/feedback/Dialog';
-import { formatCents } from '../../utils/domain/money/money';
-import type { Person } from '../../utils/domain/schemas/staff';
-import { nounOf } from '../../utils/domain/wording/submissionWording';
-import { productsOf } from '../../utils/format/submissions';
+import { formatCents } from '../../../utils/domain/money/money';
+import type { Person } from '../../../utils/domain/schemas/staff';
+import type { Submission } from '../../../utils/domain/schemas/submissions';
+import { nounOf } from '../../../utils/domain/wording/submissionWording';
+import { productsOf } from '../../../utils/format/submissions';
+import { messageOf } from '../../shared/failures';
+import { nameAndAddress } from '../wording';
+import { KeyedDialog } from './KeyedDialog';
 import type { QuestionProps } from './useQuestion';
 import { type Decided, useReopening } from './useReopening';
-import { nameAndAddress } from './wording';
 
-export type Reopenable = Decided & { rewardCents: number; productName: string; itemCount: number; shopper: Person };
+export type Reopenable = Decided &
+  Pick<Submission, 'status' | 'rewardCents'> & { productName: string; itemCount: number; shopper: Person };
 
 type ReopenDialogProps = QuestionProps & { decided: Reopenable; onReopened?: (id: string) => void };
 
@@ -16,7 +19,7 @@ export function ReopenDialog({ decided, onReopened, isVisible, onClose }: Reopen
   const { reopen, isReopening } = useReopening();
   const [failure, setFailure] = useState<string>();
   async function confirm(): Promise<void> {
-    const message = await reopen(decided);
+    const message = messageOf(await reopen(decided));
     if (message) return setFailure(message);
     onClose();
     onReopened?.(decided.id);
@@ -25,7 +28,7 @@ export function ReopenDialog({ decided, onReopened, isVisible, onClose }: Reopen
   // Lists move as others decide, so the row that was pressed may not be the one that was meant.
   const which = `${productsOf(decided)}, from ${nameAndAddress(decided.shopper)}.`;
   return (
-    <Dialog
+    <KeyedDialog
       isVisible={isVisible}
       title={`Reopen this ${nounOf(decided)}?`}
       message={`${which} ${decided.status === 'approved' ? takenBack : 'It'} waits for a decision again.`}

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
-import { HAS_KEYS } from '../../keys/useKeys';
+import { HAS_KEYS } from '../keys/useKeys';
 
 /** A note of several lines. In a browser Enter sends it, and Shift with Enter starts a new line. */
 export const SUBMITS_ON_ENTER = { multiline: true, blurOnSubmit: HAS_KEYS };

@@ -52,11 +52,13 @@ test('Welcome and Settings lead to Help, and show only the links that are set', 
   shopper: _signedIn,
   newDevice,
 }) => {
-  await server.setProgram({ privacyUrl: LINKS.privacyUrl });
+  await server.setProgram({ privacyUrl: LINKS.privacyUrl, eligibilityDays: 0, minPayoutCents: 1 });
   await page.reload();
+  await expect.soft(shown(page, 'On its best-by date')).toBeVisible();
   await button(page, 'Settings').click();
   const visitor = await newDevice();
   await openApp(visitor);
+  await expect.soft(shown(visitor, 'On its best-by date')).toBeVisible();
 
   for (const device of [page, visitor]) {
     await expect(device.getByRole('link')).toContainText(['Privacy']);
@@ -64,5 +66,6 @@ test('Welcome and Settings lead to Help, and show only the links that are set', 
     await expectAccessible(device);
     await button(device, 'Help').click();
     await expect(shown(device, 'One unit of each item on a receipt')).toBeVisible();
+    await expect(device.getByText(/\$0\.01|\b0 days/)).toHaveCount(0);
   }
 });

@@ -28,6 +28,17 @@ async function openWithAuthenticator(page: Page, server: TestServer) {
   };
 }
 
+/** Like Safari before 17.4, it opens a prompt only within the tap that asks for it. */
+function requireTapForPrompts(): void {
+  for (const name of ['create', 'get']) {
+    const prompt = navigator.credentials[name].bind(navigator.credentials);
+    navigator.credentials[name] = (options) =>
+      window.event?.isTrusted && /click|pointerup/.test(window.event.type)
+        ? prompt(options)
+        : Promise.reject(new DOMException('No user gesture', 'NotAllowedError'));
+  }
+}
+
 async function signOut(page: Page): Promise<void> {
   await button(page, 'Settings').click();
   await button(page, 'Sign out').click();
@@ -101,7 +112,7 @@ test("a closed prompt is no error, the offer comes once, and another server's pa
   const device = await openWithAuthenticator(page, server);
   await device.unlocks(false);
   await signInByMail(page, server, shopper.user.email);
-  await Promise.all([page.waitForResponse('**/me/passkeys/options'), button(page, 'Add a passkey').click()]);
+  await button(page, 'Add a passkey').click();
   await button(page, 'Not now').click();
   await expect(shown(page, OFFER)).toBeHidden();
   await expect(page.getByRole('alert')).toBeHidden();
@@ -117,6 +128,22 @@ test("a closed prompt is no error, the offer comes once, and another server's pa
   await page.goto((await newServer()).context.publicUrl ?? '');
   await button(page, USE).click();
   await expect(page.getByRole('alert')).toContainText('no longer opens an account');
+});
+
+test('the prompt opens within the tap, as an older Safari needs', async ({ page, server }) => {
+  await page.addInitScript(requireTapForPrompts);
+  await openWithAuthenticator(page, server);
+  const tapOnceReady = async (name: string): Promise<void> => {
+    await expect(async () => {
+      await button(page, name).click({ timeout: 1000 });
+      await expect(button(page, name)).toBeHidden({ timeout: 1000 });
+    }).toPass({ timeout: 10_000 });
+  };
+  await signInByMail(page, server, (await server.signIn('shopper@example.com')).user.email);
+  await tapOnceReady('Add a passkey');
+  await signOut(page);
+  await tapOnceReady(USE);
+  await expect(button(page, 'New claim')).toBeVisible();
 });
 
 test.describe('on a server whose passkeys belong to another host', () => {

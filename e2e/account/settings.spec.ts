@@ -11,7 +11,11 @@ test('a new name is saved, an unsaved one is dropped only on request, and sign-o
   page,
   shopper,
 }) => {
-  await button(page, 'Settings').click();
+  await Promise.all([page.waitForResponse('**/me'), button(page, 'Settings').click()]);
+  await expect(field(page, 'Your name')).toHaveValue('Test Shopper');
+  await shopper.ok('PATCH', '/me', { displayName: 'Named Elsewhere' });
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(field(page, 'Your name')).toHaveValue('Named Elsewhere');
   await field(page, 'Your name').fill('Renamed Shopper');
   await expectAccessible(page);
   await button(page, 'Save').click();
@@ -33,10 +37,12 @@ test('a new name is saved, an unsaved one is dropped only on request, and sign-o
 test('deleting with less than the minimum says exactly what will be lost', async ({ page, server, shopper }) => {
   await shopper.earn(700, await server.reviewer());
   await shopper.claim();
+  await server.setProgram({ startDate: '2020-01-01', endDate: shopper.today(-7) });
   await button(page, 'Settings').click();
   await button(page, 'Delete account').click();
   const dialog = await openedDialog(page, 'Delete your account?');
   await expect(dialog).toContainText('You will lose $7.00');
+  await expect(dialog).toContainText('From tomorrow there is no minimum');
   await expect(dialog).toContainText('Submissions worth $0.80');
 
   await field(dialog, CONFIRMATION).fill('delete');
@@ -67,8 +73,11 @@ test('deleting with enough pays it out first, and leaves only the Wallet open', 
   await field(page, CONFIRMATION).fill('DELETE');
   await button(page, 'Delete my account').click();
   await expect(shown(page, 'Your account is closing')).toBeVisible();
-  await expect(page.getByRole('button')).toHaveText([/Bank account/, 'Sign out']);
+  await expect(page.getByRole('button')).toHaveText([/Bank account/, /Help/, 'Sign out']);
   await expectAccessible(page);
+  await button(page, 'Help').click();
+  await expect(shown(page, 'Withdraw any amount to your bank')).toBeVisible();
+  await button(page, 'Back').click();
 
   await server.setProgram({ minPayoutCents: 2000 });
   await endTransfer(server, 'FAILED');

@@ -131,3 +131,15 @@ test('a sign-in stored by release 0.1.0 opens, even with a field missing from it
   await button(page, 'Try again').click();
   await expect(button(page, 'New claim')).toBeEnabled();
 });
+
+test('the right code signs in after its reply was lost, even past a reload', async ({ page, server }) => {
+  await server.signIn(EMAIL);
+  await openApp(page);
+  await page.route('**/auth/verify', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await signInByMail(page, server, EMAIL);
+  await expect(page.getByRole('alert')).toContainText('could not reach');
+  await page.reload();
+  await field(page, 'Code').fill(server.mailbox.codeFor(EMAIL));
+  await button(page, 'Sign in').click();
+  await expect(button(page, 'New claim')).toBeVisible();
+});

@@ -61,6 +61,12 @@ test('once earning stops no one is told to earn more, and after claims close $4.
   await expect(shown(page, `Withdraw any amount from ${formatDate(shopper.today(8))}`)).toBeVisible();
   await expectAccessible(page);
 
+  await server.setProgram({ endDate: shopper.today(-1) });
+  await page.reload();
+  await expect(shown(page, "The program's budget is spent")).toBeVisible();
+  await expect(shown(page, 'The program ended on')).toBeVisible();
+  await expect(button(page, 'Claim a purchase')).toBeVisible();
+
   await server.setProgram({ endDate: shopper.today(-8) });
   await page.reload();
   await expect(shown(page, 'Ready to withdraw')).toBeVisible();

@@ -81,7 +81,7 @@ test('a payout that fails shows its reason and returns the money, with no reload
   await expect(figure(page, 'available-balance')).toContainText('$0.00');
 
   await endTransfer(server, 'FAILED', 'The account is closed.');
-  await expect(shown(page, 'The account is closed.')).toBeVisible();
+  await expect(shown(page, /^The account is closed.$/)).toBeVisible();
   await expect(figure(page, 'available-balance')).toContainText('$12.00');
   await expectAccessible(page);
 });
@@ -133,7 +133,7 @@ test('a withdrawal confirmed again after its payout failed says so, and the next
   await page.unrouteAll();
   await button(page, 'Confirm withdrawal').click();
   await expect(page.getByRole('status')).toHaveText('Withdrawal of $12.00 failed. The money is back in your balance.');
-  await expect(shown(page, 'The account is closed.')).toBeVisible();
+  await expect(shown(page, /^The account is closed.$/)).toBeVisible();
 
   await button(page, 'Withdraw $12.00').click();
   await button(page, 'Confirm withdrawal').click();
@@ -206,8 +206,8 @@ test('a payout names its own account, day and reference, and Home tells of its r
   await expect(notice).toBeVisible();
   await expectAccessible(page);
 
-  await button(page, 'See why it failed').click();
-  await expect(shown(page, 'The account is closed.')).toBeVisible();
+  await button(page, 'See your payouts').click();
+  await expect(shown(page, /^The account is closed.$/)).toBeVisible();
   await button(page, 'Withdraw $12.00').click();
   await button(page, 'Confirm withdrawal').click();
   await button(page, 'Back').click();

@@ -33,11 +33,17 @@ function openableRoute(route: AddressedRoute | undefined): AppThunk<AddressedRou
 
 /**
  * The address that the app was opened at, until the user is admitted and a draft that it names has been read from the
- * device. From then on it is the root.
+ * device. From then on it is the root. A submission's link also outlasts a sign-out, since it may be another account's.
  */
 export function useAwaitedAddress(isAdmitted: boolean): { awaited: string; isReadingDraft: boolean } {
   const dispatch = useAppDispatch();
   const [awaited, setAwaited] = useState(IS_WEB && routeAt(window.location.pathname) ? window.location.pathname : '/');
+  const [wasAdmitted, setWasAdmitted] = useState(isAdmitted);
+  if (wasAdmitted !== isAdmitted) {
+    setWasAdmitted(isAdmitted);
+    const address = IS_WEB ? window.location.pathname : '/';
+    if (!isAdmitted && routeAt(address)?.name === 'SubmissionDetail') setAwaited(address);
+  }
   const draftId = routeAt(awaited)?.params?.draftId;
   useEffect(() => {
     if (!isAdmitted) return;

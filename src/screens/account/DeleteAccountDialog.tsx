@@ -17,10 +17,10 @@ import {
 import { deletionRequestSchema, type User } from '../../utils/domain/schemas/account';
 import type { Program } from '../../utils/domain/schemas/program';
 import { countOf } from '../../utils/domain/wording/wording';
-import { describeAccount } from '../../utils/format/payoutAccount';
 import { describeChanges, type ShownTerms } from '../../utils/format/termsChanges';
 import { showFailure } from '../shared/failures';
 import { useToday } from '../shared/useToday';
+import { FateOfBalance } from './FateOfBalance';
 
 /** The account and its minimum withdrawal as the dialog describes them. */
 type Standing = { user: User; terms: PayoutTerms };
@@ -28,17 +28,6 @@ type Standing = { user: User; terms: PayoutTerms };
 function termsOf({ user, terms }: Standing): ShownTerms {
   const { availableCents, pendingCents, payoutAccount } = user;
   return { availableCents, pendingCents, minPayoutCents: terms.minPayoutCents, last4: payoutAccount?.last4 ?? null };
-}
-
-function FateOfBalance({ user, terms }: Standing): ReactElement | null {
-  const { payoutCents, forfeitCents } = deletionTerms(user, terms);
-  if (payoutCents > 0 && user.payoutAccount) {
-    const title = `We will pay out ${formatCents(payoutCents)} first`;
-    return <Banner tone="green" title={title} message={`It goes to your ${describeAccount(user.payoutAccount)}.`} />;
-  }
-  if (forfeitCents === 0) return null;
-  const message = `It is below the minimum withdrawal of ${formatCents(terms.minPayoutCents)}.`;
-  return <Banner tone="amber" title={`You will lose ${formatCents(forfeitCents)}`} message={message} />;
 }
 
 function whatGoes({ user: { pendingCents, payoutAccount } }: Standing, draftCount: number): string {
@@ -95,6 +84,10 @@ export function DeleteAccountDialog({
     setShown({ ...shown, changes: '' });
     onClose();
   };
+  const openBankDetails = (): void => {
+    close();
+    onAddBankDetails();
+  };
 
   const changesNote = shown.changes ? (
     <Banner tone="amber" isAlert title="Something has changed" message={shown.changes} />
@@ -107,10 +100,7 @@ export function DeleteAccountDialog({
         title="We pay you before you go"
         message={problem.message}
         confirmLabel="Add bank details"
-        onConfirm={() => {
-          close();
-          onAddBankDetails();
-        }}
+        onConfirm={openBankDetails}
         onCancel={close}
       >
         {changesNote}
@@ -130,7 +120,7 @@ export function DeleteAccountDialog({
       onCancel={close}
     >
       {changesNote}
-      <FateOfBalance {...shown} />
+      <FateOfBalance user={shown.user} terms={shown.terms} program={program} onChangeBankDetails={openBankDetails} />
       <FormTextField
         control={form.control}
         name="confirm"

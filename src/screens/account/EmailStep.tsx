@@ -18,7 +18,7 @@ import { formatCents } from '../../utils/domain/money/money';
 import { programPhase } from '../../utils/domain/programWindow';
 import { codeRequestSchema } from '../../utils/domain/schemas/account';
 import type { Program } from '../../utils/domain/schemas/program';
-import { countOf } from '../../utils/domain/wording/wording';
+import { howNearBestBy } from '../../utils/format/help';
 import { showFailure } from '../shared/failures';
 import { SubmitButton } from '../shared/SubmitButton';
 import { useToday } from '../shared/useToday';
@@ -33,16 +33,20 @@ function Terms({ program }: { program: Program }): ReactElement {
   const dates = { upcoming: `Runs from ${start} to ${end}`, open: `Runs until ${end}`, ended: `Ended on ${end}` };
   return (
     <Group>
-      <Row icon="clock" title={`Within ${countOf(program.eligibilityDays, 'day')} of the best-by date`} />
+      <Row icon="clock" title={howNearBestBy(program)} />
       <Row icon="shopping-bag" title="Any grocery store" subtitle="On top of deals and coupons" />
       <Row icon="calendar" title={dates[programPhase(program, useToday())]} />
     </Group>
   );
 }
 
-function EndingNote({ isDeleted }: Ending): ReactElement {
-  if (!isDeleted) {
+function EndingNote({ reason }: Ending): ReactElement {
+  if (!reason) {
     return <Banner tone="amber" title="Please sign in again" message="Your unsent drafts are safe on this device." />;
+  }
+  if (reason === 'address_changed') {
+    const message = 'Sign in with the new one. Your balance and unsent drafts are safe.';
+    return <Banner tone="amber" title="Your account has a new address" message={message} />;
   }
   return (
     <Banner

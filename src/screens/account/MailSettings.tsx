@@ -30,7 +30,7 @@ export function MailSettings({ mailsDecisions }: { mailsDecisions: boolean }): R
     saveProfile({ mailsDecisions: !isOn });
   };
   return (
-    <Section footnote="We always e-mail you about payouts, and about a new bank account or passkey.">
+    <Section footnote="We always e-mail you about payouts, a suspension, and a new address, bank account or passkey.">
       <Group>
         <Row
           role="switch"

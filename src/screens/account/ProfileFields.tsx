@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { type Control, type UseFormReturn, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -28,6 +28,12 @@ export function useProfileForm(): ProfileForm {
   const displayName = useAppSelector(selectUser)?.displayName ?? '';
   const [saveProfile, lastSave] = useSaveProfileMutation();
   const form = useForm({ resolver: zodResolver(profileSchema), defaultValues: { displayName } });
+  const { isDirty, defaultValues } = form.formState;
+  // A name that was changed on another device shows here, unless one is being typed.
+  const isOutdated = !isDirty && defaultValues?.displayName !== displayName;
+  useEffect(() => {
+    if (isOutdated) form.reset({ displayName });
+  }, [isOutdated, displayName, form]);
   const tellOutcome = useSaveOutcome(form, 'Profile');
   const save = form.handleSubmit(async (profile) => {
     const { error } = await saveProfile(profile);

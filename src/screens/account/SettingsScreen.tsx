@@ -10,6 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectProgram } from '../../store/programSlice';
 import { signOut } from '../../store/session/sessionActions';
 import { selectUser } from '../../store/session/sessionSlice';
+import { whomToAsk } from '../../utils/domain/wording/moneyWording';
 import type { ScreenProps } from '../routes';
 import { DiscardGuard } from '../shared/DiscardGuard';
 import { SubmitButton } from '../shared/SubmitButton';
@@ -41,7 +42,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           <Banner
             tone="amber"
             icon="pause-circle"
-            message={`A suspended account cannot be deleted. To find out more, ask ${program?.supportEmail ?? "the program's staff"}.`}
+            message={`A suspended account cannot be deleted. To find out more, ask ${whomToAsk(program)}.`}
           />
         ) : (
           <Group>

@@ -30,11 +30,11 @@ function SignIn({ onOpenHelp }: { onOpenHelp: () => void }): ReactElement {
   const program = useAppSelector(selectProgram);
   const ending = useAppSelector(selectEnding);
   const codeSentTo = useAppSelector(selectCodeSentTo);
-  const [lastEmail, setLastEmail] = useState(ending?.isDeleted ? '' : (ending?.email ?? ''));
+  const [lastEmail, setLastEmail] = useState(ending?.reason ? '' : (ending?.email ?? ''));
 
   if (codeSentTo) {
-    const changeAddress = (): void => {
-      setLastEmail(codeSentTo);
+    const changeAddress = (startingFrom: string): void => {
+      setLastEmail(startingFrom);
       dispatch(awaitCode(null));
     };
     return <CodeStep email={codeSentTo} isTrial={program?.mode === 'trial'} onChangeAddress={changeAddress} />;

@@ -7,6 +7,8 @@ import { Row } from '../../components/ui/Row';
 import { useGetProgramQuery } from '../../store/api/programApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectProgram } from '../../store/programSlice';
+import { selectUser } from '../../store/session/sessionSlice';
+import { withdrawalTerms } from '../../utils/domain/money/withdrawal';
 import { helpTopics } from '../../utils/format/help';
 import { messageOf } from '../shared/failures';
 import { useToday } from '../shared/useToday';
@@ -15,14 +17,16 @@ import { useToday } from '../shared/useToday';
 export function HelpScreen(): ReactElement {
   const { error, isFetching, refetch } = useGetProgramQuery();
   const program = useAppSelector(selectProgram);
+  const deletionRequestedAt = useAppSelector(selectUser)?.deletionRequestedAt ?? null;
   const today = useToday();
   if (!program) {
     const message = isFetching ? undefined : messageOf(error);
     return <Screen>{message ? <ErrorState message={message} onRetry={refetch} /> : <LoadingState />}</Screen>;
   }
+  const terms = { ...program, ...withdrawalTerms({ deletionRequestedAt }, program, today) };
   return (
     <Screen>
-      {helpTopics(program, today).map(({ title, points }) => (
+      {helpTopics(terms, today).map(({ title, points }) => (
         <Group key={title} title={title}>
           {points.map(([point, detail]) => (
             <Row key={point} title={point} subtitle={detail} />

@@ -18,7 +18,7 @@ import { programPhase } from '../../utils/domain/programWindow';
 import { PasskeyOffer } from '../account/passkeys/PasskeyOffer';
 import { useDraftFlow } from '../entry/draft/useDraftFlow';
 import type { ScreenProps } from '../routes';
-import { AccountBalance, useIsBudgetSpent } from '../shared/AccountBalance';
+import { AccountBalance, AdvanceBanner, useIsBudgetSpent } from '../shared/AccountBalance';
 import { SuspensionBanner } from '../shared/SuspensionBanner';
 import { useRefreshOnReturn } from '../shared/useRefreshOnReturn';
 import { useToday } from '../shared/useToday';
@@ -86,6 +86,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement | 
           <AccountBalance user={user} />
           <Row icon="credit-card" title="Wallet" onPress={open('Wallet')} />
         </Group>
+        <AdvanceBanner />
         <PasskeyOffer userId={user.id} />
         <HomeTiles
           user={user}

@@ -67,8 +67,8 @@ export function HomeTiles({ user, program, today, onOpenHelp, onOpenHistory }: H
           onPress={onOpenHelp}
         />
       ) : null}
-      {/* An approval changes the balance, so the figures are asked for again at each new one. */}
-      <RescuedTile key={user.availableCents} onPress={onOpenHistory} />
+      {/* An approval changes the balance or the advance, so the figures are asked for again at each new one. */}
+      <RescuedTile key={user.availableCents - (user.advance?.amountCents ?? 0)} onPress={onOpenHistory} />
     </View>
   );
 }

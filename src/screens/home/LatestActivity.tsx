@@ -10,7 +10,7 @@ import { notListedIn, selectDraftRows } from '../../store/drafts/draftRows';
 import { useAppSelector } from '../../store/hooks';
 import { formatCents } from '../../utils/domain/money/money';
 import type { Program } from '../../utils/domain/schemas/program';
-import { countOf } from '../../utils/domain/wording/wording';
+import { howNearBestBy } from '../../utils/format/help';
 import { type Activity, ActivityRow, imageOf, useOpenActivity } from '../shared/ActivityRow';
 
 function HowItWorks({ program, action }: { program: Program; action: ReactElement }): ReactElement {
@@ -22,11 +22,7 @@ function HowItWorks({ program, action }: { program: Program; action: ReactElemen
     >
       <Row icon="file-text" title="1. Photograph the receipt" subtitle="From any grocery store" />
       <Row icon="maximize" title="2. Scan the barcode" subtitle="On the item that you bought" />
-      <Row
-        icon="calendar"
-        title="3. Photograph the date"
-        subtitle={`Within ${countOf(program.eligibilityDays, 'day')} of best-by`}
-      />
+      <Row icon="calendar" title="3. Photograph the date" subtitle={howNearBestBy(program)} />
     </Group>
   );
 }

@@ -6,14 +6,11 @@ import type { Program } from '../../utils/domain/schemas/program';
 
 type ProgramBannerProps = { program: Program; today: CalendarDate; isBudgetSpent: boolean; onClaim: () => void };
 
-/** Says why nothing new can be sent, and offers what can still be done. */
-export function ProgramBanner({ program, today, isBudgetSpent, onClaim }: ProgramBannerProps): ReactElement | null {
+const BUDGET_SPENT =
+  'A new claim stays on this device as a draft, which you can submit if more money is added. What you have earned is safe.';
+
+function DatesBanner({ program, today, onClaim }: Omit<ProgramBannerProps, 'isBudgetSpent'>): ReactElement | null {
   const phase = programPhase(program, today);
-  if (isBudgetSpent && (phase === 'open' || isClosing(program, today))) {
-    const message =
-      'A new claim stays on this device as a draft, which you can submit if more money is added. What you have earned is safe.';
-    return <Banner tone="amber" title="The program's budget is spent" message={message} />;
-  }
   if (phase === 'open') return null;
   if (phase === 'upcoming') {
     const title = `The program starts on ${formatDate(program.startDate)}`;
@@ -27,5 +24,19 @@ export function ProgramBanner({ program, today, isBudgetSpent, onClaim }: Progra
     <Banner tone="amber" icon="calendar" title={title} message={message}>
       <BannerAction label="Claim a purchase" onPress={onClaim} />
     </Banner>
+  );
+}
+
+/** Says why nothing new can be sent, and offers what can still be done. */
+export function ProgramBanner({ isBudgetSpent, ...dates }: ProgramBannerProps): ReactElement {
+  const { program, today } = dates;
+  const takesClaims = programPhase(program, today) === 'open' || isClosing(program, today);
+  return (
+    <>
+      <DatesBanner {...dates} />
+      {isBudgetSpent && takesClaims ? (
+        <Banner tone="amber" title="The program's budget is spent" message={BUDGET_SPENT} />
+      ) : null}
+    </>
   );
 }

@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { Celebration } from '../../components/feedback/Celebration';
 import { Screen } from '../../components/layout/Screen';
 import { PhotoGallery } from '../../components/photos/gallery/PhotoGallery';
@@ -12,15 +13,19 @@ import { selectCorrection } from '../../store/drafts/corrections/correctionActio
 import { correctionToday } from '../../store/drafts/corrections/correctionDraft';
 import { useAppSelector, usePhotoSource } from '../../store/hooks';
 import { selectProgram } from '../../store/programSlice';
+import { selectUser } from '../../store/session/sessionSlice';
 import type { Submission } from '../../utils/domain/schemas/submissions';
 import { nounOf } from '../../utils/domain/wording/submissionWording';
 import { correctionTerms, unreadablePhotoIndex } from '../../utils/format/decisions';
 import { usualReviewWait } from '../../utils/format/progress';
 import { photosOf } from '../../utils/format/submissions';
 import type { ScreenProps } from '../routes';
+import { AdvanceBanner } from '../shared/AccountBalance';
+import { hasCode } from '../shared/failures';
 import { recordOf, UnloadedRecord } from '../shared/UnloadedRecord';
 import { EditButton, OriginalLink, ReplacementLink, UnsentCorrection } from './CorrectionParts';
 import { DeleteSubmission } from './DeleteSubmission';
+import { NotInAccount } from './NotInAccount';
 import { useArrival } from './useArrival';
 
 function thanksFor({ kind, replaces }: Submission): string {
@@ -52,6 +57,10 @@ function Detail({ kind, id }: SubmissionRef): ReactElement {
   const program = useAppSelector(selectProgram);
   const draft = useAppSelector((state) => selectCorrection(state, id));
   const headline = useArrival(id);
+  const hasAdvance = Boolean(useAppSelector(selectUser)?.advance);
+  // Only a browser opens links.
+  const mayBeAnothers = Platform.OS === 'web' && !query.currentData && hasCode(query.error, 'not_found');
+  if (mayBeAnothers) return <NotInAccount kind={kind} />;
   if (!submission) return <UnloadedRecord query={query} />;
 
   const correction = program && correctionToday(submission, program);
@@ -72,7 +81,8 @@ function Detail({ kind, id }: SubmissionRef): ReactElement {
       {headline && isPending && <Celebration title={headline} message={thanksFor(submission)} />}
       {draft && <UnsentCorrection draft={draft} />}
       {submission.replacedBy && <ReplacementLink submission={submission} />}
-      <SubmissionSummary submission={submission} usualWait={usualReviewWait(waits)} />
+      <SubmissionSummary submission={submission} usualWait={usualReviewWait(waits)} hasAdvance={hasAdvance} />
+      {submission.status !== 'rejected' && <AdvanceBanner />}
       {submission.replaces && <OriginalLink kind={kind} id={submission.replaces} />}
       <Photos submission={submission} />
       <SubmissionFacts submission={submission} />

@@ -24,6 +24,7 @@ import type { ScreenProps } from '../routes';
 import { DiscardGuard } from '../shared/DiscardGuard';
 import { SubmitButton } from '../shared/SubmitButton';
 import { useSaveOutcome } from '../shared/useSaveOutcome';
+import { PayoutsUnderWay } from './PayoutsUnderWay';
 
 type Input = TextFieldProps & { name: FieldPath<PayoutAccountRequest> };
 
@@ -106,6 +107,7 @@ export function BankDetailsScreen({ navigation }: ScreenProps<'BankDetails'>): R
             message={`Your details go to Airwallex, which makes our payments. We keep only the account's type and last four digits.${replacing}`}
           />
         )}
+        {current ? <PayoutsUnderWay /> : null}
         <View style={styles.fields}>
           <Controller
             control={control}

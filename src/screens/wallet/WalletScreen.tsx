@@ -7,6 +7,7 @@ import { ScreenFrame } from '../../components/layout/Screen';
 import { spacing } from '../../components/theme/theme';
 import { Group, Section } from '../../components/ui/Group';
 import { IconTile } from '../../components/ui/Icon';
+import { ProgramLinks } from '../../components/ui/ProgramLinks';
 import { Row } from '../../components/ui/Row';
 import { lookOf } from '../../components/ui/StatusBadge';
 import { useGetProgramQuery } from '../../store/api/programApi';
@@ -19,21 +20,24 @@ import { formatCents } from '../../utils/domain/money/money';
 import { withdrawalTerms } from '../../utils/domain/money/withdrawal';
 import type { User } from '../../utils/domain/schemas/account';
 import type { Payout } from '../../utils/domain/schemas/payouts';
+import { describeDelay, whomToAsk } from '../../utils/domain/wording/moneyWording';
 import { accountTypeName, describeAccount } from '../../utils/format/payoutAccount';
 import { usualPaymentWait, usualReviewWait } from '../../utils/format/progress';
 import { SignOutButton } from '../account/SignOutButton';
 import type { ScreenProps } from '../routes';
-import { AccountBalance } from '../shared/AccountBalance';
+import { AccountBalance, AdvanceBanner } from '../shared/AccountBalance';
 import { SuspensionBanner } from '../shared/SuspensionBanner';
 import { useToday } from '../shared/useToday';
-import { FailedPayoutBanner } from './FailedPayoutNotice';
+import { FailedPayoutNotice } from './FailedPayoutNotice';
 import { PaidNews } from './PaidNews';
 import { usePayouts } from './usePayouts';
 import { WithdrawButton } from './WithdrawButton';
 
 function PayoutRow({ payout }: { payout: Payout }): ReactElement {
-  const { account, paidAt, providerRef, status } = payout;
+  const { account, delay, paidAt, providerRef, status } = payout;
+  const whom = whomToAsk(useAppSelector(selectProgram));
   const details = [
+    delay && describeDelay(delay, whom),
     account && `To ${describeAccount(account)}`,
     paidAt && status === 'paid' && `Paid on ${formatDay(paidAt)}`,
     providerRef && `Reference ${providerRef}`,
@@ -45,7 +49,7 @@ function PayoutRow({ payout }: { payout: Payout }): ReactElement {
       subtitle={formatDay(payout.createdAt)}
       cents={payout.amountCents}
       status={status}
-      problem={payout.failureReason}
+      problem={delay ? 'Delayed' : payout.failureReason}
       details={details.filter(Boolean).join('\n')}
     />
   );
@@ -58,7 +62,7 @@ function PayoutMethod({ account, onPress }: { account: User['payoutAccount']; on
 
 function ClosingNote({ hasBalance }: { hasBalance: boolean }): ReactElement {
   const message = hasBalance
-    ? 'We still owe you money. Check your bank details, then withdraw it again.'
+    ? 'We still owe you money, so it stays open until you have withdrawn that.'
     : 'It will be deleted a week after your last payout is paid. If the bank returns that payout, you can send it again here.';
   return <Banner tone="amber" title="Your account is closing" message={message} />;
 }
@@ -87,11 +91,13 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactElemen
         <PaidNews newest={payouts.items?.[0]} />
         <SuspensionBanner />
         {isClosing ? <ClosingNote hasBalance={hasBalance} /> : null}
-        {hasBalance && !isClosing ? <FailedPayoutBanner payouts={payouts.items} /> : null}
+        <FailedPayoutNotice user={user} />
         <Group footnote={smallPrint.filter(Boolean).join(' ')}>
           <AccountBalance user={user} />
           <PayoutMethod account={user.payoutAccount} onPress={openBankDetails} />
         </Group>
+        <AdvanceBanner />
+        {isClosing ? <ProgramLinks program={program} onOpenHelp={() => navigation.navigate('Help')} /> : null}
         {program?.mode === 'trial' ? <Banner title="Trial mode" message="No real money moves." /> : null}
       </View>
       <Section title="Payouts" />

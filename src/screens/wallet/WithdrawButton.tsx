@@ -2,12 +2,15 @@ import { type ReactElement, useState } from 'react';
 import { Banner } from '../../components/feedback/Banner';
 import { Dialog } from '../../components/feedback/Dialog';
 import { Button } from '../../components/ui/Button';
+import { fetchStanding } from '../../store/account/accountActions';
+import { useAppDispatch } from '../../store/hooks';
 import { formatCents } from '../../utils/domain/money/money';
-import { withdrawalProblem, withdrawalTerms } from '../../utils/domain/money/withdrawal';
+import { type WithdrawalProblem, withdrawalProblem, withdrawalTerms } from '../../utils/domain/money/withdrawal';
 import type { User } from '../../utils/domain/schemas/account';
 import type { Payout } from '../../utils/domain/schemas/payouts';
 import type { Program } from '../../utils/domain/schemas/program';
 import { describeAccount } from '../../utils/format/payoutAccount';
+import { messageOf } from '../shared/failures';
 import { useToday } from '../shared/useToday';
 import { useWithdrawal } from './useWithdrawal';
 
@@ -19,25 +22,38 @@ type WithdrawButtonProps = {
 };
 
 export function WithdrawButton({ user, program, payouts, onAddBankDetails }: WithdrawButtonProps): ReactElement {
-  const { availableCents, payoutAccount, deletionRequestedAt } = user;
+  const { availableCents, deletionRequestedAt } = user;
+  const dispatch = useAppDispatch();
   const today = useToday();
-  const problem = withdrawalProblem(availableCents, payoutAccount !== null, withdrawalTerms(user, program, today));
+  const problemOf = (account: User, terms: Program): WithdrawalProblem | null =>
+    withdrawalProblem(account.availableCents, account.payoutAccount !== null, withdrawalTerms(account, terms, today));
+  const problem = problemOf(user, program);
   const { question, ...withdrawal } = useWithdrawal(user, !problem, payouts);
-  const [isRefused, setIsRefused] = useState(false);
+  const [check, setCheck] = useState<{ isBusy?: boolean; isRefused?: boolean; error?: string }>({});
 
-  function press(): void {
-    setIsRefused(Boolean(problem));
-    if (!problem) withdrawal.ask();
+  // The figures on show may be old, so nothing is refused by them.
+  async function press(): Promise<void> {
+    setCheck({ isBusy: Boolean(problem) });
+    if (!problem) return withdrawal.ask(user);
+    try {
+      const [account, terms] = await dispatch(fetchStanding());
+      const isRefused = problemOf(account, terms) !== null;
+      setCheck({ isRefused });
+      if (!isRefused) withdrawal.ask(account);
+    } catch (error) {
+      setCheck({ isRefused: true, error: messageOf(error) });
+    }
   }
 
   if (problem?.code === 'payout_account_missing') return <Button label="Add bank details" onPress={onAddBankDetails} />;
   return (
     <>
-      {isRefused && problem ? <Banner tone="red" message={problem.message} /> : null}
+      {check.isRefused && problem ? <Banner tone="red" message={check.error ?? problem.message} /> : null}
       {problem && deletionRequestedAt ? null : (
         <Button
           label={problem ? 'Withdraw' : `Withdraw ${formatCents(availableCents)}`}
           variant={problem ? 'tinted' : 'filled'}
+          isBusy={check.isBusy}
           onPress={press}
         />
       )}

@@ -22,16 +22,17 @@ export type Question = PayoutAccount & {
 
 type Withdrawal = {
   question: Question | null;
-  ask: () => void;
+  ask: (account: User) => void;
   confirm: () => void;
   close: () => void;
   isSending: boolean;
   error: string | undefined;
 };
 
-function outcomeOf({ amountCents, status }: Payout): string {
+function outcomeOf({ amountCents, repaidCents, status }: Payout): string {
   const withdrawal = `Withdrawal of ${formatCents(amountCents)}`;
-  return status === 'failed' ? `${withdrawal} failed. The money is back in your balance.` : `${withdrawal} requested`;
+  if (status !== 'failed') return `${withdrawal} requested`;
+  return `${withdrawal} failed. ${repaidCents > 0 ? 'Your payouts say why.' : 'The money is back in your balance.'}`;
 }
 
 function explain(error: unknown): string {
@@ -45,9 +46,9 @@ export function useWithdrawal(user: User, canWithdraw: boolean, payouts: readonl
   const [question, setQuestion] = useState<Question | null>(null);
   const { availableCents, payoutAccount } = user;
 
-  function ask(changes = ''): void {
+  function ask({ payoutAccount: bank, availableCents: cents }: User, changes = ''): void {
     reset();
-    if (payoutAccount) setQuestion({ ...payoutAccount, id: newId(), availableCents, changes, isOpen: true });
+    if (bank) setQuestion({ ...bank, id: newId(), availableCents: cents, changes, isOpen: true });
   }
 
   function close(): void {
@@ -73,7 +74,7 @@ export function useWithdrawal(user: User, canWithdraw: boolean, payouts: readonl
   const isOutdated = question?.isOpen && hasCode(error, 'terms_changed');
   const changes = isOutdated && describeChanges(question, { availableCents, last4: payoutAccount?.last4 ?? null });
   const askAgain = useEffectEvent((changed: string) =>
-    canWithdraw ? ask(changed) : finish(`${changed} Nothing was withdrawn here.`),
+    canWithdraw ? ask(user, changed) : finish(`${changed} Nothing was withdrawn here.`),
   );
   useEffect(() => {
     if (changes) askAgain(changes);
@@ -81,7 +82,7 @@ export function useWithdrawal(user: User, canWithdraw: boolean, payouts: readonl
 
   return {
     question,
-    ask: () => ask(),
+    ask,
     confirm,
     close,
     isSending: isLoading,

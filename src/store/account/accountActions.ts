@@ -1,5 +1,8 @@
 import { deviceTimeZone } from '../../utils/device/deviceDate';
+import type { User } from '../../utils/domain/schemas/account';
+import type { Program } from '../../utils/domain/schemas/program';
 import { accountApi } from '../api/accountApi';
+import { programApi } from '../api/programApi';
 import { programRestored } from '../programSlice';
 import type { AppThunk } from '../types';
 import { loadProgram } from './lastKnown';
@@ -9,6 +12,16 @@ export function restoreProgram(): AppThunk<Promise<void>> {
     const program = await loadProgram();
     if (program) dispatch(programRestored(program));
   };
+}
+
+/** The account and the terms as they are now. Rejects if the server cannot say. */
+export function fetchStanding(): AppThunk<Promise<[User, Program]>> {
+  const afresh = { forceRefetch: true, subscribe: false };
+  return (dispatch) =>
+    Promise.all([
+      dispatch(accountApi.endpoints.getMe.initiate(undefined, afresh)).unwrap(),
+      dispatch(programApi.endpoints.getProgram.initiate(undefined, afresh)).unwrap(),
+    ]);
 }
 
 /** The server judges "today" in the profile's zone. It is sent alone, so that an unknown zone blocks nothing else. */

@@ -43,7 +43,7 @@ export function listenToAccount(startListening: StartListening): void {
     matcher: deleteAccount.matchFulfilled,
     effect: ({ payload: { status } }, { dispatch }) => {
       dispatch(accountClosed());
-      if (status === 'deleted') dispatch(tokenRefused({ isDeleted: true }));
+      if (status === 'deleted') dispatch(tokenRefused({ reason: 'account_deleted' }));
       else dispatch(getMe.initiate(undefined, { forceRefetch: true, subscribe: false }));
     },
   });

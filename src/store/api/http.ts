@@ -37,9 +37,9 @@ export function sessionClient(store: { dispatch: Dispatch; getState: () => unkno
     const result = await callServer<Data>(config, token);
     if (!isCurrent()) return { error: UNREACHABLE };
     if (result.error?.status === 401) {
-      const isDeleted = result.error.reason === 'account_deleted';
-      if (isDeleted) store.dispatch(accountClosed());
-      store.dispatch(tokenRefused({ isDeleted }));
+      const { reason } = result.error;
+      if (reason === 'account_deleted') store.dispatch(accountClosed());
+      store.dispatch(tokenRefused({ reason }));
     }
     return result;
   }

@@ -13,15 +13,19 @@ import { api } from './api';
 export const passkeysApi = api.enhanceEndpoints({ addTagTypes: ['Passkeys'] }).injectEndpoints({
   endpoints: (build) => ({
     getPasskeySupport: build.query<PasskeySupport, void>({ query: () => ({ url: '/auth/passkeys', isOpen: true }) }),
-    beginPasskeySignIn: build.mutation<RequestOptions, void>({
+    getRequestOptions: build.query<RequestOptions, void>({
       query: () => ({ method: 'POST', url: '/auth/passkeys/options', data: {}, isOpen: true }),
+      providesTags: ['Passkeys'],
     }),
     verifyPasskey: build.mutation<SignIn, Assertion>({
       query: (data) => ({ method: 'POST', url: '/auth/passkeys/verify', data, isOpen: true }),
+      // Its challenge may be spent.
+      invalidatesTags: (signIn) => (signIn ? [] : ['Passkeys']),
     }),
     getPasskeys: build.query<PasskeyList, void>({ query: () => ({ url: '/me/passkeys' }), providesTags: ['Passkeys'] }),
-    beginPasskey: build.mutation<CreationOptions, void>({
+    getCreationOptions: build.query<CreationOptions, void>({
       query: () => ({ method: 'POST', url: '/me/passkeys/options', data: {} }),
+      providesTags: ['Passkeys'],
     }),
     // These two may have worked though they seem to fail, so the list is read again either way.
     addPasskey: build.mutation<Passkey, Registration>({
@@ -37,10 +41,10 @@ export const passkeysApi = api.enhanceEndpoints({ addTagTypes: ['Passkeys'] }).i
 
 export const {
   useGetPasskeySupportQuery,
-  useBeginPasskeySignInMutation,
+  useGetRequestOptionsQuery,
   useVerifyPasskeyMutation,
   useGetPasskeysQuery,
-  useBeginPasskeyMutation,
+  useGetCreationOptionsQuery,
   useAddPasskeyMutation,
   useRemovePasskeyMutation,
 } = passkeysApi;

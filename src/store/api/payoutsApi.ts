@@ -1,6 +1,6 @@
 import type { User } from '../../utils/domain/schemas/account';
 import type { Page } from '../../utils/domain/schemas/fields';
-import type { Payout, PayoutAccountRequest, PayoutRequest } from '../../utils/domain/schemas/payouts';
+import type { Payout, PayoutAccountRequest, PayoutRequest, ReturnedPayouts } from '../../utils/domain/schemas/payouts';
 import { api, byCursor, type Cursor } from './api';
 
 export const payoutsApi = api.injectEndpoints({
@@ -18,7 +18,17 @@ export const payoutsApi = api.injectEndpoints({
       query: ({ pageParam }) => ({ url: '/payouts', params: { cursor: pageParam } }),
       providesTags: ['Payouts'],
     }),
+    // A return changes the balance or the advance, so an answer holds only for those that it was asked with.
+    getReturnedPayouts: build.query<ReturnedPayouts, Pick<User, 'availableCents' | 'advance'>>({
+      query: () => ({ url: '/payouts/returned' }),
+      providesTags: ['Account'],
+    }),
   }),
 });
 
-export const { useSavePayoutAccountMutation, useWithdrawMutation, useGetPayoutsInfiniteQuery } = payoutsApi;
+export const {
+  useSavePayoutAccountMutation,
+  useWithdrawMutation,
+  useGetPayoutsInfiniteQuery,
+  useGetReturnedPayoutsQuery,
+} = payoutsApi;

@@ -98,7 +98,7 @@ describe('the session', () => {
     await app.signIn(OTHER);
 
     await oldTab.showHome();
-    expect(oldTab.getState().session).toMatchObject({ user: null, ending: { email: SHOPPER, isDeleted: false } });
+    expect(oldTab.getState().session).toMatchObject({ user: null, ending: { email: SHOPPER, reason: undefined } });
     expect((await openApp()).getState().session.user.email).toBe(OTHER);
   });
 

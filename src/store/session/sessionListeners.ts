@@ -8,7 +8,7 @@ import { toastShown } from '../toastSlice';
 import type { StartListening } from '../types';
 import { revokeKeptTokens } from './revocation';
 import { signedIn, signedOut, tokenRefused } from './sessionEvents';
-import { forgetSession, saveAwaitedCode, saveCredential } from './sessionStorage';
+import { forgetSession, forgetSignInId, saveAwaitedCode, saveCredential } from './sessionStorage';
 
 const isSignIn = isAnyOf(
   signInApi.endpoints.verifyCode.matchFulfilled,
@@ -24,6 +24,7 @@ export function listenToSession(startListening: StartListening): void {
         saveCredential({ userId: user.id, token }),
         saveAccount({ user, latest: null }),
         saveAwaitedCode(null),
+        forgetSignInId(),
       ]);
       dispatch(signedIn({ token, user, latest: null }));
       revokeKeptTokens();

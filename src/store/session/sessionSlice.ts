@@ -1,11 +1,12 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { User } from '../../utils/domain/schemas/account';
+import type { ErrorBody } from '../../utils/domain/schemas/errors';
 import { accountApi } from '../api/accountApi';
 import { payoutsApi } from '../api/payoutsApi';
 import { submissionsApi } from '../api/submissionsApi';
 import { signedIn, signedOut, tokenRefused } from './sessionEvents';
 
-export type Ending = { email: string; isDeleted: boolean };
+export type Ending = { email: string; reason?: ErrorBody['reason'] };
 
 export type SessionState = {
   /** True until the device has been read for an earlier sign-in. */

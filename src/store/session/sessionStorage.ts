@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { newId } from '../../utils/device/newId';
 import { readRecord, removeRecord, writeRecord } from '../../utils/device/storage/deviceStorage';
 import { clearToken, loadToken, saveToken } from '../../utils/device/storage/sessionToken';
 import { forgetAccountsExcept } from '../account/lastKnown';
 
 const AWAITED_CODE_KEY = 'awaitedCode';
+const SIGN_IN_ID_KEY = 'signInId';
 const PASSKEY_OFFERED_PREFIX = 'passkeyOffered:';
 // As long as the server honours a code.
 const CODE_AWAITED_MS = 10 * 60_000;
@@ -41,6 +43,17 @@ export async function loadAwaitedCode(): Promise<string | null> {
   if (awaited && awaited.untilMs > Date.now()) return awaited.email;
   if (awaited) await saveAwaitedCode(null);
   return null;
+}
+
+/** Lets this device use a code again after a lost reply, even past a restart. It lasts until a sign-in succeeds. */
+export async function signInId(): Promise<string> {
+  const id = (await readRecord(SIGN_IN_ID_KEY, z.uuid())) ?? newId();
+  await writeRecord(SIGN_IN_ID_KEY, id).catch(() => {});
+  return id;
+}
+
+export function forgetSignInId(): Promise<void> {
+  return removeRecord(SIGN_IN_ID_KEY);
 }
 
 export async function wasPasskeyOffered(userId: string): Promise<boolean> {

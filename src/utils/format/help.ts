@@ -16,15 +16,19 @@ export function qualifyingDates({ eligibilityDays }: ProgramTerms, today: Calend
   return [...days].map((day) => formatDate(day).replace(/,.*/, '')).join(' to ');
 }
 
+/** "Within 3 days of its best-by date". */
+export function howNearBestBy({ eligibilityDays }: ProgramTerms): string {
+  return `${eligibilityDays === 0 ? 'On' : `Within ${countOf(eligibilityDays, 'day')} of`} its best-by date`;
+}
+
 function whatQualifies(program: ProgramTerms, today: CalendarDate): Topic {
-  const { eligibilityDays, startDate, endDate, maxUnitsPerItem } = program;
-  const when = eligibilityDays === 0 ? 'on' : `within ${countOf(eligibilityDays, 'day')} of`;
+  const { startDate, endDate, maxUnitsPerItem } = program;
   const dates = programPhase(program, today) === 'open' ? `Today that means ${qualifyingDates(program, today)}. ` : '';
   return {
     title: 'What qualifies',
     points: [
       [
-        `Food bought ${when} its best-by date`,
+        `Food bought ${howNearBestBy(program).toLowerCase()}`,
         `${dates}Sell-by and use-by dates count too. Food past its date does not.`,
       ],
       [
@@ -40,6 +44,7 @@ function whatQualifies(program: ProgramTerms, today: CalendarDate): Topic {
 }
 
 function whatYouEarn(program: ProgramTerms): Topic {
+  const hasMinimum = program.minPayoutCents > 1;
   const example = `${formatCents(EXAMPLE_PRICE_CENTS)} item earns ${formatCents(itemRewardCents(EXAMPLE_PRICE_CENTS, program))}`;
   return {
     title: 'What you earn',
@@ -53,8 +58,10 @@ function whatYouEarn(program: ProgramTerms): Topic {
         'Photograph qualifying food on the shelf, without buying it. It needs a barcode.',
       ],
       [
-        `Withdraw to your bank from ${formatCents(program.minPayoutCents)}`,
-        'A reward is pending until a reviewer approves it. There is no fee, and no minimum once claims have closed.',
+        hasMinimum
+          ? `Withdraw to your bank from ${formatCents(program.minPayoutCents)}`
+          : 'Withdraw any amount to your bank',
+        `A reward is pending until a reviewer approves it. There is no fee${hasMinimum ? ', and no minimum once claims have closed' : ''}.`,
       ],
     ],
   };

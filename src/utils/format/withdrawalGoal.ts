@@ -1,7 +1,7 @@
-import { addDays, type CalendarDate, formatDate } from '../domain/calendarDate';
+import { type CalendarDate, formatDate } from '../domain/calendarDate';
 import { formatCents } from '../domain/money/money';
-import { reachesMinimum, withdrawalTerms } from '../domain/money/withdrawal';
-import { lastDayToClaim, programPhase } from '../domain/programWindow';
+import { firstDayWithNoMinimum, reachesMinimum, withdrawalTerms } from '../domain/money/withdrawal';
+import { programPhase } from '../domain/programWindow';
 import type { User } from '../domain/schemas/account';
 import type { ProgramTerms } from '../domain/schemas/program';
 
@@ -14,7 +14,7 @@ export function withdrawalGoal({
   today,
   isBudgetSpent,
 }: Standing): { cents: number; message: string } | null {
-  if (user.suspendedAt) return null;
+  if (user.suspendedAt || user.advance) return null;
   const terms = withdrawalTerms(user, program, today);
   const cents = terms.minPayoutCents;
   if (reachesMinimum(user.availableCents, terms)) return { cents, message: 'Ready to withdraw' };
@@ -22,5 +22,5 @@ export function withdrawalGoal({
 
   const canEarn = programPhase(program, today) !== 'ended' && !isBudgetSpent;
   if (canEarn) return { cents, message: `Earn ${formatCents(cents - user.availableCents)} more to withdraw` };
-  return { cents, message: `Withdraw any amount from ${formatDate(addDays(lastDayToClaim(program), 1))}` };
+  return { cents, message: `Withdraw any amount from ${formatDate(firstDayWithNoMinimum(program))}` };
 }

@@ -10,12 +10,13 @@ import { useAddPasskey, useCanUsePasskeys } from './usePasskeys';
 
 function Offer({ userId, onDecline }: { userId: string; onDecline: () => void }): ReactElement | null {
   const { data: passkeys } = useGetPasskeysQuery(undefined, { skip: !useCanUsePasskeys() });
-  const { start, isBusy, error } = useAddPasskey();
+  const hasNone = passkeys?.items.length === 0;
+  const { start, isBusy, error } = useAddPasskey(hasNone);
   const isKnown = passkeys !== undefined;
   useEffect(() => {
     if (isKnown) notePasskeyOffered(userId);
   }, [isKnown, userId]);
-  if (passkeys?.items.length !== 0) return null;
+  if (!hasNone) return null;
 
   return (
     <>

@@ -54,7 +54,7 @@ function RemovePasskeyDialog({ passkey, isVisible, onClose }: RemovalProps): Rea
 export function PasskeySettings(): ReactElement {
   const canAdd = useCanUsePasskeys();
   const { data, isError, refetch } = useGetPasskeysQuery();
-  const { start, isBusy, error } = useAddPasskey();
+  const { start, isBusy, error } = useAddPasskey(canAdd);
   const [removal, setRemoval] = useState<Omit<RemovalProps, 'onClose'>>();
   const passkeys = data?.items ?? [];
   return (

@@ -4,8 +4,9 @@ import { Button } from '../../../components/ui/Button';
 import { useCanUsePasskeys, usePasskeySignIn } from './usePasskeys';
 
 export function PasskeySignIn(): ReactElement | null {
-  const { start, isBusy, error } = usePasskeySignIn();
-  if (!useCanUsePasskeys()) return null;
+  const canUse = useCanUsePasskeys();
+  const { start, isBusy, error } = usePasskeySignIn(canUse);
+  if (!canUse) return null;
   return (
     <>
       {error ? <Banner tone="red" message={error} /> : null}

@@ -98,6 +98,9 @@ it('adds a passkey and signs in with it, and refuses a replayed, a foreign and a
   await press('Add a passkey');
   await screen.findByRole('button', { name: 'Add a passkey', busy: false }, PATIENT);
   expect([create.mock.calls.length, screen.queryByText(/could not/)]).toEqual([1, null]);
+  create.mockRejectedValueOnce({ code: 'NoCreateOption' });
+  await press('Add a passkey');
+  await expectShown(/Turn on a password manager/);
   answerWith(create, (options) => device.create(options));
   await press('Add a passkey');
   await expectShown('Passkey added');

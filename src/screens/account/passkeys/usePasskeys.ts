@@ -2,9 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import {
   useAddPasskeyMutation,
-  useBeginPasskeyMutation,
-  useBeginPasskeySignInMutation,
+  useGetCreationOptionsQuery,
   useGetPasskeySupportQuery,
+  useGetRequestOptionsQuery,
   useVerifyPasskeyMutation,
 } from '../../../store/api/passkeysApi';
 import { useAppDispatch } from '../../../store/hooks';
@@ -13,10 +13,15 @@ import type { Prompted, PromptProblem } from '../../../utils/device/passkeys/pas
 import { createPasskey, getPasskey, passkeyOrigin, preparePasskeys } from '../../../utils/device/passkeys/passkeys';
 import { messageOf } from '../../shared/failures';
 
+// A challenge lasts five minutes, and the shopper needs some of those to answer it.
+const RENEW_OPTIONS_MS = 120_000;
+const OPTIONS_FRESH_MS = 150_000;
+
 const PROBLEMS: Record<PromptProblem, string | undefined> = {
   cancelled: undefined,
   exists: 'This device already has a passkey for your account.',
   absent: 'This device has no passkey for Food Waste Rewards. Sign in with a code, then add one.',
+  noProvider: 'This device has nowhere to keep a passkey. Turn on a password manager in its settings, and try again.',
   failed: 'This device could not use a passkey. Check that it has a screen lock, and try again.',
 };
 
@@ -33,9 +38,26 @@ export function useCanUsePasskeys(): boolean {
 
 type Ceremony = { start: () => Promise<void>; isBusy: boolean; error?: string };
 
-/** `prompt` asks the server and then the device, and `finish` gives the server the device's answer. */
-function useCeremony<Answer>(
-  prompt: () => Promise<Prompted<Answer>>,
+type OptionsQuery<Options> = {
+  data?: Options;
+  fulfilledTimeStamp?: number;
+  isFetching: boolean;
+  isError: boolean;
+  refetch: () => { unwrap: () => Promise<Options> };
+};
+
+function readyOptions<Options>(query: OptionsQuery<Options>): Options | undefined {
+  const { data, fulfilledTimeStamp = 0, isFetching, isError } = query;
+  return !isFetching && !isError && Date.now() - fulfilledTimeStamp < OPTIONS_FRESH_MS ? data : undefined;
+}
+
+/**
+ * `prompt` asks the device, and `finish` gives the server its answer. The options are fetched while the button shows,
+ * since Safari before 17.4 opens a prompt only within the tap.
+ */
+function useCeremony<Options, Answer>(
+  options: OptionsQuery<Options>,
+  prompt: (options: Options) => Promise<Prompted<Answer>>,
   finish: (answer: Answer) => Promise<unknown>,
 ): Ceremony {
   const [state, setState] = useState<Omit<Ceremony, 'start'>>({ isBusy: false });
@@ -43,7 +65,7 @@ function useCeremony<Answer>(
   const isRunning = useRef(false);
 
   async function run(): Promise<string | undefined> {
-    const prompted = await prompt();
+    const prompted = await prompt(readyOptions(options) ?? (await options.refetch().unwrap()));
     if ('problem' in prompted) return PROBLEMS[prompted.problem];
     await finish(prompted.answer);
     return undefined;
@@ -59,24 +81,18 @@ function useCeremony<Answer>(
   return { ...state, start };
 }
 
-export function usePasskeySignIn(): Ceremony {
-  const [begin] = useBeginPasskeySignInMutation();
+export function usePasskeySignIn(isOffered: boolean): Ceremony {
+  const options = useGetRequestOptionsQuery(undefined, { skip: !isOffered, pollingInterval: RENEW_OPTIONS_MS });
   const [verify] = useVerifyPasskeyMutation();
-  return useCeremony(
-    () => begin().unwrap().then(getPasskey),
-    (assertion) => verify(assertion).unwrap(),
-  );
+  return useCeremony(options, getPasskey, (assertion) => verify(assertion).unwrap());
 }
 
-export function useAddPasskey(): Ceremony {
+export function useAddPasskey(isOffered: boolean): Ceremony {
   const dispatch = useAppDispatch();
-  const [begin] = useBeginPasskeyMutation();
+  const options = useGetCreationOptionsQuery(undefined, { skip: !isOffered, pollingInterval: RENEW_OPTIONS_MS });
   const [add] = useAddPasskeyMutation();
-  return useCeremony(
-    () => begin().unwrap().then(createPasskey),
-    async (registration) => {
-      await add(registration).unwrap();
-      dispatch(toastShown('Passkey added'));
-    },
-  );
+  return useCeremony(options, createPasskey, async (registration) => {
+    await add(registration).unwrap();
+    dispatch(toastShown('Passkey added'));
+  });
 }

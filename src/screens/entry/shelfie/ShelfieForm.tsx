@@ -9,7 +9,7 @@ import { useAppDispatch } from '../../../store/hooks';
 import { submitDraft } from '../../../store/outbox/outboxActions';
 import { deviceToday } from '../../../utils/device/deviceDate';
 import { formatDate } from '../../../utils/domain/calendarDate';
-import { countOf } from '../../../utils/domain/wording/wording';
+import { howNearBestBy } from '../../../utils/format/help';
 import { DraftScreen } from '../draft/DraftScreen';
 import type { OpenDraft } from '../draft/openDraft';
 import { EntryField } from '../fields/EntryField';
@@ -59,7 +59,7 @@ export function ShelfieForm({ open }: { open: OpenDraft }): ReactElement {
         open={open}
         of="shelf"
         itemId={item.id}
-        hint={`Show an item on the shelf within ${countOf(program.eligibilityDays, 'day')} of its best-by date. No need to buy it.`}
+        hint={`Show an item on the shelf ${howNearBestBy(program).toLowerCase()}. No need to buy it.`}
         error={form.errorOf('photo')}
       />
       {/* There is one camera, so the scanner waits for the shelf photo. */}

@@ -8,6 +8,7 @@ const PROBLEMS: Record<string, PromptProblem> = {
   UserCancelled: 'cancelled',
   CredentialAlreadyExists: 'exists',
   NoCredentials: 'absent',
+  NoCreateOption: 'noProvider',
 };
 
 /** The origin whose passkeys this device could use, or null if it can use none. */

@@ -11,24 +11,27 @@ const PROBLEMS: Record<string, PromptProblem> = {
   InvalidStateError: 'exists',
 };
 
-const loadLibrary = (): Promise<Library> => import('@simplewebauthn/browser');
+let loaded: Library | undefined;
+
+async function loadLibrary(): Promise<Library> {
+  loaded = await import('@simplewebauthn/browser');
+  return loaded;
+}
 
 export function passkeyOrigin(): string | null {
   return typeof PublicKeyCredential === 'function' && allowsPasskeys(location.origin) ? location.origin : null;
 }
 
-/** Safari opens its prompt only soon after a tap, which leaves no time for a download. */
+/** Safari before 17.4 opens its prompt only within a tap, which leaves no time for a download. */
 export function preparePasskeys(): void {
   loadLibrary().catch(() => {});
 }
 
 function outcomeOf<Answer>(prompt: (library: Library) => Promise<Answer>): Promise<Prompted<Answer>> {
-  return loadLibrary()
-    .then(prompt)
-    .then(
-      (answer) => ({ answer }),
-      ({ name }: Error) => ({ problem: PROBLEMS[name] ?? 'failed' }),
-    );
+  return (loaded ? prompt(loaded) : loadLibrary().then(prompt)).then(
+    (answer) => ({ answer }),
+    ({ name }: Error) => ({ problem: PROBLEMS[name] ?? 'failed' }),
+  );
 }
 
 export function createPasskey(optionsJSON: CreationOptions): Promise<Prompted<Registration>> {

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../calendarDate';
+import { addDays, type CalendarDate } from '../calendarDate';
 import { lastDayToClaim } from '../programWindow';
 import type { DeletionTerms, User } from '../schemas/account';
 import type { ProgramTerms } from '../schemas/program';
@@ -35,6 +35,10 @@ type ClosingTerms = Pick<ProgramTerms, 'startDate' | 'endDate' | 'minPayoutCents
 
 export function haveClaimsClosed(program: Pick<ProgramTerms, 'startDate' | 'endDate'>, today: CalendarDate): boolean {
   return today > lastDayToClaim(program);
+}
+
+export function firstDayWithNoMinimum(program: ClosingTerms): CalendarDate {
+  return addDays(lastDayToClaim(program), 1);
 }
 
 /** Whoever can no longer earn their way to the minimum has none: once claims have closed, or the account is closing. */

@@ -16,7 +16,8 @@ export function checkEligibility(
     return { isEligible: false, daysBefore, message: `Not eligible: ${distance} past best-by` };
   }
   if (daysBefore > eligibilityDays) {
-    const message = `Not eligible: ${distance} before best-by, and the most is ${eligibilityDays}`;
+    const limit = eligibilityDays === 0 ? 'only the day itself counts' : `the most is ${eligibilityDays}`;
+    const message = `Not eligible: ${distance} before best-by, and ${limit}`;
     return { isEligible: false, daysBefore, message };
   }
   const message = daysBefore === 0 ? 'Eligible: on the best-by date' : `Eligible: ${distance} before best-by`;

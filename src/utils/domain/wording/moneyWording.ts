@@ -28,6 +28,16 @@ export function describeRepayment(rewardCents: number, repaidCents: number): str
   return `${part} had already been paid to you, in an earlier withdrawal, so it is not in your balance.`;
 }
 
+/** Why an open payout is not moving. */
+export function describeDelay(delay: NonNullable<Payout['delay']>, whom: string): string | undefined {
+  return {
+    late: `This is taking longer than usual. The money is still yours. To find out more, ask ${whom}.`,
+    held: `This is waiting for a check by our staff. To find out more, ask ${whom}.`,
+    suspended: 'This waits until your suspension is lifted.',
+    stopped: 'Our staff are calling this off. Unless it was already sent, the money will come back.',
+  }[delay];
+}
+
 type Failed = Pick<Payout, 'amountCents' | 'failureReason' | 'failureCause' | 'repaidCents'>;
 
 /** Why a payout failed, where its money is, and what to do. */

@@ -1,9 +1,11 @@
 import { expect, test } from 'vitest';
 import { receiptRows } from '../../../commands/drawn/receiptPicture';
+import { packList, unpackList } from '../../../platform/database/valueLists';
 import { stageJobs } from '../../../platform/jobs/jobs';
 import { uniquePhoto } from '../../../testing/inputs/fixtures';
 import { storeReading } from '../../reading/stored/storedReadings';
 import { readingOfRows } from '../../reading/testing/readingOfRows';
+import { FEW, lookUp } from '../../submissions/duplicates/searches';
 import { findStored } from '../../submissions/storedSubmissions';
 import { AS_PRINTED, BOUGHT_ON, useScene } from '../../submissions/testing/papers';
 import { findEvidence } from '../judging/evidence';
@@ -85,6 +87,21 @@ test('a search reads few rows, and has few others judged again, whatever one per
   expect(work.statements).toBeLessThanOrEqual(5);
   expect(work.rows).toBeLessThan(100);
   expect(warnings.length).toBeLessThanOrEqual(50);
+});
+
+test('each step of a search stops after a few copies, so that the database does not walk them all', async () => {
+  const { server, flood } = await useFlood();
+  const { db } = server.context;
+  await flood(0, FEW);
+  const photos = await db.selectFrom('photos').select('pictureHash').execute();
+  const hashes = packList(
+    db,
+    photos.map(({ pictureHash }) => pictureHash),
+  );
+  const copies = lookUp(db, unpackList(db, hashes, 'text'), 'photos', 'pictureHash', 'pictureHash');
+
+  const found = (await copies.execute(db)).rows.map(({ value }) => value);
+  expect(Math.max(...found.map((hash) => found.filter((other) => other === hash).length))).toBe(FEW);
 });
 
 test('no flood, before or after, hides an approved twin or the approved use of a picture', async () => {

@@ -2,12 +2,19 @@ import { existsSync, writeFileSync } from 'node:fs';
 import { getPriority } from 'node:os';
 
 const hoard: Buffer[] = [];
-let isWatched = false;
+
+let isWatchdogUp = false;
 process.on('worker', (watchdog) =>
-  watchdog.on('online', () => {
-    isWatched = true;
+  watchdog.on('message', (message) => {
+    isWatchdogUp ||= message === 'watching';
   }),
 );
+
+/** As it was when the child began to listen for tasks. By the time that one arrives, a late watchdog has caught up. */
+let isWatched = false;
+process.on('newListener', (event) => {
+  if (event === 'message') isWatched = isWatchdogUp;
+});
 
 export const testJobs = {
   echo: (input: unknown): unknown => input,

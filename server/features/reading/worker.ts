@@ -1,4 +1,5 @@
 import { deserialize, serialize } from 'node:v8';
+import sharp from 'sharp';
 import { serveTasks } from '../../platform/workers/serveTasks';
 import type { ReceiptFindings } from './findings';
 import { fingerprintOf, type OwnReading } from './fingerprint/fingerprint';
@@ -45,4 +46,6 @@ function readingTasks(reader: TextReader): ReadingTasks {
   };
 }
 
+// Otherwise each resizing takes every core for a moment, and requests wait for one.
+sharp.concurrency(1);
 serveTasks(loadTextReader().then(readingTasks));

@@ -138,6 +138,8 @@ test("every shopper's screen fits 320 px and 200% text, with a long name and $10
 });
 
 test('on a small phone Welcome shows the offer, and two errors leave the form in sight', async ({ page, server }) => {
+  // With a challenge in hand, the passkey's prompt would open even offline.
+  await page.route('**/auth/passkeys/options', (route) => route.abort());
   await page.goto(server.context.publicUrl ?? '');
   await button(page, 'Use a passkey').waitFor();
   await onEachSmallPhone(page, () => expectInSight(shown(page, '20% back')));

@@ -3,7 +3,7 @@ import type { User } from '../../../../src/utils/domain/schemas/account';
 import type { Program } from '../../../../src/utils/domain/schemas/program';
 import type { Context } from '../../../platform/context';
 import { prepared } from '../../../platform/database/prepared';
-import type { Db, Trx } from '../../../platform/database/tables';
+import type { Db, Row, Trx } from '../../../platform/database/tables';
 import { sha256 } from '../../../platform/hash';
 import { signedOut } from '../../../platform/http/apiError';
 import { DAY_MS, HOUR_MS, shifted, type Timestamp } from '../../../platform/time';
@@ -23,25 +23,36 @@ export type Caller = {
   tokenHash: string;
 };
 
-export async function startSession(db: Db, userId: string, now: Date, codeKey?: string): Promise<string> {
+type Session = Omit<Row<'sessions'>, 'tokenHash'>;
+
+/** Gives a new token. Those of one `codeKey` are one sign-in, and end together. */
+export async function addToken(db: Db, session: Session): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   await db
     .insertInto('sessions')
-    .values({ tokenHash: sha256(token), userId, expiresAt: shifted(now, SESSION_LASTS_MS), codeKey })
+    .values({ ...session, tokenHash: sha256(token) })
     .execute();
   return token;
 }
 
-/** Whether a sign-in that was begun with this key, at `since` or later, still stands. */
-export async function hasSessionFrom(db: Db, userId: string, codeKey: string, since: Timestamp): Promise<boolean> {
-  const session = await db
+export function startSession(db: Db, userId: string, now: Date, codeKey: string | null = null): Promise<string> {
+  return addToken(db, { userId, expiresAt: shifted(now, SESSION_LASTS_MS), codeKey });
+}
+
+/** The sign-in that was begun with this key, at `since` or later, if it still stands. */
+export function findSessionFrom(
+  db: Db,
+  userId: string,
+  codeKey: string,
+  since: Timestamp,
+): Promise<Session | undefined> {
+  return db
     .selectFrom('sessions')
-    .select('userId')
+    .select(['userId', 'expiresAt', 'codeKey'])
     .where('userId', '=', userId)
     .where('codeKey', '=', codeKey)
     .where('expiresAt', '>=', shifted(since, SESSION_LASTS_MS))
     .executeTakeFirst();
-  return session !== undefined;
 }
 
 // The program rides along, so that an admin command takes effect at once with no cache and no second query.
@@ -78,8 +89,13 @@ export async function requireStillSignedIn(trx: Trx, { tokenHash }: Caller): Pro
     .executeTakeFirstOrThrow(signedOut);
 }
 
-export async function endSession(db: Db, { tokenHash }: Caller): Promise<void> {
-  await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+export async function endSession(db: Db, { user, tokenHash }: Caller): Promise<void> {
+  const codeKey = db.selectFrom('sessions').select('codeKey').where('tokenHash', '=', tokenHash);
+  await db
+    .deleteFrom('sessions')
+    .where('userId', '=', user.id)
+    .where((session) => session('tokenHash', '=', tokenHash).or('codeKey', '=', codeKey))
+    .execute();
 }
 
 export async function endOtherSessions(trx: Trx, { user, tokenHash }: Caller): Promise<void> {

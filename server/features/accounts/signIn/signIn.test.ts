@@ -147,3 +147,14 @@ test('a code does not work again once its sign-in has been ended', async () => {
   await new Client(server.url, token).ok('POST', '/auth/sign-out');
   expect((await server.stranger.send('POST', '/auth/verify', request)).status).toBe(401);
 });
+
+test('signing out with the token of a repeat ends the one whose reply was lost, and the code with it', async () => {
+  const { server, network } = await useNetworks();
+  const otherDevice = await server.signIn(email);
+  const request = { email, code: await network(1).getCode(), id: randomUUID() };
+  const verify = () => server.stranger.send('POST', '/auth/verify', request);
+  const [lost, again] = [await verify(), await verify()].map(({ body }) => new Client(server.url, body.token));
+  await again.ok('POST', '/auth/sign-out');
+  expect([(await verify()).status, (await lost.send('GET', '/me')).status]).toEqual([401, 401]);
+  await otherDevice.ok('GET', '/me');
+});

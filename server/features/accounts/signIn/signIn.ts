@@ -1,6 +1,6 @@
 import type { SignIn, VerifyRequest } from '../../../../src/utils/domain/schemas/account';
 import type { Context } from '../../../platform/context';
-import type { Db, Row, Trx } from '../../../platform/database/tables';
+import type { Row, Trx } from '../../../platform/database/tables';
 import { inTurn } from '../../../platform/database/turns';
 import { sha256 } from '../../../platform/hash';
 import { type ApiError, fieldError } from '../../../platform/http/apiError';
@@ -12,7 +12,7 @@ import { upsertUser, withUserLocked } from '../users';
 import { judge, type Verdict } from './guessing';
 import { networkHashOf } from './network';
 import { CODE_LASTS_MINUTES } from './passcodes';
-import { hasSessionFrom, startSession } from './sessions';
+import { addToken, findSessionFrom, startSession } from './sessions';
 
 function wrongCode(areTriesUsedUp = false): ApiError {
   const message = areTriesUsedUp
@@ -49,8 +49,9 @@ async function judgeAndRecord(
   return verdict;
 }
 
-function codeKeyOf({ id, email, code }: VerifyRequest): string | undefined {
-  return id && sha256(`${id} ${email} ${code}`);
+/** It holds nothing of the address, since a session outlives its account's erasure. */
+function codeKeyOf({ id, code }: VerifyRequest): string | undefined {
+  return id && sha256(`${id} ${code}`);
 }
 
 /** For a request whose reply was lost. No guess is counted, since only the device that spent the code has its id. */
@@ -58,12 +59,11 @@ async function signInAgain({ db, now }: Context, request: VerifyRequest): Promis
   const codeKey = codeKeyOf(request);
   if (!codeKey) return undefined;
   const owner = await db.selectFrom('users').select('id').where('email', '=', request.email).executeTakeFirst();
-  const isRepeat = (within: Db, userId: string): Promise<boolean> =>
-    hasSessionFrom(within, userId, codeKey, shifted(now(), -CODE_LASTS_MINUTES * MINUTE_MS));
-  if (!owner || !(await isRepeat(db, owner.id))) return undefined;
+  const since = shifted(now(), -CODE_LASTS_MINUTES * MINUTE_MS);
+  if (!owner || !(await findSessionFrom(db, owner.id, codeKey, since))) return undefined;
   return withUserLocked(db, owner.id, async (trx, { id }) => {
-    if (!(await isRepeat(trx, id))) return undefined;
-    return { token: await startSession(trx, id, now()), user: await showUser(trx, id) };
+    const session = await findSessionFrom(trx, id, codeKey, since);
+    return session && { token: await addToken(trx, session), user: await showUser(trx, id) };
   });
 }
 

@@ -64,3 +64,11 @@ test("only a shopper's latest closed ids are kept, and they go with the account"
   await shopper.ok('DELETE', '/me', { confirm: 'DELETE' });
   expect([await kept(shopper), await kept(other)]).toEqual([[], [ids[0]]]);
 });
+
+test('an id that is closed again stays closed, though it is the oldest that is kept', async () => {
+  const shopper = await (await useServer()).signIn();
+  const request = await shopper.claimRequest();
+  const laterIds = Array.from({ length: LIMITS.closedIds - 1 }, () => randomUUID());
+  for (const id of [request.id, ...laterIds, request.id]) await close(shopper, id);
+  expect(await shopper.send('POST', '/claims', request)).toMatchObject(CLOSED);
+});

@@ -27,11 +27,13 @@ async function addToLatest(trx: Trx, { id, userId }: OwnId): Promise<void> {
     .where('userId', '=', userId)
     .executeTakeFirstOrThrow();
   const serial = (last ?? 0) + 1;
-  await trx
+  const added = await trx
     .insertInto('closedIds')
     .values({ userId, id, serial })
     .onConflict((conflict) => conflict.doNothing())
-    .execute();
+    .returning('id')
+    .executeTakeFirst();
+  if (!added) return;
   await trx
     .deleteFrom('closedIds')
     .where('userId', '=', userId)

@@ -19,18 +19,23 @@ export function addressChangeNote(from: string, to: string): string {
   return `from ${from} to ${to}`;
 }
 
-/** An address that another account has now is this one's only until it was given up. */
-export async function addressesOf(db: Db, { id, email, createdAt: since }: Row<'users'>): Promise<Alias[]> {
+/** Each address that the account's records say it has left, and when. */
+export async function addressesLeftBy(db: Db, userId: string): Promise<{ text: string; at: Timestamp }[]> {
   const changes = await db
     .selectFrom('records')
     .select(['note', 'at'])
-    .where('userId', '=', id)
+    .where('userId', '=', userId)
     .where('action', '=', 'address_changed')
     .execute();
+  return changes
+    .map(({ note, at }) => ({ text: note?.split(' ')[1] ?? '', at }))
+    .filter(({ text }) => text.includes('@'));
+}
+
+/** An address that another account has now is this one's only until it was given up. */
+export async function addressesOf(db: Db, { id, email, createdAt: since }: Row<'users'>): Promise<Alias[]> {
   const aliases: Alias[] = email ? [{ text: email, since, until: null }] : [];
-  for (const { note, at } of changes) {
-    const text = note?.split(' ')[1];
-    if (!text?.includes('@')) continue;
+  for (const { text, at } of await addressesLeftBy(db, id)) {
     const holder = await db.selectFrom('users').select('id').where('email', '=', text).executeTakeFirst();
     aliases.push({ text, since, until: holder && holder.id !== id ? at : null });
   }

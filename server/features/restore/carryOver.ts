@@ -3,6 +3,7 @@ import { stageJobs } from '../../platform/jobs/jobs';
 import { LONGEST_WAIT_MS } from '../../platform/jobs/leases';
 import { OperatorError } from '../../platform/operatorError';
 import { shifted } from '../../platform/time';
+import { addressesLeftBy } from '../accounts/aliases';
 import { noteFormerAddress } from '../accounts/moving';
 import {
   addLaterAccount,
@@ -58,9 +59,9 @@ async function carryAccounts(db: Db, old: Db, accounts: ChangedAccount[], now: D
   for (const { later, before } of accounts) {
     await withUserLocked(db, later.id, async (trx) => {
       if (before && before.payoutAccountId !== later.payoutAccountId) await retireBeneficiary(trx, before, now);
-      if (before?.email && before.email !== later.email) await noteFormerAddress(trx, later.id, before.email);
       await carryAccount(trx, old, later, now);
       await carryAccountRecords(trx, old, later.id);
+      for (const { text } of await addressesLeftBy(trx, later.id)) await noteFormerAddress(trx, later.id, text);
     });
   }
 }

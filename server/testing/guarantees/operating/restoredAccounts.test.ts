@@ -195,6 +195,24 @@ test('suspensions, addresses, bank details, removed passkeys and terms are carri
   expect(server.airwallex.books.transfers()).toHaveLength(1);
 });
 
+test('each address that an account has left since still says so, also if the account is new', async (context) => {
+  const { server, db, operator } = await useSite(context);
+  const move = ({ user }, from, to) => changeAddress(db, STAFF, { userId: user.id, from, to }, new Date());
+  const [first, second, joined] = ['first@example.com', 'second@example.com', 'joined@example.com'];
+  const shopper = await server.signIn(first);
+  await operator.backUp();
+  await move(shopper, first, second);
+  await move(shopper, second, 'third@example.com');
+  await move(await server.signIn(joined), joined, 'elsewhere@example.com');
+
+  const { server: restored } = await operator.replace(server);
+  for (const email of [first, second, joined]) {
+    await restored.stranger.ok('POST', '/auth/code', { email });
+    const request = { email, code: restored.mailbox.codeFor(email), unlessMoved: true };
+    expect((await restored.stranger.send('POST', '/auth/verify', request)).body.code, email).toBe('address_changed');
+  }
+});
+
 test('what staff have undone, called off or paid by hand since is not paid after a restore', async (context) => {
   const { server, db, operator } = await useSite(context);
   const [reviewer, cheat] = [await server.reviewer(), await server.signIn()];

@@ -55,12 +55,14 @@ export function newAddressLetter(to: Addressee, { createdAt }: Row<'notices'>): 
 }
 
 /** That mailbox may be in other hands, so it does not learn the new address. */
-export function oldAddressLetter(to: Addressee, { createdAt }: Row<'notices'>): Letter {
+export function oldAddressLetter(to: Addressee, { createdAt }: Row<'notices'>, isTaken: boolean): Letter {
   return {
     subject: 'Your Food Waste Rewards account has moved',
     paragraphs: [
       `On ${dayOf(to, createdAt)}, the program's staff moved your account to another address, with its balance and history.`,
-      'Sign in with that address from now on. This one would start a new, empty account.',
+      isTaken
+        ? 'To reach that account, sign in with that address. This one now signs in to another account.'
+        : 'Sign in with that address from now on. This one would start a new, empty account.',
       `If you did not ask for this, tell ${whomToAsk(to.program)} at once.`,
     ],
   };

@@ -15,15 +15,21 @@ export type Decided = Row<'submissions'> & {
 
 const MOST_LISTED = 20;
 
+function newsOf(decided: Decided[]): string {
+  const [only] = decided;
+  if (only && decided.length === 1) {
+    return `Your ${nounOf(only)} ${only.status === 'pending' ? 'is being reviewed again' : `was ${only.status}`}`;
+  }
+  const several = `${decided.length} of your submissions`;
+  const pendingCount = decided.filter(({ status }) => status === 'pending').length;
+  if (pendingCount === 0) return `${several} were reviewed`;
+  return pendingCount === decided.length ? `${several} are being reviewed again` : `News of ${several}`;
+}
+
 function subjectOf(decided: Decided[]): string {
   const approved = decided.filter(({ status }) => status === 'approved');
   const earned = formatCents(approved.reduce((sum, { rewardCents }) => sum + rewardCents, 0));
-  const [only] = decided;
-  const outcome = only?.status === 'pending' ? 'is being reviewed again' : `was ${only?.status}`;
-  const news =
-    only && decided.length === 1
-      ? `Your ${nounOf(only)} ${outcome}`
-      : `${decided.length} of your submissions were reviewed`;
+  const news = newsOf(decided);
   return approved.length > 0 ? `${news}: you earned ${earned}` : news;
 }
 

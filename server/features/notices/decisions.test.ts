@@ -158,3 +158,18 @@ test('an approval that was mailed and is then reopened is told, and one that was
     { subject: 'Your claim was rejected', text: expect.stringContaining('earlier approval') },
   ]);
 });
+
+test('submissions that wait for review again are not said to have been reviewed', async () => {
+  const { shopper, approve, reject, reopen, mailAfter } = await desk();
+  const approved = [];
+  for (let count = 0; count < 3; count++) approved.push(await approve(await shopper.claim()));
+  await mailAfter(MINUTE_MS);
+  for (const claim of approved.slice(1)) await reopen(claim);
+  await mailAfter(HOUR_MS);
+  await reopen(approved[0]);
+  await reject(approved[1]);
+  expect((await mailAfter(HOUR_MS)).slice(1).map(({ subject }) => subject)).toEqual([
+    '2 of your submissions are being reviewed again',
+    'News of 2 of your submissions',
+  ]);
+});

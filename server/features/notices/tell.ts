@@ -46,7 +46,10 @@ async function letterFor({ db, now }: Context, to: Addressee, notice: Notice): P
   if (notice.kind === 'suspended') return to.user.suspendedAt ? suspendedLetter(to, notice) : null;
   if (notice.kind === 'restored') return to.user.suspendedAt ? null : restoredLetter(to);
   if (notice.kind === 'new_address') return newAddressLetter(to, notice);
-  if (notice.kind === 'old_address') return to.user.email === notice.subject ? null : oldAddressLetter(to, notice);
+  if (notice.kind === 'old_address') {
+    const holder = await db.selectFrom('users').select('id').where('email', '=', notice.subject).executeTakeFirst();
+    return holder?.id === to.user.id ? null : oldAddressLetter(to, notice, holder !== undefined);
+  }
   if (notice.kind === 'money_left') return hasMoneyLeft(to, now()) ? moneyLeftLetter(to) : null;
 
   const payout = await db

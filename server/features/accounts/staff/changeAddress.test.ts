@@ -47,3 +47,13 @@ test('erasing the account erases its old address, even from mail that waits', as
   await server.sweep();
   expect(await everythingKeptBy(server)).not.toContain(from);
 });
+
+test('an old address that another account has taken is not said to start a new one', async () => {
+  const { server } = await moved();
+  const { id: userId, email } = (await server.signIn()).user;
+  await changeAddress(server.context.db, commandActor(), { userId, from: email, to: from }, server.clock.now());
+  await server.sweep();
+  const textAt = (address) => server.mailbox.noticesFor(address).find(({ subject }) => /moved/.test(subject)).text;
+  expect(textAt(email)).toContain('would start a new, empty account');
+  expect(textAt(from)).toContain('now signs in to another account');
+});

@@ -56,7 +56,7 @@ async function refusalFor(trx: Trx, twin: RejectedTwin): Promise<ApiError> {
   const { id, revision, cameFirst, reviewerId } = twin;
   const reason = twin.rejectReason ?? 'other';
   const { name, email } = (await findUserNames(trx, [reviewerId]))(reviewerId as string);
-  const fate = `was just rejected by ${name ?? email ?? 'a reviewer'} (${inWords(reason)})`;
+  const fate = `was rejected by ${name ?? email ?? 'a reviewer'} (${inWords(reason)})`;
   const message = `The other claim for this receipt came ${cameFirst ? 'first' : 'later'}, and ${fate}. If this one is rejected too, nobody is paid.`;
   return new ApiError('twin_rejected', message, { twin: { id, revision, cameFirst, reason } });
 }

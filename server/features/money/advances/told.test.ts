@@ -79,6 +79,26 @@ test("another account's advance is told without its amount, and the rewards that
   expect(await Promise.all(claims.map((claim) => repaidOf(alias, claim)))).toEqual([300, 600]);
 });
 
+test("rewards that paid another account's advance are in the balance once a bank returns that payment", async () => {
+  const server = await useServer();
+  const reviewer = await server.reviewer();
+  await forgetting(server, async () => {
+    await (await fundedShopper(server, 1200, email)).withdraw();
+    await server.sweep();
+  });
+  await server.sweep();
+  const heir = await server.signIn(email);
+  await server.sweep();
+  const claims = [await heir.earn(300, reviewer), await heir.earn(500, reviewer)];
+  const repaid = () => Promise.all(claims.map((claim) => repaidOf(heir, claim)));
+  expect(await repaid()).toEqual([300, 500]);
+
+  server.airwallex.books.setStatus(server.airwallex.books.transfers()[0].id, 'FAILED', 'Account closed');
+  for (const ms of [HOUR_MS, MINUTE_MS]) await pass(server, ms);
+  expect(await heir.ok('GET', '/me')).toMatchObject({ availableCents: 800, advance: null });
+  expect(await repaid()).toEqual([0, 0]);
+});
+
 test('someone who was paid is not told that the money is back in their balance', async () => {
   const server = await useServer();
   const shopper = await fundedShopper(server);

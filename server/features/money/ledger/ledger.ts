@@ -6,7 +6,7 @@ import { stageJobs } from '../../../platform/jobs/jobs';
 import { type BalanceChange, moveBalances } from '../../accounts/wallet';
 import { countAgainstBudget, REWARD_EVENTS } from '../../program/budget';
 import { isProgramRow } from '../../program/programRow';
-import { addRepayment, dropRepayment, repayFromLatest } from './repayments';
+import { addRepayment, dropRepayment, giveBackToLatest, repayFromLatest } from './repayments';
 
 /** A submission, payout or settlement, and the amount of it that moves. */
 type Subject = { id: string; userId: string; amountCents: number };
@@ -140,6 +140,8 @@ export const ledger = {
   /** `balanceCents` is that of the account which takes it over, and pays what it can at once. */
   async moveAdvance(trx: Trx, move: Row<'advanceMoves'>, balanceCents: number, now: Date): Promise<void> {
     const { id, fromUserId, toUserId, amountCents } = move;
+    const regainedCents = amountCents - (await advanceCentsOf(trx, fromUserId));
+    if (regainedCents > 0) await giveBackToLatest(trx, fromUserId, regainedCents);
     await post(trx, 'advance_passed_on', { id, userId: fromUserId }, { availableCents: amountCents }, now);
     await post(trx, 'advance_taken_over', { id, userId: toUserId }, debit(amountCents, balanceCents), now);
     await repayFromLatest(trx, toUserId, Math.min(amountCents, balanceCents));

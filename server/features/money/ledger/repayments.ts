@@ -20,8 +20,9 @@ export async function dropRepayment(trx: Trx, subjectId: string): Promise<void> 
   await trx.deleteFrom('repayments').where('subjectId', '=', subjectId).execute();
 }
 
-/** What a balance pays of another account's advance is counted against what came into it last. */
-export async function repayFromLatest(trx: Trx, userId: string, amountCents: number): Promise<void> {
+type Credit = { id: string; cents: number; repaidCents: number };
+
+function latestCredits(trx: Trx, userId: string): Promise<Credit[]> {
   const approvals = trx
     .selectFrom('submissions')
     .select(['id', 'rewardCents as cents', 'reviewedAt as at', repaidCents('submissions')])
@@ -32,10 +33,26 @@ export async function repayFromLatest(trx: Trx, userId: string, amountCents: num
     .select(['id', 'amountCents as cents', 'failedAt as at', repaidCents('payouts')])
     .where('userId', '=', userId)
     .where('status', '=', 'failed');
+  return approvals.unionAll(returns).orderBy('at', 'desc').execute();
+}
+
+/** What a balance pays of another account's advance is counted against what came into it last. */
+export async function repayFromLatest(trx: Trx, userId: string, amountCents: number): Promise<void> {
   let leftCents = amountCents;
-  for (const credit of await approvals.unionAll(returns).orderBy('at', 'desc').execute()) {
+  for (const credit of await latestCredits(trx, userId)) {
     const cents = Math.min(leftCents, credit.cents - credit.repaidCents);
     if (cents > 0) await addRepayment(trx, credit.id, cents);
+    leftCents -= cents;
+  }
+}
+
+/** The other way, for money that comes back into the balance because that advance was never paid after all. */
+export async function giveBackToLatest(trx: Trx, userId: string, amountCents: number): Promise<void> {
+  let leftCents = amountCents;
+  for (const credit of await latestCredits(trx, userId)) {
+    const cents = Math.min(leftCents, credit.repaidCents);
+    if (cents === 0) continue;
+    await (cents === credit.repaidCents ? dropRepayment(trx, credit.id) : addRepayment(trx, credit.id, -cents));
     leftCents -= cents;
   }
 }

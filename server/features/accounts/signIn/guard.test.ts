@@ -70,6 +70,16 @@ const RULES = {
   },
   'GET /shelfies/{id}': { statuses: OWNER_OR_REVIEWER, aim: ({ shelfie }) => shelfie.id },
   'DELETE /shelfies/{id}': { statuses: [401, 404, 404, 403], aim: ({ shelfie }) => shelfie.id },
+  'POST /claims/check': {
+    statuses: [401, 404, 404, 403],
+    body: ({ owner, claim }) => owner.claimRequest({ id: claim.id }),
+  },
+  'POST /shelfies/check': {
+    statuses: [401, 422, 422, 403],
+    suspended: 403,
+    body: ({ owner }) => owner.shelfieRequest({ id: randomUUID() }),
+  },
+  'POST /submissions/{id}/close': { statuses: SIGNED_IN, aim: ({ claim }) => claim.id },
   'GET /review/queue': { statuses: REVIEWER },
   'POST /review/next': { statuses: REVIEWER },
   'DELETE /review/holds': { statuses: [401, 403, 204, 403] },

@@ -19,6 +19,8 @@ import { describeRestore, type Restored } from './describeRestore';
 import { fillNewFolder, UNFINISHED } from './newFolder';
 import { type OldDatabase, openOldDatabase } from './oldDatabase';
 
+const PASSWORD_IN_ADDRESS = /^\w+:\/\/(?:[^/]*:[^/]+@|.*[?&]password=)/;
+
 function findDatabase(folder: string, isPostgres: boolean): string {
   const file = databaseIn(folder, isPostgres);
   if (existsSync(databaseIn(folder, !isPostgres)) && !existsSync(file)) {
@@ -31,13 +33,24 @@ function findDatabase(folder: string, isPostgres: boolean): string {
   return file;
 }
 
-async function restorePhotos(db: Db, folder: string, dataDir: string): Promise<Pick<Restored, 'photos' | 'photosAt'>> {
+async function restorePhotos(
+  db: Db,
+  folder: string,
+  dataDir: string,
+  old?: OldDatabase,
+): Promise<Pick<Restored, 'photos' | 'photosAt' | 'strayPhotos'>> {
   const photoBucket = readBucketSettings(process.env) ?? 'none';
   const [source, own] = [await openPhotoFolder(folder), await openPhotoFolder(dataDir)];
+  const knownBuckets = [await bucketInUse(db), old && (await bucketInUse(old.db))];
   await recordBucketInUse(db, { photoBucket });
-  if (photoBucket === 'none') return { photos: await copyPhotos(db, source, own), photosAt: join(dataDir, 'photos') };
-  const photos = await copyPhotos(db, source, await openPhotoBucket(photoBucket));
-  return { photos, photosAt: `the bucket ${photoBucket.name}` };
+  if (photoBucket === 'none') {
+    return { photos: await copyPhotos(db, source, own), photosAt: join(dataDir, 'photos'), strayPhotos: 0 };
+  }
+  const bucket = await openPhotoBucket(photoBucket);
+  const photos = await copyPhotos(db, source, bucket);
+  // Any other bucket may be another installation's, named by mistake.
+  const strayPhotos = knownBuckets.includes(photoBucket.name) ? await condemnStrayPhotos(db, bucket, new Date()) : 0;
+  return { photos, photosAt: `the bucket ${photoBucket.name}`, strayPhotos };
 }
 
 /** The old folder's are the later, and so hold the transfers that were made since the backup. */
@@ -55,11 +68,8 @@ async function prepare(folder: string, settings: StorageSettings, old?: OldDatab
     const removed = await makeSafe(db, old?.db, now);
     const trialBooks = await restoreTrialBooks(folder, settings, old);
     // After the erasures, so that no erased account's photo is copied.
-    const photos = await restorePhotos(db, folder, settings.dataDir);
-    const bucket = await bucketInUse(db);
-    const strayPhotos =
-      old && bucket && bucket === (await bucketInUse(old.db)) ? await condemnStrayPhotos(db, old.db, now) : 0;
-    return { old, carried, removed, trialBooks, strayPhotos, ...photos };
+    const photos = await restorePhotos(db, folder, settings.dataDir, old);
+    return { old, carried, removed, trialBooks, ...photos };
   } finally {
     await db.destroy();
   }
@@ -67,6 +77,11 @@ async function prepare(folder: string, settings: StorageSettings, old?: OldDatab
 
 async function restoreInto(settings: StorageSettings, folder: string, from?: string): Promise<Restored> {
   const { dataDir, databaseUrl } = settings;
+  if (from && PASSWORD_IN_ADDRESS.test(from)) {
+    throw new OperatorError(
+      'others on this machine can see a command line. Leave the password out of --from, and set PGPASSWORD.',
+    );
+  }
   const file = findDatabase(folder, Boolean(databaseUrl));
   const old = from === undefined ? undefined : await openOldDatabase(from, settings);
   return fillNewFolder(dataDir, databaseUrl ? null : sqliteFile(dataDir) + UNFINISHED, () => {

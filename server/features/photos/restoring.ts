@@ -1,21 +1,20 @@
-import { inPages } from '../../platform/database/pages';
 import type { Db } from '../../platform/database/tables';
 import { stageJobs } from '../../platform/jobs/jobs';
 import { LONGEST_WAIT_MS } from '../../platform/jobs/leases';
+import type { PhotoBucket } from '../../platform/services/photoBucket';
 import { shifted } from '../../platform/time';
 
-/** A bucket still has what was uploaded since the backup, where no erasure would find it. Gives how many there are. */
-export async function condemnStrayPhotos(db: Db, old: Db, now: Date): Promise<number> {
+/**
+ * A bucket still has what was uploaded since the backup, where no erasure would find it. Gives how many there are.
+ * Only a server removes them, so a restore can be rehearsed.
+ */
+export async function condemnStrayPhotos(db: Db, bucket: PhotoBucket, now: Date): Promise<number> {
   // Until then the replaced database can be gone back to.
   const dueAt = shifted(now, LONGEST_WAIT_MS);
   let count = 0;
-  for await (const page of inPages(old.selectFrom('photos').select('key').where('removedAt', 'is', null), 'key')) {
-    const strays = new Set(page.map(({ key }) => key));
-    for (const { key } of await db
-      .selectFrom('photos')
-      .select('key')
-      .where('key', 'in', [...strays])
-      .execute()) {
+  for await (const keys of bucket.keyPages()) {
+    const strays = new Set(keys);
+    for (const { key } of await db.selectFrom('photos').select('key').where('key', 'in', keys).execute()) {
       strays.delete(key);
     }
     await stageJobs(

@@ -26,6 +26,9 @@ test.skipIf(!WEED)('a real store keeps a photo whole and private, and no version
   await bucket.write(KEY, large);
   expect((await bucket.read(KEY)).equals(large)).toBe(true);
   expect(await paths()).toEqual(['photos/ab/0123ab.jpg']);
+  const listed = [];
+  for await (const keys of bucket.keyPages()) listed.push(...keys);
+  expect(listed).toEqual([KEY]);
   const unsigned = await fetch(`${environment.AWS_ENDPOINT_URL_S3}/${environment.PHOTO_BUCKET}/photos/ab/0123ab.jpg`);
   expect(unsigned.status).toBe(403);
 

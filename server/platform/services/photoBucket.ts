@@ -8,6 +8,17 @@ const DEADLINE_MS = 8 * SECOND_MS;
 
 export type BucketOptions = Pick<S3ClientConfig, 'credentials'> & { deadlineMs?: number };
 
+export type PhotoBucket = PhotoStore & {
+  /** The keys of all its photos, up to 1,000 at a time. No page is empty. */
+  keyPages(): AsyncGenerator<string[]>;
+};
+
+/** None for an object that this program did not put there. */
+function photoKeyOf({ Key = '' }: { Key?: string }): string[] {
+  const key = /([0-9a-f]+)\.jpg$/.exec(Key)?.[1];
+  return key && photoPath(key) === Key ? [key] : [];
+}
+
 /** A missing bucket or a refusal must never pass for a missing photo, which is given up on. */
 function unlessMissing(error: Error): undefined {
   if (error.name !== 'NoSuchKey') throw error;
@@ -22,11 +33,11 @@ function causeOf(error: unknown): string {
 export async function openPhotoBucket(
   { name: Bucket, region, endpoint }: BucketSettings,
   { credentials, deadlineMs = DEADLINE_MS }: BucketOptions = {},
-): Promise<PhotoStore> {
+): Promise<PhotoBucket> {
   // Loaded on demand, since it is large and a server without a bucket never needs it.
-  const { S3Client, PutObjectCommand, GetObjectCommand, DeleteObjectCommand, ListObjectVersionsCommand } = await import(
-    '@aws-sdk/client-s3'
-  );
+  const s3 = await import('@aws-sdk/client-s3');
+  const { S3Client, PutObjectCommand, GetObjectCommand, DeleteObjectCommand } = s3;
+  const { ListObjectsV2Command, ListObjectVersionsCommand } = s3;
   const client = new S3Client({
     region,
     endpoint,
@@ -55,7 +66,7 @@ export async function openPhotoBucket(
     if ((await versionsOf(Key, abortSignal)).length > 0) throw new Error('some are still listed');
   }
 
-  async function call<Result>(verb: string, work: (abortSignal: AbortSignal) => Promise<Result>): Promise<Result> {
+  async function call<Result>(task: string, work: (abortSignal: AbortSignal) => Promise<Result>): Promise<Result> {
     const stop = new AbortController();
     const timer = setTimeout(() => stop.abort(), deadlineMs);
     // The signal stops the request, but not the search for credentials.
@@ -65,26 +76,38 @@ export async function openPhotoBucket(
     try {
       return await Promise.race([work(stop.signal), deadline]);
     } catch (error) {
-      throw new PhotoStoreUnavailable(`The bucket ${Bucket} could not ${verb} a photo (${causeOf(error)})`);
+      throw new PhotoStoreUnavailable(`The bucket ${Bucket} could not ${task} (${causeOf(error)})`);
     } finally {
       clearTimeout(timer);
     }
   }
 
+  async function* keyPages(): AsyncGenerator<string[]> {
+    let ContinuationToken: string | undefined;
+    do {
+      const command = new ListObjectsV2Command({ Bucket, Prefix: 'photos/', ContinuationToken });
+      const page = await call('list its photos', (abortSignal) => client.send(command, { abortSignal }));
+      const keys = (page.Contents ?? []).flatMap(photoKeyOf);
+      if (keys.length > 0) yield keys;
+      ContinuationToken = page.NextContinuationToken;
+    } while (ContinuationToken);
+  }
+
   return {
+    keyPages,
     write: (key, Body) =>
-      call('store', async (abortSignal) => {
+      call('store a photo', async (abortSignal) => {
         const command = new PutObjectCommand({ Bucket, Key: photoPath(key), Body, ContentType: 'image/jpeg' });
         await client.send(command, { abortSignal });
       }),
     read: (key) =>
-      call('give', async (abortSignal) => {
+      call('give a photo', async (abortSignal) => {
         const command = new GetObjectCommand({ Bucket, Key: photoPath(key) });
         const object = await client.send(command, { abortSignal }).catch(unlessMissing);
         return object?.Body && Buffer.from(await object.Body.transformToByteArray());
       }),
     remove: (key) =>
-      call('remove', async (abortSignal) => {
+      call('remove a photo', async (abortSignal) => {
         const Key = photoPath(key);
         const reply = await client.send(new DeleteObjectCommand({ Bucket, Key }), { abortSignal }).catch(unlessMissing);
         const isMarked = reply?.DeleteMarker === true;

@@ -6,6 +6,7 @@ import { onTestFinished } from 'vitest';
 import { bucketEnvironment } from './bucketSettings';
 
 const REFUSALS = { AccessDenied: 403, NoSuchBucket: 404, NoSuchKey: 404, NotImplemented: 501, SlowDown: 503 };
+const LISTED_AT_ONCE = 2;
 
 /** `stall` and `cut` strike in the middle of a photo. `lose the reply` does the work first. */
 export type BucketFault = keyof typeof REFUSALS | 'hang' | 'stall' | 'cut' | 'lose the reply' | 'corrupt';
@@ -31,6 +32,18 @@ function give(response: ServerResponse, object: Buffer, fault?: BucketFault): vo
   else response.write(object.subarray(0, 1), () => fault === 'cut' && response.destroy());
 }
 
+/** In small pages, so that a few photos make several. */
+function list(response: ServerResponse, bucketPath: string, paths: string[], query: URLSearchParams): void {
+  const keys = paths
+    .flatMap((path) => (path.startsWith(bucketPath) ? path.slice(bucketPath.length) : []))
+    .filter((key) => key.startsWith(query.get('prefix') ?? '') && key > (query.get('continuation-token') ?? ''))
+    .sort();
+  const page = keys.slice(0, LISTED_AT_ONCE);
+  const next = keys.length > page.length ? `<NextContinuationToken>${page.at(-1)}</NextContinuationToken>` : '';
+  const contents = page.map((key) => `<Contents><Key>${key}</Key></Contents>`).join('');
+  response.end(`<ListBucketResult>${contents}${next}</ListBucketResult>`);
+}
+
 /** Enough of S3 to fail in chosen ways. It checks no signature (SeaweedFS does), and like some stores takes no CRC32. */
 export async function useBucketStandIn(): Promise<BucketStandIn> {
   const objects: BucketStandIn['objects'] = new Map();
@@ -43,6 +56,8 @@ export async function useBucketStandIn(): Promise<BucketStandIn> {
     if (request.headers['x-amz-checksum-crc32'] || request.headers['x-amz-checksum-mode'])
       return refuse(response, 'NotImplemented');
     if (request.url?.includes('versions')) return refuse(response, 'AccessDenied');
+    const query = new URLSearchParams(request.url?.split('?')[1]);
+    if (query.has('list-type')) return list(response, path, [...objects.keys()], query);
     if (request.method === 'DELETE' && standIn.hidesVersions) response.setHeader('x-amz-delete-marker', 'true');
     if (request.method === 'GET') {
       const object = objects.get(path);

@@ -69,6 +69,7 @@ test('they add up with an advance, and once it is written off', async () => {
   await server.sweep();
   expect(sum((await expectToAddUp(server)).ledger, 'available_cents')).toBe(-300);
 
+  server.clock.advance(20 * DAY_MS);
   await settleAccount(server.context.db, shopper.user.id, 'Written off', server.clock.now());
   expect(sum((await expectToAddUp(server)).ledger, 'available_cents')).toBe(0);
 });

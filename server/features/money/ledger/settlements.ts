@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Db, Row } from '../../../platform/database/tables';
 import { OperatorError } from '../../../platform/operatorError';
 import { withUserLocked } from '../../accounts/users';
+import { refuseEarlyWriteOff } from '../advances/writeOff';
 import { findAdvances } from './audit';
 import { ledger } from './ledger';
 import { isUnreconciled, UNRECONCILED_MESSAGE } from './unreconciled';
@@ -22,6 +23,7 @@ export async function settleAccount(db: Db, userId: string, note: string, now: D
     const owedCents = user.deletedAt ? user.availableCents : (unsendable?.amountCents ?? 0);
     const amountCents = (advance?.amountCents ?? 0) - owedCents;
     if (amountCents === 0) throw new OperatorError(`Account ${userId} has nothing to settle.`);
+    if (amountCents > 0) await refuseEarlyWriteOff(trx, user, now);
     const settlement = { id: randomUUID(), userId, amountCents, note, createdAt: now.toISOString() };
     await trx.insertInto('settlements').values(settlement).execute();
     await ledger.settle(trx, settlement, now);

@@ -5,6 +5,7 @@ import { runCommand } from '../../../testing/command';
 import { forgetting } from '../../../testing/database/snapshot';
 import { fundedShopper, PayoutScene } from '../../../testing/payoutScene';
 import { ANSWERS } from '../../../testing/standIns/airwallexAnswers';
+import { settleAccount } from '../ledger/settlements';
 
 const command = (scene, ...args) => runCommand(args, scene.server.environment);
 const sentDollars = (scene) => scene.airwallex.books.transfers().map((transfer) => transfer.transfer_amount);
@@ -72,7 +73,7 @@ describe('after a restore', () => {
   });
 
   test('money that an unsent payout is about to give back is neither named by the audit nor written off', async () => {
-    const scene = await PayoutScene.ready();
+    const scene = await PayoutScene.ready({ startAt: new Date(Date.now() - 20 * DAY_MS).toISOString() });
     await forgetting(scene.server, async () => {
       await scene.shopper.earn(300, await scene.server.reviewer());
       await scene.withdraw();
@@ -80,7 +81,7 @@ describe('after a restore', () => {
     await scene.shopper.withdraw();
     expect((await command(scene, 'reconcile')).output).toMatch(/Paid beyond its rewards.*: \$3\.00/);
     const settled = await command(scene, 'settle', scene.shopper.user.id, '--note', 'Lost with the disk');
-    expect(settled.output).toContain('$3.00');
+    expect(settled.output).toContain('$3.00 that it was paid is written off');
     await scene.server.sweep();
     expect(sentDollars(scene)).toEqual(['15.00']);
     expect(await scene.audit()).toMatchObject({ mismatches: [], advances: [], totals: { availableCents: 0 } });
@@ -115,7 +116,9 @@ describe('after a restore', () => {
     expect(reconciled.output).toMatch(new RegExp(`account ${user.id} .*\\$10.05, by transfer ${scene.transfer.id}`));
     expect(reconciled.code).toBe(1);
 
-    expect((await command(scene, 'settle', user.id, '--note', 'Lost with the disk')).output).toContain('written off');
+    const early = await command(scene, 'settle', user.id, '--note', 'Lost with the disk');
+    expect(early).toMatchObject({ code: 1, output: expect.stringContaining('Nothing was written off') });
+    await settleAccount(scene.server.context.db, user.id, 'Lost with the disk', new Date(Date.now() + 20 * DAY_MS));
     expect(await command(scene, 'reconcile')).toMatchObject({ code: 0, output: expect.stringContaining('Recorded 0') });
   });
 

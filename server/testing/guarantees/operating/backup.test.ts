@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { cpSync, existsSync, mkdirSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { trialBooksFile } from '../../../app/connectAirwallex';
 import { connect } from '../../../app/openDatabase';
 import { addReviewer } from '../../../features/accounts/users';
@@ -209,6 +211,69 @@ test("a bucket's photos are backed up, and restored to another bucket or to the 
   const environment = await useStorage();
   expect(await operator.run(['restore', operator.folder], environment)).toMatchObject({ code: 0 });
   await expectWholeClaim(await (await useServer({ environment })).signIn(shopper.user.email), claim);
+});
+
+test('without --from too, the server removes what its bucket gained since the backup, and nothing else', async (context) => {
+  const bucket = await useBucketStandIn();
+  const { server, shopper, operator } = await useClaimed(context, bucket.environment);
+  await shopper.upload();
+  for (const path of ['notes.txt', 'photos/ab/logo.jpg', 'photos/ab/0123cd.jpg']) {
+    bucket.objects.set(`/photos/${path}`, Buffer.from('Not ours'));
+  }
+  const kept = new Map(bucket.objects);
+  await operator.backUp();
+  await shopper.claim();
+  await server.pause();
+
+  const output = await operator.restore();
+  const restored = await useServer({ environment: operator.restored });
+  restored.clock.advance(5 * HOUR_MS);
+  await restored.sweep();
+  expect(bucket.objects.size).toBe(kept.size + 3);
+  restored.clock.advance(2 * HOUR_MS);
+  await restored.sweep();
+  expect(bucket.objects).toEqual(kept);
+  expect(output).toContain('will remove 3 later photos');
+});
+
+test("a restore into another installation's bucket has none of its photos removed", async (context) => {
+  const bucket = await useBucketStandIn();
+  const { operator } = await useClaimed(context, bucket.environment);
+  await operator.backUp();
+  bucket.objects.set('/another/photos/ab/0123ab.jpg', Buffer.from('Not ours'));
+
+  operator.restored.PHOTO_BUCKET = 'another';
+  await operator.restore();
+  const restored = await useServer({ environment: operator.restored });
+  restored.clock.advance(DAY_MS);
+  await restored.sweep();
+  expect(bucket.objects.has('/another/photos/ab/0123ab.jpg')).toBe(true);
+});
+
+test('a password in --from is refused, and one in PGPASSWORD is used', async (context) => {
+  const { operator } = await useClaimed(context);
+  await operator.backUp();
+  const heard = [];
+  const asksForPassword = Buffer.from('520000000800000003', 'hex');
+  const postgres = createServer((socket) =>
+    socket.once('data', () => {
+      socket.once('data', (answer) => socket.end(() => heard.push(answer.subarray(5, -1).toString())));
+      socket.write(asksForPassword);
+    }),
+  );
+  await once(postgres.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void postgres.close());
+  const place = `127.0.0.1:${postgres.address().port}/old`;
+  const restoreFrom = (old, more = {}) =>
+    operator.run(['restore', operator.folder, '--from', `postgres://${old}`], { ...operator.restored, ...more });
+
+  for (const old of [`pat:s3cret@${place}`, `pat@site:s3cret@${place}`, `pat@${place}?password=s3cret`]) {
+    const ran = await restoreFrom(old);
+    expect(ran).toEqual(refusal('PGPASSWORD'));
+    expect(ran.output).not.toContain('s3cret');
+  }
+  await restoreFrom(`pat@${place}`, { PGPASSWORD: 'p@ss/word' });
+  expect(heard).toEqual(['p@ss/word']);
 });
 
 test('a backup that fails or is killed cannot be restored, and one that lacks photos says so', async (context) => {

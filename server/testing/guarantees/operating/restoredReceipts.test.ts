@@ -18,7 +18,7 @@ import {
   useReaders,
   useScene,
 } from '../../../features/submissions/testing/papers';
-import { HOUR_MS } from '../../../platform/time';
+import { DAY_MS, HOUR_MS } from '../../../platform/time';
 import { unpackRelease } from '../../releases/unpackRelease';
 import { useServer } from '../../useServer';
 import { useOperator } from '../support/operator';
@@ -132,11 +132,15 @@ test('once its advance is written off, a receipt is closed to its owner too', as
   const { server } = await operator.replace(old);
   await server.sweep();
   const owner = await server.signIn(first.user.email);
-  const waiting = await claimPaper(owner, papers.morningAgain);
+  const [reviewer, again] = [await server.reviewer(), await claimPaper(owner, papers.morningAgain)];
+  await reviewer.ok('POST', `/review/${again.id}/reject`, { reason: 'other', note: 'Too dark.' });
+  server.clock.advance(20 * DAY_MS);
   await settleAccount(server.context.db, owner.user.id, 'Written off', server.clock.now());
-  expect((await approve(server, waiting)).body.code).toBe('possible_duplicate');
-  await owner.ok('DELETE', `/claims/${waiting.id}`);
-  await expect(claimPaper(owner, papers.morning)).rejects.toThrow('duplicate_receipt');
+  await reviewer.ok('POST', `/review/${again.id}/reopen`, {});
+  expect((await approve(server, again)).body.code).toBe('possible_duplicate');
+  await owner.ok('DELETE', `/claims/${again.id}`);
+  const redated = { receipt: { photoKey: await owner.upload(papers.morning) } };
+  await expect(owner.claim(redated)).rejects.toThrow('duplicate_receipt');
 });
 
 test('a second photo that was approved unread is put before staff once it is read', async (context) => {

@@ -33,9 +33,11 @@ export async function useOperator({ skip }: TestContext, cliFile: string, enviro
   onTestFinished(storage.remove);
   const folder = join(storage.environment.DATA_DIR, 'the backup');
   const restored = { ...environment, ...storage.environment, DATA_DIR: `${folder} restored` };
-  const old = environment.DATABASE_URL ?? (environment.DATA_DIR as string);
+  const address = environment.DATABASE_URL ? new URL(environment.DATABASE_URL) : undefined;
+  const inherited = { PATH: process.env.PATH, PGPASSWORD: address && decodeURIComponent(address.password) };
+  const old = address ? Object.assign(address, { password: '' }).href : (environment.DATA_DIR as string);
 
-  const run: Operator['run'] = (args, settings) => runCommand(args, { PATH: process.env.PATH, ...settings }, [cliFile]);
+  const run: Operator['run'] = (args, settings) => runCommand(args, { ...inherited, ...settings }, [cliFile]);
   async function succeed(args: string[], settings: Environment): Promise<string> {
     const { code, output } = await run(args, settings);
     expect(code, output).toBe(0);

@@ -6,7 +6,7 @@ import type { Submission } from '../schemas/submissions';
 import { fateOf, nounOf } from '../wording/submissionWording';
 import type { Problem } from './submissionRules';
 
-const DAYS_AFTER_REJECTION = { claim: 7, shelfie: 3 };
+export const DAYS_AFTER_REJECTION = { claim: 7, shelfie: 3 };
 
 type Replaceable = Pick<Submission, 'kind' | 'status' | 'reviewedAt' | 'replacedBy' | 'replacementsLeft'>;
 

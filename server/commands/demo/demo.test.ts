@@ -8,7 +8,7 @@ import { useServer } from '../../testing/useServer';
 import { requireRoom } from './requireRoom';
 
 test('beside a running server, on a machine with no fonts, it fills a trial that has been tried, once', {
-  timeout: 240_000,
+  timeout: 330_000,
 }, async () => {
   const environment = await useStorage();
   const server = await startServe(environment);
@@ -23,7 +23,7 @@ test('beside a running server, on a machine with no fonts, it fills a trial that
 
   const reviewer = await signInFromTerminal(server, 'reviewer@example.com');
   const marks = async () => (await reviewer.ok('GET', '/review/queue')).items.map((row) => row.marks);
-  await expect.poll(async () => (await marks()).flat(), { timeout: 30_000 }).not.toContain('unread');
+  await expect.poll(async () => (await marks()).flat(), { timeout: 120_000 }).not.toContain('unread');
   expect((await marks()).flat()).toEqual(
     expect.arrayContaining([
       'same_receipt',

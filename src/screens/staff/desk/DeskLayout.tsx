@@ -6,6 +6,7 @@ import { Button } from '../../../components/ui/Button';
 import type { Review } from '../../../utils/domain/schemas/review';
 import { useKeys } from '../keys/useKeys';
 import { ShopperDetails } from '../shopper/ShopperDetails';
+import { useSuspension } from '../shopper/useSuspension';
 import { useIsWide } from '../useIsWide';
 import { CheckedFacts } from './facts/CheckedFacts';
 import { Warnings } from './facts/Warnings';
@@ -50,6 +51,7 @@ type DeskLayoutProps = {
 export function DeskLayout({ review, photos, ...declining }: DeskLayoutProps): ReactElement {
   const isWide = useIsWide();
   const hasAside = useIsWide(THREE_COLUMNS_WIDTH);
+  const suspension = useSuspension(review.shopper);
   const shrink = (): void => photos.setIsEnlarged(false);
   useKeys(photos.isEnlarged && { f: { press: shrink } }, 'dialog');
   const checks = useRef<ScrollView>(null);
@@ -66,7 +68,7 @@ export function DeskLayout({ review, photos, ...declining }: DeskLayoutProps): R
 
   const stage = <Photos review={review} photos={photos} />;
   const warnings = <Warnings review={review} onShow={show} />;
-  const shopper = <ShopperDetails shopper={review.shopper} />;
+  const shopper = <ShopperDetails shopper={review.shopper} onAskSuspension={suspension.ask} />;
   const hasTwin = twinsAmong(review.warnings).length > 0;
   return (
     <View style={styles.panes}>
@@ -99,6 +101,7 @@ export function DeskLayout({ review, photos, ...declining }: DeskLayoutProps): R
       {photos.isEnlarged ? (
         <PhotoViewer {...photos.current} onStep={photos.all.length > 1 ? photos.step : undefined} onClose={shrink} />
       ) : null}
+      {suspension.dialog}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { fireEvent, render, screen, within } from '@testing-library/react-native';
 import axios from 'axios';
 import { Image } from 'expo-image';
+import { Dimensions } from 'react-native';
 import { App } from '../../../App';
 import { settle, waitOutDoubleTap } from '../../../components/testing/renderOnScreen';
 import { saveAccount } from '../../../store/account/lastKnown';
@@ -145,6 +146,19 @@ it.each([
   await cancel();
   await press(action);
   expect(screen.getByDisplayValue('Let me look again.')).toBeOnTheScreen();
+});
+
+it('keeps an open Suspend, and its note, while the shopper moves to a column of their own', async () => {
+  const window = Dimensions.get('window');
+  const resize = (width) => settle(() => Dimensions.set({ window: { ...window, width, fontScale: 1 } }));
+  await resize(1000);
+  await openClaim();
+  await press('Suspend');
+  type('Note for staff', 'Let me look again.');
+  await resize(1400);
+  const note = screen.queryByDisplayValue('Let me look again.');
+  await settle(() => Dimensions.set({ window }));
+  expect(note).not.toBeNull();
 });
 
 it('sends nothing of a cancelled edit with a plain approval', async () => {

@@ -14,10 +14,11 @@ import type { Shopper } from '../../../utils/domain/schemas/staff';
 import { groupThousands } from '../../../utils/domain/wording/wording';
 import { productsOf } from '../../../utils/format/submissions';
 import type { RootNavigation } from '../../routes';
-import { useQuestion } from '../questions/useQuestion';
 import { ageOf, linkOf, nameOf } from '../wording';
 import { LinkRow } from './LinkRow';
-import { type SuspensionAction, SuspensionDialog } from './SuspensionDialog';
+import type { AskSuspension } from './useSuspension';
+
+type ShopperProps = { shopper: Shopper; onAskSuspension: AskSuspension };
 
 function Count({ count, label }: { count: number; label: string }): ReactElement {
   return (
@@ -32,12 +33,11 @@ function Count({ count, label }: { count: number; label: string }): ReactElement
   );
 }
 
-function Account({ shopper }: { shopper: Shopper }): ReactElement {
+function Account({ shopper, onAskSuspension }: ShopperProps): ReactElement {
   const { suspendedAt, suspensionNote } = shopper;
-  const question = useQuestion<SuspensionAction, string>();
   const action = suspendedAt ? 'Restore' : 'Suspend';
   const button = (
-    <Button label={action} variant="plain" isDestructive={!suspendedAt} onPress={() => question.ask(action)} />
+    <Button label={action} variant="plain" isDestructive={!suspendedAt} onPress={() => onAskSuspension(action)} />
   );
   return (
     <Group title="Shopper" action={shopper.canSuspend && button} isPadded>
@@ -68,21 +68,18 @@ function Account({ shopper }: { shopper: Shopper }): ReactElement {
           message={suspensionNote ?? 'No note was left.'}
         />
       ) : null}
-      {question.subject ? (
-        <SuspensionDialog key={question.key} {...question.props} action={question.subject} shopper={shopper} />
-      ) : null}
     </Group>
   );
 }
 
 /** Who this is: the account, the accounts linked to it, and what else it has sent. */
-export function ShopperDetails({ shopper }: { shopper: Shopper }): ReactElement {
+export function ShopperDetails({ shopper, onAskSuspension }: ShopperProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const { linkedAccounts, linkedCount, submissions } = shopper;
   const unlisted = linkedCount - linkedAccounts.length;
   return (
     <>
-      <Account shopper={shopper} />
+      <Account shopper={shopper} onAskSuspension={onAskSuspension} />
       {linkedCount > 0 ? (
         <Group title="Linked accounts" footnote={unlisted > 0 ? `And ${groupThousands(unlisted)} more.` : undefined}>
           {linkedAccounts.map((account) => (

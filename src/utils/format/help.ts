@@ -10,10 +10,10 @@ type Topic = { title: string; points: [point: string, detail: string][] };
 
 const EXAMPLE_PRICE_CENTS = 400;
 
-/** The best-by dates that qualify on something bought today: "Jan 5 to Jan 8". */
+/** The best-by dates that qualify on something bought today: "Jan 5 to Jan 8". No line ends within a date. */
 export function qualifyingDates({ eligibilityDays }: ProgramTerms, today: CalendarDate): string {
   const days = new Set([today, addDays(today, eligibilityDays)]);
-  return [...days].map((day) => formatDate(day).replace(/,.*/, '')).join(' to ');
+  return [...days].map((day) => formatDate(day).replace(/,.*/, '').replace(' ', '\u00a0')).join(' to ');
 }
 
 /** "Within 3 days of its best-by date". */

@@ -3,6 +3,7 @@ import { Dialog } from '../../../components/feedback/Dialog';
 import { FieldError } from '../../../components/forms/Field';
 import { ProductCredit } from '../../../components/submissions/ProductCredit';
 import { Button } from '../../../components/ui/Button';
+import { claimOnReceipt } from '../../../store/drafts/corrections/claimedReceipt';
 import { isInOutbox } from '../../../store/drafts/delivery';
 import { eligibilityOf } from '../../../store/drafts/draftRewards';
 import { itemRemoved } from '../../../store/drafts/draftsSlice';
@@ -34,6 +35,7 @@ function obstacleIn(open: OpenDraft): string | undefined {
   const { draft, program } = open;
   const isWrong = (form: EntryForm): boolean => Boolean(firstProblem(form, awaitedFields(form, open)));
   const receipt = receiptForm(draft, program);
+  if (claimOnReceipt(draft)?.ownClaim?.mayDiffer) return 'If it is a different receipt, say so above.';
   if (isWrong(receipt)) return 'Fix the receipt to submit.';
   if (draft.items.length === 0) return 'Add an item to submit.';
   const forms = [receipt];

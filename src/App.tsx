@@ -7,10 +7,10 @@ import { Toast } from './components/feedback/Toast';
 import { DISPLAY_FONT } from './components/theme/theme';
 import { useTheme } from './components/theme/useTheme';
 import { Navigator } from './screens/Navigator';
+import { selectToast, toastDismissed } from './store/appWide/toastSlice';
 import { useAppDispatch, useAppSelector } from './store/hooks';
 import { startApp } from './store/startApp';
 import { createAppStore } from './store/store';
-import { selectToast, toastDismissed } from './store/toastSlice';
 
 const FONTS = {
   Feather: require('@react-native-vector-icons/feather/fonts/Feather.ttf'),

@@ -1,14 +1,14 @@
 import { combineSlices, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { latestSlice } from './account/latestSlice';
 import { api } from './api/api';
-import { connectionSlice } from './connectionSlice';
+import { connectionSlice } from './appWide/connectionSlice';
+import { programSlice } from './appWide/programSlice';
+import { toastSlice } from './appWide/toastSlice';
 import { draftsSlice } from './drafts/draftsSlice';
 import { readingsSlice } from './drafts/readings/readingsSlice';
 import { outboxSlice } from './outbox/outboxSlice';
-import { programSlice } from './programSlice';
 import { signedIn, signedOut, tokenRefused } from './session/sessionEvents';
 import { sessionSlice } from './session/sessionSlice';
-import { toastSlice } from './toastSlice';
 
 const slices = combineSlices(
   api,

@@ -2,7 +2,7 @@ import { watchConnection, watchForeground } from '../utils/device/connection/con
 import { watchOtherTabs } from '../utils/device/storage/textStorage';
 import { restoreProgram } from './account/accountActions';
 import { api } from './api/api';
-import { connectionChanged } from './connectionSlice';
+import { connectionChanged } from './appWide/connectionSlice';
 import { DRAFT_KEY_PREFIX } from './drafts/storage/DraftKeeper';
 import { removeStrayPhotos } from './drafts/storage/strayPhotos';
 import { resumeWork } from './outbox/outboxActions';

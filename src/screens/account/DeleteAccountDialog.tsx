@@ -5,7 +5,7 @@ import { Banner } from '../../components/feedback/Banner';
 import { Dialog } from '../../components/feedback/Dialog';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { useDeleteAccountMutation } from '../../store/api/accountApi';
-import { selectDraftRows } from '../../store/drafts/draftRows';
+import { selectDraftRows } from '../../store/drafts/shown/draftRows';
 import { useAppSelector } from '../../store/hooks';
 import { formatCents } from '../../utils/domain/money/money';
 import {

@@ -6,7 +6,7 @@ import { Button } from '../../components/ui/Button';
 import { Group } from '../../components/ui/Group';
 import { Row } from '../../components/ui/Row';
 import { selectLatest } from '../../store/account/latestSlice';
-import { notListedIn, selectDraftRows } from '../../store/drafts/draftRows';
+import { notListedIn, selectDraftRows } from '../../store/drafts/shown/draftRows';
 import { useAppSelector } from '../../store/hooks';
 import { formatCents } from '../../utils/domain/money/money';
 import type { Program } from '../../utils/domain/schemas/program';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AmountRow } from '../../components/amounts/AmountRow';
 import { ProductPicture } from '../../components/ui/ProductPicture';
-import type { DraftRow } from '../../store/drafts/draftRows';
+import type { DraftRow } from '../../store/drafts/shown/draftRows';
 import { deviceToday, formatDay } from '../../utils/device/deviceDate';
 import type { SubmissionRow } from '../../utils/domain/schemas/submissions';
 import { nounOf } from '../../utils/domain/wording/submissionWording';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/feedback/Banner';
 import { useGetMeQuery } from '../../store/api/accountApi';
+import { selectProgram } from '../../store/appWide/programSlice';
 import { useAppSelector } from '../../store/hooks';
-import { selectProgram } from '../../store/programSlice';
 import { selectUser } from '../../store/session/sessionSlice';
 import { whomToAsk } from '../../utils/domain/wording/moneyWording';
 

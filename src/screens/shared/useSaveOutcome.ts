@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { toFailure } from '../../store/api/failure';
+import { toastShown } from '../../store/appWide/toastSlice';
 import { useAppDispatch } from '../../store/hooks';
-import { toastShown } from '../../store/toastSlice';
 import { showFailure } from './failures';
 
 /** Tells how saving `subject` ended: a failure on its form, or in a toast if the shopper has left meanwhile. */

@@ -8,7 +8,7 @@ import { useGetSubmissionQuery } from '../../store/api/submissionsApi';
 import { startCorrection } from '../../store/drafts/corrections/correctionActions';
 import { isInOutbox } from '../../store/drafts/delivery';
 import type { Draft } from '../../store/drafts/draft';
-import { recallNotice, unsentNotice } from '../../store/drafts/draftRows';
+import { recallNotice, unsentNotice } from '../../store/drafts/shown/draftRows';
 import { useAppDispatch } from '../../store/hooks';
 import type { Submission } from '../../utils/domain/schemas/submissions';
 import { nounOf } from '../../utils/domain/wording/submissionWording';

@@ -11,8 +11,8 @@ import { Screen } from '../../components/layout/Screen';
 import { spacing } from '../../components/theme/theme';
 import { Section } from '../../components/ui/Group';
 import { useSavePayoutAccountMutation } from '../../store/api/payoutsApi';
+import { selectProgram } from '../../store/appWide/programSlice';
 import { useAppSelector } from '../../store/hooks';
-import { selectProgram } from '../../store/programSlice';
 import { selectUser } from '../../store/session/sessionSlice';
 import {
   accountTypeField,

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { toFailure } from '../../store/api/failure';
 import { useWithdrawMutation } from '../../store/api/payoutsApi';
+import { toastShown } from '../../store/appWide/toastSlice';
 import { useAppDispatch } from '../../store/hooks';
-import { toastShown } from '../../store/toastSlice';
 import { newId } from '../../utils/device/newId';
 import { formatCents } from '../../utils/domain/money/money';
 import type { User } from '../../utils/domain/schemas/account';

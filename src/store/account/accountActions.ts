@@ -3,7 +3,7 @@ import type { User } from '../../utils/domain/schemas/account';
 import type { Program } from '../../utils/domain/schemas/program';
 import { accountApi } from '../api/accountApi';
 import { programApi } from '../api/programApi';
-import { programRestored } from '../programSlice';
+import { programRestored } from '../appWide/programSlice';
 import type { AppThunk } from '../types';
 import { loadProgram } from './lastKnown';
 

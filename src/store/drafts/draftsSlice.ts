@@ -2,9 +2,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PhotoId } from '../../utils/photos/photoFiles';
 import { outboxMayMove } from './delivery';
 import { blankDraft, type Delivery, type Draft, type DraftKind, type Original } from './draft';
-import { setOriginal } from './draftEdits';
-import { type About, entryReducers, whileEditable } from './entryReducers';
-import { passOver } from './passedOver';
+import { setOriginal } from './editing/draftEdits';
+import { type About, entryReducers, whileEditable } from './editing/entryReducers';
+import { passOver } from './editing/passedOver';
 
 /** Whether the device holds the draft's last change. */
 export type SaveState = 'saving' | 'saved' | 'failed';

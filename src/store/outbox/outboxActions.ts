@@ -1,9 +1,9 @@
 import { newId } from '../../utils/device/newId';
 import { syncTimeZone } from '../account/accountActions';
+import { toastDismissed } from '../appWide/toastSlice';
 import { saveDraftsAgain } from '../drafts/draftActions';
 import { draftRemoved, draftSubmitted } from '../drafts/draftsSlice';
 import { draftOpened, readingsRenewed } from '../drafts/readings/readingsSlice';
-import { toastDismissed } from '../toastSlice';
 import type { AppThunk, Recall } from '../types';
 import { arrivalShown } from './outboxSlice';
 import { move } from './sending';

@@ -7,7 +7,7 @@ import type { PhotoId } from '../../utils/photos/photoFiles';
 import type { Failure } from '../api/failure';
 import { type Delivery, type Draft, shelfieItem } from '../drafts/draft';
 import { type ListedPhoto, photoName } from '../drafts/draftPhotos';
-import { itemValues, receiptValues } from '../drafts/draftValues';
+import { itemValues, receiptValues } from '../drafts/shown/draftValues';
 
 function refused({ code, ownClaim }: Failure, message: string, photoId: PhotoId | null = null): Delivery {
   return { state: 'refused', message, code, photoId, ownClaim };

@@ -5,7 +5,7 @@ import type { SessionClient } from '../api/http';
 import { SUBMISSION_ROUTES } from '../api/submissionsApi';
 import { type Draft, shelfieItem } from '../drafts/draft';
 import { photoOf, receiptSections } from '../drafts/draftPhotos';
-import { centsOf, itemValues, productOf, receiptValues } from '../drafts/draftValues';
+import { centsOf, itemValues, productOf, receiptValues } from '../drafts/shown/draftValues';
 
 // Whatever is missing from a draft goes as an empty value, which the server refuses by name.
 

@@ -4,7 +4,7 @@ import { accountApi } from '../api/accountApi';
 import { api } from '../api/api';
 import { passkeysApi } from '../api/passkeysApi';
 import { signInApi } from '../api/signInApi';
-import { toastShown } from '../toastSlice';
+import { toastShown } from '../appWide/toastSlice';
 import type { StartListening } from '../types';
 import { revokeKeptTokens } from './revocation';
 import { signedIn, signedOut, tokenRefused } from './sessionEvents';

@@ -7,8 +7,8 @@ import {
   useGetRequestOptionsQuery,
   useVerifyPasskeyMutation,
 } from '../../../store/api/passkeysApi';
+import { toastShown } from '../../../store/appWide/toastSlice';
 import { useAppDispatch } from '../../../store/hooks';
-import { toastShown } from '../../../store/toastSlice';
 import type { Prompted, PromptProblem } from '../../../utils/device/passkeys/passkeyPrompt';
 import { createPasskey, getPasskey, passkeyOrigin, preparePasskeys } from '../../../utils/device/passkeys/passkeys';
 import { messageOf } from '../../shared/failures';

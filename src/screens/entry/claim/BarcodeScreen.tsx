@@ -3,7 +3,7 @@ import { Banner, BannerAction } from '../../../components/feedback/Banner';
 import { Button } from '../../../components/ui/Button';
 import { itemOf } from '../../../store/drafts/draft';
 import { noBarcodeChosen } from '../../../store/drafts/draftsSlice';
-import { gtinOf } from '../../../store/drafts/draftValues';
+import { gtinOf } from '../../../store/drafts/shown/draftValues';
 import { useAppDispatch } from '../../../store/hooks';
 import type { ScreenProps } from '../../routes';
 import { DraftGate } from '../draft/DraftGate';

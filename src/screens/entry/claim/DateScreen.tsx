@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { BestByField } from '../../../components/forms/BestByField';
 import { itemOf } from '../../../store/drafts/draft';
-import { seenOn } from '../../../store/drafts/draftRewards';
 import { barcodePhotoReused } from '../../../store/drafts/draftsSlice';
-import { bestByAsRead, bestByOnBarcodePhoto, datesAsRead } from '../../../store/drafts/draftValues';
+import { seenOn } from '../../../store/drafts/shown/draftRewards';
+import { bestByAsRead, bestByOnBarcodePhoto, datesAsRead } from '../../../store/drafts/shown/draftValues';
 import { useAppDispatch } from '../../../store/hooks';
 import { formatDate } from '../../../utils/domain/calendarDate';
 import type { ScreenProps } from '../../routes';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../../components/feedback/Banner';
 import type { Draft } from '../../../store/drafts/draft';
-import { centsOf, itemValues, receiptValues } from '../../../store/drafts/draftValues';
+import { centsOf, itemValues, receiptValues } from '../../../store/drafts/shown/draftValues';
 import { formatCents } from '../../../utils/domain/money/money';
 
 /** A coupon on the whole purchase can make this right, so it warns and refuses nothing. */

@@ -6,7 +6,7 @@ import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import type { Draft, DraftItem } from '../../../store/drafts/draft';
 import { lineChosen } from '../../../store/drafts/draftsSlice';
-import { centsOf, itemValues, lineOf, linesOfOthers, receiptLines } from '../../../store/drafts/draftValues';
+import { centsOf, itemValues, lineOf, linesOfOthers, receiptLines } from '../../../store/drafts/shown/draftValues';
 import { useAppDispatch } from '../../../store/hooks';
 import { formatCents } from '../../../utils/domain/money/money';
 

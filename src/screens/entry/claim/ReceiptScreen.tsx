@@ -3,7 +3,7 @@ import { DayPicker } from '../../../components/forms/DayPicker';
 import type { Draft } from '../../../store/drafts/draft';
 import { photoOf } from '../../../store/drafts/draftPhotos';
 import { detailsEdited } from '../../../store/drafts/draftsSlice';
-import { centsOf, type ReceiptValues, receiptAsRead, receiptValues } from '../../../store/drafts/draftValues';
+import { centsOf, type ReceiptValues, receiptAsRead, receiptValues } from '../../../store/drafts/shown/draftValues';
 import { useAppDispatch } from '../../../store/hooks';
 import { deviceToday } from '../../../utils/device/deviceDate';
 import { newId } from '../../../utils/device/newId';

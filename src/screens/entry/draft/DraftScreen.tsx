@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { Banner, BannerAction } from '../../../components/feedback/Banner';
 import { Screen } from '../../../components/layout/Screen';
 import { Button } from '../../../components/ui/Button';
-import { deletionWords } from '../../../store/drafts/deletionWords';
 import { isBlank } from '../../../store/drafts/draft';
 import { saveDraftsAgain } from '../../../store/drafts/draftActions';
-import { NOT_SAVED } from '../../../store/drafts/draftRows';
 import { selectSaveState } from '../../../store/drafts/draftsSlice';
+import { deletionWords } from '../../../store/drafts/shown/deletionWords';
+import { NOT_SAVED } from '../../../store/drafts/shown/draftRows';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { OpenDraft } from './openDraft';
 

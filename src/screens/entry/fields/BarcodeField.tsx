@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { Banner } from '../../../components/feedback/Banner';
 import type { DraftItem } from '../../../store/drafts/draft';
 import { photoOf } from '../../../store/drafts/draftPhotos';
-import { gtinOf, repeatedItem } from '../../../store/drafts/draftValues';
+import { gtinOf, repeatedItem } from '../../../store/drafts/shown/draftValues';
 import { formatBarcode } from '../../../utils/domain/products/barcode';
 import { TILL_CODE_MESSAGES, tillCodeOf } from '../../../utils/domain/products/productCode';
 import type { OpenDraft } from '../draft/openDraft';

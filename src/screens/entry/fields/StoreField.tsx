@@ -4,9 +4,9 @@ import { PRESSED_OPACITY, radius, sizes, spacing } from '../../../components/the
 import { themedStyles } from '../../../components/theme/useTheme';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
-import { selectRecentStores } from '../../../store/drafts/draftRows';
 import { detailsEdited } from '../../../store/drafts/draftsSlice';
-import { receiptAsRead } from '../../../store/drafts/draftValues';
+import { selectRecentStores } from '../../../store/drafts/shown/draftRows';
+import { receiptAsRead } from '../../../store/drafts/shown/draftValues';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { OpenDraft } from '../draft/openDraft';
 import { EntryField } from './EntryField';

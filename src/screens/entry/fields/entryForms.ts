@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { claimOnReceipt } from '../../../store/drafts/corrections/claimedReceipt';
 import { type Draft, type DraftItem, type DraftPhoto, shelfieItem } from '../../../store/drafts/draft';
 import { photoOf } from '../../../store/drafts/draftPhotos';
-import { seenOn } from '../../../store/drafts/draftRewards';
+import { seenOn } from '../../../store/drafts/shown/draftRewards';
 import {
   bestByInCode,
   centsOf,
@@ -10,7 +10,7 @@ import {
   itemValues,
   receiptValues,
   repeatedItem,
-} from '../../../store/drafts/draftValues';
+} from '../../../store/drafts/shown/draftValues';
 import { deviceDateAt, deviceToday } from '../../../utils/device/deviceDate';
 import type { Gtin } from '../../../utils/domain/products/barcode';
 import { barcodeField, productNameField, storeNameField, typedPriceField } from '../../../utils/domain/schemas/fields';

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { selectIsOnline } from '../../../store/connectionSlice';
+import { selectIsOnline } from '../../../store/appWide/connectionSlice';
 import type { Draft, DraftItem } from '../../../store/drafts/draft';
 import { lookUp, upcToLookUp } from '../../../store/drafts/readings/lookups';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';

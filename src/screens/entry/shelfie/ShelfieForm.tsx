@@ -4,7 +4,7 @@ import { FieldError } from '../../../components/forms/Field';
 import { RewardLine } from '../../../components/submissions/RewardLine';
 import { shelfieItem } from '../../../store/drafts/draft';
 import { photoOf } from '../../../store/drafts/draftPhotos';
-import { estimatedRewardCents, seenOn } from '../../../store/drafts/draftRewards';
+import { estimatedRewardCents, seenOn } from '../../../store/drafts/shown/draftRewards';
 import { useAppDispatch } from '../../../store/hooks';
 import { submitDraft } from '../../../store/outbox/outboxActions';
 import { deviceToday } from '../../../utils/device/deviceDate';

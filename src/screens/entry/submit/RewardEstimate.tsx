@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LargeAmount } from '../../../components/amounts/LargeAmount';
 import { Text } from '../../../components/ui/Text';
-import { estimatedRewardCents, termsOf } from '../../../store/drafts/draftRewards';
+import { estimatedRewardCents, termsOf } from '../../../store/drafts/shown/draftRewards';
 import { formatCents } from '../../../utils/domain/money/money';
 import type { OpenDraft } from '../draft/openDraft';
 

@@ -6,7 +6,7 @@ import { spacing } from '../../../components/theme/theme';
 import { Button } from '../../../components/ui/Button';
 import { isUnreadable } from '../../../store/drafts/corrections/correctionDraft';
 import { type Delivery, type Draft, isBlank } from '../../../store/drafts/draft';
-import { unsentNotice } from '../../../store/drafts/draftRows';
+import { unsentNotice } from '../../../store/drafts/shown/draftRows';
 import { sentences } from '../../../utils/format/decisions';
 import { Note } from '../fields/ReadingNote';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { toastShown } from '../../../store/appWide/toastSlice';
 import { useAppDispatch } from '../../../store/hooks';
-import { toastShown } from '../../../store/toastSlice';
 import { Checkbox } from '../Checkbox';
 import { turnKeys, useAreKeysOn } from './keysSetting';
 import { HAS_KEYS } from './useKeys';

@@ -1,6 +1,6 @@
 import { useReopenMutation } from '../../../store/api/reviewApi';
+import { toastShown } from '../../../store/appWide/toastSlice';
 import { useAppDispatch } from '../../../store/hooks';
-import { toastShown } from '../../../store/toastSlice';
 import type { Submission } from '../../../utils/domain/schemas/submissions';
 import { KIND_NAMES } from '../../../utils/format/submissions';
 

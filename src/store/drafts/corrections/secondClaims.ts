@@ -2,13 +2,13 @@ import type { Gtin } from '../../../utils/domain/products/barcode';
 import type { Submission } from '../../../utils/domain/schemas/submissions';
 import { isSameProduct } from '../../../utils/domain/submissions/submissionRules';
 import { countOf } from '../../../utils/domain/wording/wording';
-import { toastShown } from '../../toastSlice';
+import { toastShown } from '../../appWide/toastSlice';
 import type { AppThunk } from '../../types';
 import { isInOutbox } from '../delivery';
 import type { Draft, DraftItem } from '../draft';
 import { draftRemoved, itemsCarriedOver } from '../draftsSlice';
-import { gtinOf, itemValues } from '../draftValues';
-import { passOver } from '../passedOver';
+import { passOver } from '../editing/passedOver';
+import { gtinOf, itemValues } from '../shown/draftValues';
 import { startCorrection } from './correctionActions';
 
 /** Those of a correction to a pending claim are in review already, and stay there. */

@@ -5,7 +5,7 @@ import type { AppThunk } from '../../types';
 import { isInOutbox } from '../delivery';
 import type { Draft, DraftItem } from '../draft';
 import { productFound } from '../draftsSlice';
-import { barcodeOf, gtinOf, productOf, withoutStaleEntries } from '../draftValues';
+import { barcodeOf, gtinOf, productOf, withoutStaleEntries } from '../shown/draftValues';
 import { lookupChanged } from './readingsSlice';
 
 /** How the look-up of an item's barcode stands. It is `idle` while there is no barcode, and once there is a name. */

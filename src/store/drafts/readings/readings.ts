@@ -7,8 +7,8 @@ import { claimOnReceipt } from '../corrections/claimedReceipt';
 import { isInOutbox } from '../delivery';
 import { type Draft, type DraftPhoto, photoSchema } from '../draft';
 import { devicePhotoIds, photoName, readTogether } from '../draftPhotos';
-import { seenOn } from '../draftRewards';
 import { photoRead, uploadsChanged } from '../draftsSlice';
+import { seenOn } from '../shown/draftRewards';
 import { type Asking, askingChanged, askingKey, isReadingReceipt, type Progress } from './readingsSlice';
 
 const ROUTES: Record<PhotoRole, string> = {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { blankItem, type Delivery, DRAFT_FORMAT_VERSION, type Draft, type DraftPhoto, draftSchema } from '../draft';
-import { gtinOf } from '../draftValues';
+import { gtinOf } from '../shown/draftValues';
 
 const text = z.string().nullable();
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { toFailure } from '../../../../store/api/failure';
 import { useApproveMutation, useRejectMutation } from '../../../../store/api/reviewApi';
+import { toastShown } from '../../../../store/appWide/toastSlice';
 import { useAppDispatch } from '../../../../store/hooks';
-import { toastShown } from '../../../../store/toastSlice';
 import { formatCents } from '../../../../utils/domain/money/money';
 import type { Rejection, Review, Revised } from '../../../../utils/domain/schemas/review';
 import { KIND_NAMES } from '../../../../utils/format/submissions';

@@ -1,8 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useRef, useState } from 'react';
 import { useGetReviewQuery, useReleaseHoldsMutation, useTakeNextMutation } from '../../../../store/api/reviewApi';
+import { toastShown } from '../../../../store/appWide/toastSlice';
 import { useAppDispatch } from '../../../../store/hooks';
-import { toastShown } from '../../../../store/toastSlice';
 import type { Revised } from '../../../../utils/domain/schemas/review';
 import { MOST_SKIPPED } from '../../../../utils/domain/schemas/staff';
 import type { ScreenProps } from '../../../routes';

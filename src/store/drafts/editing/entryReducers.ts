@@ -1,8 +1,10 @@
 import type { PayloadAction } from '@reduxjs/toolkit';
-import type { PhotoId } from '../../utils/photos/photoFiles';
-import type { ScannedCode } from '../../utils/photos/scannedCodes';
-import { isInOutbox } from './delivery';
-import type { Draft, DraftItem, DraftPhoto } from './draft';
+import type { PhotoId } from '../../../utils/photos/photoFiles';
+import type { ScannedCode } from '../../../utils/photos/scannedCodes';
+import { isInOutbox } from '../delivery';
+import type { Draft, DraftItem, DraftPhoto } from '../draft';
+import { type PhotoPlace, photoOf, readTogether } from '../draftPhotos';
+import type { ItemValues, ReceiptValues } from '../shown/draftValues';
 import {
   addPhoto,
   addScan,
@@ -15,8 +17,6 @@ import {
   removeSection,
   reuseBarcodePhoto,
 } from './draftEdits';
-import { type PhotoPlace, photoOf, readTogether } from './draftPhotos';
-import type { ItemValues, ReceiptValues } from './draftValues';
 import { letGo, passOver, passOverEarlierItems } from './passedOver';
 
 export type About<Details = unknown> = PayloadAction<{ draftId: string } & Details>;

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Program } from '../utils/domain/schemas/program';
-import { programApi } from './api/programApi';
-import { submissionsApi } from './api/submissionsApi';
+import type { Program } from '../../utils/domain/schemas/program';
+import { programApi } from '../api/programApi';
+import { submissionsApi } from '../api/submissionsApi';
 
 /** The last known program. It is the same for every account. */
 export const programSlice = createSlice({

@@ -1,11 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { storeKey } from '../../utils/domain/submissions/storeName';
-import { nounOf } from '../../utils/domain/wording/submissionWording';
-import { selectLatest } from '../account/latestSlice';
-import { selectProgram } from '../programSlice';
-import type { RootState } from '../rootReducer';
-import { isInOutbox } from './delivery';
-import { type Draft, isBlank } from './draft';
+import { storeKey } from '../../../utils/domain/submissions/storeName';
+import { nounOf } from '../../../utils/domain/wording/submissionWording';
+import { selectLatest } from '../../account/latestSlice';
+import { selectProgram } from '../../appWide/programSlice';
+import type { RootState } from '../../rootReducer';
+import { isInOutbox } from '../delivery';
+import { type Draft, isBlank } from '../draft';
 import { estimatedRewardCents } from './draftRewards';
 import { itemValues, productOf, receiptValues } from './draftValues';
 

@@ -1,5 +1,5 @@
-import { nounOf } from '../../utils/domain/wording/submissionWording';
-import type { Draft } from './draft';
+import { nounOf } from '../../../utils/domain/wording/submissionWording';
+import type { Draft } from '../draft';
 
 type DeletionWords = Record<'action' | 'question' | 'effect' | 'confirm' | 'done' | 'tooLate', string>;
 

@@ -1,5 +1,5 @@
-import type { Draft, DraftItem } from './draft';
-import { barcodeOf, gtinOf, itemValues, lineOf, withoutStaleEntries } from './draftValues';
+import type { Draft, DraftItem } from '../draft';
+import { barcodeOf, gtinOf, itemValues, lineOf, withoutStaleEntries } from '../shown/draftValues';
 
 // An item holds on to its line once the shopper goes on, so that the next item cannot take it. Nobody typed what that
 // gives it, so it is let go again when its source changes. These change the item that they are given.

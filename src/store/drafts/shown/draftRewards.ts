@@ -1,10 +1,10 @@
-import { deviceToday } from '../../utils/device/deviceDate';
-import type { CalendarDate } from '../../utils/domain/calendarDate';
-import { claimRewardCents } from '../../utils/domain/money/rewards';
-import type { ProgramTerms } from '../../utils/domain/schemas/program';
-import { checkEligibility, type Eligibility } from '../../utils/domain/submissions/eligibility';
-import type { Draft, DraftItem } from './draft';
-import { receiptSections } from './draftPhotos';
+import { deviceToday } from '../../../utils/device/deviceDate';
+import type { CalendarDate } from '../../../utils/domain/calendarDate';
+import { claimRewardCents } from '../../../utils/domain/money/rewards';
+import type { ProgramTerms } from '../../../utils/domain/schemas/program';
+import { checkEligibility, type Eligibility } from '../../../utils/domain/submissions/eligibility';
+import type { Draft, DraftItem } from '../draft';
+import { receiptSections } from '../draftPhotos';
 import { centsOf, itemValues, receiptValues } from './draftValues';
 
 /** The day that best-by dates are held against: a claim's purchase, or the day when a Shelfie is first sent. */

@@ -1,9 +1,9 @@
-import { centsToDecimal, parsePrice } from '../../utils/domain/money/money';
-import { formatBarcode, type Gtin } from '../../utils/domain/products/barcode';
-import { parseProductCode } from '../../utils/domain/products/productCode';
-import { matchingLine } from '../../utils/domain/submissions/lineMatching';
-import type { Draft, DraftItem, DraftPhoto } from './draft';
-import { photoOf } from './draftPhotos';
+import { centsToDecimal, parsePrice } from '../../../utils/domain/money/money';
+import { formatBarcode, type Gtin } from '../../../utils/domain/products/barcode';
+import { parseProductCode } from '../../../utils/domain/products/productCode';
+import { matchingLine } from '../../../utils/domain/submissions/lineMatching';
+import type { Draft, DraftItem, DraftPhoto } from '../draft';
+import { photoOf } from '../draftPhotos';
 
 // What each field shows: the shopper's entry, or else what was read or looked up. A field with neither is empty text.
 export type ReceiptValues = Record<'storeName' | 'purchaseDate' | 'total', string>;

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { itemOf } from './draft';
-import { listedPhotos } from './draftPhotos';
-import { draftsSlice } from './draftsSlice';
-import { itemValues, lineOf, receiptValues } from './draftValues';
+import { itemOf } from '../draft';
+import { listedPhotos } from '../draftPhotos';
+import { draftsSlice } from '../draftsSlice';
+import { itemValues, lineOf, receiptValues } from '../shown/draftValues';
 
 const YOGURT = '036000291452';
 const SPINACH = '050000463916';

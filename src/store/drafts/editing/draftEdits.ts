@@ -1,10 +1,10 @@
-import { LIMITS } from '../../utils/domain/limits';
-import { centsToDecimal } from '../../utils/domain/money/money';
-import { tillCodeOf } from '../../utils/domain/products/productCode';
-import type { PhotoId } from '../../utils/photos/photoFiles';
-import type { ScannedCode } from '../../utils/photos/scannedCodes';
-import { type Draft, type DraftItem, type DraftPhoto, itemOf, type Original } from './draft';
-import { type PhotoPlace, photoOf, receiptSections } from './draftPhotos';
+import { LIMITS } from '../../../utils/domain/limits';
+import { centsToDecimal } from '../../../utils/domain/money/money';
+import { tillCodeOf } from '../../../utils/domain/products/productCode';
+import type { PhotoId } from '../../../utils/photos/photoFiles';
+import type { ScannedCode } from '../../../utils/photos/scannedCodes';
+import { type Draft, type DraftItem, type DraftPhoto, itemOf, type Original } from '../draft';
+import { type PhotoPlace, photoOf, receiptSections } from '../draftPhotos';
 import {
   barcodeOf,
   bestByOnBarcodePhoto,
@@ -14,7 +14,7 @@ import {
   receiptLines,
   repeatedItem,
   withoutStaleEntries,
-} from './draftValues';
+} from '../shown/draftValues';
 import { describe, FROM_RECEIPT, letGo, passOver, passOverEarlierItems } from './passedOver';
 
 // These change the draft that they are given, and are for reducers alone.

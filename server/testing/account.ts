@@ -4,7 +4,8 @@ import type { User } from '../../src/utils/domain/schemas/account';
 import type { Page } from '../../src/utils/domain/schemas/fields';
 import type { Payout } from '../../src/utils/domain/schemas/payouts';
 import type { UploadedPhoto } from '../../src/utils/domain/schemas/photos';
-import type { Claim, ClaimRequest, Shelfie, ShelfieRequest } from '../../src/utils/domain/schemas/submissions';
+import type { ClaimRequest, ShelfieRequest } from '../../src/utils/domain/schemas/submissionRequests';
+import type { Claim, Shelfie } from '../../src/utils/domain/schemas/submissions';
 import { Client } from './client';
 import { BANK_DETAILS, photoForm, uniquePhoto, upcNumber } from './inputs/fixtures';
 

@@ -1,13 +1,12 @@
 import { pageOf } from '../../../src/utils/domain/schemas/fields';
 import { homeSchema } from '../../../src/utils/domain/schemas/home';
+import { claimRequestSchema, shelfieRequestSchema } from '../../../src/utils/domain/schemas/submissionRequests';
 import {
   type Claim,
-  claimRequestSchema,
   claimSchema,
   historyQuerySchema,
   type Shelfie,
   type Submission,
-  shelfieRequestSchema,
   shelfieSchema,
   submissionRowSchema,
 } from '../../../src/utils/domain/schemas/submissions';

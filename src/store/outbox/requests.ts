@@ -1,4 +1,5 @@
-import type { ClaimRequest, ClosedId, ShelfieRequest, Submission } from '../../utils/domain/schemas/submissions';
+import type { ClaimRequest, ShelfieRequest } from '../../utils/domain/schemas/submissionRequests';
+import type { ClosedId, Submission } from '../../utils/domain/schemas/submissions';
 import type { PhotoRole } from '../../utils/domain/submissions/submissionPhotos';
 import { type Result, UNREACHABLE } from '../api/failure';
 import type { SessionClient } from '../api/http';

@@ -1,5 +1,6 @@
 import type { OwnClaim } from '../../../../src/utils/domain/schemas/errors';
-import type { CheckedClaim, Claim } from '../../../../src/utils/domain/schemas/submissions';
+import type { CheckedClaim } from '../../../../src/utils/domain/schemas/submissionRequests';
+import type { Claim } from '../../../../src/utils/domain/schemas/submissions';
 import { storeKey } from '../../../../src/utils/domain/submissions/storeName';
 import { CLAIMED_RECEIPT } from '../../../../src/utils/domain/wording/submissionWording';
 import type { Context } from '../../../platform/context';

@@ -1,7 +1,8 @@
 import { daysBetween } from '../../../../src/utils/domain/calendarDate';
 import { itemRewardCents } from '../../../../src/utils/domain/money/rewards';
 import type { RewardTerms } from '../../../../src/utils/domain/schemas/program';
-import type { CheckedClaim, Submission } from '../../../../src/utils/domain/schemas/submissions';
+import type { CheckedClaim } from '../../../../src/utils/domain/schemas/submissionRequests';
+import type { Submission } from '../../../../src/utils/domain/schemas/submissions';
 import { receiptKeys, submissionPhotos } from '../../../../src/utils/domain/submissions/submissionPhotos';
 import { claimProblems } from '../../../../src/utils/domain/submissions/submissionRules';
 import type { Context } from '../../../platform/context';

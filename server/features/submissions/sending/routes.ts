@@ -1,8 +1,5 @@
-import {
-  claimRequestSchema,
-  closedIdSchema,
-  shelfieRequestSchema,
-} from '../../../../src/utils/domain/schemas/submissions';
+import { claimRequestSchema, shelfieRequestSchema } from '../../../../src/utils/domain/schemas/submissionRequests';
+import { closedIdSchema } from '../../../../src/utils/domain/schemas/submissions';
 import type { Context } from '../../../platform/context';
 import { type Api, idParams, noContent } from '../../../platform/http/api';
 import { submitClaim } from './claims';

@@ -1,6 +1,7 @@
 import { type CalendarDate, daysBetween, formatDate } from '../../../../src/utils/domain/calendarDate';
 import { LIMITS } from '../../../../src/utils/domain/limits';
-import type { CheckedShelfie, Submission } from '../../../../src/utils/domain/schemas/submissions';
+import type { CheckedShelfie } from '../../../../src/utils/domain/schemas/submissionRequests';
+import type { Submission } from '../../../../src/utils/domain/schemas/submissions';
 import { submissionPhotos } from '../../../../src/utils/domain/submissions/submissionPhotos';
 import { shelfieProblems } from '../../../../src/utils/domain/submissions/submissionRules';
 import type { Context } from '../../../platform/context';

@@ -1,4 +1,4 @@
-import type { ClaimRequest } from '../../../../src/utils/domain/schemas/submissions';
+import type { ClaimRequest } from '../../../../src/utils/domain/schemas/submissionRequests';
 import type { Account } from '../../account';
 import type { TestServer } from '../../testServer';
 import { useServer } from '../../useServer';

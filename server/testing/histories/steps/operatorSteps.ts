@@ -1,4 +1,4 @@
-import type { ClaimRequest } from '../../../../src/utils/domain/schemas/submissions';
+import type { ClaimRequest } from '../../../../src/utils/domain/schemas/submissionRequests';
 import { cancelPayout as callOff } from '../../../features/money/payouts/callOff';
 import { dropNotices } from '../../../features/notices/queue';
 import { changeProgram } from '../../../features/program/changeProgram';

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import type { ClaimRequest } from '../../../../src/utils/domain/schemas/submissions';
+import type { ClaimRequest } from '../../../../src/utils/domain/schemas/submissionRequests';
 import { readAsPaper } from '../../../features/review/testing/twins';
 import type { ModelSubmission } from '../moneyModel';
 import type { Steps } from '../randomSteps';

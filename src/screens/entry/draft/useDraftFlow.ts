@@ -7,7 +7,8 @@ import { useAppDispatch } from '../../../store/hooks';
 import { newId } from '../../../utils/device/newId';
 import type { ProgramTerms } from '../../../utils/domain/schemas/program';
 import type { RootNavigation } from '../../routes';
-import { barcodeForm, dateForm, firstProblem, receiptForm } from '../fields/entryForms';
+import { barcodeForm, dateForm, receiptForm } from '../fields/entryForms';
+import { firstProblem } from '../fields/formChecks';
 import { type Destination, replaceFlow } from './flowNavigation';
 
 type DraftFlow = { startClaim: () => void; startShelfie: () => void; openDraft: (draftId: string) => void };

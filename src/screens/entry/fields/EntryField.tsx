@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextField, type TextFieldProps } from '../../../components/forms/TextField';
-import type { FieldName } from './entryForms';
+import type { FieldName } from './formChecks';
 import type { ShownForm } from './useEntryForm';
 
 type EntryFieldProps = Omit<TextFieldProps, 'value' | 'error' | 'ref' | 'onChangeText' | 'onBlur'> & {

@@ -1,10 +1,11 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { ProductCard } from '../../../components/submissions/ProductCard';
-import type { DraftItem } from '../../../store/drafts/draft';
+import { selectIsOnline } from '../../../store/appWide/connectionSlice';
+import type { Draft, DraftItem } from '../../../store/drafts/draft';
 import { codeScanned, itemEdited } from '../../../store/drafts/draftsSlice';
-import type { LookupState } from '../../../store/drafts/readings/lookups';
+import { type LookupState, lookUp, upcToLookUp } from '../../../store/drafts/readings/lookups';
 import { gtinOf, type ItemValues, lineOf, productOf } from '../../../store/drafts/shown/draftValues';
-import { useAppDispatch } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { PhotoId } from '../../../utils/photos/photoFiles';
 import type { ScannedCode } from '../../../utils/photos/scannedCodes';
 import type { OpenDraft } from '../draft/openDraft';
@@ -12,7 +13,6 @@ import { BarcodeField } from './BarcodeField';
 import { EntryField } from './EntryField';
 import { PhotoField } from './PhotoField';
 import type { ShownForm } from './useEntryForm';
-import { useProductLookup } from './useProductLookup';
 
 type ItemProps = { open: OpenDraft; item: DraftItem };
 
@@ -62,6 +62,16 @@ export function ProductScanner({ open, item, onScanned, ...field }: ProductScann
       isQuiet={item.hasNoBarcode || gtinOf(entered) !== null}
     />
   );
+}
+
+/** The item on show is looked up at once, even if its name is typed or an earlier try found nothing. */
+function useProductLookup(draft: Draft, item: DraftItem): void {
+  const dispatch = useAppDispatch();
+  const isOnline = useAppSelector(selectIsOnline);
+  const upc = upcToLookUp(draft, item);
+  useEffect(() => {
+    if (upc && isOnline) dispatch(lookUp(upc));
+  }, [dispatch, upc, isOnline]);
 }
 
 type ProductFieldsProps = ItemProps & {

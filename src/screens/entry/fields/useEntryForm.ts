@@ -11,7 +11,7 @@ import {
   type FieldName,
   fieldNamesOf,
   schemaOf,
-} from './entryForms';
+} from './formChecks';
 
 export const STILL_READING = 'Still reading. Wait a moment, or type it in.';
 

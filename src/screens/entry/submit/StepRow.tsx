@@ -10,7 +10,7 @@ import { PHOTO_NAMES, photoName, photoOf, readTogether } from '../../../store/dr
 import type { Eligibility } from '../../../utils/domain/submissions/eligibility';
 import type { PhotoRole } from '../../../utils/domain/submissions/submissionPhotos';
 import type { OpenDraft } from '../draft/openDraft';
-import { awaitedFields, type EntryForm, firstProblem } from '../fields/entryForms';
+import { awaitedFields, type EntryForm, firstProblem } from '../fields/formChecks';
 
 const ICONS: Record<PhotoRole, IconName> = { receipt: 'file-text', barcode: 'package', date: 'calendar', shelf: 'tag' };
 

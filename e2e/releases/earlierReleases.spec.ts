@@ -1,9 +1,9 @@
 import type { Claim } from '../../src/utils/domain/schemas/submissions';
 import { expect, test } from '../support/fixtures';
-import { enterBestBy, expectPending, submissionsOf } from '../support/steps/claimSteps';
-import { button, field, shown } from '../support/steps/screenParts';
+import { expectPending, submissionsOf } from '../support/steps/claimSteps';
+import { button, shown } from '../support/steps/screenParts';
 import { openApp } from '../support/steps/signIn';
-import { restoreStorage } from '../support/storedRelease';
+import { finishStoredYogurt, restoreStorage } from '../support/storedRelease';
 // What that release's web build left in a browser. Such data is on people's devices, so the file never changes.
 import release1 from './stored/release-0.1.0.json';
 
@@ -31,12 +31,7 @@ test('the sign-in and the drafts of release 0.1.0, in every state, open and are 
   await expectPending(page, '$0.80');
   await button(page, 'Back').click();
 
-  await button(page, /^Greek yogurt.*Corner Market.*Draft/).click();
-  await button(page, 'Back').click();
-  await expect(page.getByRole('checkbox', { name: /GREEK YOGURT/ })).toBeChecked();
-  await expect(field(page, 'Price paid')).toHaveValue('4.00');
-  await button(page, 'Next').click();
-  await enterBestBy(page, shopper.today(1));
+  await finishStoredYogurt(page, shopper);
   await button(page, 'Submit').click();
   await expectPending(page, '$0.80');
   const [{ id }] = await submissionsOf(shopper);

@@ -2,10 +2,10 @@ import { DAY_MS } from '../../server/platform/time';
 import type { Account } from '../../server/testing/account';
 import type { Claim, Shelfie } from '../../src/utils/domain/schemas/submissions';
 import { expect, test } from '../support/fixtures';
-import { enterBestBy, expectPending, submissionsOf } from '../support/steps/claimSteps';
-import { button, field, shown } from '../support/steps/screenParts';
+import { expectPending, submissionsOf } from '../support/steps/claimSteps';
+import { button, shown } from '../support/steps/screenParts';
 import { openApp } from '../support/steps/signIn';
-import { restoreStorage } from '../support/storedRelease';
+import { finishStoredYogurt, restoreStorage } from '../support/storedRelease';
 // What the web build of commit 1a38044 left in a browser, and in `onServer` the requests that its server had taken.
 // Such data is on people's devices, so the file never changes.
 import release from './stored/release-0.2.0.json';
@@ -63,12 +63,7 @@ test('the sign-in and the drafts of release 0.2.0, in every state, open and are 
     await submit(reward);
   }
 
-  await button(page, /^Greek yogurt.*Corner Market.*Draft/).click();
-  await button(page, 'Back').click();
-  await expect(page.getByRole('checkbox', { name: /GREEK YOGURT/ })).toBeChecked();
-  await expect(field(page, 'Price paid')).toHaveValue('4.00');
-  await button(page, 'Next').click();
-  await enterBestBy(page, shopper.today(1));
+  await finishStoredYogurt(page, shopper);
   await submit('$0.80');
   const rows = await pending();
   expect(await shopper.ok<Claim>('GET', `/claims/${rows[0].id}`)).toMatchObject({

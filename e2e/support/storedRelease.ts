@@ -1,5 +1,7 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { Account } from '../../server/testing/account';
+import { enterBestBy } from './steps/claimSteps';
+import { button, field } from './steps/screenParts';
 
 type Texts = Record<string, string>;
 
@@ -34,4 +36,14 @@ export async function restoreStorage(page: Page, release: StoredRelease, { user,
     ]);
     await fill('food-waste-rewards', 'photos', files);
   }, stored);
+}
+
+/** Each release left this draft at its last step, with its line of the receipt chosen. Ends at Review & submit. */
+export async function finishStoredYogurt(page: Page, shopper: Account): Promise<void> {
+  await button(page, /^Greek yogurt.*Corner Market.*Draft/).click();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('checkbox', { name: /GREEK YOGURT/ })).toBeChecked();
+  await expect(field(page, 'Price paid')).toHaveValue('4.00');
+  await button(page, 'Next').click();
+  await enterBestBy(page, shopper.today(1));
 }

@@ -6,13 +6,12 @@ import { seenOn } from '../../../store/drafts/shown/draftRewards';
 import {
   bestByInCode,
   centsOf,
-  gtinOf,
+  identityOf,
   itemValues,
   receiptValues,
   repeatedItem,
 } from '../../../store/drafts/shown/draftValues';
 import { deviceDateAt, deviceToday } from '../../../utils/device/deviceDate';
-import type { Gtin } from '../../../utils/domain/products/barcode';
 import { barcodeField, productNameField, storeNameField, typedPriceField } from '../../../utils/domain/schemas/fields';
 import type { ProgramTerms } from '../../../utils/domain/schemas/program';
 import { checkEligibility } from '../../../utils/domain/submissions/eligibility';
@@ -76,12 +75,9 @@ function repeatOf(draft: Draft, item: DraftItem, program: UnitTerms): string | n
   if (units > 1 && units >= program.maxUnitsPerItem) {
     return `This item is already in the claim with ${units} units, and no more can earn on one receipt.`;
   }
-  const asProduct = (each: DraftItem): { upc: Gtin | null; productName: string } => {
-    const { barcode, productName } = itemValues(draft, each);
-    return { upc: gtinOf(barcode), productName };
-  };
   const place = draft.items.findIndex(({ id }) => id === item.id);
-  return repeatProblem(asProduct(item), draft.items.slice(0, Math.max(0, place)).map(asProduct), program);
+  const earlier = draft.items.slice(0, Math.max(0, place)).map((each) => identityOf(draft, each));
+  return repeatProblem(identityOf(draft, item), earlier, program);
 }
 
 export function barcodeForm(draft: Draft, item: DraftItem, program: UnitTerms): EntryForm {

@@ -1,4 +1,3 @@
-import type { Gtin } from '../../../utils/domain/products/barcode';
 import type { Submission } from '../../../utils/domain/schemas/submissions';
 import { isSameProduct } from '../../../utils/domain/submissions/submissionRules';
 import { countOf } from '../../../utils/domain/wording/wording';
@@ -8,17 +7,12 @@ import { isInOutbox } from '../delivery';
 import type { Draft, DraftItem } from '../draft';
 import { draftRemoved, itemsCarriedOver } from '../draftsSlice';
 import { passOver } from '../editing/passedOver';
-import { gtinOf, itemValues } from '../shown/draftValues';
+import { identityOf } from '../shown/draftValues';
 import { startCorrection } from './correctionActions';
 
 /** Those of a correction to a pending claim are in review already, and stay there. */
 export function canCarryItems(draft: Draft): boolean {
   return !isInOutbox(draft) && (!draft.replaces || draft.replaces.rejection !== null);
-}
-
-function productIn(draft: Draft, item: DraftItem): { upc: Gtin | null; productName: string } {
-  const { barcode, productName } = itemValues(draft, item);
-  return { upc: gtinOf(barcode), productName };
 }
 
 /** The item keeps its name and price, since it leaves behind the reading of its receipt. */
@@ -42,9 +36,9 @@ export function correctInstead(draftId: string, claim: Submission): AppThunk<str
     if (!second || !correction || second === correction || !canCarryItems(second) || isInOutbox(correction)) {
       return correctionId;
     }
-    const known = correction.items.map((item) => productIn(correction, item));
+    const known = correction.items.map((item) => identityOf(correction, item));
     const items = second.items
-      .filter((item) => !known.some((product) => isSameProduct(product, productIn(second, item))))
+      .filter((item) => !known.some((product) => isSameProduct(product, identityOf(second, item))))
       .map((item) => standalone(second, item));
     const photos = second.photos.filter(({ itemId }) => items.some(({ id }) => id === itemId));
     if (items.length > 0) dispatch(itemsCarriedOver({ draftId: correction.id, items, photos }));

@@ -138,3 +138,9 @@ export function itemValues(draft: Draft, stored: DraftItem): ItemValues {
     bestByDate: item.bestByDate ?? bestByAsRead(draft, item),
   };
 }
+
+/** What tells whether two items are one product. */
+export function identityOf(draft: Draft, item: DraftItem): { upc: Gtin | null; productName: string } {
+  const { barcode, productName } = itemValues(draft, item);
+  return { upc: gtinOf(barcode), productName };
+}

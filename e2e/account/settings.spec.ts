@@ -77,6 +77,7 @@ test('deleting with enough pays it out first, and leaves only the Wallet open', 
   await expectAccessible(page);
   await button(page, 'Help').click();
   await expect(shown(page, 'Withdraw any amount to your bank')).toBeVisible();
+  await expect(shown(page, 'What qualifies')).toBeHidden();
   await button(page, 'Back').click();
 
   await server.setProgram({ minPayoutCents: 2000 });

@@ -9,7 +9,7 @@ import { selectProgram } from '../../store/appWide/programSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/sessionSlice';
 import { withdrawalTerms } from '../../utils/domain/money/withdrawal';
-import { helpTopics } from '../../utils/format/help';
+import { helpTopics, WHILE_CLOSING } from '../../utils/format/help';
 import { messageOf } from '../shared/failures';
 import { useToday } from '../shared/useToday';
 
@@ -24,9 +24,10 @@ export function HelpScreen(): ReactElement {
     return <Screen>{message ? <ErrorState message={message} onRetry={refetch} /> : <LoadingState />}</Screen>;
   }
   const terms = { ...program, ...withdrawalTerms({ deletionRequestedAt }, program, today) };
+  const topics = deletionRequestedAt ? [WHILE_CLOSING] : helpTopics(terms, today);
   return (
     <Screen>
-      {helpTopics(terms, today).map(({ title, points }) => (
+      {topics.map(({ title, points }) => (
         <Group key={title} title={title}>
           {points.map(([point, detail]) => (
             <Row key={point} title={point} subtitle={detail} />

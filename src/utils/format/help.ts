@@ -80,3 +80,14 @@ const WHEN_STUCK: Topic = {
 export function helpTopics(program: ProgramTerms, today: CalendarDate): Topic[] {
   return [whatQualifies(program, today), whatYouEarn(program), WHEN_STUCK];
 }
+
+/** In place of the others, which tell of what a closing account can no longer do. */
+export const WHILE_CLOSING: Topic = {
+  title: 'While your account closes',
+  points: [
+    ['No more claims or Shelfies', 'Only your Wallet stays open, so that you can be paid.'],
+    ['If a payout fails', 'Your Wallet says why, and lets you change your bank details.'],
+    ['Withdraw any amount to your bank', 'Money that comes back can be sent again, with no fee.'],
+    ['When it is deleted', 'A week after your last payout is paid.'],
+  ],
+};

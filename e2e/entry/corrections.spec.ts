@@ -242,7 +242,7 @@ test.describe('on default settings', () => {
     await context.setOffline(false);
 
     await expect(button(page, 'It is a different receipt')).toBeVisible();
-    await expect(shown(page, 'If it is a different receipt, say so above.')).toBeVisible();
+    await expect(shown(page, 'Choose above how to go on.')).toBeVisible();
     await expectAccessible(page);
     await button(page, 'Edit that claim').click();
     await expect(button(page, /Whole milk.*\$4\.00/)).toBeVisible();

@@ -36,7 +36,7 @@ function obstacleIn(open: OpenDraft): string | undefined {
   const { draft, program } = open;
   const isWrong = (form: EntryForm): boolean => Boolean(firstProblem(form, awaitedFields(form, open)));
   const receipt = receiptForm(draft, program);
-  if (claimOnReceipt(draft)?.ownClaim?.mayDiffer) return 'If it is a different receipt, say so above.';
+  if (claimOnReceipt(draft)?.ownClaim?.mayDiffer) return 'Choose above how to go on.';
   if (isWrong(receipt)) return 'Fix the receipt to submit.';
   if (draft.items.length === 0) return 'Add an item to submit.';
   const forms = [receipt];

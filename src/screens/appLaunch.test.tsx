@@ -34,6 +34,7 @@ it("shows the program from the server's address", async () => {
   render(<App />);
 
   expect(await screen.findByText('Runs until May 29, 2027')).toBeOnTheScreen();
-  expect(screen.getByText('15% back, up to $2.50 an item')).toBeOnTheScreen();
+  expect(screen.getByText('15% back')).toBeOnTheScreen();
+  expect(screen.getByText('up to $2.50 an item')).toBeOnTheScreen();
   expect(axios.getUri(adapter.mock.lastCall[0])).toBe('http://localhost:3000/program');
 });

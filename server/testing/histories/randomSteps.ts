@@ -119,7 +119,7 @@ const KINDS = {
   /** Under an ample budget, each shopper sends claims that are over a person's limit only together. */
   crowdTheLimit: [[1, 1], fc.record({ receipt, thenWithdrawn: fc.boolean() })],
   cancelPayout: [[3, 0], fc.record({ who, back })],
-  releasePayouts: [[1, 0], fc.record({})],
+  releasePayouts: [[3, 1], fc.record({})],
   /** Someone joins after a backup and is paid. After the restore they join again, and send the same receipt. */
   rejoin: [[1, 0], fc.record({ isReconciledFirst: fc.boolean() })],
   setBankDetails: [[2, 1], fc.record({ who })],

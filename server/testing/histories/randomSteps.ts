@@ -128,7 +128,14 @@ const KINDS = {
     fc.record({ who, twice, faults: attemptFaults, triesAtOnce: fc.nat(2), suspendedAtOnce: oneIn(8) }),
   ],
   resendWithdrawal: [[4, 1], fc.record({ who, back, byOther: rarely })],
-  deleteAccount: [[2, 1], fc.record({ who: fc.nat(SHOPPER_COUNT - 1), suspendedFirst: oneIn(6) })],
+  deleteAccount: [
+    [2, 1],
+    fc.record({
+      who: fc.nat(SHOPPER_COUNT - 1),
+      suspendedFirst: oneIn(6),
+      earnsALittleOn: fc.option(receipt, { freq: 2 }),
+    }),
+  ],
   spoilSending: [[2, 0], fc.record({ fault: createFault, times })],
   spoilReading: [
     [4, 0],

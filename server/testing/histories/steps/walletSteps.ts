@@ -62,7 +62,10 @@ export async function resendWithdrawal(world: World, { who, back, byOther }: Ste
   });
 }
 
-export async function deleteAccount(world: World, { who, suspendedFirst }: Steps['deleteAccount']): Promise<void> {
+export async function deleteAccount(world: World, step: Steps['deleteAccount']): Promise<void> {
+  const { who, suspendedFirst, earnsALittleOn: receipt } = step;
+  const items = [{ priceCents: 400, quantity: 1, lacksBarcode: false }];
+  if (receipt !== null) await claim(world, { who, twice: false, receipt, items, approvedAtOnce: true });
   if (suspendedFirst) await setSuspension(world, { who, isSuspended: true });
   const { account, model } = world.shopper(who);
   const expectation = { tried: ['account deletion'], verdict: model.deletionVerdict };

@@ -6,8 +6,9 @@ import type { Payout } from '../../utils/domain/schemas/payouts';
 import { describeFailure } from '../../utils/domain/wording/moneyWording';
 import { type ReturnedPayout, useReturnedPayouts } from './usePayouts';
 
-/** Bank details that have been replaced need no checking. */
-function causeNow({ failureCause, isToPresentAccount }: ReturnedPayout): Payout['failureCause'] {
+/** The cause decides the advice. Replaced bank details need no checking, and a suspended shopper cannot try again. */
+function causeNow({ failureCause, isToPresentAccount }: ReturnedPayout, user: User): Payout['failureCause'] {
+  if (user.suspendedAt && failureCause !== 'already_paid') return null;
   return failureCause === 'bank_account' && !isToPresentAccount ? 'other' : failureCause;
 }
 
@@ -21,7 +22,7 @@ export function FailedPayoutNotice({ user, onOpenWallet }: { user: User; onOpenW
           key={payout.id}
           tone="amber"
           title={`Your ${formatCents(payout.amountCents)} withdrawal ${payout.failureCause === 'already_paid' ? 'was called off' : 'failed'}`}
-          message={describeFailure({ ...payout, failureCause: causeNow(payout) })}
+          message={describeFailure({ ...payout, failureCause: causeNow(payout, user) })}
         >
           {onOpenWallet ? <BannerAction label="See your payouts" onPress={onOpenWallet} /> : null}
         </Banner>

@@ -13,6 +13,7 @@ import { showUser } from '../accounts/shownUser';
 import type { Caller } from '../accounts/signIn/sessions';
 import { readUser, requireNotSuspended, withUserLocked } from '../accounts/users';
 import { forgetBankDetails } from '../money/forget';
+import { holdBeforeErasure } from '../money/holds/holds';
 import { ledger } from '../money/ledger/ledger';
 import { OPEN_STATUSES } from '../money/payouts/storedPayouts';
 import { debitForPayout, termsNow } from '../money/payouts/withdraw';
@@ -67,6 +68,7 @@ export async function eraseAccount(trx: Trx, userId: string, now: Date): Promise
   const user = await readUser(trx, userId);
   if (user.deletedAt) return;
   await condemnPhotosOf(trx, userId, now);
+  await holdBeforeErasure(trx, userId);
   await forgetStaffNotes(trx, user);
   await forgetBankDetails(trx, user, now);
   await forgetNotices(trx, userId);

@@ -120,6 +120,17 @@ describe('a withdrawal that shows a person to have been over the limit', () => {
     await server.sweep();
     expect(await heldIds(server)).toEqual([again.id]);
   });
+
+  test('waits though the other account is erased before it is first tried', async () => {
+    const { server, first, second } = await twoAccounts();
+    server.airwallex.books.payTransfersMadeBy(server.clock.now().toISOString());
+    for (const ms of [HOUR_MS, 8 * DAY_MS, DAY_MS]) await pass(server, ms);
+    const { id } = await second.withdraw();
+    expect(await first.ok('DELETE', '/me', { confirm: 'DELETE' })).toEqual({ status: 'deleted' });
+    await server.sweep();
+    expect(await heldIds(server)).toEqual([id]);
+    expect(transferCount(server)).toBe(1);
+  });
 });
 
 test('only a payout that waits can be released', async () => {

@@ -1,6 +1,7 @@
-import type { Db } from '../../../platform/database/tables';
+import type { Db, Trx } from '../../../platform/database/tables';
 import { OperatorError } from '../../../platform/operatorError';
 import type { Timestamp } from '../../../platform/time';
+import { accountsOfPerson } from '../../accounts/links/person';
 import { withUserLocked } from '../../accounts/users';
 import { type Actor, addRecord } from '../../records/records';
 import { advancesSharing } from '../advances/followMailbox';
@@ -57,6 +58,22 @@ export async function holdIfDoubted(context: PayoutContext, payout: PayoutRow): 
     context.log.warn({ payoutId: payout.id }, 'A payout waits for staff. Run: audit');
   });
   return true;
+}
+
+/** Erasure takes an account's links away, so its person's unsent payouts are first held for what those show. */
+export async function holdBeforeErasure(trx: Trx, userId: string): Promise<void> {
+  const [, ...otherIds] = await accountsOfPerson(trx, userId);
+  for (const otherId of otherIds) {
+    const reasons = await limitReasons(trx, otherId);
+    if (reasons.length === 0) continue;
+    await trx
+      .updateTable('payouts')
+      .set({ heldFor: reasons.join(BETWEEN_REASONS) })
+      .where('userId', '=', otherId)
+      .where('status', '=', 'requested')
+      .where('heldFor', 'is', null)
+      .execute();
+  }
 }
 
 /** Gives when its owner was suspended, if they are, since it then goes on waiting for that to end. */

@@ -2,7 +2,7 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import type { Context } from '../../../platform/context';
-import type { Row } from '../../../platform/database/tables';
+import type { Db, Row } from '../../../platform/database/tables';
 
 // A database that is behind Airwallex at a start was either stopped, and its shoppers are still to be told, or restored,
 // and they have been. It cannot know which. So the latest outcome that was told of is also noted in the data folder,
@@ -13,11 +13,18 @@ type Outcome = Pick<Row<'payouts'>, 'id' | 'status'>;
 
 const noteFile = ({ settings }: Teller): string => join(settings.dataDir, 'last-payout-told');
 
+/** A return after a payment is a second outcome. */
+async function countOutcomes(db: Db): Promise<number> {
+  const count = sql<number>`coalesce(sum(case status when 'paid' then 1 when 'failed' then 2 end), 0)`.as('count');
+  return (await db.selectFrom('payouts').select(count).executeTakeFirstOrThrow()).count;
+}
+
 async function isUnbroken(context: Teller): Promise<boolean> {
-  const [id, status] = (await readFile(noteFile(context), 'utf8').catch(() => '')).split(' ');
+  const [id, status, count] = (await readFile(noteFile(context), 'utf8').catch(() => '')).split(' ');
   if (!id) return false;
   const payout = await context.db.selectFrom('payouts').select('status').where('id', '=', id).executeTakeFirst();
-  if (id === 'none' || (payout && [status, 'failed'].includes(payout.status))) return true;
+  const hasOutcome = id === 'none' || (payout && [status, 'failed'].includes(payout.status));
+  if (hasOutcome && (!count || (await countOutcomes(context.db)) >= Number(count))) return true;
   // Catching up would soon make it true again, for a process that starts meanwhile.
   await rm(noteFile(context), { force: true }).catch(() => {});
   return false;
@@ -34,9 +41,10 @@ export async function isNews(context: Teller): Promise<boolean> {
   return reconciliation.isUnbroken;
 }
 
-export async function noteTold(context: Teller, outcome: Outcome | undefined): Promise<void> {
-  await writeFile(noteFile(context), outcome ? `${outcome.id} ${outcome.status}` : 'none').catch((error: unknown) =>
-    context.log.warn({ err: error }, 'The latest payout that was told of could not be noted in the data folder'),
+export async function noteTold(context: Teller, outcome: Outcome | undefined, count?: number): Promise<void> {
+  await writeFile(noteFile(context), outcome ? [outcome.id, outcome.status, count].join(' ') : 'none').catch(
+    (error: unknown) =>
+      context.log.warn({ err: error }, 'The latest payout that was told of could not be noted in the data folder'),
   );
 }
 
@@ -50,5 +58,6 @@ export async function noteCaughtUp(context: Teller): Promise<void> {
     .orderBy(sql`coalesce("failedAt", "paidAt", "createdAt")`, 'desc')
     .limit(1)
     .executeTakeFirst();
-  await noteTold(context, latest);
+  // Outcomes are not learnt in the order of their dates, so a backup may have the latest and lack another.
+  await noteTold(context, latest, await countOutcomes(context.db));
 }

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { DAY_MS, HOUR_MS } from '../../../platform/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../platform/time';
 import { forgetting } from '../../../testing/database/snapshot';
-import { PayoutScene } from '../../../testing/payoutScene';
+import { fundedShopper, PayoutScene } from '../../../testing/payoutScene';
 import { settleAccount } from '../ledger/settlements';
+import { cancelPayout } from '../payouts/callOff';
 
 function copyTransfer(scene, changes) {
   const created_at = scene.server.clock.now().toISOString();
@@ -105,6 +106,18 @@ describe.each([
     await scene.pass(3 * DAY_MS);
     expect(await scene.shopper.payouts()).toMatchObject([{ [date]: expect.stringContaining(day) }]);
     expect(told).toHaveLength(1);
+  });
+
+  test('is told of once, though a backup that has a later outcome is restored twice', async () => {
+    const scene = await PayoutScene.sent();
+    const told = countMail(scene);
+    const other = await fundedShopper(scene.server);
+    scene.moveTransfer(status);
+    scene.server.clock.advance(MINUTE_MS);
+    await cancelPayout(scene.server.context, { login: 'operator' }, (await other.withdraw()).id);
+    for (let restores = 0; restores < 2; restores++) await forgetting(scene.server, () => scene.pass(HOUR_MS));
+    await scene.pass(DAY_MS);
+    expect(told.filter(({ to }) => to === scene.shopper.user.email)).toHaveLength(1);
   });
 
   test('while the server was stopped is told of when it starts', async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Db, Row, Trx } from '../../platform/database/tables';
 import type { Timestamp } from '../../platform/time';
+import { findHolderOf } from './users';
 
 // What staff may have called an account in their notes: each name and address that it has had.
 
@@ -36,8 +37,8 @@ export async function addressesLeftBy(db: Db, userId: string): Promise<{ text: s
 export async function addressesOf(db: Db, { id, email, createdAt: since }: Row<'users'>): Promise<Alias[]> {
   const aliases: Alias[] = email ? [{ text: email, since, until: null }] : [];
   for (const { text, at } of await addressesLeftBy(db, id)) {
-    const holder = await db.selectFrom('users').select('id').where('email', '=', text).executeTakeFirst();
-    aliases.push({ text, since, until: holder && holder.id !== id ? at : null });
+    const holderId = await findHolderOf(db, text);
+    aliases.push({ text, since, until: holderId && holderId !== id ? at : null });
   }
   return aliases;
 }

@@ -8,6 +8,11 @@ import { inTurn } from '../../platform/database/turns';
 import { accountClosing, accountSuspended } from '../../platform/http/apiError';
 import { addMailboxKey } from './links/links';
 
+/** The id of the account that has this address now. */
+export async function findHolderOf(db: Db, email: string): Promise<string | undefined> {
+  return (await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())?.id;
+}
+
 /** Makes the account if the address has none, and applies `changes` either way. */
 export async function upsertUser(
   db: Db,

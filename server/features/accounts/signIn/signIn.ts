@@ -8,7 +8,7 @@ import { DAY_MS, MINUTE_MS, shifted } from '../../../platform/time';
 import { requireNotMoved } from '../moving';
 import { showUser } from '../shownUser';
 import { tooMany } from '../usage/allowances';
-import { upsertUser, withUserLocked } from '../users';
+import { findHolderOf, upsertUser, withUserLocked } from '../users';
 import { judge, type Verdict } from './guessing';
 import { networkHashOf } from './network';
 import { CODE_LASTS_MINUTES } from './passcodes';
@@ -58,10 +58,10 @@ function codeKeyOf({ id, code }: VerifyRequest): string | undefined {
 async function signInAgain({ db, now }: Context, request: VerifyRequest): Promise<SignIn | undefined> {
   const codeKey = codeKeyOf(request);
   if (!codeKey) return undefined;
-  const owner = await db.selectFrom('users').select('id').where('email', '=', request.email).executeTakeFirst();
+  const ownerId = await findHolderOf(db, request.email);
   const since = shifted(now(), -CODE_LASTS_MINUTES * MINUTE_MS);
-  if (!owner || !(await findSessionFrom(db, owner.id, codeKey, since))) return undefined;
-  return withUserLocked(db, owner.id, async (trx, { id }) => {
+  if (!ownerId || !(await findSessionFrom(db, ownerId, codeKey, since))) return undefined;
+  return withUserLocked(db, ownerId, async (trx, { id }) => {
     const session = await findSessionFrom(trx, id, codeKey, since);
     return session && { token: await addToken(trx, session), user: await showUser(trx, id) };
   });

@@ -1,5 +1,5 @@
 import { daysBetween } from '../../../../src/utils/domain/calendarDate';
-import { itemRewardCents } from '../../../../src/utils/domain/money/rewards';
+import { itemRewardCents, rewardTermsDiffer } from '../../../../src/utils/domain/money/rewards';
 import type { RewardTerms } from '../../../../src/utils/domain/schemas/program';
 import type { CheckedClaim } from '../../../../src/utils/domain/schemas/submissionRequests';
 import type { Submission } from '../../../../src/utils/domain/schemas/submissions';
@@ -17,8 +17,7 @@ import { type Candidate, type Purpose, submit } from './submit';
 
 function pricingOf(today: RewardTerms, first: RewardTerms | null): Pricing {
   const { rewardPercent, rewardCapCents } = first ?? today;
-  const hasEarlierTerms = rewardPercent !== today.rewardPercent || rewardCapCents !== today.rewardCapCents;
-  return { rewardPercent, rewardCapCents, hasEarlierTerms };
+  return { rewardPercent, rewardCapCents, hasEarlierTerms: first !== null && rewardTermsDiffer(first, today) };
 }
 
 function candidateFor({ user, program }: Caller, claim: CheckedClaim, tried: Set<string>): Candidate {

@@ -4,11 +4,11 @@ import { LargeAmount } from '../../../components/amounts/LargeAmount';
 import { Text } from '../../../components/ui/Text';
 import { estimatedRewardCents, termsOf } from '../../../store/drafts/shown/draftRewards';
 import { formatCents } from '../../../utils/domain/money/money';
+import { rewardTermsDiffer } from '../../../utils/domain/money/rewards';
 import type { OpenDraft } from '../draft/openDraft';
 
 export function RewardEstimate({ open: { draft, program } }: { open: OpenDraft }): ReactElement {
-  const { rewardPercent, rewardCapCents } = termsOf(draft, program);
-  const haveChanged = rewardPercent !== program.rewardPercent || rewardCapCents !== program.rewardCapCents;
+  const terms = termsOf(draft, program);
   return (
     <View accessible testID="reward">
       <Text variant="subhead" color="secondaryInk" isCentered>
@@ -17,9 +17,9 @@ export function RewardEstimate({ open: { draft, program } }: { open: OpenDraft }
       <LargeAmount cents={estimatedRewardCents(draft, program)} isCentered />
       {draft.kind === 'claim' && (
         <Text variant="footnote" color="secondaryInk" isCentered>
-          {rewardPercent}% of the price, up to {formatCents(rewardCapCents)}{' '}
+          {terms.rewardPercent}% of the price, up to {formatCents(terms.rewardCapCents)}{' '}
           {program.maxUnitsPerItem > 1 ? 'a unit' : 'an item'}
-          {haveChanged && ', as when you first sent it'}
+          {rewardTermsDiffer(terms, program) && ', as when you first sent it'}
         </Text>
       )}
     </View>

@@ -4,6 +4,10 @@ import { percentOf } from './money';
 /** `priceCents` is of one unit. */
 type Units = { priceCents: number; quantity?: number };
 
+export function rewardTermsDiffer(one: RewardTerms, other: RewardTerms): boolean {
+  return one.rewardPercent !== other.rewardPercent || one.rewardCapCents !== other.rewardCapCents;
+}
+
 /** Each unit is rounded and capped by itself. */
 export function itemRewardCents(priceCents: number, terms: RewardTerms, quantity = 1): number {
   return Math.min(percentOf(priceCents, terms.rewardPercent), terms.rewardCapCents) * quantity;
